@@ -1,0 +1,77 @@
+import type {Tokens} from '../contract/auth';
+import type {Id} from '../domain/fields';
+import type {Language} from '../domain/records';
+
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  keys(prefix: string): Promise<string[]>;
+  /** Values in the order of the keys; null where there is none. */
+  getMany(keys: readonly string[]): Promise<(string | null)[]>;
+  /** Writes all of the entries or none of them. */
+  setMany(entries: ReadonlyMap<string, string>): Promise<void>;
+  removeMany(keys: readonly string[]): Promise<void>;
+}
+
+/** The other running copies of the app that use the same storage. */
+export interface OtherTabs {
+  /** Runs the task while no other tab runs one under the same name. */
+  lock<T>(name: string, task: () => Promise<T>): Promise<T>;
+  /** Reports the keys that another tab has written or removed. */
+  watchWrites(listener: (keys: string[]) => void): Unsubscribe;
+}
+
+export interface TokenVault {
+  /** Null when empty; rejects when it cannot be read just now. */
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** One account's photos on this device. */
+export interface PhotoFiles {
+  keys(): Promise<string[]>;
+  /** Takes over a picked and resized photo. */
+  keep(key: string, sourceUri: string): Promise<void>;
+  /** An address that an image view can show, or null if the photo is not here. */
+  uri(key: string): Promise<string | null>;
+  /** The body for `POST /media` (`key`, then `file`), or null if the photo is not here. */
+  uploadForm(key: string): Promise<FormData | null>;
+  /** Resolves to the HTTP status, and keeps the photo only on a 200. */
+  download(
+    key: string,
+    url: string,
+    headers: Record<string, string>,
+  ): Promise<number>;
+  remove(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface DeviceLocale {
+  language: Language;
+  /** ISO 3166 code, such as "TR". */
+  country: string;
+}
+
+/** All that the shared code needs from the phone or the browser. */
+export interface Platform {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  storage: KeyValueStorage;
+  /** Only a browser has them. */
+  otherTabs?: OtherTabs;
+  vault: TokenVault;
+  refreshTokenIn: 'vault' | 'cookie';
+  photoFiles(accountId: Id): PhotoFiles;
+  /** Shown in the account's list of signed-in devices. */
+  deviceName: string;
+  locale: DeviceLocale;
+  newId(): Id;
+  /** The device's own clock, in milliseconds. */
+  now(): number;
+  /** The device counts as online until the listener is told otherwise. */
+  watchOnline(listener: (isOnline: boolean) => void): Unsubscribe;
+  /** The app counts as in front until the listener is told otherwise. */
+  watchForeground(listener: (isInFront: boolean) => void): Unsubscribe;
+}

@@ -1,0 +1,31 @@
+const MB = 1024 * 1024;
+
+/** Text limits are in characters, amounts in minor units. */
+export const LIMITS = {
+  amount: 99_999_999_999,
+  customerName: 120,
+  phone: 40,
+  address: 500,
+  notes: 10_000,
+  groupName: 40,
+  tagName: 30,
+  tagsPerCustomer: 50,
+  jobDescription: 200,
+  photosPerJob: 10,
+  minInstallments: 2,
+  maxInstallments: 60,
+  templateName: 60,
+  templateBody: 1000,
+  businessName: 120,
+  iban: 50,
+  currency: 8,
+  paymentTermDays: 365,
+  reminderLeadMinutes: 7 * 24 * 60,
+  receiptNo: 999_999_999,
+  photoPixels: 1600,
+  photoBytes: 5 * MB,
+  spreadsheetBytes: 10 * MB,
+  spreadsheetRows: 50_000,
+  backupBytes: 100 * MB,
+  accountRecords: 1_000_000,
+} as const;

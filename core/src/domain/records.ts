@@ -1,0 +1,201 @@
+import * as v from 'valibot';
+
+import {
+  dayField,
+  idField,
+  instantField,
+  integerField,
+  moneyField,
+  photoKeyField,
+  textField,
+} from './fields';
+import {LIMITS} from './limits';
+
+export const LANGUAGES = ['en', 'tr'] as const;
+export const JOB_KINDS = ['work', 'opening', 'refund'] as const;
+export const PAYMENT_KINDS = ['payment', 'opening', 'write_off'] as const;
+export const PAYMENT_METHODS = [
+  'cash',
+  'card',
+  'bank_transfer',
+  'other',
+] as const;
+export const FREQUENCIES = ['weekly', 'biweekly', 'monthly'] as const;
+export const ACTIVITY_TYPES = [
+  'customer_added',
+  'customer_edited',
+  'customer_deleted',
+  'customer_restored',
+  'job_added',
+  'job_edited',
+  'job_deleted',
+  'job_restored',
+  'payment_added',
+  'payment_edited',
+  'payment_deleted',
+  'payment_restored',
+  'plan_created',
+  'plan_cancelled',
+  'reminder_opened',
+] as const;
+
+/** Every device writes the account's one settings record under this id. */
+export const SETTINGS_ID = '00000000-0000-4000-8000-000000000001';
+
+const envelope = {
+  id: idField,
+  ownerId: v.fallback(v.string(), ''),
+  createdAt: instantField,
+  updatedAt: instantField,
+  deletedAt: v.nullable(instantField),
+};
+
+const customerSchema = v.object({
+  ...envelope,
+  name: textField(1, LIMITS.customerName),
+  phone: v.nullable(textField(0, LIMITS.phone)),
+  address: v.nullable(textField(0, LIMITS.address)),
+  notes: v.nullable(textField(0, LIMITS.notes)),
+  groupId: v.nullable(idField),
+  tagIds: v.pipe(v.array(idField), v.maxLength(LIMITS.tagsPerCustomer)),
+  nextAppointmentAt: v.nullable(instantField),
+  contactSourceId: v.nullable(textField(0, 200)),
+});
+
+const groupSchema = v.object({
+  ...envelope,
+  name: textField(1, LIMITS.groupName),
+  color: v.pipe(v.string(), v.regex(/^#?[\da-z]{3,20}$/i)),
+});
+
+const tagSchema = v.object({...envelope, name: textField(1, LIMITS.tagName)});
+
+const jobSchema = v.object({
+  ...envelope,
+  customerId: idField,
+  kind: v.optional(v.picklist(JOB_KINDS), 'work'),
+  date: dayField,
+  description: textField(1, LIMITS.jobDescription),
+  amount: moneyField(0),
+  notes: v.nullable(textField(0, LIMITS.notes)),
+  dueDate: v.nullable(dayField),
+  photoKeys: v.pipe(v.array(photoKeyField), v.maxLength(LIMITS.photosPerJob)),
+});
+
+const paymentSchema = v.object({
+  ...envelope,
+  customerId: idField,
+  kind: v.optional(v.picklist(PAYMENT_KINDS), 'payment'),
+  date: dayField,
+  amount: moneyField(1),
+  method: v.picklist(PAYMENT_METHODS),
+  jobId: v.nullish(idField, null),
+  installmentId: v.nullable(idField),
+  note: v.nullable(textField(0, LIMITS.notes)),
+  receiptNo: v.nullable(integerField(1, LIMITS.receiptNo)),
+});
+
+const installmentPlanSchema = v.object({
+  ...envelope,
+  customerId: idField,
+  total: moneyField(1),
+  count: integerField(LIMITS.minInstallments, LIMITS.maxInstallments),
+  frequency: v.picklist(FREQUENCIES),
+  firstDue: dayField,
+  // Completion is worked out from the payments; only cancelling is a choice.
+  status: v.pipe(
+    v.picklist(['active', 'completed', 'cancelled']),
+    v.transform(status => (status === 'cancelled' ? status : 'active')),
+  ),
+});
+
+// `paidAmount` and `status` are worked out from the payments, never stored.
+const installmentSchema = v.object({
+  ...envelope,
+  planId: idField,
+  seq: integerField(0, LIMITS.maxInstallments),
+  dueDate: dayField,
+  amount: moneyField(0),
+});
+
+const templateSchema = v.object({
+  ...envelope,
+  name: textField(1, LIMITS.templateName),
+  body: textField(0, LIMITS.templateBody),
+});
+
+const activitySchema = v.object({
+  ...envelope,
+  type: v.picklist(ACTIVITY_TYPES),
+  customerId: idField,
+  refId: idField,
+  // Only the user's own text: the feed words the rest in the current language.
+  summary: textField(0, LIMITS.notes),
+  at: instantField,
+  amountBefore: v.nullish(moneyField(0), null),
+  amountAfter: v.nullish(moneyField(0), null),
+});
+
+const settingsSchema = v.object({
+  ...envelope,
+  language: v.picklist(LANGUAGES),
+  // The symbol as it is shown, such as "₺".
+  currency: textField(1, LIMITS.currency),
+  reminderLeadMinutes: integerField(0, LIMITS.reminderLeadMinutes),
+  // The server keeps the real counter; this value can only raise it.
+  nextReceiptNo: integerField(1, LIMITS.receiptNo),
+  businessName: v.nullish(textField(0, LIMITS.businessName), null),
+  businessPhone: v.nullish(textField(0, LIMITS.phone), null),
+  businessAddress: v.nullish(textField(0, LIMITS.address), null),
+  iban: v.nullish(textField(0, LIMITS.iban), null),
+  country: v.nullish(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)), 'TR'),
+  paymentTermDays: v.nullish(integerField(0, LIMITS.paymentTermDays), null),
+});
+
+/** Parents come before their children. */
+export const RECORD_SCHEMAS = {
+  settings: settingsSchema,
+  groups: groupSchema,
+  tags: tagSchema,
+  templates: templateSchema,
+  customers: customerSchema,
+  jobs: jobSchema,
+  installmentPlans: installmentPlanSchema,
+  installments: installmentSchema,
+  payments: paymentSchema,
+  activities: activitySchema,
+};
+
+export type Collection = keyof typeof RECORD_SCHEMAS;
+export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
+
+type Records = {[C in Collection]: v.InferOutput<(typeof RECORD_SCHEMAS)[C]>};
+export type RecordOf<C extends Collection> = Records[C];
+/** A record without the id, owner and timestamps that all records carry. */
+export type FieldsOf<C extends Collection> = Omit<
+  RecordOf<C>,
+  keyof typeof envelope
+>;
+export type Change<C extends Collection = Collection> = {
+  [K in C]: {collection: K; record: RecordOf<K>};
+}[C];
+
+export type Customer = RecordOf<'customers'>;
+export type Group = RecordOf<'groups'>;
+export type Tag = RecordOf<'tags'>;
+export type Job = RecordOf<'jobs'>;
+export type Payment = RecordOf<'payments'>;
+export type InstallmentPlan = RecordOf<'installmentPlans'>;
+export type Installment = RecordOf<'installments'>;
+export type Template = RecordOf<'templates'>;
+export type Activity = RecordOf<'activities'>;
+export type Settings = FieldsOf<'settings'>;
+
+export type Language = (typeof LANGUAGES)[number];
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+export type Frequency = (typeof FREQUENCIES)[number];
+export type ActivityType = (typeof ACTIVITY_TYPES)[number];
+
+export function isLive(record: RecordOf<Collection>): boolean {
+  return record.deletedAt === null;
+}
