@@ -1,3 +1,37 @@
+// Only these ship code that Node cannot run as it is. Each name here slows a
+// cold start, because Babel then reads the whole package.
+const NEED_BABEL = [
+  '@react-native',
+  '@react-native-community',
+  '@react-native-documents',
+  '@react-native-google-signin',
+  '@react-native-async-storage',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'react-native',
+  'react-native-calendars',
+  'react-native-css-interop',
+  'react-native-gesture-handler',
+  'react-native-gifted-charts',
+  'react-native-linear-gradient',
+  'react-native-reanimated',
+  'react-native-safe-area-context/jest',
+  'react-native-swipe-gestures',
+  'react-native-worklets',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev/phone'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/phone/harness/nativeViews.ts',
+  ],
+  transform: {
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
+  testTimeout: 180_000,
 };

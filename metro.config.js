@@ -1,11 +1,9 @@
-const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  // NativeWind's default of 14 would shrink every Tailwind size.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
