@@ -1,0 +1,86 @@
+import type {Due} from './debts';
+import {isLate, openDues} from './dues';
+import type {Day, Instant, Money} from './fields';
+import {sumOf} from './money';
+import type {
+  Customer,
+  Installment,
+  InstallmentPlan,
+  Job,
+  Payment,
+} from './records';
+import {searchTextOf} from './search';
+
+export type {Due};
+
+/** One customer's live records. */
+export interface LedgerRecords {
+  customer: Customer;
+  jobs: readonly Job[];
+  payments: readonly Payment[];
+  plans: readonly InstallmentPlan[];
+  installments: readonly Installment[];
+  lastRemindedAt: Instant | null;
+}
+
+/** A customer's records, with what they come to on a given day. */
+export interface Ledger extends LedgerRecords {
+  /** Negative for a credit. */
+  balance: Money;
+  /** Earliest due date first; those without one come last. */
+  dues: readonly Due[];
+  overdue: Money;
+  overdueSince: Day | null;
+  /** When the customer, or their latest job, payment or plan, was entered. */
+  lastActivityAt: Instant;
+  searchText: string;
+}
+
+export type Standing = 'overdue' | 'owes' | 'settled' | 'credit';
+
+function lastEntryAt({
+  customer,
+  jobs,
+  payments,
+  plans,
+}: LedgerRecords): Instant {
+  let latest = customer.createdAt;
+  for (const entries of [jobs, payments, plans]) {
+    for (const {createdAt} of entries) {
+      if (createdAt > latest) latest = createdAt;
+    }
+  }
+  return latest;
+}
+
+/** The order of the records makes no difference. */
+export function buildLedger(records: LedgerRecords, today: Day): Ledger {
+  const {customer, jobs, payments, plans, installments, lastRemindedAt} =
+    records;
+  const balance = sumOf(jobs) - sumOf(payments);
+  const dues = balance > 0 ? openDues(records) : [];
+  const late = dues.filter(due => isLate(due, today));
+  return {
+    customer,
+    jobs,
+    payments,
+    plans,
+    installments,
+    lastRemindedAt,
+    balance,
+    dues,
+    overdue: sumOf(late),
+    overdueSince: late[0]?.dueDate ?? null,
+    lastActivityAt: lastEntryAt(records),
+    searchText: searchTextOf(customer),
+  };
+}
+
+export function standingOf({
+  balance,
+  overdue,
+}: Pick<Ledger, 'balance' | 'overdue'>): Standing {
+  if (overdue > 0) return 'overdue';
+  if (balance === 0) return 'settled';
+  return balance > 0 ? 'owes' : 'credit';
+}

@@ -1,0 +1,72 @@
+import type {Money} from '../domain/fields';
+import {NUMBER_MARKS} from '../domain/money';
+import type {Language} from '../domain/records';
+
+export interface NumberFormatter {
+  /** ₺1,250.50 */
+  money: (amount: Money) => string;
+  /** 1,250.50, as a field shows it. */
+  amount: (amount: Money) => string;
+  /** ₺1.3K, for a chart's axis. */
+  compactMoney: (amount: Money) => string;
+  count: (count: number) => string;
+  /** 0.75 is 75%, and null a dash. */
+  percent: (ratio: number | null) => string;
+}
+
+const NO_BREAK_SPACE = '\u00a0';
+
+// Turkish "B" for a thousand reads as a billion, so the word is spelled out.
+const COMPACT_UNITS = [
+  {size: 1e11, en: 'B', tr: `${NO_BREAK_SPACE}Mr`},
+  {size: 1e8, en: 'M', tr: `${NO_BREAK_SPACE}Mn`},
+  {size: 1e5, en: 'K', tr: `${NO_BREAK_SPACE}bin`},
+];
+
+/** Works on digits: `Intl.NumberFormat` would need the amount as a float. */
+export function numberFormatter(
+  language: Language,
+  currency: string,
+): NumberFormatter {
+  const {decimal, thousands} = NUMBER_MARKS[language];
+  const currencyIsWord = /[a-zà-ž]\.?$/i.test(currency);
+
+  const grouped = (digits: string): string =>
+    digits.replace(/\B(?=(\d{3})+$)/g, thousands);
+  const signOf = (value: number): string => (value < 0 ? '-' : '');
+
+  function unsigned(amount: Money): string {
+    const digits = String(Math.abs(amount)).padStart(3, '0');
+    return grouped(digits.slice(0, -2)) + decimal + digits.slice(-2);
+  }
+
+  function compact(amount: Money): string {
+    const unit = COMPACT_UNITS.find(({size}) => amount >= size);
+    if (!unit) return unsigned(amount).replace(/[.,]00$/, '');
+    const tenths = Math.round(amount / (unit.size / 10));
+    return String(tenths / 10).replace('.', decimal) + unit[language];
+  }
+
+  function withCurrency(number: string): string {
+    if (!currencyIsWord) return currency + number;
+    return language === 'tr'
+      ? number + NO_BREAK_SPACE + currency
+      : currency + NO_BREAK_SPACE + number;
+  }
+
+  return {
+    money: amount => signOf(amount) + withCurrency(unsigned(amount)),
+    amount: amount => signOf(amount) + unsigned(amount),
+    compactMoney: amount =>
+      signOf(amount) + withCurrency(compact(Math.round(Math.abs(amount)))),
+    count: count => grouped(String(count)),
+    percent: ratio => {
+      if (ratio === null) return '—';
+      const percent = Math.round(ratio * 100);
+      const digits = grouped(String(Math.abs(percent)));
+      return (
+        signOf(percent) + (language === 'tr' ? `%${digits}` : `${digits}%`)
+      );
+    },
+  };
+}
