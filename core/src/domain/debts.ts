@@ -18,6 +18,8 @@ export interface Debt extends Due {
   /** Decides which debt is the oldest. */
   date: Day;
   createdAt: Instant;
+  /** A job of which installments have replaced some or all. */
+  inPlan?: boolean;
 }
 
 export function jobDebt({id, dueDate, amount, date, createdAt}: Job): Debt {
@@ -29,7 +31,7 @@ export function installmentDebt(installment: Installment): Debt {
   return {source: 'installment', id, dueDate, amount, date: dueDate, createdAt};
 }
 
-function settle(debt: Debt, money: Money): Money {
+export function settle(debt: Debt, money: Money): Money {
   const paid = Math.min(debt.amount, money);
   debt.amount -= paid;
   return money - paid;

@@ -18,7 +18,8 @@ interface DueRecords {
   installments: readonly Installment[];
 }
 
-function settledDebts(records: DueRecords): Debt[] {
+/** Every job and current installment, paid or not. */
+export function settledDebts(records: DueRecords): Debt[] {
   const {payments} = records;
   const jobs = records.jobs.map(jobDebt).sort(oldestFirst);
   const plan = currentPlan(records);

@@ -1,6 +1,7 @@
 import {
   type Debt,
   installmentDebt,
+  settle,
   settleInOrder,
   settleLinkedInstallments,
   settleLinkedJobs,
@@ -37,7 +38,11 @@ function replaceWithInstallments(
   schedule: readonly Installment[],
 ): Debt[] {
   const installments = schedule.map(installmentDebt);
-  const excess = settleInOrder(jobs, sumOf(installments));
+  let excess = sumOf(installments);
+  for (const job of jobs) {
+    job.inPlan = excess > 0 && job.amount > 0;
+    excess = settle(job, excess);
+  }
   settleInOrder([...installments].reverse(), excess);
   return installments;
 }
@@ -86,7 +91,8 @@ export function settleWithPlan(
   // A new job must not take the money that paid the plan off, and so reopen it.
   if (paidOff) money = settleInOrder(installments, money);
 
-  const debts = [...openJobs, ...installments].sort(oldestFirst);
-  settleInOrder(debts, money);
-  return debts;
+  if (money > 0) {
+    settleInOrder([...openJobs, ...installments].sort(oldestFirst), money);
+  }
+  return [...jobs, ...installments];
 }

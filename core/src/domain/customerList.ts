@@ -1,0 +1,122 @@
+import {agingAsOf, type AgingBucket} from './aging';
+import type {Book} from './book';
+import {CUSTOMER_SORTS, type CustomerSort, sortLedgers} from './customerSort';
+import type {Day, Id} from './fields';
+import type {Ledger} from './ledger';
+import {phoneKey} from './phoneKey';
+import {
+  type Customer,
+  type Group,
+  isLive,
+  type Language,
+  type Tag,
+} from './records';
+import {collatorFor, createMatcher} from './search';
+
+export {CUSTOMER_SORTS, type CustomerSort};
+
+export interface CustomerQuery {
+  search: string;
+  overdue: boolean;
+  /** A debt or a credit. */
+  hasBalance: boolean;
+  groupId: Id | null;
+  tagId: Id | null;
+  aging: AgingBucket | null;
+  sort: CustomerSort;
+  reversed: boolean;
+}
+
+export const DEFAULT_QUERY: CustomerQuery = {
+  search: '',
+  overdue: false,
+  hasBalance: false,
+  groupId: null,
+  tagId: null,
+  aging: null,
+  sort: 'name',
+  reversed: false,
+};
+
+export function sortByName<Named extends {name: string}>(
+  items: readonly Named[],
+  language: Language,
+): Named[] {
+  const collator = collatorFor(language);
+  return [...items].sort((a, b) => collator.compare(a.name, b.name));
+}
+
+function filterFor(
+  query: CustomerQuery,
+  today: Day,
+): (ledger: Ledger) => boolean {
+  const {search, overdue, hasBalance, groupId, tagId, aging} = query;
+  const matches = createMatcher(search);
+  const bucketOf = agingAsOf(today);
+  return ledger =>
+    (!overdue || ledger.overdue > 0) &&
+    (!hasBalance || ledger.balance !== 0) &&
+    (!groupId || ledger.customer.groupId === groupId) &&
+    (!tagId || ledger.customer.tagIds.includes(tagId)) &&
+    (!search || matches(ledger.searchText)) &&
+    (!aging || ledger.dues.some(due => bucketOf(due) === aging));
+}
+
+/** `byName` comes from `sortByName`, which is too slow for every keystroke. */
+export function listCustomers(
+  byName: readonly Customer[],
+  ledgers: Book['ledgers'],
+  today: Day,
+  query: CustomerQuery,
+): Customer[] {
+  const isListed = filterFor(query, today);
+  const listed: Ledger[] = [];
+  for (const {id} of byName) {
+    const ledger = ledgers.get(id);
+    if (ledger && isListed(ledger)) listed.push(ledger);
+  }
+  return sortLedgers(listed, today, query).map(ledger => ledger.customer);
+}
+
+/** False when no job or payment can change who is listed, or in what order. */
+export function dependsOnEntries({
+  overdue,
+  hasBalance,
+  aging,
+  sort,
+}: CustomerQuery): boolean {
+  return (
+    overdue ||
+    hasBalance ||
+    aging !== null ||
+    sort === 'balance' ||
+    sort === 'lastActivity'
+  );
+}
+
+/** A customer keeps the ids of deleted labels, so that they can come back. */
+export function labelsOf(
+  {groupId, tagIds}: Pick<Customer, 'groupId' | 'tagIds'>,
+  {records}: Pick<Book, 'records'>,
+): {group: Group | null; tags: Tag[]} {
+  const group = groupId === null ? undefined : records.groups.get(groupId);
+  return {
+    group: group && isLive(group) ? group : null,
+    tags: tagIds.flatMap(id => records.tags.get(id) ?? []).filter(isLive),
+  };
+}
+
+/** `exceptId` is the customer who is being edited. */
+export function findByPhone(
+  customers: readonly Customer[],
+  phone: string | null,
+  exceptId?: Id,
+): Customer | null {
+  const key = phoneKey(phone);
+  if (key === null) return null;
+  return (
+    customers.find(
+      customer => customer.id !== exceptId && phoneKey(customer.phone) === key,
+    ) ?? null
+  );
+}

@@ -1,0 +1,105 @@
+import type {Id, Money} from './fields';
+import type {Ledger} from './ledger';
+import {sumOf} from './money';
+import {compareText, newestFirst, oldestFirst} from './order';
+import {isWithin, type Period} from './periods';
+import type {Job, Payment} from './records';
+
+type Entries = Pick<Ledger, 'jobs' | 'payments'>;
+
+export type HistoryLine = (
+  {type: 'job'; record: Job} | {type: 'payment'; record: Payment}
+) & {
+  /** After this line. */
+  balance: Money;
+};
+
+/** Entries of every kind count, so that `billed - paid` is the change in balance. */
+export interface EntryTotals {
+  billed: Money;
+  paid: Money;
+}
+
+export interface History extends EntryTotals {
+  broughtForward: Money;
+  /** Oldest first. */
+  lines: HistoryLine[];
+  closingBalance: Money;
+}
+
+/** A job saved together with its payment comes before it. */
+function inLedgerOrder(a: HistoryLine, b: HistoryLine): number {
+  const together =
+    a.record.createdAt === b.record.createdAt &&
+    a.record.date === b.record.date;
+  return together && a.type !== b.type
+    ? compareText(a.type, b.type)
+    : oldestFirst(a.record, b.record);
+}
+
+function allLines({jobs, payments}: Entries): HistoryLine[] {
+  const lines = [
+    ...jobs.map((record): HistoryLine => ({type: 'job', record, balance: 0})),
+    ...payments.map((record): HistoryLine => ({
+      type: 'payment',
+      record,
+      balance: 0,
+    })),
+  ].sort(inLedgerOrder);
+
+  let balance = 0;
+  for (const line of lines) {
+    balance += line.type === 'job' ? line.record.amount : -line.record.amount;
+    line.balance = balance;
+  }
+  return lines;
+}
+
+export function entryTotals(
+  {jobs, payments}: Entries,
+  period: Period | null = null,
+): EntryTotals {
+  return {
+    billed: sumOf(jobs.filter(job => isWithin(job.date, period))),
+    paid: sumOf(payments.filter(payment => isWithin(payment.date, period))),
+  };
+}
+
+/** A statement's lines. With no period it is the whole history. */
+export function historyOf(
+  entries: Entries,
+  period: Period | null = null,
+): History {
+  const all = allLines(entries);
+  const earlier = period
+    ? all.filter(line => line.record.date < period.from)
+    : [];
+  const broughtForward = earlier.at(-1)?.balance ?? 0;
+  const {billed, paid} = entryTotals(entries, period);
+  return {
+    broughtForward,
+    lines: all.filter(line => isWithin(line.record.date, period)),
+    billed,
+    paid,
+    closingBalance: broughtForward + billed - paid,
+  };
+}
+
+/** What the statement shows beside that payment; null if it is not listed. */
+export function balanceAfter(entries: Entries, paymentId: Id): Money | null {
+  return (
+    allLines(entries).find(line => line.record.id === paymentId)?.balance ??
+    null
+  );
+}
+
+export function sortNewestFirst<Entry extends Job | Payment>(
+  entries: readonly Entry[],
+): Entry[] {
+  return [...entries].sort(newestFirst);
+}
+
+/** Stands on a receipt until the server gives it a number. */
+export function paymentReference({id}: Pick<Payment, 'id'>): string {
+  return id.slice(-8).toUpperCase();
+}
