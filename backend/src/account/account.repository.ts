@@ -1,0 +1,30 @@
+import type {Id} from '@ustapad/core/domain/fields';
+
+export interface NewAccount {
+  ownerId: Id;
+  email: string;
+  passwordHash: string | null;
+  googleSubject: string | null;
+  createdAt: Date;
+}
+
+export interface StoredAccount extends NewAccount {
+  resetCodeHash: string | null;
+  resetCodeExpiresAt: Date | null;
+}
+
+export type AccountKey = 'ownerId' | 'email' | 'googleSubject';
+
+export interface AccountRepository {
+  /** Adds it with an empty book. False if the email or subject is taken. */
+  add(account: NewAccount): Promise<boolean>;
+  findBy(key: AccountKey, value: string): Promise<StoredAccount | undefined>;
+  linkGoogle(ownerId: Id, googleSubject: string): Promise<void>;
+  saveResetCode(ownerId: Id, hash: string, expiresAt: Date): Promise<void>;
+  /** Clears the code. Of several callers at once, only one gets true. */
+  takeResetCode(ownerId: Id, hash: string): Promise<boolean>;
+  /** In the same step, clears the reset code and ends all other sessions. */
+  setPassword(ownerId: Id, hash: string, keptSession: Id | null): Promise<void>;
+  /** Removes the account with its sessions, book and photos. */
+  remove(ownerId: Id): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import type {ApiErrorCode} from '@ustapad/core/contract/errors';
+
+/** A refusal that the client is told about. The message never holds input. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function unauthorized(): ApiError {
+  return new ApiError(
+    'unauthorized',
+    'The access token is missing, expired or signed out.',
+  );
+}
+
+export function wrongCredentials(): ApiError {
+  return new ApiError('wrong_credentials', 'The email or password is wrong.');
+}

@@ -1,0 +1,58 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+
+import {sweeper} from './auth/sweeper';
+import {MINUTE} from './clock';
+import {drainOnClose} from './http/draining';
+import {refuseUnknownRoute, replyWithError} from './http/errorReplies';
+import {logReply} from './http/logging';
+import {panelRoutes} from './http/panel.routes';
+import {securityHeaders} from './http/securityHeaders';
+import {apiRoutes} from './routes';
+import {createServices, type ServiceOptions} from './services';
+
+export interface AppOptions extends ServiceOptions {
+  logger?: FastifyBaseLogger;
+  /** Addresses or ranges whose `X-Forwarded-*` headers are believed. */
+  trustedProxies?: string[];
+  /** The absolute path of the built web panel. */
+  panelFolder?: string;
+}
+
+export function buildApp(options: AppOptions): FastifyInstance {
+  const {store, panelFolder} = options;
+  const services = createServices(options);
+  const app = Fastify({
+    loggerInstance: options.logger,
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: options.trustedProxies,
+    bodyLimit: 16 * 1024,
+    requestTimeout: 5 * MINUTE,
+    return503OnClosing: false,
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    frameworkErrors: replyWithError,
+  });
+
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(refuseUnknownRoute);
+  app.addHook('onResponse', logReply);
+  drainOnClose(app);
+  app.register(helmet, securityHeaders(services.google.webClientId !== null));
+  app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    threshold: 1400,
+    zlibOptions: {level: 1, chunkSize: 64 * 1024},
+  });
+
+  app.register(apiRoutes, {services, store});
+  if (panelFolder) app.register(panelRoutes, {folder: panelFolder});
+  app.register(sweeper, services);
+  return app;
+}

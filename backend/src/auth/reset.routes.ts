@@ -1,0 +1,40 @@
+import {
+  resetConfirmRequestSchema,
+  resetRequestSchema,
+} from '@ustapad/core/contract/auth';
+import {LANGUAGES, type Language} from '@ustapad/core/domain/records';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+
+import {backgroundWork} from '../http/backgroundWork';
+import {parseInput} from '../http/parseInput';
+import type {Services} from '../services';
+import {limitByAddress} from './guards';
+
+function preferredLanguage({headers}: FastifyRequest): Language {
+  const preferred = headers['accept-language']?.slice(0, 2).toLowerCase();
+  return LANGUAGES.find(language => language === preferred) ?? 'en';
+}
+
+export async function resetRoutes(
+  app: FastifyInstance,
+  {reset, limiter}: Services,
+): Promise<void> {
+  const inBackground = backgroundWork(app);
+  app.addHook('onRequest', limitByAddress(limiter, 'signInsPerAddress'));
+
+  app.post('/auth/reset', async (request, reply) => {
+    const {email, language} = parseInput(resetRequestSchema, request.body);
+    await reset.admit(email);
+    // Waiting for the mail would show which addresses have an account.
+    inBackground('Sending a reset code', () =>
+      reset.mailCode(email, language ?? preferredLanguage(request)),
+    );
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset/confirm', async (request, reply) => {
+    const body = parseInput(resetConfirmRequestSchema, request.body);
+    await reset.confirm(body.email, body.code, body.password);
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,76 @@
+import {randomInt} from 'node:crypto';
+
+import {RESET_CODE_DIGITS} from '@ustapad/core/contract/auth';
+import type {Language} from '@ustapad/core/domain/records';
+
+import {ApiError} from '../apiError';
+import {MINUTE, type Clock} from '../clock';
+import type {Mailer} from '../mail/mailer';
+import {resetMail} from '../mail/resetMail';
+import type {Store} from '../store';
+import type {PasswordHasher} from './passwords';
+import type {RateLimiter} from './rateLimiter';
+import type {Secret} from './secret';
+
+export const RESET_CODE_MINUTES = 30;
+
+function randomCode(): string {
+  const code = randomInt(10 ** RESET_CODE_DIGITS);
+  return String(code).padStart(RESET_CODE_DIGITS, '0');
+}
+
+function invalidCode(): ApiError {
+  return new ApiError('invalid_reset_code', 'The code is wrong or expired.');
+}
+
+export class ResetService {
+  constructor(
+    private readonly store: Store,
+    private readonly mailer: Mailer,
+    private readonly passwords: PasswordHasher,
+    private readonly limiter: RateLimiter,
+    private readonly secret: Secret,
+    private readonly now: Clock,
+  ) {}
+
+  /** The part of a request that is the same for an unknown address. */
+  async admit(email: string): Promise<void> {
+    await this.limiter.count('resetMailsPerEmail', email);
+    await this.limiter.forget('codeGuessesPerEmail', email);
+  }
+
+  async mailCode(email: string, language: Language): Promise<void> {
+    const account = await this.store.accounts.findBy('email', email);
+    if (!account) return;
+
+    const code = randomCode();
+    await this.store.accounts.saveResetCode(
+      account.ownerId,
+      this.hashCode(email, code),
+      new Date(this.now() + RESET_CODE_MINUTES * MINUTE),
+    );
+    const mail = resetMail(language, code, RESET_CODE_MINUTES);
+    await this.mailer.send({to: email, ...mail});
+  }
+
+  async confirm(email: string, code: string, password: string): Promise<void> {
+    const {accounts, wakeups} = this.store;
+    await this.limiter.count('codeGuessesPerEmail', email);
+    const account = await accounts.findBy('email', email);
+    const codeHash = this.hashCode(email, code);
+    if (account?.resetCodeHash !== codeHash) throw invalidCode();
+    if (Number(account.resetCodeExpiresAt) <= this.now()) throw invalidCode();
+
+    const {ownerId} = account;
+    const passwordHash = await this.passwords.hash(password);
+    if (!(await accounts.takeResetCode(ownerId, codeHash))) throw invalidCode();
+    await accounts.setPassword(ownerId, passwordHash, null);
+    wakeups.announce(ownerId);
+    await this.limiter.forget('passwordGuessesPerEmail', email);
+  }
+
+  // Keyed, since a plain hash of eight digits is quickly reversed.
+  private hashCode(email: string, code: string): string {
+    return this.secret.digest('reset code', `${email}:${code}`);
+  }
+}

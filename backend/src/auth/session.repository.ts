@@ -1,0 +1,32 @@
+import type {Id} from '@ustapad/core/domain/fields';
+
+/** One signed-in device of one account. */
+export interface Caller {
+  ownerId: Id;
+  sessionId: Id;
+}
+
+export interface Rotation {
+  tokenHash: string;
+  previousTokenHash: string;
+  lastSeenAt: Date;
+}
+
+export interface StoredSession extends Caller {
+  deviceName: string;
+  tokenHash: string;
+  previousTokenHash: string | null;
+  signedInAt: Date;
+  lastSeenAt: Date;
+}
+
+export interface SessionRepository {
+  add(session: StoredSession): Promise<void>;
+  find(caller: Caller): Promise<StoredSession | undefined>;
+  list(ownerId: Id): Promise<StoredSession[]>;
+  /** Does nothing unless `previousTokenHash` is still the current hash. */
+  rotate(caller: Caller, rotation: Rotation): Promise<void>;
+  /** False if there was no such session. */
+  remove(caller: Caller): Promise<boolean>;
+  removeUnseenSince(time: Date): Promise<void>;
+}

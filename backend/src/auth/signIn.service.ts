@@ -1,0 +1,76 @@
+import {randomUUID} from 'node:crypto';
+
+import type {
+  AccountRepository,
+  NewAccount,
+} from '../account/account.repository';
+import {ApiError, wrongCredentials} from '../apiError';
+import type {Clock} from '../clock';
+import type {GoogleIdentity, GoogleVerifier} from './google';
+import type {PasswordHasher} from './passwords';
+import type {RateLimiter} from './rateLimiter';
+
+/** Each way of signing in gives the account that it proves, or refuses. */
+export class SignInService {
+  constructor(
+    private readonly accounts: AccountRepository,
+    private readonly passwords: PasswordHasher,
+    private readonly google: GoogleVerifier,
+    private readonly limiter: RateLimiter,
+    private readonly now: Clock,
+  ) {}
+
+  async register(email: string, password: string): Promise<NewAccount> {
+    const passwordHash = await this.passwords.hash(password);
+    const account = {...this.blankAccount(email), passwordHash};
+    if (!(await this.accounts.add(account))) {
+      throw new ApiError('email_taken', 'This email has an account.');
+    }
+    return account;
+  }
+
+  async withPassword(email: string, password: string): Promise<NewAccount> {
+    await this.limiter.count('passwordGuessesPerEmail', email);
+    const account = await this.accounts.findBy('email', email);
+    const hash = account?.passwordHash ?? null;
+    const isRight = await this.passwords.verify(hash, password);
+    if (!account || !isRight) throw wrongCredentials();
+    await this.limiter.forget('passwordGuessesPerEmail', email);
+    return account;
+  }
+
+  async withGoogle(idToken: string, password?: string): Promise<NewAccount> {
+    const identity = await this.google.verify(idToken);
+    const {email, sub: googleSubject} = identity;
+    // Adds nothing if the subject or the email already has an account.
+    await this.accounts.add({...this.blankAccount(email), googleSubject});
+    const account = await this.accounts.findBy('googleSubject', googleSubject);
+    return account ?? this.linkGoogle(identity, password);
+  }
+
+  /** Registering proves no address: the account may be a stranger's. */
+  private async linkGoogle(
+    {email, sub}: GoogleIdentity,
+    password?: string,
+  ): Promise<NewAccount> {
+    if (password === undefined) {
+      throw new ApiError(
+        'google_needs_password',
+        'This email has an account. Send its password with the token.',
+      );
+    }
+    const account = await this.withPassword(email, password);
+    await this.accounts.linkGoogle(account.ownerId, sub);
+    return account;
+  }
+
+  private blankAccount(email: string): NewAccount {
+    return {
+      ownerId: randomUUID(),
+      email,
+      passwordHash: null,
+      googleSubject: null,
+      createdAt: new Date(this.now()),
+    };
+  }
+}

@@ -1,0 +1,40 @@
+import {ERROR_STATUS, type ErrorReply} from '@ustapad/core/contract/errors';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+import {ApiError} from '../apiError';
+import {isOutage} from '../database/outage';
+
+type Failure = Error & Partial<Pick<FastifyError, 'statusCode'>>;
+
+function asApiError(error: Failure): ApiError {
+  if (error instanceof ApiError) return error;
+  const {statusCode = 500} = error;
+  if (statusCode === 413) {
+    return new ApiError('too_large', 'The request is too large.');
+  }
+  if (statusCode < 500) {
+    return new ApiError('invalid_request', 'The request cannot be read.');
+  }
+  return isOutage(error)
+    ? new ApiError('unavailable', 'The database cannot be reached.')
+    : new ApiError('server_error', 'The server failed.');
+}
+
+export function replyWithError(
+  error: Failure,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const {code, message, retryAfterSeconds} = asApiError(error);
+  const status = ERROR_STATUS[code];
+  if (status >= 500) request.log.error({err: error}, message);
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  reply
+    .code(status)
+    .header('cache-control', 'no-store')
+    .send({code, message} satisfies ErrorReply);
+}
+
+export function refuseUnknownRoute(): never {
+  throw new ApiError('not_found', 'There is no such route.');
+}

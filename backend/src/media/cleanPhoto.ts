@@ -1,0 +1,50 @@
+import {LIMITS} from '@ustapad/core/domain/limits';
+import sharp from 'sharp';
+
+import {ApiError} from '../apiError';
+import {workQueue} from '../workQueue';
+
+const FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+const MAX_MEGAPIXELS = 25;
+
+const inTurn = workQueue({running: 1, waiting: 32});
+
+// No photo is read twice, so the cache would only hold memory.
+sharp.cache(false);
+
+function notAnImage(): ApiError {
+  return new ApiError('not_an_image', 'Send a JPEG, PNG, WebP or GIF image.');
+}
+
+async function checkHeader(upload: Buffer): Promise<void> {
+  const image = sharp(upload, {limitInputPixels: false});
+  const {format, width, height} = await image.metadata();
+  if (!FORMATS.includes(format)) throw notAnImage();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    const message = `A photo may have ${MAX_MEGAPIXELS} megapixels at most.`;
+    throw new ApiError('photo_too_large', message);
+  }
+}
+
+function redraw(upload: Buffer): Promise<Buffer> {
+  const side = LIMITS.photoPixels;
+  // Some phones write JPEGs that decode with a harmless warning.
+  return sharp(upload, {failOn: 'error'})
+    .autoOrient()
+    .resize(side, side, {fit: 'inside', withoutEnlargement: true})
+    .flatten({background: 'white'})
+    .jpeg({quality: 80})
+    .toBuffer();
+}
+
+/** An upright JPEG within the size limit, with no location or other metadata. */
+export function cleanPhoto(upload: Buffer): Promise<Buffer> {
+  return inTurn(async () => {
+    try {
+      await checkHeader(upload);
+      return await redraw(upload);
+    } catch (error) {
+      throw error instanceof ApiError ? error : notAnImage();
+    }
+  });
+}

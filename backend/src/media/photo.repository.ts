@@ -1,0 +1,31 @@
+import type {Id} from '@ustapad/core/domain/fields';
+
+export interface Photo {
+  key: string;
+  jpeg: Buffer;
+  uploadedAt: Date;
+}
+
+export interface PhotoEntry {
+  key: string;
+  bytes: number;
+  uploadedAt: Date;
+}
+
+export interface LockedAlbum {
+  usedBytes: number;
+  has(key: string): Promise<boolean>;
+  /** The photos that no live job names. */
+  listUnused(): Promise<PhotoEntry[]>;
+  remove(keys: string[]): Promise<void>;
+  add(photo: Photo, usedBytesAfter: number): Promise<void>;
+}
+
+export interface PhotoRepository {
+  find(ownerId: Id, key: string): Promise<Buffer | undefined>;
+  /** One transaction under the book's lock. False if the account is gone. */
+  withLock(
+    ownerId: Id,
+    work: (album: LockedAlbum) => Promise<void>,
+  ): Promise<boolean>;
+}

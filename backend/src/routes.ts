@@ -1,0 +1,38 @@
+import type {FastifyInstance} from 'fastify';
+
+import {accountRoutes} from './account/account.routes';
+import {authRoutes} from './auth/auth.routes';
+import {identifyCaller} from './auth/guards';
+import {resetRoutes} from './auth/reset.routes';
+import {mediaRoutes} from './media/media.routes';
+import type {Services} from './services';
+import type {Store} from './store';
+import {syncRoutes} from './sync/sync.routes';
+
+async function ownerRoutes(
+  app: FastifyInstance,
+  services: Services,
+): Promise<void> {
+  app.decorateRequest('caller');
+  app.addHook('onRequest', identifyCaller(services.accessTokens));
+  app.register(accountRoutes, services);
+  app.register(syncRoutes, services);
+  app.register(mediaRoutes, services);
+}
+
+export async function apiRoutes(
+  app: FastifyInstance,
+  {services, store}: {services: Services; store: Store},
+): Promise<void> {
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
+  app.get('/health', async () => {
+    await store.ping();
+    return {status: 'ok'};
+  });
+  app.register(authRoutes, services);
+  app.register(resetRoutes, services);
+  app.register(ownerRoutes, services);
+}

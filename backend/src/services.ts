@@ -1,0 +1,77 @@
+import {LIMITS} from '@ustapad/core/domain/limits';
+
+import {AccountService} from './account/account.service';
+import {AccessTokens} from './auth/accessTokens';
+import {GoogleVerifier, type GoogleSettings} from './auth/google';
+import type {PasswordHasher} from './auth/passwords';
+import {RATE_LIMITS, RateLimiter, type RateLimits} from './auth/rateLimiter';
+import {ResetService} from './auth/reset.service';
+import {Secret} from './auth/secret';
+import {SessionService} from './auth/session.service';
+import {SignInService} from './auth/signIn.service';
+import type {Clock} from './clock';
+import type {Mailer} from './mail/mailer';
+import {GB, PHOTO_QUOTA_GB, PhotoService} from './media/photo.service';
+import type {Store} from './store';
+import type {PageLimits} from './sync/book.repository';
+import {PAGE_LIMITS, PullService} from './sync/pull.service';
+import {PushService} from './sync/push.service';
+import {ReceiptService} from './sync/receipt.service';
+
+export interface Limits extends RateLimits {
+  accountRecords: number;
+  accountPhotoBytes: number;
+  page: PageLimits;
+}
+
+export const DEFAULT_LIMITS: Limits = {
+  ...RATE_LIMITS,
+  accountRecords: LIMITS.accountRecords,
+  accountPhotoBytes: PHOTO_QUOTA_GB * GB,
+  page: PAGE_LIMITS,
+};
+
+export interface ServiceOptions {
+  store: Store;
+  mailer: Mailer;
+  passwords: PasswordHasher;
+  google: GoogleSettings;
+  sessionSecret: string;
+  limits: Limits;
+  now: Clock;
+}
+
+export interface Services {
+  accessTokens: AccessTokens;
+  google: GoogleVerifier;
+  limiter: RateLimiter;
+  sessions: SessionService;
+  signIn: SignInService;
+  reset: ResetService;
+  account: AccountService;
+  pulls: PullService;
+  pushes: PushService;
+  receipts: ReceiptService;
+  photos: PhotoService;
+}
+
+export function createServices(options: ServiceOptions): Services {
+  const {store, mailer, passwords, limits, now} = options;
+  const secret = new Secret(options.sessionSecret);
+  const accessTokens = new AccessTokens(secret, now);
+  const google = new GoogleVerifier(options.google, now);
+  const limiter = new RateLimiter(store.attempts, limits, secret, now);
+  return {
+    accessTokens,
+    google,
+    limiter,
+    sessions: new SessionService(store, accessTokens, secret, now),
+    signIn: new SignInService(store.accounts, passwords, google, limiter, now),
+    reset: new ResetService(store, mailer, passwords, limiter, secret, now),
+    account: new AccountService(store, passwords, google, limiter),
+    pulls: new PullService(store, limits.page, now),
+    pushes: new PushService(store, limits.accountRecords, now),
+    receipts: new ReceiptService(store, now),
+    photos: new PhotoService(store.photos, limits.accountPhotoBytes, now),
+  };
+}

@@ -1,0 +1,18 @@
+import type {AccountRepository} from './account/account.repository';
+import type {AttemptRepository} from './auth/attempt.repository';
+import type {SessionRepository} from './auth/session.repository';
+import type {PhotoRepository} from './media/photo.repository';
+import type {BookRepository} from './sync/book.repository';
+import type {Wakeups} from './sync/wakeups';
+
+/** All of the server's state. Repositories keep it; services hold the rules. */
+export interface Store {
+  accounts: AccountRepository;
+  sessions: SessionRepository;
+  attempts: AttemptRepository;
+  books: BookRepository;
+  photos: PhotoRepository;
+  wakeups: Wakeups;
+  /** Rejects while the store cannot be reached. */
+  ping(): Promise<void>;
+}

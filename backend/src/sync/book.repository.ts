@@ -1,0 +1,73 @@
+import type {Id, Instant} from '@ustapad/core/domain/fields';
+import type {Change, Collection} from '@ustapad/core/domain/records';
+
+import type {Caller} from '../auth/session.repository';
+
+export interface Counters {
+  cursor: number;
+  recordCount: number;
+  nextReceiptNo: number;
+}
+
+export interface RecordKey {
+  collection: Collection;
+  id: Id;
+}
+
+export interface Version extends RecordKey {
+  updatedAt: Instant;
+  /** Null for all but numbered payments. */
+  receiptNo: number | null;
+}
+
+/** A receipt number for a stored payment, which otherwise stays as it is. */
+export interface Numbering {
+  id: Id;
+  receiptNo: number;
+}
+
+export type AtCursor<Item> = Item & {cursor: number};
+
+export interface BookWrite {
+  changes: AtCursor<Change>[];
+  numberings: AtCursor<Numbering>[];
+  counters: Counters;
+}
+
+export interface LockedBook {
+  counters: Counters;
+  epoch: string;
+  findVersions(keys: RecordKey[]): Promise<Version[]>;
+  findTakenReceiptNos(receiptNos: number[]): Promise<number[]>;
+  write(write: BookWrite): Promise<void>;
+}
+
+export interface PageLimits {
+  records: number;
+  /** The record that reaches this size is the page's last. */
+  bytes: number;
+}
+
+export interface Page {
+  /** A JSON array of changes in cursor order, sent on without being parsed. */
+  changesJson: string;
+  /** Null when the page is empty. */
+  lastCursor: number | null;
+  bookCursor: number;
+  epoch: string;
+}
+
+/** To save a round trip, both calls give undefined for a signed-out caller. */
+export interface BookRepository {
+  /** Reads the session, the counters and the records from one snapshot. */
+  readPage(
+    caller: Caller,
+    since: number,
+    limits: PageLimits,
+  ): Promise<Page | undefined>;
+  /** One transaction, during which no other writes to this book. */
+  withLock<Result extends object>(
+    caller: Caller,
+    work: (book: LockedBook) => Promise<Result>,
+  ): Promise<Result | undefined>;
+}

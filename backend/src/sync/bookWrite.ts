@@ -1,0 +1,23 @@
+import type {Change} from '@ustapad/core/domain/records';
+
+import type {BookWrite, Counters, Numbering} from './book.repository';
+
+export interface Edits {
+  changes: Change[];
+  numberings: Numbering[];
+  counters: Counters;
+}
+
+/**
+ * Gives each edit a cursor value of its own. They start from the clock, so that
+ * a restored database never repeats a value that a device has seen.
+ */
+export function assignCursors(edits: Edits, now: number): BookWrite {
+  let cursor = Math.max(edits.counters.cursor, now);
+  const changes = edits.changes.map(item => ({...item, cursor: ++cursor}));
+  const numberings = edits.numberings.map(item => ({
+    ...item,
+    cursor: ++cursor,
+  }));
+  return {changes, numberings, counters: {...edits.counters, cursor}};
+}

@@ -1,0 +1,88 @@
+import type {Caller} from '@ustapad/backend/auth/session.repository';
+import type {
+  AtCursor,
+  BookRepository,
+  BookWrite,
+  LockedBook,
+  Page,
+  PageLimits,
+} from '@ustapad/backend/sync/book.repository';
+import {keyOf, nameOf} from '@ustapad/backend/sync/lastWriteWins';
+import {receiptNoOf} from '@ustapad/backend/sync/receiptNumbers';
+import type {Change} from '@ustapad/core/domain/records';
+
+import {inTurn, type Owner, type Owners} from './state';
+
+function readPage(owner: Owner, since: number, limits: PageLimits): Page {
+  const changes: string[] = [];
+  let bytes = 0;
+  let lastCursor = null;
+  for (const {collection, record, cursor} of owner.records.values()) {
+    if (cursor <= since) continue;
+    if (changes.length >= limits.records || bytes >= limits.bytes) break;
+    const {ownerId} = owner.account;
+    const json = JSON.stringify({collection, record: {...record, ownerId}});
+    changes.push(json);
+    bytes += Buffer.byteLength(json);
+    lastCursor = cursor;
+  }
+  return {
+    changesJson: `[${changes.join()}]`,
+    lastCursor,
+    bookCursor: owner.counters.cursor,
+    epoch: owner.epoch,
+  };
+}
+
+function putLast({records}: Owner, change: AtCursor<Change>): void {
+  const name = nameOf(keyOf(change));
+  records.delete(name);
+  records.set(name, change);
+}
+
+function write(owner: Owner, {changes, numberings, counters}: BookWrite): void {
+  changes.forEach(change => putLast(owner, change));
+  for (const {id, receiptNo, cursor} of numberings) {
+    const stored = owner.records.get(nameOf({collection: 'payments', id}));
+    if (stored?.collection !== 'payments') continue;
+    putLast(owner, {...stored, record: {...stored.record, receiptNo}, cursor});
+  }
+  owner.counters = counters;
+}
+
+function lockedBook(owner: Owner): LockedBook {
+  return {
+    counters: owner.counters,
+    epoch: owner.epoch,
+    findVersions: async keys =>
+      keys.flatMap(key => {
+        const stored = owner.records.get(nameOf(key));
+        if (!stored) return [];
+        const {updatedAt} = stored.record;
+        return {...key, updatedAt, receiptNo: receiptNoOf(stored)};
+      }),
+    async findTakenReceiptNos(receiptNos) {
+      const taken = new Set([...owner.records.values()].map(receiptNoOf));
+      return receiptNos.filter(receiptNo => taken.has(receiptNo));
+    },
+    write: async edits => write(owner, edits),
+  };
+}
+
+export function memoryBooks(owners: Owners): BookRepository {
+  function signedIn({ownerId, sessionId}: Caller): Owner | undefined {
+    const owner = owners.get(ownerId);
+    return owner?.sessions.has(sessionId) ? owner : undefined;
+  }
+
+  return {
+    async readPage(caller, since, limits) {
+      const owner = signedIn(caller);
+      return owner && readPage(owner, since, limits);
+    },
+    async withLock(caller, work) {
+      const owner = signedIn(caller);
+      return owner && inTurn(owner, () => work(lockedBook(owner)));
+    },
+  };
+}

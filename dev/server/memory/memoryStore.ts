@@ -1,0 +1,63 @@
+import {randomUUID} from 'node:crypto';
+
+import type {Store} from '@ustapad/backend/store';
+import {RECEIPT_GAP_AFTER_RESTORE} from '@ustapad/backend/sync/receiptNumbers';
+import {Wakeups} from '@ustapad/backend/sync/wakeups';
+
+import {memoryAccounts} from './accounts';
+import {memoryAttempts} from './attempts';
+import {memoryBooks} from './books';
+import {memoryPhotos} from './photos';
+import {memorySessions} from './sessions';
+import type {Owner, Owners} from './state';
+
+export interface MemoryStore extends Store {
+  /** Stands in for `pg_dump`. */
+  dump(): Owner[];
+  /** Stands in for restoring a dump and starting the server on it. */
+  restore(dump: Owner[]): void;
+}
+
+function copyOf(owner: Owner): Owner {
+  return {
+    ...owner,
+    sessions: new Map(owner.sessions),
+    records: new Map(owner.records),
+    photos: new Map(owner.photos),
+  };
+}
+
+function inNewEpoch(owner: Owner): Owner {
+  const {cursor, recordCount, nextReceiptNo} = owner.counters;
+  return {
+    ...copyOf(owner),
+    epoch: randomUUID(),
+    counters: {
+      cursor: cursor + 1,
+      recordCount,
+      nextReceiptNo: nextReceiptNo + RECEIPT_GAP_AFTER_RESTORE,
+    },
+  };
+}
+
+export function createMemoryStore(): MemoryStore {
+  const owners: Owners = new Map();
+  const wakeups = new Wakeups();
+  return {
+    accounts: memoryAccounts(owners),
+    sessions: memorySessions(owners),
+    attempts: memoryAttempts(),
+    books: memoryBooks(owners),
+    photos: memoryPhotos(owners),
+    wakeups,
+    ping: () => Promise.resolve(),
+    dump: () => [...owners.values()].map(copyOf),
+    restore(dump) {
+      owners.clear();
+      dump.forEach(owner =>
+        owners.set(owner.account.ownerId, inNewEpoch(owner)),
+      );
+      wakeups.wakeAll();
+    },
+  };
+}

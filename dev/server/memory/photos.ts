@@ -1,0 +1,44 @@
+import type {
+  LockedAlbum,
+  PhotoRepository,
+} from '@ustapad/backend/media/photo.repository';
+import {isLive} from '@ustapad/core/domain/records';
+
+import {inTurn, type Owner, type Owners} from './state';
+
+function keysInUse({records}: Owner): Set<string> {
+  return new Set(
+    [...records.values()].flatMap(({collection, record}) =>
+      collection === 'jobs' && isLive(record) ? record.photoKeys : [],
+    ),
+  );
+}
+
+function lockedAlbum(owner: Owner): LockedAlbum {
+  return {
+    usedBytes: owner.photoBytes,
+    has: async key => owner.photos.has(key),
+    async listUnused() {
+      const inUse = keysInUse(owner);
+      return [...owner.photos.values()]
+        .filter(photo => !inUse.has(photo.key))
+        .map(({jpeg, ...entry}) => ({...entry, bytes: jpeg.length}));
+    },
+    remove: async keys => keys.forEach(key => owner.photos.delete(key)),
+    async add(photo, usedBytesAfter) {
+      owner.photos.set(photo.key, photo);
+      owner.photoBytes = usedBytesAfter;
+    },
+  };
+}
+
+export function memoryPhotos(owners: Owners): PhotoRepository {
+  return {
+    find: async (ownerId, key) => owners.get(ownerId)?.photos.get(key)?.jpeg,
+    async withLock(ownerId, work) {
+      const owner = owners.get(ownerId);
+      if (owner) await inTurn(owner, () => work(lockedAlbum(owner)));
+      return owner !== undefined;
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type {SessionRepository} from '@ustapad/backend/auth/session.repository';
+
+import type {Owners} from './state';
+
+export function memorySessions(owners: Owners): SessionRepository {
+  return {
+    async add(session) {
+      owners.get(session.ownerId)?.sessions.set(session.sessionId, session);
+    },
+    find: async ({ownerId, sessionId}) =>
+      owners.get(ownerId)?.sessions.get(sessionId),
+    list: async ownerId => [...(owners.get(ownerId)?.sessions.values() ?? [])],
+    async rotate({ownerId, sessionId}, rotation) {
+      const sessions = owners.get(ownerId)?.sessions;
+      const session = sessions?.get(sessionId);
+      if (session?.tokenHash === rotation.previousTokenHash) {
+        sessions?.set(sessionId, {...session, ...rotation});
+      }
+    },
+    remove: async ({ownerId, sessionId}) =>
+      owners.get(ownerId)?.sessions.delete(sessionId) ?? false,
+    async removeUnseenSince(time) {
+      for (const {sessions} of owners.values()) {
+        for (const {sessionId, lastSeenAt} of sessions.values()) {
+          if (lastSeenAt < time) sessions.delete(sessionId);
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type {StoredAccount} from '@ustapad/backend/account/account.repository';
+import type {StoredSession} from '@ustapad/backend/auth/session.repository';
+import type {Photo} from '@ustapad/backend/media/photo.repository';
+import type {AtCursor, Counters} from '@ustapad/backend/sync/book.repository';
+import type {Id} from '@ustapad/core/domain/fields';
+import type {Change} from '@ustapad/core/domain/records';
+
+/** Everything that the in-memory store holds of one account. */
+export interface Owner {
+  account: StoredAccount;
+  sessions: Map<Id, StoredSession>;
+  counters: Counters;
+  epoch: string;
+  /** By collection and id, in cursor order. */
+  records: Map<string, AtCursor<Change>>;
+  photos: Map<string, Photo>;
+  photoBytes: number;
+}
+
+export type Owners = Map<Id, Owner>;
+
+const lastTurns = new WeakMap<Owner, Promise<unknown>>();
+
+/** Stands in for the lock on the book's row. */
+export function inTurn<Result>(
+  owner: Owner,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  const turn = Promise.resolve(lastTurns.get(owner)).then(work, work);
+  lastTurns.set(owner, turn);
+  return turn;
+}

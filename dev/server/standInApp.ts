@@ -1,0 +1,64 @@
+import {buildApp, type AppOptions} from '@ustapad/backend/app';
+import type {PasswordHasher} from '@ustapad/backend/auth/passwords';
+import {MINUTE} from '@ustapad/backend/clock';
+import type {Mail} from '@ustapad/backend/mail/mailer';
+import {DEFAULT_LIMITS, type Limits} from '@ustapad/backend/services';
+import type {FastifyInstance} from 'fastify';
+
+import {localGoogle, signGoogleToken, type GoogleClaims} from './localGoogle';
+import {createMemoryStore} from './memory/memoryStore';
+
+export const DEV_SESSION_SECRET = 'kD3v9xQm7Lw2Zp8Rt5Yb1Nc6Hf4Js0GaUeVoXiTq';
+
+export interface StandInAppOptions extends Partial<
+  Omit<AppOptions, 'limits' | 'mailer'>
+> {
+  limits?: Partial<Limits>;
+  onMail?(mail: Mail): void;
+}
+
+export interface StandInApp {
+  app: FastifyInstance;
+  /** Every mail sent so far, oldest first. */
+  mails: Mail[];
+  signGoogleToken(claims: GoogleClaims): Promise<string>;
+}
+
+const instantHasher: PasswordHasher = {
+  hash: async password => `plain:${password}`,
+  verify: async (hash, password) => hash === `plain:${password}`,
+};
+
+// Every test's devices call from the one loopback address.
+const UNLIMITED = {max: Infinity, windowMs: MINUTE};
+
+/** The real app with stand-ins handed in, and no socket: use `app.inject`. */
+export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
+  const {now = () => Date.now(), limits, onMail} = options;
+  const mails: Mail[] = [];
+  const app = buildApp({
+    ...options,
+    now,
+    store: options.store ?? createMemoryStore(),
+    passwords: options.passwords ?? instantHasher,
+    google: options.google ?? localGoogle,
+    sessionSecret: options.sessionSecret ?? DEV_SESSION_SECRET,
+    limits: {
+      ...DEFAULT_LIMITS,
+      signInsPerAddress: UNLIMITED,
+      refreshesPerAddress: UNLIMITED,
+      ...limits,
+    },
+    mailer: {
+      async send(mail) {
+        mails.push(mail);
+        onMail?.(mail);
+      },
+    },
+  });
+  return {
+    app,
+    mails,
+    signGoogleToken: claims => signGoogleToken(claims, now()),
+  };
+}
