@@ -1,0 +1,24 @@
+import type {ApiErrorCode} from '../contract/errors';
+import type {RefusalCode} from '../contract/sync';
+
+/** Each code has a sentence under `errors` in the translations. */
+export type ErrorCode =
+  | ApiErrorCode
+  | RefusalCode
+  | 'offline'
+  | 'storage_failed'
+  | 'book_not_ready'
+  | 'unexpected';
+
+export class AppError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, cause?: unknown) {
+    super(code, {cause});
+    this.code = code;
+  }
+}
+
+export function codeOf(error: unknown): ErrorCode {
+  return error instanceof AppError ? error.code : 'unexpected';
+}

@@ -1,0 +1,90 @@
+import type {Id, Money} from '../../domain/fields';
+import type {FieldsOf, Job, Payment} from '../../domain/records';
+import {translatorFor} from '../../i18n/i18n';
+import type {Edit} from '../book/Edit';
+import type {LocalBook} from '../book/LocalBook';
+
+export type JobFields = FieldsOf<'jobs'>;
+export type PaymentFields = Omit<FieldsOf<'payments'>, 'receiptNo'>;
+
+/** Adds the job, or corrects the one with this id. Saving twice saves once. */
+export function saveJob(
+  book: LocalBook,
+  id: Id,
+  fields: JobFields,
+): Promise<void> {
+  return book.save(edit => {
+    const before = edit.find('jobs', id);
+    const job = edit.save('jobs', id, fields);
+    if (job) logEntry(edit, before ? 'edited' : 'added', job, before?.amount);
+  });
+}
+
+/** Adds the payment, or corrects the one with this id. Saving twice saves once. */
+export function savePayment(
+  book: LocalBook,
+  id: Id,
+  fields: PaymentFields,
+): Promise<void> {
+  return book.save(edit => {
+    const before = edit.find('payments', id);
+    const payment = edit.save('payments', id, {
+      ...fields,
+      receiptNo: before?.receiptNo ?? null,
+    });
+    if (payment)
+      logEntry(edit, before ? 'edited' : 'added', payment, before?.amount);
+  });
+}
+
+/** Carries a debt over from the notebook, or a credit if `balance` is negative. */
+export function addOpeningBalance(
+  edit: Edit,
+  customerId: Id,
+  balance: Money,
+): void {
+  if (balance === 0) return;
+  const {today, settings} = edit.book;
+  const opening = {
+    customerId,
+    kind: 'opening',
+    date: today,
+    amount: Math.abs(balance),
+  } as const;
+  const entry =
+    balance > 0
+      ? edit.create('jobs', {
+          ...opening,
+          description: translatorFor(settings.language)(
+            'terms.jobKind.opening',
+          ),
+          notes: null,
+          dueDate: null,
+          photoKeys: [],
+        })
+      : edit.create('payments', {
+          ...opening,
+          method: 'other',
+          jobId: null,
+          installmentId: null,
+          note: null,
+          receiptNo: null,
+        });
+  logEntry(edit, 'added', entry);
+}
+
+export function logEntry(
+  edit: Edit,
+  event: 'added' | 'edited' | 'deleted' | 'restored',
+  entry: Job | Payment,
+  amountBefore: Money | null = null,
+): void {
+  const isJob = 'description' in entry;
+  edit.log(isJob ? `job_${event}` : `payment_${event}`, {
+    customerId: entry.customerId,
+    refId: entry.id,
+    summary: isJob && entry.kind === 'work' ? entry.description : '',
+    amountBefore,
+    amountAfter: event === 'deleted' ? null : entry.amount,
+  });
+}

@@ -1,0 +1,67 @@
+import type {AuthOptionsReply, SessionReply} from '../../contract/auth';
+import type {Language} from '../../domain/records';
+import type {Platform} from '../platform';
+import {send} from './http';
+
+export interface Login {
+  email: string;
+  password: string;
+}
+
+export interface GoogleLogin {
+  idToken: string;
+  /** Joins Google to a password account with the same address. */
+  password?: string;
+}
+
+/** The calls that need no access token. */
+export class AuthApi {
+  constructor(private readonly platform: Platform) {}
+
+  options(): Promise<AuthOptionsReply> {
+    return send(this.platform, {method: 'GET', path: '/auth/options'});
+  }
+
+  register(login: Login): Promise<SessionReply> {
+    return this.beginSession('/auth/register', login);
+  }
+
+  login(login: Login): Promise<SessionReply> {
+    return this.beginSession('/auth/login', login);
+  }
+
+  google(login: GoogleLogin): Promise<SessionReply> {
+    return this.beginSession('/auth/google', login);
+  }
+
+  refresh(refreshToken: string | undefined): Promise<SessionReply> {
+    return this.post('/auth/refresh', {refreshToken});
+  }
+
+  logout(refreshToken: string | undefined): Promise<void> {
+    return this.post('/auth/logout', {refreshToken});
+  }
+
+  requestReset(email: string, language: Language): Promise<void> {
+    return this.post('/auth/reset', {email, language});
+  }
+
+  confirmReset(reset: Login & {code: string}): Promise<void> {
+    return this.post('/auth/reset/confirm', reset);
+  }
+
+  private beginSession(
+    path: string,
+    proof: Login | GoogleLogin,
+  ): Promise<SessionReply> {
+    return this.post(path, {...proof, deviceName: this.platform.deviceName});
+  }
+
+  private post<Reply>(path: string, body: object): Promise<Reply> {
+    return send(this.platform, {
+      method: 'POST',
+      path,
+      body: JSON.stringify(body),
+    });
+  }
+}

@@ -1,0 +1,88 @@
+import type {StoreApi} from 'zustand/vanilla';
+
+import type {OwnerProof, SessionReply} from '../contract/auth';
+import type {Language} from '../domain/records';
+import {updateSettings} from './actions/settings';
+import {AuthApi, type GoogleLogin, type Login} from './api/AuthApi';
+import type {Platform, Unsubscribe} from './platform';
+import {SESSION_KEY} from './session/session.repository';
+import {SessionStore, type Session} from './session/session.store';
+
+/** The whole app without its screens. The phone and the web panel each make one. */
+export interface Client {
+  platform: Platform;
+  authApi: AuthApi;
+  session: StoreApi<Session>;
+  language: StoreApi<Language>;
+  /** Opens the stored session, if there is one. Needs no network. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+  setLanguage(language: Language): Promise<void>;
+  register(login: Login): Promise<void>;
+  signIn(login: Login): Promise<void>;
+  signInWithGoogle(login: GoogleLogin): Promise<void>;
+  /** Erases the account from this device, unsent edits included. Works offline. */
+  signOut(): Promise<void>;
+  deleteAccount(proof: OwnerProof): Promise<void>;
+}
+
+export function createClient(platform: Platform): Client {
+  const authApi = new AuthApi(platform);
+  const sessions = new SessionStore(platform);
+  let stopWatchingTabs: Unsubscribe | undefined;
+
+  function start(): Promise<void> {
+    stopWatchingTabs?.();
+    stopWatchingTabs = platform.otherTabs?.watchWrites(keys => {
+      if (keys.includes(SESSION_KEY)) void sessions.update();
+    });
+    return sessions.update();
+  }
+
+  function stop(): Promise<void> {
+    stopWatchingTabs?.();
+    return sessions.close();
+  }
+
+  async function setLanguage(language: Language): Promise<void> {
+    if (sessions.account)
+      await updateSettings(sessions.account.book, {language});
+    else sessions.setLanguage(language);
+  }
+
+  function begin({account, ...tokens}: SessionReply): Promise<void> {
+    return sessions.update(async repository => {
+      await platform.vault.write(tokens);
+      await repository.write(account, 'open');
+    });
+  }
+
+  async function signOut(): Promise<void> {
+    const {account} = sessions;
+    if (!account) return;
+    const tokens = await platform.vault.read().catch(() => null);
+    await sessions.update(repository => repository.write(account, 'leaving'));
+    // Offline, the session stays on the list of devices until it is signed out there.
+    await authApi.logout(tokens?.refreshToken).catch(() => undefined);
+  }
+
+  async function deleteAccount(proof: OwnerProof): Promise<void> {
+    await sessions.account?.api.deleteAccount(proof);
+    await signOut();
+  }
+
+  return {
+    platform,
+    authApi,
+    session: sessions.state,
+    language: sessions.language,
+    start,
+    stop,
+    setLanguage,
+    register: async login => begin(await authApi.register(login)),
+    signIn: async login => begin(await authApi.login(login)),
+    signInWithGoogle: async login => begin(await authApi.google(login)),
+    signOut,
+    deleteAccount,
+  };
+}

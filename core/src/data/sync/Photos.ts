@@ -1,0 +1,67 @@
+import {codeOf, type ErrorCode} from '../AppError';
+import type {AccountApi} from '../api/AccountApi';
+import type {LocalBook} from '../book/LocalBook';
+import type {PhotoFiles} from '../platform';
+import type {QueueItem} from './queue.store';
+
+/** Sending the same photo again would get the same answer. */
+const REFUSALS: readonly ErrorCode[] = [
+  'not_an_image',
+  'photo_too_large',
+  'photo_quota',
+  'too_large',
+];
+
+/** Job photos. They travel apart from the records, and never hold those up. */
+export class Photos {
+  constructor(
+    private readonly book: LocalBook,
+    private readonly api: AccountApi,
+    private readonly files: PhotoFiles,
+    private readonly newKey: () => string,
+  ) {}
+
+  /** Keeps a picked photo and names it. It is queued when a job is saved with that key. */
+  async attach(sourceUri: string): Promise<string> {
+    const key = this.newKey();
+    await this.files.keep(key, sourceUri);
+    return key;
+  }
+
+  /** For a photo that was attached but never saved with a job. */
+  discard(key: string): Promise<void> {
+    return this.files.remove(key);
+  }
+
+  /** Where the photo is on this device, after downloading it if need be. */
+  async uri(key: string): Promise<string | null> {
+    const local = await this.files.uri(key);
+    if (local) return local;
+    await this.api.downloadPhoto(this.files, key);
+    return this.files.uri(key);
+  }
+
+  async uploadAll(signal?: AbortSignal): Promise<void> {
+    const {photoQueue, storage} = this.book;
+    for (const item of [...photoQueue.state.getState().waiting]) {
+      const refusal = await this.upload(item, signal);
+      await storage.exclusively(() => photoQueue.settle([item], () => refusal));
+    }
+  }
+
+  private async upload(
+    [key]: QueueItem,
+    signal?: AbortSignal,
+  ): Promise<ErrorCode | undefined> {
+    try {
+      // A restored backup names photos that this device may never have had.
+      const form = await this.files.uploadForm(key);
+      if (form) await this.api.uploadPhoto(form, signal);
+      return undefined;
+    } catch (error) {
+      if (REFUSALS.includes(codeOf(error))) return codeOf(error);
+      this.book.photoQueue.moveToBack(key);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '../../contract/sync';
+import type {AccountApi} from '../api/AccountApi';
+import type {LocalBook} from '../book/LocalBook';
+import {collectionIn, idIn} from '../book/recordKeys';
+import {createTurns} from '../scheduling';
+import type {PositionStore} from './position.store';
+import type {QueueItem} from './queue.store';
+
+/** A character takes at most three bytes in UTF-8; the rest is room for the last record. */
+const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4;
+
+interface Batch {
+  items: QueueItem[];
+  body: string;
+}
+
+/** Sends the queue of records to the server. */
+export class Pusher {
+  private readonly inTurn = createTurns();
+
+  constructor(
+    private readonly book: LocalBook,
+    private readonly api: AccountApi,
+    private readonly position: PositionStore,
+  ) {}
+
+  pushAll(signal?: AbortSignal): Promise<void> {
+    return this.inTurn(async () => {
+      while (this.book.recordQueue.hasWaiting) {
+        await this.push(await this.nextBatch(), signal);
+      }
+    });
+  }
+
+  private async nextBatch(): Promise<Batch> {
+    const candidates = this.book.recordQueue.next(MAX_PUSH_CHANGES);
+    const records = await this.book.storage.getMany(
+      candidates.map(([key]) => key),
+    );
+    const changes: string[] = [];
+    let characters = 0;
+    for (const [key] of candidates) {
+      if (characters > MAX_PUSH_CHARACTERS) break;
+      // Records are stored as JSON, so they go out without being parsed again.
+      const change = `{"collection":"${collectionIn(key)}","record":${records[changes.length]}}`;
+      changes.push(change);
+      characters += change.length;
+    }
+    return {
+      items: candidates.slice(0, changes.length),
+      body: `{"changes":[${changes.join(',')}]}`,
+    };
+  }
+
+  private async push(
+    {items, body}: Batch,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const reply = await this.api.push(body, signal);
+    const refusals = new Map(reply.refused.map(({id, code}) => [id, code]));
+    await this.book.storage.exclusively(async () => {
+      await this.position.enterEpoch(reply.epoch);
+      await this.book.recordQueue.settle(items, key => refusals.get(idIn(key)));
+    });
+  }
+}

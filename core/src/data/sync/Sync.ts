@@ -1,0 +1,162 @@
+import {createStore} from 'zustand/vanilla';
+
+import {saveFirstSettings} from '../actions/settings';
+import type {AccountApi} from '../api/AccountApi';
+import type {ErrorCode} from '../AppError';
+import type {LocalBook} from '../book/LocalBook';
+import type {Platform, Unsubscribe} from '../platform';
+import type {Photos} from './Photos';
+import type {PositionStore} from './position.store';
+import {Puller} from './Puller';
+import {Pusher} from './Pusher';
+import type {Queue} from './queue.store';
+import {Runner} from './Runner';
+import {
+  describeSync,
+  FIRST_CONNECTION,
+  type Connection,
+  type SyncState,
+} from './syncState';
+
+/** Decides when to push, pull and upload photos, and tells the screens how it is going. */
+export class Sync {
+  readonly state = createStore<SyncState>(() =>
+    describeSync(FIRST_CONNECTION, false),
+  );
+  private connection = FIRST_CONNECTION;
+  private isStarted = false;
+  private readonly pusher: Pusher;
+  private readonly puller: Puller;
+
+  private readonly pushing = new Runner({
+    isWanted: isRetry => this.shouldSend(this.book.recordQueue, isRetry),
+    run: signal => this.pusher.pushAll(signal),
+    onResult: pushFailure => this.update({pushFailure}),
+  });
+
+  private readonly uploading = new Runner({
+    isWanted: isRetry => this.shouldSend(this.book.photoQueue, isRetry),
+    run: signal => this.photos.uploadAll(signal),
+  });
+
+  private readonly pulling = new Runner({
+    isWanted: () =>
+      this.isStarted && this.connection.isOnline && this.connection.isInFront,
+    run: signal =>
+      this.connection.isCaughtUp
+        ? this.puller.listen(signal)
+        : this.catchUp(signal),
+    onResult: failure => this.afterPull(failure),
+  });
+
+  constructor(
+    private readonly book: LocalBook,
+    api: AccountApi,
+    private readonly position: PositionStore,
+    private readonly photos: Photos,
+  ) {
+    this.pusher = new Pusher(book, api, position);
+    this.puller = new Puller(book, api, position, {
+      onPage: count =>
+        this.update({received: this.connection.received + count}),
+      // A receipt number changes no stamp, so the older copy would win the tie.
+      beforeRereading: signal => this.pusher.pushAll(signal),
+    });
+  }
+
+  /** Keeps the book in step with the server until the result is called. */
+  start(platform: Platform): Unsubscribe {
+    this.isStarted = true;
+    const subscriptions = [
+      this.book.recordQueue.state.subscribe(() => this.afterQueueChange()),
+      this.book.photoQueue.state.subscribe(() => this.uploading.wake()),
+      platform.watchOnline(isOnline => this.afterNetworkChange(isOnline)),
+      platform.watchForeground(isInFront =>
+        this.afterForegroundChange(isInFront),
+      ),
+    ];
+    this.update({lastSyncedAt: this.position.state.getState().lastSyncedAt});
+    this.runners.forEach(runner => runner.wake());
+    return () => {
+      this.isStarted = false;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      this.runners.forEach(runner => runner.stop());
+    };
+  }
+
+  /** Resolves once the server has every waiting record. */
+  pushNow(): Promise<void> {
+    return this.pusher.pushAll();
+  }
+
+  /** Resolves once this device and the server have each other's records. */
+  async syncNow(): Promise<void> {
+    await this.catchUp();
+    await this.pusher.pushAll();
+    this.afterPull(null);
+  }
+
+  /** Sends again what the server refused, and tries the connection at once. */
+  async retry(): Promise<void> {
+    await this.book.storage.exclusively(async () => {
+      await this.book.recordQueue.retryRefused();
+      await this.book.photoQueue.retryRefused();
+    });
+    this.runners.forEach(runner => runner.wake());
+  }
+
+  private get runners(): Runner[] {
+    return [this.pushing, this.pulling, this.uploading];
+  }
+
+  private async catchUp(signal?: AbortSignal): Promise<void> {
+    await this.puller.catchUp(signal);
+    await saveFirstSettings(this.book);
+  }
+
+  /** In the background there is one try, which spares the battery. */
+  private shouldSend(queue: Queue, isRetry: boolean): boolean {
+    const {isOnline, isInFront} = this.connection;
+    return (
+      this.isStarted && isOnline && (isInFront || !isRetry) && queue.hasWaiting
+    );
+  }
+
+  private afterPull(pullFailure: ErrorCode | null): void {
+    const hasRecovered =
+      this.connection.pullFailure !== null && pullFailure === null;
+    const {lastSyncedAt} = this.position.state.getState();
+    this.update({pullFailure, lastSyncedAt, isCaughtUp: pullFailure === null});
+    if (hasRecovered) this.runners.forEach(runner => runner.wake());
+  }
+
+  private afterQueueChange(): void {
+    this.update({});
+    this.pushing.wake();
+  }
+
+  private afterNetworkChange(isOnline: boolean): void {
+    if (isOnline === this.connection.isOnline) return;
+    this.update({
+      isOnline,
+      isCaughtUp: false,
+      pushFailure: null,
+      pullFailure: null,
+    });
+    this.runners.forEach(runner => runner.restart());
+  }
+
+  private afterForegroundChange(isInFront: boolean): void {
+    if (isInFront === this.connection.isInFront) return;
+    this.update({isInFront, isCaughtUp: false});
+    this.pulling.restart();
+    this.runners.forEach(runner => runner.wake());
+  }
+
+  private update(change: Partial<Connection>): void {
+    this.connection = {...this.connection, ...change};
+    this.state.setState(
+      describeSync(this.connection, this.book.recordQueue.hasWaiting),
+    );
+  }
+}

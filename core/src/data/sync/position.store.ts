@@ -1,0 +1,78 @@
+import {createStore} from 'zustand/vanilla';
+
+import type {Instant} from '../../domain/fields';
+import type {LocalBook} from '../book/LocalBook';
+import {isRecordKey} from '../book/recordKeys';
+import type {PhotoFiles} from '../platform';
+import type {QueueItem} from './queue.store';
+
+export const POSITION_KEY = 'position';
+
+/** How far this device has read the server's changes. */
+export interface Position {
+  cursor: number;
+  epoch: string | null;
+  clockOffset: number;
+  /** Null until the first download has finished. */
+  lastSyncedAt: Instant | null;
+}
+
+const START: Position = {
+  cursor: 0,
+  epoch: null,
+  clockOffset: 0,
+  lastSyncedAt: null,
+};
+
+/** Call its methods inside `storage.exclusively`: another tab moves the same position. */
+export class PositionStore {
+  readonly state = createStore<Position>(() => START);
+
+  constructor(
+    private readonly book: LocalBook,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
+
+  async read(): Promise<Position> {
+    const position =
+      (await this.book.storage.read<Position>(POSITION_KEY)) ?? START;
+    this.state.setState(position);
+    return position;
+  }
+
+  /** One write, so that the cursor never gets ahead of its page. */
+  async move(
+    change: Partial<Position>,
+    page: readonly [string, string][] = [],
+  ): Promise<void> {
+    const position = {
+      ...this.state.getState(),
+      ...change,
+      clockOffset: this.book.clock.offset,
+    };
+    await this.book.storage.setMany([
+      ...page,
+      [POSITION_KEY, JSON.stringify(position)],
+    ]);
+    this.state.setState(position);
+  }
+
+  /**
+   * A new epoch means that the server went back to a backup: all that this
+   * device holds is queued again, and reading starts over.
+   */
+  async enterEpoch(epoch: string): Promise<Position> {
+    const position = await this.read();
+    if (position.epoch === epoch) return position;
+    if (position.epoch !== null) await this.queueEverything(epoch);
+    await this.move({epoch, cursor: 0});
+    return this.state.getState();
+  }
+
+  private async queueEverything(version: string): Promise<void> {
+    const toItem = (key: string): QueueItem => [key, {version}];
+    const keys = await this.book.storage.keys('');
+    await this.book.recordQueue.add(keys.filter(isRecordKey).map(toItem));
+    await this.book.photoQueue.add((await this.photoFiles.keys()).map(toItem));
+  }
+}

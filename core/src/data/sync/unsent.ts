@@ -1,0 +1,51 @@
+import type {Book} from '../../domain/book';
+import type {Change, Collection} from '../../domain/records';
+import type {ErrorCode} from '../AppError';
+import {collectionIn, idIn} from '../book/recordKeys';
+import type {QueueState} from './queue.store';
+
+/** These go along with an edit; nobody thinks of them as edits of their own. */
+type Companion = 'activities' | 'installments';
+
+export type UnsentChange = Change<Exclude<Collection, Companion>>;
+
+export interface Unsent {
+  waiting: UnsentChange[];
+  refused: {change: UnsentChange; reason: ErrorCode}[];
+  waitingPhotos: number;
+  refusedPhotos: ErrorCode[];
+  /** All that signing out now would lose. */
+  total: number;
+}
+
+export function listUnsent(
+  book: Book,
+  records: QueueState,
+  photos: QueueState,
+): Unsent {
+  const waiting = [...records.waiting.keys()].flatMap(
+    key => changeAt(book, key) ?? [],
+  );
+  const refused = [...records.refused].flatMap(([key, {refusal}]) => {
+    const change = changeAt(book, key);
+    return change ? [{change, reason: refusal}] : [];
+  });
+  return {
+    waiting,
+    refused,
+    waitingPhotos: photos.waiting.size,
+    refusedPhotos: [...photos.refused.values()].map(entry => entry.refusal),
+    total:
+      waiting.length +
+      refused.length +
+      photos.waiting.size +
+      photos.refused.size,
+  };
+}
+
+function changeAt(book: Book, key: string): UnsentChange | null {
+  const collection = collectionIn(key);
+  if (collection === 'activities' || collection === 'installments') return null;
+  const record = book.records[collection].get(idIn(key));
+  return record ? ({collection, record} as UnsentChange) : null;
+}
