@@ -1,0 +1,123 @@
+import * as v from 'valibot';
+
+import {
+  emailField,
+  MAX_PASSWORD_LENGTH,
+  newPasswordField,
+} from '../contract/auth';
+import {isDay, isStorableText, type Day, type Money} from '../domain/fields';
+import {LIMITS} from '../domain/limits';
+import {parseAmount} from '../domain/money';
+import type {Language} from '../domain/records';
+import {formatterFor, type Formatter} from '../i18n/format';
+import {translatorFor, type Translate} from '../i18n/i18n';
+
+type Input<Value> = v.GenericSchema<string, Value>;
+
+/** Schemas that turn typed text into values, with errors in the user's language. */
+export class Inputs {
+  readonly t: Translate;
+  private readonly format: Formatter;
+
+  constructor(private readonly language: Language) {
+    this.t = translatorFor(language);
+    this.format = formatterFor(language, '');
+  }
+
+  /** An empty field gives null. */
+  optional<Value>(input: Input<Value>): Input<Value | null> {
+    const blank = v.pipe(
+      v.string(),
+      v.transform(() => null),
+    );
+    return v.lazy(typed => (String(typed).trim() === '' ? blank : input));
+  }
+
+  text(max: number): Input<string> {
+    return v.pipe(
+      this.required(),
+      v.maxLength(max, this.tooLong(max)),
+      v.check(isStorableText, this.t('validation.brokenCharacter')),
+    );
+  }
+
+  day(): Input<Day> {
+    return v.pipe(v.string(), v.check(isDay, this.t('validation.day')));
+  }
+
+  time(): Input<string> {
+    return v.pipe(v.string(), v.isoTime(this.t('validation.time')));
+  }
+
+  amountOrZero(): Input<Money> {
+    return v.pipe(
+      v.string(),
+      v.rawTransform(({dataset, addIssue, NEVER}) => {
+        const parsed = parseAmount(dataset.value, this.language);
+        if (parsed.ok) return parsed.amount;
+        addIssue({
+          message: this.t(`validation.amount.${parsed.error}`, {
+            max: this.format.amount(LIMITS.amount),
+          }),
+        });
+        return NEVER;
+      }),
+    );
+  }
+
+  amount(): Input<Money> {
+    return v.pipe(
+      this.amountOrZero(),
+      v.minValue(1, this.t('validation.amount.zero')),
+    );
+  }
+
+  wholeNumber(min: number, max: number): Input<number> {
+    const message = this.t('validation.wholeNumber', {min, max});
+    return v.pipe(
+      v.string(),
+      v.trim(),
+      v.digits(message),
+      v.transform(Number),
+      v.minValue(min, message),
+      v.maxValue(max, message),
+    );
+  }
+
+  email(): Input<string> {
+    return v.pipe(
+      this.required(),
+      v.check(typed => v.is(emailField, typed), this.t('errors.invalid_email')),
+    );
+  }
+
+  password(): Input<string> {
+    return v.pipe(
+      v.string(),
+      v.nonEmpty(this.t('validation.required')),
+      v.maxLength(MAX_PASSWORD_LENGTH, this.tooLong(MAX_PASSWORD_LENGTH)),
+    );
+  }
+
+  newPassword(): Input<string> {
+    return v.pipe(
+      this.password(),
+      v.check(
+        typed => v.is(newPasswordField, typed),
+        this.t('errors.weak_password'),
+      ),
+    );
+  }
+
+  private required(): Input<string> {
+    return v.pipe(
+      v.string(),
+      v.trim(),
+      v.nonEmpty(this.t('validation.required')),
+    );
+  }
+
+  private tooLong(max: number): string {
+    return this.t('validation.tooLong', {max: this.format.count(max)});
+  }
+}

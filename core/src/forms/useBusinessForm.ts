@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+
+import {updateSettings} from '../data/actions/settings';
+import {LIMITS} from '../domain/limits';
+import {useAccount} from '../hooks/useSession';
+import {useSavingForm, type SavingForm} from './useSavingForm';
+
+export type BusinessValues = {
+  businessName: string;
+  businessPhone: string;
+  businessAddress: string;
+  iban: string;
+  country: string;
+  currency: string;
+  /** Empty for no default due date. */
+  paymentTermDays: string;
+};
+
+export function useBusinessForm(): SavingForm<BusinessValues> {
+  const {book} = useAccount();
+  const {settings} = book.state.getState();
+  return useSavingForm({
+    defaultValues: {
+      businessName: settings.businessName ?? '',
+      businessPhone: settings.businessPhone ?? '',
+      businessAddress: settings.businessAddress ?? '',
+      iban: settings.iban ?? '',
+      country: settings.country,
+      currency: settings.currency,
+      paymentTermDays: String(settings.paymentTermDays ?? ''),
+    },
+    schema: input =>
+      v.object({
+        businessName: input.optional(input.text(LIMITS.businessName)),
+        businessPhone: input.optional(input.text(LIMITS.phone)),
+        businessAddress: input.optional(input.text(LIMITS.address)),
+        iban: input.optional(input.text(LIMITS.iban)),
+        country: v.string(),
+        currency: input.text(LIMITS.currency),
+        paymentTermDays: input.optional(
+          input.wholeNumber(0, LIMITS.paymentTermDays),
+        ),
+      }),
+    save: fields => updateSettings(book, fields),
+  });
+}

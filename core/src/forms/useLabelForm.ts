@@ -1,0 +1,55 @@
+import * as v from 'valibot';
+
+import {
+  colorForGroup,
+  findLabel,
+  saveLabel,
+  type LabelCollection,
+} from '../data/actions/labels';
+import type {Id} from '../domain/fields';
+import {LIMITS} from '../domain/limits';
+import {useAccount} from '../hooks/useSession';
+import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+
+const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
+
+/** Tags have no colour, and ignore it. */
+export type LabelValues = {name: string; color: string};
+
+export interface LabelForm extends SavingForm<LabelValues> {
+  labelId: Id;
+}
+
+/** Creates, renames or recolours a group or a tag. */
+export function useLabelForm(
+  collection: LabelCollection,
+  existingId?: Id,
+): LabelForm {
+  const {book} = useAccount();
+  const labelId = useRecordId(existingId);
+  const {records, groups} = book.state.getState();
+
+  function isFree(name: string): boolean {
+    const others = book.state
+      .getState()
+      [collection].filter(label => label.id !== labelId);
+    return !findLabel(others, name);
+  }
+
+  const savingForm = useSavingForm({
+    defaultValues: {
+      name: records[collection].get(labelId)?.name ?? '',
+      color: records.groups.get(labelId)?.color ?? colorForGroup(groups.length),
+    },
+    schema: input =>
+      v.object({
+        name: v.pipe(
+          input.text(NAME_LIMITS[collection]),
+          v.check(isFree, input.t('validation.nameTaken')),
+        ),
+        color: v.string(),
+      }),
+    save: fields => saveLabel(book, collection, labelId, fields),
+  });
+  return {...savingForm, labelId};
+}

@@ -1,0 +1,18 @@
+import {useWatch, type FieldValues, type Path} from 'react-hook-form';
+
+import type {Money} from '../domain/fields';
+import {parseAmount} from '../domain/money';
+import {useLanguage} from '../hooks/useSession';
+import type {SavingForm} from './useSavingForm';
+
+/** What an amount field holds just now, for live previews. Zero while it cannot be read. */
+export function useTypedAmount<Values extends FieldValues>(
+  {form}: SavingForm<Values>,
+  name: Path<Values>,
+): Money {
+  const parsed = parseAmount(
+    useWatch({control: form.control, name}),
+    useLanguage(),
+  );
+  return parsed.ok ? parsed.amount : 0;
+}

@@ -1,0 +1,21 @@
+import {useMemo} from 'react';
+import {useStore} from 'zustand';
+
+import type {SyncState} from '../data/sync/syncState';
+import {listUnsent, type Unsent} from '../data/sync/unsent';
+import {useAccount} from './useSession';
+
+export function useSyncState<T>(select: (state: SyncState) => T): T {
+  return useStore(useAccount().sync.state, select);
+}
+
+/** Walks the whole queue on each change, so use it only in what is open just now. */
+export function useUnsent(): Unsent {
+  const {book} = useAccount();
+  const records = useStore(book.recordQueue.state);
+  const photos = useStore(book.photoQueue.state);
+  return useMemo(
+    () => listUnsent(book.state.getState(), records, photos),
+    [book, records, photos],
+  );
+}
