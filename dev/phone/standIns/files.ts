@@ -1,0 +1,38 @@
+import type {Files, TextFile} from '@services/files';
+
+export interface StandInFiles extends Files {
+  /** The file that the user picks. With null they cancel. */
+  toPick: {name: string; bytes: Uint8Array} | null;
+  cancelsSaving: boolean;
+  /** While this is set, every call fails with it. */
+  failure: Error | null;
+  shared: TextFile[];
+  saved: TextFile[];
+}
+
+export function createStandInFiles(): StandInFiles {
+  const standIn: StandInFiles = {
+    toPick: null,
+    cancelsSaving: false,
+    failure: null,
+    shared: [],
+    saved: [],
+    async pick(maxBytes) {
+      if (standIn.failure) throw standIn.failure;
+      if (!standIn.toPick) return {status: 'cancelled'};
+      if (standIn.toPick.bytes.length > maxBytes) return {status: 'tooLarge'};
+      return {status: 'picked', ...standIn.toPick};
+    },
+    async share(file) {
+      if (standIn.failure) throw standIn.failure;
+      standIn.shared.push(file);
+    },
+    async save(file) {
+      if (standIn.failure) throw standIn.failure;
+      if (standIn.cancelsSaving) return 'cancelled';
+      standIn.saved.push(file);
+      return 'saved';
+    },
+  };
+  return standIn;
+}

@@ -1,0 +1,19 @@
+import type {Pdf, PdfDocument} from '@services/pdf';
+
+export interface StandInPdf extends Pdf {
+  /** While this is set, printing fails with it. */
+  failure: Error | null;
+  shared: PdfDocument[];
+}
+
+export function createStandInPdf(): StandInPdf {
+  const standIn: StandInPdf = {
+    failure: null,
+    shared: [],
+    async share(document) {
+      if (standIn.failure) throw standIn.failure;
+      standIn.shared.push(document);
+    },
+  };
+  return standIn;
+}

@@ -1,0 +1,16 @@
+export interface DeviceContact {
+  /** Means something only on this phone. */
+  sourceId: string;
+  /** Never empty. */
+  name: string;
+  phone: string | null;
+  address: string | null;
+}
+
+export type ContactsResult =
+  {status: 'granted'; contacts: DeviceContact[]} | {status: 'denied'};
+
+export interface Contacts {
+  /** Asks for permission if it is needed, then lists them in no set order. */
+  list(): Promise<ContactsResult>;
+}
