@@ -1,0 +1,60 @@
+import type {Day} from '../../domain/fields';
+import type {Settings} from '../../domain/records';
+import {formatterFor, type Formatter} from '../../i18n/format';
+import {translatorFor, type Translate} from '../../i18n/i18n';
+import {html, type Html} from './html';
+import {DOCUMENT_CSS} from './styles';
+
+export interface Printable {
+  /** A whole A4 document that loads nothing and runs nothing. */
+  html: string;
+  /** ASCII, ending in `.pdf`. */
+  fileName: string;
+  title: string;
+}
+
+/** A `Book` is one. */
+export interface Issuer {
+  settings: Settings;
+  today: Day;
+}
+
+export interface PrintContext extends Issuer {
+  t: Translate;
+  format: Formatter;
+}
+
+export function printContext({settings, today}: Issuer): PrintContext {
+  return {
+    settings,
+    today,
+    t: translatorFor(settings.language),
+    format: formatterFor(settings.language, settings.currency),
+  };
+}
+
+export function documentHtml(
+  title: string,
+  pages: readonly Html[],
+  {t, settings}: PrintContext,
+): string {
+  const sheets = pages.map(
+    (content, index) =>
+      html`<div class="page">
+        <div class="content">${content}</div>
+        <footer>
+          <p>${title}</p>
+          <p>${t('documents.page', {page: index + 1, pages: pages.length})}</p>
+        </footer>
+      </div>`,
+  );
+  return [
+    `<!doctype html><html lang="${settings.language}"><head><meta charset="utf-8">`,
+    html`<title>${title}</title>`,
+    `<style>${DOCUMENT_CSS}</style></head>`,
+    html`<body>
+      ${sheets}
+    </body>`,
+    '</html>',
+  ].join('');
+}

@@ -1,0 +1,84 @@
+import type {History, HistoryLine} from '../../domain/history';
+import type {Period} from '../../domain/periods';
+import type {Job, Payment} from '../../domain/records';
+import type {Section} from '../print/paginate';
+import type {PrintContext} from '../print/printable';
+import {table, type Row} from './table';
+
+function describeJob({kind, description}: Job, {t}: PrintContext): string {
+  if (kind === 'work') return description;
+  const label = t(`terms.jobKind.${kind}`);
+  return description === label ? label : `${label} · ${description}`;
+}
+
+function describePayment(
+  {kind, method, receiptNo}: Payment,
+  {t}: PrintContext,
+): string {
+  const label = t(`terms.paymentKind.${kind}`);
+  if (kind !== 'payment') return label;
+  const text = `${label} · ${t(`terms.method.${method}`)}`;
+  return receiptNo === null
+    ? text
+    : `${text} · ${t('statement.receiptNo', {number: receiptNo})}`;
+}
+
+function entryRow(line: HistoryLine, context: PrintContext): Row {
+  const {format} = context;
+  const date = format.day(line.record.date);
+  const amount = format.amount(line.record.amount);
+  const balance = format.amount(line.balance);
+  return line.type === 'job'
+    ? {
+        date,
+        text: describeJob(line.record, context),
+        amounts: [amount, '', balance],
+      }
+    : {
+        date,
+        text: describePayment(line.record, context),
+        amounts: ['', amount, balance],
+      };
+}
+
+export function entriesTable(
+  history: History,
+  period: Period | null,
+  context: PrintContext,
+): Section {
+  const {t, format} = context;
+  const heads: Row = {
+    date: t('documents.date'),
+    text: t('statement.columns.description'),
+    amounts: [
+      t('statement.columns.charged'),
+      t('statement.columns.paid'),
+      t('statement.columns.balance'),
+    ],
+  };
+  const rows = history.lines.map(line => entryRow(line, context));
+  if (rows.length === 0)
+    rows.push({
+      date: '',
+      text: t('statement.noEntries'),
+      amounts: ['', '', ''],
+    });
+  if (period) {
+    rows.unshift({
+      date: format.day(period.from),
+      text: t('statement.broughtForward'),
+      amounts: ['', '', format.amount(history.broughtForward)],
+    });
+  }
+  rows.push({
+    date: '',
+    text: t('statement.closingBalance'),
+    amounts: [
+      format.amount(history.billed),
+      format.amount(history.paid),
+      format.amount(history.closingBalance),
+    ],
+    look: 'total',
+  });
+  return table(t('statement.entries'), heads, rows);
+}

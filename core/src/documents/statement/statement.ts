@@ -1,0 +1,109 @@
+import type {Money} from '../../domain/fields';
+import {historyOf} from '../../domain/history';
+import {standingOf, type Ledger} from '../../domain/ledger';
+import type {Period} from '../../domain/periods';
+import {fileNameOf} from '../fileName';
+import {balanceText} from '../print/balanceText';
+import {html} from '../print/html';
+import {paginate, unframed, type Block} from '../print/paginate';
+import {addressee, letterhead} from '../print/parties';
+import {
+  documentHtml,
+  printContext,
+  type Issuer,
+  type Printable,
+  type PrintContext,
+} from '../print/printable';
+import {SECTION_SPACING} from '../print/styles';
+import {entriesTable} from './entriesTable';
+import {installmentsTable} from './installmentsTable';
+
+const BALANCE_BOX_HEIGHT = 104;
+const IBAN_BOX_HEIGHT = 64;
+
+function heading(period: Period | null, context: PrintContext): Block {
+  const {t, format, today} = context;
+  const covers = period
+    ? `${format.day(period.from)} – ${format.day(period.to)}`
+    : t('statement.wholeHistory');
+  return letterhead(
+    t('statement.title'),
+    [covers, t('documents.issuedOn', {date: format.day(today)})],
+    context,
+  );
+}
+
+function summary(
+  ledger: Ledger,
+  closingBalance: Money,
+  context: PrintContext,
+): Block {
+  const {t, format} = context;
+  const customer = addressee(t('statement.customer'), ledger.customer);
+  const standing = standingOf({balance: closingBalance, overdue: 0});
+  const balanceToday = t('statement.balanceToday', {
+    amount: balanceText(ledger.balance, context),
+  });
+  const overdueToday = t('statement.overdueToday', {
+    amount: format.money(ledger.overdue),
+  });
+  return {
+    markup: html`<section class="sides">
+      ${customer.markup}
+      <div class="box narrow">
+        <p class="muted">
+          ${t(standing === 'credit' ? 'statement.closingCredit' : 'statement.closingBalance')}
+        </p>
+        <p class="figure ${standing}">
+          ${format.money(Math.abs(closingBalance))}
+        </p>
+        ${ledger.balance !== closingBalance && html`<p>${balanceToday}</p>`}
+        ${ledger.overdue > 0 && html`<p class="overdue">${overdueToday}</p>`}
+      </div>
+    </section>`,
+    height: SECTION_SPACING + Math.max(customer.height, BALANCE_BOX_HEIGHT),
+  };
+}
+
+function bankDetails(iban: string, {t}: PrintContext): Block {
+  return {
+    markup: html`<section>
+      <div class="box">
+        <p class="muted">${t('statement.payByTransfer')}</p>
+        <p class="name">${iban}</p>
+      </div>
+    </section>`,
+    height: SECTION_SPACING + IBAN_BOX_HEIGHT,
+  };
+}
+
+/** With no period it covers the whole history. Notes are private, and never appear. */
+export function buildStatement(
+  ledger: Ledger,
+  period: Period | null,
+  issuer: Issuer,
+): Printable {
+  const context = printContext(issuer);
+  const {t, settings, today} = context;
+  const history = historyOf(ledger, period);
+  const sections = [
+    unframed(
+      heading(period, context),
+      summary(ledger, history.closingBalance, context),
+    ),
+    entriesTable(history, period, context),
+    installmentsTable(ledger, context),
+  ];
+  if (settings.iban)
+    sections.push(unframed(bankDetails(settings.iban, context)));
+
+  const title = `${t('statement.title')} · ${ledger.customer.name}`;
+  return {
+    title,
+    fileName: fileNameOf(
+      [t('statement.title'), ledger.customer.name, today],
+      'pdf',
+    ),
+    html: documentHtml(title, paginate(sections), context),
+  };
+}
