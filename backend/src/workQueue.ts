@@ -11,7 +11,8 @@ export function workQueue(limits: {
 }): WorkQueue {
   const queue = pLimit(limits.running);
   return async work => {
-    if (queue.pendingCount >= limits.waiting) {
+    const accepted = queue.activeCount + queue.pendingCount;
+    if (accepted >= limits.running + limits.waiting) {
       throw new ApiError('unavailable', 'The server is busy.', 5);
     }
     return queue(work);

@@ -3,6 +3,7 @@ import type {PasswordHasher} from '@ustapad/backend/auth/passwords';
 import {MINUTE} from '@ustapad/backend/clock';
 import type {Mail} from '@ustapad/backend/mail/mailer';
 import {DEFAULT_LIMITS, type Limits} from '@ustapad/backend/services';
+import type {Store} from '@ustapad/backend/store';
 import type {FastifyInstance} from 'fastify';
 
 import {localGoogle, signGoogleToken, type GoogleClaims} from './localGoogle';
@@ -19,6 +20,7 @@ export interface StandInAppOptions extends Partial<
 
 export interface StandInApp {
   app: FastifyInstance;
+  store: Store;
   /** Every mail sent so far, oldest first. */
   mails: Mail[];
   signGoogleToken(claims: GoogleClaims): Promise<string>;
@@ -35,11 +37,12 @@ const UNLIMITED = {max: Infinity, windowMs: MINUTE};
 /** The real app with stand-ins handed in, and no socket: use `app.inject`. */
 export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
   const {now = () => Date.now(), limits, onMail} = options;
+  const store = options.store ?? createMemoryStore();
   const mails: Mail[] = [];
   const app = buildApp({
     ...options,
     now,
-    store: options.store ?? createMemoryStore(),
+    store,
     passwords: options.passwords ?? instantHasher,
     google: options.google ?? localGoogle,
     sessionSecret: options.sessionSecret ?? DEV_SESSION_SECRET,
@@ -58,6 +61,7 @@ export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
   });
   return {
     app,
+    store,
     mails,
     signGoogleToken: claims => signGoogleToken(claims, now()),
   };

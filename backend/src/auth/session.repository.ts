@@ -21,6 +21,7 @@ export interface StoredSession extends Caller {
 }
 
 export interface SessionRepository {
+  /** Does nothing if the account is gone. */
   add(session: StoredSession): Promise<void>;
   find(caller: Caller): Promise<StoredSession | undefined>;
   list(ownerId: Id): Promise<StoredSession[]>;

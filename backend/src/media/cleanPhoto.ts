@@ -4,7 +4,12 @@ import sharp from 'sharp';
 import {ApiError} from '../apiError';
 import {workQueue} from '../workQueue';
 
-const FORMATS = ['jpeg', 'png', 'webp', 'gif'];
+const DECODERS = {
+  jpeg: 'VipsForeignLoadJpegBuffer',
+  png: 'VipsForeignLoadPngBuffer',
+  webp: 'VipsForeignLoadWebpBuffer',
+  gif: 'VipsForeignLoadNsgifBuffer',
+};
 const MAX_MEGAPIXELS = 25;
 
 const inTurn = workQueue({running: 1, waiting: 32});
@@ -19,7 +24,7 @@ function notAnImage(): ApiError {
 async function checkHeader(upload: Buffer): Promise<void> {
   const image = sharp(upload, {limitInputPixels: false});
   const {format, width, height} = await image.metadata();
-  if (!FORMATS.includes(format)) throw notAnImage();
+  if (!(format in DECODERS)) throw notAnImage();
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     const message = `A photo may have ${MAX_MEGAPIXELS} megapixels at most.`;
     throw new ApiError('photo_too_large', message);
@@ -47,4 +52,10 @@ export function cleanPhoto(upload: Buffer): Promise<Buffer> {
       throw error instanceof ApiError ? error : notAnImage();
     }
   });
+}
+
+/** For the whole process: no other parser, such as SVG's, even reads a header. */
+export function blockOtherDecoders(): void {
+  sharp.block({operation: ['VipsForeignLoad']});
+  sharp.unblock({operation: Object.values(DECODERS)});
 }

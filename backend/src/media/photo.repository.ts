@@ -15,8 +15,8 @@ export interface PhotoEntry {
 export interface LockedAlbum {
   usedBytes: number;
   has(key: string): Promise<boolean>;
-  /** The photos that no live job names. */
-  listUnused(): Promise<PhotoEntry[]>;
+  list(): Promise<PhotoEntry[]>;
+  keysOfLiveJobs(): Promise<string[]>;
   remove(keys: string[]): Promise<void>;
   add(photo: Photo, usedBytesAfter: number): Promise<void>;
 }

@@ -40,10 +40,10 @@ export class PhotoService {
 
   /** Removes the oldest unused photos, or none if that would not be enough. */
   private async evict(album: LockedAlbum, bytes: number): Promise<number> {
-    const candidates = (await album.listUnused())
-      .filter(
-        photo => this.now() - photo.uploadedAt.getTime() >= NEW_PHOTO_GRACE,
-      )
+    const inUse = new Set(await album.keysOfLiveJobs());
+    const graceBegan = new Date(this.now() - NEW_PHOTO_GRACE);
+    const candidates = (await album.list())
+      .filter(photo => !inUse.has(photo.key) && photo.uploadedAt <= graceBegan)
       .sort((a, b) => a.uploadedAt.getTime() - b.uploadedAt.getTime());
 
     const keys: string[] = [];

@@ -6,24 +6,19 @@ import {isLive} from '@ustapad/core/domain/records';
 
 import {inTurn, type Owner, type Owners} from './state';
 
-function keysInUse({records}: Owner): Set<string> {
-  return new Set(
-    [...records.values()].flatMap(({collection, record}) =>
-      collection === 'jobs' && isLive(record) ? record.photoKeys : [],
-    ),
-  );
-}
-
 function lockedAlbum(owner: Owner): LockedAlbum {
   return {
     usedBytes: owner.photoBytes,
     has: async key => owner.photos.has(key),
-    async listUnused() {
-      const inUse = keysInUse(owner);
-      return [...owner.photos.values()]
-        .filter(photo => !inUse.has(photo.key))
-        .map(({jpeg, ...entry}) => ({...entry, bytes: jpeg.length}));
-    },
+    list: async () =>
+      [...owner.photos.values()].map(({jpeg, ...entry}) => ({
+        ...entry,
+        bytes: jpeg.length,
+      })),
+    keysOfLiveJobs: async () =>
+      [...owner.records.values()].flatMap(({collection, record}) =>
+        collection === 'jobs' && isLive(record) ? record.photoKeys : [],
+      ),
     remove: async keys => keys.forEach(key => owner.photos.delete(key)),
     async add(photo, usedBytesAfter) {
       owner.photos.set(photo.key, photo);

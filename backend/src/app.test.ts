@@ -1,0 +1,104 @@
+import {aCustomer} from '@ustapad/dev/builders/records';
+import {TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
+import {expect, it} from 'vitest';
+
+const id = crypto.randomUUID();
+const OWNER_CALLS = [
+  {route: 'GET /sync'},
+  {route: 'POST /sync', body: {changes: []}},
+  {route: 'POST /receipts', body: {paymentId: id}},
+  {route: 'POST /media', body: new FormData()},
+  {route: 'GET /media/key'},
+  {route: 'GET /account'},
+  {route: 'DELETE /account', body: {password: TEST_PASSWORD}},
+  {route: 'POST /account/password', body: {}},
+  {route: 'GET /account/devices'},
+  {route: 'DELETE /account/devices/any'},
+];
+
+describeOnBothStores('the API', {}, server => {
+  it('reports its health', async () => {
+    expect((await server.call('GET /health')).status).toBe(200);
+  });
+
+  it.each(OWNER_CALLS)(
+    'refuses $route without a token',
+    async ({route, body}) => {
+      expect((await server.call(route, body)).body.code).toBe('unauthorized');
+    },
+  );
+
+  it.each(OWNER_CALLS)(
+    'refuses $route to a signed-out device',
+    async ({route, body}) => {
+      const phone = await server.register();
+
+      await server.call('POST /auth/logout', phone.session);
+
+      expect((await phone.call(route, body)).body.code).toBe('unauthorized');
+    },
+  );
+
+  it.each([
+    {
+      fault: 'broken JSON',
+      route: 'POST /sync',
+      body: Buffer.from('{"changes":'),
+    },
+    {fault: 'no body', route: 'POST /sync'},
+    {fault: 'the wrong shape', route: 'POST /receipts', body: [id]},
+    {
+      fault: 'false gzip',
+      route: 'POST /sync',
+      body: {},
+      headers: {'content-encoding': 'gzip'},
+    },
+    {
+      fault: 'another content type',
+      route: 'POST /sync',
+      body: {},
+      headers: {'content-type': 'text/xml'},
+    },
+    {fault: 'JSON in place of a form', route: 'POST /media', body: {}},
+    {fault: 'a negative cursor', route: 'GET /sync?since=-1'},
+    {fault: 'a broken address', route: 'GET /media/%E0%A4%A'},
+  ])('answers $fault with a code', async ({route, body, headers}) => {
+    const phone = await server.register();
+
+    expect(await phone.call(route, body, headers)).toMatchObject({
+      status: 400,
+      body: {code: 'invalid_request'},
+    });
+  });
+
+  it('answers an unknown route with a code', async () => {
+    expect(await server.call('GET /unknown')).toMatchObject({
+      status: 404,
+      body: {code: 'not_found'},
+    });
+  });
+
+  it('lets no cache keep a reply', async () => {
+    const phone = await server.register();
+
+    expect((await phone.call('GET /sync')).headers.get('cache-control')).toBe(
+      'no-store',
+    );
+  });
+
+  it.each([
+    [10, null],
+    [5000, 'gzip'],
+  ])(
+    'encodes a reply with %i characters of notes as %s',
+    async (length, encoding) => {
+      const phone = await server.register();
+      await phone.push('customers', aCustomer({notes: 'a'.repeat(length)}));
+
+      expect(
+        (await phone.call('GET /sync')).headers.get('content-encoding'),
+      ).toBe(encoding);
+    },
+  );
+});

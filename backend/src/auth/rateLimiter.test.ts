@@ -1,0 +1,114 @@
+import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
+import {beforeEach, expect, it} from 'vitest';
+
+import {MINUTE} from '../clock';
+
+const ONCE = {max: 1, windowMs: MINUTE};
+
+const logInFrom = (server, forwardedFor) =>
+  server.call(
+    'POST /auth/login',
+    {email: newEmail(), password: 'wrong'},
+    {'x-forwarded-for': forwardedFor},
+  );
+
+describeOnBothStores(
+  'limits by email',
+  {limits: {passwordGuessesPerEmail: ONCE}},
+  server => {
+    const logIn = (email, password = TEST_PASSWORD) =>
+      server.call('POST /auth/login', {email, password});
+
+    it('refuses even the right password after too many wrong ones, and says for how long', async () => {
+      const {email} = await server.register();
+      await logIn(email, 'wrong');
+
+      const {body, headers} = await logIn(email);
+
+      expect(body.code).toBe('too_many_requests');
+      expect(headers.get('retry-after')).toBe('60');
+    });
+
+    it('counts guesses that are made at once', async () => {
+      const email = newEmail();
+
+      const answers = await Promise.all(
+        ['a', 'b', 'c'].map(guess => logIn(email, guess)),
+      );
+
+      expect(answers.map(answer => answer.status).sort()).toEqual([
+        401, 429, 429,
+      ]);
+    });
+
+    it('lets the owner in once the window has passed', async () => {
+      const {email} = await server.register();
+      await logIn(email, 'wrong');
+
+      server.passTime(MINUTE);
+
+      expect((await logIn(email)).status).toBe(200);
+    });
+
+    it('does not count sign-ins that succeed', async () => {
+      const {email} = await server.register();
+
+      await logIn(email);
+
+      expect((await logIn(email)).status).toBe(200);
+    });
+
+    it('sweeps away only the counts that have expired', async () => {
+      const {attempts} = server.store;
+      const add = (key, expiry) =>
+        attempts.add(key, new Date(0), new Date(expiry));
+      await Promise.all([add('short', 1), add('long', 3)]);
+
+      await attempts.removeExpired(new Date(2));
+
+      expect([await add('short', 1), await add('long', 3)]).toMatchObject([
+        {count: 1},
+        {count: 2},
+      ]);
+    });
+  },
+);
+
+const limits = {signInsPerAddress: ONCE};
+
+describeOnBothStores('limits by address', {limits}, server => {
+  it('ignores a forwarded address when no proxy is trusted', async () => {
+    await logInFrom(server, '192.0.2.1');
+
+    expect((await logInFrom(server, '192.0.2.2')).status).toBe(429);
+  });
+});
+
+describeOnBothStores(
+  'limits behind a proxy',
+  {limits, trustedProxies: ['loopback']},
+  server => {
+    beforeEach(() => server.passTime(MINUTE));
+
+    it('counts each client apart', async () => {
+      await logInFrom(server, '192.0.2.1');
+
+      expect((await logInFrom(server, '192.0.2.2')).status).toBe(401);
+    });
+
+    it('believes only the address that the proxy added', async () => {
+      await logInFrom(server, '198.51.100.1, 192.0.2.1');
+
+      expect((await logInFrom(server, '198.51.100.2, 192.0.2.1')).status).toBe(
+        429,
+      );
+    });
+
+    it("counts one IPv6 subscriber's addresses together", async () => {
+      await logInFrom(server, '2001:db8::1');
+
+      expect((await logInFrom(server, '2001:db8::2')).status).toBe(429);
+    });
+  },
+);

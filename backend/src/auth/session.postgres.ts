@@ -1,0 +1,50 @@
+import pg from 'pg';
+
+import type {Database} from '../database/database';
+import type {SessionRepository} from './session.repository';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+function ignoreMissingAccount(error: unknown): void {
+  const code = error instanceof pg.DatabaseError && error.code;
+  if (code !== FOREIGN_KEY_VIOLATION) throw error;
+}
+
+export function postgresSessions(db: Database): SessionRepository {
+  const sessions = db.selectFrom('sessions').selectAll();
+  return {
+    async add(session) {
+      await db
+        .insertInto('sessions')
+        .values(session)
+        .execute()
+        .catch(ignoreMissingAccount);
+    },
+
+    find: ({ownerId, sessionId}) =>
+      sessions.where(row => row.and({ownerId, sessionId})).executeTakeFirst(),
+
+    list: ownerId => sessions.where('ownerId', '=', ownerId).execute(),
+
+    async rotate({ownerId, sessionId}, rotation) {
+      await db
+        .updateTable('sessions')
+        .set(rotation)
+        .where(row => row.and({ownerId, sessionId}))
+        .where('tokenHash', '=', rotation.previousTokenHash)
+        .execute();
+    },
+
+    async remove({ownerId, sessionId}) {
+      const {numDeletedRows} = await db
+        .deleteFrom('sessions')
+        .where(row => row.and({ownerId, sessionId}))
+        .executeTakeFirstOrThrow();
+      return numDeletedRows > 0;
+    },
+
+    async removeUnseenSince(time) {
+      await db.deleteFrom('sessions').where('lastSeenAt', '<', time).execute();
+    },
+  };
+}

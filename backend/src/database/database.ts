@@ -1,0 +1,34 @@
+import type {Id} from '@ustapad/core/domain/fields';
+import {CamelCasePlugin, Kysely, PostgresDialect, type Generated} from 'kysely';
+import type pg from 'pg';
+
+import type {StoredAccount} from '../account/account.repository';
+import type {Attempts} from '../auth/attempt.repository';
+import type {StoredSession} from '../auth/session.repository';
+import type {Photo} from '../media/photo.repository';
+
+/** What Kysely reaches. The synced records have their own SQL, in sync/. */
+interface Tables {
+  accounts: StoredAccount;
+  sessions: StoredSession;
+  attempts: Attempts & {key: string};
+  books: {
+    ownerId: Id;
+    epoch: Generated<string>;
+    cursor: Generated<number>;
+    nextReceiptNo: Generated<number>;
+    photoBytes: Generated<number>;
+  };
+  jobs: {ownerId: Id; deletedAt: Date | null; photoKeys: string[]};
+  photos: Photo & {ownerId: Id};
+  installation: {fingerprint: string};
+}
+
+export type Database = Kysely<Tables>;
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely({
+    dialect: new PostgresDialect({pool}),
+    plugins: [new CamelCasePlugin()],
+  });
+}

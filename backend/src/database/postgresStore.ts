@@ -1,0 +1,50 @@
+import type {Logger} from 'pino';
+
+import {postgresAccounts} from '../account/account.postgres';
+import {postgresAttempts} from '../auth/attempt.postgres';
+import {postgresSessions} from '../auth/session.postgres';
+import {postgresPhotos} from '../media/photo.postgres';
+import {migrate} from '../migrations/migrate';
+import type {Store} from '../store';
+import {postgresBooks} from '../sync/postgres/book.postgres';
+import {createDatabase} from './database';
+import {startNewEpoch, startNewEpochIfRestored} from './epoch';
+import {createPool} from './pool';
+import {WakeupRelay} from './wakeupRelay';
+
+export interface PostgresStore extends Store {
+  startNewEpoch(): Promise<number>;
+  close(): Promise<void>;
+}
+
+/** Connects, migrates, and notices a restored dump. */
+export async function openPostgresStore(
+  url: string,
+  log: Logger,
+): Promise<PostgresStore> {
+  const pool = createPool(url, log);
+  const db = createDatabase(pool);
+  await migrate(db);
+  const accounts = await startNewEpochIfRestored(db);
+  if (accounts > 0)
+    log.warn({accounts}, 'Restored database: began a new epoch');
+
+  const relay = new WakeupRelay(url, log);
+  await relay.connect();
+
+  return {
+    accounts: postgresAccounts(db),
+    sessions: postgresSessions(db),
+    attempts: postgresAttempts(db),
+    books: postgresBooks(pool),
+    photos: postgresPhotos(db),
+    wakeups: relay.wakeups,
+    async ping() {
+      await pool.query('select');
+    },
+    startNewEpoch: () => startNewEpoch(db),
+    async close() {
+      await Promise.all([relay.close(), pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import {Migrator} from 'kysely';
+
+import type {Database} from '../database/database';
+import {accounts} from './001-accounts';
+import {books} from './002-books';
+import {photos} from './003-photos';
+import {installation} from './004-installation';
+
+/** Only ever add to this list: a released migration has already run. */
+const MIGRATIONS = {
+  '001-accounts': accounts,
+  '002-books': books,
+  '003-photos': photos,
+  '004-installation': installation,
+};
+
+/** Kysely runs these in one locked transaction, so processes may start at once. */
+export async function migrate(db: Database): Promise<void> {
+  const provider = {getMigrations: async () => MIGRATIONS};
+  const migrator = new Migrator({db: db.withoutPlugins(), provider});
+  const {error} = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,50 @@
+import type pg from 'pg';
+
+import type {Caller} from '../../auth/session.repository';
+import type {
+  BookRepository,
+  Counters,
+  LockedBook,
+  Page,
+} from '../book.repository';
+import {PostgresLockedBook} from './lockedBook';
+import {LOCK_BOOK, READ_PAGE} from './readStatements';
+
+async function beginAndLock(
+  client: pg.PoolClient,
+  {ownerId, sessionId}: Caller,
+): Promise<LockedBook | undefined> {
+  const values = [ownerId, sessionId];
+  const [, {rows}] = await Promise.all([
+    client.query('begin'),
+    client.query<Counters & {epoch: string}>({...LOCK_BOOK, values}),
+  ]);
+  if (!rows[0]) return undefined;
+  const {epoch, ...counters} = rows[0];
+  return new PostgresLockedBook(client, ownerId, counters, epoch);
+}
+
+/** Uses pg directly, since Kysely does not prepare statements. */
+export function postgresBooks(pool: pg.Pool): BookRepository {
+  return {
+    async readPage({ownerId, sessionId}, since, limits) {
+      const values = [ownerId, sessionId, since, limits.records, limits.bytes];
+      return (await pool.query<Page>({...READ_PAGE, values})).rows[0];
+    },
+
+    async withLock(caller, work) {
+      const client = await pool.connect();
+      try {
+        const book = await beginAndLock(client, caller);
+        const result = book && (await work(book));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback');
+        throw error;
+      } finally {
+        client.release();
+      }
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import {once} from 'node:events';
+import type {AddressInfo} from 'node:net';
+
+import type {Mail} from '@ustapad/backend/mail/mailer';
+import {simpleParser} from 'mailparser';
+import {SMTPServer} from 'smtp-server';
+
+export interface Inbox {
+  url: string;
+  mails: Mail[];
+  close(): Promise<void>;
+}
+
+/** A real SMTP server on a loopback port, which keeps what it is sent. */
+export async function startInbox(): Promise<Inbox> {
+  const mails: Mail[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    async onData(stream, {envelope}, done) {
+      const {subject = '', text = ''} = await simpleParser(stream);
+      const to = envelope.rcptTo.map(recipient => recipient.address).join();
+      mails.push({to, subject, text});
+      done();
+    },
+  });
+  const socket = smtp.listen(0, '127.0.0.1');
+  await once(socket, 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
+    mails,
+    close: () => new Promise(resolve => smtp.close(resolve)),
+  };
+}

@@ -1,0 +1,18 @@
+import type {Change} from '@ustapad/core/domain/records';
+
+import * as build from '../builders/records';
+
+export function oneOfEachRecord(): Change[] {
+  return [
+    {collection: 'settings', record: build.someSettings()},
+    {collection: 'groups', record: build.aGroup()},
+    {collection: 'tags', record: build.aTag()},
+    {collection: 'templates', record: build.aTemplate()},
+    {collection: 'customers', record: build.aCustomer()},
+    {collection: 'jobs', record: build.aJob()},
+    {collection: 'installmentPlans', record: build.aPlan()},
+    {collection: 'installments', record: build.anInstallment()},
+    {collection: 'payments', record: build.aPayment()},
+    {collection: 'activities', record: build.anActivity()},
+  ];
+}
