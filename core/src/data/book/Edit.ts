@@ -89,6 +89,11 @@ export class Edit {
     });
   }
 
+  /** Writes a record under the stamp that it already has. */
+  putStamped<C extends Collection>(collection: C, record: RecordOf<C>): void {
+    this.add(collection, record);
+  }
+
   /** Creates or changes a record. Null when it already holds these fields. */
   save<C extends Collection>(
     collection: C,

@@ -5,6 +5,7 @@ import {Credentials} from '../api/Credentials';
 import {LocalBook} from '../book/LocalBook';
 import {FEED_PREFIX} from '../book/recordKeys';
 import type {Platform, Unsubscribe} from '../platform';
+import {finishRestore} from '../restore/applyRestore';
 import {Photos} from '../sync/Photos';
 import {PositionStore} from '../sync/position.store';
 import {Sync} from '../sync/Sync';
@@ -56,6 +57,9 @@ export async function openAccount(
     stopWatchingTabs?.();
     throw error;
   }
+
+  // A full device must not bar the way to the book; the next start tries again.
+  await finishRestore(book).catch(() => undefined);
 
   const stops = [
     stopWatchingTabs,

@@ -1,0 +1,35 @@
+import type {LocalBook, OnProgress} from '../book/LocalBook';
+import {
+  readPending,
+  removePending,
+  type PendingRestore,
+} from './pendingRestore.repository';
+import {wholeBook} from './wholeBook';
+
+/**
+ * The changes were stamped when the restore began. Applying them again skips
+ * both what is already written and what has been edited since, on any device.
+ */
+export async function applyRestore(
+  book: LocalBook,
+  pending: PendingRestore,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const {records} = await wholeBook(book);
+  await book.saveEach(
+    pending.changes,
+    (edit, {collection, record}) => {
+      const current = records[collection].get(record.id);
+      if (!current || current.updatedAt < record.updatedAt)
+        edit.putStamped(collection, record);
+    },
+    onProgress,
+  );
+  await removePending(book.storage, pending);
+}
+
+/** Finishes a restore that was cut off. Needs no network. */
+export async function finishRestore(book: LocalBook): Promise<void> {
+  const pending = await readPending(book.storage);
+  if (pending) await applyRestore(book, pending);
+}

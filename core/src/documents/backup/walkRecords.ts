@@ -1,0 +1,25 @@
+import type {OnProgress} from '../../data/book/LocalBook';
+import {createBreather, slicesOf} from '../../data/scheduling';
+import {COLLECTIONS, type Collection} from '../../domain/records';
+import {countRecords} from './format';
+
+const RECORDS_PER_SLICE = 250;
+
+/** Visits every record, parents first, without holding up the screen. */
+export async function walkRecords<T>(
+  lists: Record<Collection, readonly T[]>,
+  visit: (collection: Collection, record: T) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const breathe = createBreather();
+  const total = countRecords(lists);
+  let done = 0;
+  for (const collection of COLLECTIONS) {
+    for (const slice of slicesOf(lists[collection], RECORDS_PER_SLICE)) {
+      slice.forEach(record => visit(collection, record));
+      done += slice.length;
+      onProgress?.(done, total);
+      await breathe();
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import type {OnProgress} from '../../data/book/LocalBook';
+import type {Book} from '../../domain/book';
+import type {Instant} from '../../domain/fields';
+import {LIMITS} from '../../domain/limits';
+import {COLLECTIONS} from '../../domain/records';
+import {translatorFor} from '../../i18n/i18n';
+import {fileNameOf} from '../fileName';
+import {BACKUP_FORMAT, SCHEMA_VERSION} from './format';
+import {listForBackup} from './listForBackup';
+import {walkRecords} from './walkRecords';
+
+// Hermes and browsers have it; React Native's types do not name it.
+declare const TextEncoder: new () => {encode(text: string): Uint8Array};
+
+export interface BackupFile {
+  name: string;
+  mimeType: string;
+  text: string;
+  /** False when it is larger than a restore accepts. */
+  isRestorable: boolean;
+}
+
+/** One record a line. `book.records` must hold the activity lines too. */
+export async function writeBackup(
+  book: Book,
+  exportedAt: Instant,
+  onProgress?: OnProgress,
+): Promise<BackupFile> {
+  const lines = new Map(
+    COLLECTIONS.map(collection => [collection, [] as string[]]),
+  );
+  await walkRecords(
+    await listForBackup(book),
+    (collection, record) =>
+      lines.get(collection)?.push(`\n${JSON.stringify(record)}`),
+    onProgress,
+  );
+
+  const header = `"format":"${BACKUP_FORMAT}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}"`;
+  const lists = [...lines].map(
+    ([collection, records]) => `"${collection}":[${records.join(',')}]`,
+  );
+  const text = `{${[header, ...lists].join(',\n')}}\n`;
+  const t = translatorFor(book.settings.language);
+  return {
+    name: fileNameOf([t('backup.fileName'), book.today], 'json'),
+    mimeType: 'application/json',
+    text,
+    isRestorable: new TextEncoder().encode(text).length <= LIMITS.backupBytes,
+  };
+}

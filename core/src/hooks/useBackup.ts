@@ -1,0 +1,26 @@
+import {makeBackup} from '../data/restore/backup';
+import {BackupRefusal} from '../documents/backup/BackupRefusal';
+import type {BackupFile} from '../documents/backup/writeBackup';
+import {useBackupWork, type WorkState} from './useBackupWork';
+import {useAccount} from './useSession';
+
+export interface BackupFlow extends WorkState {
+  /** Makes the file and hands it to `deliver`, which shares or saves it. False on a failure. */
+  make(deliver: (file: BackupFile) => unknown): Promise<boolean>;
+}
+
+export function useBackup(): BackupFlow {
+  const account = useAccount();
+  const {progress, failure, run} = useBackupWork();
+  return {
+    progress,
+    failure,
+    make: deliver =>
+      run(async begin => {
+        const file = await makeBackup(account, begin('writing'));
+        // The user gets their records whatever the size, but must not count on restoring them.
+        await deliver(file);
+        if (!file.isRestorable) throw new BackupRefusal({cause: 'tooLarge'});
+      }),
+  };
+}
