@@ -1,0 +1,18 @@
+import {sortByName} from '../domain/customerList';
+import type {Language} from '../domain/records';
+// Hermes has no Intl.DisplayNames, so these are Node's names for each country with a dialling code.
+import countryNames from './countryNames.json';
+
+export interface Country {
+  /** ISO 3166, such as "TR". */
+  code: string;
+  name: string;
+}
+
+export function listCountries(language: Language): Country[] {
+  const countries = Object.entries(countryNames).map(([code, names]) => ({
+    code,
+    name: names[language],
+  }));
+  return sortByName(countries, language);
+}
