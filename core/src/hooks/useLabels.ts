@@ -47,10 +47,8 @@ export function useLabelNamed(
     if (existing) return existing.id;
 
     const id = platform.newId();
-    await saveLabel(book, collection, id, {
-      name: name.trim(),
-      color: colorForGroup(labels.length),
-    });
+    const fields = {name: name.trim(), color: colorForGroup(labels.length)};
+    await saveLabel(book, collection, id, fields);
     return id;
   };
 }
