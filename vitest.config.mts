@@ -7,5 +7,6 @@ export default defineConfig({
     exclude: ['**/node_modules/**', 'dev/phone/**'],
     testTimeout: 60_000,
     hookTimeout: 180_000,
+    expect: {poll: {timeout: 30_000, interval: 20}},
   },
 });

@@ -57,8 +57,7 @@ export function createClient(platform: Platform): Client {
     });
   }
 
-  async function signOut(): Promise<void> {
-    const {account} = sessions;
+  async function signOut(account = sessions.account): Promise<void> {
     if (!account) return;
     const tokens = await platform.vault.read().catch(() => null);
     await sessions.update(repository => repository.write(account, 'leaving'));
@@ -67,8 +66,10 @@ export function createClient(platform: Platform): Client {
   }
 
   async function deleteAccount(proof: OwnerProof): Promise<void> {
-    await sessions.account?.api.deleteAccount(proof);
-    await signOut();
+    // Taken first, since sync may find the session ended before the reply comes.
+    const {account} = sessions;
+    await account?.api.deleteAccount(proof);
+    await signOut(account);
   }
 
   return {
@@ -82,7 +83,7 @@ export function createClient(platform: Platform): Client {
     register: async login => begin(await authApi.register(login)),
     signIn: async login => begin(await authApi.login(login)),
     signInWithGoogle: async login => begin(await authApi.google(login)),
-    signOut,
+    signOut: () => signOut(),
     deleteAccount,
   };
 }

@@ -1,0 +1,60 @@
+import {
+  balanceOn,
+  enterCustomer,
+  enterPayment,
+} from '@ustapad/dev/client/testEntries';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {expect, it} from 'vitest';
+
+import {savePayment} from './entries';
+
+async function phoneWithDebtor() {
+  const phone = await (await startTeam()).addPhone();
+  phone.device.setOnline(false);
+  return {
+    phone,
+    book: phone.account.book,
+    customerId: await enterCustomer(phone, {}, 50_000),
+  };
+}
+
+it('carries a debt over as an opening job', async () => {
+  const {phone, customerId} = await phoneWithDebtor();
+
+  expect(phone.shown.ledgers.get(customerId).jobs).toMatchObject([
+    {kind: 'opening', amount: 50_000},
+  ]);
+});
+
+it('carries a credit over as a negative balance', async () => {
+  const phone = await (await startTeam()).addPhone();
+
+  expect(balanceOn(phone, await enterCustomer(phone, {}, -7500))).toBe(-7500);
+});
+
+it('writes nothing when a payment is saved again unchanged', async () => {
+  const {phone, book, customerId} = await phoneWithDebtor();
+  const id = await enterPayment(phone, {customerId});
+  const before = new Map(phone.device.disk.entries);
+
+  await savePayment(book, id, phone.shown.records.payments.get(id));
+
+  expect(phone.device.disk.entries).toEqual(before);
+});
+
+it('notes a correction with the amounts before and after', async () => {
+  const {phone, book, customerId} = await phoneWithDebtor();
+  const id = await enterPayment(phone, {customerId, amount: 15_000});
+
+  await savePayment(book, id, {
+    ...phone.shown.records.payments.get(id),
+    amount: 8000,
+  });
+
+  const [newest] = await book.feed.newestFirst();
+  expect(newest).toMatchObject({
+    type: 'payment_edited',
+    amountBefore: 15_000,
+    amountAfter: 8000,
+  });
+});

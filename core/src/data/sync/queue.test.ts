@@ -1,0 +1,73 @@
+import {enterCustomer, namesOn, rename} from '@ustapad/dev/client/testEntries';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {expect, it} from 'vitest';
+
+import {saveLabel} from '../actions/labels';
+import {listUnsent} from './unsent';
+
+function unsentOn({shown, account: {book}}) {
+  return listUnsent(
+    shown,
+    book.recordQueue.state.getState(),
+    book.photoQueue.state.getState(),
+  );
+}
+
+/** The account has room for its settings and one tag. */
+async function phoneWithFullAccount() {
+  const team = await startTeam({limits: {accountRecords: 2}});
+  const phone = await team.addPhone();
+  const tagId = crypto.randomUUID();
+  await saveLabel(phone.account.book, 'tags', tagId, {name: 'Old'});
+  await phone.sync();
+  return {...team, phone, tagId};
+}
+
+it('uploads an edit that was made while its record was being pushed', async () => {
+  let duringPush = null;
+  const {addPhone} = await startTeam();
+  const phone = await addPhone({
+    async fetch(url, init) {
+      if (String(init.body).includes('"Sent"')) await duringPush();
+      return fetch(url, init);
+    },
+  });
+  const id = await enterCustomer(phone);
+  duringPush = () => rename(phone, id, 'Edited meanwhile');
+
+  await rename(phone, id, 'Sent');
+  await phone.sync();
+
+  expect(namesOn(await addPhone())).toEqual(['Edited meanwhile']);
+});
+
+it('counts an edit and its activity line as one waiting change', async () => {
+  const phone = await (await startTeam()).addPhone();
+  phone.device.setOnline(false);
+
+  await enterCustomer(phone);
+
+  expect(unsentOn(phone).total).toBe(1);
+});
+
+it('keeps a refused record with its reason, also after a restart', async () => {
+  const {phone, restart} = await phoneWithFullAccount();
+  await enterCustomer(phone, {name: 'Cem'});
+  await phone.sync();
+
+  const {refused} = unsentOn(await restart(phone));
+
+  expect(refused).toMatchObject([
+    {change: {record: {name: 'Cem'}}, reason: 'record_limit'},
+  ]);
+});
+
+it('goes on sending other edits after a refusal', async () => {
+  const {phone, addPhone, tagId} = await phoneWithFullAccount();
+  await enterCustomer(phone);
+
+  await saveLabel(phone.account.book, 'tags', tagId, {name: 'New'});
+  await phone.sync();
+
+  expect((await addPhone()).shown.tags).toMatchObject([{name: 'New'}]);
+});
