@@ -11,7 +11,7 @@ export interface KnownPeople {
   add: (person: Person) => void;
 }
 
-function nameKey(name: string): string {
+export function nameKey(name: string): string {
   return foldText(name).replace(/\s+/g, ' ').trim();
 }
 
