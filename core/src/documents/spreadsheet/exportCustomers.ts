@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+
+import type {Book} from '../../domain/book';
+import {labelsOf, sortByName} from '../../domain/customerList';
+import {NUMBER_MARKS} from '../../domain/money';
+import type {Customer, Language} from '../../domain/records';
+import {formatterFor} from '../../i18n/format';
+import {translatorFor} from '../../i18n/i18n';
+import {fileNameOf} from '../fileName';
+import {guardText, joinList} from './cellText';
+
+const BOM = '\ufeff';
+const SEPARATORS = {en: ',', tr: ';'};
+const COLUMNS = [
+  'name',
+  'phone',
+  'address',
+  'group',
+  'tags',
+  'balance',
+] as const;
+
+export interface CsvFile {
+  fileName: string;
+  mimeType: string;
+  /** To be written as UTF-8. It starts with the BOM. */
+  text: string;
+}
+
+export function exportTitles(language: Language): string[] {
+  const t = translatorFor(language);
+  return COLUMNS.map(column => t(`spreadsheet.export.columns.${column}`));
+}
+
+/** Every customer by name, as Excel expects a CSV file in the book's language. */
+export function exportCustomers(book: Book): CsvFile {
+  const {language} = book.settings;
+  const rows = sortByName(book.customers, language).map(customer =>
+    rowOf(customer, book),
+  );
+  const csv = Papa.unparse([exportTitles(language), ...rows], {
+    delimiter: SEPARATORS[language],
+    // The program that opens the file may split at another separator.
+    quotes: (cell: string) => /[;\t]|,\D/.test(cell),
+  });
+  const name = translatorFor(language)('spreadsheet.export.fileName');
+  return {
+    fileName: fileNameOf([name, book.today], 'csv'),
+    mimeType: 'text/csv',
+    text: `${BOM}${csv}\r\n`,
+  };
+}
+
+function rowOf(customer: Customer, book: Book): string[] {
+  const {language, currency} = book.settings;
+  const {group, tags} = labelsOf(customer, book);
+  const texts = [
+    customer.name,
+    customer.phone ?? '',
+    customer.address ?? '',
+    group?.name ?? '',
+    joinList(tags.map(tag => tag.name)),
+  ];
+  const balance = formatterFor(language, currency)
+    .amount(book.ledgers.get(customer.id)?.balance ?? 0)
+    .replaceAll(NUMBER_MARKS[language].thousands, '');
+  return [...texts.map(guardText), balance];
+}

@@ -1,0 +1,48 @@
+import {isFilled, TOP_ROWS, type Cell, type Row} from '../sheet';
+import {looksLikeAmount, looksLikePhone} from './contents';
+import {titleOf} from './titles';
+
+/** How many column titles a row has; 0 if it is not a header. */
+export function headerScore(row: Row): number {
+  const titles = row.map(titleOf).filter(title => title !== null);
+  const hasNumbers = row.some(isNumber);
+  const isHeader =
+    titles.includes('name') || titles.includes('company')
+      ? titles.length > 1 || !hasNumbers
+      : titles.length > 1 && !hasNumbers;
+  return isHeader ? titles.length : 0;
+}
+
+export function findHeaderRow(rows: readonly Row[]): number | null {
+  const scores = rows.slice(0, TOP_ROWS).map(headerScore);
+  const best = Math.max(0, ...scores);
+  return best > 0 ? scores.indexOf(best) : null;
+}
+
+/** A header may go on in a second row, as with Borç and Alacak under a merged Bakiye. */
+export function headerOf(rows: readonly Row[], headerRow: number | null): Row {
+  if (headerRow === null) return [];
+  const [header = [], below = []] = rows.slice(
+    headerRow,
+    firstDataRow(rows, headerRow),
+  );
+  return header.map((cell, column) => below[column] || cell);
+}
+
+export function firstDataRow(
+  rows: readonly Row[],
+  headerRow: number | null,
+): number {
+  if (headerRow === null) return 0;
+  const [header = [], below = []] = rows.slice(headerRow, headerRow + 2);
+  const cells = below.filter(isFilled);
+  const goesOn =
+    !isFilled(below[header.findIndex(isFilled)]) &&
+    cells.length > 1 &&
+    cells.every(cell => titleOf(cell) !== null && !isNumber(cell));
+  return headerRow + (goesOn ? 2 : 1);
+}
+
+function isNumber(cell: Cell): boolean {
+  return looksLikeAmount(cell) || looksLikePhone(cell);
+}

@@ -1,0 +1,57 @@
+import {headerScore} from '../layout/headerRow';
+import {isFilled, wordsOf, type Row} from '../sheet';
+import type {Details} from './readDetails';
+
+const TOTAL =
+  '(ara ?|genel ?|sub ?|grand )?(toplam|toplami|toplamlar|yekun|totals?)';
+const OF_WHAT =
+  '(alacak|borc|bakiye|tutar|kalan|musteri|kayit|tl|due|owed|owing|outstanding|balance|amount|customers|rows|records|for .*)';
+const TOTAL_LABEL = new RegExp(
+  `(^| )${TOTAL}( ${OF_WHAT})*$|^(sum|average|ortalama)$`,
+);
+const MENTIONS_A_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
+
+/**
+ * "Ocak toplamı" is a total, but "Total Oil" is a customer, unless its amount
+ * is the sum of the rows above. A total has no phone or address.
+ */
+export function isTotalRow(
+  row: Row,
+  {name, phone, address}: Details,
+  equalsTheSum: boolean,
+): boolean {
+  if (name === '')
+    return (
+      row.some(cell => TOTAL_LABEL.test(wordsOf(cell))) ||
+      (equalsTheSum && !phone && !address)
+    );
+  if (phone && /\d{3}/.test(phone)) return false;
+  const words = wordsOf(name);
+  return (
+    (!address && TOTAL_LABEL.test(words)) ||
+    (equalsTheSum && MENTIONS_A_TOTAL.test(words))
+  );
+}
+
+/** Printed lists repeat their header on each page. */
+export function repeatsHeader(row: Row, header: Row): boolean {
+  return (
+    header.length > 0 &&
+    header.every((title, column) => {
+      const cell = row[column] ?? '';
+      return (
+        isFilled(title) === isFilled(cell) && wordsOf(title) === wordsOf(cell)
+      );
+    })
+  );
+}
+
+/** Another table's header, whose columns may come in another order. */
+export function startsAnotherTable(row: Row): boolean {
+  const cells = row.filter(isFilled);
+  return (
+    cells.length > 1 &&
+    !cells.some(cell => /\d/.test(String(cell))) &&
+    headerScore(cells) === cells.length
+  );
+}

@@ -1,0 +1,83 @@
+import {firstDataRow, headerOf} from '../layout/headerRow';
+import {columnsByRole, type Layout} from '../layout/layout';
+import {isFilled, type Row} from '../sheet';
+import type {Notation} from './notation';
+import {isTotalRow, repeatsHeader, startsAnotherTable} from './otherRows';
+import {
+  isProblem,
+  type HoldReason,
+  type LeaveReason,
+  type ListedCustomer,
+  type SkippedRow,
+} from './outcome';
+import {readBalance} from './readBalance';
+import {problemWith, readDetails} from './readDetails';
+
+/** Apart from the header, each filled row is in exactly one of these. */
+export interface SortedRows {
+  customers: ListedCustomer[];
+  heldBack: SkippedRow<HoldReason>[];
+  leftOut: SkippedRow<LeaveReason>[];
+}
+
+export function readRows(
+  rows: readonly Row[],
+  layout: Layout,
+  notation: Notation,
+): SortedRows {
+  const sorted: SortedRows = {customers: [], heldBack: [], leftOut: []};
+  const {customers, heldBack, leftOut} = sorted;
+  const columns = columnsByRole(layout);
+  const header = headerOf(rows, layout.headerRow);
+  const start = firstDataRow(rows, layout.headerRow);
+  const overflows = overflowCheck(rows.slice(start), layout.roles.length);
+  let sum = 0;
+  let otherTableRow: number | null = null;
+
+  function readCustomer(cells: Row, row: number): void {
+    const details = readDetails(cells, columns);
+    const balance = readBalance(cells, columns, notation);
+    const equalsTheSum = customers.length > 1 && sum !== 0 && balance === sum;
+    const problem = problemWith(details);
+
+    if (isTotalRow(cells, details, equalsTheSum))
+      leftOut.push({row, reason: 'total'});
+    else if (overflows(cells)) heldBack.push({row, reason: 'extraCells'});
+    else if (problem) heldBack.push({row, ...problem});
+    else if (isProblem(balance)) heldBack.push({row, ...balance});
+    else {
+      customers.push({row, ...details, balance});
+      sum += balance;
+    }
+  }
+
+  rows.forEach((cells, index) => {
+    const row = index + 1;
+    if (!cells.some(isFilled)) return;
+    if (index < start) {
+      if (index < (layout.headerRow ?? 0)) leftOut.push({row, reason: 'title'});
+    } else if (repeatsHeader(cells, header)) {
+      otherTableRow = null;
+      leftOut.push({row, reason: 'header'});
+    } else if (header.length > 0 && startsAnotherTable(cells)) {
+      otherTableRow = row;
+      leftOut.push({row, reason: 'header'});
+    } else if (otherTableRow)
+      heldBack.push({row, reason: 'otherTable', value: otherTableRow});
+    else readCustomer(cells, row);
+  });
+  return sorted;
+}
+
+/** An unquoted `1,250` makes two cells and pushes the rest along. */
+function overflowCheck(
+  body: readonly Row[],
+  width: number,
+): (row: Row) => boolean {
+  // Some programs end every row but the header with a separator.
+  const filled = body.filter(row => row.some(isFilled));
+  const arePadded =
+    filled.length > 1 && filled.every(row => row.length > width);
+  return row =>
+    row.length > width && (!arePadded || row.slice(width).some(isFilled));
+}

@@ -1,0 +1,87 @@
+import {readFile, stat} from 'node:fs/promises';
+import {resolve} from 'node:path';
+import {parseArgs} from 'node:util';
+
+import {readFileSheets} from '@ustapad/core/documents/spreadsheet/file/readSheets';
+import {checkFileSize} from '@ustapad/core/documents/spreadsheet/file/sizeLimits';
+import {UnreadableFile} from '@ustapad/core/documents/spreadsheet/file/UnreadableFile';
+import {
+  guessLayout,
+  likeliestSheet,
+} from '@ustapad/core/documents/spreadsheet/layout/guessLayout';
+import {
+  previewImport,
+  type Preview,
+} from '@ustapad/core/documents/spreadsheet/preview';
+import {
+  questionText,
+  reasonText,
+  unreadableText,
+} from '@ustapad/core/documents/spreadsheet/wording';
+import {NUMBER_MARKS} from '@ustapad/core/domain/money';
+import {LANGUAGES} from '@ustapad/core/domain/records';
+import {translatorFor} from '@ustapad/core/i18n/i18n';
+
+const USAGE =
+  'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|,] [--currency=SYMBOL]';
+const HOW_TO_ANSWER = ' Answer with --decimal-mark=. or --decimal-mark=,';
+const t = translatorFor('en');
+
+async function previewFromArguments(): Promise<Preview> {
+  const {positionals, values} = parseArgs({
+    allowPositionals: true,
+    options: {'decimal-mark': {type: 'string'}, currency: {type: 'string'}},
+  });
+  const [file, ...extra] = positionals;
+  const {'decimal-mark': mark, currency = null} = values;
+  const notation =
+    LANGUAGES.find(language => NUMBER_MARKS[language].decimal === mark) ?? null;
+  if (!file || extra.length > 0 || (mark && !notation)) throw new Error(USAGE);
+
+  // npm runs scripts in the project's root, and notes where it was called.
+  const path = resolve(process.env.INIT_CWD ?? '', file);
+  checkFileSize((await stat(path)).size);
+  const sheets = await readFileSheets(await readFile(path));
+  const sheet = likeliestSheet(sheets);
+  if (sheets.length > 1)
+    console.error(t('spreadsheet.notices.otherSheets', {name: sheet.name}));
+
+  const result = previewImport(
+    sheet,
+    {...guessLayout(sheet), notation},
+    {customers: [], currency},
+  );
+  if (result.kind === 'ready') return result;
+  throw new Error(
+    questionText(result, t) +
+      (result.kind === 'decimalMark' ? HOW_TO_ANSWER : ''),
+  );
+}
+
+function print({customers, heldBack, leftOut}: Preview): void {
+  for (const skipped of leftOut)
+    console.error(`Row ${skipped.row} is left out. ${reasonText(skipped, t)}`);
+  const output = {
+    customers: customers.map(({name, phone, address, balance}) => ({
+      name,
+      phone,
+      address,
+      balance,
+    })),
+    heldBack: heldBack.map(held => ({
+      row: held.row,
+      reason: reasonText(held, t),
+    })),
+  };
+  console.log(JSON.stringify(output, null, 2));
+}
+
+try {
+  print(await previewFromArguments());
+} catch (error) {
+  if (!(error instanceof Error)) throw error;
+  console.error(
+    error instanceof UnreadableFile ? unreadableText(error, t) : error.message,
+  );
+  process.exitCode = 1;
+}
