@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -27,6 +26,7 @@ export interface AppOptions extends ServiceOptions {
 export function buildApp(options: AppOptions): FastifyInstance {
   const {store, panelFolder} = options;
   const services = createServices(options);
+  const hasGoogle = services.google.webClientId !== null;
   const app = Fastify({
     loggerInstance: options.logger,
     logController: new LogController({disableRequestLogging: true}),
@@ -43,7 +43,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setNotFoundHandler(refuseUnknownRoute);
   app.addHook('onResponse', logReply);
   drainOnClose(app);
-  app.register(helmet, securityHeaders(services.google.webClientId !== null));
+  app.addHook('onRequest', securityHeaders(hasGoogle));
   app.register(compress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip', 'identity'],

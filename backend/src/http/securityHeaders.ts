@@ -1,15 +1,17 @@
-import type {FastifyHelmetOptions} from '@fastify/helmet';
+import type {onRequestHookHandler} from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 const GOOGLE_IDENTITY = 'https://accounts.google.com/gsi/';
 
 /** No request is upgraded to HTTPS, so the panel also works on localhost. */
-export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
+export function securityHeaders(hasGoogle: boolean): onRequestHookHandler {
   const google = (path = ''): string[] =>
     hasGoogle ? [GOOGLE_IDENTITY + path] : [];
 
-  return {
+  // Built once here, where Fastify's plugin would build it for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,5 +34,7 @@ export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
     referrerPolicy: {policy: hasGoogle ? 'strict-origin' : 'no-referrer'},
     strictTransportSecurity: {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
-  };
+  });
+  return (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done());
 }

@@ -14,10 +14,10 @@ export interface Edits {
  */
 export function assignCursors(edits: Edits, now: number): BookWrite {
   let cursor = Math.max(edits.counters.cursor, now);
-  const changes = edits.changes.map(item => ({...item, cursor: ++cursor}));
+  const changes = edits.changes.map(item => ({cursor: ++cursor, ...item}));
   const numberings = edits.numberings.map(item => ({
-    ...item,
     cursor: ++cursor,
+    ...item,
   }));
   return {changes, numberings, counters: {...edits.counters, cursor}};
 }

@@ -17,7 +17,7 @@ export class PullService {
   ) {}
 
   /** A `PullReply` as JSON. A device that is up to date waits for news. */
-  async pull(caller: Caller, since: number, wait: Wait): Promise<string> {
+  async pull(caller: Caller, since: number, wait: Wait): Promise<Buffer> {
     const {books, wakeups} = this.store;
     const unsubscribe = wakeups.subscribe(caller.ownerId, () => wait.wake());
     try {
@@ -34,7 +34,7 @@ export class PullService {
     }
   }
 
-  private toJson({changesJson, lastCursor, bookCursor, epoch}: Page): string {
+  private toJson({changesJson, lastCursor, bookCursor, epoch}: Page): Buffer {
     const cursor = lastCursor ?? bookCursor;
     const rest: Omit<PullReply, 'changes'> = {
       cursor,
@@ -42,6 +42,7 @@ export class PullService {
       serverTime: new Date(this.now()).toISOString(),
       epoch,
     };
-    return `{"changes":${changesJson},${JSON.stringify(rest).slice(1)}`;
+    const restOfObject = JSON.stringify(rest).slice(1);
+    return Buffer.from(`{"changes":${changesJson},${restOfObject}`);
   }
 }

@@ -9,18 +9,19 @@ import type {
 } from '../book.repository';
 import {PostgresLockedBook} from './lockedBook';
 import {LOCK_BOOK, READ_PAGE} from './readStatements';
+import {run} from './statement';
 
 async function beginAndLock(
   client: pg.PoolClient,
   {ownerId, sessionId}: Caller,
 ): Promise<LockedBook | undefined> {
   const values = [ownerId, sessionId];
-  const [, {rows}] = await Promise.all([
+  const [, [row]] = await Promise.all([
     client.query('begin'),
-    client.query<Counters & {epoch: string}>({...LOCK_BOOK, values}),
+    run<Counters & {epoch: string}>(client, LOCK_BOOK, values),
   ]);
-  if (!rows[0]) return undefined;
-  const {epoch, ...counters} = rows[0];
+  if (!row) return undefined;
+  const {epoch, ...counters} = row;
   return new PostgresLockedBook(client, ownerId, counters, epoch);
 }
 
@@ -29,7 +30,7 @@ export function postgresBooks(pool: pg.Pool): BookRepository {
   return {
     async readPage({ownerId, sessionId}, since, limits) {
       const values = [ownerId, sessionId, since, limits.records, limits.bytes];
-      return (await pool.query<Page>({...READ_PAGE, values})).rows[0];
+      return (await run<Page>(pool, READ_PAGE, values))[0];
     },
 
     async withLock(caller, work) {

@@ -9,12 +9,9 @@ import type {
   RecordKey,
   Version,
 } from '../book.repository';
-import {
-  FIND_TAKEN_RECEIPT_NOS,
-  findVersionsIn,
-  type Statement,
-} from './readStatements';
-import {NUMBER_PAYMENT, SAVE_COUNTERS, upsertInto} from './writeStatements';
+import {FIND_TAKEN_RECEIPT_NOS, FIND_VERSIONS} from './readStatements';
+import {run, type Statement} from './statement';
+import {NUMBER_PAYMENT, SAVE_COUNTERS, UPSERT} from './writeStatements';
 
 function byCollection<Item extends {collection: Collection}>(
   items: Item[],
@@ -36,7 +33,7 @@ export class PostgresLockedBook implements LockedBook {
   async findVersions(keys: RecordKey[]): Promise<Version[]> {
     const lookUps = byCollection(keys).map(({collection, group}) => {
       const ids = group.map(key => key.id);
-      return this.run<Version>(findVersionsIn(collection), ids);
+      return this.run<Version>(FIND_VERSIONS[collection], ids);
     });
     return (await Promise.all(lookUps)).flat();
   }
@@ -51,8 +48,9 @@ export class PostgresLockedBook implements LockedBook {
 
   async write({changes, numberings, counters}: BookWrite): Promise<void> {
     const upserts = byCollection(changes).map(({collection, group}) => {
-      const rows = group.map(({record, cursor}) => ({cursor, ...record}));
-      return this.run(upsertInto(collection), JSON.stringify(rows));
+      const cursors = group.map(change => change.cursor);
+      const records = JSON.stringify(group.map(change => change.record));
+      return this.run(UPSERT[collection], cursors, records);
     });
     const updates = numberings.map(({id, receiptNo, cursor}) =>
       this.run(NUMBER_PAYMENT, id, receiptNo, cursor),
@@ -63,11 +61,10 @@ export class PostgresLockedBook implements LockedBook {
   }
 
   /** The owner is always the statement's first parameter. */
-  private async run<Row extends pg.QueryResultRow>(
+  private run<Row extends pg.QueryResultRow>(
     statement: Statement,
     ...parameters: unknown[]
   ): Promise<Row[]> {
-    const values = [this.ownerId, ...parameters];
-    return (await this.client.query<Row>({...statement, values})).rows;
+    return run(this.client, statement, [this.ownerId, ...parameters]);
   }
 }

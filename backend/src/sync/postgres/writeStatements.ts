@@ -1,24 +1,18 @@
-import type {Collection} from '@ustapad/core/domain/records';
+import {columnsOf, tableOf} from './columns';
+import {perCollection, type Statement} from './statement';
 
-import {columnsOf, tableOf, type Column} from './columns';
-import type {Statement} from './readStatements';
-
-const CURSOR: Column = {field: 'cursor', name: 'cursor', type: 'bigint'};
-
-/** $2 is a JSON array of records, each with its cursor. */
-export function upsertInto(collection: Collection): Statement {
-  const columns = [CURSOR, ...columnsOf(collection)];
-  const names = columns.map(column => column.name);
-  return {
-    name: `upsert into ${collection}`,
-    text: `
-      insert into ${tableOf(collection)} (owner_id, ${names})
-      select $1, * from json_to_recordset($2)
-        as record (${columns.map(({field, type}) => `"${field}" ${type}`)})
-      on conflict (owner_id, id) do update
-        set ${names.map(name => `${name} = excluded.${name}`)}`,
-  };
-}
+/** $2 lists the cursors, and $3 is a JSON array of their records. */
+export const UPSERT = perCollection('upsert into', collection => {
+  const columns = columnsOf(collection);
+  const names = ['cursor', ...columns.map(column => column.name)];
+  const fields = columns.map(({field, type}) => `"${field}" ${type}`);
+  return `
+    insert into ${tableOf(collection)} (owner_id, ${names})
+    select $1, *
+    from rows from (unnest($2::bigint[]), json_to_recordset($3) as (${fields}))
+    on conflict (owner_id, id) do update
+      set ${names.map(name => `${name} = excluded.${name}`)}`;
+});
 
 export const NUMBER_PAYMENT: Statement = {
   name: 'number payment',
