@@ -1,7 +1,3 @@
-const path = require('node:path');
-
-const source = folder => path.join(__dirname, 'src', folder);
-
 module.exports = {
   // NativeWind's preset brings the worklets plugin that Reanimated needs.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
@@ -9,14 +5,16 @@ module.exports = {
     [
       'module-resolver',
       {
+        // Xcode and Gradle bundle from other folders.
+        cwd: __dirname,
         alias: {
-          '@': source(''),
-          '@components': source('components'),
-          '@config': source('config'),
-          '@features': source('features'),
-          '@navigation': source('navigation'),
-          '@services': source('services'),
-          '@theme': source('theme'),
+          '@': './src',
+          '@components': './src/components',
+          '@config': './src/config',
+          '@features': './src/features',
+          '@navigation': './src/navigation',
+          '@services': './src/services',
+          '@theme': './src/theme',
         },
       },
     ],

@@ -4,6 +4,7 @@ const NEED_BABEL = [
   '@react-native',
   '@react-native-community',
   '@react-native-documents',
+  '@react-native-vector-icons',
   '@react-native-google-signin',
   '@react-native-async-storage',
   '@react-navigation',
@@ -27,6 +28,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
     '<rootDir>/dev/phone/harness/nativeViews.ts',
   ],
   transform: {

@@ -1,0 +1,63 @@
+import {colors} from '@ustapad/core/theme/tokens';
+import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+
+import {FieldBox} from './FieldBox';
+import {FieldFrame} from './FieldFrame';
+
+export interface TextBoxProps extends Omit<
+  TextInputProps,
+  'className' | 'style'
+> {
+  label: string;
+  hint?: string;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** For the amount that a form is about. */
+  large?: boolean;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+/** A labelled input. In a form, use `TextField`, which binds it. */
+export function TextBox({
+  label,
+  hint,
+  error,
+  leading,
+  trailing,
+  large = false,
+  onFocus,
+  onBlur,
+  ...input
+}: TextBoxProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  const type = large ? 'min-h-amount text-title font-bold' : 'text-body';
+  const height = input.multiline ? 'max-h-48 min-h-24 py-card' : 'py-0';
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <FieldBox hasError={error !== undefined} isFocused={isFocused}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.muted}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          maxFontSizeMultiplier={large ? 1.2 : 1.6}
+          {...input}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 self-stretch pr-3 text-ink ${leading ? 'pl-2' : 'pl-card'} ${type} ${height}`}
+        />
+        {trailing}
+      </FieldBox>
+    </FieldFrame>
+  );
+}

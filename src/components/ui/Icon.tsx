@@ -1,0 +1,28 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type {ReactNode} from 'react';
+
+import {toneColors, type Tone} from '@theme/tones';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  /** Take the `-outline` form where there is one. */
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Hidden from screen readers: the control around it carries the label. */
+export function Icon({name, size = 22, tone = 'muted'}: IconProps): ReactNode {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={toneColors[tone]}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {spacing} from '@ustapad/core/theme/tokens';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+
+// The last row can scroll clear of a floating button or a snackbar.
+const CONTENT = {
+  paddingHorizontal: spacing.page,
+  paddingTop: 4,
+  paddingBottom: 96,
+};
+
+const SEPARATORS = {
+  gap: (): ReactNode => <View className="h-gap" />,
+  line: (): ReactNode => <View className="h-px bg-border" />,
+  none: undefined,
+};
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  keyExtractor: (item: Item, index: number) => string;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  separator?: keyof typeof SEPARATORS;
+  /** The list returns to its top when this changes: pass the filter or the sort. */
+  resetKey?: unknown;
+}
+
+/**
+ * A list of any length, for a `Screen` with `scroll={false}`. Rows are
+ * recycled, so keep their state, such as a selection, outside them.
+ */
+export function List<Item>({
+  header,
+  empty,
+  separator = 'gap',
+  resetKey,
+  ...props
+}: ListProps<Item>): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToTop({animated: false});
+  }, [resetKey]);
+
+  return (
+    <FlashList
+      ref={list}
+      // Left on, a new first row would land above the visible part.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={CONTENT}
+      ItemSeparatorComponent={SEPARATORS[separator]}
+      ListHeaderComponent={
+        header ? <View className="gap-gap pb-gap">{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      {...props}
+    />
+  );
+}

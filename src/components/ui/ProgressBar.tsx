@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {toneColors, type Tone} from '@theme/tones';
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  /** Read out by screen readers. */
+  label: string;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  fraction,
+  label,
+  tone = 'brand',
+}: ProgressBarProps): ReactNode {
+  const percent = fraction > 0 ? Math.round(Math.min(fraction, 1) * 100) : 0;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 self-stretch overflow-hidden rounded-full bg-border">
+      <View
+        className="h-2 rounded-full"
+        style={{width: `${percent}%`, backgroundColor: toneColors[tone]}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import type {Tone} from '@theme/tones';
+import {Text} from './Text';
+
+export const ROW_CLASSES =
+  'min-h-control flex-row items-center gap-gap px-card py-2.5';
+
+interface RowTextProps {
+  title: string;
+  subtitle?: string | null;
+  tone?: Tone;
+}
+
+/** The middle of a `ListRow` or a `ChoiceRow`. */
+export function RowText({title, subtitle, tone}: RowTextProps): ReactNode {
+  return (
+    <View className="flex-1">
+      <Text tone={tone} weight="medium" numberOfLines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="secondary" numberOfLines={3}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  /** Whose record this is, such as the customer's name. */
+  subtitle?: string;
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+}: ScreenHeaderProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {key} = useRoute();
+  const isPushed = useNavigationState(
+    state => state.type === 'stack' && state.routes[0]?.key !== key,
+  );
+
+  return (
+    <View
+      className={`min-h-control flex-row items-center gap-1 py-1 pr-2.5 ${isPushed ? 'pl-2' : 'pl-page'}`}>
+      {isPushed && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={navigation.goBack}
+        />
+      )}
+      <View className="flex-1">
+        {title ? (
+          <Text
+            role="heading"
+            variant={isPushed ? 'section' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}

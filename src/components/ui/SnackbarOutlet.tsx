@@ -1,0 +1,37 @@
+import {radius, spacing} from '@ustapad/core/theme/tokens';
+import {use, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Snackbar} from 'react-native-paper';
+
+import {CurrentSnackContext} from './SnackbarProvider';
+
+type Position = {top: number} | {bottom: number};
+
+/** Draws the current message, if any, this far from an edge of its parent. */
+export function SnackbarOutlet(position: Position): ReactNode {
+  const {t} = useTranslation();
+  const snack = use(CurrentSnackContext);
+  if (!snack) return null;
+
+  return (
+    <Snackbar
+      visible
+      // The provider times it, so that a change of screen does not restart it.
+      duration={Infinity}
+      action={
+        snack.action && {
+          label: snack.action.label,
+          onPress: () => snack.action?.onPress(),
+        }
+      }
+      onDismiss={snack.dismiss}
+      onIconPress={snack.dismiss}
+      iconAccessibilityLabel={t('common.close')}
+      accessibilityLiveRegion="none"
+      maxFontSizeMultiplier={1.5}
+      wrapperStyle={{bottom: 'auto', paddingBottom: 0, ...position}}
+      style={{borderRadius: radius.control, margin: spacing.gap}}>
+      {snack.message}
+    </Snackbar>
+  );
+}

@@ -1,0 +1,77 @@
+import {useClient} from '@ustapad/core/hooks/useSession';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
+
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import type {Action} from './action';
+
+const READING_TIME_MS = 5000;
+const ACTING_TIME_MS = 10_000;
+
+interface Snack {
+  message: string;
+  action?: Action;
+  dismiss: () => void;
+}
+
+export interface Snackbar {
+  show: (message: string, action?: Action) => void;
+}
+
+const SnackbarContext = createContext<Snackbar | null>(null);
+export const CurrentSnackContext = createContext<Snack | null>(null);
+
+/**
+ * Holds the message, so that it outlives the screen that raised it. Whichever
+ * screen or sheet is in front draws it, clear of its own buttons.
+ */
+export function SnackbarProvider({children}: {children: ReactNode}): ReactNode {
+  const [snack, setSnack] = useState<Snack | null>(null);
+  const snackbar = useMemo<Snackbar>(
+    () => ({
+      show(message, action) {
+        const shown: Snack = {
+          message,
+          action,
+          // Its action may have raised the next message, which must stay.
+          dismiss: () =>
+            setSnack(current => (current === shown ? null : current)),
+        };
+        setSnack(shown);
+      },
+    }),
+    [],
+  );
+
+  // An Undo must not outlive the account whose book it would change.
+  const {session} = useClient();
+  useEffect(() => session.subscribe(() => setSnack(null)), [session]);
+
+  useAnnouncement(snack?.message);
+  useEffect(() => {
+    if (!snack) return;
+    const timer = setTimeout(
+      snack.dismiss,
+      snack.action ? ACTING_TIME_MS : READING_TIME_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [snack]);
+
+  return (
+    <SnackbarContext value={snackbar}>
+      <CurrentSnackContext value={snack}>{children}</CurrentSnackContext>
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): Snackbar {
+  const snackbar = use(SnackbarContext);
+  if (!snackbar) throw new Error('useSnackbar needs a SnackbarProvider.');
+  return snackbar;
+}

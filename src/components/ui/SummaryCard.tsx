@@ -1,0 +1,113 @@
+import type {ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+
+import {FittedFigure} from './FittedFigure';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+const FIGURE_TONES = {
+  plain: 'white',
+  owed: 'owedOnDark',
+  paid: 'paidOnDark',
+  overdue: 'overdueOnDark',
+} as const;
+
+export interface Figure {
+  label: string;
+  /** Already formatted: an amount, a rate or a count. */
+  value: string;
+  tone?: keyof typeof FIGURE_TONES;
+}
+
+export interface Tile extends Figure {
+  onPress?: () => void;
+  selected?: boolean;
+}
+
+interface SummaryCardProps {
+  /** Without it the card is compact: tiles only. */
+  headline?: Figure;
+  /** Two fit side by side; more go on to the next row. */
+  tiles?: readonly Tile[];
+  /** Goes under the headline. Its text takes the `…OnDark` tones. */
+  children?: ReactNode;
+}
+
+export function SummaryCard({
+  headline,
+  tiles = [],
+  children,
+}: SummaryCardProps): ReactNode {
+  return (
+    <View
+      className={`gap-2 rounded-sheet bg-summary ${headline ? 'p-card' : 'p-2'}`}>
+      {headline && (
+        <View accessible aria-label={`${headline.label}: ${headline.value}`}>
+          <Text variant="secondary" tone="mutedOnDark">
+            {headline.label}
+          </Text>
+          <FittedFigure
+            variant="balance"
+            tone={FIGURE_TONES[headline.tone ?? 'plain']}>
+            {headline.value}
+          </FittedFigure>
+        </View>
+      )}
+      {children}
+      {tiles.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {tiles.map((tile, position) => (
+            <SummaryTile key={position} {...tile} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function SummaryTile({
+  label,
+  value,
+  tone = 'plain',
+  onPress,
+  selected,
+}: Tile): ReactNode {
+  const box = `grow basis-2/5 justify-between rounded-card border bg-summary-tile px-3 py-2.5 ${selected ? 'border-summary-caption' : 'border-transparent'}`;
+  const spoken = `${label}: ${value}`;
+  const content = (
+    <>
+      <View className="mb-0.5 flex-row items-center justify-between">
+        <Text variant="caption" tone="mutedOnDark" className="shrink">
+          {label}
+        </Text>
+        {onPress && (
+          <Icon
+            name={selected ? 'check' : 'chevron-right'}
+            size={16}
+            tone="mutedOnDark"
+          />
+        )}
+      </View>
+      <FittedFigure variant="section" tone={FIGURE_TONES[tone]}>
+        {value}
+      </FittedFigure>
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View accessible aria-label={spoken} className={box}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken}
+      aria-selected={selected}
+      onPress={() => onPress()}
+      className={`${box} active:opacity-70`}>
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+
+import {BRAND_MARK} from '@config/brandMark';
+import {toneColors} from '@theme/tones';
+
+/** The app's icon. */
+export function Logo({size}: {size: number}): ReactNode {
+  const markSize = size * 0.75;
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center bg-brand"
+      style={{width: size, height: size, borderRadius: size / 4}}>
+      <Svg width={markSize} height={markSize} viewBox="0 0 48 48">
+        <Path d={BRAND_MARK.path} fillRule="evenodd" fill={toneColors.white} />
+      </Svg>
+    </View>
+  );
+}

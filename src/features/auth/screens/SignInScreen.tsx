@@ -1,0 +1,68 @@
+import {useSignInForm} from '@ustapad/core/forms/useAuthForms';
+import {useSession} from '@ustapad/core/hooks/useSession';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {PasswordField, SaveButton} from '@components/form';
+import {Banner, Button, Screen} from '@components/ui';
+import type {AuthScreenProps} from '@navigation/routes';
+import {EmailField} from '../components/EmailField';
+import {GoogleButton} from '../components/GoogleButton';
+import {LanguageSwitch} from '../components/LanguageSwitch';
+import {Welcome} from '../components/Welcome';
+
+export function SignInScreen({
+  navigation,
+}: AuthScreenProps<'SignIn'>): ReactNode {
+  const {t} = useTranslation();
+  const session = useSession();
+  const endedFor = session.status === 'signedOut' ? session.endedFor : null;
+  const signIn = useSignInForm(endedFor?.email);
+  const {control, getValues, setFocus} = signIn.form;
+
+  function open(screen: 'Register' | 'ResetPassword'): void {
+    navigation.navigate(screen, {email: getValues('email')});
+  }
+
+  return (
+    <Screen actions={<LanguageSwitch />}>
+      <Welcome />
+      {endedFor && (
+        <Banner message={t('auth.sessionEnded', {email: endedFor.email})} />
+      )}
+      <EmailField
+        control={control}
+        name="email"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        returnKeyType="go"
+        onSubmitEditing={signIn.submit}
+      />
+      <View className="gap-gap pt-2">
+        <SaveButton
+          saving={signIn}
+          label={t('auth.signIn')}
+          onPress={signIn.submit}
+        />
+        <GoogleButton />
+      </View>
+      <View className="-mx-3 flex-row flex-wrap justify-between">
+        <Button
+          variant="text"
+          label={t('auth.register.open')}
+          onPress={() => open('Register')}
+        />
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword')}
+          onPress={() => open('ResetPassword')}
+        />
+      </View>
+    </Screen>
+  );
+}

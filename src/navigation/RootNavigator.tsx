@@ -1,0 +1,26 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {useSession} from '@ustapad/core/hooks/useSession';
+import type {ReactNode} from 'react';
+
+import {OverlayHost} from '@components/ui';
+import {StartingScreen} from '@features/auth/screens/StartingScreen';
+import {UnreadableScreen} from '@features/auth/screens/UnreadableScreen';
+import {navigationTheme} from '@theme/navigationTheme';
+import {AppNavigator} from './AppNavigator';
+import {AuthNavigator} from './AuthNavigator';
+
+/** The session decides which screens exist, so nothing navigates on sign-in or sign-out. */
+export function RootNavigator(): ReactNode {
+  const session = useSession();
+  if (session.status === 'starting') return <StartingScreen />;
+  if (session.status === 'unreadable') return <UnreadableScreen />;
+
+  const account = session.status === 'signedIn' ? session.account : null;
+  return (
+    <NavigationContainer key={account?.id} theme={navigationTheme}>
+      <OverlayHost>
+        {account ? <AppNavigator /> : <AuthNavigator />}
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,49 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {minHeight} from '@ustapad/core/theme/tokens';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Icon} from '@components/ui';
+import {toneColors} from '@theme/tones';
+import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
+import {containCrashes} from './containCrashes';
+import type {TabRoutes} from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS = {
+  Customers: {label: 'customers', icon: 'account-multiple-outline'},
+  Calendar: {label: 'calendar', icon: 'calendar-month-outline'},
+  Activity: {label: 'activity', icon: 'history'},
+  Reports: {label: 'reports', icon: 'chart-box-outline'},
+  Settings: {label: 'settings', icon: 'cog-outline'},
+} as const;
+
+export function TabNavigator(): ReactNode {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={containCrashes}
+      screenOptions={({route}) => ({
+        headerShown: false,
+        title: t(`common.tabs.${TABS[route.name].label}`),
+        // The default adds "tab, 1 of 5" in English.
+        tabBarAccessibilityLabel: t(`common.tabs.${TABS[route.name].label}`),
+        tabBarIcon: ({focused}) => (
+          <Icon
+            name={TABS[route.name].icon}
+            size={24}
+            tone={focused ? 'brand' : 'muted'}
+          />
+        ),
+        tabBarInactiveTintColor: toneColors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
+        tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},
+      })}>
+      <Tab.Screen name="Customers" component={CustomersScreen} />
+    </Tab.Navigator>
+  );
+}

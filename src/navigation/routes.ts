@@ -1,0 +1,65 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {AgingBucket} from '@ustapad/core/domain/aging';
+import type {Day, Id} from '@ustapad/core/domain/fields';
+import type {Job, Payment} from '@ustapad/core/domain/records';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  Register: {email: string};
+  ResetPassword: {email: string};
+  NewPassword: {email: string};
+};
+
+export type TabRoutes = {
+  Customers: {aging?: AgingBucket} | undefined;
+  Calendar: {day?: Day} | undefined;
+  Activity: undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type AppRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  CustomerEdit: {customerId?: Id} | undefined;
+  CustomerDetail: {customerId: Id};
+  ContactImport: undefined;
+  JobEdit: {customerId: Id; jobId?: Id; kind?: Job['kind']};
+  PhotoViewer: {photoKeys: string[]; index: number};
+  PaymentEdit: {
+    customerId: Id;
+    paymentId?: Id;
+    jobId?: Id;
+    installmentId?: Id;
+    kind?: Payment['kind'];
+  };
+  InstallmentPlan: {customerId: Id};
+  Templates: undefined;
+  TemplateEdit: {templateId?: Id} | undefined;
+  Message: {customerId: Id};
+  BulkMessage: undefined;
+  BusinessDetails: undefined;
+  Labels: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  SpreadsheetImport: undefined;
+  RecentlyDeleted: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> =
+  NativeStackScreenProps<AuthRoutes, Name>;
+
+export type AppScreenProps<Name extends keyof AppRoutes> =
+  NativeStackScreenProps<AppRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  AppScreenProps<'Tabs'>
+>;

@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+
+import {SnackbarProvider} from '@components/ui';
+import {paperTheme} from '@theme/paperTheme';
+
+export function UiProvider({children}: {children: ReactNode}): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar barStyle="dark-content" />
+          <SnackbarProvider>{children}</SnackbarProvider>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
