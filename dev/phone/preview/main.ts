@@ -1,0 +1,26 @@
+import './reactNativeVersion';
+
+import {AppRegistry, type RootTag} from 'react-native';
+
+import App from '../../../App';
+import {name as appName} from '../../../app.json';
+import {createStandInDevice} from '../../client/standInDevice';
+import {createStandInServices} from '../standIns/standInServices';
+import {openTabDisk} from './tabDisk';
+
+declare const document: {getElementById(id: string): RootTag};
+
+const device = createStandInDevice(
+  {apiUrl: '/api', deviceName: 'Phone preview'},
+  openTabDisk(),
+);
+const services = createStandInServices({platform: device.platform});
+
+// For the browser's console: `phone.device.setOnline(false)`.
+Object.assign(globalThis, {phone: {device, services}});
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('phone'),
+  initialProps: {services},
+});
