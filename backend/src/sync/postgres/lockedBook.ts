@@ -9,17 +9,19 @@ import type {
   RecordKey,
   Version,
 } from '../book.repository';
-import {FIND_TAKEN_RECEIPT_NOS, FIND_VERSIONS} from './readStatements';
+import {FIND_TAKEN_RECEIPT_NOS, findVersionsIn} from './readStatements';
 import {run, type Statement} from './statement';
-import {NUMBER_PAYMENT, SAVE_COUNTERS, UPSERT} from './writeStatements';
+import {NUMBER_PAYMENT, writeTo} from './writeStatements';
 
 function byCollection<Item extends {collection: Collection}>(
   items: Item[],
-): {collection: Collection; group: Item[]}[] {
-  return COLLECTIONS.map(collection => ({
-    collection,
-    group: items.filter(item => item.collection === collection),
-  })).filter(({group}) => group.length > 0);
+): {collections: Collection[]; groups: Item[][]} {
+  const present = new Set(items.map(item => item.collection));
+  const collections = COLLECTIONS.filter(name => present.has(name));
+  const groups = collections.map(name =>
+    items.filter(item => item.collection === name),
+  );
+  return {collections, groups};
 }
 
 export class PostgresLockedBook implements LockedBook {
@@ -31,11 +33,10 @@ export class PostgresLockedBook implements LockedBook {
   ) {}
 
   async findVersions(keys: RecordKey[]): Promise<Version[]> {
-    const lookUps = byCollection(keys).map(({collection, group}) => {
-      const ids = group.map(key => key.id);
-      return this.run<Version>(FIND_VERSIONS[collection], ids);
-    });
-    return (await Promise.all(lookUps)).flat();
+    if (keys.length === 0) return [];
+    const {collections, groups} = byCollection(keys);
+    const idLists = groups.map(group => group.map(key => key.id));
+    return this.run<Version>(findVersionsIn(collections), ...idLists);
   }
 
   async findTakenReceiptNos(receiptNos: number[]): Promise<number[]> {
@@ -47,17 +48,24 @@ export class PostgresLockedBook implements LockedBook {
   }
 
   async write({changes, numberings, counters}: BookWrite): Promise<void> {
-    const upserts = byCollection(changes).map(({collection, group}) => {
-      const cursors = group.map(change => change.cursor);
-      const records = JSON.stringify(group.map(change => change.record));
-      return this.run(UPSERT[collection], cursors, records);
-    });
-    const updates = numberings.map(({id, receiptNo, cursor}) =>
-      this.run(NUMBER_PAYMENT, id, receiptNo, cursor),
-    );
     const {cursor, recordCount, nextReceiptNo} = counters;
-    const saving = this.run(SAVE_COUNTERS, cursor, recordCount, nextReceiptNo);
-    await Promise.all([...upserts, ...updates, saving]);
+    const {collections, groups} = byCollection(changes);
+    const batches = groups.flatMap(group => [
+      group.map(change => change.cursor),
+      JSON.stringify(group.map(change => change.record)),
+    ]);
+    await Promise.all([
+      this.run(
+        writeTo(collections),
+        cursor,
+        recordCount,
+        nextReceiptNo,
+        ...batches,
+      ),
+      ...numberings.map(item =>
+        this.run(NUMBER_PAYMENT, item.id, item.receiptNo, item.cursor),
+      ),
+    ]);
   }
 
   /** The owner is always the statement's first parameter. */

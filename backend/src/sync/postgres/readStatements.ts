@@ -1,7 +1,7 @@
 import {COLLECTIONS, type Collection} from '@ustapad/core/domain/records';
 
 import {columnsOf, tableOf, type Column} from './columns';
-import {perCollection, type Statement} from './statement';
+import {acrossCollections, type Statement} from './statement';
 
 /** $1 is the owner and $2 the session. */
 const CALLERS_BOOK = `
@@ -69,16 +69,21 @@ export const LOCK_BOOK: Statement = {
     from ${CALLERS_BOOK} for update`,
 };
 
-/** $2 lists the ids. The limit keeps it to one look-up by key for each. */
-export const FIND_VERSIONS = perCollection('find versions in', collection => {
-  const receiptNo = collection === 'payments' ? 'receipt_no' : 'null';
+/** The limit keeps the planner to one look-up by key for each id. */
+function versionsIn(collection: Collection, index: number): string {
+  const receiptNo = collection === 'payments' ? 'receipt_no' : 'null::integer';
   return `
-    select version.* from unnest($2::uuid[]) as wanted, lateral (
+    select version.* from unnest($${2 + index}::uuid[]) as wanted, lateral (
       select '${collection}' as collection, id, ${receiptNo} as "receiptNo",
         to_char(updated_at, '${INSTANT}') as "updatedAt"
       from ${tableOf(collection)} where owner_id = $1 and id = wanted limit 1
     ) as version`;
-});
+}
+
+/** From $2 on, a list of ids for each collection. */
+export const findVersionsIn = acrossCollections('find', collections =>
+  collections.map(versionsIn).join(' union all '),
+);
 
 export const FIND_TAKEN_RECEIPT_NOS: Statement = {
   name: 'find taken receipt numbers',

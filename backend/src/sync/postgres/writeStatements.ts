@@ -1,29 +1,37 @@
-import {columnsOf, tableOf} from './columns';
-import {perCollection, type Statement} from './statement';
+import type {Collection} from '@ustapad/core/domain/records';
 
-/** $2 lists the cursors, and $3 is a JSON array of their records. */
-export const UPSERT = perCollection('upsert into', collection => {
+import {columnsOf, tableOf} from './columns';
+import {acrossCollections, type Statement} from './statement';
+
+function upsertInto(collection: Collection, index: number): string {
   const columns = columnsOf(collection);
   const names = ['cursor', ...columns.map(column => column.name)];
   const fields = columns.map(({field, type}) => `"${field}" ${type}`);
-  return `
+  const cursors = `unnest($${5 + 2 * index}::bigint[])`;
+  const records = `json_to_recordset($${6 + 2 * index}) as (${fields})`;
+  return `upsert_${index} as (
     insert into ${tableOf(collection)} (owner_id, ${names})
-    select $1, *
-    from rows from (unnest($2::bigint[]), json_to_recordset($3) as (${fields}))
+    select $1::uuid, * from rows from (${cursors}, ${records})
     on conflict (owner_id, id) do update
-      set ${names.map(name => `${name} = excluded.${name}`)}`;
-});
+      set ${names.map(name => `${name} = excluded.${name}`)}
+  )`;
+}
+
+const SAVE_COUNTERS = `counters as (
+  update books set cursor = $2, record_count = $3, next_receipt_no = $4
+  where owner_id = $1
+)`;
+
+/** From $5 on, for each collection: its cursors, then its records as JSON. */
+export const writeTo = acrossCollections(
+  'write',
+  collections =>
+    `with ${[SAVE_COUNTERS, ...collections.map(upsertInto)]} select`,
+);
 
 export const NUMBER_PAYMENT: Statement = {
   name: 'number payment',
   text: `
     update payments set receipt_no = $3, cursor = $4
     where owner_id = $1 and id = $2`,
-};
-
-export const SAVE_COUNTERS: Statement = {
-  name: 'save counters',
-  text: `
-    update books set cursor = $2, record_count = $3, next_receipt_no = $4
-    where owner_id = $1`,
 };
