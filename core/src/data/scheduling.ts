@@ -16,6 +16,11 @@ export function slicesOf<T>(items: readonly T[], size: number): T[][] {
   );
 }
 
+/** Resolves once the screen has had a chance to redraw. */
+export function letScreenRedraw(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 const LONGEST_STRETCH_MS = 30;
 
 /** Long work awaits the result between slices, so that the screen can redraw. */
@@ -23,7 +28,7 @@ export function createBreather(): () => Promise<void> {
   let stretchStart = Date.now();
   return async () => {
     if (Date.now() - stretchStart < LONGEST_STRETCH_MS) return;
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await letScreenRedraw();
     stretchStart = Date.now();
   };
 }

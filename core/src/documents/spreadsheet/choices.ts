@@ -19,7 +19,8 @@ export interface ColumnSummary {
   label: string;
   /** Its first cells. */
   sample: string;
-  role: ColumnRole | null;
+  /** Null until the user has said what it holds. */
+  value: ColumnRole | null;
 }
 
 export function summariseColumns(
@@ -37,7 +38,7 @@ export function summariseColumns(
         ? quoteCells([letter, title])
         : t('spreadsheet.review.column', {letter}),
       sample: quoteCells(sampleOf(body, column).slice(0, SHOWN_CELLS)),
-      role,
+      value: role,
     };
   });
 }
@@ -53,16 +54,14 @@ export function headerChoices(
   {rows}: Sheet,
   t: Translate,
 ): Choice<number | null>[] {
-  const topRows = rows
-    .slice(0, TOP_ROWS)
-    .flatMap((cells, index) =>
-      cells.some(isFilled)
-        ? {
-            value: index,
-            label: `${t('spreadsheet.row', {row: index + 1})}: ${quoteCells(cells)}`,
-          }
-        : [],
-    );
+  const topRows = rows.slice(0, TOP_ROWS).flatMap((cells, index) =>
+    cells.some(isFilled)
+      ? {
+          value: index,
+          label: `${t('spreadsheet.row', {row: index + 1})}: ${quoteCells(cells)}`,
+        }
+      : [],
+  );
   return [{value: null, label: t('spreadsheet.review.noHeader')}, ...topRows];
 }
 

@@ -18,7 +18,7 @@ export type Question =
   | {kind: 'nameColumn'}
   | {kind: 'columnRole'; column: number}
   | {kind: 'tooManyRows'}
-  | ({kind: 'decimalMark'} & AmbiguousAmount);
+  | {kind: 'decimalMark'; unsettled: AmbiguousAmount};
 
 export interface Preview extends SortedRows {
   kind: 'ready';
@@ -27,6 +27,8 @@ export interface Preview extends SortedRows {
   credit: Money;
   /** The list's currency, where it is not the book's. */
   foreignCurrency: string | null;
+  /** The amount that the user was asked about. */
+  unsettled: AmbiguousAmount | null;
 }
 
 export interface Destination {
@@ -48,18 +50,16 @@ export function previewImport(
   if (layout.roles.includes(null))
     return {kind: 'columnRole', column: layout.roles.indexOf(null)};
 
-  const marks = surveyMarks(rows, layout);
-  const language = layout.notation ?? marks.language;
-  if (!language && marks.firstAmbiguous)
-    return {kind: 'decimalMark', ...marks.firstAmbiguous};
+  const {language, unsettled} = surveyMarks(rows, layout);
+  if (unsettled && !layout.notation) return {kind: 'decimalMark', unsettled};
 
   const read = readRows(rows, layout, {
-    language,
+    language: layout.notation ?? language,
     isConfirmed: layout.notation !== null,
   });
   return read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows
     ? {kind: 'tooManyRows'}
-    : compareRows(read, rows, layout, book);
+    : {kind: 'ready', unsettled, ...compareRows(read, rows, layout, book)};
 }
 
 /** Sets aside the rows that read well alone, but clash with other rows or with the book. */
@@ -68,7 +68,7 @@ function compareRows(
   rows: readonly Row[],
   layout: Layout,
   book: Destination,
-): Preview {
+): Omit<Preview, 'kind' | 'unsettled'> {
   const known = knownPeople(book.customers);
   const onFile = read.customers
     .filter(customer => known.has(customer))
@@ -87,7 +87,6 @@ function compareRows(
 
   const customers = without(newcomers, clashes);
   return {
-    kind: 'ready',
     customers,
     heldBack: read.heldBack.concat(clashes).sort(byRow),
     leftOut: read.leftOut.concat(onFile).sort(byRow),

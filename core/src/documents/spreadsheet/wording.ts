@@ -3,9 +3,15 @@ import type {Translate} from '../../i18n/i18n';
 import type {UnreadableFile} from './file/UnreadableFile';
 import type {Question} from './preview';
 import type {SkippedRow} from './rows/outcome';
+import type {SortedRows} from './rows/readRows';
 import {columnLetter, isFilled, type Row} from './sheet';
 
 const LONGEST_QUOTE = 80;
+
+export interface ResultText {
+  title: string;
+  lines: string[];
+}
 
 /** A row's filled cells on one line, so that the user can recognise it. */
 export function quoteCells(cells: Row): string {
@@ -41,8 +47,32 @@ export function questionText(question: Question, t: Translate): string {
       return t('spreadsheet.unreadable.tooManyRows');
     case 'decimalMark':
       return t('spreadsheet.questions.decimalMark', {
-        row: question.row,
-        value: question.figures,
+        row: question.unsettled.row,
+        value: question.unsettled.figures,
       });
   }
+}
+
+export function importedText(
+  {customers, heldBack}: Pick<SortedRows, 'customers' | 'heldBack'>,
+  t: Translate,
+): ResultText {
+  const lines = [t('spreadsheet.result.importedHint')];
+  if (heldBack.length > 0)
+    lines.push(t('spreadsheet.result.heldBack', {count: heldBack.length}));
+  return {
+    title: t('spreadsheet.result.imported', {count: customers.length}),
+    lines,
+  };
+}
+
+export function undoneText(
+  removed: number,
+  kept: number,
+  t: Translate,
+): ResultText {
+  return {
+    title: t('spreadsheet.result.undone', {count: removed}),
+    lines: kept > 0 ? [t('spreadsheet.result.kept', {count: kept})] : [],
+  };
 }

@@ -19,7 +19,8 @@ export interface AmbiguousAmount {
 interface Marks {
   /** Null when no amount shows its decimal mark, or they disagree. */
   language: Language | null;
-  firstAmbiguous: AmbiguousAmount | null;
+  /** The first amount that could then be read in two ways. */
+  unsettled: AmbiguousAmount | null;
 }
 
 /** What the columns of amounts say about their decimal mark. */
@@ -42,7 +43,7 @@ export function surveyMarks(rows: readonly Row[], layout: Layout): Marks {
     }
   }
   const [language = null] = languages.size === 1 ? languages : [];
-  return {language, firstAmbiguous};
+  return {language, unsettled: language ? null : firstAmbiguous};
 }
 
 /** Gives the currencies that a row names: in its amounts, its currency cell or their titles. */

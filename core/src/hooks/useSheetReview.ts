@@ -1,0 +1,144 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  headerChoices,
+  notationChoices,
+  roleChoices,
+  summariseColumns,
+  type Choice,
+  type ColumnSummary,
+} from '../documents/spreadsheet/choices';
+import {
+  describePreview,
+  type ShownPreview,
+} from '../documents/spreadsheet/describePreview';
+import {guessLayout} from '../documents/spreadsheet/layout/guessLayout';
+import {
+  MONEY_ROLES,
+  type ColumnRole,
+  type Layout,
+} from '../documents/spreadsheet/layout/layout';
+import {previewImport, type Preview} from '../documents/spreadsheet/preview';
+import type {Sheet} from '../documents/spreadsheet/sheet';
+import {questionText} from '../documents/spreadsheet/wording';
+import type {Language} from '../domain/records';
+import type {Translate} from '../i18n/i18n';
+import {useBook} from './useBook';
+
+/** A list that has been read, with the user's corrections so far. */
+export interface OpenList {
+  sheets: readonly Sheet[];
+  sheet: Sheet;
+  layout: Layout;
+}
+
+export interface Selection<Value, Option = Value> {
+  label: string;
+  value: Value;
+  choices: Choice<Option>[];
+  choose(value: Option): void;
+}
+
+export interface SheetReview {
+  /** Null when there is only one. */
+  sheet: Selection<number> | null;
+  headerRow: Selection<number | null>;
+  columns: (ColumnSummary & Selection<ColumnRole | null, ColumnRole>)[];
+  /** Null when the amounts settle it. It stays once answered, so that it can be changed. */
+  decimalMark: Selection<Language | null, Language> | null;
+  /** What else must be put right before there is a preview. */
+  obstacle: string | null;
+  preview: ShownPreview | null;
+  notices: string[];
+}
+
+export function useSheetReview(
+  list: OpenList | null,
+  onChange: (list: OpenList) => void,
+): SheetReview | null {
+  const {t} = useTranslation();
+  const customers = useBook(book => book.customers);
+  const currency = useBook(book => book.settings.currency);
+
+  return useMemo(() => {
+    if (!list) return null;
+    const {sheet, layout} = list;
+    const result = previewImport(sheet, layout, {customers, currency});
+    const isReady = result.kind === 'ready';
+    const unsettled = 'unsettled' in result ? result.unsettled : null;
+    return {
+      ...layoutSelections(list, onChange, t),
+      decimalMark: unsettled && {
+        label: questionText({kind: 'decimalMark', unsettled}, t),
+        value: layout.notation,
+        choices: notationChoices(unsettled.figures, t),
+        choose: notation => onChange({...list, layout: {...layout, notation}}),
+      },
+      obstacle: isReady || unsettled ? null : questionText(result, t),
+      preview: isReady ? describePreview(result, sheet, t) : null,
+      notices: isReady ? noticesOn(list, result, currency, t) : [],
+    };
+  }, [list, onChange, customers, currency, t]);
+}
+
+function layoutSelections(
+  {sheets, sheet, layout}: OpenList,
+  onChange: (list: OpenList) => void,
+  t: Translate,
+): Pick<SheetReview, 'sheet' | 'headerRow' | 'columns'> {
+  function chooseSheet(index: number): void {
+    const chosen = sheets[index] ?? sheet;
+    onChange({sheets, sheet: chosen, layout: guessLayout(chosen)});
+  }
+
+  function chooseRole(column: number, chosen: ColumnRole): void {
+    const roles = layout.roles.map((role, index) =>
+      index === column ? chosen : role,
+    );
+    onChange({sheets, sheet, layout: {...layout, roles}});
+  }
+
+  const roles = roleChoices(t);
+  const sheetSelection = {
+    label: t('spreadsheet.review.sheet'),
+    value: sheets.indexOf(sheet),
+    choices: sheets.map(({name}, value) => ({value, label: name})),
+    choose: chooseSheet,
+  };
+  return {
+    sheet: sheets.length > 1 ? sheetSelection : null,
+    headerRow: {
+      label: t('spreadsheet.review.headerRow'),
+      value: layout.headerRow,
+      choices: headerChoices(sheet, t),
+      choose: row => onChange({sheets, sheet, layout: guessLayout(sheet, row)}),
+    },
+    columns: summariseColumns(sheet, layout, t).map((summary, column) => ({
+      ...summary,
+      choices: roles,
+      choose: role => chooseRole(column, role),
+    })),
+  };
+}
+
+function noticesOn(
+  {sheets, sheet, layout}: OpenList,
+  {foreignCurrency}: Preview,
+  currency: string,
+  t: Translate,
+): string[] {
+  const notices: string[] = [];
+  if (!MONEY_ROLES.some(role => layout.roles.includes(role)))
+    notices.push(t('spreadsheet.notices.noAmounts'));
+  if (foreignCurrency)
+    notices.push(
+      t('spreadsheet.notices.foreignCurrency', {
+        listed: foreignCurrency,
+        currency,
+      }),
+    );
+  if (sheets.length > 1)
+    notices.push(t('spreadsheet.notices.otherSheets', {name: sheet.name}));
+  return notices;
+}

@@ -1,0 +1,141 @@
+import {useQuery} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  createImport,
+  lastImportedCustomers,
+  undoLastImport,
+} from '../data/actions/spreadsheetImport';
+import {
+  readFileSheets,
+  readTextSheets,
+  type Sheets,
+} from '../documents/spreadsheet/file/readSheets';
+import {UnreadableFile} from '../documents/spreadsheet/file/UnreadableFile';
+import {
+  guessLayout,
+  likeliestSheet,
+} from '../documents/spreadsheet/layout/guessLayout';
+import {
+  importedText,
+  undoneText,
+  unreadableText,
+  type ResultText,
+} from '../documents/spreadsheet/wording';
+import {letScreenRedraw} from '../data/scheduling';
+import {useErrorText} from './useErrorText';
+import {useLongTask, type TaskState} from './useLongTask';
+import {useAccount} from './useSession';
+import {
+  useSheetReview,
+  type OpenList,
+  type SheetReview,
+} from './useSheetReview';
+
+type Stage = 'reading' | 'importing' | 'undoing';
+
+/** Show the `result` if there is one, else the `review`, else the choice of a list. */
+export interface ImportFlow extends TaskState {
+  /** A file over `LIMITS.spreadsheetBytes` need not be read. */
+  open(file: Uint8Array | 'tooLarge'): Promise<boolean>;
+  paste(text: string): Promise<boolean>;
+  review: SheetReview | null;
+  canImport: boolean;
+  /** After a failure the review stays, with the customers who are still missing. */
+  start(): Promise<boolean>;
+  result: ResultText | null;
+  /** How many customers this device's last import added, on an earlier visit too. */
+  undoable: number;
+  undo(): Promise<boolean>;
+  /** Back to choosing a list. */
+  reset(): void;
+}
+
+export function useSpreadsheetImport(): ImportFlow {
+  const {t} = useTranslation();
+  const errorText = useErrorText();
+  const account = useAccount();
+  const {progress, failure, run, clearFailure} = useLongTask<Stage>(
+    stage => t(`spreadsheet.progress.${stage}`),
+    error =>
+      error instanceof UnreadableFile
+        ? unreadableText(error, t)
+        : errorText(error),
+  );
+  const [list, setList] = useState<OpenList | null>(null);
+  const [importCustomers, setImportCustomers] = useState(() =>
+    createImport(account),
+  );
+  const [result, setResult] = useState<ResultText | null>(null);
+  const review = useSheetReview(list, setList);
+  const lastImport = useQuery({
+    queryKey: ['lastImport'],
+    queryFn: async () => (await lastImportedCustomers(account.book)).length,
+  });
+
+  const preview = review?.preview;
+  const canImport =
+    !!preview && preview.customers.length > 0 && progress === null;
+
+  function reset(): void {
+    clearFailure();
+    setList(null);
+    setResult(null);
+  }
+
+  function read(readSheets: () => Promise<Sheets>): Promise<boolean> {
+    return run(async begin => {
+      reset();
+      begin('reading');
+      // Reading holds up the screen, so let it show the progress first.
+      await letScreenRedraw();
+      const sheets = await readSheets();
+      const sheet = likeliestSheet(sheets);
+      setList({sheets, sheet, layout: guessLayout(sheet)});
+      setImportCustomers(() => createImport(account));
+    });
+  }
+
+  async function finish(text: ResultText): Promise<void> {
+    setList(null);
+    setResult(text);
+    await lastImport.refetch();
+  }
+
+  async function start(): Promise<boolean> {
+    if (!canImport) return false;
+    return run(async begin => {
+      await importCustomers(preview.customers, begin('importing'));
+      await finish(importedText(preview, t));
+    });
+  }
+
+  function undo(): Promise<boolean> {
+    return run(async begin => {
+      const {removed, kept} = await undoLastImport(
+        account.book,
+        begin('undoing'),
+      );
+      await finish(undoneText(removed, kept, t));
+    });
+  }
+
+  return {
+    progress,
+    failure,
+    open: file =>
+      read(async () => {
+        if (file === 'tooLarge') throw new UnreadableFile('tooLarge');
+        return readFileSheets(file);
+      }),
+    paste: text => read(async () => readTextSheets(text)),
+    review,
+    canImport,
+    start,
+    result,
+    undoable: lastImport.data ?? 0,
+    undo,
+    reset,
+  };
+}
