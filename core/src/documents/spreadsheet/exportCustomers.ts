@@ -21,7 +21,7 @@ const COLUMNS = [
 ] as const;
 
 export interface CsvFile {
-  fileName: string;
+  name: string;
   mimeType: string;
   /** To be written as UTF-8. It starts with the BOM. */
   text: string;
@@ -43,9 +43,9 @@ export function exportCustomers(book: Book): CsvFile {
     // The program that opens the file may split at another separator.
     quotes: (cell: string) => /[;\t]|,\D/.test(cell),
   });
-  const name = translatorFor(language)('spreadsheet.export.fileName');
+  const title = translatorFor(language)('spreadsheet.export.fileName');
   return {
-    fileName: fileNameOf([name, book.today], 'csv'),
+    name: fileNameOf([title, book.today], 'csv'),
     mimeType: 'text/csv',
     text: `${BOM}${csv}\r\n`,
   };
