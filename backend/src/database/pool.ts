@@ -45,6 +45,8 @@ export function createPool(url: string, log: Logger): pg.Pool {
     types,
     max: 16,
     idleTimeoutMillis: 5 * MINUTE,
+    // Frees a connection whose network went silent in the middle of a query.
+    query_timeout: 2 * MINUTE,
     onConnect(client) {
       // A cut connection also fails its query, which is where we handle it.
       client.on('error', () => undefined);

@@ -4,12 +4,12 @@ import {postgresAccounts} from '../account/account.postgres';
 import {postgresAttempts} from '../auth/attempt.postgres';
 import {postgresSessions} from '../auth/session.postgres';
 import {postgresPhotos} from '../media/photo.postgres';
-import {migrate} from '../migrations/migrate';
 import type {Store} from '../store';
 import {postgresBooks} from '../sync/postgres/book.postgres';
 import {createDatabase} from './database';
-import {startNewEpoch, startNewEpochIfRestored} from './epoch';
+import {startNewEpoch} from './epoch';
 import {createPool} from './pool';
+import {prepareDatabase} from './prepareDatabase';
 import {WakeupRelay} from './wakeupRelay';
 
 export interface PostgresStore extends Store {
@@ -22,13 +22,9 @@ export async function openPostgresStore(
   url: string,
   log: Logger,
 ): Promise<PostgresStore> {
+  await prepareDatabase(url, log);
   const pool = createPool(url, log);
   const db = createDatabase(pool);
-  await migrate(db);
-  const accounts = await startNewEpochIfRestored(db);
-  if (accounts > 0)
-    log.warn({accounts}, 'Restored database: began a new epoch');
-
   const relay = new WakeupRelay(url, log);
   await relay.connect();
 

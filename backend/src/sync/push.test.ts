@@ -154,6 +154,15 @@ describeOnBothStores('a push', {limits: {accountRecords: 3}}, server => {
     expect(await phone.records()).toEqual([]);
   });
 
+  it('is refused with a reply while a body far past the limit is still being sent', async () => {
+    const {body} = await phone.call(
+      'POST /sync',
+      Buffer.alloc(4 * MAX_PUSH_BYTES),
+    );
+
+    expect(body.code).toBe('too_large');
+  });
+
   it('may be gzipped', async () => {
     await pushGzipped({
       changes: [{collection: 'tags', record: aTag({name: 'Şofben'})}],

@@ -10,7 +10,7 @@ const CALLERS_BOOK = `
 
 const INSTANT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
-/** A third faster than `row_to_json`, which looks each type up on every row. */
+/** Faster than `row_to_json`, which looks each type up on every row. */
 function asJson({name, type}: Column): string {
   switch (type) {
     case 'integer':
