@@ -1,5 +1,5 @@
 import {dayOf, instantAt} from './days';
-import type {Day} from './fields';
+import type {Day, Instant} from './fields';
 import {compareText} from './order';
 import {boundsOf, type Period} from './periods';
 import {type Activity, type ActivityType, isLive} from './records';
@@ -49,31 +49,44 @@ export function sortFeed(activities: readonly Activity[]): Activity[] {
     .sort((a, b) => compareText(b.at, a.at) || compareText(b.id, a.id));
 }
 
+/** How many lines are from that moment or later, found by halving. */
+function countSince(feed: readonly Activity[], moment: Instant): number {
+  let low = 0;
+  let high = feed.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const line = feed[middle];
+    if (line && line.at >= moment) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function linesIn(feed: readonly Activity[], period: Period): Activity[] {
+  const {start, end} = boundsOf(period);
+  return feed.slice(countSince(feed, end), countSince(feed, start));
+}
+
+/** The feed must be sorted newest first, here and for `groupByDay`. */
 export function filterFeed(
   feed: readonly Activity[],
   {kind, period}: FeedFilter,
 ): Activity[] {
-  const bounds = period && boundsOf(period);
-  return feed.filter(
-    ({type, at}) =>
-      (!kind || KIND_OF_ACTIVITY[type] === kind) &&
-      (!bounds || (at >= bounds.start && at < bounds.end)),
-  );
+  const lines = period ? linesIn(feed, period) : feed.slice();
+  return kind
+    ? lines.filter(line => KIND_OF_ACTIVITY[line.type] === kind)
+    : lines;
 }
 
 /** Groups by local day, with one date conversion for each day and not each line. */
 export function groupByDay(feed: readonly Activity[]): FeedDay[] {
   const days: FeedDay[] = [];
-  let lines: Activity[] = [];
-  let midnight: string | null = null;
-  for (const line of feed) {
-    if (midnight === null || line.at < midnight) {
-      const day = dayOf(line.at);
-      midnight = instantAt(day, '00:00');
-      lines = [];
-      days.push({day, lines});
-    }
-    lines.push(line);
+  let start = 0;
+  for (let line = feed[0]; line; line = feed[start]) {
+    const day = dayOf(line.at);
+    const end = Math.max(start + 1, countSince(feed, instantAt(day, '00:00')));
+    days.push({day, lines: feed.slice(start, end)});
+    start = end;
   }
   return days;
 }

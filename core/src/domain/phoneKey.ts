@@ -1,3 +1,5 @@
+import {diallable} from './telLink';
+
 const MIN_DIGITS = 5;
 const LONGEST_NATIONAL = 10;
 const INTERNATIONAL = /^[^\d+]*(\+|00)/;
@@ -21,6 +23,6 @@ export function nationalDigits(phone: string): string {
 
 /** Equal for all spellings of one number; null when there is no number. */
 export function phoneKey(phone: string | null): string | null {
-  const key = phone ? nationalDigits(phone) : '';
+  const key = phone ? nationalDigits(diallable(phone)) : '';
   return key.length < MIN_DIGITS ? null : key;
 }

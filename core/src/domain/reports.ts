@@ -3,7 +3,7 @@ import type {Book} from './book';
 import {addMonths} from './days';
 import type {Day, Money} from './fields';
 import type {Ledger} from './ledger';
-import {isWithin, type Period} from './periods';
+import {isWithin, monthOf, type Period} from './periods';
 import {PAYMENT_METHODS, type PaymentMethod} from './records';
 
 interface Takings {
@@ -80,13 +80,19 @@ export function monthlyReports(
   book: Book,
   lastDay: Day = book.today,
 ): MonthReport[] {
-  const byMonth = new Map<string, Takings>();
+  const byMonth = new Map<Day, Takings>();
+  const byDay = new Map<Day, Takings>();
   for (let back = 11; back >= 0; back--) {
-    byMonth.set(addMonths(lastDay, -back).slice(0, 7), noTakings());
+    const {from, to} = monthOf(addMonths(lastDay, -back));
+    const takings = noTakings();
+    byMonth.set(from, takings);
+    for (let day = from; day <= to; day = addDays(day, 1)) {
+      byDay.set(day, takings);
+    }
   }
-  addUp(book, day => byMonth.get(day.slice(0, 7)));
+  addUp(book, day => byDay.get(day));
   return [...byMonth].map(([month, takings]) => ({
-    month: `${month}-01`,
+    month,
     ...reportOf(takings),
   }));
 }

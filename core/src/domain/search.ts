@@ -44,6 +44,7 @@ export function createMatcher(query: string): (searchText: string) => boolean {
   if (PHONE_LIKE.test(folded)) return numberMatcher(folded);
 
   const words = folded.split(/\s+/);
+  if (words.length === 1) return text => text.includes(folded);
   return text => words.every(word => text.includes(word));
 }
 

@@ -1,11 +1,15 @@
-// Ends at a word or a comma, so that "0501 234 56 78 (flat 3)" does not dial 3.
-const FIRST_NUMBER = /\+?[\s(]*\d(?:[\s()./-]*\d){0,6}(?:[\s().-]*\d)*/;
+// Contacts and pasted numbers carry typographic dashes and direction marks.
+const TYPOGRAPHY = /[\u200b-\u2015\u202a-\u202e]/g;
+const TRUNK_ZERO = /(\+\d+\s*)\(0\)/;
+const RUN_OF_DIGITS = /\+?[\s(]*\d[\d\s()./-]*/;
+const BEFORE_A_SECOND_NUMBER = /^((?:\D*\d){7,}?)\s*[/-](?:\D*\d){10}/;
 
 /** The digits, with their plus sign, of the first number in a phone field. */
 export function diallable(phone: string): string {
-  const [number = ''] = FIRST_NUMBER.exec(phone) ?? [];
-  const withoutTrunkZero = number.replace(/^(\+\d+\s*)\(0\)/, '$1');
-  return withoutTrunkZero.replace(/[^\d+]/g, '');
+  const plain = phone.replace(TYPOGRAPHY, '-').replace(TRUNK_ZERO, '$1');
+  const run = RUN_OF_DIGITS.exec(plain)?.[0] ?? '';
+  const first = BEFORE_A_SECOND_NUMBER.exec(run)?.[1] ?? run;
+  return first.replace(/[^\d+]/g, '');
 }
 
 export function telLink(phone: string): string {

@@ -1,0 +1,24 @@
+import {expect, it} from 'vitest';
+
+import {isWithin, presetPeriod} from './periods';
+
+it.each([
+  ['thisMonth', '2028-02-10', '2028-02-01', '2028-02-29'],
+  ['lastMonth', '2027-03-31', '2027-02-01', '2027-02-28'],
+  ['lastMonth', '2027-01-01', '2026-12-01', '2026-12-31'],
+  ['thisYear', '2027-03-10', '2027-01-01', '2027-12-31'],
+] as const)('runs %s on %s from %s to %s', (preset, today, from, to) => {
+  expect(presetPeriod(preset, today)).toEqual({from, to});
+});
+
+it('includes both ends of a period', () => {
+  const days = ['2027-02-28', '2027-03-01', '2027-03-31', '2027-04-01'];
+  const march = {from: '2027-03-01', to: '2027-03-31'};
+
+  expect(days.map(day => isWithin(day, march))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
+});

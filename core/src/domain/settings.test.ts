@@ -1,0 +1,12 @@
+import {expect, it} from 'vitest';
+
+import {defaultSettings} from './settings';
+
+it.each([
+  ['TR', '₺'],
+  ['DE', '€'],
+  ['GB', '£'],
+  ['US', '$'],
+])('starts a book in %s with %s', (country, currency) => {
+  expect(defaultSettings({language: 'en', country}).currency).toBe(currency);
+});

@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import {describe, expect, it} from 'vitest';
+
+import {instantAt} from '../domain/days';
+import {LIMITS} from '../domain/limits';
+import {parseAmount} from '../domain/money';
+import {LANGUAGES} from '../domain/records';
+import {type Formatter, formatterFor} from './format';
+
+/** The English text and then the Turkish, with ordinary spaces. */
+function inBoth(write: (format: Formatter) => string, currency = '₺') {
+  return LANGUAGES.map(language =>
+    write(formatterFor(language, currency)).replaceAll('\u00a0', ' '),
+  );
+}
+
+describe('numbers', () => {
+  it.each([
+    [125_050, '₺1,250.50', '₺1.250,50'],
+    [-5, '-₺0.05', '-₺0,05'],
+    [
+      Number.MAX_SAFE_INTEGER,
+      '₺90,071,992,547,409.91',
+      '₺90.071.992.547.409,91',
+    ],
+  ])('show %i as %s or %s', (amount, ...texts) => {
+    expect(inBoth(format => format.money(amount))).toEqual(texts);
+  });
+
+  it('keep a currency of letters apart from the digits', () => {
+    expect(inBoth(format => format.money(500), 'TL')).toEqual([
+      'TL 5.00',
+      '5,00 TL',
+    ]);
+  });
+
+  it.each([
+    [0, '₺0', '₺0'],
+    [75_000, '₺750', '₺750'],
+    [1_250_000, '₺12.5K', '₺12,5 bin'],
+    [200_000_000, '₺2M', '₺2 Mn'],
+  ])('shorten %i to %s or %s', (amount, ...texts) => {
+    expect(inBoth(format => format.compactMoney(amount))).toEqual(texts);
+  });
+
+  it.each([
+    [0.75, '75%', '%75'],
+    [1.2, '120%', '%120'],
+    [null, '—', '—'],
+  ])('show a rate of %s as %s or %s', (rate, ...texts) => {
+    expect(inBoth(format => format.percent(rate))).toEqual(texts);
+  });
+
+  it.each(LANGUAGES)('read back unchanged from a field in %s', language => {
+    fc.assert(
+      fc.property(fc.integer({min: 0, max: LIMITS.amount}), amount => {
+        const shown = formatterFor(language, '₺').amount(amount);
+
+        expect(parseAmount(shown, language)).toEqual({ok: true, amount});
+      }),
+      {seed: 2027},
+    );
+  });
+});
+
+describe('dates', () => {
+  it.each([
+    ['day', '1 Feb 2027', '1 Şub 2027'],
+    ['longDay', 'Monday, 1 February 2027', '1 Şubat 2027 Pazartesi'],
+    ['month', 'February 2027', 'Şubat 2027'],
+    ['shortMonth', 'Feb', 'Şub'],
+  ] as const)('show a %s as "%s" or "%s"', (style, ...texts) => {
+    expect(inBoth(format => format[style]('2027-02-01'))).toEqual(texts);
+  });
+
+  it.each([
+    ['00:05', '12:05 AM'],
+    ['12:00', '12:00 PM'],
+    ['14:30', '2:30 PM'],
+  ])('show %s as %s in English alone', (time, english) => {
+    expect(
+      inBoth(format => format.time(instantAt('2027-02-01', time))),
+    ).toEqual([english, time]);
+  });
+
+  it('start the Turkish week on Monday', () => {
+    const {weekdayNames, firstWeekday} = formatterFor('tr', '₺');
+
+    expect(weekdayNames[firstWeekday]).toBe('Pazartesi');
+  });
+});
