@@ -1,5 +1,5 @@
 import {addDays, instantAt} from '@ustapad/core/domain/days';
-import type {Day, Id} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/fields';
 import {
   type Change,
   type Customer,

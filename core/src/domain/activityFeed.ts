@@ -1,8 +1,7 @@
 import {dayOf, instantAt} from './days';
 import type {Day, Instant} from './fields';
-import {compareText} from './order';
 import {boundsOf, type Period} from './periods';
-import {type Activity, type ActivityType, isLive} from './records';
+import type {Activity, ActivityType} from './records';
 
 export const ACTIVITY_KINDS = [
   'jobs',
@@ -40,13 +39,6 @@ export interface FeedFilter {
 export interface FeedDay {
   day: Day;
   lines: Activity[];
-}
-
-/** Live lines, newest first: the order that `groupByDay` needs. */
-export function sortFeed(activities: readonly Activity[]): Activity[] {
-  return activities
-    .filter(isLive)
-    .sort((a, b) => compareText(b.at, a.at) || compareText(b.id, a.id));
 }
 
 /** How many lines are from that moment or later, found by halving. */

@@ -1,6 +1,6 @@
 import {AGING_BUCKETS, agingAsOf, type AgingBucket} from './aging';
 import type {Book} from './book';
-import {addMonths} from './days';
+import {addDays, addMonths} from './days';
 import type {Day, Money} from './fields';
 import type {Ledger} from './ledger';
 import {isWithin, monthOf, type Period} from './periods';
