@@ -58,7 +58,9 @@ async function previewFromArguments(): Promise<Preview> {
   );
 }
 
-function print({customers, heldBack, leftOut}: Preview): void {
+function print({customers, heldBack, leftOut, foreignCurrency}: Preview): void {
+  if (foreignCurrency)
+    console.error(`The amounts are taken to be in ${foreignCurrency}.`);
   for (const skipped of leftOut)
     console.error(`Row ${skipped.row} is left out. ${reasonText(skipped, t)}`);
   const output = {

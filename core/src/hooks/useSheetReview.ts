@@ -15,7 +15,7 @@ import {
 } from '../documents/spreadsheet/describePreview';
 import {guessLayout} from '../documents/spreadsheet/layout/guessLayout';
 import {
-  MONEY_ROLES,
+  moneyColumns,
   type ColumnRole,
   type Layout,
 } from '../documents/spreadsheet/layout/layout';
@@ -129,7 +129,7 @@ function noticesOn(
   t: Translate,
 ): string[] {
   const notices: string[] = [];
-  if (!MONEY_ROLES.some(role => layout.roles.includes(role)))
+  if (moneyColumns(layout).length === 0)
     notices.push(t('spreadsheet.notices.noAmounts'));
   if (foreignCurrency)
     notices.push(

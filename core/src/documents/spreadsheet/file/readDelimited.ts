@@ -2,7 +2,12 @@ import Papa from 'papaparse';
 
 import {headerScore} from '../layout/headerRow';
 import {isFilled, TOP_ROWS, type Row} from '../sheet';
-import {checkCellPlace, MAX_COLUMNS, MAX_ROWS} from './sizeLimits';
+import {
+  checkCellPlace,
+  checkRowNumber,
+  MAX_COLUMNS,
+  MAX_ROWS,
+} from './sizeLimits';
 import {UnreadableFile} from './UnreadableFile';
 
 /** The comma comes last, since it also appears in amounts and addresses. */
@@ -19,6 +24,7 @@ export function readDelimited(source: string): Row[] {
     delimiter: SEPARATOR_LINE.exec(lines)?.[1] ?? separatorOf(text),
     step: ({data, errors}) => {
       const number = rows.length + 1;
+      checkRowNumber(number);
       if (errors.length > 0) throw new UnreadableFile('brokenQuotes', number);
       const row = data.map(cell => cell.trim());
       const width = row.map(isFilled).lastIndexOf(true) + 1;

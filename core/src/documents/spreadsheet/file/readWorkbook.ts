@@ -2,14 +2,13 @@ import {strToU8, zipSync} from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import type {Cell, Sheet} from '../sheet';
-import {checkCellPlace} from './sizeLimits';
+import {checkCellPlace, checkRowNumber} from './sizeLimits';
 import {unpackWorkbook} from './unpackWorkbook';
 import {UnreadableFile} from './UnreadableFile';
 
-const LAST_EXCEL_ROW = 1_048_576;
 const ROW_NUMBER = /[<:]row\s[^<>]{0,500}?\br=["']([^"']*)/g;
 const FILLED_CELL =
-  /[<:]c\s[^<>]{0,200}?\br=["']([A-Z]+)(\d+)["'][^<>/]*>(?!<\/)/g;
+  /[<:]c\s[^<>]{0,200}?\br=["']([A-Z]+)(\d+)["'][^<>/]{0,200}>(?!<\/)/g;
 const ERROR_TYPE = /([<:]c\s[^<>]{0,200}?\bt=)["']e["']/g;
 const FORMULA_WITH_NO_RESULT =
   /<c (r="\w+")(?![^<>]*t="str")[^<>]*><f\b[^<>]*>(?:([^<]*)<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
@@ -45,7 +44,7 @@ function repack(bytes: Uint8Array): Uint8Array {
 /** The library fills in every cell up to the farthest one. */
 function checkExtent(xml: string): void {
   for (const [, row] of xml.matchAll(ROW_NUMBER)) {
-    if (Number(row) > LAST_EXCEL_ROW) throw new UnreadableFile('tooManyRows');
+    checkRowNumber(Number(row));
   }
   for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
     checkCellPlace(Number(row), columnNumber(letters));

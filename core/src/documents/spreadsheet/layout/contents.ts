@@ -8,6 +8,8 @@ export type Contents =
 const SAMPLE_SIZE = 50;
 const PHONE = /^'?[+(]*\d[\d ()/-]*$/;
 const SHORTEST_PHONE = 9;
+/** An apostrophe in front marks a cell as text. */
+const HAS_FIGURES = /^(?!')\D*\d/;
 const DATE = /^\d{1,4}([./-])\d{1,2}\1\d{1,4}\b/;
 
 export function looksLikePhone(cell: Cell): boolean {
@@ -16,7 +18,7 @@ export function looksLikePhone(cell: Cell): boolean {
 }
 
 export function looksLikeAmount(cell: Cell): boolean {
-  return /\d/.test(String(cell)) && writtenAmount(cell) !== null;
+  return HAS_FIGURES.test(String(cell)) && writtenAmount(cell) !== null;
 }
 
 /** The first filled cells of a column. */
@@ -46,6 +48,6 @@ function countsUp(sample: readonly Cell[]): boolean {
   const first = Number(sample[0]);
   return (
     (first === 0 || first === 1) &&
-    sample.every((cell, index) => Number(cell) === first + index)
+    sample.every((cell, index) => String(cell) === String(first + index))
   );
 }

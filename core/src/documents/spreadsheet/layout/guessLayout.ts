@@ -1,7 +1,7 @@
 import {isFilled, TOP_ROWS, type Row, type Sheet} from '../sheet';
 import {contentsOf, sampleOf, type Contents} from './contents';
 import {findHeaderRow, firstDataRow, headerOf, headerScore} from './headerRow';
-import type {ColumnRole, Layout} from './layout';
+import {MONEY_ROLES, type ColumnRole, type Layout} from './layout';
 import {roleOfTitle} from './titledRoles';
 import {titleOf, type Title} from './titles';
 
@@ -57,17 +57,39 @@ function rolesByTitles(header: Row, contents: readonly Contents[]): Roles {
           (title, column) => !title && contents[column] === 'text',
         );
 
-  return titles.map((title, column) => {
-    if (title) return roleOfTitle(title, titles);
+  const roles = titles.map((title, column) => {
+    if (title) return roleOfTitle(title, column, titles);
     if (column === nameColumn) return 'name';
-    const kind = contents[column];
-    if (kind === 'phones' && !titles.includes('phone')) return 'phone';
-    const isBesideTheBalance =
-      titles.includes('remaining') && isFilled(header[column]);
-    const mayChangeTheBalance =
-      kind === 'sides' || (kind === 'amounts' && !isBesideTheBalance);
-    return mayChangeTheBalance ? null : 'ignored';
+    return roleOfUnknown(contents[column], isFilled(header[column]), titles);
   });
+  if (MONEY_ROLES.some(role => roles.includes(role))) return roles;
+
+  // With no other amounts, even "Overdue" may be the balance.
+  const firstText = contents.indexOf('text');
+  return roles.map((role, column) =>
+    role === 'ignored' && contents[column] === 'amounts' && column > firstText
+      ? null
+      : role,
+  );
+}
+
+function roleOfUnknown(
+  contents: Contents | undefined,
+  hasTitle: boolean,
+  titles: readonly (Title | null)[],
+): ColumnRole | null {
+  switch (contents) {
+    case 'amounts':
+      return hasTitle && titles.includes('remaining') ? 'ignored' : null;
+    case 'sides':
+      return null;
+    case 'phones':
+      return titles.includes('phone') ? 'notes' : 'phone';
+    case 'text':
+      return 'notes';
+    default:
+      return 'ignored';
+  }
 }
 
 /** "Due" may head dates, "Borç/Alacak" the letters B and A, and "Durum" amounts. */
@@ -77,6 +99,8 @@ function checkedTitle(
 ): Title | null {
   if (title === 'owed' && contents === 'dates') return 'ignored';
   if (title === 'phone' && contents === 'rowNumbers') return 'ignored';
+  if (title === 'name' && contents === 'rowNumbers') return 'ignored';
+  if (title === 'name' && contents === 'amounts') return null;
   if (title === 'remaining' && contents === 'sides') return 'side';
   if ((title === 'status' || title === 'side') && contents === 'amounts')
     return null;

@@ -16,7 +16,16 @@ export function headerScore(row: Row): number {
 export function findHeaderRow(rows: readonly Row[]): number | null {
   const scores = rows.slice(0, TOP_ROWS).map(headerScore);
   const best = Math.max(0, ...scores);
-  return best > 0 ? scores.indexOf(best) : null;
+  const index = scores.indexOf(best);
+  return best > 1 || (best === 1 && !isHeading(rows, index)) ? index : null;
+}
+
+/** "Müşteriler" alone above wider rows names the list, not a column. */
+function isHeading(rows: readonly Row[], index: number): boolean {
+  const [own, ...below] = rows
+    .slice(index, TOP_ROWS)
+    .map(row => row.filter(isFilled).length);
+  return own === 1 && below.some(cells => cells > 1);
 }
 
 /** A header may go on in a second row, as with Borç and Alacak under a merged Bakiye. */

@@ -46,6 +46,11 @@ export function columnsByRole({roles}: Layout): Columns {
   return Object.fromEntries(entries) as Columns;
 }
 
+export function moneyColumns(layout: Layout): number[] {
+  const columns = columnsByRole(layout);
+  return MONEY_ROLES.flatMap(role => columns[role]);
+}
+
 export function filledCells(row: Row, columns: readonly number[]): Cell[] {
   return columns.map(column => row[column]).filter(isFilled);
 }

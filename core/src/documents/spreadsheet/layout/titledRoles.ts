@@ -3,43 +3,78 @@ import type {Title} from './titles';
 
 type Titles = readonly (Title | null)[];
 
+/** Two columns with one of these titles cannot simply be added up. */
+const ONE_OF_A_KIND: Titles = ['owed', 'billed', 'alacak', 'creditSide'];
+const DEBTS: Titles = ['owed', 'billed', 'alacak', 'opening'];
+
 /** What a title means among the others. Null when only the user can say. */
-export function roleOfTitle(title: Title, titles: Titles): ColumnRole | null {
-  const isRepeated = titles.indexOf(title) !== titles.lastIndexOf(title);
+export function roleOfTitle(
+  title: Title,
+  column: number,
+  titles: Titles,
+): ColumnRole | null {
+  if (ONE_OF_A_KIND.includes(title) && isRepeated(title, titles))
+    return titles.includes('remaining') ? 'ignored' : null;
+
+  const earlier = titles.slice(0, column);
   switch (title) {
+    case 'name':
+      return column === titles.indexOf('name') ? 'name' : 'notes';
+    case 'surname':
+      return isRepeated('name', titles) ? 'notes' : 'surname';
     case 'remaining':
-      return isRepeated ? null : 'balance';
-    case 'owed':
+      return isRepeated(title, titles) ? null : 'balance';
     case 'billed':
-    case 'creditSide':
-      if (isRepeated) return titles.includes('remaining') ? 'ignored' : null;
-      if (title === 'billed') return 'debt';
-      return title === 'owed' ? roleOfOwed(titles) : roleOfCreditSide(titles);
-    case 'opening':
       return 'debt';
+    case 'opening':
+      return titles.includes('remaining') ? 'debt' : null;
+    case 'owed':
+      return roleOfOwed(earlier, titles);
+    case 'alacak':
+      return roleOfAlacak(earlier, titles);
+    case 'creditSide':
+      return titles.includes('owed') ? 'paid' : null;
     case 'paid':
-      return titles.includes('paidInAll') ? 'ignored' : 'paid';
+      return titles.includes('paidInAll')
+        ? 'ignored'
+        : roleOfPaid(earlier, titles);
     case 'paidInAll':
-      return 'paid';
+      return roleOfPaid(earlier, titles);
     default:
       return title;
   }
 }
 
-/** Borç is what is left in "Tutar, Ödenen, Borç", but the whole debt in "Borç, Ödenen". */
-function roleOfOwed(titles: Titles): ColumnRole | null {
-  if (titles.includes('billed')) {
-    if (titles.includes('remaining')) return 'ignored';
-    return titles.includes('creditSide') ? null : 'balance';
-  }
-  const followsPaid = titles.slice(0, titles.indexOf('owed')).includes('paid');
-  return followsPaid && !titles.includes('remaining') ? null : 'debt';
+function isRepeated(title: Title, titles: Titles): boolean {
+  return titles.indexOf(title) !== titles.lastIndexOf(title);
 }
 
-/** Beside Borç, Alacak is the customer's side. Alone, it is what the owner will collect. */
-function roleOfCreditSide(titles: Titles): ColumnRole | null {
-  if (titles.includes('owed')) return 'paid';
-  if (titles.includes('billed')) return null;
+/** Borç is what is left in "Tutar, Ödenen, Borç", but the whole debt in "Borç, Ödenen". */
+function roleOfOwed(earlier: Titles, titles: Titles): ColumnRole | null {
+  if (titles.includes('remaining'))
+    return titles.includes('billed') ? 'ignored' : 'debt';
+  if (titles.includes('billed'))
+    return earlier.includes('billed') ? 'balance' : null;
+  return earlier.includes('paid') || earlier.includes('alacak') ? null : 'debt';
+}
+
+/** With no bill to come off, a payment listed after the balance may or may not be in it. */
+function roleOfPaid(earlier: Titles, titles: Titles): ColumnRole | null {
+  if (
+    !titles.includes('remaining') ||
+    titles.some(title => DEBTS.includes(title))
+  )
+    return 'paid';
+  return earlier.includes('remaining') ? null : 'ignored';
+}
+
+/**
+ * After Borç, as in a ledger, Alacak is the customer's side. Alone, it is what
+ * the owner will collect. Before Borç it may be either.
+ */
+function roleOfAlacak(earlier: Titles, titles: Titles): ColumnRole | null {
+  if (earlier.includes('owed')) return 'paid';
+  if (titles.includes('owed') || titles.includes('billed')) return null;
   return titles.includes('remaining') && !titles.includes('paid')
     ? null
     : 'debt';

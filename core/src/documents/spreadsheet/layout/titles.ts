@@ -3,7 +3,13 @@ import type {ColumnRole} from './layout';
 
 /** Money titles whose role depends on the columns beside them. */
 export type MoneyTitle =
-  'remaining' | 'owed' | 'billed' | 'opening' | 'paidInAll' | 'creditSide';
+  | 'remaining'
+  | 'owed'
+  | 'billed'
+  | 'opening'
+  | 'paidInAll'
+  | 'alacak'
+  | 'creditSide';
 
 export type Title = Exclude<ColumnRole, 'balance' | 'debt'> | MoneyTitle;
 
@@ -17,7 +23,7 @@ const whole = (pattern: string): RegExp => new RegExp(`^(${pattern})$`);
 const word = (pattern: string): RegExp => new RegExp(`\\b(${pattern})\\b`);
 
 /** Matched against `wordsOf` a cell. The first match counts. */
-const TITLES: readonly [Title, RegExp][] = [
+const TITLES: readonly [Title | null, RegExp][] = [
   ['name', whole(`((${WHO}|first|given|full|display|tam) ?)?${NAME}`)],
   [
     'name',
@@ -43,7 +49,7 @@ const TITLES: readonly [Title, RegExp][] = [
   [
     'ignored',
     word(
-      'tarihi?|date|limiti?|terms|method|sekli|yontemi|days|gunu?|son (odeme|tahsilat)|last (payment|paid)|birim|unit',
+      'tarihi?(?! itibar)|(?<!to )date|limiti?|terms|method|sekli|yontemi|days|gunu?|son (odeme|tahsilat)|last (payment|paid)|birim|unit',
     ),
   ],
   ['ignored', word('overdue|past due|geciken|gecikmis|vadesi')],
@@ -72,6 +78,20 @@ const TITLES: readonly [Title, RegExp][] = [
       'not|notu|notlar|notes?|aciklama(si|lar)?|comments?|remarks?|memo|description',
     ),
   ],
+  ['ignored', whole('vade|adet|qty|quantity|yas|age|yil|year|sn|index|row')],
+  // "Kalan taksit" and "Discount amount" sound like balances, and are not.
+  [
+    null,
+    word(
+      'taksit(ler)?|adet|adedi|sayisi|seans|ders|ay|aylik|saat|puan|kdv|faiz|indirim|iskonto|iade|masraf',
+    ),
+  ],
+  [
+    null,
+    word(
+      'install?ments?|count|sessions|lessons|visits|jobs|months|monthly|hours|points|vat|tax|interest|discount|refund|late',
+    ),
+  ],
   ['credit', word('alacak bakiye(si)?|bakiye alacak|credit balance|in credit')],
   [
     'opening',
@@ -93,7 +113,8 @@ const TITLES: readonly [Title, RegExp][] = [
       'odenen|odeme(ler)?|odedigi|odendi|tahsilat|tahsil edilen|alinan|pesinat|kapora|avans|verecek|paid|payments?|received|deposit',
     ),
   ],
-  ['creditSide', word('alacak|alacagi|credit|cr')],
+  ['alacak', word('alacak|alacagi')],
+  ['creditSide', word('credit|cr')],
   [
     'owed',
     word(
@@ -109,7 +130,6 @@ const TITLES: readonly [Title, RegExp][] = [
   ['group', word('grup|grubu|kategori(si)?|group|category')],
   ['tags', word('etiket(i|ler|leri)?|tags?|labels?')],
   ['address', whole('state|county|country|ulke|daire|kat|blok')],
-  ['ignored', whole('vade|adet|qty|quantity|yas|age|yil|year|sn|index|row')],
 ];
 
 export function titleOf(cell: Cell): Title | null {

@@ -1,3 +1,4 @@
+import {foldText} from '../../../domain/search';
 import {headerScore} from '../layout/headerRow';
 import {isFilled, wordsOf, type Row} from '../sheet';
 import type {Details} from './readDetails';
@@ -10,6 +11,8 @@ const TOTAL_LABEL = new RegExp(
   `(^| )${TOTAL}( ${OF_WHAT})*$|^(sum|average|ortalama)$`,
 );
 const MENTIONS_A_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
+const REMARK =
+  /^[#*]|^[-=_`~. ]+$|: |:$|^(page|sayfa) \d|^(exported|generated|printed) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
 
 /**
  * "Ocak toplamı" is a total, but "Total Oil" is a customer, unless its amount
@@ -20,17 +23,23 @@ export function isTotalRow(
   {name, phone, address}: Details,
   equalsTheSum: boolean,
 ): boolean {
-  if (name === '')
-    return (
-      row.some(cell => TOTAL_LABEL.test(wordsOf(cell))) ||
-      (equalsTheSum && !phone && !address)
-    );
   if (phone && /\d{3}/.test(phone)) return false;
-  const words = wordsOf(name);
+  const labels = name === '' ? row : [name, row.find(isFilled) ?? ''];
+  if (
+    labels.some(cell => TOTAL_LABEL.test(wordsOf(cell))) &&
+    !(name && address)
+  )
+    return true;
   return (
-    (!address && TOTAL_LABEL.test(words)) ||
-    (equalsTheSum && MENTIONS_A_TOTAL.test(words))
+    equalsTheSum &&
+    (name === '' ? !address : MENTIONS_A_TOTAL.test(wordsOf(name)))
   );
+}
+
+/** A heading, a footnote, a page number or a ruled line, alone in its row. */
+export function isRemark(row: Row): boolean {
+  const cells = row.filter(isFilled);
+  return cells.length === 1 && REMARK.test(foldText(String(cells[0])));
 }
 
 /** Printed lists repeat their header on each page. */

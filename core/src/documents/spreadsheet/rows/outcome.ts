@@ -17,6 +17,7 @@ export interface ListedCustomer {
 export type HoldReason =
   | 'noName'
   | 'extraCells'
+  | 'missingCells'
   | 'otherTable'
   | 'tooLong'
   | 'damagedPhone'
@@ -24,13 +25,14 @@ export type HoldReason =
   | 'tooManyDecimals'
   | 'amountTooLarge'
   | 'unclearSign'
+  | 'balanceMissing'
   | 'doesNotAddUp'
   | 'markedPaid'
   | 'otherCurrency'
   | 'samePerson';
 
 /** The row needs no importing. */
-export type LeaveReason = 'title' | 'header' | 'total' | 'onFile';
+export type LeaveReason = 'title' | 'remark' | 'header' | 'total' | 'onFile';
 
 export interface Problem<Reason = HoldReason> {
   reason: Reason;

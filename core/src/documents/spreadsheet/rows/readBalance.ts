@@ -4,6 +4,7 @@ import type {AmountError} from '../../../domain/money';
 import {
   filledCells,
   MONEY_ROLES,
+  type ColumnRole,
   type Columns,
   type MoneyRole,
 } from '../layout/layout';
@@ -16,7 +17,7 @@ import {sideOf, writtenAmount} from './writtenAmount';
 type Sums = Partial<Record<MoneyRole, Money>>;
 
 const PAID =
-  /^((kismen |kismi )?(odendi|odedi|odenmis)|tahsil edildi|kapandi|iptal|(partly |partially |fully )?paid( in full)?|settled|cancell?ed)$/;
+  /^((kismen|kismi|tamami|hepsi|nakit|elden|kartla) )?(odendi|odedi|odenmis|alindi|tahsil edildi)$|^(kapandi|iptal|settled|cancell?ed)$|^((partly|partially|fully) )?paid( in full| (in |by )?(cash|card))?$/;
 const REASONS: Record<AmountError, HoldReason> = {
   empty: 'unreadableAmount',
   invalid: 'unreadableAmount',
@@ -57,19 +58,28 @@ function readAmount(cell: Cell, notation: Notation): Money | Problem {
 function balanceOf(sums: Sums, columns: Columns): Money | Problem {
   const {balance = 0, credit = 0, debt = 0, paid = 0} = sums;
   const stated = balance - Math.abs(credit);
-  const workedOut = debt - paid;
-  const isStated = 'balance' in sums || 'credit' in sums;
+  const has = (role: ColumnRole): boolean => columns[role].length > 0;
 
-  if (!('debt' in sums) && !('paid' in sums)) return stated;
-  if (columns.balance.length === 0)
-    return paid < 0 ? {reason: 'unclearSign'} : workedOut + stated;
-  if (columns.debt.length === 0) return stated;
-  if (columns.paid.length === 0)
-    return isStated ? stated : {reason: 'doesNotAddUp'};
-  if (!isStated) return paid < 0 ? {reason: 'unclearSign'} : workedOut;
-  // Ledgers often print the balance with no sign, or payments with a minus.
-  if (Math.abs(stated) === Math.abs(workedOut)) return workedOut;
-  return stated === debt - Math.abs(paid) ? stated : {reason: 'doesNotAddUp'};
+  if (debt === 0 && paid === 0) return stated;
+  if (has('balance') && has('debt')) {
+    if ('balance' in sums || 'credit' in sums)
+      return has('paid') ? checked(stated, debt, paid, has('side')) : stated;
+    // An empty balance beside a bill may mean that all is paid, or that nothing is.
+    if (!has('paid')) return {reason: 'balanceMissing'};
+  }
+  // A minus may mark every payment, or a refund.
+  return paid < 0 ? {reason: 'unclearSign'} : debt - paid + stated;
+}
+
+function checked(
+  stated: Money,
+  debt: Money,
+  paid: Money,
+  hasSideColumn: boolean,
+): Money | Problem {
+  if (stated === debt - paid || stated === debt - Math.abs(paid)) return stated;
+  if (stated !== paid - debt) return {reason: 'doesNotAddUp'};
+  return hasSideColumn ? debt - paid : {reason: 'unclearSign'};
 }
 
 /** Other cells may say that the amount is a credit, or is no longer owed. */

@@ -2,7 +2,12 @@ import {firstDataRow, headerOf} from '../layout/headerRow';
 import {columnsByRole, type Layout} from '../layout/layout';
 import {isFilled, type Row} from '../sheet';
 import type {Notation} from './notation';
-import {isTotalRow, repeatsHeader, startsAnotherTable} from './otherRows';
+import {
+  isRemark,
+  isTotalRow,
+  repeatsHeader,
+  startsAnotherTable,
+} from './otherRows';
 import {
   isProblem,
   type HoldReason,
@@ -12,6 +17,7 @@ import {
 } from './outcome';
 import {readBalance} from './readBalance';
 import {problemWith, readDetails} from './readDetails';
+import {shiftFinder} from './shiftedCells';
 
 /** Apart from the header, each filled row is in exactly one of these. */
 export interface SortedRows {
@@ -30,7 +36,7 @@ export function readRows(
   const columns = columnsByRole(layout);
   const header = headerOf(rows, layout.headerRow);
   const start = firstDataRow(rows, layout.headerRow);
-  const overflows = overflowCheck(rows.slice(start), layout.roles.length);
+  const shiftIn = shiftFinder(rows.slice(start), layout);
   let sum = 0;
   let otherTableRow: number | null = null;
 
@@ -38,11 +44,11 @@ export function readRows(
     const details = readDetails(cells, columns);
     const balance = readBalance(cells, columns, notation);
     const equalsTheSum = customers.length > 1 && sum !== 0 && balance === sum;
-    const problem = problemWith(details);
+    const problem = shiftIn(cells) ?? problemWith(details);
 
     if (isTotalRow(cells, details, equalsTheSum))
       leftOut.push({row, reason: 'total'});
-    else if (overflows(cells)) heldBack.push({row, reason: 'extraCells'});
+    else if (isRemark(cells)) leftOut.push({row, reason: 'remark'});
     else if (problem) heldBack.push({row, ...problem});
     else if (isProblem(balance)) heldBack.push({row, ...balance});
     else {
@@ -67,17 +73,4 @@ export function readRows(
     else readCustomer(cells, row);
   });
   return sorted;
-}
-
-/** An unquoted `1,250` makes two cells and pushes the rest along. */
-function overflowCheck(
-  body: readonly Row[],
-  width: number,
-): (row: Row) => boolean {
-  // Some programs end every row but the header with a separator.
-  const filled = body.filter(row => row.some(isFilled));
-  const arePadded =
-    filled.length > 1 && filled.every(row => row.length > width);
-  return row =>
-    row.length > width && (!arePadded || row.slice(width).some(isFilled));
 }

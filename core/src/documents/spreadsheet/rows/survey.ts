@@ -3,7 +3,7 @@ import {firstDataRow, headerOf} from '../layout/headerRow';
 import {
   columnsByRole,
   filledCells,
-  MONEY_ROLES,
+  moneyColumns,
   type Layout,
 } from '../layout/layout';
 import {isFilled, type Row} from '../sheet';
@@ -67,9 +67,4 @@ export function currencyReader(
         : [];
     });
   };
-}
-
-function moneyColumns(layout: Layout): number[] {
-  const columns = columnsByRole(layout);
-  return MONEY_ROLES.flatMap(role => columns[role]);
 }

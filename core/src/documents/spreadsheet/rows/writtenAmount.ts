@@ -25,6 +25,7 @@ const CREDIT = /^(a|alacak|alacakli|c|cr|credit|in ?credit)$/;
 const DEBT = /^(b|borc|borclu|d|dr|debit|owes)$/;
 
 export function sideOf(cell: Cell): Side | null {
+  if (/\d/.test(String(cell))) return null;
   const words = wordsOf(cell);
   if (CREDIT.test(words)) return 'credit';
   return DEBT.test(words) ? 'debt' : null;

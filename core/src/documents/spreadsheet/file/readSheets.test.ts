@@ -1,0 +1,151 @@
+import {
+  aWorkbook,
+  balancesIn,
+  firstReading,
+  inWindows1254,
+  previewOf,
+} from '@ustapad/dev/builders/spreadsheets';
+import {strToU8, zipSync} from 'fflate';
+import {describe, expect, it} from 'vitest';
+
+const LIST = 'Müşteri;Bakiye\nİlkay Yağız;1.480,25\n';
+const utf16 = (text: string) => Buffer.from(`\ufeff${text}`, 'utf16le');
+
+describe('a text file', () => {
+  it.each([
+    ['as UTF-8', LIST],
+    ['with a BOM', `\ufeff${LIST}`],
+    ['in windows-1254', inWindows1254(LIST)],
+    ['as Unicode text', utf16(LIST.replaceAll(';', '\t'))],
+    ['with a sep= line', `sep=;\r\n${LIST}`],
+    ['with old Mac line ends', LIST.replaceAll('\n', '\r')],
+    ['with commas and quotes', 'Müşteri,Bakiye\nİlkay Yağız,"1.480,25"'],
+  ])('reads the same when saved %s', async (_, file) => {
+    const {customers} = await previewOf(file);
+
+    expect(customers).toMatchObject([
+      {row: 2, name: 'İlkay Yağız', balance: 148_025},
+    ]);
+  });
+
+  it('reads Western letters in windows-1252', async () => {
+    const {customers} = await previewOf(
+      Buffer.from('Name,Owes\nRenée Muñoz,£12', 'latin1'),
+    );
+
+    expect(customers).toMatchObject([{name: 'Renée Muñoz', balance: 1200}]);
+  });
+
+  it.each([
+    ['UTF-8', strToU8],
+    ['windows-1254', inWindows1254],
+  ])('reads %s whose first Turkish letter comes late', async (_, encode) => {
+    const plain = Array.from({length: 20_000}, (_, n) => `Customer ${n};5\n`);
+
+    const {customers} = await previewOf(
+      encode(`Ad;Bakiye\n${plain.join('')}Işıl;5`),
+    );
+
+    expect(customers.at(-1)?.name).toBe('Işıl');
+  });
+});
+
+describe('a workbook', () => {
+  const withBalance = (balance: number | {xml: string}) =>
+    aWorkbook({
+      List: [
+        ['Name', 'Balance'],
+        ['Ivy Hale', balance],
+      ],
+    });
+
+  it('gives the digits of a phone stored as a number', async () => {
+    const {customers} = await previewOf(
+      aWorkbook({
+        List: [
+          ['Ad', 'Cep'],
+          ['Oya Er', 905012345671],
+        ],
+      }),
+    );
+
+    expect(customers[0]?.phone).toBe('905012345671');
+  });
+
+  it.each([
+    [0.1 + 0.2, 30],
+    [1099.9999999999998, 110_000],
+    [100 / 3, 3333],
+    [-1.1e-13, 0],
+    [1.25, 125],
+    [-75, -7500],
+    [{xml: '><f>500-120</f><v>380</v>'}, 38_000],
+  ])('reads the stored value %j as %i', async (stored, balance) => {
+    expect(balancesIn(await previewOf(withBalance(stored)))).toEqual([balance]);
+  });
+
+  it.each([
+    ['a formula that failed', {xml: ' t="e"><f>Z9</f><v>#REF!</v>'}],
+    ['a formula that was never calculated', {xml: '><f>1+1</f><v/>'}],
+    ['a number that may be a mistyped thousand', 1.255],
+  ])('holds back %s', async (_, stored) => {
+    expect(await previewOf(withBalance(stored))).toMatchObject({
+      customers: [],
+      heldBack: [{row: 2}],
+    });
+  });
+
+  it('opens at the sheet that has a header', async () => {
+    const file = aWorkbook({
+      Kapak: [['2027']],
+      Boş: [],
+      Cari: [
+        ['Ad', 'Bakiye'],
+        ['Oya Er', 40],
+      ],
+    });
+
+    expect(balancesIn(await previewOf(file))).toEqual([4000]);
+  });
+});
+
+describe('a file that cannot be imported', () => {
+  const farCell = Object.assign([], {900_000: ['x']});
+
+  it.each([
+    ['empty', () => ''],
+    ['empty', () => ';;\n;;\n'],
+    ['pdf', () => '%PDF-1.7'],
+    ['oldExcel', () => Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1)],
+    ['markup', () => '<html><table><tr><td>Ad'],
+    ['markup', () => '{"format": "a backup"}'],
+    ['notText', () => Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16, 0, 0)],
+    ['otherArchive', () => zipSync({'content.xml': strToU8('<a/>')})],
+    ['damaged', () => aWorkbook({List: [['Ad']]}).slice(0, 300)],
+    [
+      'unpacksTooLarge',
+      () => zipSync({'xl/a.xml': new Uint8Array(65 * 1024 * 1024)}, {level: 1}),
+    ],
+    ['tooLarge', () => new Uint8Array(10 * 1024 * 1024 + 1)],
+    ['tooManyRows', () => 'Oya\n'.repeat(60_000)],
+    ['tooManyRows', () => aWorkbook({List: farCell})],
+    ['tooManyColumns', () => 'a;'.repeat(201)],
+  ])('is refused as %s', async (problem, file) => {
+    await expect(firstReading(file())).rejects.toMatchObject({problem});
+  });
+
+  it('names the row whose quotation mark would swallow the rest', async () => {
+    await expect(
+      firstReading('Ad;Bakiye\nOya;1\n"Can;2\nEce;3'),
+    ).rejects.toMatchObject({problem: 'brokenQuotes', row: 3});
+  });
+
+  it.each([
+    [50_000, 'ready'],
+    [50_001, 'tooManyRows'],
+  ])('counts customers, so that a list of %i is %s', async (length, kind) => {
+    const rows = Array.from({length}, (_, n) => `Customer ${n}`);
+
+    expect((await firstReading(`Name\n${rows.join('\n')}`)).kind).toBe(kind);
+  });
+});
