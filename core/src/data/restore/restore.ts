@@ -1,7 +1,7 @@
 import type {Backup} from '../../documents/backup/format';
 import type {OnProgress} from '../book/LocalBook';
 import type {OpenAccount} from '../session/openAccount';
-import {applyRestore} from './applyRestore';
+import {applyRestore, finishRestore} from './applyRestore';
 import {removePending, storePending} from './pendingRestore.repository';
 import {planRestore, type Tally} from './planRestore';
 import type {RestoreMode} from './wantedRecords';
@@ -28,6 +28,7 @@ export async function restoreBackup(
   mode: RestoreMode,
   onProgress?: OnProgress,
 ): Promise<void> {
+  await finishRestore(book);
   await sync.syncNow();
   const {records} = await wholeBook(book);
   const startedAt = book.clock.nextStamp();

@@ -30,7 +30,8 @@ function wantedSettings(
 ): RecordLists['settings'] {
   const [brought] = file.settings;
   const current = book.settings.get(SETTINGS_ID);
-  if (!brought || !current) return file.settings;
+  if (!current) return file.settings;
+  if (!brought) return [current];
 
   const counter = nextReceiptNoAfter(
     book.payments.values(),

@@ -6,6 +6,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export type BackupProblem =
   | {cause: 'tooLarge' | 'empty' | 'foreign' | 'encoding' | 'damaged' | 'newer'}
+  | {cause: 'badHeader'; field: string}
   | {cause: 'missingList'; collection: Collection}
   /** `position` counts from 1 within the collection. */
   | {

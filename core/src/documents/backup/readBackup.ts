@@ -21,14 +21,19 @@ import {
 } from './format';
 import {parseBackupFile} from './parseBackupFile';
 import {walkRecords} from './walkRecords';
+import {withUtcTimes} from './withUtcTimes';
 
 type UncheckedLists = Record<Collection, unknown[]>;
 type Checked = {[C in Collection]: Map<Id, RecordOf<C>>};
 
-const headerSchema = v.looseObject({
-  format: v.literal(BACKUP_FORMAT),
-  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
-});
+const formatSchema = v.object({format: v.literal(BACKUP_FORMAT)});
+const versionField = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+function checkVersion(version: unknown): void {
+  if (!v.is(versionField, version))
+    throw new BackupRefusal({cause: 'badHeader', field: 'schemaVersion'});
+  if (version > SCHEMA_VERSION) throw new BackupRefusal({cause: 'newer'});
+}
 
 function listsIn(file: Record<string, unknown>): UncheckedLists {
   const missing = COLLECTIONS.find(
@@ -46,7 +51,7 @@ function checkRecord<C extends Collection>(
 ): void {
   const earlier = checked[collection];
   const place = {collection, position: earlier.size + 1};
-  const result = v.safeParse(RECORD_SCHEMAS[collection], input, {
+  const result = v.safeParse(RECORD_SCHEMAS[collection], withUtcTimes(input), {
     abortEarly: true,
   });
   if (!result.success) {
@@ -88,13 +93,13 @@ export async function readBackup(
   bytes: Uint8Array,
   onProgress?: OnProgress,
 ): Promise<Backup> {
-  const file = parseBackupFile(bytes);
-  if (!v.is(headerSchema, file)) throw new BackupRefusal({cause: 'foreign'});
-  if (file.schemaVersion > SCHEMA_VERSION)
-    throw new BackupRefusal({cause: 'newer'});
+  const json = parseBackupFile(bytes);
+  if (!v.is(formatSchema, json)) throw new BackupRefusal({cause: 'foreign'});
+  const file = withUtcTimes(json);
+  checkVersion(file.schemaVersion);
   const {exportedAt} = file;
   if (!v.is(instantField, exportedAt))
-    throw new BackupRefusal({cause: 'damaged'});
+    throw new BackupRefusal({cause: 'badHeader', field: 'exportedAt'});
 
   const records = await checkRecords(listsIn(file), onProgress);
   return {

@@ -8,7 +8,7 @@ export const HEADING_LINE_HEIGHT = 24;
 export const ROW_SPACING = 9;
 export const SECTION_SPACING = 20;
 export const DATE_WIDTH = 84;
-export const AMOUNT_WIDTH = 100;
+export const AMOUNT_WIDTH = 108;
 
 /** The content of a document's one `<style>`. It draws with borders, since phones print no backgrounds. */
 export const DOCUMENT_CSS = `
