@@ -1,22 +1,20 @@
 import {render, screen, within} from '@testing-library/react-native';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
-
-import type {DeviceServices} from '@services/deviceServices';
-import App from '../../../App';
 
 export type Queries = ReturnType<typeof within>;
 
 // Testing Library sends events only to the tree that it rendered last, so all
 // of a test's phones lie side by side in one tree.
-const phones = new Map<string, DeviceServices>();
+const phones = new Map<string, ReactNode>();
 let isRendered = false;
 
 function draw(): void {
   const desk = (
     <View>
-      {[...phones].map(([id, services]) => (
+      {[...phones].map(([id, app]) => (
         <View key={id} testID={id}>
-          <App services={services} />
+          {app}
         </View>
       ))}
     </View>
@@ -26,10 +24,10 @@ function draw(): void {
   isRendered = true;
 }
 
-export function showApp(id: string, services: DeviceServices): Queries {
+export function showApp(id: string, app: ReactNode): Queries {
   // The app redraws when a real server answers, which no `act` can enclose.
   Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
-  phones.set(id, services);
+  phones.set(id, app);
   draw();
   return within(screen.getByTestId(id));
 }

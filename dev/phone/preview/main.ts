@@ -6,6 +6,7 @@ import App from '../../../App';
 import {name as appName} from '../../../app.json';
 import {createStandInDevice} from '../../client/standInDevice';
 import {createStandInServices} from '../standIns/standInServices';
+import {ADDRESS_BOOK} from './addressBook';
 import {openTabDisk} from './tabDisk';
 
 declare const document: {getElementById(id: string): RootTag};
@@ -14,7 +15,10 @@ const device = createStandInDevice(
   {apiUrl: '/api', deviceName: 'Phone preview'},
   openTabDisk(),
 );
-const services = createStandInServices({platform: device.platform});
+const services = createStandInServices({
+  platform: device.platform,
+  addressBook: ADDRESS_BOOK,
+});
 
 // For the browser's console: `phone.device.setOnline(false)`.
 Object.assign(globalThis, {phone: {device, services}});

@@ -53,7 +53,7 @@ export function FormScreen<Values extends FieldValues>({
           onPress={save}
         />
       }>
-      <View className="gap-card">{children}</View>
+      <View className="gap-card pt-2">{children}</View>
       <DiscardGuard form={form} />
     </Screen>
   );

@@ -55,7 +55,7 @@ export function Overlay({
           aria-hidden={!isTop}
           onAccessibilityEscape={onClose}
           className="flex-1 bg-ink/50">
-          <KeyboardFrame>
+          <KeyboardFrame bottomInset={insets.bottom}>
             <View
               className={`flex-1 ${placement === 'bottom' ? 'justify-end' : 'justify-center'}`}
               style={{paddingTop: insets.top}}>

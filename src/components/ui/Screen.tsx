@@ -35,7 +35,7 @@ export function Screen({
   const hasOverlay = useHasOverlay();
 
   return (
-    <KeyboardFrame>
+    <KeyboardFrame bottomInset={hasTabBar ? 0 : insets.bottom}>
       <View className="flex-1 bg-page" style={{paddingTop: insets.top}}>
         <ScreenHeader {...header} />
         {scroll ? (

@@ -13,7 +13,10 @@ export function Logo({size}: {size: number}): ReactNode {
       aria-hidden
       className="items-center justify-center bg-brand"
       style={{width: size, height: size, borderRadius: size / 4}}>
-      <Svg width={markSize} height={markSize} viewBox="0 0 48 48">
+      <Svg
+        width={markSize}
+        height={markSize}
+        viewBox={`0 0 ${BRAND_MARK.size} ${BRAND_MARK.size}`}>
         <Path d={BRAND_MARK.path} fillRule="evenodd" fill={toneColors.white} />
       </Svg>
     </View>

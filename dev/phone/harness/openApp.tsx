@@ -1,5 +1,6 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
 
+import App from '../../../App';
 import type {StandInDevice} from '../../client/standInDevice';
 import {TestPhone} from '../../client/testPhone';
 import type {StandInProcess} from '../../server/standInProcess';
@@ -31,7 +32,7 @@ afterEach(async () => {
 export async function openApp(surroundings: Surroundings): Promise<RunningApp> {
   const {server, login, device, services} = surroundings;
   const id = device.platform.newId();
-  const queries = showApp(id, services);
+  const queries = showApp(id, <App services={services} />);
   await queries.findAllByRole('heading');
 
   function restart(): Promise<RunningApp> {

@@ -1,0 +1,23 @@
+import {saveCustomer} from '@ustapad/core/data/actions/customers';
+
+import {launchApp} from './launchApp';
+
+it('keeps the first phone usable after a second has started', async () => {
+  const first = await launchApp({signedOut: true});
+  const second = await launchApp({signedOut: true});
+
+  await first.press('Türkçe');
+
+  await first.see('Giriş yap');
+  await second.see('Sign in');
+});
+
+it("gives a second phone the first one's account", async () => {
+  const first = await launchApp();
+  const second = await launchApp({login: first.login});
+  const {account, device} = await first.otherPhone();
+
+  await saveCustomer(account.book, device.platform.newId(), {name: 'Maria'});
+
+  await second.see('Maria');
+});

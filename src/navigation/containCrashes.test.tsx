@@ -1,0 +1,16 @@
+import {openScreen} from '@ustapad/dev/phone/harness/openScreen';
+
+function BrokenScreen() {
+  throw new Error('A fault in one screen');
+}
+
+it('shows a way back from a screen that has crashed', async () => {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+  const screen = await openScreen(BrokenScreen);
+  await screen.see('This screen could not be shown');
+
+  await screen.press('Back');
+
+  await screen.see('The previous screen');
+});
