@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -43,7 +44,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setNotFoundHandler(refuseUnknownRoute);
   app.addHook('onResponse', logReply);
   drainOnClose(app);
-  app.addHook('onRequest', securityHeaders(hasGoogle));
+  app.register(helmet, securityHeaders(hasGoogle));
   app.register(compress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip', 'identity'],

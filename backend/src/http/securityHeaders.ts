@@ -1,17 +1,15 @@
-import type {onRequestHookHandler} from 'fastify';
-import helmet from 'helmet';
+import type {FastifyHelmetOptions} from '@fastify/helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 const GOOGLE_IDENTITY = 'https://accounts.google.com/gsi/';
 
 /** No request is upgraded to HTTPS, so the panel also works on localhost. */
-export function securityHeaders(hasGoogle: boolean): onRequestHookHandler {
+export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
   const google = (path = ''): string[] =>
     hasGoogle ? [GOOGLE_IDENTITY + path] : [];
 
-  // Built once here, where Fastify's plugin would build it for each request.
-  const setHeaders = helmet({
+  return {
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -34,7 +32,5 @@ export function securityHeaders(hasGoogle: boolean): onRequestHookHandler {
     referrerPolicy: {policy: hasGoogle ? 'strict-origin' : 'no-referrer'},
     strictTransportSecurity: {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
-  });
-  return (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done());
+  };
 }
