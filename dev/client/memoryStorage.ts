@@ -1,3 +1,4 @@
+import {keysUnder} from '@ustapad/core/data/keysUnder';
 import type {KeyValueStorage} from '@ustapad/core/data/platform';
 
 /** Android cannot read a larger value back. */
@@ -15,8 +16,8 @@ export function createMemoryStorage(
   const storage: MemoryStorage = {
     entries,
     isFull: false,
-    keys: async prefix =>
-      [...entries.keys()].filter(key => key.startsWith(prefix)),
+    keys: async (prefix, except) =>
+      keysUnder([...entries.keys()], prefix, except),
     getMany: async keys => keys.map(key => entries.get(key) ?? null),
     async setMany(written) {
       if (storage.isFull) throw new Error('The disk is full');

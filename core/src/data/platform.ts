@@ -5,7 +5,8 @@ import type {Language} from '../domain/records';
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
-  keys(prefix: string): Promise<string[]>;
+  /** Those that begin with `prefix`, and not with `except`. */
+  keys(prefix: string, except?: string): Promise<string[]>;
   /** Values in the order of the keys; null where there is none. */
   getMany(keys: readonly string[]): Promise<(string | null)[]>;
   /** Writes all of the entries or none of them. */

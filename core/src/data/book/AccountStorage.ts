@@ -19,8 +19,10 @@ export class AccountStorage implements KeyValueStorage {
     this.prefix = `${accountId}/`;
   }
 
-  async keys(prefix: string): Promise<string[]> {
-    const keys = await this.use(storage => storage.keys(this.prefix + prefix));
+  async keys(prefix: string, except?: string): Promise<string[]> {
+    const keys = await this.use(storage =>
+      storage.keys(this.prefix + prefix, except && this.prefix + except),
+    );
     return keys.map(key => key.slice(this.prefix.length));
   }
 

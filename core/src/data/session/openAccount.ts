@@ -50,8 +50,7 @@ export async function openAccount(
     keys => void book.load(keys).catch(events.onUnreadable),
   );
   try {
-    const keys = await book.storage.keys('');
-    await book.load(keys.filter(key => !key.startsWith(FEED_PREFIX)));
+    await book.load(await book.storage.keys('', FEED_PREFIX));
     book.clock.offset = (await position.read()).clockOffset;
   } catch (error) {
     stopWatchingTabs?.();

@@ -1,0 +1,10 @@
+/** Picks what `KeyValueStorage.keys` is asked for. */
+export function keysUnder(
+  keys: readonly string[],
+  prefix: string,
+  except?: string,
+): string[] {
+  return keys.filter(
+    key => key.startsWith(prefix) && !(except && key.startsWith(except)),
+  );
+}
