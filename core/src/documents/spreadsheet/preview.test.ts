@@ -60,6 +60,11 @@ describe('columns', () => {
       {name: 'Ivy Hale', address: '3 Mill Rd, Leeds'},
     ],
     [
+      'account numbers',
+      lines('Customer,Name', '1042,Ivy Hale'),
+      {name: 'Ivy Hale'},
+    ],
+    [
       'a company with no person',
       lines('Name,Company', ',Hale Ltd'),
       {name: 'Hale Ltd'},

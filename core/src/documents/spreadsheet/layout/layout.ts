@@ -25,13 +25,14 @@ export const MONEY_ROLES = ['balance', 'debt', 'paid', 'credit'] as const;
 
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
 export type MoneyRole = (typeof MONEY_ROLES)[number];
+/** By column. Null for one whose meaning the user has to give. */
+export type Roles = readonly (ColumnRole | null)[];
 
 /** How to read a sheet: first guessed, then corrected by the user. */
 export interface Layout {
   /** An index into the sheet's rows; null when the list has no header. */
   headerRow: number | null;
-  /** Null for a column of amounts whose meaning the user has to give. */
-  roles: readonly (ColumnRole | null)[];
+  roles: Roles;
   /** Whose marks `1.250` is written with, once the user has said. */
   notation: Language | null;
 }
