@@ -1,10 +1,11 @@
 import {makeBackup} from '../data/restore/backup';
 import {BackupRefusal} from '../documents/backup/BackupRefusal';
 import type {BackupFile} from '../documents/backup/writeBackup';
-import {useBackupWork, type WorkState} from './useBackupWork';
+import {useBackupWork} from './useBackupWork';
+import type {TaskState} from './useLongTask';
 import {useAccount} from './useSession';
 
-export interface BackupFlow extends WorkState {
+export interface BackupFlow extends TaskState {
   /** Makes the file and hands it to `deliver`, which shares or saves it. False on a failure. */
   make(deliver: (file: BackupFile) => unknown): Promise<boolean>;
 }

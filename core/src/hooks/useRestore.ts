@@ -12,8 +12,9 @@ import {BackupRefusal} from '../documents/backup/BackupRefusal';
 import type {Backup} from '../documents/backup/format';
 import {readBackup} from '../documents/backup/readBackup';
 import {foldText} from '../domain/search';
-import {useBackupWork, type WorkState} from './useBackupWork';
+import {useBackupWork} from './useBackupWork';
 import {useFormat} from './useFormat';
+import type {TaskState} from './useLongTask';
 import {useAccount} from './useSession';
 
 type Step = 'choose' | 'preview' | 'done';
@@ -23,7 +24,7 @@ interface Opened {
   tallies: Record<RestoreMode, Tally>;
 }
 
-export interface RestoreFlow extends WorkState {
+export interface RestoreFlow extends TaskState {
   step: Step;
   /** Checks a file, and leads to the preview. A file over `LIMITS.backupBytes` need not be read. */
   open(file: Uint8Array | 'tooLarge'): Promise<boolean>;
