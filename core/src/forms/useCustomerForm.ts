@@ -35,11 +35,11 @@ export interface CustomerForm extends SavingForm<CustomerValues> {
   sameNumber: Customer | null;
 }
 
-export function useCustomerForm(existingId?: Id): CustomerForm {
+export function useCustomerForm(existingId?: Id, newName = ''): CustomerForm {
   const {book} = useAccount();
   const customerId = useRecordId(existingId);
   const [defaultValues] = useState(() =>
-    valuesOf(book.state.getState().records.customers.get(customerId)),
+    valuesOf(book.state.getState().records.customers.get(customerId), newName),
   );
   const savingForm = useSavingForm({
     defaultValues,
@@ -61,10 +61,13 @@ export function useCustomerForm(existingId?: Id): CustomerForm {
   return {...savingForm, customerId, sameNumber};
 }
 
-function valuesOf(customer: Customer | undefined): CustomerValues {
+function valuesOf(
+  customer: Customer | undefined,
+  newName: string,
+): CustomerValues {
   const appointment = customer?.nextAppointmentAt;
   return {
-    name: customer?.name ?? '',
+    name: customer?.name ?? newName,
     phone: customer?.phone ?? '',
     address: customer?.address ?? '',
     notes: customer?.notes ?? '',

@@ -33,7 +33,7 @@ export function paymentTitle({kind, method}: Payment, t: Translate): string {
 
 /** The job or installment that a payment was for. Null for a payment on account. */
 export function paymentPurpose(
-  {jobId, installmentId}: Payment,
+  {jobId, installmentId}: Pick<Payment, 'jobId' | 'installmentId'>,
   {records}: Pick<Book, 'records'>,
   t: Translate,
 ): string | null {

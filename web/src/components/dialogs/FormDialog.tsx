@@ -1,0 +1,128 @@
+import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
+import {Trash2} from 'lucide-react';
+import type {KeyboardEvent, ReactNode, SyntheticEvent} from 'react';
+import {useFormState, type FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {Button, type ButtonVariant} from '../ui/Button';
+import {Kbd} from '../ui/Kbd';
+import {Notice} from '../ui/Notice';
+import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
+import {useDiscardGuard} from './useDiscardGuard';
+
+interface FormDialogProps<Values extends FieldValues> extends DialogProps {
+  saving: SavingForm<Values>;
+  submitLabel?: string;
+  submitVariant?: ButtonVariant;
+  /** Each of these is called after the dialog has closed. The last two add their button. */
+  onSaved?(): void;
+  onSavedForAnother?(): void;
+  onDelete?(): void;
+}
+
+export function FormDialog<Values extends FieldValues>({
+  saving,
+  submitLabel,
+  submitVariant = 'primary',
+  onSaved,
+  onSavedForAnother,
+  onDelete,
+  onClose,
+  children,
+  ...dialog
+}: FormDialogProps<Values>): ReactNode {
+  const {t} = useTranslation();
+  const {isDirty} = useFormState({control: saving.form.control});
+  const guard = useDiscardGuard(isDirty, onClose);
+
+  function closeThen(next?: () => void): void {
+    onClose();
+    next?.();
+  }
+
+  async function save(event: SyntheticEvent, next?: () => void): Promise<void> {
+    event.preventDefault();
+    if (await saving.submit()) closeThen(next);
+  }
+
+  function saveOnCtrlEnter(event: KeyboardEvent): void {
+    if (event.key === 'Enter' && (event.ctrlKey || event.metaKey))
+      void save(event, onSavedForAnother ?? onSaved);
+  }
+
+  return (
+    <Dialog {...dialog} onClose={guard.askToClose}>
+      <form
+        noValidate
+        autoComplete="off"
+        onSubmit={event => void save(event, onSaved)}
+        onKeyDown={saveOnCtrlEnter}
+        className="flex min-h-0 flex-col">
+        <DialogBody>{children}</DialogBody>
+        <div className="space-y-2 px-page pb-3 empty:hidden sm:px-6">
+          <Notice kind="error">{saving.failure?.message}</Notice>
+          {guard.isAsking && (
+            <DiscardQuestion onKeep={guard.keepEditing} onDiscard={onClose} />
+          )}
+        </div>
+        <DialogFooter>
+          {onDelete && (
+            <Button
+              variant="quietDanger"
+              icon={Trash2}
+              onClick={() => closeThen(onDelete)}
+              className="-ml-3 mr-auto">
+              {t('common.delete')}
+            </Button>
+          )}
+          <Button
+            variant="quiet"
+            onClick={guard.askToClose}
+            className="max-sm:hidden">
+            {t('common.cancel')}
+          </Button>
+          {onSavedForAnother && (
+            <Button
+              aria-keyshortcuts="Control+Enter"
+              onClick={event => void save(event, onSavedForAnother)}>
+              {t('web.saveAndAddAnother')}
+              <Kbd>Ctrl+Enter</Kbd>
+            </Button>
+          )}
+          <Button
+            type="submit"
+            variant={submitVariant}
+            isBusy={saving.isSaving}
+            className="min-w-24">
+            {submitLabel ?? t('common.save')}
+          </Button>
+        </DialogFooter>
+      </form>
+    </Dialog>
+  );
+}
+
+function DiscardQuestion({
+  onKeep,
+  onDiscard,
+}: {
+  onKeep(): void;
+  onDiscard(): void;
+}): ReactNode {
+  const {t} = useTranslation();
+  const answers = (
+    <>
+      <Button isSmall autoFocus onClick={onKeep}>
+        {t('common.discard.keep')}
+      </Button>
+      <Button isSmall variant="danger" onClick={onDiscard}>
+        {t('common.discard.confirm')}
+      </Button>
+    </>
+  );
+  return (
+    <Notice kind="warning" actions={answers}>
+      {t('common.discard.title')}
+    </Notice>
+  );
+}

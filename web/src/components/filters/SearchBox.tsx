@@ -1,0 +1,42 @@
+import {Search} from 'lucide-react';
+import type {ComponentProps, ReactNode} from 'react';
+
+import {Kbd} from '../ui/Kbd';
+
+interface SearchBoxProps extends ComponentProps<'input'> {
+  label: string;
+  shortcut?: string;
+  onSearch(text: string): void;
+}
+
+export function SearchBox({
+  label,
+  shortcut,
+  onSearch,
+  ...input
+}: SearchBoxProps): ReactNode {
+  return (
+    <div className="relative flex grow basis-64 items-center">
+      <Search
+        size={17}
+        className="pointer-events-none absolute left-3.5 text-muted"
+      />
+      <input
+        type="search"
+        autoComplete="off"
+        spellCheck={false}
+        aria-label={label}
+        aria-keyshortcuts={shortcut}
+        placeholder={label}
+        onChange={event => onSearch(event.target.value)}
+        className="input pl-10"
+        {...input}
+      />
+      {shortcut && !input.value && (
+        <span className="pointer-events-none absolute right-3">
+          <Kbd>{shortcut}</Kbd>
+        </span>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,78 @@
+import {clsx} from 'clsx';
+import type {MouseEvent, ReactNode} from 'react';
+
+import {CELL, ColumnHead, type Column} from './ColumnHead';
+import {ROW_OPENER} from './rowFocus';
+import {ROW_HEIGHT, useRowsInView} from './useRowsInView';
+
+interface DataTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  keyOf(row: Row): string;
+  /** Shown in the table's place when there are no rows. */
+  empty?: ReactNode;
+}
+
+export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
+  return props.rows.length === 0 ? props.empty : <Table {...props} />;
+}
+
+/** Draws only the rows in view, so it takes any number of them. */
+function Table<Row>({
+  label,
+  columns,
+  rows,
+  keyOf,
+}: DataTableProps<Row>): ReactNode {
+  const {bodyRef, start, end} = useRowsInView(rows.length);
+  return (
+    <table
+      aria-label={label}
+      aria-rowcount={rows.length + 1}
+      className="w-full table-fixed border-separate border-spacing-0">
+      <thead>
+        <tr aria-rowindex={1}>
+          {columns.map(column => (
+            <ColumnHead key={column.title} {...column} />
+          ))}
+        </tr>
+      </thead>
+      <tbody ref={bodyRef} className="[overflow-anchor:none]">
+        <Gap rows={start} />
+        {rows.slice(start, end).map((row, offset) => (
+          <tr
+            key={keyOf(row)}
+            aria-rowindex={start + offset + 2}
+            onClick={openRow}
+            style={{height: ROW_HEIGHT}}
+            className="group has-[[data-opens-row]]:cursor-pointer has-[:focus-visible]:bg-brand-tint hover:bg-slate-50">
+            {columns.map(({title, className, cell}) => (
+              <td
+                key={title}
+                className={clsx(
+                  CELL,
+                  'whitespace-nowrap group-last:border-b-0',
+                  className,
+                )}>
+                {cell(row)}
+              </td>
+            ))}
+          </tr>
+        ))}
+        <Gap rows={rows.length - end} />
+      </tbody>
+    </table>
+  );
+}
+
+function Gap({rows}: {rows: number}): ReactNode {
+  return rows > 0 && <tr aria-hidden style={{height: rows * ROW_HEIGHT}} />;
+}
+
+function openRow({target, currentTarget: row}: MouseEvent<HTMLElement>): void {
+  const isOnControl = (target as Element).closest('a, button') !== null;
+  const isSelectingText = window.getSelection()?.type === 'Range';
+  if (!isOnControl && !isSelectingText)
+    row.querySelector<HTMLElement>(ROW_OPENER)?.click();
+}

@@ -1,0 +1,27 @@
+import type {ReactNode} from 'react';
+
+import {walkRows} from './rowFocus';
+
+export function TableCard({children}: {children: ReactNode}): ReactNode {
+  return (
+    <div onKeyDown={walkRows} className="card min-w-0 overflow-clip">
+      {children}
+    </div>
+  );
+}
+
+export function Toolbar({children}: {children: ReactNode}): ReactNode {
+  return (
+    <div className="flex flex-wrap items-center gap-2 border-b p-3 md:px-card">
+      {children}
+    </div>
+  );
+}
+
+export function RowCount({children}: {children: ReactNode}): ReactNode {
+  return (
+    <p role="status" className="border-t px-page py-3 text-caption text-muted">
+      {children}
+    </p>
+  );
+}

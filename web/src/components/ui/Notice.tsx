@@ -1,0 +1,47 @@
+import {clsx} from 'clsx';
+import {CircleAlert, CircleCheck, Info, TriangleAlert} from 'lucide-react';
+import type {ReactNode} from 'react';
+
+import {TINTED_TONES} from './tones';
+
+const KINDS = {
+  info: {Icon: Info, className: clsx(TINTED_TONES.brand, 'border-blue-200')},
+  success: {
+    Icon: CircleCheck,
+    className: clsx(TINTED_TONES.paid, 'border-green-200'),
+  },
+  warning: {
+    Icon: TriangleAlert,
+    className: clsx(TINTED_TONES.owed, 'border-amber-200'),
+  },
+  error: {
+    Icon: CircleAlert,
+    className: clsx(TINTED_TONES.overdue, 'border-red-200'),
+  },
+};
+
+interface NoticeProps {
+  kind: keyof typeof KINDS;
+  actions?: ReactNode;
+  /** With nothing to say, nothing is drawn. */
+  children: ReactNode;
+}
+
+export function Notice({kind, actions, children}: NoticeProps): ReactNode {
+  if (!children) return null;
+  const {Icon, className} = KINDS[kind];
+  return (
+    <div
+      role={kind === 'error' ? 'alert' : 'status'}
+      className={clsx(
+        'flex flex-wrap items-center gap-x-4 gap-y-2 rounded-control border px-3.5 py-2.5',
+        className,
+      )}>
+      <div className="flex min-w-0 flex-1 basis-56 gap-2.5">
+        <Icon size={17} className="mt-0.5" />
+        <div className="min-w-0 font-medium">{children}</div>
+      </div>
+      {actions && <div className="flex flex-wrap gap-2">{actions}</div>}
+    </div>
+  );
+}

@@ -1,0 +1,81 @@
+import {clsx} from 'clsx';
+import {Check, ListFilter} from 'lucide-react';
+import type {ReactNode} from 'react';
+
+export const FIGURE_TONES = {
+  muted: 'text-white',
+  owed: 'text-summary-owed',
+  paid: 'text-summary-paid',
+  overdue: 'text-summary-overdue',
+};
+
+export function SummaryCard({children}: {children: ReactNode}): ReactNode {
+  return (
+    <div className="flex flex-wrap gap-2 rounded-sheet bg-summary p-2">
+      {children}
+    </div>
+  );
+}
+
+interface TileProps {
+  label: string;
+  value: string;
+  note?: string;
+  tone?: keyof typeof FIGURE_TONES;
+  /** Makes the tile a switch. */
+  filter?: {isOn: boolean; toggle(): void};
+}
+
+const TILE =
+  'flex min-w-fit flex-1 flex-col rounded-card bg-summary-tile px-4 py-3 text-left md:px-5 md:py-4';
+
+export function Tile({
+  label,
+  value,
+  note,
+  tone = 'muted',
+  filter,
+}: TileProps): ReactNode {
+  const content = (
+    <>
+      <span className="flex w-full items-center justify-between gap-2 font-medium text-summary-caption">
+        {label}
+        {filter &&
+          (filter.isOn ? (
+            <Check size={16} className="text-white" />
+          ) : (
+            <ListFilter size={16} />
+          ))}
+      </span>
+      <span className="flex flex-col gap-x-3 md:flex-row md:items-baseline">
+        <span
+          className={clsx(
+            'text-section font-bold tabular-nums tracking-tight md:text-[28px]',
+            FIGURE_TONES[tone],
+          )}>
+          {value}
+        </span>
+        {note && <span className="text-summary-caption">{note}</span>}
+      </span>
+    </>
+  );
+
+  if (!filter)
+    return (
+      <div role="group" aria-label={label} className={TILE}>
+        {content}
+      </div>
+    );
+  return (
+    <button
+      type="button"
+      aria-pressed={filter.isOn}
+      onClick={filter.toggle}
+      className={clsx(
+        TILE,
+        'ring-inset ring-summary-caption hover:bg-white/10 focus-visible:outline-white aria-pressed:ring-1',
+      )}>
+      {content}
+    </button>
+  );
+}

@@ -1,0 +1,103 @@
+import {noteReminderOpened} from '@ustapad/core/data/actions/customers';
+import type {Ledger} from '@ustapad/core/domain/ledger';
+import {waMeLink} from '@ustapad/core/domain/phone';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {
+  useComposeMessage,
+  useTemplates,
+} from '@ustapad/core/hooks/useTemplates';
+import {ExternalLink} from 'lucide-react';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {DialogBody, DialogFooter} from '../../components/dialogs/Dialog';
+import {closeDialog} from '../../components/dialogs/dialog.store';
+import {Choices} from '../../components/form/ChoiceField';
+import {Field, FieldGroup} from '../../components/form/Field';
+import {buttonClass} from '../../components/ui/Button';
+import {Notice} from '../../components/ui/Notice';
+import {useAction} from '../../components/ui/useAction';
+
+export function MessageComposer({
+  ledger,
+  number,
+}: {
+  ledger: Ledger;
+  number: string;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {book} = useAccount();
+  const run = useAction();
+  const templates = useTemplates();
+  const compose = useComposeMessage();
+  const [templateId, setTemplateId] = useState(templates[0]?.id ?? '');
+  // By template, so that trying another one loses nothing that was typed.
+  const [reworded, setReworded] = useState<Record<string, string>>({});
+
+  const template = templates.find(({id}) => id === templateId);
+  const {warnings, ...message} = compose(template?.body ?? '', ledger);
+  const text = reworded[templateId] ?? message.text;
+
+  function noteOpened(): void {
+    run(() =>
+      noteReminderOpened(
+        book,
+        ledger.customer.id,
+        template?.name ?? '',
+      ).finally(closeDialog),
+    );
+  }
+
+  return (
+    <>
+      <DialogBody>
+        {templates.length > 0 && (
+          <FieldGroup label={t('messages.chooseTemplate')}>
+            <Choices
+              choices={templates.map(({id, name}) => ({
+                value: id,
+                label: name,
+              }))}
+              value={templateId}
+              onChange={id => setTemplateId(id)}
+            />
+          </FieldGroup>
+        )}
+        <Field label={t('messages.templates.body')}>
+          {control => (
+            <textarea
+              {...control}
+              rows={5}
+              value={text}
+              onChange={event =>
+                setReworded({...reworded, [templateId]: event.target.value})
+              }
+              className="input"
+            />
+          )}
+        </Field>
+        {warnings.map(warning => (
+          <Notice key={warning} kind="warning">
+            {warning}
+          </Notice>
+        ))}
+      </DialogBody>
+      <DialogFooter>
+        <a
+          data-first
+          href={waMeLink(number, text)}
+          target="_blank"
+          rel="noreferrer"
+          onClick={noteOpened}
+          className={buttonClass('primary')}>
+          <ExternalLink size={16} />
+          {t(
+            warnings.length > 0
+              ? 'messages.openAnyway'
+              : 'messages.openWhatsApp',
+          )}
+        </a>
+      </DialogFooter>
+    </>
+  );
+}

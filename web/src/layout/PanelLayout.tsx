@@ -1,0 +1,41 @@
+import {useSyncState} from '@ustapad/core/hooks/useSyncState';
+import {Suspense, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Outlet, useLocation} from 'react-router';
+
+import {Button} from '../components/ui/Button';
+import {Loading} from '../components/ui/EmptyState';
+import {ErrorBoundary} from '../components/ui/ErrorBoundary';
+import {FirstDownload} from '../features/sync/FirstDownload';
+import {SideBar} from './SideBar';
+import {ToastOutlet} from './ToastOutlet';
+import {usePageStart} from './usePageStart';
+
+export function PanelLayout(): ReactNode {
+  const {t} = useTranslation();
+  const mainRef = usePageStart();
+  const [, section] = useLocation().pathname.split('/');
+  const isDownloading = useSyncState(state => state.firstDownload !== null);
+
+  return (
+    <div className="lg:pl-56">
+      <Button
+        onClick={() => mainRef.current?.focus()}
+        className="fixed -top-20 left-2 z-30 focus:top-2">
+        {t('web.skipToContent')}
+      </Button>
+      <SideBar />
+      <main
+        ref={mainRef}
+        tabIndex={-1}
+        className="mx-auto max-w-[1400px] px-card pb-24 pt-page lg:px-6 xl:px-8 xl:pt-6">
+        <ErrorBoundary key={section}>
+          <Suspense fallback={<Loading />}>
+            {isDownloading ? <FirstDownload /> : <Outlet />}
+          </Suspense>
+        </ErrorBoundary>
+        <ToastOutlet />
+      </main>
+    </div>
+  );
+}

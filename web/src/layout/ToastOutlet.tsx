@@ -1,0 +1,92 @@
+import {CircleAlert, CircleCheck, X} from 'lucide-react';
+import {useEffect, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  hideToast,
+  showToast,
+  useToastStore,
+  type Toast,
+} from '../components/ui/toast.store';
+import {useAction} from '../components/ui/useAction';
+import {useShortcut} from '../components/ui/useShortcut';
+
+const SHOWN_MS = 10_000;
+const BUTTON =
+  'min-h-touch shrink-0 rounded-control px-3 font-semibold text-blue-200 hover:bg-white/10 focus-visible:-outline-offset-2 focus-visible:outline-white';
+
+export function ToastOutlet(): ReactNode {
+  const {toast} = useToastStore();
+  useEffect(() => hideToast, []);
+  return (
+    <div
+      role="status"
+      className="pointer-events-none fixed inset-x-4 bottom-5 z-20 flex justify-center lg:left-60">
+      {toast && <ToastBar toast={toast} />}
+    </div>
+  );
+}
+
+function ToastBar({toast}: {toast: Toast}): ReactNode {
+  const {t} = useTranslation();
+  const run = useAction();
+  const [isHeld, setIsHeld] = useState(false);
+  useShortcut('ctrl+z', toast.undo && undo);
+
+  useEffect(() => {
+    if (isHeld || toast.isError) return undefined;
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [isHeld, toast]);
+
+  function undo(): void {
+    hideToast();
+    run(async () => {
+      await toast.undo?.();
+      showToast({message: t('common.undone')});
+    });
+  }
+
+  function act(): void {
+    hideToast();
+    toast.action?.run();
+  }
+
+  return (
+    <div
+      onPointerEnter={() => setIsHeld(true)}
+      onPointerLeave={() => setIsHeld(false)}
+      onFocus={() => setIsHeld(true)}
+      onBlur={() => setIsHeld(false)}
+      className="pointer-events-auto flex min-w-0 max-w-xl items-center rounded-card bg-summary py-1 pl-4 pr-1 text-white shadow-xl">
+      {toast.isError ? (
+        <CircleAlert size={18} className="text-summary-overdue" />
+      ) : (
+        <CircleCheck size={18} className="text-summary-paid" />
+      )}
+      <p className="min-w-0 px-3 py-2 font-medium">{toast.message}</p>
+      {toast.undo && (
+        <button
+          type="button"
+          aria-keyshortcuts="Control+Z"
+          title="Ctrl+Z"
+          onClick={undo}
+          className={BUTTON}>
+          {t('common.undo')}
+        </button>
+      )}
+      {toast.action && (
+        <button type="button" onClick={act} className={BUTTON}>
+          {toast.action.label}
+        </button>
+      )}
+      <button
+        type="button"
+        aria-label={t('web.dismiss')}
+        onClick={hideToast}
+        className={BUTTON}>
+        <X size={16} />
+      </button>
+    </div>
+  );
+}

@@ -1,0 +1,64 @@
+import {Suspense, useEffect, type ReactNode} from 'react';
+
+import {
+  closeDialog,
+  useDialogStore,
+  type DialogRequest,
+} from '../components/dialogs/dialog.store';
+import {AppointmentDialog} from '../features/customers/edit/AppointmentDialog';
+import {ChooseCustomerDialog} from '../features/customers/edit/ChooseCustomerDialog';
+import {CustomerDialog} from '../features/customers/edit/CustomerDialog';
+import {DeleteCustomerDialog} from '../features/customers/edit/DeleteCustomerDialog';
+import {PlanDialog} from '../features/installments/PlanDialog';
+import {JobDialog} from '../features/jobs/JobDialog';
+import {PhotoViewer} from '../features/jobs/PhotoViewer';
+import {PaymentDialog} from '../features/payments/PaymentDialog';
+import {lazyPart} from './lazyPart';
+
+// The forms are not lazy: keys typed right after a shortcut must land in them.
+const StatementDialog = lazyPart(
+  async () =>
+    (await import('../features/documents/StatementDialog')).StatementDialog,
+);
+const ReceiptDialog = lazyPart(
+  async () =>
+    (await import('../features/documents/ReceiptDialog')).ReceiptDialog,
+);
+const MessageDialog = lazyPart(
+  async () =>
+    (await import('../features/messages/MessageDialog')).MessageDialog,
+);
+
+export function DialogHost(): ReactNode {
+  const {request, serial} = useDialogStore();
+  // One account's dialog must not open for the next.
+  useEffect(() => closeDialog, []);
+  return request && <Suspense key={serial}>{dialogFor(request)}</Suspense>;
+}
+
+function dialogFor(request: DialogRequest): ReactNode {
+  switch (request.type) {
+    case 'chooseCustomer':
+      return <ChooseCustomerDialog {...request} />;
+    case 'customer':
+      return <CustomerDialog {...request} />;
+    case 'deleteCustomer':
+      return <DeleteCustomerDialog {...request} />;
+    case 'appointment':
+      return <AppointmentDialog {...request} />;
+    case 'job':
+      return <JobDialog {...request} />;
+    case 'photos':
+      return <PhotoViewer {...request} onClose={closeDialog} />;
+    case 'payment':
+      return <PaymentDialog {...request} />;
+    case 'plan':
+      return <PlanDialog {...request} />;
+    case 'statement':
+      return <StatementDialog {...request} />;
+    case 'receipt':
+      return <ReceiptDialog {...request} />;
+    case 'message':
+      return <MessageDialog {...request} />;
+  }
+}

@@ -1,0 +1,61 @@
+import {useEffect, type ReactNode} from 'react';
+import {Navigate, Route, Routes, useLocation} from 'react-router';
+
+import {ActivityPage} from '../features/activity/ActivityPage';
+import type {SignInState} from '../features/auth/AuthRoutes';
+import {CustomerPage} from '../features/customers/detail/CustomerPage';
+import {CustomersPage} from '../features/customers/list/CustomersPage';
+import {InstallmentsTab} from '../features/installments/InstallmentsTab';
+import {JobsPage} from '../features/jobs/JobsPage';
+import {JobsTab} from '../features/jobs/JobsTab';
+import {PaymentsPage} from '../features/payments/PaymentsPage';
+import {PaymentsTab} from '../features/payments/PaymentsTab';
+import {UpcomingPage} from '../features/upcoming/UpcomingPage';
+import {PanelLayout} from '../layout/PanelLayout';
+import {DialogHost} from './DialogHost';
+import {lazyPart} from './lazyPart';
+
+const ReportsPage = lazyPart(
+  async () => (await import('../features/reports/ReportsPage')).ReportsPage,
+);
+const SettingsRoutes = lazyPart(
+  async () => (await import('./SettingsRoutes')).SettingsRoutes,
+);
+
+const CUSTOMER_TABS = {
+  jobs: JobsTab,
+  payments: PaymentsTab,
+  installments: InstallmentsTab,
+};
+
+export function PanelRoutes(): ReactNode {
+  // Asks the browser to keep the book, and edits not yet sent, when it runs short of space.
+  useEffect(() => void navigator.storage.persist(), []);
+
+  return (
+    <>
+      <Routes>
+        <Route element={<PanelLayout />}>
+          <Route path="customers" element={<CustomersPage />} />
+          <Route
+            path="customers/:id"
+            element={<CustomerPage tabs={CUSTOMER_TABS} />}
+          />
+          <Route path="jobs" element={<JobsPage />} />
+          <Route path="payments" element={<PaymentsPage />} />
+          <Route path="upcoming" element={<UpcomingPage />} />
+          <Route path="activity" element={<ActivityPage />} />
+          <Route path="reports" element={<ReportsPage />} />
+          <Route path="settings/*" element={<SettingsRoutes />} />
+        </Route>
+        <Route path="*" element={<ToWantedPage />} />
+      </Routes>
+      <DialogHost />
+    </>
+  );
+}
+
+function ToWantedPage(): ReactNode {
+  const state = useLocation().state as SignInState | null;
+  return <Navigate replace to={state?.wanted ?? '/customers'} />;
+}

@@ -1,0 +1,92 @@
+import {keysUnder} from '@ustapad/core/data/keysUnder';
+import type {KeyValueStorage} from '@ustapad/core/data/platform';
+import {createTurns} from '@ustapad/core/data/scheduling';
+
+import {database} from './database';
+import {Folder, storedPaths, type Batches, type Write} from './Folder';
+import {tellOtherTabs} from './otherTabs';
+
+const folders = new Map<string, Folder>();
+const inTurn = createTurns();
+
+/** IndexedDB, with a copy in memory of each folder that has been read. */
+export const storage: KeyValueStorage = {
+  keys: (prefix, except) =>
+    transact('readonly', async batches => {
+      const paths = new Set([
+        pathOf(prefix),
+        ...keysUnder(await storedPaths(batches), prefix, except),
+      ]);
+      const found = [...paths].map(folderAt);
+      await Promise.all(found.map(folder => folder.catchUp(batches)));
+      const keys = found.flatMap(({path, entries}) =>
+        Array.from(entries.keys(), name => path + name),
+      );
+      return keysUnder(keys, prefix, except);
+    }),
+
+  getMany: keys =>
+    transact('readonly', async batches => {
+      const places = keys.map(placeOf);
+      const needed = new Set(places.map(({folder}) => folder));
+      await Promise.all([...needed].map(folder => folder.catchUp(batches)));
+      return places.map(({folder, name}) => folder.entries.get(name) ?? null);
+    }),
+
+  setMany: entries => write([...entries]),
+  removeMany: keys => write(keys.map(key => [key, null])),
+};
+
+async function write(
+  entries: [key: string, value: string | null][],
+): Promise<void> {
+  await transact('readwrite', async batches => {
+    const byFolder = new Map<Folder, Write[]>();
+    for (const [key, value] of entries) {
+      const {folder, name} = placeOf(key);
+      if (!byFolder.has(folder)) byFolder.set(folder, []);
+      byFolder.get(folder)?.push([name, value]);
+    }
+    await Promise.all(
+      [...byFolder].map(([folder, writes]) => folder.write(batches, writes)),
+    );
+  });
+  tellOtherTabs(entries.map(([key]) => key));
+}
+
+/** Resolves once the work is on disk. */
+function transact<Mode extends 'readonly' | 'readwrite', Result>(
+  mode: Mode,
+  work: (batches: Batches<Mode>) => Promise<Result>,
+): Promise<Result> {
+  return inTurn(async () => {
+    const {store, done} = (await database()).transaction('batches', mode, {
+      durability: 'strict',
+    });
+    try {
+      const [result] = await Promise.all([work(store), done]);
+      return result;
+    } catch (error) {
+      // The copies may hold writes that were rolled back.
+      folders.clear();
+      throw error;
+    }
+  });
+}
+
+function pathOf(key: string): string {
+  return key.slice(0, key.lastIndexOf('/') + 1);
+}
+
+function placeOf(key: string): {folder: Folder; name: string} {
+  const path = pathOf(key);
+  return {folder: folderAt(path), name: key.slice(path.length)};
+}
+
+function folderAt(path: string): Folder {
+  const known = folders.get(path);
+  if (known) return known;
+  const folder = new Folder(path);
+  folders.set(path, folder);
+  return folder;
+}

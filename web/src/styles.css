@@ -1,0 +1,49 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  html {
+    scrollbar-gutter: stable;
+    /* Keeps a focused row clear of the table's sticky head. */
+    scroll-padding-block: 64px;
+    @apply bg-page;
+  }
+  html:has(dialog[open]) {
+    overflow: hidden;
+  }
+  body {
+    overflow-wrap: break-word;
+    @apply text-secondary text-ink antialiased;
+  }
+  :focus-visible {
+    @apply outline outline-2 outline-offset-2 outline-brand;
+  }
+  [tabindex='-1']:focus-visible {
+    @apply outline-none;
+  }
+  svg.lucide {
+    @apply shrink-0;
+  }
+}
+
+@layer components {
+  .card {
+    @apply rounded-card border bg-card;
+  }
+  .input {
+    @apply block min-h-touch w-full min-w-0 rounded-control border border-slate-300 bg-card px-3 py-2 text-body placeholder:text-slate-500 focus-visible:-outline-offset-1 aria-[invalid=true]:border-overdue aria-[invalid=true]:outline-overdue sm:text-secondary;
+  }
+  .chip {
+    @apply inline-flex min-h-touch cursor-pointer items-center gap-1.5 rounded-full border bg-card px-3.5 font-medium text-muted hover:border-slate-400 hover:text-ink md:min-h-chip;
+  }
+  .chip:is([aria-pressed='true'], [data-chosen='true'], :has(input:checked)) {
+    @apply border-brand bg-brand-tint text-brand;
+  }
+  .chip:has(:focus-visible) {
+    @apply outline outline-2 outline-offset-2 outline-brand;
+  }
+  .link {
+    @apply rounded-sm font-medium text-brand hover:underline;
+  }
+}
