@@ -60,7 +60,7 @@ export function createServices(options: ServiceOptions): Services {
   const secret = new Secret(options.sessionSecret);
   const accessTokens = new AccessTokens(secret, now);
   const google = new GoogleVerifier(options.google, now);
-  const limiter = new RateLimiter(store.attempts, limits, secret, now);
+  const limiter = new RateLimiter(store.createAttemptCounter, limits, secret);
   return {
     accessTokens,
     google,

@@ -1,5 +1,5 @@
 import type {AccountRepository} from './account/account.repository';
-import type {AttemptRepository} from './auth/attempt.repository';
+import type {CreateCounter} from './auth/rateLimiter';
 import type {SessionRepository} from './auth/session.repository';
 import type {PhotoRepository} from './media/photo.repository';
 import type {BookRepository} from './sync/book.repository';
@@ -9,10 +9,10 @@ import type {Wakeups} from './sync/wakeups';
 export interface Store {
   accounts: AccountRepository;
   sessions: SessionRepository;
-  attempts: AttemptRepository;
   books: BookRepository;
   photos: PhotoRepository;
   wakeups: Wakeups;
+  createAttemptCounter: CreateCounter;
   /** Rejects while the store cannot be reached. */
   ping(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import pLimit from 'p-limit';
+import {Semaphore} from 'async-mutex';
 
 import {ApiError} from './apiError';
 
@@ -9,12 +9,17 @@ export function workQueue(limits: {
   running: number;
   waiting: number;
 }): WorkQueue {
-  const queue = pLimit(limits.running);
+  const turns = new Semaphore(limits.running);
+  let accepted = 0;
   return async work => {
-    const accepted = queue.activeCount + queue.pendingCount;
     if (accepted >= limits.running + limits.waiting) {
       throw new ApiError('unavailable', 'The server is busy.', 5);
     }
-    return queue(work);
+    accepted += 1;
+    try {
+      return await turns.runExclusive(work);
+    } finally {
+      accepted -= 1;
+    }
   };
 }

@@ -1,6 +1,5 @@
 import {buildApp, type AppOptions} from '@ustapad/backend/app';
 import type {PasswordHasher} from '@ustapad/backend/auth/passwords';
-import {MINUTE} from '@ustapad/backend/clock';
 import type {Mail} from '@ustapad/backend/mail/mailer';
 import {DEFAULT_LIMITS, type Limits} from '@ustapad/backend/services';
 import type {Store} from '@ustapad/backend/store';
@@ -32,7 +31,7 @@ const instantHasher: PasswordHasher = {
 };
 
 // Every test's devices call from the one loopback address.
-const UNLIMITED = {max: Infinity, windowMs: MINUTE};
+const UNLIMITED = {points: Number.MAX_SAFE_INTEGER, duration: 60};
 
 /** The real app with stand-ins handed in, and no socket: use `app.inject`. */
 export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {

@@ -56,8 +56,7 @@ export class AccountService {
   }
 
   async remove(caller: Caller, proof: OwnerProof): Promise<void> {
-    const {ownerId, email} = await this.prove(caller, proof);
-    await this.limiter.forgetAll(email);
+    const {ownerId} = await this.prove(caller, proof);
     await this.store.accounts.remove(ownerId);
     this.store.wakeups.announce(ownerId);
   }

@@ -94,7 +94,7 @@ describeOnBothStores('an account and its devices', {}, server => {
   });
 });
 
-const limits = {proofsPerAccount: {max: 1, windowMs: MINUTE}};
+const limits = {proofsPerAccount: {points: 1, duration: 60}};
 
 describeOnBothStores('deleting an account', {limits}, server => {
   const remove = (device, proof = {password: TEST_PASSWORD}) =>

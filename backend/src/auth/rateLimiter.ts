@@ -1,58 +1,60 @@
+import {RateLimiterRes, type RateLimiterAbstract} from 'rate-limiter-flexible';
+
 import {ApiError} from '../apiError';
-import {HOUR, MINUTE, SECOND, type Clock} from '../clock';
-import type {AttemptRepository} from './attempt.repository';
+import {SECOND} from '../clock';
 import type {Secret} from './secret';
+
+/** So many attempts (`points`) in so many seconds (`duration`). */
+export interface RateLimit {
+  points: number;
+  duration: number;
+}
 
 export const RATE_LIMITS = {
   // Thousands of phones can share one carrier address.
-  signInsPerAddress: {max: 120, windowMs: MINUTE},
-  refreshesPerAddress: {max: 1200, windowMs: MINUTE},
-  passwordGuessesPerEmail: {max: 10, windowMs: 15 * MINUTE},
-  resetMailsPerEmail: {max: 5, windowMs: HOUR},
-  codeGuessesPerEmail: {max: 5, windowMs: HOUR},
-  proofsPerAccount: {max: 10, windowMs: 15 * MINUTE},
-};
+  signInsPerAddress: {points: 120, duration: 60},
+  refreshesPerAddress: {points: 1200, duration: 60},
+  passwordGuessesPerEmail: {points: 10, duration: 15 * 60},
+  resetMailsPerEmail: {points: 5, duration: 60 * 60},
+  codeGuessesPerEmail: {points: 5, duration: 60 * 60},
+  proofsPerAccount: {points: 10, duration: 15 * 60},
+} satisfies Record<string, RateLimit>;
 
 export type RateLimits = typeof RATE_LIMITS;
 export type RateLimitName = keyof RateLimits;
+export type CreateCounter = (limit: RateLimit) => RateLimiterAbstract;
 
 /** Counts in the store, so that a limit holds across server processes. */
 export class RateLimiter {
+  private readonly counters: {[Name in RateLimitName]?: RateLimiterAbstract} =
+    {};
+
   constructor(
-    private readonly attempts: AttemptRepository,
+    private readonly createCounter: CreateCounter,
     private readonly limits: RateLimits,
     private readonly secret: Secret,
-    private readonly now: Clock,
   ) {}
 
   /** Call before judging a guess, so that guesses made at once all count. */
   async count(name: RateLimitName, subject: string): Promise<void> {
-    const {max, windowMs} = this.limits[name];
-    const now = this.now();
-    const {count, expiresAt} = await this.attempts.add(
-      this.keyOf(name, subject),
-      new Date(now),
-      new Date(now + windowMs),
-    );
-    if (count > max) {
-      const seconds = Math.ceil((expiresAt.getTime() - now) / SECOND);
+    try {
+      await this.counterOf(name).consume(this.keyOf(name, subject));
+    } catch (refusal) {
+      if (!(refusal instanceof RateLimiterRes)) throw refusal;
+      const seconds = Math.ceil(refusal.msBeforeNext / SECOND);
       throw new ApiError('too_many_requests', 'Too many attempts.', seconds);
     }
   }
 
-  forget(name: RateLimitName, subject: string): Promise<void> {
-    return this.attempts.remove([this.keyOf(name, subject)]);
+  async forget(name: RateLimitName, subject: string): Promise<void> {
+    await this.counterOf(name).delete(this.keyOf(name, subject));
   }
 
-  forgetAll(subject: string): Promise<void> {
-    const names = Object.keys(this.limits) as RateLimitName[];
-    return this.attempts.remove(names.map(name => this.keyOf(name, subject)));
+  private counterOf(name: RateLimitName): RateLimiterAbstract {
+    return (this.counters[name] ??= this.createCounter(this.limits[name]));
   }
 
-  sweep(): Promise<void> {
-    return this.attempts.removeExpired(new Date(this.now()));
-  }
-
+  /** Hashed, so that the store holds no email or address. */
   private keyOf(name: RateLimitName, subject: string): string {
     return this.secret.digest('attempt', `${name}:${subject}`);
   }

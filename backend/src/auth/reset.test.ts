@@ -112,7 +112,11 @@ describeOnBothStores('resetting a password', {}, server => {
     const {email} = await server.register();
     const code = await askForCode(email);
 
-    for (let guess = 0; guess < RATE_LIMITS.codeGuessesPerEmail.max; guess++) {
+    for (
+      let guess = 0;
+      guess < RATE_LIMITS.codeGuessesPerEmail.points;
+      guess++
+    ) {
       await confirm(email, 'wrong');
     }
 
@@ -122,7 +126,7 @@ describeOnBothStores('resetting a password', {}, server => {
   it('limits the mails to one address', async () => {
     const {email} = await server.register();
 
-    for (let sent = 0; sent < RATE_LIMITS.resetMailsPerEmail.max; sent++) {
+    for (let sent = 0; sent < RATE_LIMITS.resetMailsPerEmail.points; sent++) {
       await askForCode(email);
     }
 

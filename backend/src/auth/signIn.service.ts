@@ -26,6 +26,7 @@ export class SignInService {
     if (!(await this.accounts.add(account))) {
       throw new ApiError('email_taken', 'This email has an account.');
     }
+    await this.limiter.forget('passwordGuessesPerEmail', email);
     return account;
   }
 

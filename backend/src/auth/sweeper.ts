@@ -4,14 +4,13 @@ import {MINUTE} from '../clock';
 import {backgroundWork} from '../http/backgroundWork';
 import type {Services} from '../services';
 
-/** Clears out expired attempts and idle sessions while the app runs. */
+/** Clears out idle sessions while the app runs. */
 export async function sweeper(
   app: FastifyInstance,
-  {limiter, sessions}: Services,
+  {sessions}: Services,
 ): Promise<void> {
   const inBackground = backgroundWork(app);
   const timer = setInterval(() => {
-    inBackground('Sweeping attempts', () => limiter.sweep());
     inBackground('Sweeping sessions', () => sessions.sweep());
   }, 10 * MINUTE).unref();
   app.addHook('onClose', async () => clearInterval(timer));

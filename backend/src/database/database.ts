@@ -3,7 +3,6 @@ import {CamelCasePlugin, Kysely, PostgresDialect, type Generated} from 'kysely';
 import type pg from 'pg';
 
 import type {StoredAccount} from '../account/account.repository';
-import type {Attempts} from '../auth/attempt.repository';
 import type {StoredSession} from '../auth/session.repository';
 import type {Photo} from '../media/photo.repository';
 
@@ -11,7 +10,6 @@ import type {Photo} from '../media/photo.repository';
 interface Tables {
   accounts: StoredAccount;
   sessions: StoredSession;
-  attempts: Attempts & {key: string};
   books: {
     ownerId: Id;
     epoch: Generated<string>;

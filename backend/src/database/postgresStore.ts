@@ -1,7 +1,7 @@
 import type {Logger} from 'pino';
+import {RateLimiterPostgres} from 'rate-limiter-flexible';
 
 import {postgresAccounts} from '../account/account.postgres';
-import {postgresAttempts} from '../auth/attempt.postgres';
 import {postgresSessions} from '../auth/session.postgres';
 import {postgresPhotos} from '../media/photo.postgres';
 import type {Store} from '../store';
@@ -31,10 +31,16 @@ export async function openPostgresStore(
   return {
     accounts: postgresAccounts(db),
     sessions: postgresSessions(db),
-    attempts: postgresAttempts(db),
     books: postgresBooks(pool),
     photos: postgresPhotos(db),
     wakeups: relay.wakeups,
+    createAttemptCounter: limit =>
+      new RateLimiterPostgres({
+        ...limit,
+        storeClient: pool,
+        tableName: 'attempts',
+        tableCreated: true,
+      }),
     async ping() {
       await pool.query('select');
     },

@@ -23,10 +23,11 @@ const statements = sql`
   );
   comment on table sessions is 'One row for each signed-in device';
 
+  -- The columns that rate-limiter-flexible expects.
   create table attempts (
     key text primary key,
-    count integer not null,
-    expires_at timestamptz not null
+    points integer not null default 0,
+    expire bigint
   );
   comment on table attempts is 'Rate limits, by a keyed hash of the subject';
 `;

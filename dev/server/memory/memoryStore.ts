@@ -3,9 +3,9 @@ import {randomUUID} from 'node:crypto';
 import type {Store} from '@ustapad/backend/store';
 import {RECEIPT_GAP_AFTER_RESTORE} from '@ustapad/backend/sync/receiptNumbers';
 import {Wakeups} from '@ustapad/backend/sync/wakeups';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import {memoryAccounts} from './accounts';
-import {memoryAttempts} from './attempts';
 import {memoryBooks} from './books';
 import {memoryPhotos} from './photos';
 import {memorySessions} from './sessions';
@@ -46,10 +46,10 @@ export function createMemoryStore(): MemoryStore {
   return {
     accounts: memoryAccounts(owners),
     sessions: memorySessions(owners),
-    attempts: memoryAttempts(),
     books: memoryBooks(owners),
     photos: memoryPhotos(owners),
     wakeups,
+    createAttemptCounter: limit => new RateLimiterMemory(limit),
     ping: () => Promise.resolve(),
     dump: () => [...owners.values()].map(copyOf),
     restore(dump) {
