@@ -2,14 +2,13 @@ import {deleteRecord} from '@ustapad/core/data/actions/deletion';
 import {makeBackup} from '@ustapad/core/data/restore/backup';
 import {READY_TEMPLATE_IDS} from '@ustapad/core/domain/templates';
 import {useTemplateForm} from '@ustapad/core/forms/useTemplateForm';
-import {ClientProvider} from '@ustapad/core/hooks/ClientProvider';
 import {useBackup} from '@ustapad/core/hooks/useBackup';
 import {useReceipt} from '@ustapad/core/hooks/useDocuments';
 import {useRestore} from '@ustapad/core/hooks/useRestore';
-import {act, createElement} from 'react';
-import {create} from 'react-test-renderer';
-import {beforeEach, describe, expect, it, onTestFinished, vi} from 'vitest';
+import {act} from 'react';
+import {beforeEach, describe, expect, it} from 'vitest';
 
+import {renderHook} from '../client/renderHook';
 import {
   enterCustomer,
   enterPayment,
@@ -18,37 +17,16 @@ import {
 } from '../client/testEntries';
 import {startTeam} from '../client/testTeam';
 
-vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
-vi.stubGlobal('IS_REACT_NATIVE_TEST_ENVIRONMENT', true);
-
 let phone, customerId;
 beforeEach(async () => {
   phone = await (await startTeam()).addPhone();
   customerId = await enterCustomer(phone, {name: 'Ayşe'}, 30_000);
 });
 
-async function renderHook(useHook) {
-  const result = {current: null};
-  function Screen() {
-    result.current = useHook();
-  }
-  const app = await act(async () =>
-    create(
-      createElement(
-        ClientProvider,
-        {client: phone.client},
-        createElement(Screen),
-      ),
-    ),
-  );
-  onTestFinished(() => act(async () => app.unmount()));
-  return result;
-}
-
 describe('asking for a receipt', () => {
   async function receiptFor(fields = {}) {
     const paymentId = await enterPayment(phone, {customerId, ...fields});
-    return (await renderHook(useReceipt)).current(paymentId);
+    return (await renderHook(phone, useReceipt)).current(paymentId);
   }
 
   it('numbers it online', async () => {
@@ -73,7 +51,7 @@ describe('asking for a receipt', () => {
 
 describe('the template form', () => {
   async function formWith(body) {
-    const editor = await renderHook(() =>
+    const editor = await renderHook(phone, () =>
       useTemplateForm(READY_TEMPLATE_IDS.gentle),
     );
     await act(async () => editor.current.form.setValue('body', body));
@@ -124,7 +102,7 @@ describe('the template form', () => {
 
 describe('the backup flow', () => {
   it('delivers one file for a double tap', async () => {
-    const flow = await renderHook(useBackup);
+    const flow = await renderHook(phone, useBackup);
     const files = [];
     const tap = () => flow.current.make(file => files.push(file));
 
@@ -140,14 +118,14 @@ describe('the restore flow', () => {
   async function previewOfReplace() {
     const {text} = await makeBackup(phone.account);
     await deleteRecord(phone.account.book, 'customers', customerId);
-    const flow = await renderHook(useRestore);
+    const flow = await renderHook(phone, useRestore);
     await act(() => flow.current.open(Buffer.from(text)));
     await act(async () => flow.current.setMode('replace'));
     return flow;
   }
 
   it('says why a file is refused', async () => {
-    const flow = await renderHook(useRestore);
+    const flow = await renderHook(phone, useRestore);
 
     await act(() => flow.current.open(Buffer.from('name;balance')));
 

@@ -34,9 +34,9 @@ async function previewFromArguments(): Promise<Preview> {
   });
   const [file, ...extra] = positionals;
   const {'decimal-mark': mark, currency = null} = values;
-  const notation =
+  const amountsIn =
     LANGUAGES.find(language => NUMBER_MARKS[language].decimal === mark) ?? null;
-  if (!file || extra.length > 0 || (mark && !notation)) throw new Error(USAGE);
+  if (!file || extra.length > 0 || (mark && !amountsIn)) throw new Error(USAGE);
 
   // npm runs scripts in the project's root, and notes where it was called.
   const path = resolve(process.env.INIT_CWD ?? '', file);
@@ -48,7 +48,7 @@ async function previewFromArguments(): Promise<Preview> {
 
   const result = previewImport(
     sheet,
-    {...guessLayout(sheet), notation},
+    {...guessLayout(sheet), amountsIn},
     {customers: [], currency},
   );
   if (result.kind === 'ready') return result;

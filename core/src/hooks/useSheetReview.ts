@@ -71,9 +71,10 @@ export function useSheetReview(
       ...layoutSelections(list, onChange, t),
       decimalMark: unsettled && {
         label: questionText({kind: 'decimalMark', unsettled}, t),
-        value: layout.notation,
+        value: layout.amountsIn,
         choices: notationChoices(unsettled.figures, t),
-        choose: notation => onChange({...list, layout: {...layout, notation}}),
+        choose: amountsIn =>
+          onChange({...list, layout: {...layout, amountsIn}}),
       },
       obstacle: isReady || unsettled ? null : questionText(result, t),
       preview: isReady ? describePreview(result, sheet, t) : null,

@@ -1,5 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -69,10 +68,7 @@ export function useSpreadsheetImport(): ImportFlow {
   );
   const [result, setResult] = useState<ResultText | null>(null);
   const review = useSheetReview(list, setList);
-  const lastImport = useQuery({
-    queryKey: ['lastImport'],
-    queryFn: async () => (await lastImportedCustomers(account.book)).length,
-  });
+  const undoable = useUndoableCount(result);
 
   const preview = review?.preview;
   const canImport =
@@ -97,17 +93,16 @@ export function useSpreadsheetImport(): ImportFlow {
     });
   }
 
-  async function finish(text: ResultText): Promise<void> {
+  function finish(text: ResultText): void {
     setList(null);
     setResult(text);
-    await lastImport.refetch();
   }
 
   async function start(): Promise<boolean> {
     if (!canImport) return false;
     return run(async begin => {
       await importCustomers(preview.customers, begin('importing'));
-      await finish(importedText(preview, t));
+      finish(importedText(preview, t));
     });
   }
 
@@ -117,7 +112,7 @@ export function useSpreadsheetImport(): ImportFlow {
         account.book,
         begin('undoing'),
       );
-      await finish(undoneText(removed, kept, t));
+      finish(undoneText(removed, kept, t));
     });
   }
 
@@ -134,8 +129,21 @@ export function useSpreadsheetImport(): ImportFlow {
     canImport,
     start,
     result,
-    undoable: lastImport.data ?? 0,
+    undoable,
     undo,
     reset,
   };
+}
+
+/** Read again after each result. If storage cannot be read, undo is not offered. */
+function useUndoableCount(result: ResultText | null): number {
+  const {book} = useAccount();
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    lastImportedCustomers(book).then(
+      ids => setCount(ids.length),
+      () => setCount(0),
+    );
+  }, [book, result]);
+  return count;
 }

@@ -126,14 +126,13 @@ async function removeUnusedLabels(
   book: LocalBook,
   addedIds: readonly Id[],
 ): Promise<void> {
+  const shown = book.state.getState();
   const unused = new Set<Id | null>(addedIds);
-  for (const {groupId, tagIds} of book.state.getState().customers) {
+  for (const {groupId, tagIds} of shown.customers) {
     for (const id of [groupId, ...tagIds]) unused.delete(id);
   }
   for (const collection of ['groups', 'tags'] as const) {
-    const labels = book.state
-      .getState()
-      [collection].filter(({id}) => unused.has(id));
+    const labels = shown[collection].filter(({id}) => unused.has(id));
     await book.saveEach(labels, (edit, label) =>
       edit.remove(collection, label),
     );

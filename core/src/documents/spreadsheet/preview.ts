@@ -51,11 +51,11 @@ export function previewImport(
     return {kind: 'columnRole', column: layout.roles.indexOf(null)};
 
   const {language, unsettled} = surveyMarks(rows, layout);
-  if (unsettled && !layout.notation) return {kind: 'decimalMark', unsettled};
+  if (unsettled && !layout.amountsIn) return {kind: 'decimalMark', unsettled};
 
   const read = readRows(rows, layout, {
-    language: layout.notation ?? language,
-    isConfirmed: layout.notation !== null,
+    language: layout.amountsIn ?? language,
+    isConfirmed: layout.amountsIn !== null,
   });
   return read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows
     ? {kind: 'tooManyRows'}

@@ -1,38 +1,38 @@
 import Papa from 'papaparse';
 
 import {headerScore} from '../layout/headerRow';
-import {isFilled, TOP_ROWS, type Row} from '../sheet';
-import {
-  checkCellPlace,
-  checkRowNumber,
-  MAX_COLUMNS,
-  MAX_ROWS,
-} from './sizeLimits';
+import {TOP_ROWS, type Row} from '../sheet';
+import {MAX_COLUMNS, MAX_ROWS} from './sizeLimits';
 import {UnreadableFile} from './UnreadableFile';
 
 /** The comma comes last, since it also appears in amounts and addresses. */
 const SEPARATORS = ['\t', ';', '|', ','];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
+const ANY_CONTENT = /[^\s,;|"]/;
 const SAMPLE_LENGTH = 20_000;
 
 /** CSV with any usual separator, or cells copied from a spreadsheet. */
 export function readDelimited(source: string): Row[] {
-  const lines = source.replace(/\r\r\n|\r\n?/g, '\n');
+  const lines = source.replace(/^\ufeff/, '').replace(/\r\r\n|\r\n?/g, '\n');
   const text = lines.replace(SEPARATOR_LINE, '');
-  const rows: Row[] = [];
-  Papa.parse<string[]>(text, {
+  const {data, errors, meta} = Papa.parse<string[]>(text, {
     delimiter: SEPARATOR_LINE.exec(lines)?.[1] ?? separatorOf(text),
-    step: ({data, errors}) => {
-      const number = rows.length + 1;
-      checkRowNumber(number);
-      if (errors.length > 0) throw new UnreadableFile('brokenQuotes', number);
-      const row = data.map(cell => cell.trim());
-      const width = row.map(isFilled).lastIndexOf(true) + 1;
-      if (width > 0) checkCellPlace(number, width);
-      if (number <= MAX_ROWS) rows.push(row.slice(0, MAX_COLUMNS));
-    },
+    preview: MAX_ROWS,
+    // Fast mode splits the whole text before it counts rows.
+    fastMode: false,
   });
-  return rows;
+  if (errors[0])
+    throw new UnreadableFile('brokenQuotes', (errors[0].row ?? 0) + 1);
+  // Excel may save a million empty rows after the list.
+  if (ANY_CONTENT.test(text.slice(meta.cursor)))
+    throw new UnreadableFile('tooManyRows');
+  return data.map(rowOf);
+}
+
+function rowOf(cells: string[]): Row {
+  if (ANY_CONTENT.test(cells.slice(MAX_COLUMNS).join('')))
+    throw new UnreadableFile('tooManyColumns');
+  return cells.slice(0, MAX_COLUMNS).map(cell => cell.trim());
 }
 
 /**

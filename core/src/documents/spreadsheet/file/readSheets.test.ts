@@ -17,6 +17,7 @@ describe('a text file', () => {
     ['with a BOM', `\ufeff${LIST}`],
     ['in windows-1254', inWindows1254(LIST)],
     ['as Unicode text', utf16(LIST.replaceAll(';', '\t'))],
+    ['with 200,000 empty rows after it', LIST + ';\n'.repeat(200_000)],
     ['with a sep= line', `sep=;\r\n${LIST}`],
     ['with old Mac line ends', LIST.replaceAll('\n', '\r')],
     ['with commas and quotes', 'Müşteri,Bakiye\nİlkay Yağız,"1.480,25"'],
@@ -129,6 +130,7 @@ describe('a file that cannot be imported', () => {
     ['tooLarge', () => new Uint8Array(10 * 1024 * 1024 + 1)],
     ['tooManyRows', () => 'Oya\n'.repeat(60_000)],
     ['tooManyRows', () => aWorkbook({List: farCell})],
+    ['tooManyRows', () => `Oya${'\n'.repeat(200_000)}Can`],
     ['tooManyColumns', () => 'a;'.repeat(201)],
   ])('is refused as %s', async (problem, file) => {
     await expect(firstReading(file())).rejects.toMatchObject({problem});

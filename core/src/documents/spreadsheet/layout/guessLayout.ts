@@ -29,7 +29,7 @@ export function guessLayout(
     headerRow === null
       ? rolesByContents(contents)
       : rolesByTitles(header, contents);
-  return {headerRow, roles, notation: null};
+  return {headerRow, roles, amountsIn: null};
 }
 
 function rolesByContents(contents: readonly Contents[]): Roles {

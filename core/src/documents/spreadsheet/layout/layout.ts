@@ -34,7 +34,7 @@ export interface Layout {
   headerRow: number | null;
   roles: Roles;
   /** Whose marks `1.250` is written with, once the user has said. */
-  notation: Language | null;
+  amountsIn: Language | null;
 }
 
 export type Columns = Record<ColumnRole, number[]>;

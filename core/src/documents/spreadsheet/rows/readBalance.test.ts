@@ -87,10 +87,10 @@ describe('1.250', () => {
   it.each([
     ['tr', 125_000],
     ['en', 125],
-  ] as const)('follows the answer %s', (notation, balance) => {
+  ] as const)('follows the answer %s', (amountsIn, balance) => {
     const [sheet] = readTextSheets(oneRow('Bakiye', '1.250'));
 
-    const preview = previewImport(sheet, {...guessLayout(sheet), notation});
+    const preview = previewImport(sheet, {...guessLayout(sheet), amountsIn});
 
     expect(preview).toMatchObject({customers: [{balance}]});
   });
