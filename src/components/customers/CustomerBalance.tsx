@@ -1,0 +1,29 @@
+import {standingOf, type Ledger} from '@ustapad/core/domain/ledger';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Amount, StatusPill} from '@components/ui';
+
+// A debt that is not late stays black, so that the red ones stand out in a list.
+const TONES = {
+  overdue: {amount: 'overdue', pill: 'overdue'},
+  owes: {amount: 'ink', pill: 'owed'},
+  settled: {amount: 'muted', pill: 'muted'},
+  credit: {amount: 'paid', pill: 'paid'},
+} as const;
+
+/** The right-hand side of a customer's row. */
+export function CustomerBalance({ledger}: {ledger: Ledger}): ReactNode {
+  const {t} = useTranslation();
+  const standing = standingOf(ledger);
+  return (
+    <View className="items-end gap-0.5">
+      <Amount value={Math.abs(ledger.balance)} tone={TONES[standing].amount} />
+      <StatusPill
+        label={t(`terms.standing.${standing}`)}
+        tone={TONES[standing].pill}
+      />
+    </View>
+  );
+}

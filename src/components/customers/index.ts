@@ -1,0 +1,3 @@
+export {CustomerBalance} from './CustomerBalance';
+export {CustomerFilters} from './CustomerFilters';
+export {CustomerGone} from './CustomerGone';

@@ -1,0 +1,37 @@
+import {useSyncStanding} from '@ustapad/core/hooks/useSyncStanding';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+
+import {useToggle} from '@/hooks/useToggle';
+import {Icon, Text} from '@components/ui';
+import {SYNC_LOOKS} from './syncLooks';
+import {SyncSheet} from './SyncSheet';
+
+export function SyncIndicator(): ReactNode {
+  const {t} = useTranslation();
+  const sheet = useToggle();
+  const standing = useSyncStanding();
+  const {icon, tone} = SYNC_LOOKS[standing];
+  const label = t(`sync.status.${standing}`);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={sheet.open}
+        className="min-h-touch flex-row items-center gap-1 px-1 active:opacity-60">
+        <Icon name={icon} size={18} tone={tone} />
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={standing === 'synced' ? 'muted' : tone}
+          maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      </Pressable>
+      {sheet.isOpen && <SyncSheet onClose={sheet.close} />}
+    </>
+  );
+}

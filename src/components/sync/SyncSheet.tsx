@@ -1,0 +1,45 @@
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useSyncStanding} from '@ustapad/core/hooks/useSyncStanding';
+import {useSyncState, useUnsent} from '@ustapad/core/hooks/useSyncState';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Banner, BottomSheet, Text} from '@components/ui';
+import {SyncButton} from './SyncButton';
+import {SYNC_LOOKS} from './syncLooks';
+import {UnsentList} from './UnsentList';
+
+/** Open for as long as it is mounted. */
+export function SyncSheet({onClose}: {onClose: () => void}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const standing = useSyncStanding();
+  const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
+  const {waiting, refused, waitingPhotos, refusedPhotos} = useUnsent();
+  const {icon, banner} = SYNC_LOOKS[standing];
+
+  return (
+    <BottomSheet
+      visible
+      title={t('sync.title')}
+      onClose={onClose}
+      footer={<SyncButton />}>
+      <Banner kind={banner} icon={icon} message={t(`sync.about.${standing}`)} />
+      <Text variant="secondary">
+        {lastSyncedAt
+          ? t('sync.lastSynced', {when: format.dateTime(lastSyncedAt)})
+          : t('sync.neverSynced')}
+      </Text>
+      <UnsentList
+        title={t('sync.refused')}
+        records={refused}
+        photos={{count: refusedPhotos.length, reason: refusedPhotos[0]}}
+      />
+      <UnsentList
+        title={t('sync.waiting')}
+        records={waiting.map(change => ({change}))}
+        photos={{count: waitingPhotos}}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,3 @@
+export {FirstDownloadGate} from './FirstDownloadGate';
+export {SyncIndicator} from './SyncIndicator';
+export {SyncSheet} from './SyncSheet';
