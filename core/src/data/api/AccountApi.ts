@@ -123,10 +123,11 @@ export class AccountApi {
   private async callSync<Reply extends ServerStamp>(
     request: ApiRequest,
   ): Promise<Reply> {
+    const askedAt = this.platform.now();
     const reply = await this.call<Reply | undefined>(request);
     // Whatever answered, it was not our server.
     if (!reply?.epoch) throw new AppError('offline');
-    this.clock.follow(reply.serverTime);
+    this.clock.follow(reply.serverTime, askedAt);
     return reply;
   }
 

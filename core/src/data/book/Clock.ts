@@ -10,11 +10,18 @@ export class Clock {
 
   constructor(private readonly deviceNow: () => number) {}
 
-  follow(serverTime: Instant): void {
-    const offset = Date.parse(serverTime) - this.deviceNow();
-    if (Math.abs(offset - this.offset) <= TOLERANCE_MS) return;
-    this.offset = offset;
-    this.lastStamp = 0;
+  /**
+   * The server read its clock at some moment between `askedAt` and now. An
+   * offset that fits stays, so that a slow reply never puts the time back.
+   */
+  follow(serverTime: Instant, askedAt: number): void {
+    const now = this.deviceNow();
+    const least = Date.parse(serverTime) - now;
+    const most = Date.parse(serverTime) - askedAt;
+    const nearest = Math.max(least, Math.min(this.offset, most));
+    if (Math.abs(nearest - this.offset) > TOLERANCE_MS) this.offset = nearest;
+    // A stamp made while the clock was ahead must not drag later ones after it.
+    if (this.lastStamp > now + this.offset + TOLERANCE_MS) this.lastStamp = 0;
   }
 
   /** Later than the stamp before it, so that edits keep their order. */
