@@ -4,16 +4,20 @@ import type {AccountApi} from '../api/AccountApi';
 import type {LocalBook} from '../book/LocalBook';
 import {recordKey, storageEntry} from '../book/recordKeys';
 import {createTurns} from '../scheduling';
-import type {PositionStore} from './position.store';
+import type {Position, PositionStore} from './position.store';
+
+type Place = Pick<Position, 'cursor' | 'epoch'>;
 
 interface Page extends PullReply {
-  since: number;
+  askedFrom: Place;
 }
 
 export interface PullEvents {
   onPage(recordCount: number): void;
+  /** True while the server may have records that the screens do not show yet. */
+  onDownloading(isDownloading: boolean): void;
   /** Awaited before a restored server's older records are read. */
-  beforeRereading(signal?: AbortSignal): Promise<void>;
+  beforeRereading(signal: AbortSignal): Promise<void>;
 }
 
 /** Brings the server's changes into the book. */
@@ -27,52 +31,57 @@ export class Puller {
     private readonly events: PullEvents,
   ) {}
 
-  catchUp(signal?: AbortSignal): Promise<void> {
-    return this.inTurn(async () =>
-      this.storeFrom(await this.fetchNext(0, signal), signal),
-    );
+  catchUp(signal: AbortSignal): Promise<void> {
+    return this.storeFrom(null, signal);
   }
 
   /** Waits until another device changes something, or the server's wait runs out. */
   async listen(signal: AbortSignal): Promise<void> {
-    const page = await this.fetchNext(MAX_WAIT_SECONDS, signal);
-    await this.inTurn(() => this.storeFrom(page, signal));
+    await this.storeFrom(
+      await this.fetchNext(MAX_WAIT_SECONDS, signal),
+      signal,
+    );
   }
 
   private async fetchNext(
     waitSeconds: number,
-    signal?: AbortSignal,
+    signal: AbortSignal,
   ): Promise<Page> {
-    const {cursor, lastSyncedAt} = this.position.state.getState();
-    if (cursor === 0 && lastSyncedAt !== null)
+    const {cursor, epoch} = this.position.state.getState();
+    if (cursor === 0 && epoch !== null)
       await this.events.beforeRereading(signal);
-    return this.fetch(cursor, waitSeconds, signal);
+    return this.fetch({cursor, epoch}, waitSeconds, signal);
   }
 
   private async fetch(
-    since: number,
+    {cursor, epoch}: Place,
     waitSeconds: number,
-    signal?: AbortSignal,
+    signal: AbortSignal,
   ): Promise<Page> {
-    return {...(await this.api.pull(since, waitSeconds, signal)), since};
+    if (waitSeconds === 0) this.events.onDownloading(true);
+    const reply = await this.api.pull(cursor, waitSeconds, signal);
+    return {...reply, askedFrom: {cursor, epoch: epoch ?? reply.epoch}};
   }
 
   /** Screens see the pages together, so that no balance is shown from half its entries. */
-  private async storeFrom(first: Page, signal?: AbortSignal): Promise<void> {
-    try {
-      let page: Page | null = first;
-      while (page) page = await this.storeAndFetchNext(page, signal);
-    } finally {
-      await this.book.publish();
-    }
+  private storeFrom(first: Page | null, signal: AbortSignal): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        let page: Page | null = first ?? (await this.fetchNext(0, signal));
+        while (page) page = await this.storeAndFetchNext(page, signal);
+      } finally {
+        await this.book.publish();
+        this.events.onDownloading(false);
+      }
+    });
   }
 
   private async storeAndFetchNext(
     page: Page,
-    signal?: AbortSignal,
+    signal: AbortSignal,
   ): Promise<Page | null> {
     // The next page travels while this one is stored.
-    const next = page.more ? this.fetch(page.cursor, 0, signal) : null;
+    const next = page.more ? this.fetch(page, 0, signal) : null;
     const wasStored = this.book.storage.exclusively(() => this.store(page));
     await Promise.allSettled([next, wasStored]);
     return (await wasStored) ? next : this.fetchNext(0, signal);
@@ -80,8 +89,11 @@ export class Puller {
 
   /** False when the position has moved since the page was asked for. */
   private async store(page: Page): Promise<boolean> {
-    const {cursor, lastSyncedAt} = await this.position.enterEpoch(page.epoch);
-    if (cursor !== page.since) return false;
+    const {cursor, epoch, lastSyncedAt} = await this.position.enterEpoch(
+      page.epoch,
+    );
+    const {askedFrom} = page;
+    if (cursor !== askedFrom.cursor || epoch !== askedFrom.epoch) return false;
 
     const changes = await this.withoutOutdated(page.changes);
     const entries = changes.map(storageEntry);

@@ -25,6 +25,8 @@ export class Sync {
   );
   private connection = FIRST_CONNECTION;
   private isStarted = false;
+  /** Cuts off `pushNow` and `syncNow`, behind which the runners have to wait. */
+  private onDemand = new AbortController();
   private readonly pusher: Pusher;
   private readonly puller: Puller;
 
@@ -59,6 +61,7 @@ export class Sync {
     this.puller = new Puller(book, api, position, {
       onPage: count =>
         this.update({received: this.connection.received + count}),
+      onDownloading: isDownloading => this.update({isDownloading}),
       // A receipt number changes no stamp, so the older copy would win the tie.
       beforeRereading: signal => this.pusher.pushAll(signal),
     });
@@ -86,13 +89,13 @@ export class Sync {
 
   /** Resolves once the server has every waiting record. */
   pushNow(): Promise<void> {
-    return this.pusher.pushAll();
+    return this.pusher.pushAll(this.onDemand.signal);
   }
 
   /** Resolves once this device and the server have each other's records. */
   async syncNow(): Promise<void> {
-    await this.catchUp();
-    await this.pusher.pushAll();
+    await this.catchUp(this.onDemand.signal);
+    await this.pushNow();
     this.afterPull(null);
   }
 
@@ -109,7 +112,7 @@ export class Sync {
     return [this.pushing, this.pulling, this.uploading];
   }
 
-  private async catchUp(signal?: AbortSignal): Promise<void> {
+  private async catchUp(signal: AbortSignal): Promise<void> {
     await this.puller.catchUp(signal);
     await saveFirstSettings(this.book);
   }
@@ -143,6 +146,8 @@ export class Sync {
       pushFailure: null,
       pullFailure: null,
     });
+    this.onDemand.abort();
+    this.onDemand = new AbortController();
     this.runners.forEach(runner => runner.restart());
   }
 

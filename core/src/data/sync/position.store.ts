@@ -64,15 +64,16 @@ export class PositionStore {
   async enterEpoch(epoch: string): Promise<Position> {
     const position = await this.read();
     if (position.epoch === epoch) return position;
-    if (position.epoch !== null) await this.queueEverything(epoch);
+
+    const toItem = (key: string): QueueItem => [key, {version: epoch}];
+    const {storage, recordQueue, photoQueue} = this.book;
+    if (position.epoch !== null) {
+      const keys = await storage.keys('');
+      await recordQueue.add(keys.filter(isRecordKey).map(toItem));
+    }
+    // Also for the first epoch: an upload's reply does not say which one took the photo.
+    await photoQueue.add((await this.photoFiles.keys()).map(toItem));
     await this.move({epoch, cursor: 0});
     return this.state.getState();
-  }
-
-  private async queueEverything(version: string): Promise<void> {
-    const toItem = (key: string): QueueItem => [key, {version}];
-    const keys = await this.book.storage.keys('');
-    await this.book.recordQueue.add(keys.filter(isRecordKey).map(toItem));
-    await this.book.photoQueue.add((await this.photoFiles.keys()).map(toItem));
   }
 }

@@ -42,6 +42,31 @@ it('puts back a receipt number given since the dump', async () => {
   expect((await addPhone()).shown.records.payments.get(id).receiptNo).toBe(1);
 });
 
+it('keeps a receipt number when the dump is restored again as the phone starts to reread', async () => {
+  let restoresLeft = 0;
+  const {addPhone, store} = await startTeam();
+  const phone = await addPhone({
+    fetch(url, init) {
+      if (url.includes('since=0') && restoresLeft-- > 0) store.restore(dump);
+      return fetch(url, init);
+    },
+  });
+  const id = await enterPayment(phone, {
+    customerId: await enterCustomer(phone),
+  });
+  await phone.sync();
+  const dump = store.dump();
+  await withReceiptNo(phone.account, phone.shown.records.payments.get(id));
+  phone.device.setInFront(false);
+  await syncAll(phone);
+
+  restoresLeft = 1;
+  store.restore(dump);
+  await syncAll(phone);
+
+  expect(phone.shown.records.payments.get(id).receiptNo).toBe(1);
+});
+
 it('puts back newer work after a fresh sign-in, when the dump lacks the session', async () => {
   const {addPhone, store} = await startTeam();
   const older = await addPhone();

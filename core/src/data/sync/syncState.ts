@@ -8,6 +8,7 @@ export interface Connection {
   isOnline: boolean;
   isInFront: boolean;
   isCaughtUp: boolean;
+  isDownloading: boolean;
   pushFailure: ErrorCode | null;
   pullFailure: ErrorCode | null;
   lastSyncedAt: Instant | null;
@@ -28,6 +29,7 @@ export const FIRST_CONNECTION: Connection = {
   isOnline: true,
   isInFront: true,
   isCaughtUp: false,
+  isDownloading: false,
   pushFailure: null,
   pullFailure: null,
   lastSyncedAt: null,
@@ -38,12 +40,13 @@ export function describeSync(
   connection: Connection,
   hasWaiting: boolean,
 ): SyncState {
-  const {lastSyncedAt} = connection;
+  const {lastSyncedAt, isCaughtUp, isDownloading} = connection;
   const pushFailure = hasWaiting ? connection.pushFailure : null;
   const problem = connection.isOnline
     ? (connection.pullFailure ?? pushFailure)
     : 'offline';
-  const progress = hasWaiting || !connection.isCaughtUp ? 'syncing' : 'synced';
+  const progress =
+    hasWaiting || isDownloading || !isCaughtUp ? 'syncing' : 'synced';
   return {
     status: problem ? 'offline' : progress,
     problem,
