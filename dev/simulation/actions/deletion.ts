@@ -1,0 +1,58 @@
+import {
+  confirmDeletion,
+  deleteRecord,
+  restoreRecord,
+} from '@ustapad/core/data/actions/deletion';
+import type {Id} from '@ustapad/core/domain/fields';
+import {isLive} from '@ustapad/core/domain/records';
+
+import type {User} from './User';
+
+const DELETABLE = ['customers', 'jobs', 'payments', 'groups', 'tags'] as const;
+
+export async function deletesRecord(user: User): Promise<void> {
+  const collection = user.random.pick(DELETABLE);
+  const record = user.choose(collection);
+  if (!record) return;
+  await deleteRecord(user.book, collection, record.id);
+  user.wasToldSaved(collection, record.id, {isDeleted: true});
+}
+
+export async function bringsRecordsBack(user: User): Promise<void> {
+  for (const collection of DELETABLE) {
+    const record = user.choose(collection, candidate => !isLive(candidate));
+    if (!record) continue;
+    await restoreRecord(user.book, collection, record.id);
+    user.wasToldSaved(collection, record.id, {isDeleted: false});
+  }
+}
+
+export async function deletesCustomerAndUndoes(user: User): Promise<void> {
+  const customer = user.choose('customers');
+  if (!customer) return;
+  const before = liveEntriesOf(user, customer.id);
+  const {downloads} = user.phone.business.journal;
+
+  await deleteRecord(user.book, 'customers', customer.id);
+  await restoreRecord(user.book, 'customers', customer.id);
+
+  const after = liveEntriesOf(user, customer.id);
+  const wasUndisturbed = user.phone.business.journal.downloads === downloads;
+  if (wasUndisturbed && !before.every(id => after.includes(id)))
+    user.complain(`did not get every entry of ${customer.id} back with Undo`);
+}
+
+export async function settlesConflict(user: User): Promise<void> {
+  const [conflict] = user.book.state.getState().conflicts;
+  if (!conflict) return;
+  if (user.world.timeline.chance(50))
+    await confirmDeletion(user.book, conflict.customer.id);
+  else await restoreRecord(user.book, 'customers', conflict.customer.id);
+}
+
+function liveEntriesOf(user: User, customerId: Id): Id[] {
+  const {jobs, payments} = user.book.state.getState().records;
+  return [...jobs.values(), ...payments.values()]
+    .filter(entry => entry.customerId === customerId && isLive(entry))
+    .map(entry => entry.id);
+}

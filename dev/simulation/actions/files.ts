@@ -1,0 +1,75 @@
+import {
+  createImport,
+  undoLastImport,
+} from '@ustapad/core/data/actions/spreadsheetImport';
+import {makeBackup} from '@ustapad/core/data/restore/backup';
+import {restoreBackup} from '@ustapad/core/data/restore/restore';
+import type {Backup} from '@ustapad/core/documents/backup/format';
+import {readBackup} from '@ustapad/core/documents/backup/readBackup';
+
+import type {Owner} from '../../server/memory/state';
+import type {User} from './User';
+
+export async function makesBackup(user: User): Promise<void> {
+  user.phone.business.backups.push((await makeBackup(user.account)).text);
+}
+
+export async function mergesBackup(user: User): Promise<void> {
+  const backup = await openBackup(user);
+  if (backup) await restoreBackup(user.account, backup, 'merge');
+}
+
+export async function replacesWithBackup(user: User): Promise<void> {
+  const backup = await openBackup(user);
+  if (!backup) return;
+  const before = user.world.holdingsOf(user.phone.business);
+  await restoreBackup(user.account, backup, 'replace');
+  const isSameServer =
+    user.world.holdingsOf(user.phone.business).epoch === before.epoch;
+  if (isSameServer) noteEntriesReplaced(user, before, backup);
+}
+
+export async function importsSpreadsheet(user: User): Promise<void> {
+  const rows = [1, 2].map(row => ({
+    row,
+    name: user.newText(),
+    phone: null,
+    address: null,
+    notes: null,
+    group: 'Imported',
+    tags: [],
+    balance: user.newAmount(),
+  }));
+  await createImport(user.account)(rows);
+  for (const {name, balance} of rows) {
+    user.wasToldSaved('customers', null, {name});
+    user.wasToldSaved('jobs', null, {amount: balance});
+  }
+}
+
+export async function undoesImport(user: User): Promise<void> {
+  await undoLastImport(user.book);
+}
+
+async function openBackup({random, phone}: User): Promise<Backup | null> {
+  const {backups} = phone.business;
+  return backups.length > 0
+    ? readBackup(Buffer.from(random.pick(backups)))
+    : null;
+}
+
+/** No entry that the server had when "replace" began may outlive it, unless the file agrees. */
+function noteEntriesReplaced(
+  {phone}: User,
+  server: Owner,
+  backup: Backup,
+): void {
+  for (const [name, {collection, record}] of server.records) {
+    if (collection !== 'jobs' && collection !== 'payments') continue;
+    const inFile = backup.records[collection].find(({id}) => id === record.id);
+    const wanted = inFile?.deletedAt === null ? inFile.amount : null;
+    const held = record.deletedAt === null ? record.amount : null;
+    if (held !== wanted)
+      phone.business.journal.noteReplaced(name, JSON.stringify(record));
+  }
+}

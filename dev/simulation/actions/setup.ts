@@ -1,0 +1,43 @@
+import {saveLabel} from '@ustapad/core/data/actions/labels';
+import {updateSettings} from '@ustapad/core/data/actions/settings';
+import {
+  deleteTemplate,
+  saveTemplate,
+} from '@ustapad/core/data/actions/templates';
+import {READY_TEMPLATE_IDS} from '@ustapad/core/domain/templates';
+
+import type {User} from './User';
+
+export async function savesLabel(user: User): Promise<void> {
+  const collection = user.random.pick(['groups', 'tags'] as const);
+  const id =
+    user.random.pick([null, user.choose(collection)])?.id ?? user.random.id();
+  const name = user.newText();
+  await saveLabel(user.book, collection, id, {name, color: 'teal'});
+  user.wasToldSaved(collection, id, {name});
+}
+
+export async function savesTemplate(user: User): Promise<void> {
+  const id = user.world.timeline.chance(70)
+    ? READY_TEMPLATE_IDS.gentle
+    : user.random.id();
+  const fields = {name: user.newText(), body: '{name}: {balance}'};
+  await saveTemplate(user.book, id, fields);
+  user.wasToldSaved('templates', id, fields);
+}
+
+export async function deletesTemplate(user: User): Promise<void> {
+  const template = user.choose('templates') ?? {
+    id: READY_TEMPLATE_IDS.gentle,
+    name: 'Gentle',
+    body: '',
+  };
+  await deleteTemplate(user.book, template);
+  user.wasToldSaved('templates', template.id, {isDeleted: true});
+}
+
+export async function changesSettings(user: User): Promise<void> {
+  const change = {businessName: user.newText()};
+  await updateSettings(user.book, change);
+  user.wasToldSaved('settings', null, change);
+}

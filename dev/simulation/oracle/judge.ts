@@ -1,0 +1,75 @@
+import type {Business} from '../world/Business';
+import type {Phone} from '../world/Phone';
+import type {World} from '../world/World';
+import {
+  differences,
+  inMemory,
+  onDisk,
+  onServer,
+  recordsIn,
+  type Snapshot,
+} from './snapshots';
+import {sumsOfRecords, sumsOnScreen} from './sums';
+
+/** All that is wrong with a world that has healed and gone quiet. */
+export async function judge(world: World): Promise<string[]> {
+  const ofPhones = await Promise.all(
+    world.phones.map(phone =>
+      judgePhone(phone, onServer(world.holdingsOf(phone.business))),
+    ),
+  );
+  return [
+    ...world.businesses.flatMap(business => judgeServer(world, business)),
+    ...ofPhones.flat(),
+  ];
+}
+
+function judgeServer(world: World, business: Business): string[] {
+  const holdings = world.holdingsOf(business);
+  const book = onServer(holdings);
+  const missingPhotos = recordsIn(book, 'jobs')
+    .flatMap(job => job.photoKeys)
+    .filter(key => !holdings.photos.has(key));
+  return [
+    ...business.journal.judge(book),
+    ...doubledEntries(book),
+    ...business.receipts.judge(
+      recordsIn(book, 'payments'),
+      world.hasRestoredDump,
+    ),
+    ...missingPhotos.map(key => `The server lacks photo ${key}`),
+  ];
+}
+
+/** No amount is typed twice in a run. */
+function doubledEntries(book: Snapshot): string[] {
+  return [...recordsIn(book, 'jobs'), ...recordsIn(book, 'payments')]
+    .map(entry => entry.amount)
+    .filter((amount, index, amounts) => amounts.indexOf(amount) < index)
+    .map(amount => `The entry of ${amount} is in the book twice`);
+}
+
+async function judgePhone(
+  {name, account, device: {disk}}: Phone,
+  book: Snapshot,
+): Promise<string[]> {
+  if (!account) return [`${name} is not signed in`];
+  const shown = sumsOnScreen(account.book.state.getState());
+  const queued = [...disk.entries.keys()].filter(
+    key => key.startsWith(account.id) && /\/(queue|photoQueue)\//.test(key),
+  );
+  return [
+    ...differences(book, onDisk(disk, account.id)).map(
+      record => `${name} has stored another ${record} than the server`,
+    ),
+    ...differences(book, await inMemory(account)).map(
+      record => `${name} shows another ${record} than the server`,
+    ),
+    ...differences(sumsOfRecords(book), shown).map(
+      sum => `${name} shows a wrong figure: ${sum}`,
+    ),
+    ...queued.map(
+      key => `${name} still has ${key.slice(account.id.length + 1)}`,
+    ),
+  ];
+}

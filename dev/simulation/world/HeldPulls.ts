@@ -1,0 +1,18 @@
+import {Wakeups} from '@ustapad/backend/sync/wakeups';
+import type {Id} from '@ustapad/core/domain/fields';
+
+/** The server's wakeups, counting the pulls that wait on them. */
+export class HeldPulls extends Wakeups {
+  count = 0;
+  onHeld?: () => void;
+
+  override subscribe(ownerId: Id, listener: () => void): () => void {
+    const unsubscribe = super.subscribe(ownerId, listener);
+    this.count += 1;
+    this.onHeld?.();
+    return () => {
+      this.count -= 1;
+      unsubscribe();
+    };
+  }
+}

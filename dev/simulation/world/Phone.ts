@@ -1,0 +1,106 @@
+import type {DeviceLocale} from '@ustapad/core/data/platform';
+import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
+
+import {
+  createStandInDevice,
+  type StandInDevice,
+} from '../../client/standInDevice';
+import {AppProcess} from './AppProcess';
+import type {Business} from './Business';
+import {PhoneClock} from './PhoneClock';
+import type {Reply} from './Server';
+import type {World} from './World';
+
+/** A phone, through all the deaths of its app. Its user does one thing at a time. */
+export class Phone {
+  readonly clock = new PhoneClock();
+  device: StandInDevice;
+  app: AppProcess;
+  /** `beganAt` is null when the app could not have known the time. */
+  private task: {beganAt: number | null} | null = null;
+
+  constructor(
+    readonly name: string,
+    readonly business: Business,
+    locale: DeviceLocale,
+    private readonly world: World,
+  ) {
+    this.device = createStandInDevice({
+      apiUrl: '',
+      deviceName: name,
+      locale,
+      now: () => this.clock.now(),
+      newId: () => world.timeline.random.id(),
+      fetch: (url, init) => this.fetch(url, init),
+    });
+    this.app = this.launch();
+  }
+
+  get account(): OpenAccount | null {
+    const session = this.app.client.session.getState();
+    return session.status === 'signedIn' ? session.account : null;
+  }
+
+  get isBusy(): boolean {
+    return (
+      this.task !== null ||
+      this.app.client.session.getState().status === 'starting'
+    );
+  }
+
+  async occupy(work: () => Promise<void>): Promise<void> {
+    this.task = {beganAt: this.clock.isKnown ? Date.now() : null};
+    await work();
+    this.task = null;
+  }
+
+  tell(what: string): void {
+    this.world.timeline.tell(this.name, what);
+  }
+
+  private launch(): AppProcess {
+    const app = new AppProcess(this.world.timeline, this.device.platform, {
+      onStored: (entries, overwritten) => {
+        const beganAt = this.clock.isKnown
+          ? (this.task?.beganAt ?? null)
+          : null;
+        for (const business of this.world.businesses)
+          business.noteStored(
+            {phone: this.name, beganAt},
+            entries,
+            overwritten,
+          );
+      },
+      onDeath: () => this.relaunch(),
+    });
+    app.client.session.subscribe(() => this.clock.doubt());
+    void app.client.start();
+    return app;
+  }
+
+  private relaunch(): void {
+    this.tell('dies, and is opened again');
+    const {isFull} = this.device.storage;
+    this.device = this.device.restart();
+    this.device.storage.isFull = isFull;
+    this.task = null;
+    this.app = this.launch();
+  }
+
+  private async fetch(url: string, init: RequestInit): Promise<Response> {
+    const askedAt = Date.now();
+    const reply = await this.world.network.exchange(this.name, url, init);
+    if (reply.status === 200 && url.startsWith('/sync'))
+      this.clock.hearServer(askedAt);
+    return toResponse(reply);
+  }
+}
+
+/** As much of a `Response` as the client reads. Node's own would take a tenth of a run. */
+function toResponse({status, body}: Reply): Response {
+  return {
+    status,
+    json: async () => JSON.parse(body.toString()),
+    arrayBuffer: async () => new Uint8Array(body).buffer,
+  } as Response;
+}
