@@ -135,6 +135,7 @@ describe('a row', () => {
     [',555 0103,5', 'noName'],
     ['Sam Lee,,1,250.00', 'extraCells'],
     ['Sam Lee,250', 'missingCells'],
+    ['Sam Lee: 250', 'oneCell'],
     ['Sam Lee,9.05012E+11,5', 'damagedPhone'],
     [`Sam Lee,${'5'.repeat(41)},5`, 'tooLong'],
   ])('"%s" is held back as %s', async (row, reason) => {
@@ -147,6 +148,16 @@ describe('a row', () => {
       expect((await endingIn(`${name},,5`)).customers[2]?.name).toBe(name);
     },
   );
+
+  it.each([
+    ['typed as a note', 'Oya Er 500\nCan Ak - 300 TL'],
+    [
+      'split at every thousand',
+      'Name,Owes,Notes\nIvy,1,250.00,\nTom,2,300.00,',
+    ],
+  ])('is never imported from a list %s', async (_, file) => {
+    expect((await previewOf(file)).heldBack).toHaveLength(2);
+  });
 
   it('under the titles of another table is held back', async () => {
     const {heldBack} = await endingIn('Name,Balance,Paid', 'Sam Lee,50,5');

@@ -83,13 +83,13 @@ const TITLES: readonly [Title | null, RegExp][] = [
   [
     null,
     word(
-      'taksit(ler)?|adet|adedi|sayisi|seans|ders|ay|aylik|saat|puan|kdv|faiz|indirim|iskonto|iade|masraf',
+      'taksit(ler)?|adet|adedi|sayisi|seans|ders|ay|aylik|saat|puan|kdv|faiz|indirim|iskonto|iade|masraf|kurus|bin|gram|gr|altin',
     ),
   ],
   [
     null,
     word(
-      'install?ments?|count|sessions|lessons|visits|jobs|months|monthly|hours|points|vat|tax|interest|discount|refund|late',
+      'install?ments?|count|sessions|lessons|visits|jobs|months|monthly|hours|points|vat|tax|interest|discount|refund|late|cents|pence|thousands',
     ),
   ],
   ['credit', word('alacak bakiye(si)?|bakiye alacak|credit balance|in credit')],

@@ -12,7 +12,7 @@ const TOTAL_LABEL = new RegExp(
 );
 const MENTIONS_A_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
 const REMARK =
-  /^[#*]|^[-=_`~. ]+$|: |:$|^(page|sayfa) \d|^(exported|generated|printed) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
+  /^[#*]|^[-=_`~. ]+$|: \D|:$|^(page|sayfa) \d|^(exported|generated|printed) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
 
 /**
  * "Ocak toplamı" is a total, but "Total Oil" is a customer, unless its amount

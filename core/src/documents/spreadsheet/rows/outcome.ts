@@ -18,6 +18,7 @@ export type HoldReason =
   | 'noName'
   | 'extraCells'
   | 'missingCells'
+  | 'oneCell'
   | 'otherTable'
   | 'tooLong'
   | 'damagedPhone'

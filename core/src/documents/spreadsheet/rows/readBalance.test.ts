@@ -151,6 +151,7 @@ describe('several columns of amounts', () => {
     'Eski borç;Toplam borç',
     'Bakiye;Tahsilat',
     'Borç;Toplam',
+    'Amount (cents);Notes',
     'Vadesi geçen;Vadesi gelmeyen',
   ])('"%s" are asked about', async titles => {
     expect(await firstReading(oneRow(titles, '500;120'))).toMatchObject({

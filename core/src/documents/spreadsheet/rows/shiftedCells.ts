@@ -3,6 +3,8 @@ import {moneyColumns, type Layout} from '../layout/layout';
 import {isFilled, type Row} from '../sheet';
 import type {Problem} from './outcome';
 
+const REST_OF_AN_AMOUNT = /^\d{1,3}(\.\d+)?$/;
+
 /** In CSV, an unquoted `1,250` or a forgotten separator moves cells under the wrong titles. */
 export function shiftFinder(
   body: readonly Row[],
@@ -16,9 +18,22 @@ export function shiftFinder(
     filled.length > 1 && filled.every(row => row.length > width);
 
   function overflows(row: Row): boolean {
+    if (row.length <= width) return false;
     return (
-      row.length > width && (!arePadded || row.slice(width).some(isFilled))
+      !arePadded ||
+      row.slice(width).some(isFilled) ||
+      amountColumns.some(
+        column =>
+          !amountColumns.includes(column + 1) &&
+          REST_OF_AN_AMOUNT.test(String(row[column + 1])),
+      )
     );
+  }
+
+  function isUnsplit(row: Row): boolean {
+    const mayHoldAnAmount =
+      layout.headerRow === null || amountColumns.length > 0;
+    return row.length === 1 && mayHoldAnAmount && /\d/.test(String(row[0]));
   }
 
   function endsTooSoon(row: Row): boolean {
@@ -31,6 +46,7 @@ export function shiftFinder(
   return row => {
     if (overflows(row)) return {reason: 'extraCells'};
     const value = row.at(-1) ?? '';
+    if (isUnsplit(row)) return {reason: 'oneCell'};
     return endsTooSoon(row) && looksLikeAmount(value) && !looksLikePhone(value)
       ? {reason: 'missingCells', value}
       : null;
