@@ -1,5 +1,5 @@
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import {MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -10,11 +10,16 @@ import {sweeper} from './auth/sweeper';
 import {MINUTE} from './clock';
 import {drainOnClose} from './http/draining';
 import {refuseUnknownRoute, replyWithError} from './http/errorReplies';
+import {allowGzip} from './http/gzip';
+import {limitJsonValues} from './http/jsonValues';
 import {logReply} from './http/logging';
 import {panelRoutes} from './http/panel.routes';
 import {securityHeaders} from './http/securityHeaders';
 import {apiRoutes} from './routes';
 import {createServices, type ServiceOptions} from './services';
+
+/** The most that a real one has is a customer's 15, and 50 tags. */
+const MAX_VALUES_PER_CHANGE = 100;
 
 export interface AppOptions extends ServiceOptions {
   logger?: FastifyBaseLogger;
@@ -35,8 +40,6 @@ export function buildApp(options: AppOptions): FastifyInstance {
     bodyLimit: 16 * 1024,
     requestTimeout: 5 * MINUTE,
     return503OnClosing: false,
-    onProtoPoisoning: 'remove',
-    onConstructorPoisoning: 'remove',
     frameworkErrors: replyWithError,
   });
 
@@ -45,12 +48,8 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.addHook('onResponse', logReply);
   drainOnClose(app);
   app.register(helmet, securityHeaders(hasGoogle));
-  app.register(compress, {
-    encodings: ['gzip'],
-    requestEncodings: ['gzip', 'identity'],
-    threshold: 1400,
-    zlibOptions: {level: 1, chunkSize: 64 * 1024},
-  });
+  allowGzip(app);
+  limitJsonValues(app, MAX_PUSH_CHANGES * MAX_VALUES_PER_CHANGE);
 
   app.register(apiRoutes, {services, store});
   if (panelFolder) app.register(panelRoutes, {folder: panelFolder});

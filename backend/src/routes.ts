@@ -4,6 +4,7 @@ import {accountRoutes} from './account/account.routes';
 import {authRoutes} from './auth/auth.routes';
 import {identifyCaller} from './auth/guards';
 import {resetRoutes} from './auth/reset.routes';
+import {queueLargeBodies} from './http/bodyRoom';
 import {mediaRoutes} from './media/media.routes';
 import type {Services} from './services';
 import type {Store} from './store';
@@ -15,6 +16,7 @@ async function ownerRoutes(
 ): Promise<void> {
   app.decorateRequest('caller');
   app.addHook('onRequest', identifyCaller(services.accessTokens));
+  queueLargeBodies(app);
   app.register(accountRoutes, services);
   app.register(syncRoutes, services);
   app.register(mediaRoutes, services);

@@ -11,6 +11,8 @@ const DECODERS = {
   gif: 'VipsForeignLoadNsgifBuffer',
 };
 const MAX_MEGAPIXELS = 25;
+/** Decoding holds many rows at once, so a very wide strip takes gigabytes. */
+const MAX_SIDE = 20_000;
 
 const inTurn = workQueue({running: 1, waiting: 32});
 
@@ -25,8 +27,11 @@ async function checkHeader(upload: Buffer): Promise<void> {
   const image = sharp(upload, {limitInputPixels: false});
   const {format, width, height} = await image.metadata();
   if (!(format in DECODERS)) throw notAnImage();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    const message = `A photo may have ${MAX_MEGAPIXELS} megapixels at most.`;
+  if (
+    width * height > MAX_MEGAPIXELS * 1e6 ||
+    Math.max(width, height) > MAX_SIDE
+  ) {
+    const message = `A photo may have ${MAX_MEGAPIXELS} megapixels, and ${MAX_SIDE} pixels a side.`;
     throw new ApiError('photo_too_large', message);
   }
 }
