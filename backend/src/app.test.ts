@@ -1,44 +1,13 @@
 import {aCustomer} from '@ustapad/dev/builders/records';
-import {TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {expect, it} from 'vitest';
 
 const id = crypto.randomUUID();
-const OWNER_CALLS = [
-  {route: 'GET /sync'},
-  {route: 'POST /sync', body: {changes: []}},
-  {route: 'POST /receipts', body: {paymentId: id}},
-  {route: 'POST /media', body: new FormData()},
-  {route: 'GET /media/key'},
-  {route: 'GET /account'},
-  {route: 'DELETE /account', body: {password: TEST_PASSWORD}},
-  {route: 'POST /account/password', body: {}},
-  {route: 'GET /account/devices'},
-  {route: 'DELETE /account/devices/any'},
-];
 
 describeOnBothStores('the API', {}, server => {
   it('reports its health', async () => {
     expect((await server.call('GET /health')).status).toBe(200);
   });
-
-  it.each(OWNER_CALLS)(
-    'refuses $route without a token',
-    async ({route, body}) => {
-      expect((await server.call(route, body)).body.code).toBe('unauthorized');
-    },
-  );
-
-  it.each(OWNER_CALLS)(
-    'refuses $route to a signed-out device',
-    async ({route, body}) => {
-      const phone = await server.register();
-
-      await server.call('POST /auth/logout', phone.session);
-
-      expect((await phone.call(route, body)).body.code).toBe('unauthorized');
-    },
-  );
 
   it.each([
     {

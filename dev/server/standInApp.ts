@@ -25,13 +25,12 @@ export interface StandInApp {
   signGoogleToken(claims: GoogleClaims): Promise<string>;
 }
 
-const instantHasher: PasswordHasher = {
+export const instantHasher: PasswordHasher = {
   hash: async password => `plain:${password}`,
   verify: async (hash, password) => hash === `plain:${password}`,
 };
 
-// Every test's devices call from the one loopback address.
-const UNLIMITED = {points: Number.MAX_SAFE_INTEGER, duration: 60};
+export const UNLIMITED = {points: Number.MAX_SAFE_INTEGER, duration: 60};
 
 /** The real app with stand-ins handed in, and no socket: use `app.inject`. */
 export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
@@ -47,6 +46,7 @@ export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
     sessionSecret: options.sessionSecret ?? DEV_SESSION_SECRET,
     limits: {
       ...DEFAULT_LIMITS,
+      // Every test's devices call from the one loopback address.
       signInsPerAddress: UNLIMITED,
       refreshesPerAddress: UNLIMITED,
       ...limits,

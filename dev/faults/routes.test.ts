@@ -1,0 +1,125 @@
+import {ACCESS_TOKEN_LIFE} from '@ustapad/backend/auth/accessTokens';
+import {RATE_LIMITS} from '@ustapad/backend/auth/rateLimiter';
+import {createLogger} from '@ustapad/backend/http/logging';
+import {ERROR_STATUS} from '@ustapad/core/contract/errors';
+import fc from 'fast-check';
+import {beforeEach, describe, expect, it} from 'vitest';
+
+import {aTag} from '../builders/records';
+import {TEST_PASSWORD} from '../server/httpDevice';
+import {describeOnBothStores} from '../server/serverSuite';
+import {instantHasher, UNLIMITED} from '../server/standInApp';
+import {aFullAccount, contentsOf, PRIVATE_TEXT} from './fullAccount';
+import {SEED} from './malformed';
+import {malformedCalls, oddHeaders} from './malformedCalls';
+import {callsNaming, listRoutes, requestFor} from './routeCalls';
+
+const ROUTES = await listRoutes();
+const OWNER_ROUTES = ROUTES.filter(route => !/ \/(auth\/|health$)/.test(route));
+
+const log = [];
+const options = {
+  logger: createLogger('debug', {write: line => log.push(line)}),
+  passwords: instantHasher,
+  // A rate limit would hide what the route does with its input.
+  limits: Object.fromEntries(
+    Object.keys(RATE_LIMITS).map(name => [name, UNLIMITED]),
+  ),
+};
+
+describeOnBothStores('every route', options, server => {
+  let owner, calls, stranger;
+  beforeEach(async () => {
+    log.length = 0;
+    owner = await aFullAccount(server.url);
+    calls = await callsNaming(owner, server);
+    stranger = await server.register();
+    // With a record to fetch, no pull waits.
+    await stranger.push('tags', aTag());
+  });
+
+  const send = (caller, route) =>
+    caller.call(...requestFor(route, calls[route]));
+
+  it('has a call in these tests', () => {
+    expect(Object.keys(calls).sort()).toEqual(ROUTES.toSorted());
+  });
+
+  describe.each(OWNER_ROUTES)('%s', route => {
+    it('refuses a call with no token', async () => {
+      expect((await send(server, route)).body.code).toBe('unauthorized');
+    });
+
+    it('refuses an expired token', async () => {
+      server.passTime(ACCESS_TOKEN_LIFE);
+
+      expect((await send(owner.device, route)).body.code).toBe('unauthorized');
+    });
+
+    it('refuses a signed-out device', async () => {
+      await server.call('POST /auth/logout', owner.device.session);
+
+      expect((await send(owner.device, route)).body.code).toBe('unauthorized');
+    });
+  });
+
+  describe.each(ROUTES)('%s', route => {
+    it('shows nothing of an account to a stranger who has its ids', async () => {
+      const {status, headers, body} = await send(stranger, route);
+
+      expect(status).toBeLessThan(500);
+      expect(body.code).not.toBe('invalid_request');
+      expect(headers.get('content-type')).not.toBe('image/jpeg');
+      expect(JSON.stringify(body)).not.toContain(PRIVATE_TEXT);
+      expect(JSON.stringify(body)).not.toContain(
+        owner.device.session.account.id,
+      );
+    });
+
+    it('changes nothing in an account for a stranger who has its ids', async () => {
+      const before = await contentsOf(owner);
+
+      await send(stranger, route);
+
+      expect(await contentsOf(owner)).toEqual(before);
+    });
+
+    it('answers malformed calls with no 5xx, and gives each refusal its code', async () => {
+      const property = fc.asyncProperty(
+        malformedCalls(calls[route]),
+        oddHeaders,
+        async (call, headers) => {
+          const {status, body} = await stranger.call(
+            ...requestFor(route, call),
+            headers,
+          );
+
+          expect(status).toBeLessThan(500);
+          if (status >= 400) expect(ERROR_STATUS[body.code]).toBe(status);
+          if (route === 'DELETE /account' && status === 204)
+            stranger = await server.register();
+        },
+      );
+
+      await fc.assert(property, {
+        seed: SEED,
+        numRuns: route === 'POST /sync' ? 500 : 100,
+      });
+    });
+
+    it('logs no password, token, email or customer text, even at the debug level', async () => {
+      await send(owner.device, route);
+
+      const {accessToken, refreshToken, account} = owner.device.session;
+      const secrets = [
+        PRIVATE_TEXT,
+        TEST_PASSWORD,
+        accessToken,
+        refreshToken,
+        account.email,
+      ];
+      expect(log).not.toEqual([]);
+      expect(secrets.filter(secret => log.join().includes(secret))).toEqual([]);
+    });
+  });
+});
