@@ -13,8 +13,9 @@ export async function savesLabel(user: User): Promise<void> {
   const id =
     user.random.pick([null, user.choose(collection)])?.id ?? user.random.id();
   const name = user.newText();
-  await saveLabel(user.book, collection, id, {name, color: 'teal'});
-  user.wasToldSaved(collection, id, {name});
+  const fields = collection === 'groups' ? {name, color: 'teal'} : {name};
+  await saveLabel(user.book, collection, id, fields);
+  user.wasToldSaved(collection, id, fields);
 }
 
 export async function savesTemplate(user: User): Promise<void> {

@@ -62,12 +62,11 @@ export class Network {
       tell('dropped');
       // Otherwise the sender hears nothing, and has to give up by itself.
       if (this.timeline.chance(70)) setTimeout(fail, usualDelay);
-    } else if (this.hasMishap()) {
-      tell('delayed');
-      setTimeout(arrive, this.longDelay());
-    } else {
-      setTimeout(arrive, usualDelay);
+      return;
     }
+    const isLate = this.hasMishap();
+    if (isLate) tell('delayed');
+    setTimeout(arrive, isLate ? this.longDelay() : usualDelay);
   }
 
   private hasMishap(): boolean {

@@ -7,9 +7,16 @@ import {
 } from '../../client/standInDevice';
 import {AppProcess} from './AppProcess';
 import type {Business} from './Business';
+import type {Network} from './Network';
 import {PhoneClock} from './PhoneClock';
 import type {Reply} from './Server';
-import type {World} from './World';
+import type {Timeline} from './Timeline';
+
+interface Surroundings {
+  timeline: Timeline;
+  network: Network;
+  businesses: Business[];
+}
 
 /** A phone, through all the deaths of its app. Its user does one thing at a time. */
 export class Phone {
@@ -23,7 +30,7 @@ export class Phone {
     readonly name: string,
     readonly business: Business,
     locale: DeviceLocale,
-    private readonly world: World,
+    private readonly world: Surroundings,
   ) {
     this.device = createStandInDevice({
       apiUrl: '',
