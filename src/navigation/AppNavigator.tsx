@@ -1,6 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
 
+import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentPlanScreen';
+import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
+import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {containCrashes} from './containCrashes';
 import type {AppRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -13,6 +16,13 @@ export function AppNavigator(): ReactNode {
       screenLayout={containCrashes}
       screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="JobEdit" component={JobEditScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{animation: 'fade', gestureEnabled: false}}
+      />
+      <Stack.Screen name="InstallmentPlan" component={InstallmentPlanScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AgingBucket} from '@ustapad/core/domain/aging';
 import type {Day, Id} from '@ustapad/core/domain/fields';
 import type {Job, Payment} from '@ustapad/core/domain/records';
+import type {JobValues} from '@ustapad/core/forms/useJobForm';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -28,7 +29,13 @@ export type AppRoutes = {
   CustomerEdit: {customerId?: Id} | undefined;
   CustomerDetail: {customerId: Id};
   ContactImport: undefined;
-  JobEdit: {customerId: Id; jobId?: Id; kind?: Job['kind']};
+  JobEdit: {
+    customerId: Id;
+    jobId?: Id;
+    kind?: Job['kind'];
+    /** What the form held when the app was killed. */
+    unsaved?: {values: JobValues; attachedKeys: string[]};
+  };
   PhotoViewer: {photoKeys: string[]; index: number};
   PaymentEdit: {
     customerId: Id;

@@ -1,0 +1,40 @@
+import type {ScheduleRow} from '@ustapad/core/domain/schedule';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Amount, ListSection, Text} from '@components/ui';
+
+export function ScheduleCard({rows}: {rows: ScheduleRow[]}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  return (
+    <ListSection title={t('installments.preview')}>
+      {rows.length === 0 && (
+        <Text variant="secondary" className="p-card text-center">
+          {t('installments.noPreview')}
+        </Text>
+      )}
+      {rows.map(({seq, dueDate, amount}) => (
+        <View
+          key={seq}
+          accessible
+          role="listitem"
+          className="min-h-touch flex-row items-center gap-gap px-card py-2">
+          <View className="min-h-7 min-w-7 items-center justify-center rounded-full bg-page">
+            <Text
+              variant="caption"
+              weight="semibold"
+              maxFontSizeMultiplier={1.3}>
+              {seq}
+            </Text>
+          </View>
+          <Text className="flex-1">{format.day(dueDate)}</Text>
+          <Amount value={amount} />
+        </View>
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,78 @@
+import {FREQUENCIES} from '@ustapad/core/domain/records';
+import {usePlanForm} from '@ustapad/core/forms/usePlanForm';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {CustomerGone} from '@components/customers';
+import {AmountField, ChipSelect, DayField, FormScreen} from '@components/form';
+import {Banner, useSnackbar} from '@components/ui';
+import type {AppScreenProps} from '@navigation/routes';
+import {CountField} from '../components/CountField';
+import {ScheduleCard} from '../components/ScheduleCard';
+
+export function InstallmentPlanScreen({
+  navigation,
+  route,
+}: AppScreenProps<'InstallmentPlan'>): ReactNode {
+  const {customerId} = route.params;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const snackbar = useSnackbar();
+  const ledger = useLedger(customerId);
+  const plan = usePlanForm(customerId);
+  const {control} = plan.form;
+
+  if (!ledger) return <CustomerGone />;
+  return (
+    <FormScreen
+      title={t('installments.split')}
+      subtitle={ledger.customer.name}
+      saving={plan}
+      onSaved={() => {
+        snackbar.show(t('installments.saved'));
+        navigation.goBack();
+      }}>
+      {plan.replacesActivePlan && (
+        <Banner kind="warning" message={t('installments.replacesPlan')} />
+      )}
+      <AmountField
+        control={control}
+        name="total"
+        label={t('installments.field.total')}
+      />
+      {plan.exceedsBalance && (
+        <Banner
+          kind="warning"
+          message={t('installments.exceedsBalance', {
+            amount: format.money(plan.balance),
+          })}
+        />
+      )}
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <CountField form={plan.form} />
+        </View>
+        <View className="flex-1">
+          <DayField
+            control={control}
+            name="firstDue"
+            label={t('installments.field.firstDue')}
+          />
+        </View>
+      </View>
+      <ChipSelect
+        control={control}
+        name="frequency"
+        label={t('installments.field.frequency')}
+        options={FREQUENCIES.map(value => ({
+          value,
+          label: t(`terms.frequency.${value}`),
+        }))}
+      />
+      <ScheduleCard rows={plan.preview} />
+    </FormScreen>
+  );
+}

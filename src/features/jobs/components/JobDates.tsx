@@ -1,0 +1,34 @@
+import {addDays} from '@ustapad/core/domain/days';
+import {QUICK_TERMS, type JobForm} from '@ustapad/core/forms/useJobForm';
+import {describeTerm} from '@ustapad/core/i18n/entryText';
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {DayField} from '@components/form';
+
+export function JobDates({
+  form: {control},
+  kind,
+}: Pick<JobForm, 'form' | 'kind'>): ReactNode {
+  const {t} = useTranslation();
+  const date = useWatch({control, name: 'date'});
+
+  return (
+    <>
+      <DayField control={control} name="date" label={t('jobs.field.date')} />
+      {kind !== 'refund' && (
+        <DayField
+          optional
+          control={control}
+          name="dueDate"
+          label={t('jobs.field.dueDate')}
+          quickChoices={QUICK_TERMS.map(days => ({
+            value: addDays(date, days),
+            label: describeTerm(days, t),
+          }))}
+        />
+      )}
+    </>
+  );
+}

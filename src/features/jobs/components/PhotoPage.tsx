@@ -1,0 +1,37 @@
+import {usePhotoUri} from '@ustapad/core/hooks/usePhoto';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
+
+import {Icon, Text} from '@components/ui';
+import {toneColors} from '@theme/tones';
+
+export function PhotoPage({photoKey}: {photoKey: string}): ReactNode {
+  const {t} = useTranslation();
+  const {data: uri, isFetched} = usePhotoUri(photoKey);
+
+  if (uri)
+    return (
+      <Image
+        source={{uri}}
+        resizeMode="contain"
+        // Android would otherwise shrink it to the screen, and zooming would blur.
+        resizeMethod="scale"
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  return (
+    <View className="flex-1 items-center justify-center gap-gap px-10">
+      {isFetched ? (
+        <>
+          <Icon name="cloud-clock-outline" size={40} tone="mutedOnDark" />
+          <Text tone="mutedOnDark" className="text-center">
+            {t('photos.notHere')}
+          </Text>
+        </>
+      ) : (
+        <ActivityIndicator size="large" color={toneColors.white} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import {LIMITS} from '@ustapad/core/domain/limits';
+import type {JobForm} from '@ustapad/core/forms/useJobForm';
+import type {ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {FieldFrame} from '@components/form';
+import {ActionPill} from '@components/ui';
+import type {PhotoAdding} from '../hooks/usePhotoAdding';
+import {PhotoGrid} from './PhotoGrid';
+
+interface PhotosFieldProps {
+  job: JobForm;
+  adding: PhotoAdding;
+}
+
+export function PhotosField({job, adding}: PhotosFieldProps): ReactNode {
+  const {t} = useTranslation();
+  const photoKeys = useWatch({control: job.form.control, name: 'photoKeys'});
+  const room = LIMITS.photosPerJob - photoKeys.length;
+
+  return (
+    <FieldFrame
+      label={t('photos.title')}
+      hint={
+        room > 0 ? undefined : t('photos.tooMany', {max: LIMITS.photosPerJob})
+      }>
+      <PhotoGrid job={job} />
+      {room > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          <ActionPill
+            icon="camera-outline"
+            label={t('photos.camera')}
+            disabled={adding.isBusy}
+            onPress={adding.fromCamera}
+          />
+          <ActionPill
+            icon="image-multiple-outline"
+            label={t('photos.gallery')}
+            disabled={adding.isBusy}
+            onPress={() => adding.fromGallery(room)}
+          />
+        </View>
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,75 @@
+import {useJobForm} from '@ustapad/core/forms/useJobForm';
+import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {CustomerGone} from '@components/customers';
+import {AmountField, FormScreen, TextField} from '@components/form';
+import {Banner, useSnackbar} from '@components/ui';
+import type {AppScreenProps} from '@navigation/routes';
+import {DeleteJobButton} from '../components/DeleteJobButton';
+import {JobDates} from '../components/JobDates';
+import {PhotosField} from '../components/PhotosField';
+import {useJobDraft} from '../hooks/useJobDraft';
+import {usePhotoAdding} from '../hooks/usePhotoAdding';
+
+export function JobEditScreen({
+  navigation,
+  route: {params},
+}: AppScreenProps<'JobEdit'>): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const snackbar = useSnackbar();
+  const ledger = useLedger(params.customerId);
+  const job = useJobForm(params);
+  const {form, kind} = job;
+  const adding = usePhotoAdding(useJobDraft(job, params));
+  const isInBook = useBook(book => book.records.jobs.has(job.jobId));
+  const [isNew] = useState(!isInBook);
+
+  if (!ledger) return <CustomerGone />;
+  return (
+    <FormScreen
+      title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
+      subtitle={ledger.customer.name}
+      actions={!isNew && <DeleteJobButton job={job} />}
+      // Save waits, so that a photo still being shrunk is not left out.
+      saving={{...job, isSaving: job.isSaving || adding.isBusy}}
+      onSaved={() => {
+        snackbar.show(t(`jobs.saved.${kind}`));
+        navigation.goBack();
+      }}>
+      {params.unsaved && (
+        <Banner icon="history" message={t('jobs.draftBack')} />
+      )}
+      {kind === 'refund' && <Banner message={t('jobs.refundHint')} />}
+      <AmountField
+        control={form.control}
+        name="amount"
+        label={t('jobs.field.amount')}
+        hint={describeBalanceAfter(job.balanceAfter, t, format)}
+        autoFocus={isNew && !params.unsaved}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <TextField
+        control={form.control}
+        name="description"
+        label={t('jobs.field.description')}
+        placeholder={t('jobs.field.descriptionExample')}
+        returnKeyType="done"
+      />
+      <JobDates form={form} kind={kind} />
+      <PhotosField job={job} adding={adding} />
+      <TextField
+        multiline
+        control={form.control}
+        name="notes"
+        label={t('jobs.field.notes')}
+      />
+    </FormScreen>
+  );
+}
