@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand">#1D4ED8</color>
+    <color name="page">#F5F6FF</color>
+</resources>
