@@ -11,7 +11,7 @@ import {LIMITS} from '../domain/limits';
 import {useAccount} from '../hooks/useSession';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
 
-const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
+export const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
 
 /** Tags have no colour, and ignore it. */
 export type LabelValues = {name: string; color: string};

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {useAppNavigation} from '@navigation/useAppNavigation';
 import {EmptyState, Screen} from '@components/ui';
 
 /** Takes the place of a screen whose customer has been deleted. */

@@ -1,3 +1,4 @@
 export {CustomerBalance} from './CustomerBalance';
 export {CustomerFilters} from './CustomerFilters';
 export {CustomerGone} from './CustomerGone';
+export {DeletedCustomerBanner} from './DeletedCustomerBanner';

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {tintClasses} from '@theme/tones';
+import {tintClasses, type Tone} from '@theme/tones';
 import type {Action} from './action';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -23,6 +23,7 @@ interface BannerProps {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   action?: Action;
+  secondaryAction?: Action;
 }
 
 /** A notice that stays in the page for as long as it is true. */
@@ -31,6 +32,7 @@ export function Banner({
   kind = 'info',
   icon = KINDS[kind].icon,
   action,
+  secondaryAction,
 }: BannerProps): ReactNode {
   const {tone, edge} = KINDS[kind];
   useAnnouncement(kind === 'error' ? message : null);
@@ -45,17 +47,26 @@ export function Banner({
         <Text variant="secondary" tone="ink">
           {message}
         </Text>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={() => action.onPress()}
-            className="min-h-touch justify-center active:opacity-60">
-            <Text variant="secondary" tone={tone} weight="bold">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
+        {action && <BannerButton {...action} tone={tone} />}
+        {secondaryAction && <BannerButton {...secondaryAction} tone="muted" />}
       </View>
     </View>
+  );
+}
+
+function BannerButton({
+  label,
+  onPress,
+  tone,
+}: Action & {tone: Tone}): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="min-h-touch justify-center active:opacity-60">
+      <Text variant="secondary" tone={tone} weight="bold">
+        {label}
+      </Text>
+    </Pressable>
   );
 }

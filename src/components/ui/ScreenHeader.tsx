@@ -14,6 +14,8 @@ export interface ScreenHeaderProps {
   title?: string;
   /** Whose record this is, such as the customer's name. */
   subtitle?: string;
+  /** Before the title, such as an avatar. */
+  leading?: ReactNode;
   /** Icon buttons at the right. */
   actions?: ReactNode;
 }
@@ -21,6 +23,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  leading,
   actions,
 }: ScreenHeaderProps): ReactNode {
   const {t} = useTranslation();
@@ -40,12 +43,13 @@ export function ScreenHeader({
           onPress={navigation.goBack}
         />
       )}
+      {leading ? <View className="pr-1.5">{leading}</View> : null}
       <View className="flex-1">
         {title ? (
           <Text
             role="heading"
             variant={isPushed ? 'section' : 'title'}
-            numberOfLines={1}
+            numberOfLines={isPushed && !subtitle ? 2 : 1}
             maxFontSizeMultiplier={1.3}>
             {title}
           </Text>

@@ -1,35 +1,55 @@
-import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
-import type {Customer} from '@ustapad/core/domain/records';
-import {useLedger} from '@ustapad/core/hooks/useBook';
-import {useCustomerList} from '@ustapad/core/hooks/useCustomerList';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useSyncState} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Amount, Avatar, Card, List, Screen, Text} from '@components/ui';
+import {FirstDownloadGate, SyncIndicator} from '@components/sync';
+import {Fab, Screen} from '@components/ui';
+import type {TabScreenProps} from '@navigation/routes';
+import {CustomerList} from '../components/list/CustomerList';
+import {MoreButton} from '../components/list/MoreButton';
+import {NoCustomers} from '../components/list/NoCustomers';
+import {SortButton} from '../components/list/SortButton';
+import {useCustomerQuery} from '../hooks/useCustomerQuery';
 
-function CustomerCard({customer}: {customer: Customer}): ReactNode {
-  const ledger = useLedger(customer.id);
-  return (
-    <Card className="flex-row items-center gap-gap">
-      <Avatar name={customer.name} />
-      <Text weight="semibold" numberOfLines={2} className="flex-1">
-        {customer.name}
-      </Text>
-      {ledger && <Amount value={ledger.balance} />}
-    </Card>
-  );
-}
-
-export function CustomersScreen(): ReactNode {
+export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
   const {t} = useTranslation();
-  const customers = useCustomerList(DEFAULT_QUERY);
+  const [query, setQuery] = useCustomerQuery(props);
+  const isBookWhole = useSyncState(state => state.firstDownload === null);
+  const hasCustomers = useBook(book => book.customers.length > 0);
+  const showsList = isBookWhole && hasCustomers;
+
   return (
-    <Screen title={t('common.tabs.customers')} scroll={false}>
-      <List
-        data={customers}
-        keyExtractor={customer => customer.id}
-        renderItem={({item}) => <CustomerCard customer={item} />}
-      />
+    <Screen
+      title={t('common.tabs.customers')}
+      scroll={false}
+      actions={
+        <>
+          <SyncIndicator />
+          {showsList && (
+            <SortButton
+              value={query.sort}
+              onChange={sort => setQuery({...query, sort})}
+            />
+          )}
+          {showsList && <MoreButton />}
+        </>
+      }
+      fab={
+        showsList && (
+          <Fab
+            label={t('customers.add')}
+            onPress={() => props.navigation.navigate('CustomerEdit')}
+          />
+        )
+      }>
+      <FirstDownloadGate>
+        {hasCustomers ? (
+          <CustomerList query={query} onChange={setQuery} />
+        ) : (
+          <NoCustomers />
+        )}
+      </FirstDownloadGate>
     </Screen>
   );
 }

@@ -1,0 +1,30 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable} from 'react-native';
+
+import {useServices} from '@/providers/ServicesProvider';
+import {Icon, Text, useSnackbar} from '@components/ui';
+
+export function CallRow({phone}: {phone: string}): ReactNode {
+  const {t} = useTranslation();
+  const {links} = useServices();
+  const snackbar = useSnackbar();
+
+  async function call(): Promise<void> {
+    const result = await links.call(phone);
+    if (result === 'notInstalled') snackbar.show(t('customers.cannotCall'));
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('customers.call', {phone})}
+      onPress={call}
+      className="min-h-touch flex-row items-center gap-gap px-card active:bg-brand-tint">
+      <Icon name="phone-outline" size={20} tone="brand" />
+      <Text tone="brand" weight="semibold" className="flex-1">
+        {phone}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,50 @@
+import type {Id} from '@ustapad/core/domain/fields';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Button} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import type {EntryTab} from '../../hooks/useEntryRows';
+
+interface MainActionsProps {
+  customerId: Id;
+  /** Turns to the tab where the new entry will appear. */
+  showTab: (tab: EntryTab) => void;
+}
+
+export function MainActions({
+  customerId,
+  showTab,
+}: MainActionsProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  function addJob(): void {
+    navigation.navigate('JobEdit', {customerId});
+    showTab('jobs');
+  }
+
+  function addPayment(): void {
+    navigation.navigate('PaymentEdit', {customerId});
+    showTab('payments');
+  }
+
+  return (
+    <View className="flex-row gap-gap">
+      <Button
+        variant="secondary"
+        className="flex-1"
+        icon="wrench-outline"
+        label={t('jobs.add')}
+        onPress={addJob}
+      />
+      <Button
+        className="flex-1"
+        icon="cash-plus"
+        label={t('payments.add')}
+        onPress={addPayment}
+      />
+    </View>
+  );
+}

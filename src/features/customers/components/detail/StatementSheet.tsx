@@ -1,0 +1,73 @@
+import type {Money} from '@ustapad/core/domain/fields';
+import {historyOf} from '@ustapad/core/domain/history';
+import type {Ledger} from '@ustapad/core/domain/ledger';
+import {periodOf, type PeriodChoice} from '@ustapad/core/domain/periodChoice';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {PeriodPicker} from '@components/filters';
+import {Amount, BottomSheet, Button, Card, Text} from '@components/ui';
+import {useShareStatement} from '../../hooks/useShareStatement';
+
+interface StatementSheetProps {
+  ledger: Ledger;
+  onClose: () => void;
+}
+
+export function StatementSheet({
+  ledger,
+  onClose,
+}: StatementSheetProps): ReactNode {
+  const {t} = useTranslation();
+  const today = useBook(book => book.today);
+  const statement = useShareStatement(ledger.customer.id);
+  const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
+  const period = useMemo(() => periodOf(choice, today), [choice, today]);
+  const {broughtForward, billed, paid, closingBalance} = useMemo(
+    () => historyOf(ledger, period),
+    [ledger, period],
+  );
+
+  async function share(): Promise<void> {
+    if (await statement.share(period)) onClose();
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t('statement.forPeriod')}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="share-variant-outline"
+          label={t('statement.share')}
+          busy={statement.isSharing}
+          onPress={share}
+        />
+      }>
+      <PeriodPicker wrap value={choice} onChange={setChoice} />
+      <Card className="gap-2">
+        <Line label={t('statement.broughtForward')} amount={broughtForward} />
+        <Line label={t('customers.billed')} amount={billed} />
+        <Line label={t('customers.paid')} amount={paid} />
+        <View className="h-px bg-border" />
+        <Line label={t('statement.closingBalance')} amount={closingBalance} />
+      </Card>
+    </BottomSheet>
+  );
+}
+
+function Line({label, amount}: {label: string; amount: Money}): ReactNode {
+  const {t} = useTranslation();
+  const isCredit = amount < 0;
+  return (
+    <View accessible className="flex-row items-center gap-gap">
+      <Text variant="secondary" className="flex-1">
+        {isCredit ? `${label} · ${t('terms.standing.credit')}` : label}
+      </Text>
+      <Amount value={Math.abs(amount)} tone={isCredit ? 'paid' : 'ink'} />
+    </View>
+  );
+}

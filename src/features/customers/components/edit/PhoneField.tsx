@@ -1,0 +1,30 @@
+import type {Customer} from '@ustapad/core/domain/records';
+import type {CustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {TextField} from '@components/form';
+import {Banner} from '@components/ui';
+
+interface PhoneFieldProps {
+  control: CustomerForm['form']['control'];
+  sameNumber: Customer | null;
+}
+
+export function PhoneField({control, sameNumber}: PhoneFieldProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View className="gap-2">
+      <TextField
+        control={control}
+        name="phone"
+        label={t('customers.field.phone')}
+        inputMode="tel"
+      />
+      {sameNumber && (
+        <Banner message={t('customers.sameNumber', {name: sameNumber.name})} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import type {Id} from '@ustapad/core/domain/fields';
+import type {InstallmentRow} from '@ustapad/core/domain/installments';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Amount, Card, StatusPill, Text} from '@components/ui';
+import {tintClasses} from '@theme/tones';
+import {Details} from './Details';
+import {PayButton} from './PayButton';
+
+const TONES = {
+  pending: 'muted',
+  partial: 'owed',
+  paid: 'paid',
+  overdue: 'overdue',
+  covered: 'paid',
+} as const;
+
+interface InstallmentCardProps {
+  customerId: Id;
+  installment: InstallmentRow;
+}
+
+export function InstallmentCard({
+  customerId,
+  installment,
+}: InstallmentCardProps): ReactNode {
+  const {id, seq, dueDate, amount, paidAmount, owed, shownAs} = installment;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const tone = TONES[shownAs];
+  const name = `${t('installments.one')} ${seq}`;
+  const status = t(`terms.installmentStatus.${shownAs}`);
+  const isPartPaid = paidAmount > 0 && paidAmount < amount;
+  const details = [
+    format.day(dueDate),
+    isPartPaid &&
+      t('installments.paidAmount', {amount: format.money(paidAmount)}),
+  ];
+
+  return (
+    <Card flush className="flex-row items-center gap-2 px-gap py-2.5">
+      <View
+        accessible
+        aria-label={[name, format.money(amount), status, ...details]
+          .filter(Boolean)
+          .join(', ')}
+        className="flex-1 flex-row items-center gap-2.5">
+        <View
+          className={`h-8 w-8 items-center justify-center rounded-full ${tintClasses[tone]}`}>
+          <Text
+            variant="secondary"
+            tone={tone}
+            weight="bold"
+            maxFontSizeMultiplier={1.2}>
+            {seq}
+          </Text>
+        </View>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Amount value={amount} />
+            <StatusPill label={status} tone={tone} />
+          </View>
+          <Details parts={details} />
+        </View>
+      </View>
+      {owed > 0 && (
+        <PayButton what={name} target={{customerId, installmentId: id}} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import type {JobStanding} from '@ustapad/core/domain/jobStanding';
+import type {Job} from '@ustapad/core/domain/records';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {Amount, Card, StatusPill, Text} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {Details} from './Details';
+import {PayButton} from './PayButton';
+
+const TONES = {
+  paid: 'paid',
+  open: 'owed',
+  overdue: 'overdue',
+  inPlan: 'brand',
+} as const;
+
+interface JobCardProps {
+  job: Job;
+  standing: JobStanding;
+}
+
+export function JobCard({
+  job,
+  standing: {status, open},
+}: JobCardProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const target = {customerId: job.customerId, jobId: job.id};
+  const photos = job.photoKeys.length;
+
+  return (
+    <Card flush>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('JobEdit', target)}
+        className="flex-row gap-gap px-card py-gap active:bg-brand-tint">
+        <View className="flex-1 gap-0.5">
+          <Text weight="medium" numberOfLines={3}>
+            {job.description}
+          </Text>
+          <Details
+            parts={[
+              format.day(job.date),
+              photos > 0 && t('photos.count', {count: photos}),
+            ]}
+          />
+        </View>
+        <View className="items-end gap-0.5">
+          <Amount value={job.amount} />
+          {job.kind === 'refund' ? (
+            <StatusPill label={t('terms.jobKind.refund')} />
+          ) : (
+            <StatusPill
+              label={t(`terms.jobStatus.${status}`)}
+              tone={TONES[status]}
+            />
+          )}
+        </View>
+      </Pressable>
+      {open > 0 && (
+        <View className="flex-row items-center justify-between gap-gap border-t border-border py-0.5 pl-card pr-gap">
+          <Details
+            parts={[
+              t('jobs.left', {amount: format.money(open)}),
+              job.dueDate && t('jobs.due', {day: format.day(job.dueDate)}),
+            ]}
+          />
+          <PayButton what={job.description} target={target} />
+        </View>
+      )}
+    </Card>
+  );
+}

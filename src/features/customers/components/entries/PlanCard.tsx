@@ -1,0 +1,84 @@
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {PlanView} from '@ustapad/core/hooks/usePlan';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useAction} from '@/hooks/useAction';
+import {
+  Banner,
+  Button,
+  Card,
+  ProgressBar,
+  StatusPill,
+  Text,
+} from '@components/ui';
+
+const TONES = {
+  active: 'brand',
+  completed: 'paid',
+  covered: 'paid',
+  cancelled: 'muted',
+} as const;
+
+export function PlanCard({view}: {view: PlanView}): ReactNode {
+  const {plan, paid, unlinked, status, shownAs} = view;
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {run} = useAction();
+  const progress = t('installments.progress', {
+    paid: format.money(paid),
+    total: format.money(plan.total),
+  });
+
+  const cancel = (): void =>
+    void run(view.cancel, {
+      done: t('installments.cancelled'),
+      undo: reinstate => reinstate(),
+    });
+  const apply = (): void =>
+    void run(view.applyUnlinked, {
+      done: t('installments.applied'),
+      undo: unlink => unlink(),
+    });
+
+  return (
+    <>
+      <Card flush>
+        <View className="gap-2 p-card">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-gap">
+            <Text weight="semibold">
+              {t('installments.count', {count: plan.count})} ·{' '}
+              {t(`terms.frequency.${plan.frequency}`)}
+            </Text>
+            <StatusPill
+              label={t(`terms.planStatus.${shownAs}`)}
+              tone={TONES[shownAs]}
+            />
+          </View>
+          <ProgressBar
+            fraction={paid / plan.total}
+            label={progress}
+            tone="paid"
+          />
+          <Text variant="secondary">{progress}</Text>
+        </View>
+        {status === 'active' && (
+          <View className="border-t border-border">
+            <Button
+              variant="dangerText"
+              label={t('installments.cancel')}
+              onPress={cancel}
+            />
+          </View>
+        )}
+      </Card>
+      {unlinked > 0 && (
+        <Banner
+          message={t('installments.unlinked', {amount: format.money(unlinked)})}
+          action={{label: t('installments.apply'), onPress: apply}}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type {CustomerSort} from '@ustapad/core/domain/customerList';
+import {dayOf} from '@ustapad/core/domain/days';
+import type {Ledger} from '@ustapad/core/domain/ledger';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Icon, Text} from '@components/ui';
+import {useComingAppointment} from '../../hooks/useComingAppointment';
+import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
+import {LabelMark} from '../LabelMark';
+
+interface CustomerCaptionProps {
+  ledger: Ledger;
+  sort: CustomerSort;
+}
+
+/** Under the name: the labels or else the phone, and the date that the list is sorted by. */
+export function CustomerCaption({
+  ledger,
+  sort,
+}: CustomerCaptionProps): ReactNode {
+  const {customer, lastActivityAt} = ledger;
+  const format = useFormat();
+  const labels = useLabelsOf(customer);
+  const appointment = useComingAppointment(customer);
+
+  return (
+    <>
+      {labels && (
+        <Line
+          mark={<LabelMark group={labels.group} size={14} />}
+          text={labelNames(labels)}
+        />
+      )}
+      {!labels && <Line text={customer.phone} />}
+      {sort === 'nextAppointment' && (
+        <Line
+          mark={<Icon name="calendar-clock-outline" size={14} />}
+          text={appointment}
+        />
+      )}
+      {sort === 'lastActivity' && (
+        <Line
+          mark={<Icon name="history" size={14} />}
+          text={format.day(dayOf(lastActivityAt))}
+        />
+      )}
+    </>
+  );
+}
+
+function Line({
+  mark,
+  text,
+}: {
+  mark?: ReactNode;
+  text: string | null;
+}): ReactNode {
+  if (!text) return null;
+  return (
+    <View className="flex-row items-center gap-1">
+      {mark}
+      <Text variant="caption" numberOfLines={1} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import {dayOf} from '@ustapad/core/domain/days';
+import type {Customer} from '@ustapad/core/domain/records';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {nearDayName} from '@ustapad/core/i18n/dayText';
+import {useTranslation} from 'react-i18next';
+
+/** Such as "Tomorrow, 9:00 AM". Null when there is none, or its day has passed. */
+export function useComingAppointment({
+  nextAppointmentAt,
+}: Customer): string | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const today = useBook(book => book.today);
+  if (!nextAppointmentAt) return null;
+
+  const day = dayOf(nextAppointmentAt);
+  if (day < today) return null;
+  return `${nearDayName(day, today, t) ?? format.day(day)}, ${format.time(nextAppointmentAt)}`;
+}

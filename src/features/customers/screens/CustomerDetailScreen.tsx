@@ -1,0 +1,60 @@
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {CustomerGone} from '@components/customers';
+import {FirstDownloadGate} from '@components/sync';
+import {Avatar, IconButton, Screen, SegmentedTabs} from '@components/ui';
+import type {AppScreenProps} from '@navigation/routes';
+import {BalanceCard} from '../components/detail/BalanceCard';
+import {ContactCard} from '../components/detail/ContactCard';
+import {LesserActions} from '../components/detail/LesserActions';
+import {MainActions} from '../components/detail/MainActions';
+import {EntryList} from '../components/entries/EntryList';
+import {ENTRY_TABS, type EntryTab} from '../hooks/useEntryRows';
+
+export function CustomerDetailScreen({
+  navigation,
+  route,
+}: AppScreenProps<'CustomerDetail'>): ReactNode {
+  const {customerId} = route.params;
+  const {t} = useTranslation();
+  const ledger = useLedger(customerId);
+  const [tab, setTab] = useState<EntryTab>('jobs');
+  if (!ledger) return <CustomerGone />;
+
+  const {name} = ledger.customer;
+  const tabs = ENTRY_TABS.map(value => ({
+    value,
+    label: t(`customers.tabs.${value}`),
+  }));
+  return (
+    <Screen
+      title={name}
+      leading={<Avatar name={name} size={36} />}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          label={t('customers.edit')}
+          onPress={() => navigation.navigate('CustomerEdit', {customerId})}
+        />
+      }>
+      <FirstDownloadGate>
+        <EntryList
+          ledger={ledger}
+          tab={tab}
+          header={
+            <>
+              <BalanceCard ledger={ledger} />
+              <MainActions customerId={customerId} showTab={setTab} />
+              <LesserActions ledger={ledger} showTab={setTab} />
+              <ContactCard ledger={ledger} />
+              <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
+            </>
+          }
+        />
+      </FirstDownloadGate>
+    </Screen>
+  );
+}

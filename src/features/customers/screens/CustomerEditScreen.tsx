@@ -1,0 +1,72 @@
+import {useCustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {DeletedCustomerBanner} from '@components/customers';
+import {FormScreen, TextField} from '@components/form';
+import {useSnackbar} from '@components/ui';
+import type {AppScreenProps} from '@navigation/routes';
+import {AppointmentFields} from '../components/edit/AppointmentFields';
+import {DeleteCustomerButton} from '../components/edit/DeleteCustomerButton';
+import {LabelFields} from '../components/edit/LabelFields';
+import {OpeningBalanceFields} from '../components/edit/OpeningBalanceFields';
+import {PhoneField} from '../components/edit/PhoneField';
+
+export function CustomerEditScreen({
+  navigation,
+  route,
+}: AppScreenProps<'CustomerEdit'>): ReactNode {
+  const {t} = useTranslation();
+  const snackbar = useSnackbar();
+  const isNew = !route.params?.customerId;
+  const saving = useCustomerForm(route.params?.customerId);
+  const {customerId, sameNumber} = saving;
+  const {control} = saving.form;
+
+  function leave(): void {
+    const open = {
+      label: t('customers.open'),
+      onPress: () => navigation.navigate('CustomerDetail', {customerId}),
+    };
+    navigation.goBack();
+    snackbar.show(t('customers.saved'), isNew ? open : undefined);
+  }
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'customers.add' : 'customers.edit')}
+      actions={!isNew && <DeleteCustomerButton saving={saving} />}
+      saving={saving}
+      onSaved={leave}>
+      <DeletedCustomerBanner customerId={customerId} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('customers.field.name')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => saving.form.setFocus('phone')}
+      />
+      <PhoneField control={control} sameNumber={sameNumber} />
+      {isNew && <OpeningBalanceFields control={control} />}
+      <TextField
+        multiline
+        control={control}
+        name="address"
+        label={t('customers.field.address')}
+      />
+      <LabelFields control={control} />
+      <AppointmentFields control={control} />
+      <TextField
+        multiline
+        control={control}
+        name="notes"
+        label={t('customers.field.notes')}
+        hint={t('customers.field.notesHint')}
+      />
+    </FormScreen>
+  );
+}

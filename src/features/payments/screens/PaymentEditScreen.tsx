@@ -1,0 +1,86 @@
+import {hasReceipt} from '@ustapad/core/documents/receipt';
+import {PAYMENT_METHODS} from '@ustapad/core/domain/records';
+import {usePaymentForm} from '@ustapad/core/forms/usePaymentForm';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useShareReceipt} from '@/hooks/useShareReceipt';
+import {DeletedCustomerBanner} from '@components/customers';
+import {ChipSelect, DayField, FormScreen, TextField} from '@components/form';
+import {Banner, useSnackbar} from '@components/ui';
+import type {AppScreenProps} from '@navigation/routes';
+import {DeletePaymentButton} from '../components/DeletePaymentButton';
+import {LinkField} from '../components/LinkField';
+import {PaymentAmountField} from '../components/PaymentAmountField';
+
+export function PaymentEditScreen({
+  navigation,
+  route,
+}: AppScreenProps<'PaymentEdit'>): ReactNode {
+  const {customerId} = route.params;
+  const isNew = !route.params.paymentId;
+  const {t} = useTranslation();
+  const snackbar = useSnackbar();
+  const shareReceipt = useShareReceipt();
+  const customerName = useBook(
+    book => book.records.customers.get(customerId)?.name,
+  );
+  const saving = usePaymentForm(route.params);
+  const {kind, paymentId} = saving;
+  const {control} = saving.form;
+
+  function leave(): void {
+    const receipt = {
+      label: t('payments.createReceipt'),
+      onPress: () => shareReceipt(paymentId),
+    };
+    navigation.goBack();
+    snackbar.show(
+      t(`payments.saved.${kind}`),
+      hasReceipt({kind}) ? receipt : undefined,
+    );
+  }
+
+  return (
+    <FormScreen
+      title={t(
+        isNew ? `payments.newTitle.${kind}` : `payments.editTitle.${kind}`,
+      )}
+      subtitle={customerName}
+      actions={!isNew && <DeletePaymentButton saving={saving} />}
+      saving={saving}
+      onSaved={leave}>
+      <DeletedCustomerBanner customerId={customerId} />
+      {kind === 'write_off' && <Banner message={t('payments.writeOffHint')} />}
+      <PaymentAmountField
+        saving={saving}
+        customerId={customerId}
+        autoFocus={isNew}
+      />
+      {kind === 'payment' && (
+        <ChipSelect
+          control={control}
+          name="method"
+          label={t('payments.field.method')}
+          options={PAYMENT_METHODS.map(method => ({
+            value: method,
+            label: t(`terms.method.${method}`),
+          }))}
+        />
+      )}
+      <LinkField saving={saving} />
+      <DayField
+        control={control}
+        name="date"
+        label={t('payments.field.date')}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label={t('payments.field.note')}
+      />
+    </FormScreen>
+  );
+}
