@@ -44,10 +44,16 @@ it('puts back a receipt number given since the dump', async () => {
 
 it('keeps a receipt number when the dump is restored again as the phone starts to reread', async () => {
   let restoresLeft = 0;
+  let pushesToLose = 0;
   const {addPhone, store} = await startTeam();
   const phone = await addPhone({
-    fetch(url, init) {
-      if (url.includes('since=0') && restoresLeft-- > 0) store.restore(dump);
+    async fetch(url, init) {
+      if (url.includes('since=0') && restoresLeft-- > 0) {
+        store.restore(dump);
+        pushesToLose = 1;
+      }
+      if (init.method === 'POST' && pushesToLose-- > 0)
+        throw new TypeError('Network request failed');
       return fetch(url, init);
     },
   });
