@@ -16,3 +16,9 @@ export function listCountries(language: Language): Country[] {
   }));
   return sortByName(countries, language);
 }
+
+/** A code that is not on the list stands for itself. */
+export function countryName(code: string, language: Language): string {
+  const names: Record<string, Record<Language, string>> = countryNames;
+  return names[code]?.[language] ?? code;
+}

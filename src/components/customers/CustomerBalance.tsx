@@ -14,7 +14,11 @@ const TONES = {
 } as const;
 
 /** The right-hand side of a customer's row. */
-export function CustomerBalance({ledger}: {ledger: Ledger}): ReactNode {
+export function CustomerBalance({
+  ledger,
+}: {
+  ledger: Pick<Ledger, 'balance' | 'overdue'>;
+}): ReactNode {
   const {t} = useTranslation();
   const standing = standingOf(ledger);
   return (

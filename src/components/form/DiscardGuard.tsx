@@ -1,22 +1,15 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
 import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {ConfirmDialog} from '@components/ui';
+import {LeaveGuard} from '@components/ui';
 
 /** Asks before Back, or the iOS swipe, throws away what was entered. */
 export function DiscardGuard<Values extends FieldValues>({
   form,
 }: Pick<SavingForm<Values>, 'form'>): ReactNode {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const {isDirty} = useFormState({control: form.control});
 
   // A screen may reset its form and leave before the next render.
@@ -32,21 +25,14 @@ export function DiscardGuard<Values extends FieldValues>({
     [form],
   );
 
-  usePreventRemove(isDirty, ({data}) => {
-    if (isClean.current) navigation.dispatch(data.action);
-    else setHeldAction(data.action);
-  });
-
-  if (!heldAction) return null;
   return (
-    <ConfirmDialog
-      visible
+    <LeaveGuard
+      when={isDirty}
+      unless={() => isClean.current}
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.keep')}
-      onConfirm={() => navigation.dispatch(heldAction)}
-      onClose={() => setHeldAction(null)}
     />
   );
 }

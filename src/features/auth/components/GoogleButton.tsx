@@ -1,9 +1,10 @@
-import {AppError, codeOf} from '@ustapad/core/data/AppError';
+import {codeOf} from '@ustapad/core/data/AppError';
 import {useClient} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
+import {useGoogleToken} from '@/hooks/useGoogleToken';
 import {useServices} from '@/providers/ServicesProvider';
 import {Button} from '@components/ui';
 import {GoogleLinkSheet} from './GoogleLinkSheet';
@@ -12,15 +13,12 @@ export function GoogleButton(): ReactNode {
   const {t} = useTranslation();
   const {googleSignIn} = useServices();
   const client = useClient();
+  const requestToken = useGoogleToken();
   const action = useAction();
   const [tokenToLink, setTokenToLink] = useState<string | null>(null);
 
   async function signIn(): Promise<void> {
-    const idToken = await googleSignIn
-      .requestIdToken()
-      .catch((cause: unknown) => {
-        throw new AppError('invalid_google_token', cause);
-      });
+    const idToken = await requestToken();
     if (idToken === null) return;
     try {
       await client.signInWithGoogle({idToken});

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '@/providers/ServicesProvider';
+import {useAction} from './useAction';
+
+interface FilePicker {
+  pick: () => Promise<boolean>;
+  /** Also while the phone fetches the file from a cloud drive. */
+  isPicking: boolean;
+}
+
+export function useFilePicker(
+  maxBytes: number,
+  onPicked: (file: Uint8Array | 'tooLarge') => unknown,
+): FilePicker {
+  const {t} = useTranslation();
+  const {files} = useServices();
+  const {run, isRunning} = useAction();
+
+  async function pick(): Promise<void> {
+    const result = await files.pick(maxBytes);
+    if (result.status === 'picked') onPicked(result.bytes);
+    if (result.status === 'tooLarge') onPicked('tooLarge');
+  }
+
+  return {
+    pick: () => run(pick, {failed: t('backup.restore.unreadable')}),
+    isPicking: isRunning,
+  };
+}
