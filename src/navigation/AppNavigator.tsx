@@ -7,6 +7,15 @@ import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentP
 import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {PaymentEditScreen} from '@features/payments/screens/PaymentEditScreen';
+import {ChangePasswordScreen} from '@features/account/screens/ChangePasswordScreen';
+import {DeleteAccountScreen} from '@features/account/screens/DeleteAccountScreen';
+import {DevicesScreen} from '@features/account/screens/DevicesScreen';
+import {BackupScreen} from '@features/backup/screens/BackupScreen';
+import {RestoreScreen} from '@features/backup/screens/RestoreScreen';
+import {SpreadsheetImportScreen} from '@features/import/screens/SpreadsheetImportScreen';
+import {LabelsScreen} from '@features/labels/screens/LabelsScreen';
+import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
+import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
 import {containCrashes} from './containCrashes';
 import type {AppRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -29,6 +38,19 @@ export function AppNavigator(): ReactNode {
         options={{animation: 'fade', gestureEnabled: false}}
       />
       <Stack.Screen name="InstallmentPlan" component={InstallmentPlanScreen} />
+      <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
+      <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
+      <Stack.Screen
+        name="SpreadsheetImport"
+        // Metro's inline requires then load its large file readers on first use.
+        getComponent={() => SpreadsheetImportScreen}
+      />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '@components/ui';
 import {toneColors} from '@theme/tones';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
+import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
 import {containCrashes} from './containCrashes';
 import type {TabRoutes} from './routes';
 
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},
       })}>
       <Tab.Screen name="Customers" component={CustomersScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

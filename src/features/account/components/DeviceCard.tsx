@@ -1,0 +1,49 @@
+import type {Device} from '@ustapad/core/contract/auth';
+import {dayOf} from '@ustapad/core/domain/days';
+import {useSignOutDevice} from '@ustapad/core/hooks/useAccountQueries';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {ActionCard, Card, ListRow, StatusPill} from '@components/ui';
+
+export function DeviceCard({device}: {device: Device}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {run, isRunning} = useAction();
+  const {mutateAsync: signOut} = useSignOutDevice();
+  const name = device.name || t('account.devices.unnamed');
+
+  if (device.isCurrent)
+    return (
+      <Card flush>
+        <ListRow
+          icon="cellphone"
+          title={name}
+          trailing={
+            <StatusPill tone="paid" label={t('account.devices.current')} />
+          }
+        />
+      </Card>
+    );
+  return (
+    <ActionCard
+      icon="devices"
+      title={name}
+      subtitle={t('account.devices.lastSeen', {
+        when: format.dateTime(device.lastSeenAt),
+      })}
+      note={t('data.account.signedInOn', {
+        day: format.day(dayOf(device.signedInAt)),
+      })}
+      actionTone="overdue"
+      busy={isRunning}
+      action={{
+        label: t('account.devices.signOut'),
+        onPress: () =>
+          run(() => signOut(device.id), {done: t('account.devices.signedOut')}),
+      }}
+    />
+  );
+}

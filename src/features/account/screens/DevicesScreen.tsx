@@ -1,0 +1,33 @@
+import {useDevices} from '@ustapad/core/hooks/useAccountQueries';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {List, Screen, Text} from '@components/ui';
+import {DeviceCard} from '../components/DeviceCard';
+import {ServerReply} from '../components/ServerReply';
+
+export function DevicesScreen(): ReactNode {
+  const {t} = useTranslation();
+  const query = useDevices();
+  const title = t('account.devices.title');
+
+  return (
+    <ServerReply title={title} query={query}>
+      {devices => (
+        <Screen title={title} scroll={false}>
+          <List
+            data={[
+              ...devices.filter(device => device.isCurrent),
+              ...devices.filter(device => !device.isCurrent),
+            ]}
+            keyExtractor={device => device.id}
+            header={
+              <Text variant="secondary">{t('account.devices.about')}</Text>
+            }
+            renderItem={({item}) => <DeviceCard key={item.id} device={item} />}
+          />
+        </Screen>
+      )}
+    </ServerReply>
+  );
+}

@@ -1,0 +1,40 @@
+import type {PreviewRow} from '@ustapad/core/data/restore/describeRestore';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ListSection, StatusPill, Text} from '@components/ui';
+
+const OUTCOME_TONES = {
+  added: 'paid',
+  changed: 'owed',
+  deleted: 'overdue',
+  kept: 'muted',
+} as const;
+
+export function RestoreChanges({rows}: {rows: PreviewRow[]}): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <ListSection title={t('backup.restore.changes')}>
+      {rows.map(({collection, label, holds, outcomes}) => (
+        <View key={collection} accessible className="gap-1.5 px-card py-gap">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text weight="medium">{label}</Text>
+            <Text variant="secondary">{holds}</Text>
+          </View>
+          {outcomes.length > 0 && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {outcomes.map(({outcome, text}) => (
+                <StatusPill
+                  key={outcome}
+                  label={text}
+                  tone={OUTCOME_TONES[outcome]}
+                />
+              ))}
+            </View>
+          )}
+        </View>
+      ))}
+    </ListSection>
+  );
+}

@@ -1,0 +1,30 @@
+import type {ListedCustomer} from '@ustapad/core/documents/spreadsheet/rows/outcome';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {CustomerBalance} from '@components/customers';
+import {Card, Text} from '@components/ui';
+
+export function ListedCustomerCard({
+  customer,
+}: {
+  customer: ListedCustomer;
+}): ReactNode {
+  const {name, phone, address, group, tags, balance} = customer;
+  const details = [phone, address, group, ...tags].filter(Boolean).join(' · ');
+  return (
+    <Card className="flex-row items-center gap-gap">
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={2}>
+          {name}
+        </Text>
+        {details ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {details}
+          </Text>
+        ) : null}
+      </View>
+      <CustomerBalance ledger={{balance, overdue: 0}} />
+    </Card>
+  );
+}

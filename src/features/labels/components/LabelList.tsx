@@ -1,0 +1,76 @@
+import type {LabelCollection} from '@ustapad/core/data/actions/labels';
+import type {Id} from '@ustapad/core/domain/fields';
+import {useLabelCounts, useLabels} from '@ustapad/core/hooks/useLabels';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {
+  Card,
+  EmptyState,
+  Icon,
+  IconBadge,
+  List,
+  ListRow,
+  Text,
+} from '@components/ui';
+
+const ICONS = {
+  groups: 'account-multiple-outline',
+  tags: 'tag-outline',
+} as const;
+
+interface LabelListProps {
+  collection: LabelCollection;
+  onOpen: (labelId: Id) => void;
+}
+
+export function LabelList({collection, onOpen}: LabelListProps): ReactNode {
+  const {t} = useTranslation();
+  const labels = useLabels(collection);
+  const counts = useLabelCounts();
+  const about = t(`labels.${collection}.about`);
+
+  if (labels.length === 0)
+    return (
+      <EmptyState
+        icon={ICONS[collection]}
+        title={t(`labels.${collection}.empty`)}
+        message={about}
+      />
+    );
+  return (
+    <List
+      data={labels}
+      keyExtractor={label => label.id}
+      resetKey={collection}
+      header={<Text variant="secondary">{about}</Text>}
+      renderItem={({item: label}) => (
+        <Card flush>
+          <ListRow
+            leading={
+              'color' in label ? (
+                <GroupBadge color={label.color} />
+              ) : (
+                <IconBadge icon={ICONS.tags} />
+              )
+            }
+            title={label.name}
+            subtitle={t('customers.count', {count: counts.get(label.id) ?? 0})}
+            onPress={() => onOpen(label.id)}
+          />
+        </Card>
+      )}
+    />
+  );
+}
+
+function GroupBadge({color}: {color: string}): ReactNode {
+  return (
+    <View
+      className="h-9 w-9 items-center justify-center rounded-control"
+      style={{backgroundColor: color}}>
+      <Icon name={ICONS.groups} size={20} tone="white" />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import {deleteRecord, restoreRecord} from '@ustapad/core/data/actions/deletion';
+import type {LabelCollection} from '@ustapad/core/data/actions/labels';
+import type {Id} from '@ustapad/core/domain/fields';
+import {useLabelForm} from '@ustapad/core/forms/useLabelForm';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {SaveButton, TextField} from '@components/form';
+import {BottomSheet, Button} from '@components/ui';
+import {ColorField} from './ColorField';
+
+interface LabelSheetProps {
+  collection: LabelCollection;
+  /** Left out for a new one. */
+  labelId?: Id;
+  onClose: () => void;
+}
+
+/** Open for as long as it is mounted. */
+export function LabelSheet({
+  collection,
+  labelId,
+  onClose,
+}: LabelSheetProps): ReactNode {
+  const {t} = useTranslation();
+  const {book} = useAccount();
+  const {run} = useAction();
+  const saving = useLabelForm(collection, labelId);
+  const {control} = saving.form;
+
+  async function save(): Promise<void> {
+    if (await saving.submit()) onClose();
+  }
+
+  async function remove(id: Id): Promise<void> {
+    const isDeleted = await run(() => deleteRecord(book, collection, id), {
+      done: t(`labels.${collection}.deleted`),
+      undo: () => restoreRecord(book, collection, id),
+    });
+    if (isDeleted) onClose();
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t(`labels.${collection}.${labelId ? 'edit' : 'add'}`)}
+      onClose={onClose}
+      footer={
+        <>
+          <SaveButton saving={saving} onPress={save} />
+          {labelId ? (
+            <Button
+              variant="dangerText"
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              onPress={() => remove(labelId)}
+            />
+          ) : null}
+        </>
+      }>
+      <TextField
+        control={control}
+        name="name"
+        label={t('labels.name')}
+        autoFocus={!labelId}
+        returnKeyType="done"
+        onSubmitEditing={save}
+      />
+      {collection === 'groups' && <ColorField control={control} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,75 @@
+import {useBusinessForm} from '@ustapad/core/forms/useBusinessForm';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FormScreen, TextField} from '@components/form';
+import {Text, useSnackbar} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {CountryField} from './CountryField';
+
+export function BusinessForm(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const snackbar = useSnackbar();
+  const saving = useBusinessForm();
+  const {control} = saving.form;
+
+  function finish(): void {
+    snackbar.show(t('common.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('settings.business.title')}
+      saving={saving}
+      onSaved={finish}>
+      <Text variant="secondary">{t('settings.business.about')}</Text>
+      <TextField
+        control={control}
+        name="businessName"
+        label={t('settings.business.name')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="businessPhone"
+        label={t('settings.business.phone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <TextField
+        control={control}
+        name="businessAddress"
+        label={t('settings.business.address')}
+        autoCapitalize="words"
+        multiline
+      />
+      <TextField
+        control={control}
+        name="iban"
+        label={t('settings.business.iban')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="currency"
+        label={t('settings.business.currency')}
+        hint={t('settings.business.currencyHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      <CountryField control={control} />
+      <TextField
+        control={control}
+        name="paymentTermDays"
+        label={t('settings.business.paymentTerm')}
+        hint={t('settings.business.paymentTermHint')}
+        placeholder={t('common.none')}
+        inputMode="numeric"
+      />
+    </FormScreen>
+  );
+}

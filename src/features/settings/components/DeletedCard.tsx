@@ -1,0 +1,52 @@
+import {deleteRecord, restoreRecord} from '@ustapad/core/data/actions/deletion';
+import type {DeletedItem} from '@ustapad/core/domain/recentlyDeleted';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {describeChange} from '@ustapad/core/i18n/changeText';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {ActionCard} from '@components/ui';
+
+const ICONS = {
+  customers: 'account-outline',
+  jobs: 'wrench-outline',
+  payments: 'cash',
+  templates: 'message-text-outline',
+  groups: 'account-multiple-outline',
+  tags: 'tag-outline',
+} as const;
+
+export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {book} = useAccount();
+  const records = useBook(shown => shown.records);
+  const {run} = useAction();
+  const {collection, record, customer, deletedAt} = item;
+  const {title: kind, detail} = describeChange(item, {records}, t, format);
+  const facts = [
+    kind,
+    'amount' in record && format.money(record.amount),
+    'description' in record && record.kind === 'work' && record.description,
+  ];
+
+  function bringBack(): void {
+    void run(() => restoreRecord(book, collection, record.id), {
+      done: t('data.deleted.broughtBack'),
+      undo: () => deleteRecord(book, collection, record.id),
+    });
+  }
+
+  return (
+    <ActionCard
+      icon={ICONS[collection]}
+      title={customer?.name ?? detail}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      note={t('data.deleted.at', {when: format.dateTime(deletedAt)})}
+      action={{label: t('data.deleted.bringBack'), onPress: bringBack}}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SyncIndicator} from '@components/sync';
+import {Screen} from '@components/ui';
+import {AccountSection} from '../components/AccountSection';
+import {BusinessCard} from '../components/BusinessCard';
+import {DataSection} from '../components/DataSection';
+import {GeneralSection} from '../components/GeneralSection';
+
+export function SettingsScreen(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('common.tabs.settings')} actions={<SyncIndicator />}>
+      <BusinessCard />
+      <GeneralSection />
+      <DataSection />
+      <AccountSection />
+    </Screen>
+  );
+}
