@@ -1,7 +1,7 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-import {chromium, type Browser} from 'playwright-core';
+import {chromium, type Browser, type LaunchOptions} from 'playwright-core';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -28,10 +28,14 @@ function findChromium(): string {
   return program;
 }
 
-/** Starts the machine's own Chromium, headless, with an empty profile. */
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({
+export function chromiumOptions(): LaunchOptions {
+  return {
     executablePath: findChromium(),
     args: ['--disable-gpu', ...STAY_OFF_THE_NETWORK],
-  });
+  };
+}
+
+/** Starts the machine's own Chromium, headless, with an empty profile. */
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch(chromiumOptions());
 }

@@ -1,11 +1,10 @@
-import {MAX_PUSH_CHANGES, type PushReply} from '@ustapad/core/contract/sync';
 import type {SessionReply} from '@ustapad/core/contract/auth';
 import {ERROR_STATUS} from '@ustapad/core/contract/errors';
-import {slicesOf} from '@ustapad/core/data/scheduling';
 import {dayOf} from '@ustapad/core/domain/days';
 
 import {TEST_LOGINS, type TestLogin} from '../sample/logins';
 import {callApi, HttpDevice} from '../server/httpDevice';
+import {pushBook} from '../server/pushBook';
 
 async function seed(
   url: string,
@@ -18,14 +17,7 @@ async function seed(
   if (registered.status === ERROR_STATUS.email_taken) return;
 
   const device = new HttpDevice(url, registered.body);
-  for (const changes of slicesOf(book(dayOf(Date.now())), MAX_PUSH_CHANGES)) {
-    const {status, body} = await device.call<PushReply>('POST /sync', {
-      changes,
-    });
-    if (status !== 200 || body.refused.length > 0) {
-      throw new Error(`Seeding ${email} failed: ${JSON.stringify(body)}`);
-    }
-  }
+  await pushBook(device, book(dayOf(Date.now())));
   await device.call('POST /auth/logout', {
     refreshToken: device.session.refreshToken,
   });
