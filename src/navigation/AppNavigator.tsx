@@ -1,9 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactNode} from 'react';
 
+import {ContactImportScreen} from '@features/contacts/screens/ContactImportScreen';
 import {CustomerDetailScreen} from '@features/customers/screens/CustomerDetailScreen';
 import {CustomerEditScreen} from '@features/customers/screens/CustomerEditScreen';
 import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentPlanScreen';
+import {JobDraftOpener} from '@features/jobs/components/JobDraftOpener';
 import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {PaymentEditScreen} from '@features/payments/screens/PaymentEditScreen';
@@ -14,6 +16,7 @@ import {BackupScreen} from '@features/backup/screens/BackupScreen';
 import {RestoreScreen} from '@features/backup/screens/RestoreScreen';
 import {SpreadsheetImportScreen} from '@features/import/screens/SpreadsheetImportScreen';
 import {LabelsScreen} from '@features/labels/screens/LabelsScreen';
+import {ReminderOpener} from '@features/reminders/components/ReminderOpener';
 import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
 import {containCrashes} from './containCrashes';
@@ -24,33 +27,48 @@ const Stack = createNativeStackNavigator<AppRoutes>();
 
 export function AppNavigator(): ReactNode {
   return (
-    <Stack.Navigator
-      screenLayout={containCrashes}
-      screenOptions={{headerShown: false}}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
-      <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
-      <Stack.Screen name="PaymentEdit" component={PaymentEditScreen} />
-      <Stack.Screen name="JobEdit" component={JobEditScreen} />
-      <Stack.Screen
-        name="PhotoViewer"
-        component={PhotoViewerScreen}
-        options={{animation: 'fade', gestureEnabled: false}}
-      />
-      <Stack.Screen name="InstallmentPlan" component={InstallmentPlanScreen} />
-      <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
-      <Stack.Screen name="Labels" component={LabelsScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Restore" component={RestoreScreen} />
-      <Stack.Screen
-        name="SpreadsheetImport"
-        // Metro's inline requires then load its large file readers on first use.
-        getComponent={() => SpreadsheetImportScreen}
-      />
-      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="Devices" component={DevicesScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator
+        screenLayout={containCrashes}
+        screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
+        <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
+        <Stack.Screen name="PaymentEdit" component={PaymentEditScreen} />
+        <Stack.Screen name="JobEdit" component={JobEditScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{animation: 'fade', gestureEnabled: false}}
+        />
+        <Stack.Screen
+          name="InstallmentPlan"
+          component={InstallmentPlanScreen}
+        />
+        <Stack.Screen
+          name="BusinessDetails"
+          component={BusinessDetailsScreen}
+        />
+        <Stack.Screen name="Labels" component={LabelsScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen
+          name="SpreadsheetImport"
+          // Metro's inline requires then load its large file readers on first use.
+          getComponent={() => SpreadsheetImportScreen}
+        />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          component={RecentlyDeletedScreen}
+        />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="ContactImport" component={ContactImportScreen} />
+      </Stack.Navigator>
+      {/* After the navigator, which must be ready before they can open a screen. */}
+      <ReminderOpener />
+      <JobDraftOpener />
+    </>
   );
 }

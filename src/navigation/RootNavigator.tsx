@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {OverlayHost} from '@components/ui';
 import {StartingScreen} from '@features/auth/screens/StartingScreen';
 import {UnreadableScreen} from '@features/auth/screens/UnreadableScreen';
+import {useReminders} from '@features/reminders/hooks/useReminders';
 import {navigationTheme} from '@theme/navigationTheme';
 import {AppNavigator} from './AppNavigator';
 import {AuthNavigator} from './AuthNavigator';
@@ -12,6 +13,7 @@ import {AuthNavigator} from './AuthNavigator';
 /** The session decides which screens exist, so nothing navigates on sign-in or sign-out. */
 export function RootNavigator(): ReactNode {
   const session = useSession();
+  useReminders();
   if (session.status === 'starting') return <StartingScreen />;
   if (session.status === 'unreadable') return <UnreadableScreen />;
 

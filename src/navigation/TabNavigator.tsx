@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@components/ui';
 import {toneColors} from '@theme/tones';
+import {CalendarScreen} from '@features/calendar/screens/CalendarScreen';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
 import {containCrashes} from './containCrashes';
@@ -45,6 +46,7 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},
       })}>
       <Tab.Screen name="Customers" component={CustomersScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

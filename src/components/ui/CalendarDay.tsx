@@ -5,13 +5,8 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
+import {CalendarDot, type DayDot} from './CalendarDot';
 import {Text} from './Text';
-
-export interface DayDot {
-  color: string;
-  /** What the dot means, for screen readers. */
-  label: string;
-}
 
 interface CalendarDayProps {
   day: Day;
@@ -56,11 +51,7 @@ export function CalendarDay({
       </View>
       <View className="mt-px flex-row gap-0.5">
         {dots.map(dot => (
-          <View
-            key={dot.label}
-            className="h-1.5 w-1.5 rounded-full"
-            style={{backgroundColor: dot.color}}
-          />
+          <CalendarDot key={dot.label} {...dot} />
         ))}
       </View>
     </Pressable>

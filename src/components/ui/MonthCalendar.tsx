@@ -5,7 +5,8 @@ import {createContext, use, useLayoutEffect, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Calendar, LocaleConfig, type DateData} from 'react-native-calendars';
 
-import {CalendarDay, type DayDot} from './CalendarDay';
+import {CalendarDay} from './CalendarDay';
+import type {DayDot} from './CalendarDot';
 import {CalendarHeader, type CalendarHeaderProps} from './CalendarHeader';
 
 export interface MonthCalendarProps extends CalendarHeaderProps {

@@ -7,7 +7,7 @@ export {Avatar} from './Avatar';
 export {Banner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';
-export type {DayDot} from './CalendarDay';
+export {CalendarDot, type DayDot} from './CalendarDot';
 export {Card} from './Card';
 export {ChoiceRow} from './ChoiceRow';
 export {ConfirmDialog} from './ConfirmDialog';

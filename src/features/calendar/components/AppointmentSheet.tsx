@@ -1,0 +1,79 @@
+import {dayOf} from '@ustapad/core/domain/days';
+import type {Day, Id} from '@ustapad/core/domain/fields';
+import {useAppointmentForm} from '@ustapad/core/forms/useAppointmentForm';
+import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {DayField, SaveButton, TimeField} from '@components/form';
+import {Avatar, Banner, BottomSheet, Text, useSnackbar} from '@components/ui';
+
+interface AppointmentSheetProps {
+  day: Day;
+  customerId: Id;
+  onClose: () => void;
+}
+
+export function AppointmentSheet({
+  day,
+  customerId,
+  onClose,
+}: AppointmentSheetProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const snackbar = useSnackbar();
+  const today = useBook(book => book.today);
+  // As they were when the sheet opened, so that saving does not raise the warning.
+  const [customer] = useState(useLedger(customerId)?.customer);
+  const saving = useAppointmentForm(day, customerId);
+  const {control} = saving.form;
+
+  async function save(): Promise<void> {
+    if (!(await saving.submit())) return;
+    onClose();
+    snackbar.show(t('calendar.appointmentSaved'));
+  }
+
+  if (!customer) return null;
+  const current = customer.nextAppointmentAt;
+  return (
+    <BottomSheet
+      visible
+      title={t('calendar.setAppointment')}
+      onClose={onClose}
+      footer={<SaveButton saving={saving} onPress={save} />}>
+      <View className="flex-row items-center gap-gap">
+        <Avatar name={customer.name} />
+        <Text weight="semibold" numberOfLines={2} className="flex-1">
+          {customer.name}
+        </Text>
+      </View>
+      <View className="flex-row gap-2">
+        <View className="flex-1">
+          <DayField
+            control={control}
+            name="day"
+            label={t('calendar.field.day')}
+          />
+        </View>
+        <View className="flex-1">
+          <TimeField
+            control={control}
+            name="time"
+            label={t('calendar.field.time')}
+          />
+        </View>
+      </View>
+      {current !== null && dayOf(current) >= today && (
+        <Banner
+          kind="warning"
+          message={t('calendar.replacesAppointment', {
+            when: format.dateTime(current),
+          })}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
+import type {Id} from '@ustapad/core/domain/fields';
+import {useCustomerList} from '@ustapad/core/hooks/useCustomerList';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SearchableOptionSheet} from '@components/filters';
+
+interface CustomerSheetProps {
+  onChoose: (customerId: Id) => void;
+  onClose: () => void;
+}
+
+export function CustomerSheet({
+  onChoose,
+  onClose,
+}: CustomerSheetProps): ReactNode {
+  const {t} = useTranslation();
+  const customers = useCustomerList(DEFAULT_QUERY);
+  const options = useMemo(
+    () =>
+      customers.map(({id, name, phone}) => ({
+        value: id,
+        label: name,
+        description: phone ?? undefined,
+      })),
+    [customers],
+  );
+
+  return (
+    <SearchableOptionSheet
+      title={t('customers.choose')}
+      options={options}
+      value=""
+      onChange={onChoose}
+      onClose={onClose}
+    />
+  );
+}

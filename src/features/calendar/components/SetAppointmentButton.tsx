@@ -1,0 +1,47 @@
+import type {Day, Id} from '@ustapad/core/domain/fields';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useToggle} from '@/hooks/useToggle';
+import {ActionPill, useSnackbar} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {AppointmentSheet} from './AppointmentSheet';
+import {CustomerSheet} from './CustomerSheet';
+
+/** Asks for the customer, and then for the time. */
+export function SetAppointmentButton({day}: {day: Day}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const snackbar = useSnackbar();
+  const hasCustomers = useBook(book => book.customers.length > 0);
+  const customerSheet = useToggle();
+  const [customerId, setCustomerId] = useState<Id | null>(null);
+
+  function suggestAddingCustomer(): void {
+    snackbar.show(t('calendar.needsCustomer'), {
+      label: t('common.add'),
+      onPress: () => navigation.navigate('CustomerEdit'),
+    });
+  }
+
+  return (
+    <>
+      <ActionPill
+        icon="plus"
+        label={t('calendar.setAppointment')}
+        onPress={hasCustomers ? customerSheet.open : suggestAddingCustomer}
+      />
+      {customerSheet.isOpen && (
+        <CustomerSheet onChoose={setCustomerId} onClose={customerSheet.close} />
+      )}
+      {customerId !== null && (
+        <AppointmentSheet
+          day={day}
+          customerId={customerId}
+          onClose={() => setCustomerId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import type {Book} from '@ustapad/core/domain/book';
+import type {CalendarItem} from '@ustapad/core/domain/calendar';
+import {paymentPurpose} from '@ustapad/core/i18n/entryText';
+import type {Translate} from '@ustapad/core/i18n/i18n';
+
+/** "Installment 2 of 6", "Job due · Boiler service" or "Appointment · 4 Mill Lane". */
+export function describeItem(
+  {id, kind, customer}: CalendarItem,
+  book: Book,
+  t: Translate,
+): string {
+  const label = t(`calendar.kind.${kind}`);
+  if (kind === 'installment')
+    return paymentPurpose({jobId: null, installmentId: id}, book, t) ?? label;
+
+  const detail =
+    kind === 'job' ? book.records.jobs.get(id)?.description : customer.address;
+  return detail ? `${label} · ${detail}` : label;
+}

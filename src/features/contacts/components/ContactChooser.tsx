@@ -1,0 +1,54 @@
+import type {DeviceContact} from '@ustapad/core/domain/contacts';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {SearchBar} from '@components/filters';
+import {Button, Screen, Text} from '@components/ui';
+import {useContactChoice} from '../hooks/useContactChoice';
+import {ContactList} from './ContactList';
+import {ImportButton} from './ImportButton';
+
+export function ContactChooser({
+  contacts,
+}: {
+  contacts: DeviceContact[];
+}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const choice = useContactChoice(contacts);
+  const {choosable} = choice;
+  const count = choice.shown.length;
+  const areAllChosen = choosable.every(choice.isChosen);
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('contacts.title')}
+      footer={<ImportButton chosen={choice.chosen} />}>
+      <View className="px-page pt-1">
+        <SearchBar
+          placeholder={t('contacts.search')}
+          value={choice.search}
+          onChange={choice.setSearch}
+        />
+      </View>
+      <View className="min-h-touch flex-row items-center pl-page pr-2">
+        <Text variant="secondary" className="flex-1">
+          {t('contacts.count', {count, number: format.count(count)})}
+        </Text>
+        {choosable.length > 0 && (
+          <Button
+            variant="text"
+            label={t(
+              areAllChosen ? 'contacts.deselectAll' : 'common.selectAll',
+            )}
+            onPress={() => choice.setChosen(choosable, !areAllChosen)}
+          />
+        )}
+      </View>
+      <ContactList choice={choice} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type {DeviceContact} from '@ustapad/core/domain/contacts';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button, ProgressBar} from '@components/ui';
+import {useContactImport} from '../hooks/useContactImport';
+
+export function ImportButton({chosen}: {chosen: DeviceContact[]}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {start, progress} = useContactImport();
+  const count = chosen.length;
+  const label =
+    count === 0
+      ? t('contacts.choose')
+      : t('contacts.add', {count, number: format.count(count)});
+  const isAdding = progress !== null;
+
+  return (
+    <>
+      {isAdding && (
+        <ProgressBar fraction={progress} label={t('contacts.adding')} />
+      )}
+      <Button
+        label={isAdding ? t('contacts.adding') : label}
+        busy={isAdding}
+        disabled={count === 0 && !isAdding}
+        onPress={() => start(chosen)}
+      />
+    </>
+  );
+}

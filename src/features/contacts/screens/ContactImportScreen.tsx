@@ -1,0 +1,34 @@
+import {useQuery} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '@/providers/ServicesProvider';
+import {ErrorState, LoadingState, Screen} from '@components/ui';
+import {ContactChooser} from '../components/ContactChooser';
+import {NoContacts} from '../components/NoContacts';
+
+export function ContactImportScreen(): ReactNode {
+  const {t} = useTranslation();
+  const {contacts} = useServices();
+  const {data, status, refetch} = useQuery({
+    queryKey: ['contacts'],
+    queryFn: () => contacts.list(),
+  });
+
+  if (data?.status === 'granted' && data.contacts.length > 0)
+    return <ContactChooser contacts={data.contacts} />;
+  return (
+    <Screen title={t('contacts.title')}>
+      {status === 'pending' && <LoadingState message={t('contacts.reading')} />}
+      {status === 'error' && (
+        <ErrorState message={t('contacts.unreadable')} onRetry={refetch} />
+      )}
+      {status === 'success' && (
+        <NoContacts
+          reason={data.status === 'denied' ? 'denied' : 'empty'}
+          onBackFromSettings={refetch}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type {Unsubscribe} from '@ustapad/core/data/platform';
+import {createTurns} from '@ustapad/core/data/scheduling';
+import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
+import {planReminders} from '@ustapad/core/domain/reminders';
+import {translatorFor} from '@ustapad/core/i18n/i18n';
+
+import type {DeviceServices} from '@services/deviceServices';
+import {wordReminder} from './wordReminder';
+
+/** Lets a save redraw its screen first, and gathers a burst of changes into one. */
+const DELAY_MS = 1000;
+
+/** Keeps the phone's waiting notifications in step with the book. */
+export class ReminderScheduler {
+  private readonly inTurn = createTurns();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private isRunning = true;
+  private isInFront = true;
+  /** What the phone was last given, as JSON. Most saves leave it as it is. */
+  private scheduled: string | null = null;
+
+  constructor(
+    private readonly account: OpenAccount,
+    private readonly services: DeviceServices,
+    private readonly onPermissionAnswered: () => void,
+  ) {}
+
+  start(): Unsubscribe {
+    const {book, sync} = this.account;
+    const subscriptions = [
+      book.state.subscribe(() => this.updateSoon()),
+      sync.state.subscribe((now, before) => {
+        if (now.firstDownload !== before.firstDownload) this.updateSoon();
+      }),
+      this.services.platform.watchForeground(isInFront => {
+        this.isInFront = isInFront;
+        // The permissions may have changed while the app was away.
+        if (isInFront) this.scheduled = null;
+        this.updateSoon();
+      }),
+    ];
+    this.updateSoon();
+
+    return () => {
+      this.isRunning = false;
+      clearTimeout(this.timer);
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
+  }
+
+  /** Timers stand still in the background, so nothing waits there. */
+  private updateSoon(): void {
+    if (this.isInFront)
+      this.timer ??= setTimeout(() => this.updateNow(), DELAY_MS);
+    else this.updateNow();
+  }
+
+  private updateNow(): void {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    this.inTurn(() => this.update()).catch(() => {
+      // The next change, or leaving the app, tries again.
+      this.scheduled = null;
+    });
+  }
+
+  private async update(): Promise<void> {
+    // Half a book would remind of debts that have been paid.
+    if (this.account.sync.state.getState().firstDownload !== null) return;
+    const book = this.account.book.state.getState();
+    const wanted = planReminders(book, this.services.platform.now()).map(
+      reminder => wordReminder(reminder, book.settings),
+    );
+    const json = JSON.stringify(wanted);
+    if (json === this.scheduled) return;
+    this.scheduled = json;
+
+    if (wanted.length > 0 && this.isInFront) await this.askPermissionOnce();
+    if (!this.isRunning) return;
+    const t = translatorFor(book.settings.language);
+    await this.services.notifications.replaceAll(
+      wanted,
+      t('reminders.channel'),
+    );
+  }
+
+  private async askPermissionOnce(): Promise<void> {
+    const {notifications} = this.services;
+    if ((await notifications.permission()) !== 'notAsked') return;
+    await notifications.requestPermission();
+    this.onPermissionAnswered();
+  }
+}
