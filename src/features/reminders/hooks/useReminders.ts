@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 
 import {NOTIFICATION_ACCESS_KEY} from '@/hooks/useNotificationAccess';
 import {useServices} from '@/providers/ServicesProvider';
+import {ReminderScheduler} from '../ReminderScheduler';
 
 /** Reminders follow the session: scheduled while signed in, and cancelled when signed out. */
 export function useReminders(): void {
