@@ -1,12 +1,10 @@
 import type {Unsubscribe} from '@ustapad/core/data/platform';
-import type {Day, Id} from '@ustapad/core/domain/fields';
-
-/** The phone holds no more than this many waiting notifications. */
-export const MAX_SCHEDULED = 50;
+import {
+  MAX_REMINDERS,
+  type ReminderTarget,
+} from '@ustapad/core/domain/reminders';
 
 export type NotificationPermission = 'notAsked' | 'granted' | 'denied';
-
-export type NotificationTarget = {customerId: Id} | {day: Day};
 
 export interface ScheduledNotification {
   /** The same reminder has the same id each time. */
@@ -15,7 +13,7 @@ export interface ScheduledNotification {
   at: number;
   title: string;
   body: string;
-  target: NotificationTarget;
+  target: ReminderTarget;
 }
 
 export interface Notifications {
@@ -25,7 +23,7 @@ export interface Notifications {
   canBeExact(): Promise<boolean>;
   openExactAlarmSettings(): Promise<void>;
   /**
-   * Makes the soonest `MAX_SCHEDULED` future ones the only ones waiting.
+   * Makes the soonest `MAX_REMINDERS` future ones the only ones waiting.
    * Android's settings list them under `channelName`.
    */
   replaceAll(
@@ -35,7 +33,7 @@ export interface Notifications {
   /** Removes those that are waiting and those already shown. */
   cancelAll(): Promise<void>;
   /** A tap that came before there was a listener goes to the next one. */
-  watchTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
+  watchTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
 }
 
 /** Those that the phone can take, soonest first. */
@@ -46,5 +44,5 @@ export function schedulable(
   return notifications
     .filter(notification => notification.at > now)
     .sort((a, b) => a.at - b.at)
-    .slice(0, MAX_SCHEDULED);
+    .slice(0, MAX_REMINDERS);
 }

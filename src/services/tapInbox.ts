@@ -1,16 +1,18 @@
-import type {Notifications, NotificationTarget} from './notifications';
+import type {ReminderTarget} from '@ustapad/core/domain/reminders';
+
+import type {Notifications} from './notifications';
 
 export interface TapInbox {
-  deliver(target: NotificationTarget): void;
+  deliver(target: ReminderTarget): void;
   watch: Notifications['watchTaps'];
 }
 
 /** A tap can start the app, so the latest one waits here for a listener. */
 export function createTapInbox(): TapInbox {
-  const listeners = new Set<(target: NotificationTarget) => void>();
-  let waiting: NotificationTarget | null = null;
+  const listeners = new Set<(target: ReminderTarget) => void>();
+  let waiting: ReminderTarget | null = null;
 
-  function deliver(target: NotificationTarget): void {
+  function deliver(target: ReminderTarget): void {
     waiting = listeners.size === 0 ? target : null;
     listeners.forEach(listener => listener(target));
   }

@@ -1,5 +1,5 @@
 import type {Links} from '@services/links';
-import {linksThrough, type UrlOpener} from '@services/linksThrough';
+import {telLink} from '@ustapad/core/domain/telLink';
 
 export interface StandInLinks extends Links {
   hasWhatsApp: boolean;
@@ -9,22 +9,21 @@ export interface StandInLinks extends Links {
 }
 
 export function createStandInLinks(): StandInLinks {
-  const opener: UrlOpener = {
-    async openURL(url) {
+  const standIn: StandInLinks = {
+    hasWhatsApp: true,
+    opened: [],
+    timesSettingsOpened: 0,
+    call: phone => standIn.open(telLink(phone)),
+    async open(url) {
       if (url.startsWith('whatsapp:') && !standIn.hasWhatsApp) {
-        throw new Error(`No app opens ${url}`);
+        return 'notInstalled';
       }
       standIn.opened.push(url);
+      return 'opened';
     },
     async openSettings() {
       standIn.timesSettingsOpened += 1;
     },
-  };
-  const standIn: StandInLinks = {
-    ...linksThrough(opener, '?'),
-    hasWhatsApp: true,
-    opened: [],
-    timesSettingsOpened: 0,
   };
   return standIn;
 }

@@ -2,10 +2,10 @@ import {
   schedulable,
   type NotificationPermission,
   type Notifications,
-  type NotificationTarget,
   type ScheduledNotification,
 } from '@services/notifications';
 import {createTapInbox} from '@services/tapInbox';
+import type {ReminderTarget} from '@ustapad/core/domain/reminders';
 
 export interface StandInNotifications extends Notifications {
   status: NotificationPermission;
@@ -14,7 +14,7 @@ export interface StandInNotifications extends Notifications {
   /** `openExactAlarmSettings` turns this on. */
   isExact: boolean;
   scheduled: ScheduledNotification[];
-  tap(target: NotificationTarget): void;
+  tap(target: ReminderTarget): void;
 }
 
 export function createStandInNotifications(

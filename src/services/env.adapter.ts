@@ -1,0 +1,1 @@
+export {default as envValues} from 'react-native-config';

@@ -1,0 +1,28 @@
+import {createTurns} from '@ustapad/core/data/scheduling';
+import RNFS from 'react-native-fs';
+import {generatePDF} from 'react-native-html-to-pdf';
+
+import type {Outbox} from './outbox';
+import type {Pdf} from './pdf';
+import {withTimeout} from './withTimeout';
+
+/** In points. Unless told otherwise, iOS prints on beige with its own margin. */
+const WHITE_A4 = {width: 595, height: 842, padding: 0, bgColor: '#FFFFFF'};
+/** iOS never answers if its web view fails. */
+const PRINT_TIMEOUT_MS = 60_000;
+
+export function createPdf(outbox: Outbox): Pdf {
+  // The library has one web view: a second page would take the first's place.
+  const inTurn = createTurns();
+
+  return {
+    async share({name, html}) {
+      const {filePath} = await inTurn(() =>
+        withTimeout(generatePDF({html, ...WHITE_A4}), PRINT_TIMEOUT_MS),
+      );
+      const path = await outbox.pathFor(name);
+      await RNFS.moveFile(filePath, path);
+      await outbox.share(path, 'application/pdf');
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import NetInfo from '@react-native-community/netinfo';
+import type {DeviceLocale, Platform} from '@ustapad/core/data/platform';
+import {LANGUAGES} from '@ustapad/core/domain/records';
+import {AppState, Platform as System} from 'react-native';
+import {findBestLanguageTag, getCountry} from 'react-native-localize';
+import uuid from 'react-native-uuid';
+
+type Device = Omit<
+  Platform,
+  'apiUrl' | 'storage' | 'vault' | 'refreshTokenIn' | 'photoFiles'
+>;
+
+export function describeDevice(): Device {
+  // Left to itself, NetInfo keeps calling a Google address on iOS.
+  NetInfo.configure({reachabilityShouldRun: () => false});
+
+  return {
+    deviceName: deviceName(),
+    locale: deviceLocale(),
+    // Not for secrets: this draws on Math.random. Hermes seeds that with 64
+    // bits from the system at each start, which keeps two phones' ids apart.
+    newId: () => uuid.v4(),
+    now: () => Date.now(),
+    fetch: (url, init) => fetch(url, init),
+
+    watchOnline: listener =>
+      NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+
+    watchForeground(listener) {
+      // iOS is "inactive" under a system dialog, with the app still showing.
+      const subscription = AppState.addEventListener('change', state => {
+        if (state !== 'inactive') listener(state === 'active');
+      });
+      if (AppState.currentState === 'background') listener(false);
+      return () => subscription.remove();
+    },
+  };
+}
+
+function deviceName(): string {
+  if (System.OS === 'android') {
+    return `${System.constants.Manufacturer} ${System.constants.Model}`;
+  }
+  return System.OS === 'ios' && System.isPad ? 'iPad' : 'iPhone';
+}
+
+function deviceLocale(): DeviceLocale {
+  return {
+    language: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
+    country: getCountry(),
+  };
+}
