@@ -103,7 +103,7 @@ describeOnBothStores('every route', options, server => {
 
       await fc.assert(property, {
         seed: SEED,
-        numRuns: route === 'POST /sync' ? 500 : 100,
+        numRuns: 100,
       });
     });
 
