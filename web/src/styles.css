@@ -4,13 +4,10 @@
 
 @layer base {
   html {
-    scrollbar-gutter: stable;
+    overflow-y: scroll;
     /* Keeps a focused row clear of the table's sticky head. */
     scroll-padding-block: 64px;
     @apply bg-page;
-  }
-  html:has(dialog[open]) {
-    overflow: hidden;
   }
   body {
     overflow-wrap: break-word;

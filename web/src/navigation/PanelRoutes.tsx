@@ -1,7 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
-import {ActivityPage} from '../features/activity/ActivityPage';
 import type {SignInState} from '../features/auth/AuthRoutes';
 import {CustomerPage} from '../features/customers/detail/CustomerPage';
 import {CustomersPage} from '../features/customers/list/CustomersPage';
@@ -10,11 +9,16 @@ import {JobsPage} from '../features/jobs/JobsPage';
 import {JobsTab} from '../features/jobs/JobsTab';
 import {PaymentsPage} from '../features/payments/PaymentsPage';
 import {PaymentsTab} from '../features/payments/PaymentsTab';
-import {UpcomingPage} from '../features/upcoming/UpcomingPage';
 import {PanelLayout} from '../layout/PanelLayout';
 import {DialogHost} from './DialogHost';
 import {lazyPart} from './lazyPart';
 
+const UpcomingPage = lazyPart(
+  async () => (await import('../features/upcoming/UpcomingPage')).UpcomingPage,
+);
+const ActivityPage = lazyPart(
+  async () => (await import('../features/activity/ActivityPage')).ActivityPage,
+);
 const ReportsPage = lazyPart(
   async () => (await import('../features/reports/ReportsPage')).ReportsPage,
 );

@@ -100,7 +100,7 @@ export function Dialog({
 
 export function DialogBody({children}: {children: ReactNode}): ReactNode {
   return (
-    <div className="relative space-y-4 overflow-y-auto px-page pb-page pt-1 sm:px-6">
+    <div className="relative space-y-4 overflow-y-auto overscroll-contain px-page pb-page pt-1 sm:px-6">
       {children}
     </div>
   );

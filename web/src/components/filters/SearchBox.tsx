@@ -16,7 +16,7 @@ export function SearchBox({
   ...input
 }: SearchBoxProps): ReactNode {
   return (
-    <div className="relative flex grow basis-64 items-center">
+    <div className="relative flex grow basis-64 items-center md:basis-48">
       <Search
         size={17}
         className="pointer-events-none absolute left-3.5 text-muted"
@@ -29,7 +29,7 @@ export function SearchBox({
         aria-keyshortcuts={shortcut}
         placeholder={label}
         onChange={event => onSearch(event.target.value)}
-        className="input pl-10"
+        className="input text-ellipsis pl-10 placeholder-shown:pr-9"
         {...input}
       />
       {shortcut && !input.value && (

@@ -31,7 +31,7 @@ export function EntryTable<Entry extends Job | Payment>({
     },
     {
       title: t('customers.one'),
-      className: 'max-xl:pl-card md:w-1/4',
+      className: 'max-md:pl-card md:w-1/4 md:max-xl:pl-page',
       cell: ({customer, record}) => (
         <TwoLines
           detail={<span className="xl:hidden">{format.day(record.date)}</span>}>

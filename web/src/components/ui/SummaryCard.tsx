@@ -11,7 +11,7 @@ export const FIGURE_TONES = {
 
 export function SummaryCard({children}: {children: ReactNode}): ReactNode {
   return (
-    <div className="flex flex-wrap gap-2 rounded-sheet bg-summary p-2">
+    <div className="flex flex-wrap gap-px overflow-clip rounded-sheet bg-slate-700">
       {children}
     </div>
   );
@@ -27,7 +27,7 @@ interface TileProps {
 }
 
 const TILE =
-  'flex min-w-fit flex-1 flex-col rounded-card bg-summary-tile px-4 py-3 text-left md:px-5 md:py-4';
+  'flex min-w-fit flex-1 flex-col bg-summary px-page py-card text-left md:px-6 md:py-page';
 
 export function Tile({
   label,
@@ -73,7 +73,7 @@ export function Tile({
       onClick={filter.toggle}
       className={clsx(
         TILE,
-        'ring-inset ring-summary-caption hover:bg-white/10 focus-visible:outline-white aria-pressed:ring-1',
+        'hover:bg-slate-800 focus-visible:rounded-sheet focus-visible:-outline-offset-4 focus-visible:outline-white aria-pressed:bg-slate-800',
       )}>
       {content}
     </button>

@@ -21,7 +21,7 @@ export function PaymentsPage(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const book = useBook(state => state);
-  const columns = usePaymentColumns();
+  const columns = usePaymentColumns({isBesideCustomer: true});
   const {choice, period, choose} = usePeriodInAddress('thisMonth');
   const {rows, total} = useMemo(
     () => listPayments(book, period),

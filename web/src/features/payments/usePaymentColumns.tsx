@@ -13,11 +13,14 @@ import {IconButton} from '../../components/ui/Button';
 import {useDelete} from '../../components/ui/useAction';
 
 /** The columns after the date and the customer. */
-export function usePaymentColumns(): Column<EntryRow<Payment>>[] {
+export function usePaymentColumns({isBesideCustomer = false} = {}): Column<
+  EntryRow<Payment>
+>[] {
   const {t} = useTranslation();
   return [
     {
       title: t('payments.field.method'),
+      className: isBesideCustomer ? 'max-sm:hidden' : undefined,
       cell: ({record}) => <Description payment={record} />,
     },
     {

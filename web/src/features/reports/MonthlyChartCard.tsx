@@ -59,10 +59,16 @@ function Chart({months}: {months: MonthReport[]}): ReactNode {
       height={250}
       data={months}
       barGap={3}
+      barCategoryGap="24%"
       aria-label={t('reports.chart')}>
       <CartesianGrid vertical={false} stroke={colors.border} />
       <XAxis {...AXIS} dataKey="month" tickFormatter={format.shortMonth} />
-      <YAxis {...AXIS} width="auto" tickFormatter={format.compactMoney} />
+      <YAxis
+        {...AXIS}
+        width="auto"
+        niceTicks="snap125"
+        tickFormatter={format.compactMoney}
+      />
       <Tooltip
         cursor={{fill: colors.page}}
         isAnimationActive={false}
@@ -79,6 +85,7 @@ function Chart({months}: {months: MonthReport[]}): ReactNode {
           dataKey={key}
           name={t(`reports.${key}`)}
           fill={color}
+          maxBarSize={22}
           radius={[4, 4, 0, 0]}
           isAnimationActive={false}
         />

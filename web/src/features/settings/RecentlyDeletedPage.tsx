@@ -30,12 +30,12 @@ export function RecentlyDeletedPage(): ReactNode {
 
   async function bringBack({collection, record}: DeletedItem): Promise<void> {
     await restoreRecord(account.book, collection, record.id);
-    showToast({message: t('web.deleted.broughtBack')});
+    showToast({message: t('data.deleted.broughtBack')});
   }
 
   const columns: Column<DeletedItem>[] = [
     {
-      title: t('web.deleted.what'),
+      title: t('web.deletedRecord'),
       cell: item => {
         const {title, detail} = describeChange(item, book, t, format);
         return (
@@ -56,7 +56,7 @@ export function RecentlyDeletedPage(): ReactNode {
       className: 'w-36 text-right',
       cell: item => (
         <Button isSmall onClick={() => run(() => bringBack(item))}>
-          {t('web.deleted.bringBack')}
+          {t('data.deleted.bringBack')}
         </Button>
       ),
     },
@@ -64,8 +64,8 @@ export function RecentlyDeletedPage(): ReactNode {
   const empty = (
     <EmptyState
       icon={Trash2}
-      title={t('web.deleted.none')}
-      message={t('web.deleted.noneHint')}
+      title={t('data.deleted.none')}
+      message={t('data.deleted.noneHint')}
     />
   );
   return (

@@ -21,7 +21,7 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const customerId = ledger.customer.id;
   return (
-    <div className="flex gap-2 whitespace-nowrap max-md:-mx-card max-md:overflow-x-auto max-md:px-card md:flex-wrap">
+    <div className="flex gap-2 whitespace-nowrap max-md:-mx-card max-md:overflow-x-auto max-md:px-card md:flex-wrap md:max-xl:*:px-2.5 md:max-xl:*:text-[13px]">
       <Action
         icon={FileText}
         label={t('statement.action')}
@@ -73,7 +73,7 @@ function Action({
 }): ReactNode {
   return (
     <Chip onClick={() => openDialog(opens)}>
-      <Icon size={15} />
+      <Icon size={15} className="md:max-xl:hidden" />
       {label}
     </Chip>
   );

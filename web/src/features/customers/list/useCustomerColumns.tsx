@@ -60,7 +60,7 @@ export function useCustomerColumns(): Column<Ledger>[] {
     },
     {
       ...sortedBy('nextAppointment'),
-      className: 'w-36 max-md:hidden',
+      className: 'w-40 max-md:hidden',
       cell: ({customer}) => (
         <ComingAppointment at={customer.nextAppointmentAt} />
       ),
