@@ -4,7 +4,13 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import {spacing} from '@ustapad/core/theme/tokens';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {View} from 'react-native';
 
 // The last row can scroll clear of a floating button or a snackbar.
@@ -28,6 +34,7 @@ interface ListProps<Item> extends FlashListProps<Item> {
   separator?: keyof typeof SEPARATORS;
   /** The list returns to its top when this changes: pass the filter or the sort. */
   resetKey?: unknown;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /**
@@ -39,12 +46,14 @@ export function List<Item>({
   empty,
   separator = 'gap',
   resetKey,
+  ref,
   ...props
 }: ListProps<Item>): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = ref ?? ownRef;
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
-  }, [resetKey]);
+  }, [list, resetKey]);
 
   return (
     <FlashList

@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 
 import {CustomerGone} from '@components/customers';
 import {FirstDownloadGate} from '@components/sync';
-import {Avatar, IconButton, Screen, SegmentedTabs} from '@components/ui';
+import {Avatar, IconButton, Screen} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {BalanceCard} from '../components/detail/BalanceCard';
 import {ContactCard} from '../components/detail/ContactCard';
 import {LesserActions} from '../components/detail/LesserActions';
 import {MainActions} from '../components/detail/MainActions';
 import {EntryList} from '../components/entries/EntryList';
-import {ENTRY_TABS, type EntryTab} from '../hooks/useEntryRows';
+import type {EntryTab} from '../hooks/useEntryRows';
 
 export function CustomerDetailScreen({
   navigation,
@@ -24,10 +24,6 @@ export function CustomerDetailScreen({
   if (!ledger) return <CustomerGone />;
 
   const {name} = ledger.customer;
-  const tabs = ENTRY_TABS.map(value => ({
-    value,
-    label: t(`customers.tabs.${value}`),
-  }));
   return (
     <Screen
       title={name}
@@ -44,13 +40,13 @@ export function CustomerDetailScreen({
         <EntryList
           ledger={ledger}
           tab={tab}
+          onTabChange={setTab}
           header={
             <>
               <BalanceCard ledger={ledger} />
               <MainActions customerId={customerId} showTab={setTab} />
               <LesserActions ledger={ledger} showTab={setTab} />
               <ContactCard ledger={ledger} />
-              <SegmentedTabs options={tabs} value={tab} onChange={setTab} />
             </>
           }
         />

@@ -1,6 +1,7 @@
+import type {FlashListRef} from '@shopify/flash-list';
 import type {Ledger} from '@ustapad/core/domain/ledger';
 import {usePlan} from '@ustapad/core/hooks/usePlan';
-import type {ReactElement, ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
 import {List} from '@components/ui';
@@ -9,6 +10,8 @@ import {
   type EntryRow,
   type EntryTab,
 } from '../../hooks/useEntryRows';
+import {CancelPlanButton} from './CancelPlanButton';
+import {EntryTabs} from './EntryTabs';
 import {InstallmentCard} from './InstallmentCard';
 import {JobCard} from './JobCard';
 import {NoEntries} from './NoEntries';
@@ -18,15 +21,23 @@ import {PlanCard} from './PlanCard';
 interface EntryListProps {
   ledger: Ledger;
   tab: EntryTab;
+  onTabChange: (tab: EntryTab) => void;
   header: ReactNode;
 }
 
 /** One list for all three tabs, so that changing tab keeps the page where it is. */
-export function EntryList({ledger, tab, header}: EntryListProps): ReactNode {
+export function EntryList({
+  ledger,
+  tab,
+  onTabChange,
+  header,
+}: EntryListProps): ReactNode {
   const customerId = ledger.customer.id;
   const plan = usePlan(ledger);
   const rows = useEntryRows(tab, ledger, plan);
   const shareReceipt = useShareReceipt();
+  const list = useRef<FlashListRef<EntryRow>>(null);
+  const shownPlan = tab === 'installments' ? plan : null;
 
   function drawRow(row: EntryRow): ReactElement {
     switch (row.type) {
@@ -43,6 +54,7 @@ export function EntryList({ledger, tab, header}: EntryListProps): ReactNode {
 
   return (
     <List
+      ref={list}
       data={rows}
       keyExtractor={row => row.record.id}
       getItemType={row => row.type}
@@ -51,10 +63,18 @@ export function EntryList({ledger, tab, header}: EntryListProps): ReactNode {
       header={
         <>
           {header}
-          {tab === 'installments' && plan && <PlanCard view={plan} />}
+          <EntryTabs
+            value={tab}
+            onChange={onTabChange}
+            scrollTo={offset =>
+              list.current?.scrollToOffset({offset, animated: true})
+            }
+          />
+          {shownPlan && <PlanCard view={shownPlan} />}
         </>
       }
       empty={<NoEntries customerId={customerId} tab={tab} />}
+      ListFooterComponent={shownPlan && <CancelPlanButton view={shownPlan} />}
     />
   );
 }

@@ -34,10 +34,12 @@ export function InstallmentCard({
   const name = `${t('installments.one')} ${seq}`;
   const status = t(`terms.installmentStatus.${shownAs}`);
   const isPartPaid = paidAmount > 0 && paidAmount < amount;
+  const isReducedOtherwise = owed > 0 && owed < amount - paidAmount;
   const details = [
     format.day(dueDate),
     isPartPaid &&
       t('installments.paidAmount', {amount: format.money(paidAmount)}),
+    isReducedOtherwise && t('jobs.left', {amount: format.money(owed)}),
   ];
 
   return (

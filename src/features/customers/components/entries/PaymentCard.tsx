@@ -8,7 +8,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Amount, Card, IconButton, Text} from '@components/ui';
+import {Amount, Card, Icon, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 
@@ -48,14 +48,20 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
         <Details parts={[purpose, payment.note]} />
       </Pressable>
       {hasReceipt(payment) && (
-        <View className="justify-center border-l border-border px-1">
-          <IconButton
-            icon="receipt-text-outline"
+        <Pressable
+          role="button"
+          aria-label={`${t('receipt.title')}: ${format.money(payment.amount)}`}
+          onPress={() => onReceipt(paymentId)}
+          className="min-w-16 items-center justify-center gap-0.5 border-l border-border px-2 active:bg-brand-tint">
+          <Icon name="receipt-text-outline" size={20} tone="brand" />
+          <Text
+            variant="caption"
             tone="brand"
-            label={`${t('receipt.title')}: ${format.money(payment.amount)}`}
-            onPress={() => onReceipt(paymentId)}
-          />
-        </View>
+            weight="semibold"
+            maxFontSizeMultiplier={1.3}>
+            {t('receipt.title')}
+          </Text>
+        </Pressable>
       )}
     </Card>
   );

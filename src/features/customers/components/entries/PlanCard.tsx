@@ -5,14 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useAction} from '@/hooks/useAction';
-import {
-  Banner,
-  Button,
-  Card,
-  ProgressBar,
-  StatusPill,
-  Text,
-} from '@components/ui';
+import {Banner, Card, ProgressBar, StatusPill, Text} from '@components/ui';
 
 const TONES = {
   active: 'brand',
@@ -22,7 +15,7 @@ const TONES = {
 } as const;
 
 export function PlanCard({view}: {view: PlanView}): ReactNode {
-  const {plan, paid, unlinked, status, shownAs} = view;
+  const {plan, paid, unlinked, shownAs} = view;
   const {t} = useTranslation();
   const format = useFormat();
   const {run} = useAction();
@@ -31,11 +24,6 @@ export function PlanCard({view}: {view: PlanView}): ReactNode {
     total: format.money(plan.total),
   });
 
-  const cancel = (): void =>
-    void run(view.cancel, {
-      done: t('installments.cancelled'),
-      undo: reinstate => reinstate(),
-    });
   const apply = (): void =>
     void run(view.applyUnlinked, {
       done: t('installments.applied'),
@@ -44,34 +32,23 @@ export function PlanCard({view}: {view: PlanView}): ReactNode {
 
   return (
     <>
-      <Card flush>
-        <View className="gap-2 p-card">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-gap">
-            <Text weight="semibold">
-              {t('installments.count', {count: plan.count})} ·{' '}
-              {t(`terms.frequency.${plan.frequency}`)}
-            </Text>
-            <StatusPill
-              label={t(`terms.planStatus.${shownAs}`)}
-              tone={TONES[shownAs]}
-            />
-          </View>
-          <ProgressBar
-            fraction={paid / plan.total}
-            label={progress}
-            tone="paid"
+      <Card className="gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-gap">
+          <Text weight="semibold">
+            {t('installments.count', {count: plan.count})} ·{' '}
+            {t(`terms.frequency.${plan.frequency}`)}
+          </Text>
+          <StatusPill
+            label={t(`terms.planStatus.${shownAs}`)}
+            tone={TONES[shownAs]}
           />
-          <Text variant="secondary">{progress}</Text>
         </View>
-        {status === 'active' && (
-          <View className="border-t border-border">
-            <Button
-              variant="dangerText"
-              label={t('installments.cancel')}
-              onPress={cancel}
-            />
-          </View>
-        )}
+        <ProgressBar
+          fraction={paid / plan.total}
+          label={progress}
+          tone="paid"
+        />
+        <Text variant="secondary">{progress}</Text>
       </Card>
       {unlinked > 0 && (
         <Banner
