@@ -2,6 +2,7 @@ export {AmountField} from './AmountField';
 export {ChipSelect} from './ChipSelect';
 export {DayField} from './DayField';
 export {DaySheet} from './DaySheet';
+export {DeleteButton} from './DeleteButton';
 export {DiscardGuard} from './DiscardGuard';
 export {FieldFrame} from './FieldFrame';
 export {FormScreen} from './FormScreen';

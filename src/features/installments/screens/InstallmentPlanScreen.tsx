@@ -1,12 +1,12 @@
 import {FREQUENCIES} from '@ustapad/core/domain/records';
 import {usePlanForm} from '@ustapad/core/forms/usePlanForm';
-import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CustomerGone} from '@components/customers';
+import {DeletedCustomerBanner} from '@components/customers';
 import {AmountField, ChipSelect, DayField, FormScreen} from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
@@ -21,20 +21,20 @@ export function InstallmentPlanScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const snackbar = useSnackbar();
-  const ledger = useLedger(customerId);
+  const customer = useBook(book => book.records.customers.get(customerId));
   const plan = usePlanForm(customerId);
   const {control} = plan.form;
 
-  if (!ledger) return <CustomerGone />;
   return (
     <FormScreen
       title={t('installments.split')}
-      subtitle={ledger.customer.name}
+      subtitle={customer?.name}
       saving={plan}
       onSaved={() => {
         snackbar.show(t('installments.saved'));
         navigation.goBack();
       }}>
+      <DeletedCustomerBanner customerId={customerId} />
       {plan.replacesActivePlan && (
         <Banner kind="warning" message={t('installments.replacesPlan')} />
       )}

@@ -1,15 +1,19 @@
 import {useJobForm} from '@ustapad/core/forms/useJobForm';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CustomerGone} from '@components/customers';
-import {AmountField, FormScreen, TextField} from '@components/form';
+import {DeletedCustomerBanner} from '@components/customers';
+import {
+  AmountField,
+  DeleteButton,
+  FormScreen,
+  TextField,
+} from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
-import {DeleteJobButton} from '../components/DeleteJobButton';
 import {JobDates} from '../components/JobDates';
 import {PhotosField} from '../components/PhotosField';
 import {useJobDraft} from '../hooks/useJobDraft';
@@ -22,25 +26,36 @@ export function JobEditScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const snackbar = useSnackbar();
-  const ledger = useLedger(params.customerId);
+  const customer = useBook(book =>
+    book.records.customers.get(params.customerId),
+  );
   const job = useJobForm(params);
   const {form, kind} = job;
   const adding = usePhotoAdding(useJobDraft(job, params));
   const isInBook = useBook(book => book.records.jobs.has(job.jobId));
   const [isNew] = useState(!isInBook);
 
-  if (!ledger) return <CustomerGone />;
   return (
     <FormScreen
       title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
-      subtitle={ledger.customer.name}
-      actions={!isNew && <DeleteJobButton job={job} />}
+      subtitle={customer?.name}
+      actions={
+        !isNew && (
+          <DeleteButton
+            form={form}
+            collection="jobs"
+            id={job.jobId}
+            done={t(`jobs.deleted.${kind}`)}
+          />
+        )
+      }
       // Save waits, so that a photo still being shrunk is not left out.
       saving={{...job, isSaving: job.isSaving || adding.isBusy}}
       onSaved={() => {
         snackbar.show(t(`jobs.saved.${kind}`));
         navigation.goBack();
       }}>
+      <DeletedCustomerBanner customerId={params.customerId} />
       {params.unsaved && (
         <Banner icon="history" message={t('jobs.draftBack')} />
       )}

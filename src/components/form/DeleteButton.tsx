@@ -1,0 +1,43 @@
+import type {Deletable} from '@ustapad/core/data/actions/deletion';
+import type {Id} from '@ustapad/core/domain/fields';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDeleteWithUndo} from '@/hooks/useDeleteWithUndo';
+import {IconButton} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+
+interface DeleteButtonProps {
+  form: {reset: () => void};
+  collection: Deletable;
+  id: Id;
+  /** Shown in the snackbar, beside Undo. */
+  done: string;
+}
+
+/** For a `FormScreen`'s header: deletes the form's record, and goes back. */
+export function DeleteButton({
+  form,
+  collection,
+  id,
+  done,
+}: DeleteButtonProps): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const deleteWithUndo = useDeleteWithUndo();
+
+  async function deleteAndLeave(): Promise<void> {
+    if (!(await deleteWithUndo(collection, id, done))) return;
+    form.reset();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      tone="overdue"
+      label={t('common.delete')}
+      onPress={deleteAndLeave}
+    />
+  );
+}
