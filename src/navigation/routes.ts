@@ -5,9 +5,10 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AgingBucket} from '@ustapad/core/domain/aging';
+import type {BulkRun} from '@ustapad/core/domain/bulkSend';
 import type {Day, Id} from '@ustapad/core/domain/fields';
 import type {Job, Payment} from '@ustapad/core/domain/records';
-import type {JobValues} from '@ustapad/core/forms/useJobForm';
+import type {JobValues} from '@ustapad/core/forms/jobValues';
 
 export type AuthRoutes = {
   SignIn: undefined;
@@ -48,7 +49,8 @@ export type AppRoutes = {
   Templates: undefined;
   TemplateEdit: {templateId?: Id} | undefined;
   Message: {customerId: Id};
-  BulkMessage: undefined;
+  /** With the run that was under way when the app was killed. */
+  BulkMessage: {run: BulkRun; templateName: string} | undefined;
   BusinessDetails: undefined;
   Labels: undefined;
   Backup: undefined;

@@ -1,5 +1,5 @@
 import type {Day, Id, Money} from './fields';
-import type {Ledger} from './ledger';
+import {standingOf, type Ledger} from './ledger';
 import {firstEnteredFirst} from './order';
 import {isLive, type Settings, type Template} from './records';
 
@@ -108,4 +108,20 @@ export function listTemplates(
     else templates.delete(template.id);
   }
   return [...templates.values()];
+}
+
+const SUGGESTED_IDS = {
+  overdue: READY_TEMPLATE_IDS.overdue,
+  owes: READY_TEMPLATE_IDS.gentle,
+  settled: READY_TEMPLATE_IDS.thanks,
+  credit: READY_TEMPLATE_IDS.thanks,
+};
+
+/** The ready-made template that suits the customer or, if that was deleted, the first. */
+export function suggestTemplate(
+  templates: readonly MessageTemplate[],
+  ledger: Pick<Ledger, 'balance' | 'overdue'>,
+): MessageTemplate | undefined {
+  const suggestedId = SUGGESTED_IDS[standingOf(ledger)];
+  return templates.find(({id}) => id === suggestedId) ?? templates[0];
 }

@@ -8,13 +8,21 @@ import {useStore} from 'zustand';
 import type {Activity} from '../domain/records';
 import {useAccount} from './useSession';
 
-/** Every activity line, newest first. The first use reads them from storage. */
-export function useActivityFeed(): UseQueryResult<readonly Activity[]> {
+/**
+ * Every activity line, newest first. The first use reads them from storage.
+ * While not watched, it keeps the lines it has and ignores new ones.
+ */
+export function useActivityFeed(
+  isWatched = true,
+): UseQueryResult<readonly Activity[]> {
   const {feed} = useAccount().book;
-  const revision = useStore(feed.revision);
+  const revision = useStore(feed.revision, latest =>
+    isWatched ? latest : null,
+  );
   return useQuery({
     queryKey: ['feed', revision],
     queryFn: () => feed.newestFirst(),
+    enabled: isWatched,
     placeholderData: keepPreviousData,
     structuralSharing: false,
     staleTime: Infinity,

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import type {Book} from '../domain/book';
 import type {Ledger} from '../domain/ledger';
 import type {Period} from '../domain/periods';
 import {
@@ -11,7 +12,6 @@ import {
   type MonthReport,
   type PeriodReport,
 } from '../domain/reports';
-import {useBook} from './useBook';
 
 export interface Reports {
   report: PeriodReport;
@@ -21,9 +21,8 @@ export interface Reports {
   largestDebts: Ledger[];
 }
 
-/** Walks the whole book on each change, so use it only in what is open just now. */
-export function useReports(period: Period | null): Reports {
-  const book = useBook(state => state);
+/** Walks every record each time it is given a new book. */
+export function useReports(book: Book, period: Period | null): Reports {
   const {from, to} = period ?? {};
   const report = useMemo(
     () => periodReport(book, from && to ? {from, to} : null),

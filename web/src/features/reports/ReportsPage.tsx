@@ -1,7 +1,7 @@
 import {exportCustomers} from '@ustapad/core/documents/spreadsheet/exportCustomers';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useReports} from '@ustapad/core/hooks/useReports';
-import {useAccount} from '@ustapad/core/hooks/useSession';
 import {Download} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,11 +18,10 @@ import {MonthlyChartCard} from './MonthlyChartCard';
 export function ReportsPage(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {book} = useAccount();
+  const book = useBook(state => state);
   const {choice, period, choose} = usePeriodInAddress('thisMonth');
-  const {report, months, aging, largestDebts} = useReports(period);
-  const exportCsv = (): void =>
-    downloadFile(exportCustomers(book.state.getState()));
+  const {report, months, aging, largestDebts} = useReports(book, period);
+  const exportCsv = (): void => downloadFile(exportCustomers(book));
 
   return (
     <Page
