@@ -15,7 +15,6 @@ const NEED_BABEL = [
   'react-native-css-interop',
   'react-native-gesture-handler',
   'react-native-gifted-charts',
-  'react-native-linear-gradient',
   'react-native-reanimated',
   'react-native-safe-area-context/jest',
   'react-native-swipe-gestures',
