@@ -98,6 +98,12 @@ describe.each(LANGUAGES)('read back in %s', language => {
     expect(await previewOf(csv)).toMatchObject({owed: 300, heldBack: []});
   });
 
+  it('keeps a customer whose name sounds like a total', async () => {
+    const csv = await csvOf(language, {name: 'Ankara Total', balance: 100});
+
+    expect(await previewOf(csv)).toMatchObject({owed: 100, leftOut: []});
+  });
+
   it('gives the same customer, whatever their text holds', async () => {
     const text = fc
       .string({unit: fc.constantFrom(...'aİş09 ,;|"\'=+-@.'), maxLength: 12})

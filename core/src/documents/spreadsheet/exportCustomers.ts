@@ -3,11 +3,12 @@ import Papa from 'papaparse';
 import type {Book} from '../../domain/book';
 import {labelsOf, sortByName} from '../../domain/customerList';
 import {NUMBER_MARKS} from '../../domain/money';
-import type {Customer, Language} from '../../domain/records';
+import {LANGUAGES, type Customer, type Language} from '../../domain/records';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
 import {fileNameOf} from '../fileName';
 import {guardText, joinList} from './cellText';
+import type {Row} from './sheet';
 
 const BOM = '\ufeff';
 const SEPARATORS = {en: ',', tr: ';'};
@@ -27,9 +28,16 @@ export interface CsvFile {
   text: string;
 }
 
-export function exportTitles(language: Language): string[] {
+function exportTitles(language: Language): string[] {
   const t = translatorFor(language);
   return COLUMNS.map(column => t(`spreadsheet.export.columns.${column}`));
+}
+
+/** Under this header each row is a customer of its own, whatever its name. */
+export function isOwnExport(header: Row): boolean {
+  return LANGUAGES.some(
+    language => exportTitles(language).join() === header.join(),
+  );
 }
 
 /** Every customer by name, as Excel expects a CSV file in the book's language. */

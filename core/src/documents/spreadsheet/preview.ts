@@ -1,8 +1,8 @@
 import type {Money} from '../../domain/fields';
 import {knownPeople} from '../../domain/knownPeople';
 import {LIMITS} from '../../domain/limits';
-import {LANGUAGES, type Customer} from '../../domain/records';
-import {exportTitles} from './exportCustomers';
+import type {Customer} from '../../domain/records';
+import {isOwnExport} from './exportCustomers';
 import {headerOf} from './layout/headerRow';
 import type {Layout} from './layout/layout';
 import {currencyIn} from './rows/currency';
@@ -94,13 +94,6 @@ function compareRows(
     credit: customers.reduce((sum, {balance}) => sum - Math.min(balance, 0), 0),
     foreignCurrency: currencies.main === bookCurrency ? null : currencies.main,
   };
-}
-
-/** There each row is known to be a customer of its own, whatever its name. */
-function isOwnExport(header: Row): boolean {
-  return LANGUAGES.some(
-    language => exportTitles(language).join() === header.join(),
-  );
 }
 
 function without<T extends {row: number}>(

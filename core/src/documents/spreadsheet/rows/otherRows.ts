@@ -11,6 +11,7 @@ const TOTAL_LABEL = new RegExp(
   `(^| )${TOTAL}( ${OF_WHAT})*$|^(sum|average|ortalama)$`,
 );
 const MENTIONS_A_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
+const TOTAL_WORD = new RegExp(`^${TOTAL}$`);
 const REMARK =
   /^[#*]|^[-=_`~. ]+$|: \D|:$|^(page|sayfa) \d|^(exported|generated|printed) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
 
@@ -34,6 +35,10 @@ export function isTotalRow(
     equalsTheSum &&
     (name === '' ? !address : MENTIONS_A_TOTAL.test(wordsOf(name)))
   );
+}
+
+export function isTotalWord(name: string): boolean {
+  return TOTAL_WORD.test(wordsOf(name));
 }
 
 /** A heading, a footnote, a page number or a ruled line, alone in its row. */

@@ -1,3 +1,4 @@
+import {isOwnExport} from '../exportCustomers';
 import {firstDataRow, headerOf} from '../layout/headerRow';
 import {columnsByRole, type Layout} from '../layout/layout';
 import {isFilled, type Row} from '../sheet';
@@ -5,6 +6,7 @@ import type {Notation} from './notation';
 import {
   isRemark,
   isTotalRow,
+  isTotalWord,
   repeatsHeader,
   startsAnotherTable,
 } from './otherRows';
@@ -37,6 +39,7 @@ export function readRows(
   const header = headerOf(rows, layout.headerRow);
   const start = firstDataRow(rows, layout.headerRow);
   const shiftIn = shiftFinder(rows.slice(start), layout);
+  const fromUs = isOwnExport(header);
   let sum = 0;
   let otherTableRow: number | null = null;
 
@@ -46,7 +49,10 @@ export function readRows(
     const equalsTheSum = customers.length > 1 && sum !== 0 && balance === sum;
     const problem = shiftIn(cells) ?? problemWith(details);
 
-    if (isTotalRow(cells, details, equalsTheSum))
+    // Our export has no totals, unless someone has plainly added one.
+    const mayBeTotal = !fromUs || equalsTheSum || isTotalWord(details.name);
+
+    if (mayBeTotal && isTotalRow(cells, details, equalsTheSum))
       leftOut.push({row, reason: 'total'});
     else if (isRemark(cells)) leftOut.push({row, reason: 'remark'});
     else if (problem) heldBack.push({row, ...problem});
