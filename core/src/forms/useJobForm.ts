@@ -1,31 +1,17 @@
 import {useEffect, useState} from 'react';
-import * as v from 'valibot';
 
 import {saveJob} from '../data/actions/entries';
-import type {Book} from '../domain/book';
 import {addDays} from '../domain/days';
 import {isDay, type Id, type Money} from '../domain/fields';
-import {LIMITS} from '../domain/limits';
 import {isLive, type Job} from '../domain/records';
 import {useBook, useLedger} from '../hooks/useBook';
 import {useAccount} from '../hooks/useSession';
-import {formatterFor} from '../i18n/format';
-import {translatorFor} from '../i18n/i18n';
+import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
 import {useTypedAmount} from './useTypedAmount';
 
 /** The due date's quick choices, in days from the job's date. */
 export const QUICK_TERMS = [0, 7, 15, 30] as const;
-
-export type JobValues = {
-  amount: string;
-  description: string;
-  date: string;
-  /** Empty for no due date. */
-  dueDate: string;
-  notes: string;
-  photoKeys: string[];
-};
 
 export interface JobFormTarget {
   customerId: Id;
@@ -57,15 +43,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
 
   const savingForm = useSavingForm({
     defaultValues,
-    schema: input =>
-      v.object({
-        amount: kind === 'work' ? input.amountOrZero() : input.amount(),
-        description: input.text(LIMITS.jobDescription),
-        date: input.day(),
-        dueDate: input.optional(input.day()),
-        notes: input.optional(input.text(LIMITS.notes)),
-        photoKeys: v.array(v.string()),
-      }),
+    schema: input => jobSchema(input, kind, book.state.getState().today),
     save: fields => saveJob(book, jobId, {...fields, customerId, kind}),
   });
   useDueDateFollowingDate(savingForm, termDays);
@@ -100,40 +78,4 @@ function useDueDateFollowingDate(
       },
     });
   }, [form, termDays]);
-}
-
-function valuesOf(job: Job, {settings}: Book): JobValues {
-  return {
-    amount: formatterFor(settings.language, settings.currency).amount(
-      job.amount,
-    ),
-    description: job.description,
-    date: job.date,
-    dueDate: job.dueDate ?? '',
-    notes: job.notes ?? '',
-    photoKeys: job.photoKeys,
-  };
-}
-
-function newValues(
-  customerId: Id,
-  kind: Job['kind'],
-  termDays: number | null,
-  {settings, today, ledgers}: Book,
-): JobValues {
-  const credit = -(ledgers.get(customerId)?.balance ?? 0);
-  return {
-    amount:
-      kind === 'refund' && credit > 0
-        ? formatterFor(settings.language, settings.currency).amount(credit)
-        : '',
-    description:
-      kind === 'work'
-        ? ''
-        : translatorFor(settings.language)(`terms.jobKind.${kind}`),
-    date: today,
-    dueDate: termDays === null ? '' : addDays(today, termDays),
-    notes: '',
-    photoKeys: [],
-  };
 }
