@@ -16,6 +16,11 @@ import {BackupScreen} from '@features/backup/screens/BackupScreen';
 import {RestoreScreen} from '@features/backup/screens/RestoreScreen';
 import {SpreadsheetImportScreen} from '@features/import/screens/SpreadsheetImportScreen';
 import {LabelsScreen} from '@features/labels/screens/LabelsScreen';
+import {BulkMessageOpener} from '@features/messages/components/bulk/BulkMessageOpener';
+import {BulkMessageScreen} from '@features/messages/screens/BulkMessageScreen';
+import {MessageScreen} from '@features/messages/screens/MessageScreen';
+import {TemplateEditScreen} from '@features/messages/screens/TemplateEditScreen';
+import {TemplatesScreen} from '@features/messages/screens/TemplatesScreen';
 import {ReminderOpener} from '@features/reminders/components/ReminderOpener';
 import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
@@ -65,10 +70,15 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="ContactImport" component={ContactImportScreen} />
+        <Stack.Screen name="Templates" component={TemplatesScreen} />
+        <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
+        <Stack.Screen name="Message" component={MessageScreen} />
+        <Stack.Screen name="BulkMessage" component={BulkMessageScreen} />
       </Stack.Navigator>
       {/* After the navigator, which must be ready before they can open a screen. */}
       <ReminderOpener />
       <JobDraftOpener />
+      <BulkMessageOpener />
     </>
   );
 }

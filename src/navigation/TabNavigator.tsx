@@ -6,8 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@components/ui';
 import {toneColors} from '@theme/tones';
+import {ActivityScreen} from '@features/activity/screens/ActivityScreen';
 import {CalendarScreen} from '@features/calendar/screens/CalendarScreen';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
+import {ReportsScreen} from '@features/reports/screens/ReportsScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
 import {containCrashes} from './containCrashes';
 import type {TabRoutes} from './routes';
@@ -47,6 +49,8 @@ export function TabNavigator(): ReactNode {
       })}>
       <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Activity" component={ActivityScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

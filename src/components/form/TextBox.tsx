@@ -16,6 +16,8 @@ export interface TextBoxProps extends Omit<
   trailing?: ReactNode;
   /** For the amount that a form is about. */
   large?: boolean;
+  /** With `multiline`, for the text that a screen is about. */
+  tall?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
@@ -27,13 +29,15 @@ export function TextBox({
   leading,
   trailing,
   large = false,
+  tall = false,
   onFocus,
   onBlur,
   ...input
 }: TextBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const type = large ? 'min-h-amount text-title font-bold' : 'text-body';
-  const height = input.multiline ? 'max-h-48 min-h-24 py-card' : 'py-0';
+  const lines = tall ? 'min-h-36' : 'min-h-24';
+  const height = input.multiline ? `max-h-48 py-card ${lines}` : 'py-0';
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>

@@ -1,0 +1,72 @@
+import type {Activity} from '@ustapad/core/domain/records';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeActivity} from '@ustapad/core/i18n/activityText';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {useBookWhileFocused} from '@/hooks/useBookWhileFocused';
+import {IconBadge, Text} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {LineAmounts} from './LineAmounts';
+
+const BADGES = {
+  jobs: {icon: 'wrench-outline', tone: 'owed'},
+  payments: {icon: 'wallet-outline', tone: 'paid'},
+  customers: {icon: 'account-outline', tone: 'brand'},
+  plans: {icon: 'calendar-range-outline', tone: 'brand'},
+  reminders: {icon: 'message-text-outline', tone: 'muted'},
+} as const;
+
+interface ActivityRowProps {
+  line: Activity;
+  /** A day's rows join into one card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function ActivityRow({
+  line,
+  isFirst,
+  isLast,
+}: ActivityRowProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const text = describeActivity(line, useBookWhileFocused(), t, format);
+  const {kind, customerName, event, detail, amount, amountBefore} = text;
+  const time = format.time(line.at);
+  const was =
+    amountBefore && t('activity.amountBefore', {amount: amountBefore});
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[customerName, event, detail, amount, was, time]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() =>
+        navigation.navigate('CustomerDetail', {customerId: line.customerId})
+      }
+      className={`flex-row gap-gap border-x border-b border-border bg-card p-gap active:bg-brand-tint ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
+      <IconBadge {...BADGES[kind]} />
+      <View className="flex-1">
+        <Text weight="medium" numberOfLines={1}>
+          {customerName}
+        </Text>
+        <Text variant="secondary">{event}</Text>
+        {detail ? (
+          <Text variant="caption" numberOfLines={2}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <View className="items-end">
+        <LineAmounts {...text} />
+        <Text variant="caption" maxFontSizeMultiplier={1.3} className="pt-0.5">
+          {time}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,31 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useActivityFeed} from '@ustapad/core/hooks/useActivityFeed';
+import {useErrorText} from '@ustapad/core/hooks/useErrorText';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState, ErrorState, LoadingState} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {FeedList} from './FeedList';
+
+export function Feed(): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const errorText = useErrorText();
+  const {data: lines, error, refetch} = useActivityFeed(useIsFocused());
+
+  if (error) return <ErrorState message={errorText(error)} onRetry={refetch} />;
+  if (!lines) return <LoadingState />;
+  if (lines.length > 0) return <FeedList feed={lines} />;
+  return (
+    <EmptyState
+      icon="history"
+      title={t('activity.empty.title')}
+      message={t('activity.empty.message')}
+      action={{
+        label: t('activity.empty.action'),
+        onPress: () => navigation.popTo('Tabs', {screen: 'Customers'}),
+      }}
+    />
+  );
+}

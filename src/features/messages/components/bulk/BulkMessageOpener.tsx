@@ -1,0 +1,20 @@
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useEffect} from 'react';
+
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {readBulkMessage} from '../../bulkMessage.repository';
+
+/** At the start, returns to the bulk message that was under way when the app was killed. */
+export function BulkMessageOpener(): null {
+  const {book} = useAccount();
+  const navigation = useAppNavigation();
+
+  useEffect(() => {
+    readBulkMessage(book)
+      .then(bulk => bulk && navigation.navigate('BulkMessage', bulk))
+      // A place that cannot be read now waits for the next start.
+      .catch(() => undefined);
+  }, [book, navigation]);
+
+  return null;
+}

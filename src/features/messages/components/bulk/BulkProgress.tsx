@@ -1,0 +1,15 @@
+import type {ReactNode} from 'react';
+
+import type {BulkMessage} from '../../bulkMessage.repository';
+import {useBulkRun} from '../../hooks/useBulkRun';
+import {BulkSummary} from './BulkSummary';
+import {BulkTurn} from './BulkTurn';
+
+export function BulkProgress({bulk}: {bulk: BulkMessage}): ReactNode {
+  const runner = useBulkRun(bulk);
+  return runner.recipient ? (
+    <BulkTurn runner={runner} ledger={runner.recipient.ledger} />
+  ) : (
+    <BulkSummary run={runner.run} />
+  );
+}

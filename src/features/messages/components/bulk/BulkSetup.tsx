@@ -1,0 +1,65 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {startRun} from '@ustapad/core/domain/bulkSend';
+import type {MessageTemplate} from '@ustapad/core/domain/templates';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useSelection} from '@/hooks/useSelection';
+import {Banner, Button, Screen} from '@components/ui';
+import type {BulkMessage} from '../../bulkMessage.repository';
+import {TemplateList} from '../templates/TemplateList';
+import {TemplatesButton} from '../templates/TemplatesButton';
+import {RecipientChooser} from './RecipientChooser';
+
+/** First the template and then the recipients. Back goes one step. */
+export function BulkSetup({
+  onStart,
+}: {
+  onStart: (bulk: BulkMessage) => void;
+}): ReactNode {
+  const {t} = useTranslation();
+  const {book} = useAccount();
+  const [template, setTemplate] = useState<MessageTemplate | null>(null);
+  const selection = useSelection();
+  const count = selection.ids.size;
+  usePreventRemove(template !== null, () => setTemplate(null));
+
+  function start({name, body}: MessageTemplate): void {
+    const run = startRun(body, selection.ids, book.state.getState());
+    onStart({run, templateName: name});
+  }
+
+  if (!template)
+    return (
+      <Screen
+        scroll={false}
+        title={t('messages.bulk.title')}
+        subtitle={t('messages.chooseTemplate')}
+        actions={<TemplatesButton />}>
+        <TemplateList
+          header={<Banner icon="whatsapp" message={t('messages.bulk.hint')} />}
+          onPress={setTemplate}
+        />
+      </Screen>
+    );
+  return (
+    <Screen
+      scroll={false}
+      title={t('messages.bulk.chooseRecipients')}
+      subtitle={template.name}
+      footer={
+        <Button
+          label={
+            count > 0
+              ? t('messages.bulk.start', {count})
+              : t('messages.bulk.nobodyChosen')
+          }
+          disabled={count === 0}
+          onPress={() => start(template)}
+        />
+      }>
+      <RecipientChooser selection={selection} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import {reach} from '@ustapad/core/domain/bulkSend';
+import type {Id} from '@ustapad/core/domain/fields';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Selection} from '@/hooks/useSelection';
+import {CustomerBalance} from '@components/customers';
+import {ChoiceRow} from '@components/ui';
+import {useLastReminded} from '../../hooks/useLastReminded';
+
+interface RecipientRowProps {
+  customerId: Id;
+  selection: Selection;
+}
+
+export function RecipientRow({
+  customerId,
+  selection,
+}: RecipientRowProps): ReactNode {
+  const {t} = useTranslation();
+  const book = useBook(whole => whole);
+  const ledger = book.ledgers.get(customerId);
+  const reached = useMemo(() => reach(customerId, book), [customerId, book]);
+  const lastReminded = useLastReminded(ledger?.lastRemindedAt);
+  const isChosen = selection.ids.has(customerId);
+
+  if (!ledger) return null;
+  return (
+    <ChoiceRow
+      title={ledger.customer.name}
+      subtitle={
+        'reason' in reached
+          ? t(`messages.skipReasons.${reached.reason}`)
+          : lastReminded
+      }
+      trailing={<CustomerBalance ledger={ledger} />}
+      checked={isChosen}
+      onPress={() => selection.set([customerId], !isChosen)}
+    />
+  );
+}

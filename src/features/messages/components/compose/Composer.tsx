@@ -1,0 +1,72 @@
+import type {Recipient} from '@ustapad/core/domain/bulkSend';
+import {suggestTemplate} from '@ustapad/core/domain/templates';
+import {useTemplates} from '@ustapad/core/hooks/useTemplates';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {ChipRow, FilterChip} from '@components/filters';
+import {LeaveGuard, Screen} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {useDraft} from '../../hooks/useDraft';
+import {useMessenger} from '../../hooks/useMessenger';
+import {TemplatesButton} from '../templates/TemplatesButton';
+import {DraftField} from './DraftField';
+import {OpenButton} from './OpenButton';
+import {RecipientCard} from './RecipientCard';
+
+export function Composer({recipient}: {recipient: Recipient}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const templates = useTemplates();
+  const [templateId, setTemplateId] = useState(
+    () => suggestTemplate(templates, recipient.ledger)?.id,
+  );
+  const template = templates.find(({id}) => id === templateId);
+  const draft = useDraft(template?.body ?? '', recipient.ledger);
+  const messenger = useMessenger(template?.name ?? '');
+  const {run, isRunning} = useAction();
+  const wasOpened = useRef(false);
+
+  async function open(): Promise<void> {
+    if (wasOpened.current) return;
+    wasOpened.current = await messenger.open(recipient, draft.text);
+    if (wasOpened.current && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('messages.whatsApp')}
+      actions={<TemplatesButton />}
+      footer={
+        <OpenButton
+          draft={draft}
+          channel={messenger.channel}
+          busy={isRunning}
+          onPress={() => run(open)}
+        />
+      }>
+      <RecipientCard ledger={recipient.ledger} />
+      <ChipRow wrap>
+        {templates.map(({id, name}) => (
+          <FilterChip
+            key={id}
+            role="radio"
+            label={name}
+            selected={id === templateId}
+            onPress={() => setTemplateId(id)}
+          />
+        ))}
+      </ChipRow>
+      <DraftField draft={draft} />
+      <LeaveGuard
+        when={draft.hasEdits}
+        unless={() => wasOpened.current}
+        title={t('common.discard.title')}
+        message={t('messages.unsent')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.keep')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type {Ledger} from '@ustapad/core/domain/ledger';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {CustomerBalance} from '@components/customers';
+import {Avatar, Card, Icon, Text} from '@components/ui';
+import {useLastReminded} from '../../hooks/useLastReminded';
+
+export function RecipientCard({ledger}: {ledger: Ledger}): ReactNode {
+  const {name, phone} = ledger.customer;
+  const lastReminded = useLastReminded(ledger.lastRemindedAt);
+  return (
+    <Card className="gap-gap">
+      <View className="flex-row items-center gap-gap">
+        <Avatar name={name} />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary">{phone}</Text>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-2 border-t border-border pt-gap">
+        <Icon name="history" size={18} />
+        <Text variant="secondary" className="flex-1">
+          {lastReminded}
+        </Text>
+        <CustomerBalance ledger={ledger} />
+      </View>
+    </Card>
+  );
+}

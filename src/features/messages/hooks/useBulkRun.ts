@@ -1,0 +1,69 @@
+import {
+  currentRecipient,
+  markOpened,
+  skipCurrent,
+  skipUnreachable,
+  stopRun,
+  type BulkRun,
+  type Recipient,
+} from '@ustapad/core/domain/bulkSend';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useState} from 'react';
+
+import {useAction} from '@/hooks/useAction';
+import {writeBulkMessage, type BulkMessage} from '../bulkMessage.repository';
+import {useMessenger, type Channel} from './useMessenger';
+
+export interface BulkRunner {
+  run: BulkRun;
+  /** Null once the run has finished. */
+  recipient: Recipient | null;
+  channel: Channel;
+  isBusy: boolean;
+  open: (text: string) => void;
+  skip: () => void;
+  stop: () => void;
+}
+
+export function useBulkRun({
+  run: started,
+  templateName,
+}: BulkMessage): BulkRunner {
+  const account = useAccount();
+  const book = useBook(whole => whole);
+  const messenger = useMessenger(templateName);
+  const action = useAction();
+  const [lastStep, setLastStep] = useState(started);
+  // Another device may delete a customer, or their number, at any moment.
+  const run = skipUnreachable(lastStep, book);
+  const recipient = currentRecipient(run, book);
+
+  function savePlace(place: BulkRun): Promise<void> {
+    return writeBulkMessage(account.book, {run: place, templateName});
+  }
+
+  function moveTo(next: BulkRun): Promise<void> {
+    setLastStep(next);
+    return savePlace(next);
+  }
+
+  async function open(text: string): Promise<void> {
+    if (!recipient) return;
+    const next = markOpened(run, book);
+    // Saved first: Android may kill the app once WhatsApp is in front.
+    await savePlace(next);
+    if (await messenger.open(recipient, text)) setLastStep(next);
+    else await savePlace(run);
+  }
+
+  return {
+    run,
+    recipient,
+    channel: messenger.channel,
+    isBusy: action.isRunning,
+    open: text => void action.run(() => open(text)),
+    skip: () => void action.run(() => moveTo(skipCurrent(run, book))),
+    stop: () => void action.run(() => moveTo(stopRun(run))),
+  };
+}

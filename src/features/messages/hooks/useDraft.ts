@@ -1,0 +1,26 @@
+import type {Message} from '@ustapad/core/documents/message';
+import type {Ledger} from '@ustapad/core/domain/ledger';
+import {useComposeMessage} from '@ustapad/core/hooks/useTemplates';
+import {useState} from 'react';
+
+export interface Draft extends Message {
+  setText: (text: string) => void;
+  hasEdits: boolean;
+}
+
+/** A filled-in template, until the user makes the text their own. */
+export function useDraft(body: string, ledger: Ledger): Draft {
+  const compose = useComposeMessage();
+  // An edit belongs to one customer and template, and survives a look at another.
+  const [edits, setEdits] = useState<ReadonlyMap<string, string>>(new Map());
+  const key = `${ledger.customer.id} ${body}`;
+  const edited = edits.get(key);
+  const message =
+    edited === undefined ? compose(body, ledger) : {text: edited, warnings: []};
+
+  return {
+    ...message,
+    setText: text => setEdits(before => new Map(before).set(key, text)),
+    hasEdits: edits.size > 0,
+  };
+}

@@ -1,0 +1,37 @@
+import type {AgingRow} from '@ustapad/core/domain/reports';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {ReportCard} from './ReportCard';
+import {ShareRow} from './ShareRow';
+
+export function AgingCard({aging}: {aging: AgingRow[]}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const rows = aging.filter(({amount}) => amount > 0);
+  const total = rows.reduce((sum, {amount}) => sum + amount, 0);
+
+  return (
+    <ReportCard
+      title={t('reports.aging')}
+      emptyText={rows.length === 0 && t('reports.nothingOwed')}>
+      {rows.map(({bucket, amount, customers}) => (
+        <ShareRow
+          key={bucket}
+          label={t(`terms.aging.${bucket}`)}
+          note={t('customers.count', {count: customers})}
+          amount={amount}
+          total={total}
+          tone={bucket === 'notDue' ? 'brand' : 'overdue'}
+          onPress={() =>
+            navigation.popTo('Tabs', {
+              screen: 'Customers',
+              params: {aging: bucket},
+            })
+          }
+        />
+      ))}
+    </ReportCard>
+  );
+}

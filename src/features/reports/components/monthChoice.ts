@@ -1,0 +1,8 @@
+import type {MonthReport} from '@ustapad/core/domain/reports';
+
+export interface MonthChoice {
+  months: MonthReport[];
+  /** An index into `months`. */
+  selected: number;
+  onSelect: (index: number) => void;
+}
