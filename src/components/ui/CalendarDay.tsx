@@ -5,6 +5,7 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
+import {toneColors} from '@theme/tones';
 import {CalendarDot, type DayDot} from './CalendarDot';
 import {Text} from './Text';
 
@@ -13,7 +14,8 @@ interface CalendarDayProps {
   isSelected: boolean;
   isInPeriod: boolean;
   isDisabled: boolean;
-  dots: readonly DayDot[];
+  /** Room is kept for them even when there are none, unless this is left out. */
+  dots?: readonly DayDot[];
   onPress: (day: Day) => void;
 }
 
@@ -27,32 +29,37 @@ export function CalendarDay({
 }: CalendarDayProps): ReactNode {
   const format = useFormat();
   const isToday = useBook(book => book.today === day);
+  const dotLabels = dots?.map(dot => dot.label) ?? [];
   const restingTone = isToday || isInPeriod ? 'brand' : 'ink';
   const restingGround = isInPeriod ? 'bg-brand-tint' : 'bg-card';
 
   return (
     <Pressable
       role="button"
-      aria-label={[format.longDay(day), ...dots.map(dot => dot.label)].join(
-        ', ',
-      )}
+      aria-label={[format.longDay(day), ...dotLabels].join(', ')}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress(day)}
-      className={`h-11 items-center self-stretch active:opacity-60 ${isDisabled ? 'opacity-30' : ''}`}>
+      className={`h-11 items-center self-stretch p-px active:opacity-60 ${isDisabled ? 'opacity-30' : ''}`}>
       <View
-        className={`h-9 w-9 items-center justify-center rounded-full border ${isSelected ? 'bg-brand' : restingGround} ${isToday ? 'border-brand' : 'border-card'}`}>
+        className={`w-full max-w-11 flex-1 items-center justify-center rounded-control border ${isSelected ? 'bg-brand' : restingGround} ${isToday ? 'border-brand' : 'border-card'}`}>
         <Text
           tone={isSelected ? 'white' : restingTone}
           weight={isSelected || isToday ? 'bold' : 'regular'}
           maxFontSizeMultiplier={1.3}>
           {partsOf(day).date}
         </Text>
-      </View>
-      <View className="mt-px flex-row gap-0.5">
-        {dots.map(dot => (
-          <CalendarDot key={dot.label} {...dot} />
-        ))}
+        {dots && (
+          <View className="h-2 flex-row gap-0.5">
+            {dots.map(dot => (
+              <CalendarDot
+                key={dot.label}
+                {...dot}
+                color={isSelected ? toneColors.white : dot.color}
+              />
+            ))}
+          </View>
+        )}
       </View>
     </Pressable>
   );

@@ -32,7 +32,7 @@ function DayCell({date}: {date?: DateData}): ReactNode {
       isSelected={[selected, period?.from, period?.to].includes(day)}
       isInPeriod={period ? isWithin(day, period) : false}
       isDisabled={minDay !== undefined && day < minDay}
-      dots={dotsOn?.(day) ?? []}
+      dots={dotsOn?.(day)}
       onPress={onSelect}
     />
   );
