@@ -67,8 +67,10 @@ export function describeRestore(
       date: format.dateTime(backup.exportedAt),
     }),
     rows,
-    changesNothing: rows.every(row =>
-      row.outcomes.every(({outcome}) => outcome === 'kept'),
-    ),
+    changesNothing: !rows.some(willChange),
   };
+}
+
+export function willChange({outcomes}: PreviewRow): boolean {
+  return outcomes.some(({outcome}) => outcome !== 'kept');
 }

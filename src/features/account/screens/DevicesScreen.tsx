@@ -1,3 +1,4 @@
+import type {Device} from '@ustapad/core/contract/auth';
 import {useDevices} from '@ustapad/core/hooks/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,10 +17,7 @@ export function DevicesScreen(): ReactNode {
       {devices => (
         <Screen title={title} scroll={false}>
           <List
-            data={[
-              ...devices.filter(device => device.isCurrent),
-              ...devices.filter(device => !device.isCurrent),
-            ]}
+            data={thisDeviceFirst(devices)}
             keyExtractor={device => device.id}
             header={
               <Text variant="secondary">{t('account.devices.about')}</Text>
@@ -30,4 +28,8 @@ export function DevicesScreen(): ReactNode {
       )}
     </ServerReply>
   );
+}
+
+function thisDeviceFirst(devices: Device[]): Device[] {
+  return [...devices].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
 }

@@ -1,4 +1,7 @@
-import type {PreviewRow} from '@ustapad/core/data/restore/describeRestore';
+import {
+  willChange,
+  type PreviewRow,
+} from '@ustapad/core/data/restore/describeRestore';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,7 +18,29 @@ const OUTCOME_TONES = {
 export function RestoreChanges({rows}: {rows: PreviewRow[]}): ReactNode {
   const {t} = useTranslation();
   return (
-    <ListSection title={t('backup.restore.changes')}>
+    <>
+      <Section
+        title={t('backup.restore.changes')}
+        rows={rows.filter(willChange)}
+      />
+      <Section
+        title={t('data.unchanged')}
+        rows={rows.filter(row => !willChange(row))}
+      />
+    </>
+  );
+}
+
+function Section({
+  title,
+  rows,
+}: {
+  title: string;
+  rows: PreviewRow[];
+}): ReactNode {
+  if (rows.length === 0) return null;
+  return (
+    <ListSection title={title}>
       {rows.map(({collection, label, holds, outcomes}) => (
         <View key={collection} accessible className="gap-1.5 px-card py-gap">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">

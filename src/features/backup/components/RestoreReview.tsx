@@ -19,7 +19,13 @@ export function RestoreReview({flow, preview}: RestoreReviewProps): ReactNode {
     <Screen
       title={t('backup.restore.title')}
       subtitle={preview.title}
-      footer={<RestoreControls flow={flow} />}>
+      footer={
+        preview.changesNothing ? (
+          <Banner message={t('backup.restore.changesNothing')} />
+        ) : (
+          <RestoreControls flow={flow} />
+        )
+      }>
       <SegmentedTabs
         options={RESTORE_MODES.map(value => ({
           value,
@@ -31,9 +37,6 @@ export function RestoreReview({flow, preview}: RestoreReviewProps): ReactNode {
       <Text variant="secondary">{t(`backup.modeHints.${flow.mode}`)}</Text>
       {flow.mode === 'replace' && (
         <Banner kind="warning" message={t('backup.restore.replaceWarning')} />
-      )}
-      {preview.changesNothing && (
-        <Banner message={t('backup.restore.changesNothing')} />
       )}
       <RestoreChanges rows={preview.rows} />
       <Button

@@ -10,9 +10,14 @@ import {LastImportBanner} from './LastImportBanner';
 interface ImportResultProps {
   flow: ImportFlow;
   result: ResultText;
+  onStartOver: () => void;
 }
 
-export function ImportResult({flow, result}: ImportResultProps): ReactNode {
+export function ImportResult({
+  flow,
+  result,
+  onStartOver,
+}: ImportResultProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
@@ -29,7 +34,7 @@ export function ImportResult({flow, result}: ImportResultProps): ReactNode {
         }}
         secondaryAction={{
           label: t('spreadsheet.review.startOver'),
-          onPress: flow.reset,
+          onPress: onStartOver,
         }}
       />
       <LastImportBanner flow={flow} />

@@ -13,12 +13,20 @@ export function SpreadsheetImportScreen(): ReactNode {
   const {progress, result, review} = flow;
   // Kept through every step, so that a row that was held back can be corrected.
   const [pasted, setPasted] = useState('');
+  const [imported, setImported] = useState('');
+  const hasNewText = pasted !== '' && pasted !== imported;
+
+  function startOver(): void {
+    setImported(pasted);
+    flow.reset();
+  }
 
   if (progress)
     return (
       <ProgressScreen title={t('spreadsheet.title')} progress={progress} />
     );
-  if (result) return <ImportResult flow={flow} result={result} />;
+  if (result)
+    return <ImportResult flow={flow} result={result} onStartOver={startOver} />;
   return (
     <>
       {review ? (
@@ -27,7 +35,7 @@ export function SpreadsheetImportScreen(): ReactNode {
         <ListChooser flow={flow} pasted={pasted} onPastedChange={setPasted} />
       )}
       <LeaveGuard
-        when={review !== null || pasted !== ''}
+        when={review !== null || hasNewText}
         title={t('data.import.leave.title')}
         message={t('data.import.leave.message')}
         confirmLabel={t('data.import.leave.confirm')}

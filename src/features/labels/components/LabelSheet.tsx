@@ -1,12 +1,10 @@
-import {deleteRecord, restoreRecord} from '@ustapad/core/data/actions/deletion';
 import type {LabelCollection} from '@ustapad/core/data/actions/labels';
 import type {Id} from '@ustapad/core/domain/fields';
 import {useLabelForm} from '@ustapad/core/forms/useLabelForm';
-import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAction} from '@/hooks/useAction';
+import {useDeleteWithUndo} from '@/hooks/useDeleteWithUndo';
 import {SaveButton, TextField} from '@components/form';
 import {BottomSheet, Button} from '@components/ui';
 import {ColorField} from './ColorField';
@@ -25,8 +23,7 @@ export function LabelSheet({
   onClose,
 }: LabelSheetProps): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
-  const {run} = useAction();
+  const deleteWithUndo = useDeleteWithUndo();
   const saving = useLabelForm(collection, labelId);
   const {control} = saving.form;
 
@@ -35,11 +32,8 @@ export function LabelSheet({
   }
 
   async function remove(id: Id): Promise<void> {
-    const isDeleted = await run(() => deleteRecord(book, collection, id), {
-      done: t(`labels.${collection}.deleted`),
-      undo: () => restoreRecord(book, collection, id),
-    });
-    if (isDeleted) onClose();
+    const done = t(`labels.${collection}.deleted`);
+    if (await deleteWithUndo(collection, id, done)) onClose();
   }
 
   return (

@@ -6,6 +6,7 @@ import {FormScreen, TextField} from '@components/form';
 import {Text, useSnackbar} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {CountryField} from './CountryField';
+import {CurrencyField} from './CurrencyField';
 
 export function BusinessForm(): ReactNode {
   const {t} = useTranslation();
@@ -52,15 +53,7 @@ export function BusinessForm(): ReactNode {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <TextField
-        control={control}
-        name="currency"
-        label={t('settings.business.currency')}
-        hint={t('settings.business.currencyHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        selectTextOnFocus
-      />
+      <CurrencyField form={saving.form} />
       <CountryField control={control} />
       <TextField
         control={control}

@@ -18,13 +18,16 @@ export function CountryField({
   const sheet = useToggle();
   const {field} = useController({control, name: 'country'});
   const label = t('settings.business.country');
-  const options = useMemo(
+  const chosen = {
+    value: field.value,
+    label: countryName(field.value, language),
+  };
+  const others = useMemo(
     () =>
-      listCountries(language).map(({code, name}) => ({
-        value: code,
-        label: name,
-      })),
-    [language],
+      listCountries(language)
+        .filter(({code}) => code !== field.value)
+        .map(({code, name}) => ({value: code, label: name})),
+    [language, field.value],
   );
 
   return (
@@ -32,14 +35,14 @@ export function CountryField({
       <PickerBox
         label={label}
         icon="earth"
-        value={countryName(field.value, language)}
+        value={chosen.label}
         placeholder={label}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
         <SearchableOptionSheet
           title={label}
-          options={options}
+          options={[chosen, ...others]}
           value={field.value}
           onChange={field.onChange}
           onClose={sheet.close}

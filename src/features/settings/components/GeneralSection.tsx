@@ -6,7 +6,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
-import {ListRow, ListSection, OptionRow} from '@components/ui';
+import {useNotificationAccess} from '@/hooks/useNotificationAccess';
+import {useServices} from '@/providers/ServicesProvider';
+import {IconBadge, ListRow, ListSection, OptionRow} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {reminderLeadOptions} from '../reminderLeads';
 
@@ -15,6 +17,8 @@ export function GeneralSection(): ReactNode {
   const navigation = useAppNavigation();
   const account = useAccount();
   const settings = useBook(book => book.settings);
+  const {links} = useServices();
+  const notifications = useNotificationAccess();
   const {run} = useAction();
 
   function save(change: Partial<Settings>): void {
@@ -40,6 +44,14 @@ export function GeneralSection(): ReactNode {
         value={settings.reminderLeadMinutes}
         onChange={reminderLeadMinutes => save({reminderLeadMinutes})}
       />
+      {notifications?.permission === 'denied' && (
+        <ListRow
+          leading={<IconBadge icon="bell-off-outline" tone="owed" />}
+          title={t('data.notificationsOff')}
+          subtitle={t('data.notificationsOffHint')}
+          onPress={() => run(links.openSettings)}
+        />
+      )}
       <ListRow
         icon="tag-multiple-outline"
         title={t('labels.title')}
