@@ -60,6 +60,13 @@ function checkCodegen(platform: PhonePlatform, folder: string): void {
   console.log(`${platform}: codegen wrote ${files.length} files and folders`);
 }
 
+function modulesIn(sourceMap: string): string[] {
+  const {sections} = readJson<{sections: {map: {sources: string[]}}[]}>(
+    sourceMap,
+  );
+  return sections.flatMap(section => section.map.sources);
+}
+
 function checkBundle(platform: PhonePlatform, folder: string): void {
   const bundle = path.join(folder, `${platform}.js`);
   reactNative('bundle', {
@@ -72,7 +79,7 @@ function checkBundle(platform: PhonePlatform, folder: string): void {
     'sourcemap-output': `${bundle}.map`,
     'assets-dest': path.join(folder, `assets-${platform}`),
   });
-  const {sources} = readJson<{sources: string[]}>(`${bundle}.map`);
+  const sources = modulesIn(`${bundle}.map`);
   refuseAny(
     `Modules from dev/ in the ${platform} bundle`,
     devModulesAmong(sources),
