@@ -25,6 +25,24 @@ it('puts back the work done since the dump', async () => {
   expect(namesOn(await addPhone())).toEqual(['Since the dump']);
 });
 
+it('reads a restored server from the start, even if its clock is behind', async () => {
+  let lagMs = 0;
+  const {addPhone, store} = await startTeam({now: () => Date.now() - lagMs});
+  const [van, office] = [await addPhone(), await addPhone()];
+  const dump = store.dump();
+  lagMs = -60_000;
+  await enterCustomer(van);
+  await syncAll(van);
+  goOffline(van);
+
+  lagMs = 60_000;
+  store.restore(dump);
+  await enterCustomer(office, {name: 'After the restore'});
+  await syncAll(office, van);
+
+  expect(namesOn(van)).toContain('After the restore');
+});
+
 it('puts back a receipt number given since the dump', async () => {
   const {addPhone, store} = await startTeam();
   const phone = await addPhone();
