@@ -13,7 +13,7 @@ const CONTROL_ROLES = /^(button|tab|checkbox|radio|switch|link)$/;
 /** What a user does. Each step first waits for its target to appear. */
 export interface Gestures {
   /** Taps the one enabled control with this label or text. */
-  press(name: Match): Promise<void>;
+  press(name: Match, role?: Match): Promise<void>;
   /** Replaces the text of the field with this label. */
   fill(label: Match, text: string): Promise<void>;
   see(text: Match): Promise<Element[]>;
@@ -23,10 +23,8 @@ export interface Gestures {
 
 export function gesturesOn(queries: Queries): Gestures {
   return {
-    async press(name) {
-      fireEvent.press(
-        await queries.findByRole(CONTROL_ROLES, {name, disabled: false}),
-      );
+    async press(name, role = CONTROL_ROLES) {
+      fireEvent.press(await queries.findByRole(role, {name, disabled: false}));
     },
     async fill(label, text) {
       fireEvent.changeText(await queries.findByLabelText(label), text);

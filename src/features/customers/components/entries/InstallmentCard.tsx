@@ -43,15 +43,15 @@ export function InstallmentCard({
   ];
 
   return (
-    <Card flush className="flex-row items-center gap-2 px-gap py-2.5">
+    <Card flush className="flex-row items-center gap-1 px-gap py-2.5">
       <View
         accessible
         aria-label={[name, format.money(amount), status, ...details]
           .filter(Boolean)
           .join(', ')}
-        className="flex-1 flex-row items-center gap-2.5">
+        className="flex-1 flex-row items-center gap-2">
         <View
-          className={`h-8 w-8 items-center justify-center rounded-full ${tintClasses[tone]}`}>
+          className={`h-7 w-7 items-center justify-center rounded-full ${tintClasses[tone]}`}>
           <Text
             variant="secondary"
             tone={tone}
@@ -61,7 +61,7 @@ export function InstallmentCard({
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Amount value={amount} />
             <StatusPill label={status} tone={tone} />
           </View>

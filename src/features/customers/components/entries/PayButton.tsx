@@ -21,7 +21,7 @@ export function PayButton({what, target}: PayButtonProps): ReactNode {
       aria-label={`${t('installments.pay')}: ${what}`}
       onPress={() => navigation.navigate('PaymentEdit', target)}
       className="min-h-touch justify-center active:opacity-60">
-      <View className="min-h-chip justify-center rounded-full bg-brand-tint px-3.5">
+      <View className="min-h-chip justify-center rounded-full bg-brand-tint px-3">
         <Text
           variant="secondary"
           tone="brand"

@@ -50,7 +50,7 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
       {hasReceipt(payment) && (
         <Pressable
           role="button"
-          aria-label={`${t('receipt.title')}: ${format.money(payment.amount)}`}
+          aria-label={`${t('payments.receipt')}: ${format.money(payment.amount)}`}
           onPress={() => onReceipt(paymentId)}
           className="min-w-16 items-center justify-center gap-0.5 border-l border-border px-2 active:bg-brand-tint">
           <Icon name="receipt-text-outline" size={20} tone="brand" />
@@ -59,7 +59,7 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
             tone="brand"
             weight="semibold"
             maxFontSizeMultiplier={1.3}>
-            {t('receipt.title')}
+            {t('payments.receipt')}
           </Text>
         </Pressable>
       )}
