@@ -47,7 +47,7 @@ export function DayField<Values extends FieldValues>({
         onClear={optional ? () => field.onChange('') : undefined}
       />
       {quickChoices && (
-        <ChipRow wrap>
+        <ChipRow>
           {quickChoices.map(choice => (
             <FilterChip
               key={choice.label}

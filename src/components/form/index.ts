@@ -5,6 +5,7 @@ export {DaySheet} from './DaySheet';
 export {DeleteButton} from './DeleteButton';
 export {DiscardGuard} from './DiscardGuard';
 export {FieldFrame} from './FieldFrame';
+export {FieldPair} from './FieldPair';
 export {FormScreen} from './FormScreen';
 export {PasswordField} from './PasswordField';
 export {PickerBox} from './PickerBox';

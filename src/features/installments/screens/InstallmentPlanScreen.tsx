@@ -4,10 +4,15 @@ import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {DeletedCustomerBanner} from '@components/customers';
-import {AmountField, ChipSelect, DayField, FormScreen} from '@components/form';
+import {
+  AmountField,
+  ChipSelect,
+  DayField,
+  FieldPair,
+  FormScreen,
+} from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {CountField} from '../components/CountField';
@@ -51,18 +56,14 @@ export function InstallmentPlanScreen({
           })}
         />
       )}
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <CountField form={plan.form} />
-        </View>
-        <View className="flex-1">
-          <DayField
-            control={control}
-            name="firstDue"
-            label={t('installments.field.firstDue')}
-          />
-        </View>
-      </View>
+      <FieldPair>
+        <CountField form={plan.form} />
+        <DayField
+          control={control}
+          name="firstDue"
+          label={t('installments.field.firstDue')}
+        />
+      </FieldPair>
       <ChipSelect
         control={control}
         name="frequency"
