@@ -7,18 +7,20 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {DayField, SaveButton, TimeField} from '@components/form';
+import {DayField, FieldPair, SaveButton, TimeField} from '@components/form';
 import {Avatar, Banner, BottomSheet, Text, useSnackbar} from '@components/ui';
 
 interface AppointmentSheetProps {
   day: Day;
   customerId: Id;
+  onSaved: (day: Day) => void;
   onClose: () => void;
 }
 
 export function AppointmentSheet({
   day,
   customerId,
+  onSaved,
   onClose,
 }: AppointmentSheetProps): ReactNode {
   const {t} = useTranslation();
@@ -33,6 +35,7 @@ export function AppointmentSheet({
   async function save(): Promise<void> {
     if (!(await saving.submit())) return;
     onClose();
+    onSaved(saving.form.getValues('day'));
     snackbar.show(t('calendar.appointmentSaved'));
   }
 
@@ -50,22 +53,18 @@ export function AppointmentSheet({
           {customer.name}
         </Text>
       </View>
-      <View className="flex-row gap-2">
-        <View className="flex-1">
-          <DayField
-            control={control}
-            name="day"
-            label={t('calendar.field.day')}
-          />
-        </View>
-        <View className="flex-1">
-          <TimeField
-            control={control}
-            name="time"
-            label={t('calendar.field.time')}
-          />
-        </View>
-      </View>
+      <FieldPair>
+        <DayField
+          control={control}
+          name="day"
+          label={t('calendar.field.day')}
+        />
+        <TimeField
+          control={control}
+          name="time"
+          label={t('calendar.field.time')}
+        />
+      </FieldPair>
       {current !== null && dayOf(current) >= today && (
         <Banner
           kind="warning"

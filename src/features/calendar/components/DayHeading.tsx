@@ -8,9 +8,13 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Text} from '@components/ui';
-import {SetAppointmentButton} from './SetAppointmentButton';
 
-export function DayHeading({day}: {day: Day}): ReactNode {
+interface DayHeadingProps {
+  day: Day;
+  action: ReactNode;
+}
+
+export function DayHeading({day, action}: DayHeadingProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const today = useBook(book => book.today);
@@ -25,7 +29,7 @@ export function DayHeading({day}: {day: Day}): ReactNode {
         <Text variant="section">{format.day(day)}</Text>
         <Text variant="caption">{names.filter(Boolean).join(' · ')}</Text>
       </View>
-      <SetAppointmentButton day={day} />
+      {action}
     </View>
   );
 }

@@ -9,8 +9,16 @@ import {useAppNavigation} from '@navigation/useAppNavigation';
 import {AppointmentSheet} from './AppointmentSheet';
 import {CustomerSheet} from './CustomerSheet';
 
+interface SetAppointmentButtonProps {
+  day: Day;
+  onSaved: (day: Day) => void;
+}
+
 /** Asks for the customer, and then for the time. */
-export function SetAppointmentButton({day}: {day: Day}): ReactNode {
+export function SetAppointmentButton({
+  day,
+  onSaved,
+}: SetAppointmentButtonProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const snackbar = useSnackbar();
@@ -39,6 +47,7 @@ export function SetAppointmentButton({day}: {day: Day}): ReactNode {
         <AppointmentSheet
           day={day}
           customerId={customerId}
+          onSaved={onSaved}
           onClose={() => setCustomerId(null)}
         />
       )}

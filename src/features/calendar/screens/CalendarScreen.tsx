@@ -1,4 +1,5 @@
 import {itemsOn} from '@ustapad/core/domain/calendar';
+import type {Day} from '@ustapad/core/domain/fields';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -13,6 +14,7 @@ import {
   ExactAlarmOffer,
   NotificationsOffBanner,
 } from '../components/ReminderBanners';
+import {SetAppointmentButton} from '../components/SetAppointmentButton';
 
 export function CalendarScreen({
   navigation,
@@ -23,6 +25,11 @@ export function CalendarScreen({
   const day = route.params?.day ?? book.today;
   const items = useMemo(() => itemsOn(book, day), [book, day]);
 
+  /** With no day selected, the calendar follows today past midnight. */
+  function select(selected: Day | undefined): void {
+    navigation.setParams({day: selected});
+  }
+
   return (
     <Screen
       scroll={false}
@@ -31,7 +38,7 @@ export function CalendarScreen({
         <Button
           variant="text"
           label={t('common.today')}
-          onPress={() => navigation.setParams({day: undefined})}
+          onPress={() => select(undefined)}
         />
       }>
       <FirstDownloadGate>
@@ -43,12 +50,11 @@ export function CalendarScreen({
           header={
             <>
               <NotificationsOffBanner />
-              <MonthCard
-                book={book}
-                selected={day}
-                onSelect={selected => navigation.setParams({day: selected})}
+              <MonthCard book={book} selected={day} onSelect={select} />
+              <DayHeading
+                day={day}
+                action={<SetAppointmentButton day={day} onSaved={select} />}
               />
-              <DayHeading day={day} />
             </>
           }
           empty={

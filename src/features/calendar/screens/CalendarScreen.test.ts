@@ -1,0 +1,138 @@
+import {instantAt} from '@ustapad/core/domain/days';
+import {
+  aCustomer,
+  aJob,
+  aPlan,
+  installmentsFor,
+  TODAY,
+} from '@ustapad/dev/builders/records';
+import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
+
+const ali = aCustomer({
+  name: 'Ali Demir',
+  nextAppointmentAt: instantAt('2027-03-12', '14:30'),
+});
+const oya = aCustomer({name: 'Oya Koç'});
+const jobs = [
+  aJob({customerId: ali.id, amount: 50_000, dueDate: '2027-03-05'}),
+  aJob({customerId: oya.id, amount: 30_000}),
+];
+const plan = aPlan({
+  customerId: oya.id,
+  total: 30_000,
+  count: 3,
+  firstDue: '2027-03-12',
+});
+
+async function openCalendar(notifications = {}) {
+  const app = await launchApp({
+    book: {
+      customers: [ali, oya],
+      jobs,
+      installmentPlans: [plan],
+      installments: installmentsFor(plan),
+    },
+    now: () => Date.parse(`${TODAY}T12:00`),
+    prepare: services => Object.assign(services.notifications, notifications),
+  });
+  await app.press('Calendar');
+  return app;
+}
+
+it('marks each day with the kinds of thing that it holds', async () => {
+  const app = await openCalendar();
+
+  await app.findByLabelText('Friday, 5 March 2027, Job due');
+  await app.findByLabelText(
+    'Friday, 12 March 2027, Appointment, Installment due',
+  );
+});
+
+it('lists a day’s items with their times and amounts', async () => {
+  const app = await openCalendar();
+
+  await app.press(/12 March 2027/);
+
+  expect(await app.findByRole('button', {name: /Ali Demir/})).toHaveTextContent(
+    /2:30 PM/,
+  );
+  expect(await app.findByRole('button', {name: /Oya Koç/})).toHaveTextContent(
+    /\$100\.00.*Installment 1 of 3/,
+  );
+});
+
+it('says in a word that a past due is overdue', async () => {
+  const app = await openCalendar();
+
+  await app.press(/Friday, 5 March/);
+
+  await app.see('Overdue');
+});
+
+it('opens an item’s customer', async () => {
+  const app = await openCalendar();
+  await app.press(/12 March 2027/);
+
+  await app.press(/Oya Koç/);
+
+  await app.findByLabelText('Balance: $300.00');
+});
+
+it('comes back from another month with Today', async () => {
+  const app = await openCalendar();
+  await app.press('Next month');
+  await app.findByLabelText('Monday, 12 April 2027, Installment due');
+
+  await app.press('Today');
+
+  expect(await app.findByLabelText('Wednesday, 10 March 2027')).toBeSelected();
+});
+
+it('sets an appointment on the chosen day', async () => {
+  const app = await openCalendar();
+  await app.press(/18 March 2027/);
+  await app.press('Set an appointment');
+  await app.press(/Oya Koç/);
+  await app.press('Time');
+  await app.fill('HH:mm', '16:15');
+  await app.press('Done');
+
+  await app.press('Save');
+
+  await app.findByLabelText('Thursday, 18 March 2027, Appointment');
+  await app.see('4:15 PM');
+});
+
+it('says when an appointment will replace the one that the customer has', async () => {
+  const app = await openCalendar();
+  await app.press('Set an appointment');
+
+  await app.press(/Ali Demir/);
+
+  await app.see('This replaces their appointment on 12 Mar 2027, 2:30 PM.');
+});
+
+it('shows a banner once the user has refused notifications', async () => {
+  const app = await openCalendar({answer: 'denied'});
+
+  await app.see(/Notifications are off/);
+});
+
+it('drops the banner when the user is back from allowing notifications', async () => {
+  const app = await openCalendar({status: 'denied'});
+  await app.press('Open settings');
+  app.device.setInFront(false);
+
+  app.services.notifications.status = 'granted';
+  app.device.setInFront(true);
+
+  await app.seeNo(/Notifications are off/);
+});
+
+it('offers the exact-alarm setting while reminders may be late', async () => {
+  const app = await openCalendar({status: 'granted', isExact: false});
+
+  await app.press('Allow alarms');
+
+  expect(app.services.notifications.isExact).toBe(true);
+});
