@@ -1,0 +1,145 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {dayOf} from '@ustapad/core/domain/days';
+import {expect, it} from 'vitest';
+
+import {edgeBook} from '../sample/edgeBook';
+import {sampleBook} from '../sample/sampleBook';
+import {PanelSuite} from './harness/panelSuite';
+import type {Tab} from './harness/Tab';
+
+const panel = new PanelSuite();
+
+const BOOK = sampleBook('en', dayOf(Date.now()));
+const CUSTOMER = `/customers/${BOOK.find(change => change.collection === 'installmentPlans')!.record.customerId}`;
+const SECTIONS = [
+  '/customers',
+  '/jobs?period=all',
+  '/payments?period=all',
+  '/upcoming',
+  '/activity',
+  '/reports',
+];
+const SETTINGS = [
+  'general',
+  'labels',
+  'templates',
+  'import',
+  'backup',
+  'deleted',
+  'account',
+].map(page => `/settings/${page}`);
+const TOUR_MS = 300_000;
+
+async function settled({page}: Tab) {
+  await page.locator('main h1').waitFor();
+  await page.getByText('Loading…').waitFor({state: 'detached'});
+}
+
+async function seriousFindings(tab: Tab) {
+  await settled(tab);
+  // No script can run in a document's frame, and that includes axe.
+  const {violations} = await new AxeBuilder({page: tab.page})
+    .setLegacyMode()
+    .options({iframes: false})
+    .analyze();
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}) => `${id}: ${nodes[0]?.html}`);
+}
+
+it('has no serious finding on the signed-out pages', async () => {
+  const tab = await panel.openTab();
+
+  for (const path of ['/sign-in', '/register', '/reset-password']) {
+    await tab.page.goto(path);
+    expect.soft(await seriousFindings(tab), path).toEqual([]);
+  }
+});
+
+it.each([
+  [
+    'a full',
+    BOOK,
+    [
+      CUSTOMER,
+      `${CUSTOMER}?tab=payments`,
+      `${CUSTOMER}?tab=installments`,
+      ...SETTINGS,
+    ],
+  ],
+  ['an empty', [], [CUSTOMER]],
+])(
+  'has no serious finding on the pages of %s book',
+  async (_, book, more) => {
+    const {tab} = await panel.openDesk('/', book);
+
+    for (const path of [...SECTIONS, ...more]) {
+      await tab.page.goto(path);
+      expect.soft(await seriousFindings(tab), path).toEqual([]);
+    }
+  },
+  TOUR_MS,
+);
+
+it.each([
+  [
+    'a customer',
+    `${CUSTOMER}?tab=payments`,
+    [
+      'Edit',
+      'Add job',
+      'Add payment',
+      'Split into installments',
+      'Set an appointment',
+      'Statement PDF',
+      'Receipt',
+      'WhatsApp message',
+    ],
+  ],
+  [
+    'the side bar',
+    '/settings/deleted',
+    ['New customer', 'New job', 'Synced', 'Sign out'],
+  ],
+  ['business details', '/settings/general', ['Edit']],
+  ['groups', '/settings/labels', ['New group']],
+  ['templates', '/settings/templates', ['New template']],
+  ['the account', '/settings/account', ['Change password', 'Delete account']],
+])(
+  'has no serious finding in the dialogs of %s',
+  async (_, path, buttons) => {
+    const {tab} = await panel.openDesk(path, BOOK);
+
+    for (const button of buttons) {
+      await tab.click(button);
+      await tab.page.getByRole('dialog').waitFor();
+      expect.soft(await seriousFindings(tab), button).toEqual([]);
+      await tab.click('Close');
+    }
+  },
+  TOUR_MS,
+);
+
+it(
+  "fits a phone's width with the longest names and amounts, in Turkish",
+  async () => {
+    const book = edgeBook(dayOf(Date.now()));
+    const longest = book.find(
+      change => change.collection === 'customers',
+    )!.record;
+    const {tab} = await panel.openDesk('/', book);
+    await tab.page.setViewportSize({width: 360, height: 640});
+
+    for (const path of [`/customers/${longest.id}`, ...SECTIONS, ...SETTINGS]) {
+      await tab.page.goto(path);
+      await settled(tab);
+      expect
+        .soft(
+          await tab.page.evaluate(() => document.documentElement.scrollWidth),
+          path,
+        )
+        .toBeLessThanOrEqual(360);
+    }
+  },
+  TOUR_MS,
+);

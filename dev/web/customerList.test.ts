@@ -1,0 +1,102 @@
+import {expect, it} from 'vitest';
+
+import {changesOf} from '../builders/book';
+import {aCustomer, aJob} from '../builders/records';
+import {PanelSuite} from './harness/panelSuite';
+
+const panel = new PanelSuite();
+
+const cem = aCustomer({name: 'Cem Su'});
+const ismail = aCustomer({name: 'İsmail IŞIK'});
+const BOOK = changesOf({
+  customers: [aCustomer({name: 'Ali Tan'}), cem, ismail],
+  jobs: [
+    aJob({
+      customerId: cem.id,
+      amount: 10_000,
+      date: '2020-01-01',
+      dueDate: '2020-01-01',
+    }),
+    aJob({customerId: ismail.id, amount: 30_000, dueDate: null}),
+  ],
+});
+const LONG_BOOK = changesOf({
+  customers: Array.from({length: 300}, (_, index) =>
+    aCustomer({name: `Flat ${index + 1}`}),
+  ),
+});
+
+it('totals what is owed and what is overdue', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+
+  await expect
+    .poll(tab.text)
+    .toContain('Total owed to you $400.00 Overdue $100.00 1 customer');
+});
+
+it('searches without regard to case or accents', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+
+  await tab.type('/isik');
+
+  await expect.poll(tab.rowNames).toEqual(['İsmail IŞIK']);
+});
+
+it('keeps its order through a reload', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+
+  await tab.click('Balance');
+  await tab.page.reload();
+
+  await expect.poll(tab.rowNames).toEqual(['İsmail IŞIK', 'Cem Su', 'Ali Tan']);
+});
+
+it('is still filtered after going to a customer and Back', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+  await tab.click('Overdue');
+  await tab.click('Cem Su');
+
+  await tab.page.goBack();
+
+  await expect.poll(tab.rowNames).toEqual(['Cem Su']);
+});
+
+it('passes over filters in a bookmark that it does not know', async () => {
+  const {tab} = await panel.openDesk('/customers?group=gone&sort=height', BOOK);
+
+  await expect.poll(tab.rowNames).toHaveLength(3);
+});
+
+it('filters by a group that was made in the customer form', async () => {
+  const {tab} = await panel.openDesk(`/customers/${cem.id}`, BOOK);
+  await tab.click('Edit');
+  await tab.enter('New group', {Name: 'Shops'});
+  await tab.click('Save');
+
+  await tab.click('Customers');
+  await tab.field('Group').selectOption('Shops');
+
+  await expect.poll(tab.rowNames).toEqual(['Cem Su']);
+});
+
+it('walks down a long list with the arrow keys', async () => {
+  const {tab} = await panel.openDesk('/', LONG_BOOK);
+  await tab.type('/');
+
+  for (let flat = 1; flat <= 40; flat++) {
+    await tab.waitFor(`Flat ${flat}`);
+    await tab.type('{ArrowDown}');
+  }
+
+  expect(await tab.focused()).toBe('Flat 40');
+});
+
+it('comes Back to the same place in a long list', async () => {
+  const {tab} = await panel.openDesk('/', LONG_BOOK);
+  await tab.page.getByText('300 customers').scrollIntoViewIfNeeded();
+  await tab.click('Flat 300');
+
+  await tab.page.goBack();
+
+  await expect.poll(tab.rowNames).toContain('Flat 300');
+});

@@ -1,0 +1,88 @@
+import {readFile} from 'node:fs/promises';
+
+import {expect, it} from 'vitest';
+
+import {PanelSuite} from './harness/panelSuite';
+
+const panel = new PanelSuite();
+
+it('shows a statement with each line and the closing balance', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.enter('Add payment', {Amount: '200'});
+
+  await tab.click('Statement PDF');
+
+  await expect
+    .poll(tab.documentText)
+    .toMatch(/Boiler service 500\.00 .* 200\.00 .* Closing balance 300\.00/);
+});
+
+it('prints the statement in its own styles, under its file name', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Statement PDF');
+  await expect.poll(tab.documentText).toContain('Boiler service');
+  const printed = await tab.page
+    .locator('iframe')
+    .evaluateHandle(({contentWindow: view}: HTMLIFrameElement) => {
+      const seen = {};
+      view!.print = () =>
+        Object.assign(seen, {
+          name: document.title,
+          layout: view!.getComputedStyle(view!.document.querySelector('table')!)
+            .tableLayout,
+        });
+      return seen;
+    });
+
+  await tab.click('Print or save as PDF');
+
+  expect(await printed.jsonValue()).toEqual({
+    name: expect.stringMatching(/Oya.Er/),
+    layout: 'fixed',
+  });
+});
+
+it('offers a numbered receipt after a payment', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.enter('Add payment');
+
+  await tab.click('Create receipt');
+
+  await expect.poll(tab.documentText).toContain('Receipt no. 1');
+});
+
+it("links to WhatsApp with the customer's number and a filled-in message", async () => {
+  const {tab} = await panel.openDebtor();
+
+  await tab.click('WhatsApp message');
+
+  const link = await tab.page
+    .getByRole('link', {name: 'Open WhatsApp'})
+    .getAttribute('href');
+  expect(decodeURIComponent(link!)).toMatch(
+    /^https:\/\/wa\.me\/905012345678\?text=Hello Oya Er.*\$500\.00/,
+  );
+});
+
+it('points out a hole in a message before it goes', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('WhatsApp message');
+
+  await tab.click('Overdue payment');
+
+  await expect
+    .poll(tab.text)
+    .toContain('Nothing is overdue, so the overdue amount is left blank.');
+});
+
+it('exports the customers as CSV with a byte order mark', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Reports');
+
+  const csv = await readFile(
+    await tab.download('Export customers CSV'),
+    'utf8',
+  );
+
+  expect(csv).toMatch(/^\uFEFF.*Name.*Oya Er.*500\.00/s);
+});

@@ -1,0 +1,81 @@
+import sharp from 'sharp';
+import {expect, it} from 'vitest';
+
+import {PanelSuite} from './harness/panelSuite';
+import type {Tab} from './harness/Tab';
+
+const panel = new PanelSuite();
+
+async function aPng(width = 8, height = 8) {
+  const buffer = await sharp({
+    create: {width, height, channels: 3, background: 'teal'},
+  })
+    .png()
+    .toBuffer();
+  return {name: 'boiler.png', mimeType: 'image/png', buffer};
+}
+
+function shownSize({page}: Tab) {
+  return page
+    .getByRole('img', {name: /^Photo 1/})
+    .evaluate((image: HTMLImageElement) => [
+      image.naturalWidth,
+      image.naturalHeight,
+    ]);
+}
+
+it('sends a chosen photo to another browser at 1600 px', async () => {
+  const {tab, phone, customerId} = await panel.openDebtor();
+  await tab.click('Boiler service');
+  await tab.field('Add photos').setInputFiles(await aPng(3200, 800));
+  await Promise.all([tab.page.waitForResponse('/media'), tab.click('Save')]);
+
+  const other = await panel.signIn(phone, `/customers/${customerId}`);
+  await other.click('1 photo');
+
+  await expect.poll(() => shownSize(other)).toEqual([1600, 400]);
+});
+
+it('takes a dropped photo', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Boiler service');
+  const dataTransfer = await tab.page.evaluateHandle(
+    bytes => {
+      const dragged = new DataTransfer();
+      dragged.items.add(new File([new Uint8Array(bytes)], 'boiler.png'));
+      return dragged;
+    },
+    [...(await aPng()).buffer],
+  );
+
+  await tab.page
+    .getByText('or drop here')
+    .dispatchEvent('drop', {dataTransfer});
+  await tab.click('Photo 1 of 1');
+
+  await expect.poll(() => shownSize(tab)).toEqual([8, 8]);
+});
+
+it('names a file that is not a photo', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Boiler service');
+
+  await tab
+    .field('Add photos')
+    .setInputFiles({
+      name: 'notes.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from('text'),
+    });
+
+  await expect.poll(tab.text).toContain('notes.jpg: This file is not a photo.');
+});
+
+it('names the limit at the eleventh photo', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Boiler service');
+
+  await tab.field('Add photos').setInputFiles(Array(11).fill(await aPng()));
+
+  await expect.poll(tab.text).toContain('A job can have 10 photos at most.');
+});

@@ -1,0 +1,14 @@
+import {expect, it} from 'vitest';
+
+import {loadedScriptKb} from './harness/loadedScriptKb';
+import {PanelSuite} from './harness/panelSuite';
+
+const panel = new PanelSuite();
+
+it('gets from Sign-in to the customers on under 250 KB of gzipped script', async () => {
+  const {tab} = await panel.openDesk();
+
+  expect(await loadedScriptKb(tab.page)).toSatisfy(
+    (size: number) => size > 0 && size < 250,
+  );
+});

@@ -1,0 +1,115 @@
+import {expect, it} from 'vitest';
+
+import {leftInBrowser} from './harness/leftInBrowser';
+import {PanelSuite} from './harness/panelSuite';
+
+const panel = new PanelSuite();
+
+it('shows a wrong password beside the field', async () => {
+  const tab = await panel.openTab();
+  await tab.page.goto('/');
+
+  await tab.signIn({
+    email: 'nobody@ustapad.test',
+    password: 'not the password',
+  });
+
+  await expect.poll(tab.text).toContain('The email or password is wrong.');
+});
+
+it('greets a Turkish browser in Turkish', async () => {
+  const tab = await panel.openTab({locale: 'tr-TR'});
+
+  await tab.page.goto('/');
+
+  await expect.poll(tab.text).toContain('Telefonunuzdaki hesabı kullanın.');
+});
+
+it('signs in with a new password after a mailed code', async () => {
+  const {login} = await panel.newPhone();
+  const tab = await panel.openTab();
+  await tab.page.goto('/sign-in');
+  await tab.fill({Email: login.email});
+  await tab.click('Forgot password?');
+  await tab.click('Send code');
+  await expect.poll(() => panel.server.mails).toHaveLength(1);
+
+  const [code] = /\d{8}/.exec(panel.server.mails[0]!.text)!;
+  await tab.fill({
+    'Code from the email': code,
+    'New password': 'another long password',
+  });
+  await tab.click('Set new password');
+
+  await expect.poll(tab.text).toContain('No customers yet');
+});
+
+it('keeps the refresh token in a cookie that scripts cannot read', async () => {
+  const {tab} = await panel.openDesk();
+
+  expect(await tab.page.context().cookies()).toMatchObject([
+    {httpOnly: true, sameSite: 'Strict'},
+  ]);
+});
+
+it('leaves nothing of the account behind at sign-out', async () => {
+  const {tab, phone} = await panel.openDebtor();
+  const traces = [
+    'Oya Er',
+    phone.account.id,
+    phone.login.email,
+    'ustapad_session',
+  ];
+  const found = async () =>
+    leftInBrowser(tab).then(left =>
+      traces.filter(trace => left.includes(trace)),
+    );
+  expect(await found()).toEqual(traces);
+
+  await tab.signOut();
+
+  await expect.poll(found).toEqual([]);
+});
+
+it('drops the cookie of an offline sign-out once the connection returns', async () => {
+  const {tab} = await panel.openDesk();
+  await tab.goOffline();
+  await tab.signOut();
+
+  await tab.goOnline();
+
+  await expect.poll(() => tab.page.context().cookies()).toEqual([]);
+});
+
+it('warns that signing out would lose an unsent edit', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.goOffline();
+  await tab.enter('Add payment');
+
+  await tab.click('Sign out');
+
+  await expect.poll(tab.text).toContain('1 change has not reached the server.');
+});
+
+it('goes to Sign-in when the phone signs this browser out', async () => {
+  const {tab, phone} = await panel.openDesk();
+  const {devices} = await phone.account.api.devices();
+
+  await phone.account.api.signOutDevice(
+    devices.find(({name}) => name.startsWith('Chrome'))!.id,
+  );
+  await tab.page.reload();
+
+  await expect.poll(tab.text).toContain('Your session has ended.');
+});
+
+it('asks for HTTPS where the browser gives no secure context', async () => {
+  const tab = await panel.openTab();
+  await tab.page.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', {value: false}),
+  );
+
+  await tab.page.goto('/');
+
+  await expect.poll(tab.text).toContain('Ustapad needs a secure connection');
+});
