@@ -22,7 +22,9 @@ export class Network {
   ) {}
 
   exchange(sender: string, url: string, init: RequestInit): Promise<Reply> {
-    const request = `${init.method ?? 'GET'} ${url}`;
+    // The server draws session ids from no seed, so the story leaves them out.
+    const path = url.replace(/devices\/.+/, 'devices/:id');
+    const request = `${init.method ?? 'GET'} ${path}`;
     const tell = (what: string): void =>
       this.timeline.tell(sender, `  ${request} ${what}`);
 
