@@ -13,11 +13,12 @@ export function useDeleteWithUndo(): (
   collection: Deletable,
   id: Id,
   done: string,
+  remove?: () => Promise<void>,
 ) => Promise<boolean> {
   const {book} = useAccount();
   const {run} = useAction();
-  return (collection, id, done) =>
-    run(() => deleteRecord(book, collection, id), {
+  return (collection, id, done, remove) =>
+    run(remove ?? (() => deleteRecord(book, collection, id)), {
       done,
       undo: () => restoreRecord(book, collection, id),
     });

@@ -13,6 +13,8 @@ interface DeleteButtonProps {
   id: Id;
   /** Shown in the snackbar, beside Undo. */
   done: string;
+  /** For what has an action of its own, in place of `deleteRecord`. */
+  remove?: () => Promise<void>;
 }
 
 /** For a `FormScreen`'s header: deletes the form's record, and goes back. */
@@ -21,13 +23,14 @@ export function DeleteButton({
   collection,
   id,
   done,
+  remove,
 }: DeleteButtonProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const deleteWithUndo = useDeleteWithUndo();
 
   async function deleteAndLeave(): Promise<void> {
-    if (!(await deleteWithUndo(collection, id, done))) return;
+    if (!(await deleteWithUndo(collection, id, done, remove))) return;
     form.reset();
     if (navigation.isFocused()) navigation.goBack();
   }

@@ -1,13 +1,14 @@
+import {deleteTemplate} from '@ustapad/core/data/actions/templates';
 import {useTemplateForm} from '@ustapad/core/forms/useTemplateForm';
+import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useTemplates} from '@ustapad/core/hooks/useTemplates';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {FormScreen, TextField} from '@components/form';
+import {DeleteButton, FormScreen, TextField} from '@components/form';
 import {useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {BodyField} from '../components/templates/BodyField';
-import {DeleteTemplateButton} from '../components/templates/DeleteTemplateButton';
 import {TemplatePreview} from '../components/templates/TemplatePreview';
 
 export function TemplateEditScreen({
@@ -15,15 +16,11 @@ export function TemplateEditScreen({
   route,
 }: AppScreenProps<'TemplateEdit'>): ReactNode {
   const {t} = useTranslation();
+  const {book} = useAccount();
   const snackbar = useSnackbar();
   const templateId = route.params?.templateId;
   const template = useTemplateForm(templateId);
   const saved = useTemplates().find(({id}) => id === templateId);
-
-  function leave(): void {
-    template.form.reset(template.form.getValues());
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <FormScreen
@@ -32,7 +29,15 @@ export function TemplateEditScreen({
       )}
       saving={template}
       actions={
-        saved && <DeleteTemplateButton template={saved} onDeleted={leave} />
+        saved && (
+          <DeleteButton
+            form={template.form}
+            collection="templates"
+            id={saved.id}
+            done={t('messages.templates.deleted')}
+            remove={() => deleteTemplate(book, saved)}
+          />
+        )
       }
       onSaved={() => {
         snackbar.show(t('messages.templates.saved'));

@@ -34,7 +34,7 @@ export function MonthColumn({
       onPress={() => onPress()}
       className="flex-1 items-center pb-5">
       {selected && (
-        <View className="flex-1 self-stretch rounded-t-md bg-brand/10" />
+        <View className="flex-1 self-stretch rounded-md bg-brand/10" />
       )}
       {showsName && (
         <Text
