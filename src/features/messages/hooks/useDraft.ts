@@ -11,16 +11,15 @@ export interface Draft extends Message {
 /** A filled-in template, until the user makes the text their own. */
 export function useDraft(body: string, ledger: Ledger): Draft {
   const compose = useComposeMessage();
-  // An edit belongs to one customer and template, and survives a look at another.
+  // By template, so that an edit survives a look at another one.
   const [edits, setEdits] = useState<ReadonlyMap<string, string>>(new Map());
-  const key = `${ledger.customer.id} ${body}`;
-  const edited = edits.get(key);
+  const edited = edits.get(body);
   const message =
     edited === undefined ? compose(body, ledger) : {text: edited, warnings: []};
 
   return {
     ...message,
-    setText: text => setEdits(before => new Map(before).set(key, text)),
+    setText: text => setEdits(before => new Map(before).set(body, text)),
     hasEdits: edits.size > 0,
   };
 }

@@ -8,7 +8,12 @@ import {BulkTurn} from './BulkTurn';
 export function BulkProgress({bulk}: {bulk: BulkMessage}): ReactNode {
   const runner = useBulkRun(bulk);
   return runner.recipient ? (
-    <BulkTurn runner={runner} ledger={runner.recipient.ledger} />
+    <BulkTurn
+      // Each turn starts afresh, scrolled up to its warnings.
+      key={runner.run.place}
+      runner={runner}
+      ledger={runner.recipient.ledger}
+    />
   ) : (
     <BulkSummary run={runner.run} />
   );

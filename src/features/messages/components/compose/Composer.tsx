@@ -15,6 +15,9 @@ import {DraftField} from './DraftField';
 import {OpenButton} from './OpenButton';
 import {RecipientCard} from './RecipientCard';
 
+/** More would push the message and its warnings out of sight. */
+const MOST_WRAPPED_CHIPS = 5;
+
 export function Composer({recipient}: {recipient: Recipient}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -47,7 +50,7 @@ export function Composer({recipient}: {recipient: Recipient}): ReactNode {
         />
       }>
       <RecipientCard ledger={recipient.ledger} />
-      <ChipRow wrap>
+      <ChipRow wrap={templates.length <= MOST_WRAPPED_CHIPS}>
         {templates.map(({id, name}) => (
           <FilterChip
             key={id}
