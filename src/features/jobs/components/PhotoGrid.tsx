@@ -2,7 +2,7 @@ import type {JobForm} from '@ustapad/core/forms/useJobForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {PhotoThumbnail} from './PhotoThumbnail';
@@ -12,8 +12,13 @@ export function PhotoGrid({job}: {job: JobForm}): ReactNode {
   const saved = useBook(book => book.records.jobs.get(job.jobId));
   const {field} = useController({control: job.form.control, name: 'photoKeys'});
   const photoKeys = field.value;
-  if (photoKeys.length === 0) return null;
 
+  function open(index: number): void {
+    Keyboard.dismiss();
+    navigation.navigate('PhotoViewer', {photoKeys, index});
+  }
+
+  if (photoKeys.length === 0) return null;
   return (
     <View className="-mx-1 -mt-1 flex-row flex-wrap">
       {photoKeys.map((key, index) => (
@@ -23,9 +28,7 @@ export function PhotoGrid({job}: {job: JobForm}): ReactNode {
             position={index + 1}
             total={photoKeys.length}
             isSaved={saved?.photoKeys.includes(key) ?? false}
-            onOpen={() =>
-              navigation.navigate('PhotoViewer', {photoKeys, index})
-            }
+            onOpen={() => open(index)}
             onRemove={() =>
               field.onChange(photoKeys.filter(other => other !== key))
             }
