@@ -78,7 +78,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
-    exclude: {path: '^(backend|web)/dist/'},
+    exclude: {path: ['^(backend|web)/dist/', '^dev/bench/peers/']},
     tsPreCompilationDeps: true,
     tsConfig: {fileName: 'tsconfig.json'},
     enhancedResolveOptions: {
