@@ -1,0 +1,165 @@
+import {deleteRecord} from '@ustapad/core/data/actions/deletion';
+import {instantAt} from '@ustapad/core/domain/days';
+import {
+  aCustomer,
+  aJob,
+  anActivity,
+  aPayment,
+  aPlan,
+  installmentsFor,
+  TODAY,
+} from '@ustapad/dev/builders/records';
+import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
+import {sharedPdfText} from '@ustapad/dev/phone/harness/sharedPdfText';
+
+const now = () => Date.parse(instantAt(TODAY, '12:00'));
+const ali = aCustomer({name: 'Ali Kaya', phone: '0501 234 56 78'});
+const customerId = ali.id;
+
+async function openAli(records = {}) {
+  const app = await launchApp({book: {customers: [ali], ...records}, now});
+  await app.press(/Ali Kaya/);
+  return app;
+}
+
+it('starts a call from the phone number', async () => {
+  const app = await openAli();
+
+  await app.press('Call 0501 234 56 78');
+
+  expect(app.services.links.opened).toEqual(['tel:05012345678']);
+});
+
+it('calls a negative balance a credit', async () => {
+  const app = await openAli({
+    payments: [aPayment({customerId, amount: 20_000})],
+  });
+
+  expect(await app.findByLabelText('Credit: $200.00')).toBeVisible();
+});
+
+it('says how much is overdue, and since when', async () => {
+  const app = await openAli({
+    jobs: [
+      aJob({customerId, amount: 8000, dueDate: '2027-03-09'}),
+      aJob({customerId, dueDate: '2027-04-01'}),
+    ],
+  });
+
+  expect(await app.findByText('$80.00 overdue since 9 Mar 2027')).toBeVisible();
+});
+
+it('says when the customer was last reminded', async () => {
+  const at = instantAt('2027-03-08', '10:00');
+  const app = await openAli({
+    activities: [anActivity({type: 'reminder_opened', customerId, at})],
+  });
+
+  expect(await app.findByText('Last reminded 8 Mar 2027')).toBeVisible();
+});
+
+it('leads back to the list when another phone deletes the customer', async () => {
+  const app = await openAli();
+  const other = await app.otherPhone();
+
+  await deleteRecord(other.account.book, 'customers', customerId);
+  await app.press('Back to customers');
+
+  expect(await app.findByText('No customers yet')).toBeVisible();
+});
+
+it('draws only the newest jobs of a long history', async () => {
+  const jobs = Array.from({length: 2000}, (_, n) =>
+    aJob({customerId, description: `Visit ${n + 1}`}),
+  );
+  const app = await openAli({jobs});
+
+  const drawn = await app.see(/^Visit/);
+
+  expect(drawn[0]).toHaveTextContent('Visit 2000');
+  expect(drawn.length).toBeLessThan(50);
+});
+
+describe('documents', () => {
+  const history = {
+    jobs: [aJob({customerId, date: '2027-01-01', description: 'New boiler'})],
+    payments: [aPayment({customerId, date: '2027-03-01'})],
+  };
+
+  it('bring the earlier balance forward on a statement for a period', async () => {
+    const app = await openAli(history);
+
+    await app.press('Statement for a period');
+    await app.press('Last month');
+    await app.press('Share statement');
+
+    const statement = await sharedPdfText(app);
+    expect(statement).toContain('Closing balance $500.00');
+    expect(statement).not.toContain('New boiler');
+  });
+
+  it('say so when they cannot be made', async () => {
+    const app = await openAli(history);
+    app.services.pdf.failure = new Error('The printer timed out');
+
+    await app.press('Statement PDF');
+
+    expect(
+      await app.findByText('The PDF could not be made. Try again.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('include a receipt for an earlier payment', async () => {
+    const app = await openAli(history);
+
+    await app.press('Payments');
+    await app.press('Receipt: $200.00');
+
+    expect(await sharedPdfText(app)).toContain('Amount received $200.00');
+  });
+
+  it('explain why a receipt made offline has no number', async () => {
+    const app = await openAli(history);
+    app.device.setOnline(false);
+
+    await app.press('Payments');
+    await app.press('Receipt: $200.00');
+
+    expect(
+      await app.findByText(/this receipt carries a reference/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a plan', () => {
+  const job = aJob({customerId, amount: 30_000});
+  const plan = aPlan({customerId, total: 30_000, firstDue: '2027-04-01'});
+  const onPlan = {
+    jobs: [job],
+    installmentPlans: [plan],
+    installments: installmentsFor(plan),
+  };
+
+  it('takes unlinked money in one tap', async () => {
+    const app = await openAli({
+      ...onPlan,
+      payments: [aPayment({customerId, amount: 10_000})],
+    });
+    await app.press('Installments');
+
+    await app.press('Apply to the plan');
+
+    expect(await app.findByText('$100.00 of $300.00 paid')).toBeVisible();
+  });
+
+  it('can be cancelled, and brought back by Undo', async () => {
+    const app = await openAli(onPlan);
+    await app.press('Installments');
+
+    await app.press('Cancel plan');
+    await app.see('No installment plan');
+    await app.press('Undo');
+
+    expect(await app.findByText('$0.00 of $300.00 paid')).toBeVisible();
+  });
+});
