@@ -14,6 +14,7 @@ import {
   fillTemplate,
   listTemplates,
   READY_TEMPLATE_IDS,
+  suggestTemplate,
   unknownPlaceholders,
 } from './templates';
 
@@ -100,5 +101,21 @@ describe('the ready-made templates', () => {
     expect(listTemplates([deleted], tr).map(({id}) => id)).not.toContain(
       deleted.id,
     );
+  });
+});
+
+describe('suggestTemplate', () => {
+  it.each([
+    ['Overdue payment', {balance: 500, overdue: 100}],
+    ['Gentle reminder', {balance: 500, overdue: 0}],
+    ['Thank you', {balance: -500, overdue: 0}],
+  ])('suggests "%s" for %o', (name, ledger) => {
+    expect(suggestTemplate(listTemplates([], en), ledger)?.name).toBe(name);
+  });
+
+  it('falls back to the first when the suitable one was deleted', () => {
+    const own = aTemplate();
+
+    expect(suggestTemplate([own], debtor)).toBe(own);
   });
 });
