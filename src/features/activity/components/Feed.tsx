@@ -3,6 +3,7 @@ import {useActivityFeed} from '@ustapad/core/hooks/useActivityFeed';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {EmptyState, ErrorState, LoadingState} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
@@ -18,14 +19,16 @@ export function Feed(): ReactNode {
   if (!lines) return <LoadingState />;
   if (lines.length > 0) return <FeedList feed={lines} />;
   return (
-    <EmptyState
-      icon="history"
-      title={t('activity.empty.title')}
-      message={t('activity.empty.message')}
-      action={{
-        label: t('activity.empty.action'),
-        onPress: () => navigation.popTo('Tabs', {screen: 'Customers'}),
-      }}
-    />
+    <View className="grow px-page">
+      <EmptyState
+        icon="history"
+        title={t('activity.empty.title')}
+        message={t('activity.empty.message')}
+        action={{
+          label: t('activity.empty.action'),
+          onPress: () => navigation.popTo('Tabs', {screen: 'Customers'}),
+        }}
+      />
+    </View>
   );
 }
