@@ -27,7 +27,7 @@ export function ImportResult({
         icon="check-circle-outline"
         tone="paid"
         title={result.title}
-        message={result.lines.join('\n')}
+        message={result.lines.join('\n\n')}
         action={{
           label: t('spreadsheet.result.viewCustomers'),
           onPress: () => navigation.popTo('Tabs', {screen: 'Customers'}),
