@@ -7,10 +7,15 @@ import {useTranslation} from 'react-i18next';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
 import {DeletedCustomerBanner} from '@components/customers';
-import {ChipSelect, DayField, FormScreen, TextField} from '@components/form';
+import {
+  ChipSelect,
+  DayField,
+  DeleteButton,
+  FormScreen,
+  TextField,
+} from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
-import {DeletePaymentButton} from '../components/DeletePaymentButton';
 import {LinkField} from '../components/LinkField';
 import {PaymentAmountField} from '../components/PaymentAmountField';
 
@@ -48,7 +53,16 @@ export function PaymentEditScreen({
         isNew ? `payments.newTitle.${kind}` : `payments.editTitle.${kind}`,
       )}
       subtitle={customerName}
-      actions={!isNew && <DeletePaymentButton saving={saving} />}
+      actions={
+        !isNew && (
+          <DeleteButton
+            form={saving.form}
+            collection="payments"
+            id={paymentId}
+            done={t(`payments.deleted.${kind}`)}
+          />
+        )
+      }
       saving={saving}
       onSaved={leave}>
       <DeletedCustomerBanner customerId={customerId} />
