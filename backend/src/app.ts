@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import {MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
 import Fastify, {
   LogController,
@@ -47,7 +46,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setNotFoundHandler(refuseUnknownRoute);
   app.addHook('onResponse', logReply);
   drainOnClose(app);
-  app.register(helmet, securityHeaders(hasGoogle));
+  app.addHook('onRequest', securityHeaders(hasGoogle));
   allowGzip(app);
   limitJsonValues(app, MAX_PUSH_CHANGES * MAX_VALUES_PER_CHANGE);
 

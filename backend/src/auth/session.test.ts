@@ -21,6 +21,15 @@ describeOnBothStores('sessions', {}, server => {
     expect(await statusWith(session)).toBe(401);
   });
 
+  it('refuses an access token that has expired since it was last used', async () => {
+    const {session} = await server.register();
+    await statusWith(session);
+
+    server.passTime(ACCESS_TOKEN_LIFE);
+
+    expect(await statusWith(session)).toBe(401);
+  });
+
   it('trades a refresh token for two new tokens', async () => {
     const {session} = await server.register();
     server.passTime(ACCESS_TOKEN_LIFE);

@@ -1,11 +1,12 @@
-import type {FastifyHelmetOptions} from '@fastify/helmet';
+import type {onRequestHookHandler} from 'fastify';
+import helmet, {type HelmetOptions} from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 const GOOGLE_IDENTITY = 'https://accounts.google.com/gsi/';
 
 /** No request is upgraded to HTTPS, so the panel also works on localhost. */
-export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
+function policyFor(hasGoogle: boolean): HelmetOptions {
   const google = (path = ''): string[] =>
     hasGoogle ? [GOOGLE_IDENTITY + path] : [];
 
@@ -33,4 +34,11 @@ export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
     strictTransportSecurity: {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
   };
+}
+
+/** Fastify's own plugin for Helmet would parse the policy on every request. */
+export function securityHeaders(hasGoogle: boolean): onRequestHookHandler {
+  const setHeaders = helmet(policyFor(hasGoogle));
+  return (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done());
 }

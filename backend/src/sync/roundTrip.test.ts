@@ -34,6 +34,8 @@ const anyValue = fc.oneof(
   fc.array(fc.constantFrom('NULL', 'null', '-', '0')),
 );
 
+const asJson = record => JSON.stringify(record);
+
 /** The record, with each field set to any value that its schema accepts. */
 function variantsOf({collection, record}) {
   const {entries} = RECORD_SCHEMAS[collection];
@@ -52,7 +54,7 @@ function variantsOf({collection, record}) {
 
 describeOnBothStores('a valid record', {}, server => {
   it.each(oneOfEachRecord())(
-    'comes back identical from $collection',
+    'comes back from $collection as the very same JSON',
     async change => {
       const phone = await server.register();
       const records = variantsOf(change).map((variant, index) =>
@@ -66,7 +68,7 @@ describeOnBothStores('a valid record', {}, server => {
 
       await phone.push(change.collection, ...records);
 
-      expect(await phone.records()).toEqual(records);
+      expect((await phone.records()).map(asJson)).toEqual(records.map(asJson));
     },
   );
 });

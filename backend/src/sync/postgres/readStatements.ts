@@ -26,14 +26,17 @@ function asJson({name, type}: Column): string {
   }
 }
 
+/** Fields keep the order of their schema, so a device knows its own edits by their text. */
 function changesIn(collection: Collection): string {
-  const fields = columnsOf(collection).map(
-    column => `',"${column.field}":', coalesce(${asJson(column)}, 'null')`,
-  );
+  const fields = columnsOf(collection)
+    .filter(column => column.field !== 'id')
+    .map(
+      column => `',"${column.field}":', coalesce(${asJson(column)}, 'null')`,
+    );
   return `(
     select cursor, concat(
-      '{"collection":"${collection}","record":{"ownerId":"', owner_id, '"',
-      ${fields}, '}}'
+      '{"collection":"${collection}","record":{"id":"', id,
+      '","ownerId":"', owner_id, '"', ${fields}, '}}'
     ) as change
     from ${tableOf(collection)}
     where owner_id = $1 and cursor > $3 and cursor > 0
