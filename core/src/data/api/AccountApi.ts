@@ -16,7 +16,8 @@ import {bearer, send, type ApiRequest} from './http';
 /** Long enough for a full page or a photo on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 90_000;
 const REPLY_MARGIN_MS = 10_000;
-const SLOWEST_CHARACTERS_PER_MS = 5;
+/** Half of a very weak signal, since two pushes may share it. */
+const SLOWEST_CHARACTERS_PER_MS = 2.5;
 
 /** The calls made as a signed-in account. */
 export class AccountApi {

@@ -1,10 +1,9 @@
 import {MAX_WAIT_SECONDS, type PullReply} from '../../contract/sync';
-import type {Change} from '../../domain/records';
 import type {AccountApi} from '../api/AccountApi';
 import type {LocalBook} from '../book/LocalBook';
-import {recordKey, storageEntry} from '../book/recordKeys';
-import {createTurns} from '../scheduling';
+import {createTurns, letScreenRedraw} from '../scheduling';
 import type {Position, PositionStore} from './position.store';
+import {storePulled} from './storePulled';
 
 type Place = Pick<Position, 'cursor' | 'epoch'>;
 
@@ -95,34 +94,15 @@ export class Puller {
     const {askedFrom} = page;
     if (cursor !== askedFrom.cursor || epoch !== askedFrom.epoch) return false;
 
-    const changes = await this.withoutOutdated(page.changes);
-    const entries = changes.map(storageEntry);
-    await this.position.move(
-      {
-        cursor: page.cursor,
-        lastSyncedAt: page.more ? lastSyncedAt : page.serverTime,
-      },
-      entries,
-    );
-    changes.forEach(change => this.book.mirror(change));
-    this.events.onPage(page.changes.length);
-
-    const {refused} = this.book.recordQueue.state.getState();
-    await this.book.recordQueue.remove(
-      entries.map(([key]) => key).filter(key => refused.has(key)),
-    );
-    return true;
-  }
-
-  /** On a tie the server's version wins, so that all devices agree. */
-  private async withoutOutdated(changes: Change[]): Promise<Change[]> {
-    const stored = await this.book.storage.getMany(changes.map(recordKey));
-    return changes.filter(({record}, index) => {
-      const json = stored[index];
-      return (
-        !json ||
-        record.updatedAt >= (JSON.parse(json) as Change['record']).updatedAt
-      );
+    // Parsing a full page has held up the screen, and the next request too.
+    if (page.more) await letScreenRedraw();
+    // The cursor goes last, so that it never gets ahead of its page.
+    await storePulled(this.book, page.changes);
+    await this.position.move({
+      cursor: page.cursor,
+      lastSyncedAt: page.more ? lastSyncedAt : page.serverTime,
     });
+    this.events.onPage(page.changes.length);
+    return true;
   }
 }

@@ -2,12 +2,15 @@ import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '../../contract/sync';
 import type {AccountApi} from '../api/AccountApi';
 import type {LocalBook} from '../book/LocalBook';
 import {collectionIn, idIn} from '../book/recordKeys';
-import {createTurns} from '../scheduling';
+import {createTurns, slicesOf} from '../scheduling';
 import type {PositionStore} from './position.store';
 import type {QueueItem} from './queue.store';
 
+/** The server stores one push while the next is read and travels. */
+const PUSHES_AT_ONCE = 2;
+const CHANGES_PER_PUSH = MAX_PUSH_CHANGES / PUSHES_AT_ONCE;
 /** A character takes at most three bytes in UTF-8; the rest is room for the last record. */
-const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4;
+const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4 / PUSHES_AT_ONCE;
 
 interface Batch {
   items: QueueItem[];
@@ -26,14 +29,25 @@ export class Pusher {
 
   pushAll(signal?: AbortSignal): Promise<void> {
     return this.inTurn(async () => {
-      while (this.book.recordQueue.hasWaiting) {
-        await this.push(await this.nextBatch(), signal);
-      }
+      while (this.book.recordQueue.hasWaiting) await this.pushWaiting(signal);
     });
   }
 
-  private async nextBatch(): Promise<Batch> {
-    const candidates = this.book.recordQueue.next(MAX_PUSH_CHANGES);
+  private async pushWaiting(signal?: AbortSignal): Promise<void> {
+    const {waiting} = this.book.recordQueue.state.getState();
+    const slices = slicesOf([...waiting], CHANGES_PER_PUSH).values();
+    // They share the iterator, so each takes the next slice that is free.
+    const senders = Array.from({length: PUSHES_AT_ONCE}, async () => {
+      for (const slice of slices)
+        await this.push(await this.batchFrom(slice), signal);
+    });
+    // A failure is reported only once nothing is under way.
+    await Promise.allSettled(senders);
+    await Promise.all(senders);
+  }
+
+  /** What does not fit stays in the queue. */
+  private async batchFrom(candidates: QueueItem[]): Promise<Batch> {
     const records = await this.book.storage.getMany(
       candidates.map(([key]) => key),
     );

@@ -77,6 +77,16 @@ it('says "offline" when requests fail although the system reports a connection',
   await expect.poll(() => statusOf(phone)).toBe('offline');
 });
 
+it('does not redraw when its own edit comes back from the server', async () => {
+  const phone = await (await startTeam()).addPhone();
+  await enterCustomer(phone);
+  const shownAfterSave = phone.shown;
+
+  await syncAll(phone);
+
+  expect(phone.shown).toBe(shownAfterSave);
+});
+
 it('catches up on returning to the app', async () => {
   const {addPhone} = await startTeam();
   const [van, office] = [await addPhone(), await addPhone()];

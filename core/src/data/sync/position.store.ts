@@ -40,20 +40,13 @@ export class PositionStore {
     return position;
   }
 
-  /** One write, so that the cursor never gets ahead of its page. */
-  async move(
-    change: Partial<Position>,
-    page: readonly [string, string][] = [],
-  ): Promise<void> {
+  async move(change: Partial<Position>): Promise<void> {
     const position = {
       ...this.state.getState(),
       ...change,
       clockOffset: this.book.clock.offset,
     };
-    await this.book.storage.setMany([
-      ...page,
-      [POSITION_KEY, JSON.stringify(position)],
-    ]);
+    await this.book.storage.write(POSITION_KEY, position);
     this.state.setState(position);
   }
 

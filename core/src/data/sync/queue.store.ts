@@ -110,13 +110,4 @@ export class Queue {
     this.waiting.delete(key);
     if (entry) this.waiting.set(key, entry);
   }
-
-  next(count: number): QueueItem[] {
-    const items: QueueItem[] = [];
-    for (const item of this.waiting) {
-      if (items.length === count) break;
-      items.push(item);
-    }
-    return items;
-  }
 }
