@@ -34,9 +34,14 @@ const book = {
   ],
 };
 
+// Rows are recycled, so their order in the tree is not their order on the screen.
+const topOf = element => element.props.style?.top ?? topOf(element.parent);
+
 const expectListed = (app, names) =>
   waitFor(() => {
-    const listed = app.queryAllByText(/^(Ali|Banu|Cem)$/);
+    const listed = app
+      .queryAllByText(/^(Ali|Banu|Cem)$/)
+      .sort((a, b) => topOf(a) - topOf(b));
     expect(listed.map(name => name.props.children)).toEqual(names);
   });
 
