@@ -30,9 +30,8 @@ export function useLabelForm(
   const {records, groups} = book.state.getState();
 
   function isFree(name: string): boolean {
-    const others = book.state
-      .getState()
-      [collection].filter(label => label.id !== labelId);
+    const labels = book.state.getState()[collection];
+    const others = labels.filter(label => label.id !== labelId);
     return !findLabel(others, name);
   }
 
