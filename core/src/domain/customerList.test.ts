@@ -5,7 +5,6 @@ import {
   aJob,
   aPayment,
   aTag,
-  TODAY,
 } from '@ustapad/dev/builders/records';
 import {expect, it} from 'vitest';
 
@@ -15,7 +14,8 @@ import {
   dependsOnEntries,
   findByPhone,
   labelsOf,
-  listCustomers,
+  listLedgers,
+  searchCustomers,
   sortByName,
 } from './customerList';
 
@@ -54,10 +54,8 @@ const book = await aBook({
 
 function namesFor(query: Partial<CustomerQuery>) {
   const byName = sortByName(book.customers, 'tr');
-  return listCustomers(byName, book.ledgers, TODAY, {
-    ...DEFAULT_QUERY,
-    ...query,
-  })
+  const {search, ...choices} = {...DEFAULT_QUERY, ...query};
+  return searchCustomers(listLedgers(byName, book, choices), search)
     .map(({name}) => name)
     .join(' ');
 }

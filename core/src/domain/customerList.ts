@@ -27,6 +27,8 @@ export interface CustomerQuery {
   reversed: boolean;
 }
 
+type ListChoices = Omit<CustomerQuery, 'search'>;
+
 export const DEFAULT_QUERY: CustomerQuery = {
   search: '',
   overdue: false,
@@ -47,35 +49,42 @@ export function sortByName<Named extends {name: string}>(
 }
 
 function filterFor(
-  query: CustomerQuery,
+  {overdue, hasBalance, groupId, tagId, aging}: ListChoices,
   today: Day,
 ): (ledger: Ledger) => boolean {
-  const {search, overdue, hasBalance, groupId, tagId, aging} = query;
-  const matches = createMatcher(search);
   const bucketOf = agingAsOf(today);
   return ledger =>
     (!overdue || ledger.overdue > 0) &&
     (!hasBalance || ledger.balance !== 0) &&
     (!groupId || ledger.customer.groupId === groupId) &&
     (!tagId || ledger.customer.tagIds.includes(tagId)) &&
-    (!search || matches(ledger.searchText)) &&
     (!aging || ledger.dues.some(due => bucketOf(due) === aging));
 }
 
-/** `byName` comes from `sortByName`, which is too slow for every keystroke. */
-export function listCustomers(
+/** Filters and sorts. `byName` comes from `sortByName`. */
+export function listLedgers(
   byName: readonly Customer[],
-  ledgers: Book['ledgers'],
-  today: Day,
-  query: CustomerQuery,
-): Customer[] {
-  const isListed = filterFor(query, today);
+  {ledgers, today}: Pick<Book, 'ledgers' | 'today'>,
+  choices: ListChoices,
+): Ledger[] {
+  const isListed = filterFor(choices, today);
   const listed: Ledger[] = [];
   for (const {id} of byName) {
     const ledger = ledgers.get(id);
     if (ledger && isListed(ledger)) listed.push(ledger);
   }
-  return sortLedgers(listed, today, query).map(ledger => ledger.customer);
+  return sortLedgers(listed, today, choices);
+}
+
+/** Keeps the order, so that a keystroke sorts nothing. */
+export function searchCustomers(
+  listed: readonly Ledger[],
+  search: string,
+): Customer[] {
+  const matches = createMatcher(search);
+  return listed
+    .filter(ledger => matches(ledger.searchText))
+    .map(ledger => ledger.customer);
 }
 
 /** False when no job or payment can change who is listed, or in what order. */

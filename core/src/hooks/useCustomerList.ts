@@ -2,7 +2,8 @@ import {useMemo} from 'react';
 
 import {
   dependsOnEntries,
-  listCustomers,
+  listLedgers,
+  searchCustomers,
   sortByName,
   type CustomerQuery,
 } from '../domain/customerList';
@@ -21,8 +22,17 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
     () => sortByName(customers, language),
     [customers, language],
   );
-  return useMemo(() => {
-    const {ledgers, today} = watchedBook ?? state.getState();
-    return listCustomers(byName, ledgers, today, query);
-  }, [byName, query, state, watchedBook]);
+  const {overdue, hasBalance, groupId, tagId, aging, sort, reversed} = query;
+  const choices = useMemo(
+    () => ({overdue, hasBalance, groupId, tagId, aging, sort, reversed}),
+    [overdue, hasBalance, groupId, tagId, aging, sort, reversed],
+  );
+  const listed = useMemo(
+    () => listLedgers(byName, watchedBook ?? state.getState(), choices),
+    [byName, choices, state, watchedBook],
+  );
+  return useMemo(
+    () => searchCustomers(listed, query.search),
+    [listed, query.search],
+  );
 }
