@@ -2,7 +2,6 @@ const TEST = '\\.test\\.tsx?$';
 const ADAPTER = '\\.adapter\\.tsx?$';
 
 const DEVICE_LIBRARIES = [
-  '@bam.tech/react-native-image-resizer',
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/datetimepicker',

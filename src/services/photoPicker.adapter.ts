@@ -1,63 +1,52 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {AppError} from '@ustapad/core/data/AppError';
 import {LIMITS} from '@ustapad/core/domain/limits';
 import {
   launchCamera,
   launchImageLibrary,
+  type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 
-import {pathOf, removeIfThere} from './disk.adapter';
 import type {PhotoPicker, PhotoPickResult} from './photoPicker';
 
-const JPEG_QUALITY = 80;
-const EXTRA_ROTATION = 0;
-const DEFAULT_FOLDER = undefined;
-const KEEP_METADATA = false;
+/** A quality under 1 also makes the picker turn HEIC into JPEG. */
+const SMALL_PHOTO = {
+  mediaType: 'photo',
+  maxWidth: LIMITS.photoPixels,
+  maxHeight: LIMITS.photoPixels,
+  quality: 0.8,
+} as const;
 
 export const photoPicker: PhotoPicker = {
-  fromCamera: async () => resultOf(await launchCamera({mediaType: 'photo'}), 1),
+  fromCamera: async () => resultOf(await launchCamera(SMALL_PHOTO), 1),
 
   async fromGallery(limit) {
     // To the library, a limit of 0 means no limit.
     if (limit < 1) return {status: 'cancelled'};
     const response = await launchImageLibrary({
-      mediaType: 'photo',
+      ...SMALL_PHOTO,
       selectionLimit: limit,
     });
     return resultOf(response, limit);
   },
 };
 
-async function resultOf(
+function resultOf(
   {didCancel, errorCode, errorMessage, assets = []}: ImagePickerResponse,
   limit: number,
-): Promise<PhotoPickResult> {
+): PhotoPickResult {
   if (didCancel) return {status: 'cancelled'};
   if (errorCode === 'permission') return {status: 'denied'};
   if (errorCode === 'camera_unavailable') return {status: 'noCamera'};
   if (errorCode) throw new Error(errorMessage ?? errorCode);
 
-  const uris: string[] = [];
-  // Older Android pickers ignore the limit. One photo at a time spares memory.
-  for (const {uri} of assets.slice(0, limit)) {
-    if (uri) uris.push(await shrink(uri));
-  }
-  return {status: 'picked', uris};
+  // Older Android pickers ignore the limit.
+  return {status: 'picked', uris: assets.slice(0, limit).map(uploadableUri)};
 }
 
-/** Replaces the picker's full-size copy with a small JPEG. */
-async function shrink(uri: string): Promise<string> {
-  const resized = await ImageResizer.createResizedImage(
-    uri,
-    LIMITS.photoPixels,
-    LIMITS.photoPixels,
-    'JPEG',
-    JPEG_QUALITY,
-    EXTRA_ROTATION,
-    DEFAULT_FOLDER,
-    KEEP_METADATA,
-    {mode: 'contain', onlyScaleDown: true},
-  );
-  await removeIfThere(pathOf(uri));
-  return resized.uri;
+/** The picker hands back unchanged what it cannot decode or shrink. */
+function uploadableUri({uri, width = 0, fileSize = 0}: Asset): string {
+  if (!uri || width <= 0) throw new AppError('not_an_image');
+  if (fileSize > LIMITS.photoBytes) throw new AppError('photo_too_large');
+  return uri;
 }

@@ -1,5 +1,5 @@
 export type PhotoPickResult =
-  /** Temporary JPEGs within `LIMITS.photoPixels`, for `PhotoFiles.keep`. */
+  /** Temporary files within `LIMITS.photoPixels`, for `PhotoFiles.keep`. */
   | {status: 'picked'; uris: string[]}
   | {status: 'cancelled' | 'denied' | 'noCamera'};
 
