@@ -51,7 +51,10 @@ export default defineConfig(
     rules: {
       'no-restricted-globals': [
         'error',
-        {name: 'structuredClone', message},
+        ...['structuredClone', 'Buffer', 'process', 'crypto'].map(name => ({
+          name,
+          message,
+        })),
         {name: '__DEV__', message: 'Hand stand-ins in from dev/ instead.'},
       ],
       'no-restricted-properties': ['error', ...notOnHermes],
