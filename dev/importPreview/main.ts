@@ -46,7 +46,7 @@ async function previewFromArguments(): Promise<Preview> {
   if (sheets.length > 1)
     console.error(t('spreadsheet.notices.otherSheets', {name: sheet.name}));
 
-  const result = previewImport(
+  const result = await previewImport(
     sheet,
     {...guessLayout(sheet), amountsIn},
     {customers: [], currency},

@@ -19,19 +19,14 @@ import {
   type ColumnRole,
   type Layout,
 } from '../documents/spreadsheet/layout/layout';
-import {previewImport, type Preview} from '../documents/spreadsheet/preview';
+import type {Preview} from '../documents/spreadsheet/preview';
 import type {Sheet} from '../documents/spreadsheet/sheet';
 import {questionText} from '../documents/spreadsheet/wording';
 import type {Language} from '../domain/records';
 import type {Translate} from '../i18n/i18n';
 import {useBook} from './useBook';
-
-/** A list that has been read, with the user's corrections so far. */
-export interface OpenList {
-  sheets: readonly Sheet[];
-  sheet: Sheet;
-  layout: Layout;
-}
+import type {ListCheck, OpenList} from './useListCheck';
+import type {TaskState} from './useLongTask';
 
 export interface Selection<Value, Option = Value> {
   label: string;
@@ -51,36 +46,42 @@ export interface SheetReview {
   obstacle: string | null;
   preview: ShownPreview | null;
   notices: string[];
+  /** While a long list is checked again. There is no preview until then. */
+  progress: TaskState['progress'];
 }
 
+/** Null until the list's first check has finished. */
 export function useSheetReview(
   list: OpenList | null,
+  {latest, progress}: ListCheck,
   onChange: (list: OpenList) => void,
 ): SheetReview | null {
   const {t} = useTranslation();
-  const customers = useBook(book => book.customers);
   const currency = useBook(book => book.settings.currency);
+  const selections = useMemo(
+    () => list && layoutSelections(list, onChange, t),
+    [list, onChange, t],
+  );
+  if (!list || !selections || !latest) return null;
 
-  return useMemo(() => {
-    if (!list) return null;
-    const {sheet, layout} = list;
-    const result = previewImport(sheet, layout, {customers, currency});
-    const isReady = result.kind === 'ready';
-    const unsettled = 'unsettled' in result ? result.unsettled : null;
-    return {
-      ...layoutSelections(list, onChange, t),
-      decimalMark: unsettled && {
-        label: questionText({kind: 'decimalMark', unsettled}, t),
-        value: layout.amountsIn,
-        choices: notationChoices(unsettled.figures, t),
-        choose: amountsIn =>
-          onChange({...list, layout: {...layout, amountsIn}}),
-      },
-      obstacle: isReady || unsettled ? null : questionText(result, t),
-      preview: isReady ? describePreview(result, sheet, t) : null,
-      notices: isReady ? noticesOn(list, result, currency, t) : [],
-    };
-  }, [list, onChange, customers, currency, t]);
+  const {result, list: checked} = latest;
+  const isReady = result.kind === 'ready';
+  const isShown = isReady && !progress;
+  const unsettled = 'unsettled' in result ? result.unsettled : null;
+  return {
+    ...selections,
+    decimalMark: unsettled && {
+      label: questionText({kind: 'decimalMark', unsettled}, t),
+      value: list.layout.amountsIn,
+      choices: notationChoices(unsettled.figures, t),
+      choose: amountsIn =>
+        onChange({...list, layout: {...list.layout, amountsIn}}),
+    },
+    obstacle: isReady || unsettled || progress ? null : questionText(result, t),
+    preview: isShown ? describePreview(result, checked.sheet, t) : null,
+    notices: isShown ? noticesOn(checked, result, currency, t) : [],
+    progress,
+  };
 }
 
 function layoutSelections(

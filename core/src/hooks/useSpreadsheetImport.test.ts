@@ -6,6 +6,8 @@ import {startTeam} from '@ustapad/dev/client/testTeam';
 import {act} from 'react';
 import {beforeEach, expect, it} from 'vitest';
 
+import {addCustomers} from '../data/actions/customers';
+import {letScreenRedraw} from '../data/scheduling';
 import {useSpreadsheetImport, type ImportFlow} from './useSpreadsheetImport';
 
 let phone: TestPhone;
@@ -49,7 +51,7 @@ it('offers both readings of 1.250 before it can import', async () => {
 it('follows the answer about the decimal mark', async () => {
   await paste('Ad\tBorç\nOya\t1.250');
 
-  act(() => review().decimalMark!.choose('tr'));
+  await act(async () => review().decimalMark!.choose('tr'));
 
   expect(review().preview?.total).toBe(125_000);
 });
@@ -57,7 +59,7 @@ it('follows the answer about the decimal mark', async () => {
 it('follows a corrected column', async () => {
   await paste('Ad\tTutar\tVerdiği\nOya\t500\t120');
 
-  act(() => review().columns[2]!.choose('paid'));
+  await act(async () => review().columns[2]!.choose('paid'));
 
   expect(review().preview?.total).toBe(38_000);
 });
@@ -65,8 +67,8 @@ it('follows a corrected column', async () => {
 it('follows a corrected header row', async () => {
   await paste('Kunde\tSaldo\nOya\t500');
 
-  act(() => review().headerRow.choose(0));
-  act(() => review().columns[1]!.choose('balance'));
+  await act(async () => review().headerRow.choose(0));
+  await act(async () => review().columns[1]!.choose('balance'));
 
   expect(review().preview).toMatchObject({total: 50_000, heldBack: []});
 });
@@ -76,7 +78,36 @@ it('follows the chosen sheet', async () => {
     flow.current.open(aWorkbook({Eski: [['Oya', 5]], Yeni: [['Can', 7]]})),
   );
 
-  act(() => review().sheet!.choose(1));
+  await act(async () => review().sheet!.choose(1));
+
+  expect(review().preview?.customers).toMatchObject([{name: 'Can'}]);
+});
+
+it('imports nothing between a correction and its preview', async () => {
+  await paste('Ad\tBorç\nOya\t450');
+
+  act(() => review().columns[1]!.choose('credit'));
+  await act(flow.current.start);
+
+  expect(namesOn(phone)).toEqual([]);
+});
+
+it('follows the later of two quick corrections to a long list', async () => {
+  const rows = Array.from({length: 1000}, (_, row) => `Oya ${row}\t450`);
+  await paste(['Ad\tBorç', ...rows].join('\n'));
+  while (!flow.current.canImport) await act(letScreenRedraw);
+
+  act(() => review().columns[1]!.choose('credit'));
+  act(() => review().columns[0]!.choose('ignored'));
+  await act(letScreenRedraw);
+
+  expect(review()).toMatchObject({preview: null, progress: null});
+});
+
+it('leaves out a customer who is added while the preview is open', async () => {
+  await paste('Ad\nOya\nCan');
+
+  await act(() => addCustomers(phone.account.book, [{name: 'Oya'}]));
 
   expect(review().preview?.customers).toMatchObject([{name: 'Can'}]);
 });

@@ -24,13 +24,10 @@ import {
 } from '../documents/spreadsheet/wording';
 import {letScreenRedraw} from '../data/scheduling';
 import {useErrorText} from './useErrorText';
+import {useListCheck, type OpenList} from './useListCheck';
 import {useLongTask, type TaskState} from './useLongTask';
 import {useAccount} from './useSession';
-import {
-  useSheetReview,
-  type OpenList,
-  type SheetReview,
-} from './useSheetReview';
+import {useSheetReview, type SheetReview} from './useSheetReview';
 
 type Stage = 'reading' | 'importing' | 'undoing';
 
@@ -55,7 +52,7 @@ export function useSpreadsheetImport(): ImportFlow {
   const {t} = useTranslation();
   const errorText = useErrorText();
   const account = useAccount();
-  const {progress, failure, run, clearFailure} = useLongTask<Stage>(
+  const {failure, run, clearFailure, ...task} = useLongTask<Stage>(
     stage => t(`spreadsheet.progress.${stage}`),
     error =>
       error instanceof UnreadableFile
@@ -67,10 +64,15 @@ export function useSpreadsheetImport(): ImportFlow {
     createImport(account),
   );
   const [result, setResult] = useState<ResultText | null>(null);
-  const review = useSheetReview(list, setList);
+  const check = useListCheck(list);
+  const review = useSheetReview(list, check, setList);
   const undoable = useUndoableCount(result);
 
-  const preview = review?.preview;
+  // To the user, a list's first check is still part of reading it.
+  const reading = {label: t('spreadsheet.progress.reading'), ratio: null};
+  const progress =
+    list && !review ? (check.progress ?? reading) : task.progress;
+  const preview = check.isCurrent ? review?.preview : null;
   const canImport =
     !!preview && preview.customers.length > 0 && progress === null;
 

@@ -1,3 +1,4 @@
+import type {OnProgress} from '../../data/book/LocalBook';
 import type {Money} from '../../domain/fields';
 import {knownPeople} from '../../domain/knownPeople';
 import {LIMITS} from '../../domain/limits';
@@ -7,10 +8,11 @@ import {headerOf} from './layout/headerRow';
 import type {Layout} from './layout/layout';
 import {currencyIn} from './rows/currency';
 import {sortByCurrency} from './rows/mixedCurrencies';
-import type {SkippedRow} from './rows/outcome';
+import type {LeaveReason, SkippedRow} from './rows/outcome';
 import {readRows, type SortedRows} from './rows/readRows';
 import {repeatedPeople} from './rows/samePerson';
 import {surveyMarks, type AmbiguousAmount} from './rows/survey';
+import {createWalk, type Walk} from './rows/walk';
 import type {Row, Sheet} from './sheet';
 
 /** What the user has to settle before the list can be imported. */
@@ -38,49 +40,59 @@ export interface Destination {
 
 const NO_BOOK: Destination = {customers: [], currency: null};
 const NAME_ROLES = ['name', 'surname', 'company'] as const;
+/** Decimal marks, rows, the book's customers, who is on file, repeats and currencies. */
+const PASSES = 6;
 
 /** What importing the sheet would do. It changes nothing. */
-export function previewImport(
+export async function previewImport(
   {rows}: Sheet,
   layout: Layout,
   book: Destination = NO_BOOK,
-): Preview | Question {
+  onProgress?: OnProgress,
+): Promise<Preview | Question> {
   if (!NAME_ROLES.some(role => layout.roles.includes(role)))
     return {kind: 'nameColumn'};
   if (layout.roles.includes(null))
     return {kind: 'columnRole', column: layout.roles.indexOf(null)};
 
-  const {language, unsettled} = surveyMarks(rows, layout);
+  const walk = createWalk(PASSES, onProgress);
+  const {language, unsettled} = await surveyMarks(rows, layout, walk);
   if (unsettled && !layout.amountsIn) return {kind: 'decimalMark', unsettled};
 
-  const read = readRows(rows, layout, {
+  const notation = {
     language: layout.amountsIn ?? language,
     isConfirmed: layout.amountsIn !== null,
-  });
-  return read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows
-    ? {kind: 'tooManyRows'}
-    : {kind: 'ready', unsettled, ...compareRows(read, rows, layout, book)};
+  };
+  const read = await readRows(rows, layout, notation, walk);
+  if (read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows)
+    return {kind: 'tooManyRows'};
+  const compared = await compareRows(read, rows, layout, book, walk);
+  return {kind: 'ready', unsettled, ...compared};
 }
 
 /** Sets aside the rows that read well alone, but clash with other rows or with the book. */
-function compareRows(
+async function compareRows(
   read: SortedRows,
   rows: readonly Row[],
   layout: Layout,
   book: Destination,
-): Omit<Preview, 'kind' | 'unsettled'> {
-  const known = knownPeople(book.customers);
-  const onFile = read.customers
-    .filter(customer => known.has(customer))
-    .map(({row}) => ({row, reason: 'onFile' as const}));
+  walk: Walk,
+): Promise<Omit<Preview, 'kind' | 'unsettled'>> {
+  const onFile = await alreadyOnFile(read, book, walk);
   const newcomers = without(read.customers, onFile);
 
   const repeated = isOwnExport(headerOf(rows, layout.headerRow))
     ? []
-    : repeatedPeople(newcomers);
+    : await repeatedPeople(newcomers, walk);
   const bookCurrency =
     book.currency && (currencyIn(book.currency) ?? book.currency);
-  const currencies = sortByCurrency(read.customers, rows, layout, bookCurrency);
+  const currencies = await sortByCurrency(
+    read.customers,
+    rows,
+    layout,
+    bookCurrency,
+    walk,
+  );
   const clashes = repeated.concat(
     without(without(currencies.others, onFile), repeated),
   );
@@ -94,6 +106,20 @@ function compareRows(
     credit: customers.reduce((sum, {balance}) => sum - Math.min(balance, 0), 0),
     foreignCurrency: currencies.main === bookCurrency ? null : currencies.main,
   };
+}
+
+async function alreadyOnFile(
+  read: SortedRows,
+  book: Destination,
+  walk: Walk,
+): Promise<SkippedRow<LeaveReason>[]> {
+  const known = knownPeople([]);
+  await walk(book.customers, known.add);
+  const onFile: SkippedRow<LeaveReason>[] = [];
+  await walk(read.customers, customer => {
+    if (known.has(customer)) onFile.push({row: customer.row, reason: 'onFile'});
+  });
+  return onFile;
 }
 
 function without<T extends {row: number}>(

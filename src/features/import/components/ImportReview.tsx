@@ -8,8 +8,10 @@ import {
   Banner,
   Button,
   EmptyState,
+  ProgressBar,
   Screen,
   SegmentedTabs,
+  Text,
 } from '@components/ui';
 import {ColumnList} from './ColumnList';
 import {PreviewList} from './PreviewList';
@@ -23,7 +25,7 @@ interface ImportReviewProps {
 
 export function ImportReview({flow, review}: ImportReviewProps): ReactNode {
   const {t} = useTranslation();
-  const {preview, notices, obstacle, decimalMark} = review;
+  const {preview, notices, obstacle, decimalMark, progress} = review;
   const [tab, setTab] = useState<(typeof TABS)[number]>(
     preview ? 'preview' : 'columns',
   );
@@ -40,7 +42,15 @@ export function ImportReview({flow, review}: ImportReviewProps): ReactNode {
         />
       }
       footer={
-        tab === 'columns' ? (
+        progress ? (
+          <>
+            <Text variant="secondary">{progress.label}</Text>
+            <ProgressBar
+              fraction={progress.ratio ?? 0}
+              label={progress.label}
+            />
+          </>
+        ) : tab === 'columns' ? (
           <Button
             label={t('data.import.seePreview')}
             disabled={!preview}
@@ -66,7 +76,7 @@ export function ImportReview({flow, review}: ImportReviewProps): ReactNode {
       {tab === 'preview' && preview && (
         <PreviewList preview={preview} notices={notices} />
       )}
-      {tab === 'preview' && !preview && (
+      {tab === 'preview' && !preview && !progress && (
         <EmptyState
           icon="help-circle-outline"
           title={t('data.import.questionFirst')}

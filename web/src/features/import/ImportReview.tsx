@@ -49,7 +49,9 @@ export function ImportReview({
       </SectionCard>
       {preview && <ImportPreview preview={preview} />}
       <div className="card sticky bottom-3 z-10 space-y-3 p-3 shadow-lg">
-        <TaskStatus task={flow} />
+        <TaskStatus
+          task={{...flow, progress: flow.progress ?? review.progress}}
+        />
         <div className="flex flex-wrap justify-end gap-2">
           <Button disabled={flow.progress !== null} onClick={flow.reset}>
             {t('spreadsheet.review.startOver')}

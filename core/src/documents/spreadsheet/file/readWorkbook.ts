@@ -15,7 +15,7 @@ const FORMULA_WITH_NO_RESULT =
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(repack(bytes));
+    const sheets = await readXlsxFile(repack(await unpackWorkbook(bytes)));
     return sheets.map(({sheet, data}) => ({
       name: sheet,
       rows: data.map(row => row.map(cellOf)),
@@ -28,8 +28,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
 }
 
 /** Uncompressed, because the library unpacks large parts in a Worker, which phones lack. */
-function repack(bytes: Uint8Array): Uint8Array {
-  const parts = unpackWorkbook(bytes);
+function repack(parts: ReadonlyMap<string, string>): Uint8Array {
   if (!Array.from(parts.keys()).some(path => path.startsWith('xl/')))
     throw new UnreadableFile('otherArchive');
 

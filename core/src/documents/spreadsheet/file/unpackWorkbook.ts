@@ -1,5 +1,6 @@
 import {DecodeUTF8, Unzip, UnzipInflate} from 'fflate';
 
+import {createBreather} from '../../../data/scheduling';
 import {UnreadableFile} from './UnreadableFile';
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
@@ -7,7 +8,9 @@ const STEP_BYTES = 16 * 1024;
 const XML_PART = /\.(xml|rels)$/;
 
 /** The XML parts by path. It counts as it unpacks, since a zip can lie about its sizes. */
-export function unpackWorkbook(bytes: Uint8Array): Map<string, string> {
+export async function unpackWorkbook(
+  bytes: Uint8Array,
+): Promise<Map<string, string>> {
   const parts = new Map<string, string>();
   let unpackedBytes = 0;
 
@@ -29,9 +32,11 @@ export function unpackWorkbook(bytes: Uint8Array): Map<string, string> {
   });
   archive.register(UnzipInflate);
 
+  const breathe = createBreather();
   for (let start = 0; start < bytes.length; start += STEP_BYTES) {
     const end = start + STEP_BYTES;
     archive.push(bytes.subarray(start, end), end >= bytes.length);
+    await breathe();
   }
   return parts;
 }

@@ -2,6 +2,7 @@ import type {Layout} from '../layout/layout';
 import type {Row} from '../sheet';
 import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
 import {currencyReader} from './survey';
+import type {Walk} from './walk';
 
 interface Currencies {
   /** What most of the list is in; null when nothing says. */
@@ -10,28 +11,33 @@ interface Currencies {
 }
 
 /** A book has one currency. An amount that names none is taken to be in the book's. */
-export function sortByCurrency(
+export async function sortByCurrency(
   customers: readonly ListedCustomer[],
   rows: readonly Row[],
   layout: Layout,
   bookCurrency: string | null,
-): Currencies {
+  walk: Walk,
+): Promise<Currencies> {
   const currenciesOf = currencyReader(rows, layout);
-  const balances = customers
-    .filter(({balance}) => balance !== 0)
-    .map(({row}) => ({row, named: currenciesOf(rows[row - 1] ?? [])}));
-  const main = commonest(
-    balances.flatMap(({named}) => named[0] ?? bookCurrency ?? []),
-  );
-  const others = balances.flatMap(({row, named}) => {
+  const counts = new Map<string, number>();
+  const naming: {row: number; named: string[]}[] = [];
+  await walk(customers, ({row, balance}) => {
+    if (balance === 0) return;
+    const named = currenciesOf(rows[row - 1] ?? []);
+    const currency = named[0] ?? bookCurrency;
+    if (currency !== null)
+      counts.set(currency, (counts.get(currency) ?? 0) + 1);
+    if (named.length > 0) naming.push({row, named});
+  });
+
+  const main = commonest(counts);
+  const others = naming.flatMap(({row, named}) => {
     const value = named.find(currency => currency !== main);
     return value ? {row, reason: 'otherCurrency' as const, value} : [];
   });
   return {main, others};
 }
 
-function commonest(values: readonly string[]): string | null {
-  const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+function commonest(counts: ReadonlyMap<string, number>): string | null {
   return Array.from(counts).sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
 }

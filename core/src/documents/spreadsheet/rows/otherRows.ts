@@ -48,16 +48,16 @@ export function isRemark(row: Row): boolean {
 }
 
 /** Printed lists repeat their header on each page. */
-export function repeatsHeader(row: Row, header: Row): boolean {
-  return (
+export function headerMatcher(header: Row): (row: Row) => boolean {
+  const words = header.map(wordsOf);
+  return row =>
     header.length > 0 &&
     header.every((title, column) => {
       const cell = row[column] ?? '';
       return (
-        isFilled(title) === isFilled(cell) && wordsOf(title) === wordsOf(cell)
+        isFilled(title) === isFilled(cell) && words[column] === wordsOf(cell)
       );
-    })
-  );
+    });
 }
 
 /** Another table's header, whose columns may come in another order. */

@@ -87,10 +87,13 @@ describe('1.250', () => {
   it.each([
     ['tr', 125_000],
     ['en', 125],
-  ] as const)('follows the answer %s', (amountsIn, balance) => {
+  ] as const)('follows the answer %s', async (amountsIn, balance) => {
     const [sheet] = readTextSheets(oneRow('Bakiye', '1.250'));
 
-    const preview = previewImport(sheet, {...guessLayout(sheet), amountsIn});
+    const preview = await previewImport(sheet, {
+      ...guessLayout(sheet),
+      amountsIn,
+    });
 
     expect(preview).toMatchObject({customers: [{balance}]});
   });

@@ -4,10 +4,10 @@ import {columnsByRole, type Layout} from '../layout/layout';
 import {isFilled, type Row} from '../sheet';
 import type {Notation} from './notation';
 import {
+  headerMatcher,
   isRemark,
   isTotalRow,
   isTotalWord,
-  repeatsHeader,
   startsAnotherTable,
 } from './otherRows';
 import {
@@ -20,6 +20,7 @@ import {
 import {readBalance} from './readBalance';
 import {problemWith, readDetails} from './readDetails';
 import {shiftFinder} from './shiftedCells';
+import type {Walk} from './walk';
 
 /** Apart from the header, each filled row is in exactly one of these. */
 export interface SortedRows {
@@ -28,17 +29,19 @@ export interface SortedRows {
   leftOut: SkippedRow<LeaveReason>[];
 }
 
-export function readRows(
+export async function readRows(
   rows: readonly Row[],
   layout: Layout,
   notation: Notation,
-): SortedRows {
+  walk: Walk,
+): Promise<SortedRows> {
   const sorted: SortedRows = {customers: [], heldBack: [], leftOut: []};
   const {customers, heldBack, leftOut} = sorted;
   const columns = columnsByRole(layout);
   const header = headerOf(rows, layout.headerRow);
   const start = firstDataRow(rows, layout.headerRow);
   const shiftIn = shiftFinder(rows.slice(start), layout);
+  const repeatsHeader = headerMatcher(header);
   const fromUs = isOwnExport(header);
   let sum = 0;
   let otherTableRow: number | null = null;
@@ -63,12 +66,12 @@ export function readRows(
     }
   }
 
-  rows.forEach((cells, index) => {
+  await walk(rows, (cells, index) => {
     const row = index + 1;
     if (!cells.some(isFilled)) return;
     if (index < start) {
       if (index < (layout.headerRow ?? 0)) leftOut.push({row, reason: 'title'});
-    } else if (repeatsHeader(cells, header)) {
+    } else if (repeatsHeader(cells)) {
       otherTableRow = null;
       leftOut.push({row, reason: 'header'});
     } else if (header.length > 0 && startsAnotherTable(cells)) {

@@ -1,15 +1,33 @@
 import {nameKey} from '../../../domain/knownPeople';
 import {phoneKey} from '../../../domain/phoneKey';
 import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
+import type {Walk} from './walk';
+
+/** A row with its name and phone as they are compared. */
+type Person = Pick<
+  ListedCustomer,
+  'row' | 'name' | 'phone' | 'address' | 'balance'
+>;
 
 /**
  * One person's rows may be separate debts, or an old balance and a new one, so
  * none is picked. Only where they all agree is the first one kept.
  */
-export function repeatedPeople(
+export async function repeatedPeople(
   customers: readonly ListedCustomer[],
-): SkippedRow<HoldReason>[] {
-  return groupBy(customers, ({name}) => nameKey(name))
+  walk: Walk,
+): Promise<SkippedRow<HoldReason>[]> {
+  const people: Person[] = [];
+  await walk(customers, ({row, name, phone, address, balance}) =>
+    people.push({
+      row,
+      name: nameKey(name),
+      phone: phoneKey(phone),
+      address,
+      balance,
+    }),
+  );
+  return groupBy(people, ({name}) => name)
     .filter(namesakes => namesakes.length > 1)
     .flatMap(tellApart)
     .flatMap(rows => {
@@ -25,9 +43,9 @@ export function repeatedPeople(
 }
 
 /** Namesakes are different people when their numbers, or else their addresses, say so. */
-function tellApart(namesakes: ListedCustomer[]): ListedCustomer[][] {
-  if (namesakes.every(({phone}) => phoneKey(phone)))
-    return groupBy(namesakes, ({phone}) => phoneKey(phone));
+function tellApart(namesakes: Person[]): Person[][] {
+  if (namesakes.every(({phone}) => phone))
+    return groupBy(namesakes, ({phone}) => phone);
   if (namesakes.every(({address}) => address))
     return groupBy(namesakes, ({address}) => nameKey(address ?? ''));
   return [namesakes];

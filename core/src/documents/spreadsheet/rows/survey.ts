@@ -9,6 +9,7 @@ import {
 import {isFilled, type Row} from '../sheet';
 import {currencyIn} from './currency';
 import {isAmbiguous, languageOf} from './notation';
+import type {Walk} from './walk';
 import {writtenAmount} from './writtenAmount';
 
 export interface AmbiguousAmount {
@@ -24,24 +25,26 @@ interface Marks {
 }
 
 /** What the columns of amounts say about their decimal mark. */
-export function surveyMarks(rows: readonly Row[], layout: Layout): Marks {
+export async function surveyMarks(
+  rows: readonly Row[],
+  layout: Layout,
+  walk: Walk,
+): Promise<Marks> {
   const columns = moneyColumns(layout);
+  const start = firstDataRow(rows, layout.headerRow);
   const languages = new Set<Language>();
   let firstAmbiguous: AmbiguousAmount | null = null;
 
-  for (
-    let index = firstDataRow(rows, layout.headerRow);
-    index < rows.length;
-    index++
-  ) {
-    for (const cell of filledCells(rows[index] ?? [], columns)) {
+  await walk(rows, (row, index) => {
+    if (index < start) return;
+    for (const cell of filledCells(row, columns)) {
       const figures = typeof cell === 'string' && writtenAmount(cell)?.figures;
       if (!figures) continue;
       const language = languageOf(figures);
       if (language) languages.add(language);
       if (isAmbiguous(figures)) firstAmbiguous ??= {row: index + 1, figures};
     }
-  }
+  });
   const [language = null] = languages.size === 1 ? languages : [];
   return {language, unsettled: language ? null : firstAmbiguous};
 }
