@@ -25,6 +25,13 @@ it('counts a deletion as the same kind of line as the entry', () => {
   ]);
 });
 
+it.each(['payments', null] as const)(
+  'stops at the limit when the kind is %s',
+  kind => {
+    expect(filterFeed(feed, {kind, period: null}, 1)).toEqual([deleted]);
+  },
+);
+
 it('gathers the lines of each day under it', () => {
   expect(groupByDay(feed)).toEqual([
     {day: '2027-03-10', lines: [deleted, paid]},

@@ -59,15 +59,25 @@ function linesIn(feed: readonly Activity[], period: Period): Activity[] {
   return feed.slice(countSince(feed, end), countSince(feed, start));
 }
 
-/** The feed must be sorted newest first, here and for `groupByDay`. */
+/**
+ * Stops at `limit` lines, so that a first page does not wait for the last.
+ * The feed must be sorted newest first, here and for `groupByDay`.
+ */
 export function filterFeed(
   feed: readonly Activity[],
   {kind, period}: FeedFilter,
+  limit = Infinity,
 ): Activity[] {
-  const lines = period ? linesIn(feed, period) : feed.slice();
-  return kind
-    ? lines.filter(line => KIND_OF_ACTIVITY[line.type] === kind)
-    : lines;
+  const lines = period ? linesIn(feed, period) : feed;
+  if (!kind) return lines.slice(0, limit);
+
+  const matches: Activity[] = [];
+  for (const line of lines) {
+    if (KIND_OF_ACTIVITY[line.type] !== kind) continue;
+    matches.push(line);
+    if (matches.length >= limit) break;
+  }
+  return matches;
 }
 
 /** Groups by local day, with one date conversion for each day and not each line. */

@@ -28,18 +28,19 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
 
   const matches = useMemo(
     () =>
-      filterFeed(feed, {
-        kind: filters.kind,
-        period: periodOf(filters.period, today),
-      }),
-    [feed, filters, today],
+      filterFeed(
+        feed,
+        {
+          kind: filters.kind,
+          period: periodOf(filters.period, today),
+        },
+        pages * PAGE_SIZE,
+      ),
+    [feed, filters, pages, today],
   );
   const rows = useMemo(
-    () =>
-      groupByDay(matches.slice(0, pages * PAGE_SIZE)).flatMap(
-        ({day, lines}): Row[] => [day, ...lines],
-      ),
-    [matches, pages],
+    () => groupByDay(matches).flatMap(({day, lines}): Row[] => [day, ...lines]),
+    [matches],
   );
 
   function filter(chosen: Filters): void {
@@ -48,7 +49,7 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
   }
 
   function showMore(): void {
-    if (pages * PAGE_SIZE < matches.length) setPages(pages + 1);
+    if (matches.length === pages * PAGE_SIZE) setPages(pages + 1);
   }
 
   return (
