@@ -45,6 +45,13 @@ it('gives the balance after a payment without the jobs that came later', () => {
   expect(balanceAfter(entries, payment.id)).toBe(300);
 });
 
+it('counts a job that was saved with the payment in the balance after it', () => {
+  const {date, createdAt} = payment;
+  const jobs = [aJob({date, createdAt, amount: 500})];
+
+  expect(balanceAfter({jobs, payments: [payment]}, payment.id)).toBe(300);
+});
+
 it('refers to a payment by the end of its id', () => {
   expect(paymentReference({id: '7d444840-9dc0-41d1-b245-5ffdce74fad2'})).toBe(
     'CE74FAD2',

@@ -37,19 +37,26 @@ function inLedgerOrder(a: HistoryLine, b: HistoryLine): number {
     : oldestFirst(a.record, b.record);
 }
 
-function allLines({jobs, payments}: Entries): HistoryLine[] {
-  const lines = [
+function unsortedLines({jobs, payments}: Entries): HistoryLine[] {
+  return [
     ...jobs.map((record): HistoryLine => ({type: 'job', record, balance: 0})),
     ...payments.map((record): HistoryLine => ({
       type: 'payment',
       record,
       balance: 0,
     })),
-  ].sort(inLedgerOrder);
+  ];
+}
 
+function changeBy({type, record}: HistoryLine): Money {
+  return type === 'job' ? record.amount : -record.amount;
+}
+
+function allLines(entries: Entries): HistoryLine[] {
+  const lines = unsortedLines(entries).sort(inLedgerOrder);
   let balance = 0;
   for (const line of lines) {
-    balance += line.type === 'job' ? line.record.amount : -line.record.amount;
+    balance += changeBy(line);
     line.balance = balance;
   }
   return lines;
@@ -87,10 +94,12 @@ export function historyOf(
 
 /** What the statement shows beside that payment; null if it is not listed. */
 export function balanceAfter(entries: Entries, paymentId: Id): Money | null {
-  return (
-    allLines(entries).find(line => line.record.id === paymentId)?.balance ??
-    null
-  );
+  const lines = unsortedLines(entries);
+  const payment = lines.find(line => line.record.id === paymentId);
+  if (!payment) return null;
+  return lines
+    .filter(line => inLedgerOrder(line, payment) <= 0)
+    .reduce((balance, line) => balance + changeBy(line), 0);
 }
 
 export function sortNewestFirst<Entry extends Job | Payment>(

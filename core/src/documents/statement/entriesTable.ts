@@ -1,6 +1,6 @@
 import type {History, HistoryLine} from '../../domain/history';
 import type {Period} from '../../domain/periods';
-import type {Job, Payment} from '../../domain/records';
+import type {Job, Payment, PaymentMethod} from '../../domain/records';
 import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';
@@ -11,19 +11,26 @@ function describeJob({kind, description}: Job, {t}: PrintContext): string {
   return description === label ? label : `${label} · ${description}`;
 }
 
-function describePayment(
-  {kind, method, receiptNo}: Payment,
-  {t}: PrintContext,
-): string {
-  const label = t(`terms.paymentKind.${kind}`);
-  if (kind !== 'payment') return label;
-  const text = `${label} · ${t(`terms.method.${method}`)}`;
-  return receiptNo === null
-    ? text
-    : `${text} · ${t('statement.receiptNo', {number: receiptNo})}`;
+type DescribePayment = (payment: Payment) => string;
+
+/** Translating costs more than all the rest of a row, so each method is worded once. */
+function paymentDescriber({t}: PrintContext): DescribePayment {
+  const labels: Partial<Record<PaymentMethod, string>> = {};
+  return ({kind, method, receiptNo}) => {
+    if (kind !== 'payment') return t(`terms.paymentKind.${kind}`);
+    const label = (labels[method] ??=
+      `${t('terms.paymentKind.payment')} · ${t(`terms.method.${method}`)}`);
+    return receiptNo === null
+      ? label
+      : `${label} · ${t('statement.receiptNo', {number: receiptNo})}`;
+  };
 }
 
-function entryRow(line: HistoryLine, context: PrintContext): Row {
+function entryRow(
+  line: HistoryLine,
+  describePayment: DescribePayment,
+  context: PrintContext,
+): Row {
   const {format} = context;
   const date = format.day(line.record.date);
   const amount = format.amount(line.record.amount);
@@ -36,7 +43,7 @@ function entryRow(line: HistoryLine, context: PrintContext): Row {
       }
     : {
         date,
-        text: describePayment(line.record, context),
+        text: describePayment(line.record),
         amounts: ['', amount, balance],
       };
 }
@@ -56,7 +63,10 @@ export function entriesTable(
       t('statement.columns.balance'),
     ],
   };
-  const rows = history.lines.map(line => entryRow(line, context));
+  const describePayment = paymentDescriber(context);
+  const rows = history.lines.map(line =>
+    entryRow(line, describePayment, context),
+  );
   if (rows.length === 0)
     rows.push({
       date: '',
