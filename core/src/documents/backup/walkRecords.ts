@@ -6,9 +6,9 @@ import {countRecords} from './format';
 const RECORDS_PER_SLICE = 250;
 
 /** Visits every record, parents first, without holding up the screen. */
-export async function walkRecords<T>(
+export async function walkSlices<T>(
   lists: Record<Collection, readonly T[]>,
-  visit: (collection: Collection, record: T) => void,
+  visit: (collection: Collection, records: T[]) => void,
   onProgress?: OnProgress,
 ): Promise<void> {
   const breathe = createBreather();
@@ -16,10 +16,22 @@ export async function walkRecords<T>(
   let done = 0;
   for (const collection of COLLECTIONS) {
     for (const slice of slicesOf(lists[collection], RECORDS_PER_SLICE)) {
-      slice.forEach(record => visit(collection, record));
+      visit(collection, slice);
       done += slice.length;
       onProgress?.(done, total);
       await breathe();
     }
   }
+}
+
+export function walkRecords<T>(
+  lists: Record<Collection, readonly T[]>,
+  visit: (collection: Collection, record: T) => void,
+  onProgress?: OnProgress,
+): Promise<void> {
+  return walkSlices(
+    lists,
+    (collection, slice) => slice.forEach(record => visit(collection, record)),
+    onProgress,
+  );
 }

@@ -7,7 +7,7 @@ import {translatorFor} from '../../i18n/i18n';
 import {fileNameOf} from '../fileName';
 import {BACKUP_FORMAT, SCHEMA_VERSION} from './format';
 import {listForBackup} from './listForBackup';
-import {walkRecords} from './walkRecords';
+import {walkSlices} from './walkRecords';
 
 // Hermes and browsers have it; React Native's types do not name it.
 declare const TextEncoder: new () => {encode(text: string): Uint8Array};
@@ -26,18 +26,25 @@ export async function writeBackup(
   exportedAt: Instant,
   onProgress?: OnProgress,
 ): Promise<BackupFile> {
-  const lines = new Map(
+  const pieces = new Map(
     COLLECTIONS.map(collection => [collection, [] as string[]]),
   );
-  await walkRecords(
+  // Counted by the piece, since encoding the whole text would hold up the screen.
+  let bytesOverLength = 0;
+  await walkSlices(
     await listForBackup(book),
-    (collection, record) =>
-      lines.get(collection)?.push(`\n${JSON.stringify(record)}`),
+    (collection, records) => {
+      const piece = records
+        .map(record => `\n${JSON.stringify(record)}`)
+        .join(',');
+      pieces.get(collection)?.push(piece);
+      bytesOverLength += new TextEncoder().encode(piece).length - piece.length;
+    },
     onProgress,
   );
 
   const header = `"format":"${BACKUP_FORMAT}","schemaVersion":${SCHEMA_VERSION},"exportedAt":"${exportedAt}"`;
-  const lists = [...lines].map(
+  const lists = [...pieces].map(
     ([collection, records]) => `"${collection}":[${records.join(',')}]`,
   );
   const text = `{${[header, ...lists].join(',\n')}}\n`;
@@ -46,6 +53,6 @@ export async function writeBackup(
     name: fileNameOf([t('backup.fileName'), book.today], 'json'),
     mimeType: 'application/json',
     text,
-    isRestorable: new TextEncoder().encode(text).length <= LIMITS.backupBytes,
+    isRestorable: text.length + bytesOverLength <= LIMITS.backupBytes,
   };
 }
