@@ -1,5 +1,6 @@
 import {dayOf, instantAt} from './days';
 import type {Day, Instant} from './fields';
+import {countLeading} from './order';
 import {boundsOf, type Period} from './periods';
 import type {Activity, ActivityType} from './records';
 
@@ -41,17 +42,9 @@ export interface FeedDay {
   lines: Activity[];
 }
 
-/** How many lines are from that moment or later, found by halving. */
+/** How many lines are from that moment or later. */
 function countSince(feed: readonly Activity[], moment: Instant): number {
-  let low = 0;
-  let high = feed.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const line = feed[middle];
-    if (line && line.at >= moment) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  return countLeading(feed, line => line.at >= moment);
 }
 
 function linesIn(feed: readonly Activity[], period: Period): Activity[] {

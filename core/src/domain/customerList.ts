@@ -3,7 +3,7 @@ import type {Book} from './book';
 import {CUSTOMER_SORTS, type CustomerSort, sortLedgers} from './customerSort';
 import type {Day, Id} from './fields';
 import type {Ledger} from './ledger';
-import {phoneKey} from './phoneKey';
+import {digitsOf, phoneKey} from './phoneKey';
 import {
   type Customer,
   type Group,
@@ -61,7 +61,7 @@ function filterFor(
     (!aging || ledger.dues.some(due => bucketOf(due) === aging));
 }
 
-/** Filters and sorts. `byName` comes from `sortByName`. */
+/** Filters and sorts customers who are already in name order. */
 export function listLedgers(
   byName: readonly Customer[],
   {ledgers, today}: Pick<Book, 'ledgers' | 'today'>,
@@ -82,9 +82,10 @@ export function searchCustomers(
   search: string,
 ): Customer[] {
   const matches = createMatcher(search);
-  return listed
-    .filter(ledger => matches(ledger.searchText))
-    .map(ledger => ledger.customer);
+  const found = search
+    ? listed.filter(ledger => matches(ledger.searchText))
+    : listed;
+  return found.map(ledger => ledger.customer);
 }
 
 /** False when no job or payment can change who is listed, or in what order. */
@@ -123,9 +124,12 @@ export function findByPhone(
 ): Customer | null {
   const key = phoneKey(phone);
   if (key === null) return null;
+  // Its digits rule nearly everyone out, at a fraction of the cost of a key.
+  const isSame = (other: string): boolean =>
+    digitsOf(other).includes(key) && phoneKey(other) === key;
   return (
     customers.find(
-      customer => customer.id !== exceptId && phoneKey(customer.phone) === key,
+      customer => customer.id !== exceptId && isSame(customer.phone ?? ''),
     ) ?? null
   );
 }

@@ -28,3 +28,18 @@ export function oldestFirst(a: Dated, b: Dated): number {
 export function newestFirst(a: Dated, b: Dated): number {
   return oldestFirst(b, a);
 }
+
+/** How many items pass, found by halving. Those that do must all come first. */
+export function countLeading<Item>(
+  items: readonly Item[],
+  passes: (item: Item) => boolean,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (passes(items[middle] as Item)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

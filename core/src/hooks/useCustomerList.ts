@@ -4,9 +4,9 @@ import {
   dependsOnEntries,
   listLedgers,
   searchCustomers,
-  sortByName,
   type CustomerQuery,
 } from '../domain/customerList';
+import {createNameSorter} from '../domain/nameOrder';
 import type {Customer} from '../domain/records';
 import {useBook} from './useBook';
 import {useAccount, useLanguage} from './useSession';
@@ -18,10 +18,8 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
   const customers = useBook(book => book.customers);
   const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
 
-  const byName = useMemo(
-    () => sortByName(customers, language),
-    [customers, language],
-  );
+  const sortByName = useMemo(() => createNameSorter(language), [language]);
+  const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
   const {overdue, hasBalance, groupId, tagId, aging, sort, reversed} = query;
   const choices = useMemo(
     () => ({overdue, hasBalance, groupId, tagId, aging, sort, reversed}),
