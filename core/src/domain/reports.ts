@@ -1,17 +1,11 @@
 import {AGING_BUCKETS, agingAsOf, type AgingBucket} from './aging';
 import type {Book} from './book';
-import {addDays, addMonths} from './days';
+import {addMonths} from './days';
 import type {Day, Money} from './fields';
 import type {Ledger} from './ledger';
-import {isWithin, monthOf, type Period} from './periods';
-import {PAYMENT_METHODS, type PaymentMethod} from './records';
-
-interface Takings {
-  billed: Money;
-  refunded: Money;
-  /** Before refunds, which have no method. */
-  byMethod: Record<PaymentMethod, Money>;
-}
+import {monthOf, type Period} from './periods';
+import {PAYMENT_METHODS} from './records';
+import {takingsIn, type Takings} from './takings';
 
 export interface PeriodReport extends Takings {
   collected: Money;
@@ -30,31 +24,6 @@ export interface AgingRow {
   customers: number;
 }
 
-function noTakings(): Takings {
-  return {
-    billed: 0,
-    refunded: 0,
-    byMethod: {cash: 0, card: 0, bank_transfer: 0, other: 0},
-  };
-}
-
-/** Opening balances and write-offs are neither work billed nor money collected. */
-function addUp(book: Book, takingsOn: (day: Day) => Takings | undefined): void {
-  for (const {jobs, payments} of book.ledgers.values()) {
-    for (const job of jobs) {
-      const takings = takingsOn(job.date);
-      if (takings && job.kind === 'work') takings.billed += job.amount;
-      if (takings && job.kind === 'refund') takings.refunded += job.amount;
-    }
-    for (const payment of payments) {
-      const takings = takingsOn(payment.date);
-      if (takings && payment.kind === 'payment') {
-        takings.byMethod[payment.method] += payment.amount;
-      }
-    }
-  }
-}
-
 function reportOf(takings: Takings): PeriodReport {
   const {billed, refunded, byMethod} = takings;
   const received = PAYMENT_METHODS.reduce(
@@ -70,9 +39,7 @@ function reportOf(takings: Takings): PeriodReport {
 }
 
 export function periodReport(book: Book, period: Period | null): PeriodReport {
-  const takings = noTakings();
-  addUp(book, day => (isWithin(day, period) ? takings : undefined));
-  return reportOf(takings);
+  return reportOf(takingsIn(book, period));
 }
 
 /** Twelve months, oldest first, ending with the month of `lastDay`. */
@@ -80,21 +47,10 @@ export function monthlyReports(
   book: Book,
   lastDay: Day = book.today,
 ): MonthReport[] {
-  const byMonth = new Map<Day, Takings>();
-  const byDay = new Map<Day, Takings>();
-  for (let back = 11; back >= 0; back--) {
-    const {from, to} = monthOf(addMonths(lastDay, -back));
-    const takings = noTakings();
-    byMonth.set(from, takings);
-    for (let day = from; day <= to; day = addDays(day, 1)) {
-      byDay.set(day, takings);
-    }
-  }
-  addUp(book, day => byDay.get(day));
-  return [...byMonth].map(([month, takings]) => ({
-    month,
-    ...reportOf(takings),
-  }));
+  return Array.from({length: 12}, (_, place) => {
+    const month = monthOf(addMonths(lastDay, place - 11));
+    return {month: month.from, ...periodReport(book, month)};
+  });
 }
 
 /** A customer counts once in each bucket in which they owe something. */
