@@ -17,10 +17,8 @@ import {guessLayout} from '../documents/spreadsheet/layout/guessLayout';
 import {
   moneyColumns,
   type ColumnRole,
-  type Layout,
 } from '../documents/spreadsheet/layout/layout';
 import type {Preview} from '../documents/spreadsheet/preview';
-import type {Sheet} from '../documents/spreadsheet/sheet';
 import {questionText} from '../documents/spreadsheet/wording';
 import type {Language} from '../domain/records';
 import type {Translate} from '../i18n/i18n';
