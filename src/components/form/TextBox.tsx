@@ -1,9 +1,18 @@
 import {colors} from '@ustapad/core/theme/tokens';
-import {useState, type ComponentRef, type ReactNode, type Ref} from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {Platform, TextInput, type TextInputProps} from 'react-native';
 
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
+
+type Input = ComponentRef<typeof TextInput>;
 
 export interface TextBoxProps extends Omit<
   TextInputProps,
@@ -18,7 +27,7 @@ export interface TextBoxProps extends Omit<
   large?: boolean;
   /** With `multiline`, for the text that a screen is about. */
   tall?: boolean;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+  ref?: Ref<Input | null>;
 }
 
 /** A labelled input. In a form, use `TextField`, which binds it. */
@@ -32,9 +41,12 @@ export function TextBox({
   tall = false,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: TextBoxProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const field = useRef<Input>(null);
+  useImperativeHandle<Input | null, Input | null>(ref, () => field.current, []);
   const type = large ? 'min-h-amount text-title font-bold' : 'text-body';
   const lines = tall ? 'min-h-36' : 'min-h-24';
   const height = input.multiline ? `max-h-48 py-card ${lines}` : 'py-0';
@@ -44,6 +56,7 @@ export function TextBox({
       <FieldBox hasError={error !== undefined} isFocused={isFocused}>
         {leading}
         <TextInput
+          ref={field}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
@@ -52,6 +65,9 @@ export function TextBox({
           {...input}
           onFocus={event => {
             setIsFocused(true);
+            // iOS obeys this prop only in `focus()`, not with `autoFocus`.
+            if (input.selectTextOnFocus && Platform.OS === 'ios')
+              field.current?.setSelection(0, input.value?.length ?? 0);
             onFocus?.(event);
           }}
           onBlur={event => {
