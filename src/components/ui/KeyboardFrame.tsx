@@ -1,6 +1,8 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useKeyboardTop} from './keyboardTop.store';
 
 interface KeyboardFrameProps {
   /** The room that the content leaves for the home bar, which the keyboard may cover. */
@@ -10,19 +12,27 @@ interface KeyboardFrameProps {
 
 /**
  * Fills the window and gives way to the keyboard. Android draws edge to edge
- * and no longer resizes the window, so both platforms pad.
+ * and no longer resizes the window, so both platforms pad. Not a
+ * `KeyboardAvoidingView`, which misses a keyboard that is already open.
  */
 export function KeyboardFrame({
   bottomInset,
   children,
 }: KeyboardFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardTop = useKeyboardTop();
+  const [height, setHeight] = useState(0);
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={{flex: 1, paddingLeft: insets.left, paddingRight: insets.right}}>
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={{
+        flex: 1,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: Math.max(height - keyboardTop - bottomInset, 0),
+      }}>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
