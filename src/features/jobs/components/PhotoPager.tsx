@@ -56,7 +56,11 @@ export function PhotoPager({
               slid,
             ]}>
             {photoKeys.map((key, page) => (
-              <View key={key} aria-hidden={page !== index} style={frame}>
+              <View
+                key={key}
+                aria-hidden={page !== index}
+                collapsable={false}
+                style={frame}>
                 {Math.abs(page - index) <= 1 && <PhotoPage photoKey={key} />}
               </View>
             ))}
