@@ -45,7 +45,6 @@ export function PeriodPicker({
         ))}
         <FilterChip
           role="radio"
-          icon="calendar-range-outline"
           label={
             custom ? describePeriod(custom, format) : t('terms.period.custom')
           }

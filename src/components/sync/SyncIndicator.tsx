@@ -21,7 +21,7 @@ export function SyncIndicator(): ReactNode {
         role="button"
         aria-label={label}
         onPress={sheet.open}
-        className="min-h-touch flex-row items-center gap-1 px-1 active:opacity-60">
+        className="min-h-touch flex-row items-center gap-1 pr-2.5 active:opacity-60">
         <Icon name={icon} size={18} tone={tone} />
         <Text
           variant="caption"

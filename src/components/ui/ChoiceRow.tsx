@@ -44,8 +44,7 @@ export function ChoiceRow({
         tone={checked && !disabled ? 'brand' : 'muted'}
       />
       {leading}
-      <RowText title={title} subtitle={subtitle} />
-      {trailing}
+      <RowText title={title} subtitle={subtitle} figure={trailing} />
     </Pressable>
   );
 }

@@ -14,6 +14,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A setting's present value. */
   value?: string;
+  /** An amount, beside the text or under it. */
+  figure?: ReactNode;
   /** In place of the chevron; null for nothing. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -26,6 +28,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  figure,
   trailing,
   destructive,
   onPress,
@@ -34,7 +37,7 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
-      <RowText title={title} subtitle={subtitle} tone={tone} />
+      <RowText title={title} subtitle={subtitle} tone={tone} figure={figure} />
       {value ? (
         <Text
           variant="secondary"

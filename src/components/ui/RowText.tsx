@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import type {Tone} from '@theme/tones';
+import {FigureRow} from './FigureRow';
 import {Text} from './Text';
 
 export const ROW_CLASSES =
@@ -11,12 +11,18 @@ interface RowTextProps {
   title: string;
   subtitle?: string | null;
   tone?: Tone;
+  figure?: ReactNode;
 }
 
 /** The middle of a `ListRow` or a `ChoiceRow`. */
-export function RowText({title, subtitle, tone}: RowTextProps): ReactNode {
+export function RowText({
+  title,
+  subtitle,
+  tone,
+  figure,
+}: RowTextProps): ReactNode {
   return (
-    <View className="flex-1">
+    <FigureRow figure={figure}>
       <Text tone={tone} weight="medium" numberOfLines={3}>
         {title}
       </Text>
@@ -25,6 +31,6 @@ export function RowText({title, subtitle, tone}: RowTextProps): ReactNode {
           {subtitle}
         </Text>
       ) : null}
-    </View>
+    </FigureRow>
   );
 }

@@ -50,7 +50,8 @@ export function ScreenHeader({
             role="heading"
             variant={isPushed ? 'section' : 'title'}
             numberOfLines={isPushed && !subtitle ? 2 : 1}
-            maxFontSizeMultiplier={1.3}>
+            // A tab's title is large already, and must leave room for its actions.
+            maxFontSizeMultiplier={isPushed ? 1.3 : 1}>
             {title}
           </Text>
         ) : null}

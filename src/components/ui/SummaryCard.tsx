@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {FittedFigure} from './FittedFigure';
 import {Icon} from './Icon';
 import {Text} from './Text';
+
+/** More characters than this are too small to read in half the card's width. */
+const LONGEST_HALF_FIGURE = 14;
 
 const FIGURE_TONES = {
   plain: 'white',
@@ -54,13 +57,25 @@ export function SummaryCard({
         </View>
       )}
       {children}
-      {tiles.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {tiles.map((tile, position) => (
-            <SummaryTile key={position} {...tile} />
-          ))}
-        </View>
-      )}
+      {tiles.length > 0 && <Tiles tiles={tiles} />}
+    </View>
+  );
+}
+
+function Tiles({tiles}: {tiles: readonly Tile[]}): ReactNode {
+  const {fontScale} = useWindowDimensions();
+  const longest = Math.max(...tiles.map(tile => tile.value.length));
+  const isWide = longest * fontScale > LONGEST_HALF_FIGURE;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {tiles.map((tile, position) => (
+        <SummaryTile
+          key={position}
+          {...tile}
+          length={longest}
+          isWide={isWide}
+        />
+      ))}
     </View>
   );
 }
@@ -71,8 +86,10 @@ function SummaryTile({
   tone = 'plain',
   onPress,
   selected,
-}: Tile): ReactNode {
-  const box = `grow basis-2/5 justify-between rounded-card border bg-summary-tile px-3 py-2.5 ${selected ? 'border-summary-caption' : 'border-transparent'}`;
+  length,
+  isWide,
+}: Tile & {length: number; isWide: boolean}): ReactNode {
+  const box = `grow justify-between rounded-card border bg-summary-tile px-3 py-2.5 ${isWide ? 'basis-full' : 'basis-2/5'} ${selected ? 'border-summary-caption' : 'border-transparent'}`;
   const spoken = `${label}: ${value}`;
   const content = (
     <>
@@ -88,7 +105,7 @@ function SummaryTile({
           />
         )}
       </View>
-      <FittedFigure variant="section" tone={FIGURE_TONES[tone]}>
+      <FittedFigure variant="section" tone={FIGURE_TONES[tone]} length={length}>
         {value}
       </FittedFigure>
     </>

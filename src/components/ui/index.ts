@@ -15,6 +15,7 @@ export {EmptyState} from './EmptyState';
 export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorState} from './ErrorState';
 export {Fab} from './Fab';
+export {FigureRow} from './FigureRow';
 export {FittedFigure} from './FittedFigure';
 export {Icon, type IconName} from './Icon';
 export {IconBadge} from './IconBadge';

@@ -3,10 +3,10 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeActivity} from '@ustapad/core/i18n/activityText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable} from 'react-native';
 
 import {useBookWhileFocused} from '@/hooks/useBookWhileFocused';
-import {IconBadge, Text} from '@components/ui';
+import {FigureRow, IconBadge, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {LineAmounts} from './LineAmounts';
 
@@ -50,7 +50,7 @@ export function ActivityRow({
       }
       className={`flex-row gap-gap border-x border-b border-border bg-card p-gap active:bg-brand-tint ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
       <IconBadge {...BADGES[kind]} />
-      <View className="flex-1">
+      <FigureRow align="top" figure={<LineAmounts {...text} time={time} />}>
         <Text weight="medium" numberOfLines={1}>
           {customerName}
         </Text>
@@ -60,13 +60,7 @@ export function ActivityRow({
             {detail}
           </Text>
         ) : null}
-      </View>
-      <View className="items-end">
-        <LineAmounts {...text} />
-        <Text variant="caption" maxFontSizeMultiplier={1.3} className="pt-0.5">
-          {time}
-        </Text>
-      </View>
+      </FigureRow>
     </Pressable>
   );
 }

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useActivityFeed} from '@ustapad/core/hooks/useActivityFeed';
-import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -12,10 +11,18 @@ import {FeedList} from './FeedList';
 export function Feed(): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const errorText = useErrorText();
   const {data: lines, error, refetch} = useActivityFeed(useIsFocused());
 
-  if (error) return <ErrorState message={errorText(error)} onRetry={refetch} />;
+  if (error)
+    return (
+      <View className="grow px-page">
+        <ErrorState
+          title={t('activity.unreadable')}
+          message={t('common.crash.message')}
+          onRetry={refetch}
+        />
+      </View>
+    );
   if (!lines) return <LoadingState />;
   if (lines.length > 0) return <FeedList feed={lines} />;
   return (

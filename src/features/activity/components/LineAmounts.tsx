@@ -1,6 +1,6 @@
 import type {ActivityText} from '@ustapad/core/i18n/activityText';
 import type {ReactNode} from 'react';
-import type {TextStyle} from 'react-native';
+import {View, type TextStyle} from 'react-native';
 
 import {Text} from '@components/ui';
 
@@ -11,9 +11,10 @@ export function LineAmounts({
   kind,
   amount,
   amountBefore,
-}: ActivityText): ReactNode {
+  time,
+}: ActivityText & {time: string}): ReactNode {
   return (
-    <>
+    <View className="items-end">
       {amount !== null && (
         <Text
           weight="semibold"
@@ -31,6 +32,9 @@ export function LineAmounts({
           {amountBefore}
         </Text>
       )}
-    </>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} className="pt-0.5">
+        {time}
+      </Text>
+    </View>
   );
 }

@@ -1,9 +1,8 @@
 import type {ListedCustomer} from '@ustapad/core/documents/spreadsheet/rows/outcome';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 
 import {CustomerBalance} from '@components/customers';
-import {Card, Text} from '@components/ui';
+import {Card, FigureRow, Text} from '@components/ui';
 
 export function ListedCustomerCard({
   customer,
@@ -13,8 +12,8 @@ export function ListedCustomerCard({
   const {name, phone, address, group, tags, balance} = customer;
   const details = [phone, address, group, ...tags].filter(Boolean).join(' · ');
   return (
-    <Card className="flex-row items-center gap-gap">
-      <View className="flex-1">
+    <Card className="flex-row">
+      <FigureRow figure={<CustomerBalance ledger={{balance, overdue: 0}} />}>
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
@@ -23,8 +22,7 @@ export function ListedCustomerCard({
             {details}
           </Text>
         ) : null}
-      </View>
-      <CustomerBalance ledger={{balance, overdue: 0}} />
+      </FigureRow>
     </Card>
   );
 }

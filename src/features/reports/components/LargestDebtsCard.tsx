@@ -18,7 +18,8 @@ export function LargestDebtsCard({ledgers}: {ledgers: Ledger[]}): ReactNode {
           key={customer.id}
           title={customer.name}
           leading={<Avatar name={customer.name} size={36} />}
-          trailing={<CustomerBalance ledger={{balance, overdue}} />}
+          trailing={null}
+          figure={<CustomerBalance ledger={{balance, overdue}} />}
           onPress={() =>
             navigation.navigate('CustomerDetail', {customerId: customer.id})
           }

@@ -5,7 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Amount, Card, StatusPill, Text} from '@components/ui';
+import {Amount, Card, FigureRow, StatusPill, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 import {PayButton} from './PayButton';
@@ -31,6 +31,19 @@ export function JobCard({
   const navigation = useAppNavigation();
   const target = {customerId: job.customerId, jobId: job.id};
   const photos = job.photoKeys.length;
+  const figure = (
+    <View className="items-end gap-0.5">
+      <Amount value={job.amount} />
+      {job.kind === 'refund' ? (
+        <StatusPill label={t('terms.jobKind.refund')} />
+      ) : (
+        <StatusPill
+          label={t(`terms.jobStatus.${status}`)}
+          tone={TONES[status]}
+        />
+      )}
+    </View>
+  );
 
   return (
     <Card flush>
@@ -38,8 +51,8 @@ export function JobCard({
         role="button"
         onPress={() => navigation.navigate('JobEdit', target)}
         className="flex-row gap-gap px-card py-gap active:bg-brand-tint">
-        <View className="flex-1 gap-0.5">
-          <Text weight="medium" numberOfLines={3}>
+        <FigureRow align="top" figure={figure}>
+          <Text weight="medium" numberOfLines={3} className="mb-0.5">
             {job.description}
           </Text>
           <Details
@@ -48,18 +61,7 @@ export function JobCard({
               photos > 0 && t('photos.count', {count: photos}),
             ]}
           />
-        </View>
-        <View className="items-end gap-0.5">
-          <Amount value={job.amount} />
-          {job.kind === 'refund' ? (
-            <StatusPill label={t('terms.jobKind.refund')} />
-          ) : (
-            <StatusPill
-              label={t(`terms.jobStatus.${status}`)}
-              tone={TONES[status]}
-            />
-          )}
-        </View>
+        </FigureRow>
       </Pressable>
       {open > 0 && (
         <View className="flex-row items-center justify-between gap-gap border-t border-border py-0.5 pl-card pr-gap">

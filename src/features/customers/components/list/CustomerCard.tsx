@@ -2,10 +2,9 @@ import type {Customer} from '@ustapad/core/domain/records';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import type {CustomerSort} from '@ustapad/core/domain/customerList';
 import {memo, type ReactNode} from 'react';
-import {View} from 'react-native';
 
 import {CustomerBalance} from '@components/customers';
-import {Avatar, Card, Text} from '@components/ui';
+import {Avatar, Card, FigureRow, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {CustomerCaption} from './CustomerCaption';
 
@@ -31,13 +30,12 @@ export const CustomerCard = memo(function CustomerCard({
         navigation.navigate('CustomerDetail', {customerId: customer.id})
       }>
       <Avatar name={customer.name} size={40} />
-      <View className="flex-1 gap-0.5">
+      <FigureRow figure={<CustomerBalance ledger={ledger} />}>
         <Text weight="semibold" numberOfLines={2}>
           {customer.name}
         </Text>
         <CustomerCaption ledger={ledger} sort={sort} />
-      </View>
-      <CustomerBalance ledger={ledger} />
+      </FigureRow>
     </Card>
   );
 });

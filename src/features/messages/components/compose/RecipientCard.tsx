@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {CustomerBalance} from '@components/customers';
-import {Avatar, Card, Icon, Text} from '@components/ui';
+import {Avatar, Card, FigureRow, Text} from '@components/ui';
 import {useLastReminded} from '../../hooks/useLastReminded';
 
 export function RecipientCard({ledger}: {ledger: Ledger}): ReactNode {
@@ -20,12 +20,10 @@ export function RecipientCard({ledger}: {ledger: Ledger}): ReactNode {
           <Text variant="secondary">{phone}</Text>
         </View>
       </View>
-      <View className="flex-row items-center gap-2 border-t border-border pt-gap">
-        <Icon name="history" size={18} />
-        <Text variant="secondary" className="flex-1">
-          {lastReminded}
-        </Text>
-        <CustomerBalance ledger={ledger} />
+      <View className="flex-row border-t border-border pt-gap">
+        <FigureRow figure={<CustomerBalance ledger={ledger} />}>
+          <Text variant="secondary">{lastReminded}</Text>
+        </FigureRow>
       </View>
     </Card>
   );
