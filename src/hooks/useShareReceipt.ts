@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '@/providers/ServicesProvider';
 import {useSnackbar} from '@components/ui';
 import {useAction} from './useAction';
+import {useBusinessNameHint} from './useBusinessNameHint';
 
 /** Reports in the snackbar, so it also works after its screen has closed. */
 export function useShareReceipt(): (paymentId: Id) => void {
@@ -12,6 +13,7 @@ export function useShareReceipt(): (paymentId: Id) => void {
   const {pdf} = useServices();
   const snackbar = useSnackbar();
   const makeReceipt = useReceipt();
+  const hintAtBusinessName = useBusinessNameHint();
   const {run} = useAction();
 
   async function share(paymentId: Id): Promise<void> {
@@ -19,6 +21,7 @@ export function useShareReceipt(): (paymentId: Id) => void {
     const {fileName, html, isNumbered} = await makeReceipt(paymentId);
     await pdf.share({name: fileName, html});
     snackbar.show(t(isNumbered ? 'receipt.made' : 'receipt.unnumbered'));
+    if (isNumbered) hintAtBusinessName();
   }
 
   return paymentId =>

@@ -6,6 +6,7 @@ import type {
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AgingBucket} from '@ustapad/core/domain/aging';
 import type {BulkRun} from '@ustapad/core/domain/bulkSend';
+import type {CustomerQuery} from '@ustapad/core/domain/customerList';
 import type {Day, Id} from '@ustapad/core/domain/fields';
 import type {Job, Payment} from '@ustapad/core/domain/records';
 import type {JobValues} from '@ustapad/core/forms/jobValues';
@@ -27,7 +28,7 @@ export type TabRoutes = {
 
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  CustomerEdit: {customerId?: Id} | undefined;
+  CustomerEdit: {customerId?: Id; focus?: 'phone'} | undefined;
   CustomerDetail: {customerId: Id};
   ContactImport: undefined;
   JobEdit: {
@@ -49,8 +50,12 @@ export type AppRoutes = {
   Templates: undefined;
   TemplateEdit: {templateId?: Id} | undefined;
   Message: {customerId: Id};
-  /** With the run that was under way when the app was killed. */
-  BulkMessage: {run: BulkRun; templateName: string} | undefined;
+  BulkMessage: {
+    /** The filter that the choice of recipients starts with. */
+    query?: CustomerQuery;
+    /** What was under way when the app was killed. */
+    unfinished?: {run: BulkRun; templateName: string};
+  };
   BusinessDetails: undefined;
   Labels: undefined;
   Backup: undefined;

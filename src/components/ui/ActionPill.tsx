@@ -9,6 +9,8 @@ import {Text} from './Text';
 interface ActionPillProps extends Required<Action> {
   busy?: boolean;
   disabled?: boolean;
+  /** Takes its share of the room left in its row. */
+  grow?: boolean;
 }
 
 /** A lesser action, beside a screen's main buttons. */
@@ -18,6 +20,7 @@ export function ActionPill({
   onPress,
   busy = false,
   disabled = false,
+  grow = false,
 }: ActionPillProps): ReactNode {
   return (
     <Pressable
@@ -26,7 +29,7 @@ export function ActionPill({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-touch max-w-full flex-row items-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1 active:bg-border ${disabled ? 'opacity-40' : ''}`}>
+      className={`min-h-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1 active:bg-border ${grow ? 'grow' : ''} ${disabled ? 'opacity-40' : ''}`}>
       {busy ? (
         <ActivityIndicator color={toneColors.brand} />
       ) : (

@@ -72,6 +72,24 @@ describe('a message to one customer', () => {
     ]);
   });
 
+  it('names the country that a refused number was read for', async () => {
+    const app = await openMessage({
+      customers: [{...ali, phone: '0501 234 56 78'}],
+    });
+
+    await app.see(/“0501 234 56 78” is not a valid number.*United States/);
+  });
+
+  it('carries on to the message once a missing number is added', async () => {
+    const app = await openMessage({customers: [{...ali, phone: null}]});
+    await app.press('Add a phone number');
+
+    await app.fill('Phone', '202 555 0101');
+    await app.press('Save');
+
+    await app.see('Open WhatsApp');
+  });
+
   it('leads to the phone number when it is incomplete', async () => {
     const app = await openMessage({customers: [{...ali, phone: '555'}]});
 

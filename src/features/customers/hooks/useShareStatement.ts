@@ -4,6 +4,7 @@ import {useStatement} from '@ustapad/core/hooks/useDocuments';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
+import {useBusinessNameHint} from '@/hooks/useBusinessNameHint';
 import {useServices} from '@/providers/ServicesProvider';
 
 interface StatementSharing {
@@ -16,6 +17,7 @@ export function useShareStatement(customerId: Id): StatementSharing {
   const {t} = useTranslation();
   const {pdf} = useServices();
   const makeStatement = useStatement();
+  const hintAtBusinessName = useBusinessNameHint();
   const {run, isRunning} = useAction();
 
   async function print(period: Period | null): Promise<void> {
@@ -23,6 +25,7 @@ export function useShareStatement(customerId: Id): StatementSharing {
     await new Promise(requestAnimationFrame);
     const {fileName, html} = makeStatement(customerId, period);
     await pdf.share({name: fileName, html});
+    hintAtBusinessName();
   }
 
   return {

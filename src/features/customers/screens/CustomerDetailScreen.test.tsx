@@ -30,6 +30,16 @@ it('starts a call from the phone number', async () => {
   expect(app.services.links.opened).toEqual(['tel:05012345678']);
 });
 
+it('asks for the business name after a statement without one', async () => {
+  const app = await openAli();
+  await app.press('Statement PDF');
+  await app.see('Your business name is missing from the PDF');
+
+  await app.press('Add');
+
+  await app.findByLabelText('Business name');
+});
+
 it('calls a negative balance a credit', async () => {
   const app = await openAli({
     payments: [aPayment({customerId, amount: 20_000})],
@@ -89,6 +99,7 @@ describe('documents', () => {
   it('bring the earlier balance forward on a statement for a period', async () => {
     const app = await openAli(history);
 
+    await app.press('More');
     await app.press('Statement for a period');
     await app.press('Last month');
     await app.press('Share statement');

@@ -50,7 +50,11 @@ export function CustomerEditScreen({
         submitBehavior="submit"
         onSubmitEditing={() => saving.form.setFocus('phone')}
       />
-      <PhoneField control={control} sameNumber={sameNumber} />
+      <PhoneField
+        control={control}
+        sameNumber={sameNumber}
+        autoFocus={route.params?.focus === 'phone'}
+      />
       {isNew && <OpeningBalanceFields control={control} />}
       <TextField
         multiline

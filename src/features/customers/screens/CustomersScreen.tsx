@@ -32,7 +32,7 @@ export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
               onChange={sort => setQuery({...query, sort})}
             />
           )}
-          {showsList && <MoreButton />}
+          {showsList && <MoreButton query={query} />}
         </>
       }
       fab={

@@ -31,6 +31,17 @@ async function openBoth(app) {
   await app.see('2 opened');
 }
 
+it('starts from the overdue customers that the list was showing', async () => {
+  const app = await launchApp({book});
+  await app.press('Overdue', 'checkbox');
+  await app.press('Remind them on WhatsApp');
+  await app.press('Overdue payment');
+
+  await app.press(/Select all/);
+
+  await app.see('Start with 1 customer');
+});
+
 it('selects only those whom the filter shows', async () => {
   const app = await chooseTemplate();
   await app.fill('Search name, phone or notes', 'bea');

@@ -1,3 +1,4 @@
+import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
 import {useState, type ReactNode} from 'react';
 
 import type {AppScreenProps} from '@navigation/routes';
@@ -7,6 +8,11 @@ import {BulkSetup} from '../components/bulk/BulkSetup';
 export function BulkMessageScreen({
   route,
 }: AppScreenProps<'BulkMessage'>): ReactNode {
-  const [bulk, setBulk] = useState(route.params);
-  return bulk ? <BulkProgress bulk={bulk} /> : <BulkSetup onStart={setBulk} />;
+  const {query = DEFAULT_QUERY, unfinished} = route.params;
+  const [bulk, setBulk] = useState(unfinished);
+  return bulk ? (
+    <BulkProgress bulk={bulk} />
+  ) : (
+    <BulkSetup firstQuery={query} onStart={setBulk} />
+  );
 }

@@ -106,6 +106,7 @@ describe('a new payment', () => {
   it('can be a write-off', async () => {
     const app = await openAli();
 
+    await app.press('More');
     await app.press('Write off');
     await app.fill('Amount', '50');
     await app.press('Save');

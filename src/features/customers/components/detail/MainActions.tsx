@@ -31,16 +31,16 @@ export function MainActions({
   }
 
   return (
-    <View className="flex-row gap-gap">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
-        className="flex-1"
+        className="grow"
         icon="wrench-outline"
         label={t('jobs.add')}
         onPress={addJob}
       />
       <Button
-        className="flex-1"
+        className="grow"
         icon="cash-plus"
         label={t('payments.add')}
         onPress={addPayment}

@@ -10,9 +10,14 @@ import {Banner} from '@components/ui';
 interface PhoneFieldProps {
   control: CustomerForm['form']['control'];
   sameNumber: Customer | null;
+  autoFocus: boolean;
 }
 
-export function PhoneField({control, sameNumber}: PhoneFieldProps): ReactNode {
+export function PhoneField({
+  control,
+  sameNumber,
+  autoFocus,
+}: PhoneFieldProps): ReactNode {
   const {t} = useTranslation();
   return (
     <View className="gap-2">
@@ -21,6 +26,7 @@ export function PhoneField({control, sameNumber}: PhoneFieldProps): ReactNode {
         name="phone"
         label={t('customers.field.phone')}
         inputMode="tel"
+        autoFocus={autoFocus}
       />
       {sameNumber && (
         <Banner message={t('customers.sameNumber', {name: sameNumber.name})} />

@@ -11,6 +11,7 @@ import {List, Text} from '@components/ui';
 import {ConflictBanner} from './ConflictBanner';
 import {CustomerCard} from './CustomerCard';
 import {NoMatch} from './NoMatch';
+import {RemindButton} from './RemindButton';
 import {TotalsCard} from './TotalsCard';
 
 interface CustomerListProps {
@@ -35,6 +36,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
           {/* Gives way to the results, which have little room above the keyboard. */}
           {search === '' && <TotalsCard query={query} onChange={onChange} />}
           <CustomerFilters query={query} onChange={onChange} />
+          {customers.length > 0 && <RemindButton query={query} />}
         </>
       }
       empty={<NoMatch onClear={() => onChange({...DEFAULT_QUERY, sort})} />}

@@ -1,3 +1,4 @@
+import type {CustomerQuery} from '@ustapad/core/domain/customerList';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -5,7 +6,7 @@ import {useToggle} from '@/hooks/useToggle';
 import {ActionSheet, IconButton} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
-export function MoreButton(): ReactNode {
+export function MoreButton({query}: {query: CustomerQuery}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sheet = useToggle();
@@ -25,7 +26,7 @@ export function MoreButton(): ReactNode {
           {
             icon: 'whatsapp',
             label: t('messages.bulk.title'),
-            onPress: () => navigation.navigate('BulkMessage'),
+            onPress: () => navigation.navigate('BulkMessage', {query}),
           },
           {
             icon: 'message-text-outline',

@@ -11,7 +11,9 @@ export function BulkMessageOpener(): null {
 
   useEffect(() => {
     readBulkMessage(book)
-      .then(bulk => bulk && navigation.navigate('BulkMessage', bulk))
+      .then(
+        bulk => bulk && navigation.navigate('BulkMessage', {unfinished: bulk}),
+      )
       // A place that cannot be read now waits for the next start.
       .catch(() => undefined);
   }, [book, navigation]);

@@ -1,5 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {startRun} from '@ustapad/core/domain/bulkSend';
+import type {CustomerQuery} from '@ustapad/core/domain/customerList';
 import type {MessageTemplate} from '@ustapad/core/domain/templates';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
@@ -14,8 +15,10 @@ import {RecipientChooser} from './RecipientChooser';
 
 /** First the template and then the recipients. Back goes one step. */
 export function BulkSetup({
+  firstQuery,
   onStart,
 }: {
+  firstQuery: CustomerQuery;
   onStart: (bulk: BulkMessage) => void;
 }): ReactNode {
   const {t} = useTranslation();
@@ -59,7 +62,7 @@ export function BulkSetup({
           onPress={() => start(template)}
         />
       }>
-      <RecipientChooser selection={selection} />
+      <RecipientChooser firstQuery={firstQuery} selection={selection} />
     </Screen>
   );
 }

@@ -1,4 +1,7 @@
-import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
+import {
+  DEFAULT_QUERY,
+  type CustomerQuery,
+} from '@ustapad/core/domain/customerList';
 import {useCustomerList} from '@ustapad/core/hooks/useCustomerList';
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,12 +16,14 @@ import {RecipientRow} from './RecipientRow';
 const EDGE_TO_EDGE = {paddingHorizontal: 4};
 
 export function RecipientChooser({
+  firstQuery,
   selection,
 }: {
+  firstQuery: CustomerQuery;
   selection: Selection;
 }): ReactNode {
   const {t} = useTranslation();
-  const [query, setQuery] = useState(DEFAULT_QUERY);
+  const [query, setQuery] = useState(firstQuery);
   const listedQuery = useDeferredValue(query);
   const shownIds = useCustomerList(listedQuery).map(({id}) => id);
   const areAllChosen = shownIds.every(id => selection.ids.has(id));
