@@ -8,6 +8,7 @@ import {
 import type {Tally} from '../data/restore/planRestore';
 import {previewRestore, restoreBackup} from '../data/restore/restore';
 import type {RestoreMode} from '../data/restore/wantedRecords';
+import {letScreenRedraw} from '../data/scheduling';
 import {BackupRefusal} from '../documents/backup/BackupRefusal';
 import type {Backup} from '../documents/backup/format';
 import {readBackup} from '../documents/backup/readBackup';
@@ -76,7 +77,10 @@ export function useRestore(): RestoreFlow {
     return run(async begin => {
       reset();
       if (file === 'tooLarge') throw new BackupRefusal({cause: 'tooLarge'});
-      const backup = await readBackup(file, begin('checking'));
+      const onProgress = begin('checking');
+      // Parsing holds up the screen, so let it show the progress first.
+      await letScreenRedraw();
+      const backup = await readBackup(file, onProgress);
       begin('comparing');
       setOpened({backup, tallies: await previewRestore(account, backup)});
       setStep('preview');
