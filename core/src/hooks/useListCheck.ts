@@ -66,7 +66,11 @@ export function useListCheck(list: OpenList | null): ListCheck {
         setRatio(null);
       },
       (error: unknown) => {
-        if (!(error instanceof Superseded)) throw error;
+        if (error instanceof Superseded) return;
+        // Thrown while rendering, or the progress would stay for ever.
+        setAnswer(() => {
+          throw error;
+        });
       },
     );
     return () => {
