@@ -110,6 +110,23 @@ it('never raises the overdue amount on a payment', () => {
   );
 });
 
+it('never raises a due on a payment that arrives late from another phone', () => {
+  fc.assert(
+    fc.property(history, records => {
+      const {dues} = aLedger(records);
+
+      for (const late of records.payments) {
+        const payments = records.payments.filter(other => other !== late);
+        const before = aLedger({...records, payments}).dues;
+        const raised = dues.filter(
+          due => due.amount > sumOf(before.filter(({id}) => id === due.id)),
+        );
+        expect(raised).toEqual([]);
+      }
+    }),
+  );
+});
+
 it("never raises the overdue amount on today's new job", () => {
   fc.assert(
     fc.property(history, job, (records, job) => {

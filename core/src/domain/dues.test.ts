@@ -171,6 +171,49 @@ describe('with a plan, of 3 × 100 monthly from 1 March unless stated', () => {
     ]);
   });
 
+  it('does not move money paid ahead on the plan to a later job', () => {
+    const records = split(
+      oldJob(),
+      aPlan({total: 300, firstDue: '2027-04-01'}),
+    );
+    const payments = [aPayment({amount: 200, date: '2027-03-01'})];
+    records.jobs.push(
+      aJob({amount: 150, date: '2027-03-08', dueDate: '2027-03-08'}),
+    );
+
+    expect(aLedger({...records, payments}).dues).toMatchObject([
+      {dueDate: '2027-03-08', amount: 150},
+      {dueDate: '2027-06-01', amount: 100},
+    ]);
+  });
+
+  it('is no more overdue when an offline phone brings the payment that paid it off', () => {
+    const records = split(
+      oldJob(),
+      aPlan({total: 300, firstDue: '2027-04-01'}),
+    );
+    const known = aPayment({amount: 200});
+    const late = aPayment({amount: 100});
+    records.jobs.push(
+      aJob({amount: 150, date: '2027-03-08', dueDate: '2027-03-08'}),
+    );
+
+    expect(aLedger({...records, payments: [known, late]}).overdue).toBe(
+      aLedger({...records, payments: [known]}).overdue,
+    );
+  });
+
+  it('keeps covering its job when an older one is entered afterwards', () => {
+    const records = split(
+      oldJob(),
+      aPlan({total: 300, firstDue: '2027-04-01'}),
+    );
+    const forgotten = aJob({amount: 200, date: '2026-12-01'});
+    records.jobs.push(forgotten);
+
+    expect(aLedger(records).overdue).toBe(0);
+  });
+
   it('returns a job to its own date when its plan is cancelled, even after a completed plan', () => {
     const first = split();
     const payoff = aPayment({

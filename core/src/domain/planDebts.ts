@@ -6,9 +6,9 @@ import {
   settleLinkedInstallments,
   settleLinkedJobs,
 } from './debts';
-import type {Id, Money} from './fields';
+import type {Day, Id, Money} from './fields';
 import {sumOf} from './money';
-import {compareText, oldestFirst} from './order';
+import {oldestFirst} from './order';
 import {enteredBefore} from './plans';
 import type {Installment, InstallmentPlan, Payment} from './records';
 
@@ -16,6 +16,11 @@ interface PlanRecords {
   plan: InstallmentPlan;
   schedule: readonly Installment[];
   payments: readonly Payment[];
+}
+
+interface DatedMoney {
+  date: Day;
+  amount: Money;
 }
 
 function splitPayments({
@@ -47,24 +52,40 @@ function replaceWithInstallments(
   return installments;
 }
 
-/** Whether some payment, as it was entered, left the customer owing nothing. */
-function wasPaidOff(
-  planned: Money,
+/** Settles the jobs that the payments name. Returns what is left of each payment, oldest first. */
+function settleNamedJobs(
   jobs: readonly Debt[],
   payments: readonly Payment[],
-): boolean {
-  if (sumOf(payments) < planned) return false;
-  const moves = [
-    ...jobs,
-    ...payments.map(({createdAt, amount}) => ({createdAt, amount: -amount})),
-  ].sort((a, b) => compareText(a.createdAt, b.createdAt));
+): DatedMoney[] {
+  const jobsById = new Map<Id | null, Debt>(jobs.map(job => [job.id, job]));
+  return [...payments].sort(oldestFirst).map(({date, amount, jobId}) => {
+    const job = jobsById.get(jobId);
+    return {date, amount: job ? settle(job, amount) : amount};
+  });
+}
 
-  let owed = planned;
-  for (const move of moves) {
-    owed += move.amount;
-    if (owed <= 0) return true;
+/**
+ * Money settles the oldest debts dated by the day it was paid, and then the
+ * installments to come. So a later job cannot take what was paid on the plan.
+ */
+function settleDayByDay(
+  debts: readonly Debt[],
+  installments: readonly Debt[],
+  payments: readonly DatedMoney[],
+): Money {
+  let money = 0;
+  let settledCount = 0;
+  for (const {date, amount} of payments) {
+    money += amount;
+    while (money > 0) {
+      const oldest = debts[settledCount];
+      if (!oldest || oldest.date > date) break;
+      money = settle(oldest, money);
+      if (oldest.amount === 0) settledCount += 1;
+    }
+    money = settleInOrder(installments, money);
   }
-  return false;
+  return money;
 }
 
 /** Settles jobs, given oldest first, under a plan. Returns every debt. */
@@ -74,25 +95,21 @@ export function settleWithPlan(
 ): Debt[] {
   const {plan, schedule} = records;
   const {linked, before, since} = splitPayments(records);
-  const planJobs = jobs.filter(
-    job => enteredBefore(job, plan) || job.date <= plan.firstDue,
-  );
+  const planJobs = [
+    ...jobs.filter(job => enteredBefore(job, plan)),
+    ...jobs.filter(
+      job => !enteredBefore(job, plan) && job.date <= plan.firstDue,
+    ),
+  ];
 
   let money = settleInOrder(planJobs, settleLinkedJobs(jobs, before));
   const installments = replaceWithInstallments(planJobs, schedule);
-  const openJobs = jobs.filter(job => job.amount > 0);
-  const paidOff = wasPaidOff(sumOf(installments), openJobs, [
-    ...linked,
-    ...since,
-  ]);
-
   money += settleLinkedInstallments(installments, linked);
-  money += settleLinkedJobs(openJobs, since);
-  // A new job must not take the money that paid the plan off, and so reopen it.
-  if (paidOff) money = settleInOrder(installments, money);
 
-  if (money > 0) {
-    settleInOrder([...openJobs, ...installments].sort(oldestFirst), money);
-  }
+  const openJobs = jobs.filter(job => job.amount > 0);
+  const unlinked = settleNamedJobs(openJobs, since);
+  const debts = [...openJobs, ...installments].sort(oldestFirst);
+  money += settleDayByDay(debts, installments, unlinked);
+  settleInOrder(debts, money);
   return [...jobs, ...installments];
 }
