@@ -1,5 +1,5 @@
 import {aJob, aPayment} from '@ustapad/dev/builders/records';
-import {expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
 
 import {balanceAfter, historyOf, paymentReference} from './history';
 import {monthOf} from './periods';
@@ -56,4 +56,20 @@ it('refers to a payment by the end of its id', () => {
   expect(paymentReference({id: '7d444840-9dc0-41d1-b245-5ffdce74fad2'})).toBe(
     'CE74FAD2',
   );
+});
+
+describe('with an opening balance entered today, and a payment of last week', () => {
+  const opening = aJob({kind: 'opening', amount: 1000, date: '2027-03-10'});
+  const payment = aPayment({amount: 200, date: '2027-03-03'});
+  const entries = {jobs: [opening], payments: [payment]};
+
+  it("counts the opening balance in the receipt's balance", () => {
+    expect(balanceAfter(entries, payment.id)).toBe(800);
+  });
+
+  it("counts the opening balance in last week's statement", () => {
+    const lastWeek = {from: '2027-03-01', to: '2027-03-07'};
+
+    expect(historyOf(entries, lastWeek).closingBalance).toBe(800);
+  });
 });

@@ -1,4 +1,4 @@
-import type {Id, Money} from './fields';
+import type {Day, Id, Money} from './fields';
 import type {Ledger} from './ledger';
 import {sumOf} from './money';
 import {compareText, newestFirst, oldestFirst} from './order';
@@ -35,6 +35,15 @@ function inLedgerOrder(a: HistoryLine, b: HistoryLine): number {
   return together && a.type !== b.type
     ? compareText(a.type, b.type)
     : oldestFirst(a.record, b.record);
+}
+
+/** An opening balance is dated the day it was typed in, but it stood before every other entry. */
+function withOpeningFirst({jobs, payments}: Entries): Entries {
+  const firstDay = (): Day =>
+    [...jobs, ...payments].reduce((a, b) => (b.date < a.date ? b : a)).date;
+  const redated = <Entry extends Job | Payment>(entry: Entry): Entry =>
+    entry.kind === 'opening' ? {...entry, date: firstDay()} : entry;
+  return {jobs: jobs.map(redated), payments: payments.map(redated)};
 }
 
 function unsortedLines({jobs, payments}: Entries): HistoryLine[] {
@@ -77,12 +86,13 @@ export function historyOf(
   entries: Entries,
   period: Period | null = null,
 ): History {
-  const all = allLines(entries);
+  const dated = withOpeningFirst(entries);
+  const all = allLines(dated);
   const earlier = period
     ? all.filter(line => line.record.date < period.from)
     : [];
   const broughtForward = earlier.at(-1)?.balance ?? 0;
-  const {billed, paid} = entryTotals(entries, period);
+  const {billed, paid} = entryTotals(dated, period);
   return {
     broughtForward,
     lines: all.filter(line => isWithin(line.record.date, period)),
@@ -94,7 +104,7 @@ export function historyOf(
 
 /** What the statement shows beside that payment; null if it is not listed. */
 export function balanceAfter(entries: Entries, paymentId: Id): Money | null {
-  const lines = unsortedLines(entries);
+  const lines = unsortedLines(withOpeningFirst(entries));
   const payment = lines.find(line => line.record.id === paymentId);
   if (!payment) return null;
   return lines
