@@ -1,5 +1,5 @@
 import type {Book} from '../domain/book';
-import type {Id, Money} from '../domain/fields';
+import type {Day, Id, Money} from '../domain/fields';
 import {firstUnpaidInstallment} from '../domain/installments';
 import type {Ledger} from '../domain/ledger';
 import type {Payment, PaymentMethod} from '../domain/records';
@@ -41,10 +41,8 @@ export function newValues(
 ): PaymentValues {
   const ledger = ledgers.get(target.customerId);
   const isMoney = target.kind === 'payment';
-  const nextInstallment =
-    ledger && isMoney ? firstUnpaidInstallment(ledger, today) : null;
-  const linkId =
-    target.installmentId ?? target.jobId ?? nextInstallment?.id ?? '';
+  const suggested = ledger && isMoney ? suggestedLink(ledger, today) : '';
+  const linkId = target.installmentId ?? target.jobId ?? suggested;
   return {
     amount: amountText(suggestedAmount(ledger, linkId), format),
     method: isMoney ? 'cash' : 'other',
@@ -52,6 +50,14 @@ export function newValues(
     linkId,
     note: '',
   };
+}
+
+/** Under a plan, its next installment, unless a job falls due before that. */
+function suggestedLink(ledger: Ledger, today: Day): string {
+  const installment = firstUnpaidInstallment(ledger, today);
+  if (!installment) return '';
+  const [earliest] = ledger.dues;
+  return earliest?.source === 'job' ? earliest.id : installment.id;
 }
 
 /** What is owed on the link, or else the whole balance. */
