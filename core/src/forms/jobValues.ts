@@ -6,7 +6,7 @@ import {addDays} from '../domain/days';
 import type {Day, Id} from '../domain/fields';
 import {LIMITS} from '../domain/limits';
 import type {Job} from '../domain/records';
-import {formatterFor} from '../i18n/format';
+import {formatterFor, type Formatter} from '../i18n/format';
 import {translatorFor} from '../i18n/i18n';
 import type {Inputs} from './inputs';
 
@@ -46,11 +46,9 @@ export function jobSchema(
   );
 }
 
-export function valuesOf(job: Job, {settings}: Book): JobValues {
+export function valuesOf(job: Job, format: Formatter): JobValues {
   return {
-    amount: formatterFor(settings.language, settings.currency).amount(
-      job.amount,
-    ),
+    amount: format.amount(job.amount),
     description: job.description,
     date: job.date,
     dueDate: job.dueDate ?? '',

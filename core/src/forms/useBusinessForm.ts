@@ -2,8 +2,10 @@ import * as v from 'valibot';
 
 import {updateSettings} from '../data/actions/settings';
 import {LIMITS} from '../domain/limits';
+import {useBook} from '../hooks/useBook';
 import {useAccount} from '../hooks/useSession';
 import {useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 
 export type BusinessValues = {
   businessName: string;
@@ -18,17 +20,18 @@ export type BusinessValues = {
 
 export function useBusinessForm(): SavingForm<BusinessValues> {
   const {book} = useAccount();
-  const {settings} = book.state.getState();
-  return useSavingForm({
-    defaultValues: {
-      businessName: settings.businessName ?? '',
-      businessPhone: settings.businessPhone ?? '',
-      businessAddress: settings.businessAddress ?? '',
-      iban: settings.iban ?? '',
-      country: settings.country,
-      currency: settings.currency,
-      paymentTermDays: String(settings.paymentTermDays ?? ''),
-    },
+  const settings = useBook(state => state.settings);
+  const defaultValues = {
+    businessName: settings.businessName ?? '',
+    businessPhone: settings.businessPhone ?? '',
+    businessAddress: settings.businessAddress ?? '',
+    iban: settings.iban ?? '',
+    country: settings.country,
+    currency: settings.currency,
+    paymentTermDays: String(settings.paymentTermDays ?? ''),
+  };
+  const savingForm = useSavingForm({
+    defaultValues,
     schema: input =>
       v.object({
         businessName: input.optional(input.text(LIMITS.businessName)),
@@ -43,4 +46,6 @@ export function useBusinessForm(): SavingForm<BusinessValues> {
       }),
     save: fields => updateSettings(book, fields),
   });
+  useStoredValues(savingForm, defaultValues);
+  return savingForm;
 }

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import * as v from 'valibot';
 
@@ -13,6 +13,7 @@ import {useAccount} from '../hooks/useSession';
 import type {Inputs} from './inputs';
 import {DEFAULT_APPOINTMENT_TIME} from './useAppointmentForm';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 
 export type CustomerValues = {
   name: string;
@@ -38,15 +39,15 @@ export interface CustomerForm extends SavingForm<CustomerValues> {
 export function useCustomerForm(existingId?: Id, newName = ''): CustomerForm {
   const {book} = useAccount();
   const customerId = useRecordId(existingId);
-  const [defaultValues] = useState(() =>
-    valuesOf(book.state.getState().records.customers.get(customerId), newName),
-  );
+  const saved = useBook(state => state.records.customers.get(customerId));
+  const defaultValues = valuesOf(saved, newName);
   const savingForm = useSavingForm({
     defaultValues,
     schema: customerSchema,
     save: ({openingBalance, ...fields}) =>
       saveCustomer(book, customerId, fields, openingBalance),
   });
+  useStoredValues(savingForm, saved && defaultValues);
 
   const customers = useBook(state => state.customers);
   const phone = useWatch({control: savingForm.form.control, name: 'phone'});

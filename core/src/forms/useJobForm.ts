@@ -5,9 +5,11 @@ import {addDays} from '../domain/days';
 import {isDay, type Id, type Money} from '../domain/fields';
 import {isLive, type Job} from '../domain/records';
 import {useBook, useLedger} from '../hooks/useBook';
+import {useFormat} from '../hooks/useFormat';
 import {useAccount} from '../hooks/useSession';
 import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 import {useTypedAmount} from './useTypedAmount';
 
 /** The due date's quick choices, in days from the job's date. */
@@ -29,6 +31,7 @@ export interface JobForm extends SavingForm<JobValues> {
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const {book} = useAccount();
+  const format = useFormat();
   const jobId = useRecordId(target.jobId);
   const saved = useBook(state => state.records.jobs.get(jobId));
   const kind = saved?.kind ?? target.kind ?? 'work';
@@ -37,7 +40,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   );
   const [defaultValues] = useState(() =>
     saved
-      ? valuesOf(saved, book.state.getState())
+      ? valuesOf(saved, format)
       : newValues(customerId, kind, termDays, book.state.getState()),
   );
 
@@ -46,6 +49,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     schema: input => jobSchema(input, kind, book.state.getState().today),
     save: fields => saveJob(book, jobId, {...fields, customerId, kind}),
   });
+  useStoredValues(savingForm, saved && valuesOf(saved, format));
   useDueDateFollowingDate(savingForm, termDays);
 
   const balance = useLedger(customerId)?.balance ?? 0;

@@ -8,8 +8,10 @@ import {
 } from '../data/actions/labels';
 import type {Id} from '../domain/fields';
 import {LIMITS} from '../domain/limits';
+import {useBook} from '../hooks/useBook';
 import {useAccount} from '../hooks/useSession';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 
 export const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
 
@@ -27,7 +29,12 @@ export function useLabelForm(
 ): LabelForm {
   const {book} = useAccount();
   const labelId = useRecordId(existingId);
+  const saved = useBook(state => state.records[collection].get(labelId));
   const {records, groups} = book.state.getState();
+  const defaultValues = {
+    name: saved?.name ?? '',
+    color: records.groups.get(labelId)?.color ?? colorForGroup(groups.length),
+  };
 
   function isFree(name: string): boolean {
     const labels = book.state.getState()[collection];
@@ -36,10 +43,7 @@ export function useLabelForm(
   }
 
   const savingForm = useSavingForm({
-    defaultValues: {
-      name: records[collection].get(labelId)?.name ?? '',
-      color: records.groups.get(labelId)?.color ?? colorForGroup(groups.length),
-    },
+    defaultValues,
     schema: input =>
       v.object({
         name: v.pipe(
@@ -50,5 +54,6 @@ export function useLabelForm(
       }),
     save: fields => saveLabel(book, collection, labelId, fields),
   });
+  useStoredValues(savingForm, saved && defaultValues);
   return {...savingForm, labelId};
 }

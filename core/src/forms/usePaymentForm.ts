@@ -19,6 +19,7 @@ import {
   type PaymentValues,
 } from './paymentValues';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 import {useTypedAmount} from './useTypedAmount';
 
 export interface PaymentForm extends SavingForm<PaymentValues> {
@@ -67,6 +68,7 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
         kind,
       }),
   });
+  useStoredValues(savingForm, saved && valuesOf(saved, format));
   const {form} = savingForm;
 
   const links = useMemo(

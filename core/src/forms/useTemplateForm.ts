@@ -14,6 +14,7 @@ import {useAccount} from '../hooks/useSession';
 import {useTemplates} from '../hooks/useTemplates';
 import type {Inputs} from './inputs';
 import {useRecordId, useSavingForm, type SavingForm} from './useSavingForm';
+import {useStoredValues} from './useStoredValues';
 
 export type TemplateValues = {name: string; body: string};
 
@@ -60,11 +61,16 @@ export function useTemplateForm(existingId?: Id): TemplateForm {
   const account = useAccount();
   const templateId = useRecordId(existingId);
   const template = useTemplates().find(({id}) => id === templateId);
+  const defaultValues = {
+    name: template?.name ?? '',
+    body: template?.body ?? '',
+  };
   const savingForm = useSavingForm({
-    defaultValues: {name: template?.name ?? '', body: template?.body ?? ''},
+    defaultValues,
     schema: templateSchema,
     save: fields => saveTemplate(account.book, templateId, fields),
   });
+  useStoredValues(savingForm, template && defaultValues);
   const {form} = savingForm;
 
   function insertPlaceholder(
