@@ -6,6 +6,7 @@ import {
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
+import {deleteRecord} from './deletion';
 import {savePayment} from './entries';
 
 async function phoneWithDebtor() {
@@ -57,4 +58,15 @@ it('notes a correction with the amounts before and after', async () => {
     amountBefore: 15_000,
     amountAfter: 8000,
   });
+});
+
+it('notes that a payment came back when it is saved after its deletion', async () => {
+  const {phone, book, customerId} = await phoneWithDebtor();
+  const id = await enterPayment(phone, {customerId});
+  await deleteRecord(book, 'payments', id);
+
+  await savePayment(book, id, phone.shown.records.payments.get(id));
+
+  const [newest] = await book.feed.newestFirst();
+  expect(newest.type).toBe('payment_restored');
 });

@@ -1,5 +1,10 @@
 import type {Id, Money} from '../../domain/fields';
-import type {FieldsOf, Job, Payment} from '../../domain/records';
+import {
+  isLive,
+  type FieldsOf,
+  type Job,
+  type Payment,
+} from '../../domain/records';
 import {translatorFor} from '../../i18n/i18n';
 import type {Edit} from '../book/Edit';
 import type {LocalBook} from '../book/LocalBook';
@@ -16,7 +21,7 @@ export function saveJob(
   return book.save(edit => {
     const before = edit.find('jobs', id);
     const job = edit.save('jobs', id, fields);
-    if (job) logEntry(edit, before ? 'edited' : 'added', job, before?.amount);
+    if (job) logSaved(edit, job, before);
   });
 }
 
@@ -32,8 +37,7 @@ export function savePayment(
       ...fields,
       receiptNo: before?.receiptNo ?? null,
     });
-    if (payment)
-      logEntry(edit, before ? 'edited' : 'added', payment, before?.amount);
+    if (payment) logSaved(edit, payment, before);
   });
 }
 
@@ -71,6 +75,17 @@ export function addOpeningBalance(
           receiptNo: null,
         });
   logEntry(edit, 'added', entry);
+}
+
+/** Saving brings back an entry that was deleted while its form was open. */
+function logSaved(
+  edit: Edit,
+  entry: Job | Payment,
+  before?: Job | Payment,
+): void {
+  if (!before) logEntry(edit, 'added', entry);
+  else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
+  else logEntry(edit, 'restored', entry);
 }
 
 export function logEntry(
