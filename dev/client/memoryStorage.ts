@@ -16,6 +16,7 @@ export function createMemoryStorage(
   const storage: MemoryStorage = {
     entries,
     isFull: false,
+    keysPerCall: 900,
     keys: async (prefix, except) =>
       keysUnder([...entries.keys()], prefix, except),
     getMany: async keys => keys.map(key => entries.get(key) ?? null),

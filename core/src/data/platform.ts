@@ -5,6 +5,8 @@ import type {Language} from '../domain/records';
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
+  /** Set if a call with more keys costs extra. Bulk work then keeps within it. */
+  keysPerCall?: number;
   /** Those that begin with `prefix`, and not with `except`. */
   keys(prefix: string, except?: string): Promise<string[]>;
   /** Values in the order of the keys; null where there is none. */

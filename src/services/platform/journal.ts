@@ -31,6 +31,7 @@ export function withJournal(
   }
 
   return {
+    keysPerCall: maxEntries,
     keys: (prefix, except) => whenUnpacked(() => storage.keys(prefix, except)),
     getMany: keys => whenUnpacked(() => storage.getMany(keys)),
     removeMany: keys => whenUnpacked(() => storage.removeMany(keys)),

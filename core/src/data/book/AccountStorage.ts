@@ -4,7 +4,7 @@ import type {KeyValueStorage, Platform, Unsubscribe} from '../platform';
 import {createBreather, createTurns, slicesOf} from '../scheduling';
 import {aloneAmongTabs} from '../tabs';
 
-const READ_SLICE = 2000;
+const USUAL_KEYS_PER_CALL = 2000;
 
 /** One account's corner of the device's storage. */
 export class AccountStorage implements KeyValueStorage {
@@ -54,19 +54,29 @@ export class AccountStorage implements KeyValueStorage {
     return this.setMany([[key, JSON.stringify(value)]]);
   }
 
+  /** Cuts bulk work into slices that suit this device's storage. */
+  inCalls<T>(items: readonly T[]): T[][] {
+    const {keysPerCall = USUAL_KEYS_PER_CALL} = this.platform.storage;
+    return slicesOf(items, keysPerCall);
+  }
+
   /** Reads any number of values without holding up the screen. */
   async readEach<T>(
     keys: readonly string[],
     visit: (key: string, value: T | null) => void,
   ): Promise<void> {
     const breathe = createBreather();
-    for (const slice of slicesOf(keys, READ_SLICE)) {
-      const values = await this.getMany(slice);
-      slice.forEach((key, index) =>
-        visit(key, JSON.parse(values[index] ?? 'null') as T | null),
+    let visited: Promise<void> = Promise.resolve();
+    for (const slice of this.inCalls(keys)) {
+      // Storage reads this slice while the one before it is visited.
+      const [values] = await Promise.all([this.getMany(slice), visited]);
+      visited = breathe().then(() =>
+        slice.forEach((key, index) =>
+          visit(key, JSON.parse(values[index] ?? 'null') as T | null),
+        ),
       );
-      await breathe();
     }
+    await visited;
   }
 
   /** Nothing else writes the book, here or in another tab, while the task runs. */

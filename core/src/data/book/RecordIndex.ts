@@ -43,13 +43,14 @@ export class RecordIndex {
   }
 
   put<C extends Collection>({collection, record}: Change<C>): void {
-    const previous = this.byId[collection].get(record.id);
-    if (previous) this.siblingsOf(collection, previous)?.delete(record.id);
-    this.siblingsOf(collection, record)?.set(record.id, record);
-    this.byId[collection].set(record.id, record);
+    const records = this.byId[collection];
+    const previous = records.get(record.id);
+    if (previous) this.touchFamily(collection, previous)?.delete(record.id);
+    this.touchFamily(collection, record)?.set(record.id, record);
+    records.set(record.id, record);
 
-    if (previous) this.touch(collection, previous);
-    this.touch(collection, record);
+    this.touched.collections.add(collection);
+    if (collection === 'customers') this.touched.customerIds.add(record.id);
   }
 
   recordsOf(customerId: Id): CustomerRecords {
@@ -80,28 +81,23 @@ export class RecordIndex {
     return children ? Array.from(children.values()) : [];
   }
 
-  private siblingsOf<C extends Collection>(
+  /** The records under the same parent, whose customer is noted as touched. */
+  private touchFamily<C extends Collection>(
     collection: C,
     record: RecordOf<C>,
   ): Map<Id, RecordOf<C>> | undefined {
     const parentId = parentOf(record);
     if (parentId === undefined) return undefined;
-    const families = this.byParent[collection];
-    if (!families.has(parentId)) families.set(parentId, new Map());
-    return families.get(parentId);
-  }
-
-  private touch(collection: Collection, record: AnyRecord): void {
     const customerId =
-      collection === 'customers' ? record.id : this.customerOf(record);
+      collection === 'installments'
+        ? this.byId.installmentPlans.get(parentId)?.customerId
+        : parentId;
     if (customerId !== undefined) this.touched.customerIds.add(customerId);
-    this.touched.collections.add(collection);
-  }
 
-  private customerOf(record: AnyRecord): Id | undefined {
-    return 'planId' in record
-      ? this.byId.installmentPlans.get(record.planId)?.customerId
-      : parentOf(record);
+    const families = this.byParent[collection];
+    const family = families.get(parentId) ?? new Map<Id, RecordOf<C>>();
+    if (family.size === 0) families.set(parentId, family);
+    return family;
   }
 }
 

@@ -13,7 +13,7 @@ import {createBreather, createTurns, slicesOf} from '../scheduling';
 import type {RecordIndex} from './RecordIndex';
 import {reviewCustomer, type CustomerReview} from './reviewCustomer';
 
-const CUSTOMERS_PER_SLICE = 100;
+const CUSTOMERS_PER_SLICE = 25;
 
 /** Keeps the `Book` that screens read in step with the index, redoing only what changed. */
 export class BookStore {

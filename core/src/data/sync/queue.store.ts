@@ -2,9 +2,6 @@ import {createStore} from 'zustand/vanilla';
 
 import type {ErrorCode} from '../AppError';
 import type {AccountStorage} from '../book/AccountStorage';
-import {slicesOf} from '../scheduling';
-
-const WRITE_SLICE = 2000;
 
 export interface QueueEntry {
   /** Differs each time the item is queued, so that a reply can be matched to what was sent. */
@@ -69,7 +66,7 @@ export class Queue {
   }
 
   async add(items: readonly QueueItem[]): Promise<void> {
-    for (const slice of slicesOf(items, WRITE_SLICE)) {
+    for (const slice of this.storage.inCalls(items)) {
       await this.storage.setMany(this.storageEntries(slice));
       this.mirror(slice);
     }

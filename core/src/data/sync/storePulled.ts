@@ -1,10 +1,7 @@
 import type {Change} from '../../domain/records';
 import type {LocalBook} from '../book/LocalBook';
 import {recordKey, storageEntry} from '../book/recordKeys';
-import {createBreather, slicesOf} from '../scheduling';
-
-/** A phone's storage takes this many in one step. A larger write costs it two. */
-const RECORDS_PER_WRITE = 700;
+import {createBreather} from '../scheduling';
 
 interface Arrival {
   change: Change;
@@ -19,7 +16,7 @@ export async function storePulled(
   changes: readonly Change[],
 ): Promise<void> {
   const breathe = createBreather();
-  for (const slice of slicesOf(changes, RECORDS_PER_WRITE)) {
+  for (const slice of book.storage.inCalls(changes)) {
     await breathe();
     await storeSlice(book, slice);
   }
