@@ -46,30 +46,31 @@ export function settleInOrder(debts: readonly Debt[], money: Money): Money {
   return left;
 }
 
-function totalsByLink(
-  payments: readonly Payment[],
-  link: 'jobId' | 'installmentId',
-): Map<Id | null, Money> {
-  const totals = new Map<Id | null, Money>();
-  for (const {[link]: id, amount} of payments) {
-    totals.set(id, (totals.get(id) ?? 0) + amount);
-  }
-  return totals;
-}
+export type DatedMoney = Pick<Payment, 'date' | 'amount'>;
 
-/** Money with no link, or linked to a job that is gone, is all left over. */
+/** What is left of each payment. With no link, or one to a job that is gone, that is all of it. */
 export function settleLinkedJobs(
   jobs: readonly Debt[],
   payments: readonly Payment[],
-): Money {
-  const totals = totalsByLink(payments, 'jobId');
-  for (const job of jobs) {
-    const linked = totals.get(job.id);
-    if (linked) totals.set(job.id, settle(job, linked));
+): DatedMoney[] {
+  const jobsById = new Map<Id | null, Debt>();
+  for (const job of jobs) jobsById.set(job.id, job);
+  return payments.map(payment => {
+    const job = jobsById.get(payment.jobId);
+    return job
+      ? {date: payment.date, amount: settle(job, payment.amount)}
+      : payment;
+  });
+}
+
+function totalsByInstallment(
+  payments: readonly Payment[],
+): Map<Id | null, Money> {
+  const totals = new Map<Id | null, Money>();
+  for (const {installmentId, amount} of payments) {
+    totals.set(installmentId, (totals.get(installmentId) ?? 0) + amount);
   }
-  let left = 0;
-  for (const total of totals.values()) left += total;
-  return left;
+  return totals;
 }
 
 /** An excess rolls to the next installments, and from the last to the first. */
@@ -77,7 +78,7 @@ export function settleLinkedInstallments(
   installments: readonly Debt[],
   payments: readonly Payment[],
 ): Money {
-  const totals = totalsByLink(payments, 'installmentId');
+  const totals = totalsByInstallment(payments);
   let rolling = 0;
   for (const installment of installments) {
     rolling += totals.get(installment.id) ?? 0;

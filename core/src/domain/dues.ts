@@ -6,6 +6,7 @@ import {
   settleLinkedJobs,
 } from './debts';
 import type {Day} from './fields';
+import {sumOf} from './money';
 import {oldestFirst} from './order';
 import {settleWithPlan} from './planDebts';
 import {currentPlan, installmentsOf} from './plans';
@@ -27,7 +28,7 @@ export function settledDebts(records: DueRecords): Debt[] {
     const schedule = installmentsOf(records, plan);
     return settleWithPlan(jobs, {plan, schedule, payments});
   }
-  settleInOrder(jobs, settleLinkedJobs(jobs, payments));
+  settleInOrder(jobs, sumOf(settleLinkedJobs(jobs, payments)));
   return jobs;
 }
 

@@ -1,4 +1,5 @@
 import {
+  type DatedMoney,
   type Debt,
   installmentDebt,
   settle,
@@ -6,7 +7,7 @@ import {
   settleLinkedInstallments,
   settleLinkedJobs,
 } from './debts';
-import type {Day, Id, Money} from './fields';
+import type {Id, Money} from './fields';
 import {sumOf} from './money';
 import {oldestFirst} from './order';
 import {enteredBefore} from './plans';
@@ -16,11 +17,6 @@ interface PlanRecords {
   plan: InstallmentPlan;
   schedule: readonly Installment[];
   payments: readonly Payment[];
-}
-
-interface DatedMoney {
-  date: Day;
-  amount: Money;
 }
 
 function splitPayments({
@@ -50,18 +46,6 @@ function replaceWithInstallments(
   }
   settleInOrder([...installments].reverse(), excess);
   return installments;
-}
-
-/** Settles the jobs that the payments name. Returns what is left of each payment, oldest first. */
-function settleNamedJobs(
-  jobs: readonly Debt[],
-  payments: readonly Payment[],
-): DatedMoney[] {
-  const jobsById = new Map<Id | null, Debt>(jobs.map(job => [job.id, job]));
-  return [...payments].sort(oldestFirst).map(({date, amount, jobId}) => {
-    const job = jobsById.get(jobId);
-    return {date, amount: job ? settle(job, amount) : amount};
-  });
 }
 
 /**
@@ -102,12 +86,12 @@ export function settleWithPlan(
     ),
   ];
 
-  let money = settleInOrder(planJobs, settleLinkedJobs(jobs, before));
+  let money = settleInOrder(planJobs, sumOf(settleLinkedJobs(jobs, before)));
   const installments = replaceWithInstallments(planJobs, schedule);
   money += settleLinkedInstallments(installments, linked);
 
   const openJobs = jobs.filter(job => job.amount > 0);
-  const unlinked = settleNamedJobs(openJobs, since);
+  const unlinked = settleLinkedJobs(openJobs, since.sort(oldestFirst));
   const debts = [...openJobs, ...installments].sort(oldestFirst);
   money += settleDayByDay(debts, installments, unlinked);
   settleInOrder(debts, money);
