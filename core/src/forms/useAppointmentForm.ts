@@ -1,14 +1,24 @@
 import * as v from 'valibot';
 
 import {setAppointment} from '../data/actions/customers';
-import {instantAt} from '../domain/days';
+import {dayOf, instantAt, type Time} from '../domain/days';
 import type {Day} from '../domain/fields';
-import {useAccount} from '../hooks/useSession';
+import {useAccount, useClient} from '../hooks/useSession';
 import {useSavingForm, type SavingForm} from './useSavingForm';
 
 export const DEFAULT_APPOINTMENT_TIME = '09:00';
+const LAST_HOUR = 23;
 
 export type AppointmentValues = {customerId: string; day: string; time: string};
+
+/** The morning, or the next full hour once today's morning has gone. */
+function suggestedTime(day: Day, now: number): Time {
+  const isMorningGone =
+    day === dayOf(now) &&
+    now >= Date.parse(instantAt(day, DEFAULT_APPOINTMENT_TIME));
+  if (!isMorningGone) return DEFAULT_APPOINTMENT_TIME;
+  return `${Math.min(new Date(now).getHours() + 1, LAST_HOUR)}:00`;
+}
 
 /** A customer has one next appointment, so saving replaces the one they have. */
 export function useAppointmentForm(
@@ -16,8 +26,9 @@ export function useAppointmentForm(
   customerId = '',
 ): SavingForm<AppointmentValues> {
   const {book} = useAccount();
+  const {platform} = useClient();
   return useSavingForm({
-    defaultValues: {customerId, day, time: DEFAULT_APPOINTMENT_TIME},
+    defaultValues: {customerId, day, time: suggestedTime(day, platform.now())},
     schema: input =>
       v.object({
         customerId: v.pipe(
