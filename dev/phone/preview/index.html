@@ -6,7 +6,13 @@
     <title>Ustapad phone preview</title>
     <link rel="icon" href="data:," />
     <!-- react-native-web fills this. Tailwind comes after it, and so wins. -->
-    <style id="react-native-stylesheet"></style>
+    <style id="react-native-stylesheet">
+      /* A covered screen keeps its size, as on a phone. Rows that measure zero make a list draw them all. */
+      #phone [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+    </style>
     <link rel="stylesheet" href="/preview.css" />
     <style>
       @font-face {
