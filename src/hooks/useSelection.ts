@@ -3,6 +3,7 @@ import {useState} from 'react';
 export interface Selection {
   /** In the order in which they were chosen. */
   ids: ReadonlySet<string>;
+  has: (id: string) => boolean;
   set: (ids: readonly string[], areChosen: boolean) => void;
 }
 
@@ -21,5 +22,5 @@ export function useSelection(): Selection {
     });
   }
 
-  return {ids, set};
+  return {ids, has: id => ids.has(id), set};
 }

@@ -26,7 +26,7 @@ export function RecipientChooser({
   const [query, setQuery] = useState(firstQuery);
   const listedQuery = useDeferredValue(query);
   const shownIds = useCustomerList(listedQuery).map(({id}) => id);
-  const areAllChosen = shownIds.every(id => selection.ids.has(id));
+  const areAllChosen = shownIds.every(id => selection.has(id));
 
   return (
     <>

@@ -23,7 +23,7 @@ export function RecipientRow({
   const ledger = book.ledgers.get(customerId);
   const reached = useMemo(() => reach(customerId, book), [customerId, book]);
   const lastReminded = useLastReminded(ledger?.lastRemindedAt);
-  const isChosen = selection.ids.has(customerId);
+  const isChosen = selection.has(customerId);
 
   if (!ledger) return null;
   return (
