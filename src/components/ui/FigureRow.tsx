@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 /** Room for one long word at the usual text size. */
-const LEAST_TEXT_WIDTH = 98;
+const LEAST_TEXT_WIDTH = 96;
 
 interface FigureRowProps {
   children: ReactNode;

@@ -5,8 +5,8 @@ import {FittedFigure} from './FittedFigure';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** More characters than this are too small to read in half the card's width. */
-const LONGEST_HALF_FIGURE = 14;
+/** A figure of this many characters is too small to read in half the card's width. */
+const LONG_FIGURE = 15;
 
 const FIGURE_TONES = {
   plain: 'white',
@@ -65,7 +65,7 @@ export function SummaryCard({
 function Tiles({tiles}: {tiles: readonly Tile[]}): ReactNode {
   const {fontScale} = useWindowDimensions();
   const longest = Math.max(...tiles.map(tile => tile.value.length));
-  const isWide = longest * fontScale > LONGEST_HALF_FIGURE;
+  const isWide = longest * fontScale >= LONG_FIGURE;
   return (
     <View className="flex-row flex-wrap gap-2">
       {tiles.map((tile, position) => (

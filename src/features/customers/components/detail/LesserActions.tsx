@@ -28,6 +28,16 @@ export function LesserActions({
     showTab('installments');
   }
 
+  function writeOff(): void {
+    navigation.navigate('PaymentEdit', {customerId, kind: 'write_off'});
+    showTab('payments');
+  }
+
+  function refund(): void {
+    navigation.navigate('JobEdit', {customerId, kind: 'refund'});
+    showTab('jobs');
+  }
+
   return (
     <View className="flex-row flex-wrap gap-2">
       <ActionPill
@@ -43,13 +53,22 @@ export function LesserActions({
         busy={statement.isSharing}
         onPress={() => statement.share(null)}
       />
-      <ActionPill
-        grow
-        icon="calendar-sync-outline"
-        label={t('installments.split')}
-        onPress={split}
-      />
-      <MoreActions ledger={ledger} showTab={showTab} />
+      {ledger.balance < 0 ? (
+        <ActionPill
+          grow
+          icon="cash-refund"
+          label={t('jobs.addRefund')}
+          onPress={refund}
+        />
+      ) : (
+        <ActionPill
+          grow
+          icon="calendar-sync-outline"
+          label={t('installments.split')}
+          onPress={split}
+        />
+      )}
+      <MoreActions ledger={ledger} onWriteOff={writeOff} onRefund={refund} />
     </View>
   );
 }

@@ -4,31 +4,22 @@ import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
 import {ActionPill, ActionSheet, type SheetAction} from '@components/ui';
-import {useAppNavigation} from '@navigation/useAppNavigation';
-import type {EntryTab} from '../../hooks/useEntryRows';
 import {StatementSheet} from './StatementSheet';
 
 interface MoreActionsProps {
   ledger: Ledger;
-  showTab: (tab: EntryTab) => void;
+  onWriteOff: () => void;
+  onRefund: () => void;
 }
 
-export function MoreActions({ledger, showTab}: MoreActionsProps): ReactNode {
-  const customerId = ledger.customer.id;
+export function MoreActions({
+  ledger,
+  onWriteOff,
+  onRefund,
+}: MoreActionsProps): ReactNode {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const menu = useToggle();
   const periodSheet = useToggle();
-
-  function writeOff(): void {
-    navigation.navigate('PaymentEdit', {customerId, kind: 'write_off'});
-    showTab('payments');
-  }
-
-  function refund(): void {
-    navigation.navigate('JobEdit', {customerId, kind: 'refund'});
-    showTab('jobs');
-  }
 
   const actions: (SheetAction | false)[] = [
     {
@@ -40,13 +31,13 @@ export function MoreActions({ledger, showTab}: MoreActionsProps): ReactNode {
       icon: 'eraser',
       label: t('payments.addWriteOff'),
       description: t('payments.writeOffHint'),
-      onPress: writeOff,
+      onPress: onWriteOff,
     },
     ledger.payments.length > 0 && {
       icon: 'cash-refund',
       label: t('jobs.addRefund'),
       description: t('jobs.refundHint'),
-      onPress: refund,
+      onPress: onRefund,
     },
   ];
 
