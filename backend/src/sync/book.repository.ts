@@ -51,13 +51,14 @@ export interface PageLimits {
 export interface Page {
   /** A JSON array of changes in cursor order, sent on without being parsed. */
   changesJson: string;
+  recordCount: number;
   /** Null when the page is empty. */
   lastCursor: number | null;
   bookCursor: number;
   epoch: string;
 }
 
-/** To save a round trip, both calls give undefined for a signed-out caller. */
+/** To save a round trip, a call by a signed-out `caller` gives undefined. */
 export interface BookRepository {
   /** Reads the session, the counters and the records from one snapshot. */
   readPage(
@@ -65,6 +66,12 @@ export interface BookRepository {
     since: number,
     limits: PageLimits,
   ): Promise<Page | undefined>;
+  /** The cursor of the record that comes so many `places` after `since`. */
+  findCursor(
+    ownerId: Id,
+    since: number,
+    places: number,
+  ): Promise<number | undefined>;
   /** One transaction, during which no other writes to this book. */
   withLock<Result extends object>(
     caller: Caller,

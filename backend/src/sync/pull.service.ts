@@ -26,7 +26,9 @@ export class PullService {
         const wakeup = wait.nextWakeup();
         const page = await books.readPage(caller, since, this.pageLimits);
         if (!page) throw unauthorized();
-        if (page.bookCursor !== since || wait.isOver) return this.toJson(page);
+        if (page.bookCursor !== since || wait.isOver) {
+          return this.toJson(page, await this.endOfNext(caller, page));
+        }
         await wakeup;
       }
     } finally {
@@ -34,11 +36,26 @@ export class PullService {
     }
   }
 
-  private toJson({changesJson, lastCursor, bookCursor, epoch}: Page): Buffer {
+  /** Lets a device ask for two pages at once. Those cut short by size cannot be foreseen. */
+  private async endOfNext(
+    {ownerId}: Caller,
+    {recordCount, lastCursor, bookCursor}: Page,
+  ): Promise<number | undefined> {
+    const {records} = this.pageLimits;
+    if (lastCursor === null || recordCount < records) return undefined;
+    const end = await this.store.books.findCursor(ownerId, lastCursor, records);
+    return end === bookCursor ? undefined : end;
+  }
+
+  private toJson(
+    {changesJson, lastCursor, bookCursor, epoch}: Page,
+    nextCursor: number | undefined,
+  ): Buffer {
     const cursor = lastCursor ?? bookCursor;
     const rest: Omit<PullReply, 'changes'> = {
       cursor,
       more: cursor < bookCursor,
+      nextCursor,
       serverTime: new Date(this.now()).toISOString(),
       epoch,
     };

@@ -65,6 +65,20 @@ describeOnBothStores(
       );
     });
 
+    it('says where the next page will end', async () => {
+      await phone.call('POST /sync', {changes: oneOfEachRecord()});
+
+      const {cursor, nextCursor} = await phone.pull();
+
+      expect(nextCursor).toBe((await phone.pull(cursor)).cursor);
+    });
+
+    it('foresees no end for the last page', async () => {
+      await phone.push('tags', ...Array.from({length: 8}, () => aTag()));
+
+      expect(await phone.pull()).not.toHaveProperty('nextCursor');
+    });
+
     it('ends a page at the record that fills its bytes', async () => {
       const wordy = () => aCustomer({notes: 'ş'.repeat(5000)});
       await phone.push('customers', wordy(), wordy(), wordy());

@@ -33,6 +33,8 @@ export interface PullReply extends ServerStamp {
   changes: Change[];
   cursor: number;
   more: boolean;
+  /** Where the next page is likely to end, if yet another follows it. */
+  nextCursor?: number;
 }
 
 export type RefusalCode = 'invalid_record' | 'invalid_text' | 'record_limit';

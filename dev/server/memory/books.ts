@@ -28,6 +28,7 @@ function readPage(owner: Owner, since: number, limits: PageLimits): Page {
   }
   return {
     changesJson: `[${changes.join()}]`,
+    recordCount: changes.length,
     lastCursor,
     bookCursor: owner.counters.cursor,
     epoch: owner.epoch,
@@ -79,6 +80,10 @@ export function memoryBooks(owners: Owners): BookRepository {
     async readPage(caller, since, limits) {
       const owner = signedIn(caller);
       return owner && readPage(owner, since, limits);
+    },
+    async findCursor(ownerId, since, places) {
+      const records = [...(owners.get(ownerId)?.records.values() ?? [])];
+      return records.filter(({cursor}) => cursor > since)[places - 1]?.cursor;
     },
     async withLock(caller, work) {
       const owner = signedIn(caller);

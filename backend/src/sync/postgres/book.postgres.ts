@@ -8,7 +8,7 @@ import type {
   Page,
 } from '../book.repository';
 import {PostgresLockedBook} from './lockedBook';
-import {LOCK_BOOK, READ_PAGE} from './readStatements';
+import {FIND_CURSOR, LOCK_BOOK, READ_PAGE} from './readStatements';
 import {run} from './statement';
 
 async function beginAndLock(
@@ -31,6 +31,12 @@ export function postgresBooks(pool: pg.Pool): BookRepository {
     async readPage({ownerId, sessionId}, since, limits) {
       const values = [ownerId, sessionId, since, limits.records, limits.bytes];
       return (await run<Page>(pool, READ_PAGE, values))[0];
+    },
+
+    async findCursor(ownerId, since, places) {
+      const values = [ownerId, since, places - 1];
+      const [row] = await run<{cursor: number}>(pool, FIND_CURSOR, values);
+      return row?.cursor;
     },
 
     async withLock(caller, work) {

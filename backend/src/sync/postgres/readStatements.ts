@@ -56,12 +56,28 @@ export const READ_PAGE: Statement = {
         over (order by cursor rows unbounded preceding) as bytes_so_far
       from changes
     ), page as (
-      select string_agg(change, ',') as list, max(cursor) as last_cursor
+      select string_agg(change, ',') as list, count(*) as size,
+        max(cursor) as last_cursor
       from measured where bytes_so_far - octet_length(change) < $5
     )
     select concat('[', list, ']') as "changesJson", last_cursor as "lastCursor",
-      cursor as "bookCursor", epoch
+      size as "recordCount", cursor as "bookCursor", epoch
     from page, ${CALLERS_BOOK}`,
+};
+
+function cursorsIn(collection: Collection): string {
+  return `(
+    select cursor from ${tableOf(collection)}
+    where owner_id = $1 and cursor > $2 and cursor > 0 order by cursor
+  )`;
+}
+
+/** $2 is the cursor to count from, and $3 the records to pass over. */
+export const FIND_CURSOR: Statement = {
+  name: 'find cursor',
+  text: `
+    ${COLLECTIONS.map(cursorsIn).join(' union all ')}
+    order by cursor offset $3 limit 1`,
 };
 
 export const LOCK_BOOK: Statement = {

@@ -1,8 +1,9 @@
 import {MAX_WAIT_SECONDS, type PullReply} from '../../contract/sync';
 import type {AccountApi} from '../api/AccountApi';
 import type {LocalBook} from '../book/LocalBook';
-import {createTurns, letScreenRedraw} from '../scheduling';
+import {createBreather, createTurns, letScreenRedraw} from '../scheduling';
 import type {Position, PositionStore} from './position.store';
+import {createReadAhead} from './readAhead';
 import {storePulled} from './storePulled';
 
 type Place = Pick<Position, 'cursor' | 'epoch'>;
@@ -65,10 +66,14 @@ export class Puller {
   /** Screens see the pages together, so that no balance is shown from half its entries. */
   private storeFrom(first: Page | null, signal: AbortSignal): Promise<void> {
     return this.inTurn(async () => {
+      const breathe = createBreather();
+      const fetchAfter = createReadAhead(from => this.fetch(from, 0, signal));
       try {
         let page: Page | null = first ?? (await this.fetchNext(0, signal));
-        while (page) page = await this.storeAndFetchNext(page, signal);
+        while (page)
+          page = await this.storeAndFetchNext(page, fetchAfter, signal);
       } finally {
+        await breathe();
         await this.book.publish();
         this.events.onDownloading(false);
       }
@@ -77,10 +82,11 @@ export class Puller {
 
   private async storeAndFetchNext(
     page: Page,
+    fetchAfter: (page: Page) => Promise<Page>,
     signal: AbortSignal,
   ): Promise<Page | null> {
     // The next page travels while this one is stored.
-    const next = page.more ? this.fetch(page, 0, signal) : null;
+    const next = page.more ? fetchAfter(page) : null;
     const wasStored = this.book.storage.exclusively(() => this.store(page));
     await Promise.allSettled([next, wasStored]);
     return (await wasStored) ? next : this.fetchNext(0, signal);
