@@ -19,6 +19,7 @@ const NEED_BABEL = [
   'react-native-safe-area-context/jest',
   'react-native-swipe-gestures',
   'react-native-worklets',
+  'uuid',
 ];
 
 module.exports = {
@@ -34,5 +35,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${NEED_BABEL.join('|')})/)`],
+  // Each file loads the whole app, and a worker keeps some of it.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 180_000,
 };

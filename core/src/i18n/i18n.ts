@@ -1,9 +1,4 @@
-import {
-  createInstance,
-  type i18n,
-  type ParseKeys,
-  type TFunction,
-} from 'i18next';
+import {createInstance, type i18n, type TFunction} from 'i18next';
 
 import type {Language} from '../domain/records';
 import en from './locales/en';
@@ -16,7 +11,6 @@ declare module 'i18next' {
 }
 
 export type Translate = TFunction;
-export type TranslationKey = ParseKeys;
 
 export function createI18n(language: Language): i18n {
   const instance = createInstance();

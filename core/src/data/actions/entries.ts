@@ -46,6 +46,7 @@ export function addOpeningBalance(
   edit: Edit,
   customerId: Id,
   balance: Money,
+  id?: Id,
 ): void {
   if (balance === 0) return;
   const {today, settings} = edit.book;
@@ -57,23 +58,31 @@ export function addOpeningBalance(
   } as const;
   const entry =
     balance > 0
-      ? edit.create('jobs', {
-          ...opening,
-          description: translatorFor(settings.language)(
-            'terms.jobKind.opening',
-          ),
-          notes: null,
-          dueDate: null,
-          photoKeys: [],
-        })
-      : edit.create('payments', {
-          ...opening,
-          method: 'other',
-          jobId: null,
-          installmentId: null,
-          note: null,
-          receiptNo: null,
-        });
+      ? edit.create(
+          'jobs',
+          {
+            ...opening,
+            description: translatorFor(settings.language)(
+              'terms.jobKind.opening',
+            ),
+            notes: null,
+            dueDate: null,
+            photoKeys: [],
+          },
+          id,
+        )
+      : edit.create(
+          'payments',
+          {
+            ...opening,
+            method: 'other',
+            jobId: null,
+            installmentId: null,
+            note: null,
+            receiptNo: null,
+          },
+          id,
+        );
   logEntry(edit, 'added', entry);
 }
 

@@ -14,6 +14,7 @@ import type {OpenAccount} from '../session/openAccount';
 import {addCustomer} from './customers';
 import {removeCustomer} from './deletion';
 import {addOpeningBalance} from './entries';
+import {importedIds, openingBalanceId} from './importedIds';
 import {colorForGroup, type LabelCollection} from './labels';
 import {readLastImport, writeLastImport} from './lastImport.repository';
 
@@ -30,12 +31,13 @@ export interface UndoneImport {
 
 /** One import. If it fails part-way, call it again with the rest: an undo takes back both parts. */
 export function createImport({book, sync}: OpenAccount): ImportCustomers {
-  const addedIds: Id[] = [];
+  const addedIds = new Set<Id>();
 
   return async (customers, onProgress) => {
     // Until the first download ends, we cannot tell who is already in the book.
     if (sync.state.getState().lastSyncedAt === null)
       throw new AppError('book_not_ready');
+    const customerId = importedIds('customers');
     const groupId = labelFinder(book, 'groups', addedIds);
     const tagId = labelFinder(book, 'tags', addedIds);
 
@@ -43,19 +45,26 @@ export function createImport({book, sync}: OpenAccount): ImportCustomers {
       edit: Edit,
       {row, group, tags, balance, ...details}: ListedCustomer,
     ): void {
-      const {id} = addCustomer(edit, {
+      const id = customerId(edit, [
+        details.name,
+        details.phone,
+        details.address,
+        balance,
+      ]);
+      const fields = {
         ...details,
         groupId: group === null ? null : groupId(edit, group),
         tagIds: Array.from(new Set(tags.map(tag => tagId(edit, tag)))),
-      });
-      addOpeningBalance(edit, id, balance);
-      addedIds.push(id);
+      };
+      addCustomer(edit, fields, id);
+      addOpeningBalance(edit, id, balance, openingBalanceId(id));
+      addedIds.add(id);
     }
 
     try {
       await book.saveEach(customers, add, onProgress);
     } finally {
-      await writeLastImport(book.storage, addedIds);
+      await writeLastImport(book.storage, [...addedIds]);
     }
   };
 }
@@ -91,19 +100,19 @@ export async function undoLastImport(
 function labelFinder(
   book: LocalBook,
   collection: LabelCollection,
-  addedIds: Id[],
+  addedIds: Set<Id>,
 ): (edit: Edit, name: string) => Id {
   const labels = book.state.getState()[collection];
   const ids = new Map(labels.map(({name, id}) => [foldText(name), id]));
+  const newId = importedIds(collection);
   return (edit, name) => {
     const known = ids.get(foldText(name));
     if (known) return known;
-    const {id} =
-      collection === 'groups'
-        ? edit.create('groups', {name, color: colorForGroup(ids.size)})
-        : edit.create('tags', {name});
+    const id = newId(edit, [name]);
+    if (collection === 'tags') edit.create('tags', {name}, id);
+    else edit.create('groups', {name, color: colorForGroup(ids.size)}, id);
     ids.set(foldText(name), id);
-    addedIds.push(id);
+    addedIds.add(id);
     return id;
   };
 }
