@@ -21,6 +21,8 @@ async function openStoragePage() {
   await page.addInitScript(
     `window.newStorage = () => { ${bundle!.text}; return loaded.storage; };`,
   );
+  // Any page of our origin that is not the panel, which would use the storage too.
+  await page.route('/favicon.ico', route => route.fulfill());
   await page.goto('/health');
   return page;
 }

@@ -60,18 +60,29 @@ function transact<Mode extends 'readonly' | 'readwrite', Result>(
   work: (batches: Batches<Mode>) => Promise<Result>,
 ): Promise<Result> {
   return inTurn(async () => {
-    const {store, done} = (await database()).transaction('batches', mode, {
+    const transaction = (await database()).transaction('batches', mode, {
       durability: 'strict',
     });
     try {
-      const [result] = await Promise.all([work(store), done]);
+      const [result] = await Promise.all([
+        work(transaction.store),
+        transaction.done,
+      ]);
       return result;
     } catch (error) {
-      // The copies may hold writes that were rolled back.
-      folders.clear();
+      rollBack(transaction);
       throw error;
     }
   });
+}
+
+function rollBack(transaction: Pick<IDBTransaction, 'abort'>): void {
+  folders.clear();
+  try {
+    transaction.abort();
+  } catch {
+    // A failed request has aborted it already.
+  }
 }
 
 function pathOf(key: string): string {
