@@ -54,7 +54,7 @@ export function useActivityColumns(): Column<Activity>[] {
     },
     {
       title: t('jobs.field.amount'),
-      className: 'w-28 text-right md:w-40',
+      className: 'w-32 text-right md:w-40',
       cell: line => <Amounts {...textOf(line)} />,
     },
   ];

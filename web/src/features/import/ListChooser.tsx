@@ -38,7 +38,7 @@ export function ListChooser({flow}: {flow: ImportFlow}): ReactNode {
           <textarea
             {...control}
             rows={5}
-            wrap="off"
+
             spellCheck={false}
             placeholder={t('spreadsheet.choose.pasteHint')}
             value={pasted}

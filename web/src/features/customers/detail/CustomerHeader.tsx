@@ -14,7 +14,7 @@ export function CustomerHeader({customer}: {customer: Customer}): ReactNode {
     <div className="flex flex-wrap items-center gap-4">
       <Avatar isLarge name={customer.name} />
       <div className="min-w-0 flex-1 basis-56">
-        <h1 className="text-title font-bold leading-tight tracking-tight">
+        <h1 className="text-section md:text-title font-bold leading-tight tracking-tight">
           {customer.name}
         </h1>
         <div className="mt-1.5 flex flex-wrap gap-1 empty:hidden">
