@@ -14,7 +14,9 @@ it('shows a statement with each line and the closing balance', async () => {
 
   await expect
     .poll(tab.documentText)
-    .toMatch(/Boiler service 500\.00 .* 200\.00 .* Closing balance 300\.00/);
+    .toMatch(
+      /Closing balance \$300\.00 .* Boiler service 500\.00 500\.00 .* Cash 200\.00 300\.00/,
+    );
 });
 
 it('prints the statement in its own styles, under its file name', async () => {
@@ -37,7 +39,7 @@ it('prints the statement in its own styles, under its file name', async () => {
   await tab.click('Print or save as PDF');
 
   expect(await printed.jsonValue()).toEqual({
-    name: expect.stringMatching(/Oya.Er/),
+    name: expect.stringMatching(/^account-statement-oya-er-/),
     layout: 'fixed',
   });
 });
