@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {SearchBar} from '@components/filters';
 import {Button, Screen, Text} from '@components/ui';
 import {useContactChoice} from '../hooks/useContactChoice';
+import {useContactImport} from '../hooks/useContactImport';
 import {ContactList} from './ContactList';
 import {ImportButton} from './ImportButton';
 
@@ -17,7 +18,8 @@ export function ContactChooser({
 }): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const choice = useContactChoice(contacts);
+  const importing = useContactImport();
+  const choice = useContactChoice(contacts, importing.customers);
   const {choosable} = choice;
   const count = choice.shown.length;
   const areAllChosen = choosable.every(choice.isChosen);
@@ -26,7 +28,7 @@ export function ContactChooser({
     <Screen
       scroll={false}
       title={t('contacts.title')}
-      footer={<ImportButton chosen={choice.chosen} />}>
+      footer={<ImportButton chosen={choice.chosen} importing={importing} />}>
       <View className="px-page pt-1">
         <SearchBar
           placeholder={t('contacts.search')}

@@ -4,12 +4,19 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button, ProgressBar} from '@components/ui';
-import {useContactImport} from '../hooks/useContactImport';
+import type {ContactImport} from '../hooks/useContactImport';
 
-export function ImportButton({chosen}: {chosen: DeviceContact[]}): ReactNode {
+interface ImportButtonProps {
+  chosen: DeviceContact[];
+  importing: ContactImport;
+}
+
+export function ImportButton({
+  chosen,
+  importing: {start, progress},
+}: ImportButtonProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {start, progress} = useContactImport();
   const count = chosen.length;
   const label =
     count === 0

@@ -4,10 +4,12 @@ import {
   type MarkedContact,
 } from '@ustapad/core/domain/contacts';
 import {sortByName} from '@ustapad/core/domain/customerList';
+import type {Customer} from '@ustapad/core/domain/records';
 import {createMatcher} from '@ustapad/core/domain/search';
-import {useBook} from '@ustapad/core/hooks/useBook';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {useMemo, useState} from 'react';
+
+import {useSelection} from '@/hooks/useSelection';
 
 export interface ContactChoice {
   search: string;
@@ -22,11 +24,13 @@ export interface ContactChoice {
   setChosen: (contacts: MarkedContact[], isChosen: boolean) => void;
 }
 
-export function useContactChoice(addressBook: DeviceContact[]): ContactChoice {
+export function useContactChoice(
+  addressBook: DeviceContact[],
+  customers: readonly Customer[],
+): ContactChoice {
   const language = useLanguage();
-  const customers = useBook(book => book.customers);
   const [search, setSearch] = useState('');
-  const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
+  const selection = useSelection();
 
   const byName = useMemo(
     () => sortByName(addressBook, language),
@@ -42,18 +46,12 @@ export function useContactChoice(addressBook: DeviceContact[]): ContactChoice {
   }, [all, search]);
 
   function isChosen({sourceId, onFile}: MarkedContact): boolean {
-    return !onFile && chosenIds.has(sourceId);
+    return !onFile && selection.has(sourceId);
   }
 
   function setChosen(contacts: MarkedContact[], areChosen: boolean): void {
-    setChosenIds(before => {
-      const ids = new Set(before);
-      for (const {sourceId} of contacts) {
-        if (areChosen) ids.add(sourceId);
-        else ids.delete(sourceId);
-      }
-      return ids;
-    });
+    const ids = contacts.map(contact => contact.sourceId);
+    selection.set(ids, areChosen);
   }
 
   return {

@@ -1,20 +1,25 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {addCustomers} from '@ustapad/core/data/actions/customers';
 import {
   customersFromContacts,
   type DeviceContact,
 } from '@ustapad/core/domain/contacts';
+import type {Customer} from '@ustapad/core/domain/records';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useAccount} from '@ustapad/core/hooks/useSession';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {useSnackbar} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
-interface ContactImport {
+export interface ContactImport {
+  /** Held still during an import, or each batch would mark every contact again. */
+  customers: readonly Customer[];
   /** Adds them as customers, says how many were added, and goes back. */
-  start: (contacts: DeviceContact[]) => void;
+  start: (contacts: DeviceContact[]) => Promise<void>;
   /** From 0 to 1 while it runs, and otherwise null. */
   progress: number | null;
 }
@@ -27,31 +32,38 @@ export function useContactImport(): ContactImport {
   const snackbar = useSnackbar();
   const {run, isRunning} = useAction();
   const [progress, setProgress] = useState(0);
+  const [isDone, setIsDone] = useState(false);
+  const [held, setHeld] = useState<readonly Customer[]>([]);
+  const customers = useBook(state => (isRunning ? held : state.customers));
+
+  // A second import, begun while this one runs, could add the same people.
+  usePreventRemove(isRunning, () => snackbar.show(t('contacts.adding')));
+  useEffect(() => {
+    if (isDone && navigation.isFocused()) navigation.goBack();
+  }, [isDone, navigation]);
 
   function counted(key: 'added' | 'repeated', count: number): string {
     return t(`contacts.${key}`, {count, number: format.count(count)});
   }
 
   async function importAll(contacts: DeviceContact[]): Promise<void> {
-    const customers = customersFromContacts(
-      contacts,
-      book.state.getState().customers,
-    );
+    setHeld(customers);
     setProgress(0);
-    await addCustomers(book, customers, (done, total) =>
+    const newcomers = customersFromContacts(contacts, customers);
+    await addCustomers(book, newcomers, (done, total) =>
       setProgress(done / total),
     );
 
-    const added = counted('added', customers.length);
-    const repeats = contacts.length - customers.length;
+    const added = counted('added', newcomers.length);
+    const repeats = contacts.length - newcomers.length;
     snackbar.show(
       repeats > 0 ? `${added}. ${counted('repeated', repeats)}` : added,
     );
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {
-    start: contacts => void run(() => importAll(contacts)),
+    customers,
+    start: async contacts => setIsDone(await run(() => importAll(contacts))),
     progress: isRunning ? progress : null,
   };
 }

@@ -1,8 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
+import {useSyncState} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
+import {FirstDownloadGate} from '@components/sync';
 import {ErrorState, LoadingState, Screen} from '@components/ui';
 import {ContactChooser} from '../components/ContactChooser';
 import {NoContacts} from '../components/NoContacts';
@@ -10,25 +12,31 @@ import {NoContacts} from '../components/NoContacts';
 export function ContactImportScreen(): ReactNode {
   const {t} = useTranslation();
   const {contacts} = useServices();
+  // Half a book cannot tell who is already on file.
+  const isBookWhole = useSyncState(sync => sync.firstDownload === null);
   const {data, status, refetch} = useQuery({
     queryKey: ['contacts'],
     queryFn: () => contacts.list(),
   });
 
-  if (data?.status === 'granted' && data.contacts.length > 0)
+  if (isBookWhole && data?.status === 'granted' && data.contacts.length > 0)
     return <ContactChooser contacts={data.contacts} />;
   return (
     <Screen title={t('contacts.title')}>
-      {status === 'pending' && <LoadingState message={t('contacts.reading')} />}
-      {status === 'error' && (
-        <ErrorState message={t('contacts.unreadable')} onRetry={refetch} />
-      )}
-      {status === 'success' && (
-        <NoContacts
-          reason={data.status === 'denied' ? 'denied' : 'empty'}
-          onBackFromSettings={refetch}
-        />
-      )}
+      <FirstDownloadGate>
+        {status === 'pending' && (
+          <LoadingState message={t('contacts.reading')} />
+        )}
+        {status === 'error' && (
+          <ErrorState message={t('contacts.unreadable')} onRetry={refetch} />
+        )}
+        {status === 'success' && (
+          <NoContacts
+            reason={data.status === 'denied' ? 'denied' : 'empty'}
+            onBackFromSettings={refetch}
+          />
+        )}
+      </FirstDownloadGate>
     </Screen>
   );
 }
