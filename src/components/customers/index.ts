@@ -1,3 +1,4 @@
+export {AppointmentSheet} from './AppointmentSheet';
 export {CustomerBalance} from './CustomerBalance';
 export {CustomerFilters} from './CustomerFilters';
 export {CustomerGone} from './CustomerGone';

@@ -4,9 +4,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
+import {AppointmentSheet} from '@components/customers';
 import {ActionPill, useSnackbar} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
-import {AppointmentSheet} from './AppointmentSheet';
 import {CustomerSheet} from './CustomerSheet';
 
 interface SetAppointmentButtonProps {

@@ -40,6 +40,25 @@ it('asks for the business name after a statement without one', async () => {
   await app.findByLabelText('Business name');
 });
 
+it('does not call a written-off debt paid', async () => {
+  const app = await openAli({
+    jobs: [aJob({customerId, amount: 50_000})],
+    payments: [aPayment({customerId, amount: 5000, kind: 'write_off'})],
+  });
+
+  await app.findByLabelText('Paid or written off: $50.00');
+});
+
+it('books a visit without leaving the customer', async () => {
+  const app = await openAli();
+  await app.press('More');
+  await app.press('Set an appointment');
+
+  await app.press('Save');
+
+  await app.see('Appointment: Today, 1:00 PM');
+});
+
 it('calls a negative balance a credit', async () => {
   const app = await openAli({
     payments: [aPayment({customerId, amount: 20_000})],

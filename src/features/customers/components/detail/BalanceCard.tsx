@@ -5,6 +5,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SummaryCard, Text} from '@components/ui';
+import {usePaidLabel} from '../../hooks/usePaidLabel';
 
 const TONES = {
   overdue: 'overdue',
@@ -15,6 +16,7 @@ const TONES = {
 
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
+  const paidLabel = usePaidLabel(ledger);
   const format = useFormat();
   const standing = standingOf(ledger);
   const {billed, paid} = useMemo(() => entryTotals(ledger), [ledger]);
@@ -31,7 +33,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
       tiles={[
         {label: t('customers.billed'), value: format.money(billed)},
         {
-          label: t('customers.paid'),
+          label: paidLabel,
           value: format.money(paid),
           tone: paid > 0 ? 'paid' : 'plain',
         },

@@ -1,8 +1,10 @@
 import type {Ledger} from '@ustapad/core/domain/ledger';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
+import {AppointmentSheet} from '@components/customers';
 import {ActionPill, ActionSheet, type SheetAction} from '@components/ui';
 import {StatementSheet} from './StatementSheet';
 
@@ -18,10 +20,17 @@ export function MoreActions({
   onRefund,
 }: MoreActionsProps): ReactNode {
   const {t} = useTranslation();
+  const today = useBook(book => book.today);
   const menu = useToggle();
+  const appointmentSheet = useToggle();
   const periodSheet = useToggle();
 
   const actions: (SheetAction | false)[] = [
+    {
+      icon: 'calendar-clock-outline',
+      label: t('calendar.setAppointment'),
+      onPress: appointmentSheet.open,
+    },
     {
       icon: 'file-clock-outline',
       label: t('statement.forPeriod'),
@@ -55,6 +64,13 @@ export function MoreActions({
         onClose={menu.close}
         actions={actions.filter(action => action !== false)}
       />
+      {appointmentSheet.isOpen && (
+        <AppointmentSheet
+          day={today}
+          customerId={ledger.customer.id}
+          onClose={appointmentSheet.close}
+        />
+      )}
       {periodSheet.isOpen && (
         <StatementSheet ledger={ledger} onClose={periodSheet.close} />
       )}

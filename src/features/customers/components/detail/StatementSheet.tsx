@@ -9,6 +9,7 @@ import {View} from 'react-native';
 
 import {PeriodPicker} from '@components/filters';
 import {Amount, BottomSheet, Button, Card, Text} from '@components/ui';
+import {usePaidLabel} from '../../hooks/usePaidLabel';
 import {useShareStatement} from '../../hooks/useShareStatement';
 
 interface StatementSheetProps {
@@ -21,6 +22,7 @@ export function StatementSheet({
   onClose,
 }: StatementSheetProps): ReactNode {
   const {t} = useTranslation();
+  const paidLabel = usePaidLabel(ledger);
   const today = useBook(book => book.today);
   const statement = useShareStatement(ledger.customer.id);
   const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
@@ -51,7 +53,7 @@ export function StatementSheet({
       <Card className="gap-2">
         <Line label={t('statement.broughtForward')} amount={broughtForward} />
         <Line label={t('customers.billed')} amount={billed} />
-        <Line label={t('customers.paid')} amount={paid} />
+        <Line label={paidLabel} amount={paid} />
         <View className="h-px bg-border" />
         <Line label={t('statement.closingBalance')} amount={closingBalance} />
       </Card>

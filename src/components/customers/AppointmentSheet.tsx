@@ -13,7 +13,7 @@ import {Avatar, Banner, BottomSheet, Text, useSnackbar} from '@components/ui';
 interface AppointmentSheetProps {
   day: Day;
   customerId: Id;
-  onSaved: (day: Day) => void;
+  onSaved?: (day: Day) => void;
   onClose: () => void;
 }
 
@@ -35,7 +35,7 @@ export function AppointmentSheet({
   async function save(): Promise<void> {
     if (!(await saving.submit())) return;
     onClose();
-    onSaved(saving.form.getValues('day'));
+    onSaved?.(saving.form.getValues('day'));
     snackbar.show(t('calendar.appointmentSaved'));
   }
 
