@@ -23,13 +23,16 @@ export function usePhotoPicking({form, jobId}: JobForm): PhotoPicking {
   const work = useRef(Promise.resolve());
 
   useEffect(() => {
-    return () => {
-      const saved =
-        book.state.getState().records.jobs.get(jobId)?.photoKeys ?? [];
-      attached
-        .filter(key => !saved.includes(key))
-        .forEach(key => void photos.discard(key));
-    };
+    async function discardUnsaved(): Promise<void> {
+      await work.current;
+      // In turn with the book's writes, since Save may still be under way.
+      const job = await book.storage.exclusively(async () =>
+        book.state.getState().records.jobs.get(jobId),
+      );
+      const unsaved = attached.filter(key => !job?.photoKeys.includes(key));
+      await Promise.all(unsaved.map(key => photos.discard(key)));
+    }
+    return () => void discardUnsaved();
   }, [attached, book, jobId, photos]);
 
   async function attach(file: File): Promise<void> {

@@ -1,6 +1,7 @@
 import {noteReminderOpened} from '@ustapad/core/data/actions/customers';
 import type {Ledger} from '@ustapad/core/domain/ledger';
 import {waMeLink} from '@ustapad/core/domain/phone';
+import {suggestTemplate} from '@ustapad/core/domain/templates';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {
   useComposeMessage,
@@ -30,7 +31,9 @@ export function MessageComposer({
   const run = useAction();
   const templates = useTemplates();
   const compose = useComposeMessage();
-  const [templateId, setTemplateId] = useState(templates[0]?.id ?? '');
+  const [templateId, setTemplateId] = useState(
+    suggestTemplate(templates, ledger)?.id ?? '',
+  );
   // By template, so that trying another one loses nothing that was typed.
   const [reworded, setReworded] = useState<Record<string, string>>({});
 
