@@ -8,8 +8,8 @@ import {
 import {describe, expect, it} from 'vitest';
 
 import {formatterFor} from '../i18n/format';
-import en from '../i18n/locales/en/readyTemplates.json';
-import tr from '../i18n/locales/tr/readyTemplates.json';
+import {readyTemplates as en} from '../i18n/locales/en.json';
+import {readyTemplates as tr} from '../i18n/locales/tr.json';
 import {
   fillTemplate,
   listTemplates,

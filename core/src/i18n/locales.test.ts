@@ -1,7 +1,8 @@
 import {describe, expect, it} from 'vitest';
 
-import en from './locales/en';
-import tr from './locales/tr';
+import {translatorFor} from './i18n';
+import en from './locales/en.json';
+import tr from './locales/tr.json';
 
 function textsOf(tree: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(tree).flatMap(([key, value]) =>
@@ -22,6 +23,12 @@ function placeholdersByKey(tree: object) {
 
 it('has the same keys and placeholders in both languages', () => {
   expect(placeholdersByKey(tr)).toEqual(placeholdersByKey(en));
+});
+
+it("writes counts with the language's thousands mark", () => {
+  expect(translatorFor('tr')('customers.count', {count: 5000})).toBe(
+    '5.000 müşteri',
+  );
 });
 
 describe.each([
