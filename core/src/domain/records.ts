@@ -21,7 +21,7 @@ export const PAYMENT_METHODS = [
   'other',
 ] as const;
 export const FREQUENCIES = ['weekly', 'biweekly', 'monthly'] as const;
-export const ACTIVITY_TYPES = [
+const ACTIVITY_TYPES = [
   'customer_added',
   'customer_edited',
   'customer_deleted',

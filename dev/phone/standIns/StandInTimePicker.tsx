@@ -2,7 +2,7 @@ import type {TimePickerProps} from '@services/timePicker';
 import {useState, type ReactElement} from 'react';
 import {Button, TextInput, View} from 'react-native';
 
-export const TIME_FIELD_LABEL = 'HH:mm';
+const TIME_FIELD_LABEL = 'HH:mm';
 
 const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 

@@ -2,7 +2,7 @@ import type {Id} from '../../domain/fields';
 import type {ActivityType, Change, Collection} from '../../domain/records';
 
 /** Read at start-up. */
-export const BOOK_PREFIX = 'book/';
+const BOOK_PREFIX = 'book/';
 /** Read when the activity feed is opened. */
 export const FEED_PREFIX = 'feed/';
 
