@@ -1,11 +1,11 @@
 import {entryTotals} from '@ustapad/core/domain/history';
 import {standingOf, type Ledger} from '@ustapad/core/domain/ledger';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {usePaidLabel} from '@ustapad/core/hooks/usePaidLabel';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SummaryCard, Text} from '@components/ui';
-import {usePaidLabel} from '../../hooks/usePaidLabel';
 
 const TONES = {
   overdue: 'overdue',

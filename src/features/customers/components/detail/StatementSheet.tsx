@@ -3,13 +3,13 @@ import {historyOf} from '@ustapad/core/domain/history';
 import type {Ledger} from '@ustapad/core/domain/ledger';
 import {periodOf, type PeriodChoice} from '@ustapad/core/domain/periodChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {usePaidLabel} from '@ustapad/core/hooks/usePaidLabel';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {PeriodPicker} from '@components/filters';
 import {Amount, BottomSheet, Button, Card, Text} from '@components/ui';
-import {usePaidLabel} from '../../hooks/usePaidLabel';
 import {useShareStatement} from '../../hooks/useShareStatement';
 
 interface StatementSheetProps {

@@ -1,6 +1,7 @@
 import {entryTotals} from '@ustapad/core/domain/history';
 import {standingOf, type Ledger} from '@ustapad/core/domain/ledger';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {usePaidLabel} from '@ustapad/core/hooks/usePaidLabel';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const totals = entryTotals(ledger);
+  const labels = {billed: t('customers.billed'), paid: usePaidLabel(ledger)};
   const balance = format.money(Math.abs(ledger.balance));
   const size =
     balance.length > MOST_CHARACTERS_AT_FULL_SIZE
@@ -44,7 +46,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
           <div
             key={total}
             className="min-w-fit flex-1 rounded-card bg-summary-tile p-3">
-            <dt className="text-caption">{t(`customers.${total}`)}</dt>
+            <dt className="text-caption">{labels[total]}</dt>
             <dd className="text-body font-semibold tabular-nums text-white">
               {format.money(totals[total])}
             </dd>

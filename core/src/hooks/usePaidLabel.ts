@@ -1,4 +1,4 @@
-import type {Ledger} from '@ustapad/core/domain/ledger';
+import type {Ledger} from '../domain/ledger';
 import {useTranslation} from 'react-i18next';
 
 /** Names the total of a customer's payments, which counts their write-offs too. */
