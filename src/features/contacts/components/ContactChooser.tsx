@@ -1,5 +1,4 @@
 import type {DeviceContact} from '@ustapad/core/domain/contacts';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -17,7 +16,6 @@ export function ContactChooser({
   contacts: DeviceContact[];
 }): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
   const importing = useContactImport();
   const choice = useContactChoice(contacts, importing.customers);
   const {choosable} = choice;
@@ -38,7 +36,7 @@ export function ContactChooser({
       </View>
       <View className="min-h-touch flex-row items-center pl-page pr-2">
         <Text variant="secondary" className="flex-1">
-          {t('contacts.count', {count, number: format.count(count)})}
+          {t('contacts.count', {count})}
         </Text>
         {choosable.length > 0 && (
           <Button

@@ -1,5 +1,4 @@
 import type {DeviceContact} from '@ustapad/core/domain/contacts';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,12 +15,8 @@ export function ImportButton({
   importing: {start, progress},
 }: ImportButtonProps): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
   const count = chosen.length;
-  const label =
-    count === 0
-      ? t('contacts.choose')
-      : t('contacts.add', {count, number: format.count(count)});
+  const label = count === 0 ? t('contacts.choose') : t('contacts.add', {count});
   const isAdding = progress !== null;
 
   return (

@@ -6,7 +6,6 @@ import {
 } from '@ustapad/core/domain/contacts';
 import type {Customer} from '@ustapad/core/domain/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +25,6 @@ export interface ContactImport {
 
 export function useContactImport(): ContactImport {
   const {t} = useTranslation();
-  const format = useFormat();
   const {book} = useAccount();
   const navigation = useAppNavigation();
   const snackbar = useSnackbar();
@@ -42,10 +40,6 @@ export function useContactImport(): ContactImport {
     if (isDone && navigation.isFocused()) navigation.goBack();
   }, [isDone, navigation]);
 
-  function counted(key: 'added' | 'repeated', count: number): string {
-    return t(`contacts.${key}`, {count, number: format.count(count)});
-  }
-
   async function importAll(contacts: DeviceContact[]): Promise<void> {
     setHeld(customers);
     setProgress(0);
@@ -54,10 +48,12 @@ export function useContactImport(): ContactImport {
       setProgress(done / total),
     );
 
-    const added = counted('added', newcomers.length);
+    const added = t('contacts.added', {count: newcomers.length});
     const repeats = contacts.length - newcomers.length;
     snackbar.show(
-      repeats > 0 ? `${added}. ${counted('repeated', repeats)}` : added,
+      repeats > 0
+        ? `${added}. ${t('contacts.repeated', {count: repeats})}`
+        : added,
     );
   }
 
