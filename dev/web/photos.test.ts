@@ -60,13 +60,11 @@ it('names a file that is not a photo', async () => {
   const {tab} = await panel.openDebtor();
   await tab.click('Boiler service');
 
-  await tab
-    .field('Add photos')
-    .setInputFiles({
-      name: 'notes.jpg',
-      mimeType: 'image/jpeg',
-      buffer: Buffer.from('text'),
-    });
+  await tab.field('Add photos').setInputFiles({
+    name: 'notes.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('text'),
+  });
 
   await expect.poll(tab.text).toContain('notes.jpg: This file is not a photo.');
 });
