@@ -58,7 +58,10 @@ export class PositionStore {
     const position = await this.read();
     if (position.epoch === epoch) return position;
 
-    const toItem = (key: string): QueueItem => [key, {version: epoch}];
+    // New each time: if this is cut off and repeated, a push from the first
+    // try must not settle a record that was edited in between.
+    const version = `${epoch} ${this.book.clock.nextStamp()}`;
+    const toItem = (key: string): QueueItem => [key, {version}];
     const {storage, recordQueue, photoQueue} = this.book;
     if (position.epoch !== null) {
       const keys = await storage.keys('');
