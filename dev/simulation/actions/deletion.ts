@@ -30,8 +30,11 @@ export async function bringsRecordsBack(user: User): Promise<void> {
 export async function deletesCustomerAndUndoes(user: User): Promise<void> {
   const customer = user.choose('customers');
   if (!customer) return;
-  const before = liveEntriesOf(user, customer.id);
-  const {downloads} = user.phone.business.journal;
+  // Between writes, since a download is counted before memory shows it.
+  const {before, downloads} = await user.book.storage.exclusively(async () => ({
+    before: liveEntriesOf(user, customer.id),
+    downloads: user.phone.business.journal.downloads,
+  }));
 
   await deleteRecord(user.book, 'customers', customer.id);
   await restoreRecord(user.book, 'customers', customer.id);
