@@ -30,6 +30,16 @@ module.exports = {
       {pathNot: ['^core/src/domain/', 'node_modules/']},
     ),
     forbid(
+      'data-imports-nothing-built-on-it',
+      {path: '^core/src/data/', pathNot: TEST},
+      {path: '^core/src/(documents|features|forms|hooks)/'},
+    ),
+    forbid(
+      'documents-only-draw-what-they-are-given',
+      {path: '^core/src/documents/', pathNot: TEST},
+      {path: '^core/src/(data|features|forms|hooks)/'},
+    ),
+    forbid(
       'core-runs-anywhere',
       {path: '^core/', pathNot: TEST},
       {path: ['^(src|web|backend)/', 'node_modules/(react-native|react-dom)/']},
@@ -51,12 +61,15 @@ module.exports = {
     ),
     forbid(
       'no-feature-imports-another',
-      {path: '^(src|web/src)/features/([^/]+)/'},
+      {path: '^(src|web/src|core/src)/features/([^/]+)/', pathNot: TEST},
       {path: '^$1/features/', pathNot: '^$1/features/$2/'},
     ),
     forbid(
       'shared-parts-import-no-feature',
-      {path: '^(src|web/src)/(components|hooks|services)/', pathNot: TEST},
+      {
+        path: '^(src|web/src|core/src)/(components|forms|hooks|services|store)/',
+        pathNot: TEST,
+      },
       {path: '^$1/features/'},
     ),
     forbid(
@@ -79,7 +92,6 @@ module.exports = {
     doNotFollow: {path: 'node_modules'},
     exclude: {path: ['^(backend|web)/dist/', '^dev/bench/peers/']},
     tsPreCompilationDeps: true,
-    tsConfig: {fileName: 'tsconfig.json'},
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'node', 'default', 'types'],

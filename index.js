@@ -13,7 +13,7 @@ import {createGoogleSignIn} from './src/services/googleSignIn.adapter';
 import {links} from './src/services/links.adapter';
 import {createNotifications} from './src/services/notifications.adapter';
 import {listenForTaps} from './src/services/notificationTaps.adapter';
-import {createOutbox} from './src/services/outbox.adapter';
+import {createShareFolder} from './src/services/shareFolder.adapter';
 import {createPdf} from './src/services/pdf.adapter';
 import {photoPicker} from './src/services/photoPicker.adapter';
 import {describeDevice} from './src/services/platform/device.adapter';
@@ -24,7 +24,7 @@ import {TimePicker} from './src/services/timePicker.adapter';
 
 const env = readEnv(envValues);
 const storage = createStorage();
-const outbox = createOutbox();
+const shareFolder = createShareFolder();
 
 /** @type {import('./src/services/deviceServices').DeviceServices} */
 const services = {
@@ -34,14 +34,14 @@ const services = {
     storage,
     vault,
     refreshTokenIn: 'vault',
-    photoFiles: accountId => createPhotoFiles(accountId, outbox),
+    photoFiles: accountId => createPhotoFiles(accountId, shareFolder),
   },
   contacts,
   // Outside React, because a tap may start the app with no screen.
   notifications: createNotifications(storage, listenForTaps()),
   photoPicker,
-  files: createFiles(outbox),
-  pdf: createPdf(outbox),
+  files: createFiles(shareFolder),
+  pdf: createPdf(shareFolder),
   links,
   googleSignIn: createGoogleSignIn(env.google),
   TimePicker,

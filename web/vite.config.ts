@@ -23,6 +23,7 @@ export default defineConfig({
       },
     }),
   ],
+  resolve: {tsconfigPaths: true},
   css: {
     postcss: {
       plugins: [

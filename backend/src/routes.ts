@@ -4,7 +4,7 @@ import {accountRoutes} from './account/account.routes';
 import {authRoutes} from './auth/auth.routes';
 import {identifyCaller} from './auth/guards';
 import {resetRoutes} from './auth/reset.routes';
-import {queueLargeBodies} from './http/bodyRoom';
+import {queueLargeBodies} from './http/bodyBudget';
 import {mediaRoutes} from './media/media.routes';
 import type {Services} from './services';
 import type {Store} from './store';

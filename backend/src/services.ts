@@ -1,4 +1,4 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 import {AccountService} from './account/account.service';
 import {AccessTokens} from './auth/accessTokens';

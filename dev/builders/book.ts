@@ -1,13 +1,13 @@
-import {BookStore} from '@ustapad/core/data/book/book.store';
-import {RecordIndex} from '@ustapad/core/data/book/RecordIndex';
-import type {Book} from '@ustapad/core/domain/book';
-import type {Day} from '@ustapad/core/domain/fields';
+import {BookStore} from '@ustapad/core/data/db/BookStore';
+import {RecordIndex} from '@ustapad/core/data/db/RecordIndex';
+import type {Book} from '@ustapad/core/domain/ledger/book';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {
   type Change,
   type Collection,
   COLLECTIONS,
   type RecordOf,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
 
 import {someSettings, TODAY} from './records';
 

@@ -1,9 +1,10 @@
-import type {Day, Id, Instant} from '@ustapad/core/domain/fields';
+import {buildSchedule} from '@ustapad/core/domain/installments/schedule';
 import {
   buildLedger,
   type Ledger,
   type LedgerRecords,
-} from '@ustapad/core/domain/ledger';
+} from '@ustapad/core/domain/ledger/ledger';
+import type {Day, Id, Instant} from '@ustapad/core/domain/records/fields';
 import type {
   Activity,
   Customer,
@@ -15,10 +16,9 @@ import type {
   RecordOf,
   Tag,
   Template,
-} from '@ustapad/core/domain/records';
-import {SETTINGS_ID} from '@ustapad/core/domain/records';
-import {buildSchedule} from '@ustapad/core/domain/schedule';
-import {defaultSettings} from '@ustapad/core/domain/settings';
+} from '@ustapad/core/domain/records/records';
+import {SETTINGS_ID} from '@ustapad/core/domain/records/records';
+import {defaultSettings} from '@ustapad/core/domain/settings/settings';
 
 export const TODAY: Day = '2027-03-10';
 

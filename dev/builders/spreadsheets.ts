@@ -1,15 +1,15 @@
-import {readFileSheets} from '@ustapad/core/documents/spreadsheet/file/readSheets';
+import {readFileSheets} from '@ustapad/core/features/spreadsheet/file/readSheets';
 import {
   guessLayout,
   likeliestSheet,
-} from '@ustapad/core/documents/spreadsheet/layout/guessLayout';
+} from '@ustapad/core/features/spreadsheet/layout/guessLayout';
 import {
   previewImport,
   type Destination,
   type Preview,
   type Question,
-} from '@ustapad/core/documents/spreadsheet/preview';
-import {columnLetter} from '@ustapad/core/documents/spreadsheet/sheet';
+} from '@ustapad/core/features/spreadsheet/preview';
+import {columnLetter} from '@ustapad/core/features/spreadsheet/sheet';
 import {strToU8, zipSync} from 'fflate';
 
 /** `xml` is what follows `<c r="A1"`, for a formula or an error. */

@@ -1,14 +1,14 @@
 import {
   saveCustomer,
   type CustomerFields,
-} from '@ustapad/core/data/actions/customers';
+} from '@ustapad/core/data/actions/customers/customers';
 import {
   saveJob,
   savePayment,
   type JobFields,
   type PaymentFields,
-} from '@ustapad/core/data/actions/entries';
-import type {Id, Money} from '@ustapad/core/domain/fields';
+} from '@ustapad/core/data/actions/ledger/entries';
+import type {Id, Money} from '@ustapad/core/domain/records/fields';
 
 import {aJob, aPayment} from '../builders/records';
 import type {TestPhone} from './testPhone';
@@ -22,7 +22,7 @@ export async function enterCustomer(
 ): Promise<Id> {
   const id = phone.device.platform.newId();
   await saveCustomer(
-    phone.account.book,
+    phone.account.db,
     id,
     {name: 'Ayşe Yılmaz', ...fields},
     openingBalance,
@@ -35,7 +35,7 @@ export async function enterJob(
   fields: Partial<JobFields>,
 ): Promise<Id> {
   const id = phone.device.platform.newId();
-  await saveJob(phone.account.book, id, aJob(fields));
+  await saveJob(phone.account.db, id, aJob(fields));
   return id;
 }
 
@@ -44,7 +44,7 @@ export async function enterPayment(
   fields: Partial<PaymentFields>,
 ): Promise<Id> {
   const id = phone.device.platform.newId();
-  await savePayment(phone.account.book, id, aPayment(fields));
+  await savePayment(phone.account.db, id, aPayment(fields));
   return id;
 }
 
@@ -53,7 +53,7 @@ export function rename(
   customerId: Id,
   name: string,
 ): Promise<void> {
-  return saveCustomer(phone.account.book, customerId, {name});
+  return saveCustomer(phone.account.db, customerId, {name});
 }
 
 export function balanceOn(phone: TestPhone, customerId: Id): Money | undefined {

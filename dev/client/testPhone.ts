@@ -1,7 +1,7 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
 import {createClient, type Client} from '@ustapad/core/data/client';
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
-import type {Book} from '@ustapad/core/domain/book';
+import type {Book} from '@ustapad/core/domain/ledger/book';
 
 import {
   createStandInDevice,
@@ -54,7 +54,7 @@ export class TestPhone {
 
   /** What the screens would show. */
   get shown(): Book {
-    return this.account.book.state.getState();
+    return this.account.db.state.getState();
   }
 
   sync(): Promise<void> {

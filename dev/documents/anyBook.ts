@@ -1,11 +1,11 @@
-import type {Backup} from '@ustapad/core/documents/backup/format';
-import {isStorableText} from '@ustapad/core/domain/fields';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {isStorableText} from '@ustapad/core/domain/records/fields';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {
   JOB_KINDS,
   LANGUAGES,
   PAYMENT_KINDS,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
+import type {Backup} from '@ustapad/core/features/backup/file/format';
 import fc from 'fast-check';
 
 import {

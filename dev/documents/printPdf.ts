@@ -1,5 +1,5 @@
 import type {Browser} from 'playwright-core';
-import {extractText} from 'unpdf';
+import {extractText, getDocumentProxy} from 'unpdf';
 
 /** Prints as the phones do: on the document's own page size, without backgrounds. */
 export async function printPdf(
@@ -22,4 +22,14 @@ export async function printedPages(
 ): Promise<string[]> {
   const {text} = await extractText(await printPdf(browser, html));
   return text.map(page => page.replace(/\s+/g, ' '));
+}
+
+/** In whole points. */
+export async function printedPageSize(
+  browser: Browser,
+  html: string,
+): Promise<{width: number; height: number}> {
+  const pdf = await getDocumentProxy(await printPdf(browser, html));
+  const {width, height} = (await pdf.getPage(1)).getViewport({scale: 1});
+  return {width: Math.round(width), height: Math.round(height)};
 }

@@ -1,7 +1,10 @@
-import {makeBackup} from '@ustapad/core/data/restore/backup';
-import type {Backup, RecordLists} from '@ustapad/core/documents/backup/format';
-import {readBackup} from '@ustapad/core/documents/backup/readBackup';
-import {COLLECTIONS} from '@ustapad/core/domain/records';
+import {COLLECTIONS} from '@ustapad/core/domain/records/records';
+import type {
+  Backup,
+  RecordLists,
+} from '@ustapad/core/features/backup/file/format';
+import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
+import {makeBackup} from '@ustapad/core/features/backup/makeBackup';
 
 import type {TestPhone} from '../client/testPhone';
 

@@ -1,6 +1,6 @@
 import type {DevicesReply} from '@ustapad/core/contract/auth';
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import {aPayment} from '../builders/records';
 import {HttpDevice, newEmail} from '../server/httpDevice';

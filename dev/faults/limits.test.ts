@@ -1,7 +1,7 @@
 import {gzipSync} from 'node:zlib';
 
 import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {aCustomer, aTag} from '../builders/records';

@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {expect} from 'vitest';
 
 import {enterJob} from '../client/testEntries';
@@ -26,7 +26,7 @@ export async function takeReceiptNo(
 
 /** Only watches: the phone has to retry by itself. */
 export async function untilAllIsSent({account}: TestPhone): Promise<void> {
-  const {recordQueue, photoQueue} = account.book;
+  const {recordQueue, photoQueue} = account.db;
   await expect
     .poll(() => recordQueue.hasWaiting || photoQueue.hasWaiting)
     .toBe(false);

@@ -1,15 +1,15 @@
 import {readFileSync} from 'node:fs';
 
-import {BackupRefusal} from '@ustapad/core/documents/backup/BackupRefusal';
-import {readBackup} from '@ustapad/core/documents/backup/readBackup';
-import {UnreadableFile} from '@ustapad/core/documents/spreadsheet/file/UnreadableFile';
-import {moneyField} from '@ustapad/core/domain/fields';
-import {parseAmount} from '@ustapad/core/domain/money';
+import {moneyField} from '@ustapad/core/domain/records/fields';
 import {
   COLLECTIONS,
   LANGUAGES,
   RECORD_SCHEMAS,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
+import {parseAmount} from '@ustapad/core/domain/values/money';
+import {BackupRefusal} from '@ustapad/core/features/backup/file/BackupRefusal';
+import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
+import {UnreadableFile} from '@ustapad/core/features/spreadsheet/file/UnreadableFile';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import {expect, it} from 'vitest';

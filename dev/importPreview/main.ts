@@ -2,24 +2,24 @@ import {readFile, stat} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 
-import {readFileSheets} from '@ustapad/core/documents/spreadsheet/file/readSheets';
-import {checkFileSize} from '@ustapad/core/documents/spreadsheet/file/sizeLimits';
-import {UnreadableFile} from '@ustapad/core/documents/spreadsheet/file/UnreadableFile';
+import {LANGUAGES} from '@ustapad/core/domain/records/records';
+import {NUMBER_MARKS} from '@ustapad/core/domain/values/money';
+import {readFileSheets} from '@ustapad/core/features/spreadsheet/file/readSheets';
+import {checkFileSize} from '@ustapad/core/features/spreadsheet/file/sizeLimits';
+import {UnreadableFile} from '@ustapad/core/features/spreadsheet/file/UnreadableFile';
 import {
   guessLayout,
   likeliestSheet,
-} from '@ustapad/core/documents/spreadsheet/layout/guessLayout';
+} from '@ustapad/core/features/spreadsheet/layout/guessLayout';
 import {
   previewImport,
   type Preview,
-} from '@ustapad/core/documents/spreadsheet/preview';
+} from '@ustapad/core/features/spreadsheet/preview';
 import {
   questionText,
   reasonText,
   unreadableText,
-} from '@ustapad/core/documents/spreadsheet/wording';
-import {NUMBER_MARKS} from '@ustapad/core/domain/money';
-import {LANGUAGES} from '@ustapad/core/domain/records';
+} from '@ustapad/core/features/spreadsheet/wording';
 import {translatorFor} from '@ustapad/core/i18n/i18n';
 
 const USAGE =

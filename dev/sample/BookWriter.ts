@@ -1,5 +1,8 @@
-import {instantAt} from '@ustapad/core/domain/days';
-import type {Day, Id} from '@ustapad/core/domain/fields';
+import {
+  buildSchedule,
+  type PlanTerms,
+} from '@ustapad/core/domain/installments/schedule';
+import type {Day, Id} from '@ustapad/core/domain/records/fields';
 import type {
   Change,
   Collection,
@@ -9,8 +12,8 @@ import type {
   Job,
   Payment,
   RecordOf,
-} from '@ustapad/core/domain/records';
-import {buildSchedule, type PlanTerms} from '@ustapad/core/domain/schedule';
+} from '@ustapad/core/domain/records/records';
+import {instantAt} from '@ustapad/core/domain/values/days';
 
 import {type Random, seededRandom} from './random';
 

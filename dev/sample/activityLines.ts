@@ -1,4 +1,4 @@
-import type {Activity, Change} from '@ustapad/core/domain/records';
+import type {Activity, Change} from '@ustapad/core/domain/records/records';
 
 type Details = Pick<
   Activity,

@@ -1,7 +1,7 @@
-import {addDays, instantAt} from '@ustapad/core/domain/days';
-import type {Day} from '@ustapad/core/domain/fields';
-import {LIMITS} from '@ustapad/core/domain/limits';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
+import type {Change} from '@ustapad/core/domain/records/records';
+import {addDays, instantAt} from '@ustapad/core/domain/values/days';
 import {labelColors} from '@ustapad/core/theme/tokens';
 
 import {activityLinesFor} from './activityLines';

@@ -1,11 +1,11 @@
-import {addDays, dayOf, instantAt} from '@ustapad/core/domain/days';
-import type {Day, Id, Money} from '@ustapad/core/domain/fields';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import type {Day, Id, Money} from '@ustapad/core/domain/records/fields';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {
   type Change,
   FREQUENCIES,
   PAYMENT_METHODS,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
+import {addDays, dayOf, instantAt} from '@ustapad/core/domain/values/days';
 
 import {BookWriter} from './BookWriter';
 import {BUSINESSES, WORK} from './trade';

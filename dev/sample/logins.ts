@@ -1,5 +1,5 @@
-import type {Day} from '@ustapad/core/domain/fields';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import {edgeBook} from './edgeBook';
 import {sampleBook} from './sampleBook';

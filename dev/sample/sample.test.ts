@@ -1,7 +1,10 @@
-import {instantAt} from '@ustapad/core/domain/days';
-import {standingOf} from '@ustapad/core/domain/ledger';
-import {RECORD_SCHEMAS} from '@ustapad/core/domain/records';
-import {agingReport, monthlyReports} from '@ustapad/core/domain/reports';
+import {balanceStatusOf} from '@ustapad/core/domain/ledger/ledger';
+import {RECORD_SCHEMAS} from '@ustapad/core/domain/records/records';
+import {
+  agingReport,
+  monthlyReports,
+} from '@ustapad/core/domain/reports/reports';
+import {instantAt} from '@ustapad/core/domain/values/days';
 import * as v from 'valibot';
 import {describe, expect, it} from 'vitest';
 
@@ -43,10 +46,10 @@ describe.each([
 });
 
 describe('the sample book', () => {
-  it('has customers of every standing', async () => {
+  it('has customers of every status', async () => {
     const book = await bookFrom(sampleBook('en', today));
 
-    expect(new Set([...book.ledgers.values()].map(standingOf))).toEqual(
+    expect(new Set([...book.ledgers.values()].map(balanceStatusOf))).toEqual(
       new Set(['overdue', 'owes', 'settled', 'credit']),
     );
   });

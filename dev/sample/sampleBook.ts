@@ -1,12 +1,12 @@
-import {addDays, instantAt} from '@ustapad/core/domain/days';
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {
   type Change,
   type Customer,
   type Language,
   SETTINGS_ID,
-} from '@ustapad/core/domain/records';
-import {defaultSettings} from '@ustapad/core/domain/settings';
+} from '@ustapad/core/domain/records/records';
+import {defaultSettings} from '@ustapad/core/domain/settings/settings';
+import {addDays, instantAt} from '@ustapad/core/domain/values/days';
 
 import {activityLinesFor} from './activityLines';
 import {BookWriter} from './BookWriter';

@@ -1,5 +1,5 @@
-import type {Time} from '@ustapad/core/domain/days';
-import type {Frequency, Language} from '@ustapad/core/domain/records';
+import type {Frequency, Language} from '@ustapad/core/domain/records/records';
+import type {Time} from '@ustapad/core/domain/values/days';
 
 import type {GROUPS, TAGS, Work} from './trade';
 

@@ -1,6 +1,6 @@
-import {addDays} from '@ustapad/core/domain/days';
-import type {Day, Id, Money} from '@ustapad/core/domain/fields';
-import type {Language} from '@ustapad/core/domain/records';
+import type {Day, Id, Money} from '@ustapad/core/domain/records/fields';
+import type {Language} from '@ustapad/core/domain/records/records';
+import {addDays} from '@ustapad/core/domain/values/days';
 import {translatorFor} from '@ustapad/core/i18n/i18n';
 
 import type {BookWriter} from './BookWriter';

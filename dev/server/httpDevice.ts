@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {SessionReply} from '@ustapad/core/contract/auth';
 import type {PullReply, PushReply} from '@ustapad/core/contract/sync';
-import type {Collection, RecordOf} from '@ustapad/core/domain/records';
+import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
 
 export const TEST_PASSWORD = 'correct horse battery';
 

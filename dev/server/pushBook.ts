@@ -1,6 +1,6 @@
 import {MAX_PUSH_CHANGES, type PushReply} from '@ustapad/core/contract/sync';
 import {slicesOf} from '@ustapad/core/data/scheduling';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {HttpDevice} from './httpDevice';
 

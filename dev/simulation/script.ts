@@ -72,7 +72,7 @@ async function heal(world: World): Promise<void> {
 
 function needsItsUser({account, business}: Phone): boolean {
   if (account?.id !== business.accountId) return true;
-  const {recordQueue, photoQueue} = account.book;
+  const {recordQueue, photoQueue} = account.db;
   return [recordQueue, photoQueue].some(
     queue => queue.state.getState().refused.size > 0,
   );
@@ -83,6 +83,6 @@ function isAtRest(phone: Phone): boolean {
     !phone.isBusy &&
     !needsItsUser(phone) &&
     phone.account?.sync.state.getState().status === 'synced' &&
-    !phone.account.book.photoQueue.hasWaiting
+    !phone.account.db.photoQueue.hasWaiting
   );
 }

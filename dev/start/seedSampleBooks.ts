@@ -1,6 +1,6 @@
 import type {SessionReply} from '@ustapad/core/contract/auth';
 import {ERROR_STATUS} from '@ustapad/core/contract/errors';
-import {dayOf} from '@ustapad/core/domain/days';
+import {dayOf} from '@ustapad/core/domain/values/days';
 
 import {TEST_LOGINS, type TestLogin} from '../sample/logins';
 import {callApi, HttpDevice} from '../server/httpDevice';

@@ -1,5 +1,5 @@
 import {AxeBuilder} from '@axe-core/playwright';
-import {dayOf} from '@ustapad/core/domain/days';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {expect, it} from 'vitest';
 
 import {edgeBook} from '../sample/edgeBook';

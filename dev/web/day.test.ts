@@ -1,4 +1,4 @@
-import {addDays} from '@ustapad/core/domain/days';
+import {addDays} from '@ustapad/core/domain/values/days';
 import {expect, it} from 'vitest';
 
 import {PanelSuite} from './harness/panelSuite';

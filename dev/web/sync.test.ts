@@ -1,4 +1,4 @@
-import {deleteRecord} from '@ustapad/core/data/actions/deletion';
+import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {describe, expect, it} from 'vitest';
 
 import {balanceOn, enterPayment} from '../client/testEntries';
@@ -69,7 +69,7 @@ describe('a payment entered offline', () => {
 
   it('can bring back a customer whom the phone deleted meanwhile', async () => {
     const {tab, phone, customerId} = await payOffline();
-    await deleteRecord(phone.account.book, 'customers', customerId);
+    await deleteRecord(phone.account.db, 'customers', customerId);
     await tab.goOnline();
 
     await tab.click('Customers');

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {Book} from '@ustapad/core/domain/book';
+import type {Book} from '@ustapad/core/domain/ledger/book';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useRef} from 'react';
 

@@ -2,8 +2,8 @@ import {
   deleteRecord,
   restoreRecord,
   type Deletable,
-} from '@ustapad/core/data/actions/deletion';
-import type {Id} from '@ustapad/core/domain/fields';
+} from '@ustapad/core/data/actions/deletion/deletion';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 
 import {useAction} from './useAction';
@@ -15,11 +15,11 @@ export function useDeleteWithUndo(): (
   done: string,
   remove?: () => Promise<void>,
 ) => Promise<boolean> {
-  const {book} = useAccount();
+  const {db} = useAccount();
   const {run} = useAction();
   return (collection, id, done, remove) =>
-    run(remove ?? (() => deleteRecord(book, collection, id)), {
+    run(remove ?? (() => deleteRecord(db, collection, id)), {
       done,
-      undo: () => restoreRecord(book, collection, id),
+      undo: () => restoreRecord(db, collection, id),
     });
 }

@@ -1,5 +1,5 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import {useReceipt} from '@ustapad/core/hooks/useDocuments';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useReceipt} from '@ustapad/core/hooks/ledger/useDocuments';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';

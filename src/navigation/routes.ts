@@ -4,12 +4,12 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {AgingBucket} from '@ustapad/core/domain/aging';
-import type {BulkRun} from '@ustapad/core/domain/bulkSend';
-import type {CustomerQuery} from '@ustapad/core/domain/customerList';
-import type {Day, Id} from '@ustapad/core/domain/fields';
-import type {Job, Payment} from '@ustapad/core/domain/records';
-import type {JobValues} from '@ustapad/core/forms/jobValues';
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
+import type {AgingBucket} from '@ustapad/core/domain/ledger/aging';
+import type {BulkRun} from '@ustapad/core/domain/messages/bulkSend';
+import type {Day, Id} from '@ustapad/core/domain/records/fields';
+import type {Job, Payment} from '@ustapad/core/domain/records/records';
+import type {JobValues} from '@ustapad/core/forms/ledger/jobValues';
 
 export type AuthRoutes = {
   SignIn: undefined;

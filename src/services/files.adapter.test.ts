@@ -4,7 +4,7 @@ import {shareSheet} from '@ustapad/dev/phone/fakes/share';
 import {Platform} from 'react-native';
 
 import {createFiles} from './files.adapter';
-import {createOutbox} from './outbox.adapter';
+import {createShareFolder} from './shareFolder.adapter';
 
 jest.mock('@react-native-documents/picker', () =>
   jest.requireActual('@ustapad/dev/phone/fakes/documentPicker'),
@@ -28,7 +28,7 @@ beforeEach(() => {
     tellsSize: true,
     bytes: Uint8Array.of(1, 2, 3),
   });
-  files = createFiles(createOutbox());
+  files = createFiles(createShareFolder());
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -110,7 +110,7 @@ describe('sharing', () => {
 
   it('removes what was shared before the app last started', async () => {
     await files.share(csv);
-    await createOutbox().pathFor('next.csv');
+    await createShareFolder().pathFor('next.csv');
 
     expect(disk.size).toBe(0);
   });

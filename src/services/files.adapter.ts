@@ -14,11 +14,11 @@ import {
   writeText,
 } from './disk.adapter';
 import type {FilePickResult, Files, TextFile} from './files';
-import type {Outbox} from './outbox';
+import type {ShareFolder} from './shareFolder';
 
-export function createFiles(outbox: Outbox): Files {
+export function createFiles(shareFolder: ShareFolder): Files {
   async function write({name, text}: TextFile): Promise<string> {
-    const path = await outbox.pathFor(name);
+    const path = await shareFolder.pathFor(name);
     await writeText(path, text);
     return path;
   }
@@ -26,7 +26,7 @@ export function createFiles(outbox: Outbox): Files {
   return {
     pick: pickFile,
 
-    share: async file => outbox.share(await write(file), file.mimeType),
+    share: async file => shareFolder.share(await write(file), file.mimeType),
 
     async save(file) {
       const saved = await unlessCancelled(

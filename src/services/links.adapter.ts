@@ -1,4 +1,4 @@
-import {telLink} from '@ustapad/core/domain/telLink';
+import {telLink} from '@ustapad/core/domain/phones/telLink';
 import {Linking} from 'react-native';
 
 import type {Links} from './links';

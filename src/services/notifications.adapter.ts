@@ -7,9 +7,9 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import type {KeyValueStorage} from '@ustapad/core/data/platform';
-import {createTurns} from '@ustapad/core/data/scheduling';
 import {html} from '@ustapad/core/documents/print/html';
 import {colors} from '@ustapad/core/theme/tokens';
+import {Mutex} from 'async-mutex';
 import {Platform} from 'react-native';
 
 import {
@@ -26,7 +26,7 @@ export function createNotifications(
   storage: KeyValueStorage,
   watchTaps: Notifications['watchTaps'],
 ): Notifications {
-  const inTurn = createTurns();
+  const mutex = new Mutex();
 
   async function permission(): Promise<NotificationPermission> {
     const {authorizationStatus: status} =
@@ -49,8 +49,8 @@ export function createNotifications(
     canBeExact,
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     replaceAll: (notifications, channelName) =>
-      inTurn(() => replaceAll(notifications, channelName)),
-    cancelAll: () => inTurn(() => notifee.cancelAllNotifications()),
+      mutex.runExclusive(() => replaceAll(notifications, channelName)),
+    cancelAll: () => mutex.runExclusive(() => notifee.cancelAllNotifications()),
     watchTaps,
   };
 }

@@ -2,7 +2,7 @@ import type {Unsubscribe} from '@ustapad/core/data/platform';
 import {
   MAX_REMINDERS,
   type ReminderTarget,
-} from '@ustapad/core/domain/reminders';
+} from '@ustapad/core/domain/calendar/reminders';
 
 export type NotificationPermission = 'notAsked' | 'granted' | 'denied';
 

@@ -1,8 +1,8 @@
 import {printer} from '@ustapad/dev/phone/fakes/htmlToPdf';
 import {shareSheet} from '@ustapad/dev/phone/fakes/share';
 
-import {createOutbox} from './outbox.adapter';
 import {createPdf} from './pdf.adapter';
+import {createShareFolder} from './shareFolder.adapter';
 
 jest.mock('react-native-fs', () =>
   jest.requireActual('@ustapad/dev/phone/fakes/fs'),
@@ -15,7 +15,7 @@ jest.mock('react-native-share', () =>
 );
 
 const receipt = {name: 'receipt-12.pdf', html: '<p>Paid</p>'};
-const pdf = createPdf(createOutbox());
+const pdf = createPdf(createShareFolder());
 
 beforeEach(() => {
   Object.assign(printer, {hangs: false, printed: []});

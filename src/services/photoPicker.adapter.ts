@@ -1,5 +1,5 @@
 import {AppError} from '@ustapad/core/data/AppError';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {
   launchCamera,
   launchImageLibrary,

@@ -1,4 +1,4 @@
-import type {ReminderTarget} from '@ustapad/core/domain/reminders';
+import type {ReminderTarget} from '@ustapad/core/domain/calendar/reminders';
 
 import type {Notifications} from './notifications';
 

@@ -3,8 +3,8 @@ import {ClientProvider} from '@ustapad/core/hooks/ClientProvider';
 import type {ReactNode} from 'react';
 import {BrowserRouter} from 'react-router';
 
-import {ErrorBoundary} from './components/ui/ErrorBoundary';
-import {SessionRoutes} from './navigation/SessionRoutes';
+import {ErrorBoundary} from '@components/ui/ErrorBoundary';
+import {SessionRoutes} from '@navigation/SessionRoutes';
 
 export function App({client}: {client: Client}): ReactNode {
   return (

@@ -5,11 +5,11 @@ import {createClient} from '@ustapad/core/data/client';
 import {StrictMode} from 'react';
 import {createRoot} from 'react-dom/client';
 
+import {InsecurePage} from '@/layout/InsecurePage';
+import {browserLocale} from '@services/browserInfo';
+import {createBrowserPlatform} from '@services/browserPlatform';
+import {finishSignOutWhenOnline} from '@services/sessionCookie';
 import {App} from './App';
-import {InsecurePage} from './layout/InsecurePage';
-import {browserLocale} from './services/browserInfo';
-import {createBrowserPlatform} from './services/browserPlatform';
-import {finishSignOutWhenOnline} from './services/sessionCookie';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 

@@ -1,5 +1,5 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import {COLLECTIONS} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {COLLECTIONS} from '@ustapad/core/domain/records/records';
 import {sql} from 'kysely';
 
 import type {Database} from '../database/database';

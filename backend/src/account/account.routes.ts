@@ -3,7 +3,7 @@ import {
   ownerProofSchema,
   type DevicesReply,
 } from '@ustapad/core/contract/auth';
-import {idField} from '@ustapad/core/domain/fields';
+import {idField} from '@ustapad/core/domain/records/fields';
 import type {FastifyInstance} from 'fastify';
 import * as v from 'valibot';
 

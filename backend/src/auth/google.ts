@@ -1,5 +1,5 @@
 import {emailField} from '@ustapad/core/contract/auth';
-import {textField} from '@ustapad/core/domain/fields';
+import {textField} from '@ustapad/core/domain/records/fields';
 import {errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
 import * as v from 'valibot';
 

@@ -11,7 +11,7 @@ export interface PasswordHasher {
 // OWASP's figures for Argon2id: 19 MiB, two passes, one lane.
 const COST = {memoryCost: 19 * 1024, timeCost: 2, parallelism: 1};
 
-const inTurn = workQueue({running: 2, waiting: 500});
+const enqueue = workQueue({running: 2, waiting: 500});
 
 // Keyboards differ in whether "ş" is one code point or two.
 const asBytes = (password: string): Buffer =>
@@ -19,13 +19,13 @@ const asBytes = (password: string): Buffer =>
 
 export const argon2Hasher: PasswordHasher = {
   hash: password =>
-    inTurn(() =>
+    enqueue(() =>
       argon2.hash(asBytes(password), {type: argon2.argon2id, ...COST}),
     ),
 
   async verify(hash, password) {
     if (hash !== null) {
-      return inTurn(() => argon2.verify(hash, asBytes(password)));
+      return enqueue(() => argon2.verify(hash, asBytes(password)));
     }
     await argon2Hasher.hash(password);
     return false;

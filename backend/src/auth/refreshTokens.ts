@@ -1,6 +1,6 @@
 import {createHash, randomBytes} from 'node:crypto';
 
-import {idField} from '@ustapad/core/domain/fields';
+import {idField} from '@ustapad/core/domain/records/fields';
 import * as v from 'valibot';
 
 import type {Secret} from './secret';

@@ -2,7 +2,7 @@ import {
   resetConfirmRequestSchema,
   resetRequestSchema,
 } from '@ustapad/core/contract/auth';
-import {LANGUAGES, type Language} from '@ustapad/core/domain/records';
+import {LANGUAGES, type Language} from '@ustapad/core/domain/records/records';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 
 import {backgroundWork} from '../http/backgroundWork';

@@ -1,7 +1,7 @@
 import {randomInt} from 'node:crypto';
 
 import {RESET_CODE_DIGITS} from '@ustapad/core/contract/auth';
-import type {Language} from '@ustapad/core/domain/records';
+import type {Language} from '@ustapad/core/domain/records/records';
 
 import {ApiError} from '../apiError';
 import {MINUTE, type Clock} from '../clock';

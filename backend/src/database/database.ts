@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {CamelCasePlugin, Kysely, PostgresDialect, type Generated} from 'kysely';
 import type pg from 'pg';
 

@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import pg from 'pg';
 import type {Logger} from 'pino';
 

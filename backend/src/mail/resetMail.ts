@@ -1,4 +1,4 @@
-import type {Language} from '@ustapad/core/domain/records';
+import type {Language} from '@ustapad/core/domain/records/records';
 
 import type {Mail} from './mailer';
 

@@ -1,4 +1,4 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import sharp from 'sharp';
 
 import {ApiError} from '../apiError';
@@ -14,7 +14,7 @@ const MAX_MEGAPIXELS = 25;
 /** Decoding holds many rows at once, so a very wide strip takes gigabytes. */
 const MAX_SIDE = 20_000;
 
-const inTurn = workQueue({running: 1, waiting: 32});
+const enqueue = workQueue({running: 1, waiting: 32});
 
 // No photo is read twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -49,7 +49,7 @@ function redraw(upload: Buffer): Promise<Buffer> {
 
 /** An upright JPEG within the size limit, with no location or other metadata. */
 export function cleanPhoto(upload: Buffer): Promise<Buffer> {
-  return inTurn(async () => {
+  return enqueue(async () => {
     try {
       await checkHeader(upload);
       return await redraw(upload);

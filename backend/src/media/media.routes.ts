@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import multipart from '@fastify/multipart';
 import type {MediaReply} from '@ustapad/core/contract/sync';
-import {photoKeyField} from '@ustapad/core/domain/fields';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {photoKeyField} from '@ustapad/core/domain/records/fields';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
 

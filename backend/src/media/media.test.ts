@@ -1,4 +1,4 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {aJob} from '@ustapad/dev/builders/records';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {aJpeg} from '@ustapad/dev/server/testPhotos';

@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {sql} from 'kysely';
 
 import type {Database} from '../database/database';

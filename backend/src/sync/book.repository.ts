@@ -1,5 +1,5 @@
-import type {Id, Instant} from '@ustapad/core/domain/fields';
-import type {Change, Collection} from '@ustapad/core/domain/records';
+import type {Id, Instant} from '@ustapad/core/domain/records/fields';
+import type {Change, Collection} from '@ustapad/core/domain/records/records';
 
 import type {Caller} from '../auth/session.repository';
 

@@ -1,4 +1,4 @@
-import type {Change} from '@ustapad/core/domain/records';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {BookWrite, Counters, Numbering} from './book.repository';
 

@@ -1,5 +1,5 @@
 import type {Refusal} from '@ustapad/core/contract/sync';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {LockedBook, Numbering} from './book.repository';
 import type {Edits} from './bookWrite';

@@ -1,6 +1,6 @@
 import type {ReceiptReply} from '@ustapad/core/contract/sync';
-import type {Id} from '@ustapad/core/domain/fields';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 import {ApiError, unauthorized} from '../apiError';
 import type {Caller} from '../auth/session.repository';

@@ -1,4 +1,4 @@
-import type {Change} from '@ustapad/core/domain/records';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 /** A restored database skips this many, which devices may have handed out. */
 export const RECEIPT_GAP_AFTER_RESTORE = 1000;

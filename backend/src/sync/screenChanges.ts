@@ -1,10 +1,10 @@
 import type {Refusal} from '@ustapad/core/contract/sync';
-import {isStorableText} from '@ustapad/core/domain/fields';
+import {isStorableText} from '@ustapad/core/domain/records/fields';
 import {
   COLLECTIONS,
   RECORD_SCHEMAS,
   type Change,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
 import * as v from 'valibot';
 
 export interface Screened {

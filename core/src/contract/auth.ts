@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import {textField, type Id, type Instant} from '../domain/fields';
-import {LANGUAGES} from '../domain/records';
+import {textField, type Id, type Instant} from '../domain/records/fields';
+import {LANGUAGES} from '../domain/records/records';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import {idField, type Instant} from '../domain/fields';
-import type {Change} from '../domain/records';
+import {idField, type Instant} from '../domain/records/fields';
+import type {Change} from '../domain/records/records';
 
 export const MAX_PUSH_CHANGES = 2000;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;

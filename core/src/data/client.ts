@@ -1,12 +1,12 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {OwnerProof, SessionReply} from '../contract/auth';
-import type {Language} from '../domain/records';
-import {updateSettings} from './actions/settings';
+import type {Language} from '../domain/records/records';
+import {updateSettings} from './actions/settings/settings';
 import {AuthApi, type GoogleLogin, type Login} from './api/AuthApi';
 import type {Platform, Unsubscribe} from './platform';
-import {SESSION_KEY} from './session/session.repository';
-import {SessionStore, type Session} from './session/session.store';
+import {SESSION_KEY} from './session/SessionRepository';
+import {SessionStore, type Session} from './session/SessionStore';
 
 /** The whole app without its screens. The phone and the web panel each make one. */
 export interface Client {
@@ -45,8 +45,7 @@ export function createClient(platform: Platform): Client {
   }
 
   async function setLanguage(language: Language): Promise<void> {
-    if (sessions.account)
-      await updateSettings(sessions.account.book, {language});
+    if (sessions.account) await updateSettings(sessions.account.db, {language});
     else sessions.setLanguage(language);
   }
 

@@ -1,6 +1,6 @@
 import type {Tokens} from '../contract/auth';
-import type {Id} from '../domain/fields';
-import type {Language} from '../domain/records';
+import type {Id} from '../domain/records/fields';
+import type {Language} from '../domain/records/records';
 
 export type Unsubscribe = () => void;
 

@@ -1,4 +1,4 @@
-import {foldText} from '../domain/search';
+import {foldText} from '../domain/customers/search';
 
 const LONGEST_PART = 40;
 

@@ -5,10 +5,15 @@ import {
   MAX_PASSWORD_LENGTH,
   newPasswordField,
 } from '../contract/auth';
-import {isDay, isStorableText, type Day, type Money} from '../domain/fields';
-import {LIMITS} from '../domain/limits';
-import {parseAmount} from '../domain/money';
-import type {Language} from '../domain/records';
+import {
+  isDay,
+  isStorableText,
+  type Day,
+  type Money,
+} from '../domain/records/fields';
+import {LIMITS} from '../domain/records/limits';
+import type {Language} from '../domain/records/records';
+import {parseAmount} from '../domain/values/money';
 import {formatterFor, type Formatter} from '../i18n/format';
 import {translatorFor, type Translate} from '../i18n/i18n';
 

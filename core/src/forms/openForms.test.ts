@@ -11,13 +11,13 @@ import {act} from 'react';
 import {useFormState} from 'react-hook-form';
 import {describe, expect, it} from 'vitest';
 
-import {saveCustomer} from '../data/actions/customers';
-import {saveJob, savePayment} from '../data/actions/entries';
-import {updateSettings} from '../data/actions/settings';
-import {useBusinessForm} from './useBusinessForm';
-import {useCustomerForm} from './useCustomerForm';
-import {useJobForm} from './useJobForm';
-import {usePaymentForm} from './usePaymentForm';
+import {saveCustomer} from '../data/actions/customers/customers';
+import {saveJob, savePayment} from '../data/actions/ledger/entries';
+import {updateSettings} from '../data/actions/settings/settings';
+import {useCustomerForm} from './customers/useCustomerForm';
+import {useJobForm} from './ledger/useJobForm';
+import {usePaymentForm} from './ledger/usePaymentForm';
+import {useBusinessForm} from './settings/useBusinessForm';
 
 async function twoPhones() {
   const team = await startTeam();
@@ -28,7 +28,7 @@ async function twoPhones() {
   const onOtherPhone = change =>
     act(async () => {
       await syncAll(phone, other);
-      await change(other.account.book, other.shown.records);
+      await change(other.account.db, other.shown.records);
       await syncAll(other, phone);
       goOffline(phone, other);
     });

@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import type * as v from 'valibot';
 
 import {codeOf, type ErrorCode} from '../data/AppError';
-import type {Id} from '../domain/fields';
+import type {Id} from '../domain/records/fields';
 import {useClient, useLanguage} from '../hooks/useSession';
 import {Inputs} from './inputs';
 

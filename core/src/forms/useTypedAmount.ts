@@ -1,7 +1,7 @@
 import {useWatch, type FieldValues, type Path} from 'react-hook-form';
 
-import type {Money} from '../domain/fields';
-import {parseAmount} from '../domain/money';
+import type {Money} from '../domain/records/fields';
+import {parseAmount} from '../domain/values/money';
 import {useLanguage} from '../hooks/useSession';
 import type {SavingForm} from './useSavingForm';
 

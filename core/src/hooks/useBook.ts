@@ -1,13 +1,13 @@
 import {useStore} from 'zustand';
 
-import type {Book} from '../domain/book';
-import type {Id} from '../domain/fields';
-import type {Ledger} from '../domain/ledger';
+import type {Book} from '../domain/ledger/book';
+import type {Ledger} from '../domain/ledger/ledger';
+import type {Id} from '../domain/records/fields';
 import {useAccount} from './useSession';
 
 /** Redraws when the selected part changes. Select what is there, and derive with `useMemo`. */
 export function useBook<T>(select: (book: Book) => T): T {
-  return useStore(useAccount().book.state, select);
+  return useStore(useAccount().db.state, select);
 }
 
 /** Undefined once the customer has been deleted, here or on another device. */

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 
-import type {OnProgress} from '../data/book/LocalBook';
+import type {OnProgress} from '../data/db/LocalDatabase';
 
 /** Shows that a stage has begun, and gives the way to report on it. */
 type Begin<Stage> = (stage: Stage) => OnProgress;

@@ -3,8 +3,8 @@ import {useStore} from 'zustand';
 
 import type {Client} from '../data/client';
 import type {OpenAccount} from '../data/session/openAccount';
-import type {Session} from '../data/session/session.store';
-import type {Language} from '../domain/records';
+import type {Session} from '../data/session/SessionStore';
+import type {Language} from '../domain/records/records';
 import {ClientContext} from './ClientProvider';
 
 export function useClient(): Client {

@@ -1,6 +1,9 @@
-import {KIND_OF_ACTIVITY, type ActivityKind} from '../domain/activityFeed';
-import type {Book} from '../domain/book';
-import type {Activity} from '../domain/records';
+import {
+  KIND_OF_ACTIVITY,
+  type ActivityKind,
+} from '../domain/activity/activityFeed';
+import type {Book} from '../domain/ledger/book';
+import type {Activity} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
 

@@ -1,6 +1,6 @@
-import type {Book} from '../domain/book';
-import type {Id, Money} from '../domain/fields';
-import type {Change, Collection} from '../domain/records';
+import type {Book} from '../domain/ledger/book';
+import type {Id, Money} from '../domain/records/fields';
+import type {Change, Collection} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
 

@@ -1,5 +1,5 @@
-import {sortByName} from '../domain/customerList';
-import type {Language} from '../domain/records';
+import {sortByName} from '../domain/customers/customerList';
+import type {Language} from '../domain/records/records';
 // Hermes has no Intl.DisplayNames, so these are Node's names for each country with a dialling code.
 import countryNames from './countryNames.json';
 

@@ -1,5 +1,5 @@
-import {daysBetween} from '../domain/days';
-import type {Day} from '../domain/fields';
+import type {Day} from '../domain/records/fields';
+import {daysBetween} from '../domain/values/days';
 import type {Translate} from './i18n';
 
 /** "Yesterday", "Today" or "Tomorrow", and null for any other day. */

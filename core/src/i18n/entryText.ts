@@ -1,6 +1,6 @@
-import type {Book} from '../domain/book';
-import type {Money} from '../domain/fields';
-import {isLive, type Payment} from '../domain/records';
+import type {Book} from '../domain/ledger/book';
+import type {Money} from '../domain/records/fields';
+import {isLive, type Payment} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
 

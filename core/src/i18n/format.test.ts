@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 
-import {instantAt} from '../domain/days';
-import {LIMITS} from '../domain/limits';
-import {parseAmount} from '../domain/money';
-import {LANGUAGES} from '../domain/records';
+import {LIMITS} from '../domain/records/limits';
+import {LANGUAGES} from '../domain/records/records';
+import {instantAt} from '../domain/values/days';
+import {parseAmount} from '../domain/values/money';
 import {type Formatter, formatterFor} from './format';
 
 /** The English text and then the Turkish, with ordinary spaces. */

@@ -1,4 +1,4 @@
-import type {Language} from '../domain/records';
+import type {Language} from '../domain/records/records';
 import {type DateFormatter, dateFormatter} from './formatDates';
 import {type NumberFormatter, numberFormatter} from './formatNumbers';
 

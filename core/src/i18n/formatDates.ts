@@ -1,9 +1,9 @@
 import {enUS} from 'date-fns/locale/en-US';
 import {tr} from 'date-fns/locale/tr';
 
-import {dayOf, partsOf, timeOf, weekdayOf} from '../domain/days';
-import type {Day, Instant} from '../domain/fields';
-import type {Language} from '../domain/records';
+import type {Day, Instant} from '../domain/records/fields';
+import type {Language} from '../domain/records/records';
+import {dayOf, partsOf, timeOf, weekdayOf} from '../domain/values/days';
 
 interface DateNames {
   monthNames: string[];

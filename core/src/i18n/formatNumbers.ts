@@ -1,6 +1,6 @@
-import type {Money} from '../domain/fields';
-import {NUMBER_MARKS} from '../domain/money';
-import type {Language} from '../domain/records';
+import type {Money} from '../domain/records/fields';
+import type {Language} from '../domain/records/records';
+import {NUMBER_MARKS} from '../domain/values/money';
 
 export interface NumberFormatter {
   /** ₺1,250.50 */

@@ -1,8 +1,8 @@
 import {createInstance, type i18n, type TFunction} from 'i18next';
 
-import type {Language} from '../domain/records';
-import en from './locales/en.json';
-import tr from './locales/tr.json';
+import type {Language} from '../domain/records/records';
+import {en} from './locales/en';
+import {tr} from './locales/tr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

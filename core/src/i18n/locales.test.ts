@@ -1,8 +1,8 @@
 import {describe, expect, it} from 'vitest';
 
 import {translatorFor} from './i18n';
-import en from './locales/en.json';
-import tr from './locales/tr.json';
+import {en} from './locales/en';
+import {tr} from './locales/tr';
 
 function textsOf(tree: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(tree).flatMap(([key, value]) =>

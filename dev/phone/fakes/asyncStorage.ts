@@ -1,6 +1,6 @@
 // @react-native-async-storage/async-storage, with older Android's limits.
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
-import {isStorableText} from '@ustapad/core/domain/fields';
+import {isStorableText} from '@ustapad/core/domain/records/fields';
 
 const MAX_VARIABLES = 999;
 const MAX_VALUE_LENGTH = 2_000_000;

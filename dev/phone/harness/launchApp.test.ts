@@ -1,4 +1,4 @@
-import {saveCustomer} from '@ustapad/core/data/actions/customers';
+import {saveCustomer} from '@ustapad/core/data/actions/customers/customers';
 
 import {launchApp} from './launchApp';
 
@@ -17,7 +17,7 @@ it("gives a second phone the first one's account", async () => {
   const second = await launchApp({login: first.login});
   const {account, device} = await first.otherPhone();
 
-  await saveCustomer(account.book, device.platform.newId(), {name: 'Maria'});
+  await saveCustomer(account.db, device.platform.newId(), {name: 'Maria'});
 
   await second.see('Maria');
 });

@@ -1,5 +1,5 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
-import type {Language} from '@ustapad/core/domain/records';
+import type {Language} from '@ustapad/core/domain/records/records';
 
 import {changesOf, type RecordLists} from '../../builders/book';
 import {
@@ -35,7 +35,7 @@ async function openAccount(
   const phone = await (login
     ? TestPhone.signIn(options, login)
     : TestPhone.register(options));
-  await phone.account.book.save(edit => {
+  await phone.account.db.save(edit => {
     for (const {collection, record} of changesOf(book)) {
       edit.put(collection, record);
     }

@@ -1,5 +1,5 @@
+import {telLink} from '@ustapad/core/domain/phones/telLink';
 import type {Links} from '@services/links';
-import {telLink} from '@ustapad/core/domain/telLink';
 
 export interface StandInLinks extends Links {
   hasWhatsApp: boolean;

@@ -1,3 +1,4 @@
+import type {ReminderTarget} from '@ustapad/core/domain/calendar/reminders';
 import {
   schedulable,
   type NotificationPermission,
@@ -5,7 +6,6 @@ import {
   type ScheduledNotification,
 } from '@services/notifications';
 import {createTapInbox} from '@services/tapInbox';
-import type {ReminderTarget} from '@ustapad/core/domain/reminders';
 
 export interface StandInNotifications extends Notifications {
   status: NotificationPermission;

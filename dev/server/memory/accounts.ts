@@ -6,7 +6,7 @@ import type {
   NewAccount,
   StoredAccount,
 } from '@ustapad/backend/account/account.repository';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 
 import type {Owner, Owners} from './state';
 

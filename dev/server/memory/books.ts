@@ -9,9 +9,9 @@ import type {
 } from '@ustapad/backend/sync/book.repository';
 import {keyOf, nameOf} from '@ustapad/backend/sync/lastWriteWins';
 import {receiptNoOf} from '@ustapad/backend/sync/receiptNumbers';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Change} from '@ustapad/core/domain/records/records';
 
-import {inTurn, type Owner, type Owners} from './state';
+import {withLock, type Owner, type Owners} from './state';
 
 function readPage(owner: Owner, since: number, limits: PageLimits): Page {
   const changes: string[] = [];
@@ -87,7 +87,7 @@ export function memoryBooks(owners: Owners): BookRepository {
     },
     async withLock(caller, work) {
       const owner = signedIn(caller);
-      return owner && inTurn(owner, () => work(lockedBook(owner)));
+      return owner && withLock(owner, () => work(lockedBook(owner)));
     },
   };
 }

@@ -2,9 +2,9 @@ import type {
   LockedAlbum,
   PhotoRepository,
 } from '@ustapad/backend/media/photo.repository';
-import {isLive} from '@ustapad/core/domain/records';
+import {isLive} from '@ustapad/core/domain/records/records';
 
-import {inTurn, type Owner, type Owners} from './state';
+import {withLock, type Owner, type Owners} from './state';
 
 function lockedAlbum(owner: Owner): LockedAlbum {
   return {
@@ -32,7 +32,7 @@ export function memoryPhotos(owners: Owners): PhotoRepository {
     find: async (ownerId, key) => owners.get(ownerId)?.photos.get(key)?.jpeg,
     async withLock(ownerId, work) {
       const owner = owners.get(ownerId);
-      if (owner) await inTurn(owner, () => work(lockedAlbum(owner)));
+      if (owner) await withLock(owner, () => work(lockedAlbum(owner)));
       return owner !== undefined;
     },
   };

@@ -2,8 +2,8 @@ import type {StoredAccount} from '@ustapad/backend/account/account.repository';
 import type {StoredSession} from '@ustapad/backend/auth/session.repository';
 import type {Photo} from '@ustapad/backend/media/photo.repository';
 import type {AtCursor, Counters} from '@ustapad/backend/sync/book.repository';
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 /** Everything that the in-memory store holds of one account. */
 export interface Owner {
@@ -22,7 +22,7 @@ export type Owners = Map<Id, Owner>;
 const lastTurns = new WeakMap<Owner, Promise<unknown>>();
 
 /** Stands in for the lock on the book's row. */
-export function inTurn<Result>(
+export function withLock<Result>(
   owner: Owner,
   work: () => Promise<Result>,
 ): Promise<Result> {

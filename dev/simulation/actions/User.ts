@@ -1,12 +1,12 @@
-import type {LocalBook} from '@ustapad/core/data/book/LocalBook';
+import type {LocalDatabase} from '@ustapad/core/data/db/LocalDatabase';
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
-import {addDays} from '@ustapad/core/domain/days';
-import type {Day, Id, Money} from '@ustapad/core/domain/fields';
+import type {Day, Id, Money} from '@ustapad/core/domain/records/fields';
 import {
   isLive,
   type Collection,
   type RecordOf,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
+import {addDays} from '@ustapad/core/domain/values/days';
 
 import type {Random} from '../../sample/random';
 import type {Phone} from '../world/Phone';
@@ -18,7 +18,7 @@ export type Action = (user: User) => Promise<void>;
 /** Someone holding a signed-in phone. */
 export class User {
   readonly random: Random;
-  readonly book: LocalBook;
+  readonly db: LocalDatabase;
 
   constructor(
     readonly world: World,
@@ -26,7 +26,7 @@ export class User {
     readonly account: OpenAccount,
   ) {
     this.random = world.timeline.random;
-    this.book = account.book;
+    this.db = account.db;
   }
 
   /** Often the first by id, so that phones meet on the same record. */
@@ -34,7 +34,7 @@ export class User {
     collection: C,
     isWanted: (record: RecordOf<C>) => boolean = isLive,
   ): RecordOf<C> | undefined {
-    const records = [...this.book.state.getState().records[collection].values()]
+    const records = [...this.db.state.getState().records[collection].values()]
       .filter(isWanted)
       .sort((a, b) => (a.id < b.id ? -1 : 1));
     return this.world.timeline.chance(60)

@@ -71,8 +71,7 @@ export function chooseHabits({timeline}: World): Action[] {
 /** Begins whatever the phone's user would do next, and does not wait for it. */
 export function act(world: World, phone: Phone, habits: Action[]): void {
   const {timeline} = world;
-  const isBookEmpty =
-    phone.account?.book.state.getState().customers.length === 0;
+  const isBookEmpty = phone.account?.db.state.getState().customers.length === 0;
   if (!phone.account && timeline.chance(15))
     attempt(world, phone, lendsPhone.name, () => lendsPhone(phone, world));
   else if (isBookEmpty && timeline.chance(70))

@@ -3,7 +3,7 @@ import {
   noteReminderOpened,
   saveCustomer,
   setAppointment,
-} from '@ustapad/core/data/actions/customers';
+} from '@ustapad/core/data/actions/customers/customers';
 
 import type {User} from './User';
 
@@ -14,7 +14,7 @@ export async function addsCustomer(user: User): Promise<void> {
     user.newAmount(),
   ];
   const sign = user.random.pick([0, 1, -1]);
-  await saveCustomer(user.book, id, {name}, sign * amount);
+  await saveCustomer(user.db, id, {name}, sign * amount);
   user.wasToldSaved('customers', id, {name});
   if (sign !== 0)
     user.wasToldSaved(sign > 0 ? 'jobs' : 'payments', null, {
@@ -32,13 +32,13 @@ export async function editsCustomer(user: User): Promise<void> {
     groupId: user.choose('groups')?.id ?? null,
     tagIds: tag ? [tag.id] : [],
   };
-  await saveCustomer(user.book, customer.id, fields);
+  await saveCustomer(user.db, customer.id, fields);
   user.wasToldSaved('customers', customer.id, fields);
 }
 
 export async function importsContacts(user: User): Promise<void> {
   const contacts = [{name: user.newText()}, {name: user.newText()}];
-  await addCustomers(user.book, contacts);
+  await addCustomers(user.db, contacts);
   contacts.forEach(fields => user.wasToldSaved('customers', null, fields));
 }
 
@@ -46,7 +46,7 @@ export async function booksAppointment(user: User): Promise<void> {
   const customer = user.choose('customers');
   if (!customer) return;
   const nextAppointmentAt = `${user.someDay()}T09:30:00.000Z`;
-  await setAppointment(user.book, customer.id, nextAppointmentAt);
+  await setAppointment(user.db, customer.id, nextAppointmentAt);
   user.wasToldSaved('customers', customer.id, {nextAppointmentAt});
 }
 
@@ -54,10 +54,10 @@ export async function opensReminder(user: User): Promise<void> {
   const customer = user.choose('customers');
   if (!customer) return;
   const summary = user.newText();
-  await noteReminderOpened(user.book, customer.id, summary);
+  await noteReminderOpened(user.db, customer.id, summary);
   user.wasToldSaved('activities', null, {customerId: customer.id, summary});
 }
 
 export async function readsFeed(user: User): Promise<void> {
-  await user.book.feed.newestFirst();
+  await user.db.feed.newestFirst();
 }

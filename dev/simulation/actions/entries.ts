@@ -3,13 +3,13 @@ import {
   savePayment,
   type JobFields,
   type PaymentFields,
-} from '@ustapad/core/data/actions/entries';
-import {withReceiptNo} from '@ustapad/core/data/actions/receipts';
+} from '@ustapad/core/data/actions/ledger/entries';
+import {withReceiptNo} from '@ustapad/core/data/actions/ledger/receipts';
 import {
   JOB_KINDS,
   PAYMENT_KINDS,
   PAYMENT_METHODS,
-} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/records/records';
 
 import type {User} from './User';
 
@@ -30,7 +30,7 @@ export async function addsJob(
     dueDate: user.random.pick([null, user.someDay()]),
     photoKeys,
   };
-  await saveJob(user.book, id, fields);
+  await saveJob(user.db, id, fields);
   user.wasToldSaved('jobs', id, fields);
 }
 
@@ -48,14 +48,13 @@ export async function correctsJob(user: User): Promise<void> {
   const job = user.choose('jobs');
   if (!job) return;
   const amount = user.newAmount();
-  await saveJob(user.book, job.id, {...job, amount});
+  await saveJob(user.db, job.id, {...job, amount});
   user.wasToldSaved('jobs', job.id, {amount});
 }
 
 export async function addsPayment(user: User): Promise<void> {
   const customer = user.choose('customers');
-  const ledger =
-    customer && user.book.state.getState().ledgers.get(customer.id);
+  const ledger = customer && user.db.state.getState().ledgers.get(customer.id);
   if (!ledger) return;
   const id = user.random.id();
   const installmentId =
@@ -73,7 +72,7 @@ export async function addsPayment(user: User): Promise<void> {
     note: null,
   };
   const taps = Array.from({length: user.random.pick([1, 1, 2])}, () =>
-    savePayment(user.book, id, fields),
+    savePayment(user.db, id, fields),
   );
   await Promise.all(taps);
   user.wasToldSaved('payments', id, fields);
@@ -83,7 +82,7 @@ export async function correctsPayment(user: User): Promise<void> {
   const payment = user.choose('payments');
   if (!payment) return;
   const amount = user.newAmount();
-  await savePayment(user.book, payment.id, {...payment, amount});
+  await savePayment(user.db, payment.id, {...payment, amount});
   user.wasToldSaved('payments', payment.id, {amount});
 }
 

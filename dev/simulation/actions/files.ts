@@ -1,11 +1,11 @@
+import type {Backup} from '@ustapad/core/features/backup/file/format';
+import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
+import {makeBackup} from '@ustapad/core/features/backup/makeBackup';
+import {restoreBackup} from '@ustapad/core/features/backup/restore/restore';
 import {
   createImport,
   undoLastImport,
-} from '@ustapad/core/data/actions/spreadsheetImport';
-import {makeBackup} from '@ustapad/core/data/restore/backup';
-import {restoreBackup} from '@ustapad/core/data/restore/restore';
-import type {Backup} from '@ustapad/core/documents/backup/format';
-import {readBackup} from '@ustapad/core/documents/backup/readBackup';
+} from '@ustapad/core/features/spreadsheet/actions/spreadsheetImport';
 
 import type {Owner} from '../../server/memory/state';
 import type {User} from './User';
@@ -48,7 +48,7 @@ export async function importsSpreadsheet(user: User): Promise<void> {
 }
 
 export async function undoesImport(user: User): Promise<void> {
-  await undoLastImport(user.book);
+  await undoLastImport(user.db);
 }
 
 async function openBackup({random, phone}: User): Promise<Backup | null> {

@@ -3,8 +3,8 @@ import {
   createPlan,
   linkPayments,
   reinstatePlans,
-} from '@ustapad/core/data/actions/plans';
-import {FREQUENCIES, isLive} from '@ustapad/core/domain/records';
+} from '@ustapad/core/data/actions/installments/plans';
+import {FREQUENCIES, isLive} from '@ustapad/core/domain/records/records';
 
 import type {User} from './User';
 
@@ -18,7 +18,7 @@ export async function makesPlan(user: User): Promise<void> {
     frequency: user.random.pick(FREQUENCIES),
     firstDue: user.someDay(),
   };
-  await createPlan(user.book, id, customer.id, terms);
+  await createPlan(user.db, id, customer.id, terms);
   user.wasToldSaved('installmentPlans', id, terms);
   user.wasToldSaved('installments', null, {planId: id, seq: terms.count});
 }
@@ -26,11 +26,11 @@ export async function makesPlan(user: User): Promise<void> {
 export async function cancelsPlan(user: User): Promise<void> {
   const plan = user.choose('installmentPlans');
   if (!plan) return;
-  const ids = await cancelPlan(user.book, plan.customerId);
+  const ids = await cancelPlan(user.db, plan.customerId);
   ids.forEach(id =>
     user.wasToldSaved('installmentPlans', id, {status: 'cancelled'}),
   );
-  if (user.world.timeline.chance(50)) await reinstatePlans(user.book, ids);
+  if (user.world.timeline.chance(50)) await reinstatePlans(user.db, ids);
 }
 
 export async function appliesPaymentToPlan(user: User): Promise<void> {
@@ -44,6 +44,6 @@ export async function appliesPaymentToPlan(user: User): Promise<void> {
     entry => isLive(entry) && entry.customerId === plan?.customerId,
   );
   if (!installment || !payment) return;
-  await linkPayments(user.book, [payment.id], installment.id);
+  await linkPayments(user.db, [payment.id], installment.id);
   user.wasToldSaved('payments', payment.id, {installmentId: installment.id});
 }

@@ -1,10 +1,10 @@
-import {saveLabel} from '@ustapad/core/data/actions/labels';
-import {updateSettings} from '@ustapad/core/data/actions/settings';
+import {saveLabel} from '@ustapad/core/data/actions/customers/labels';
 import {
   deleteTemplate,
   saveTemplate,
-} from '@ustapad/core/data/actions/templates';
-import {READY_TEMPLATE_IDS} from '@ustapad/core/domain/templates';
+} from '@ustapad/core/data/actions/messages/templates';
+import {updateSettings} from '@ustapad/core/data/actions/settings/settings';
+import {READY_TEMPLATE_IDS} from '@ustapad/core/domain/messages/templates';
 
 import type {User} from './User';
 
@@ -14,7 +14,7 @@ export async function savesLabel(user: User): Promise<void> {
     user.random.pick([null, user.choose(collection)])?.id ?? user.random.id();
   const name = user.newText();
   const fields = collection === 'groups' ? {name, color: 'teal'} : {name};
-  await saveLabel(user.book, collection, id, fields);
+  await saveLabel(user.db, collection, id, fields);
   user.wasToldSaved(collection, id, fields);
 }
 
@@ -23,7 +23,7 @@ export async function savesTemplate(user: User): Promise<void> {
     ? READY_TEMPLATE_IDS.gentle
     : user.random.id();
   const fields = {name: user.newText(), body: '{name}: {balance}'};
-  await saveTemplate(user.book, id, fields);
+  await saveTemplate(user.db, id, fields);
   user.wasToldSaved('templates', id, fields);
 }
 
@@ -33,12 +33,12 @@ export async function deletesTemplate(user: User): Promise<void> {
     name: 'Gentle',
     body: '',
   };
-  await deleteTemplate(user.book, template);
+  await deleteTemplate(user.db, template);
   user.wasToldSaved('templates', template.id, {isDeleted: true});
 }
 
 export async function changesSettings(user: User): Promise<void> {
   const change = {businessName: user.newText()};
-  await updateSettings(user.book, change);
+  await updateSettings(user.db, change);
   user.wasToldSaved('settings', null, change);
 }

@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 
 import {SECOND} from '@ustapad/backend/clock';
-import {SETTINGS_ID} from '@ustapad/core/domain/records';
+import {SETTINGS_ID} from '@ustapad/core/domain/records/records';
 
 import type {Timeline} from '../world/Timeline';
 import type {Snapshot} from './snapshots';

@@ -1,4 +1,4 @@
-import type {Payment} from '@ustapad/core/domain/records';
+import type {Payment} from '@ustapad/core/domain/records/records';
 
 type Stub = Pick<Payment, 'id' | 'receiptNo'>;
 

@@ -54,7 +54,7 @@ async function judgePhone(
   book: Snapshot,
 ): Promise<string[]> {
   if (!account) return [`${name} is not signed in`];
-  const shown = sumsOnScreen(account.book.state.getState());
+  const shown = sumsOnScreen(account.db.state.getState());
   const queued = [...disk.entries.keys()].filter(
     key => key.startsWith(account.id) && /\/(queue|photoQueue)\//.test(key),
   );

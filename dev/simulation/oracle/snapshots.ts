@@ -1,6 +1,6 @@
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Collection, RecordOf} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
 
 import type {Disk} from '../../client/standInDevice';
 import type {Owner} from '../../server/memory/state';
@@ -29,10 +29,10 @@ export function onDisk({entries}: Disk, accountId: Id): Snapshot {
   );
 }
 
-export async function inMemory({book}: OpenAccount): Promise<Snapshot> {
+export async function inMemory({db}: OpenAccount): Promise<Snapshot> {
   const records = {
-    ...book.state.getState().records,
-    activities: await book.feed.all(),
+    ...db.state.getState().records,
+    activities: await db.feed.all(),
   };
   return new Map(
     Object.entries(records).flatMap(([collection, byId]) =>

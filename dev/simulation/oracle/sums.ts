@@ -1,7 +1,7 @@
-import type {Book} from '@ustapad/core/domain/book';
-import type {Id, Money} from '@ustapad/core/domain/fields';
-import {planProgress} from '@ustapad/core/domain/installments';
-import type {Collection, RecordOf} from '@ustapad/core/domain/records';
+import {planProgress} from '@ustapad/core/domain/installments/installments';
+import type {Book} from '@ustapad/core/domain/ledger/book';
+import type {Id, Money} from '@ustapad/core/domain/records/fields';
+import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
 
 import {recordsIn, type Snapshot} from './snapshots';
 

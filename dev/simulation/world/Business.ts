@@ -1,5 +1,5 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 
 import {Journal, type Author} from '../oracle/Journal';
 import {ReceiptStubs} from '../oracle/ReceiptStubs';

@@ -1,5 +1,5 @@
 import {Wakeups} from '@ustapad/backend/sync/wakeups';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 
 /** The server's wakeups, counting the pulls that wait on them. */
 export class HeldPulls extends Wakeups {

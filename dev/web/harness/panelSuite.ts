@@ -1,11 +1,11 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Change} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Change} from '@ustapad/core/domain/records/records';
 import type {Browser, BrowserContextOptions} from 'playwright-core';
 import {afterAll, beforeAll, expect, inject, onTestFinished} from 'vitest';
 
+import {launchChromium} from '../../browser/launchChromium';
 import {enterCustomer, enterJob} from '../../client/testEntries';
 import {TestPhone} from '../../client/testPhone';
-import {launchChromium} from '../../browser/launchChromium';
 import {HttpDevice, TEST_PASSWORD} from '../../server/httpDevice';
 import {pushBook} from '../../server/pushBook';
 import type {

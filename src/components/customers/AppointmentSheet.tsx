@@ -1,6 +1,6 @@
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Day, Id} from '@ustapad/core/domain/fields';
-import {useAppointmentForm} from '@ustapad/core/forms/useAppointmentForm';
+import type {Day, Id} from '@ustapad/core/domain/records/fields';
+import {dayOf} from '@ustapad/core/domain/values/days';
+import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useState, type ReactNode} from 'react';

@@ -1,4 +1,4 @@
-import {standingOf, type Ledger} from '@ustapad/core/domain/ledger';
+import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,13 +20,13 @@ export function CustomerBalance({
   ledger: Pick<Ledger, 'balance' | 'overdue'>;
 }): ReactNode {
   const {t} = useTranslation();
-  const standing = standingOf(ledger);
+  const status = balanceStatusOf(ledger);
   return (
     <View className="items-end gap-0.5">
-      <Amount value={Math.abs(ledger.balance)} tone={TONES[standing].amount} />
+      <Amount value={Math.abs(ledger.balance)} tone={TONES[status].amount} />
       <StatusPill
-        label={t(`terms.standing.${standing}`)}
-        tone={TONES[standing].pill}
+        label={t(`terms.balanceStatus.${status}`)}
+        tone={TONES[status].pill}
       />
     </View>
   );

@@ -1,5 +1,5 @@
-import {restoreRecord} from '@ustapad/core/data/actions/deletion';
-import type {Id} from '@ustapad/core/domain/fields';
+import {restoreRecord} from '@ustapad/core/data/actions/deletion/deletion';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
@@ -15,7 +15,7 @@ export function DeletedCustomerBanner({
   customerId: Id;
 }): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const {run} = useAction();
   const deletedAt = useBook(
     ({records}) => records.customers.get(customerId)?.deletedAt,
@@ -28,7 +28,7 @@ export function DeletedCustomerBanner({
       message={t('customers.gone.meanwhile')}
       action={{
         label: t('customers.conflict.entryForDeletedCustomer.restore'),
-        onPress: () => run(() => restoreRecord(book, 'customers', customerId)),
+        onPress: () => run(() => restoreRecord(db, 'customers', customerId)),
       }}
     />
   );

@@ -1,6 +1,6 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
-import {useLabels} from '@ustapad/core/hooks/useLabels';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useLabels} from '@ustapad/core/hooks/customers/useLabels';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

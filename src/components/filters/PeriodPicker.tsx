@@ -1,13 +1,13 @@
-import type {PeriodChoice} from '@ustapad/core/domain/periodChoice';
-import {PERIOD_PRESETS} from '@ustapad/core/domain/periods';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
+import {PERIOD_PRESETS} from '@ustapad/core/domain/values/periods';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
 import {ChipRow} from './ChipRow';
-import {FilterChip} from './FilterChip';
 import {describePeriod} from './describePeriod';
+import {FilterChip} from './FilterChip';
 import {PeriodSheet} from './PeriodSheet';
 
 interface PeriodPickerProps {

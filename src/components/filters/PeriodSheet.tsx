@@ -1,5 +1,5 @@
-import type {Day} from '@ustapad/core/domain/fields';
-import type {Period} from '@ustapad/core/domain/periods';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import type {Period} from '@ustapad/core/domain/values/periods';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useState, type ReactNode} from 'react';

@@ -1,4 +1,4 @@
-import {foldText} from '@ustapad/core/domain/search';
+import {foldText} from '@ustapad/core/domain/customers/search';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import type {Period} from '@ustapad/core/domain/periods';
+import type {Period} from '@ustapad/core/domain/values/periods';
 import type {Formatter} from '@ustapad/core/i18n/format';
 
 export function describePeriod({from, to}: Period, format: Formatter): string {

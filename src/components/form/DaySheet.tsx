@@ -1,4 +1,4 @@
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import type {Deletable} from '@ustapad/core/data/actions/deletion';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Deletable} from '@ustapad/core/data/actions/deletion/deletion';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
-import {useCustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import {openScreen} from '@ustapad/dev/phone/harness/openScreen';
 
 import {FormScreen} from './FormScreen';

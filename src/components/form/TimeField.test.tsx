@@ -1,4 +1,4 @@
-import {useAppointmentForm} from '@ustapad/core/forms/useAppointmentForm';
+import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {openScreen} from '@ustapad/dev/phone/harness/openScreen';
 
 import {TimeField} from './TimeField';

@@ -1,5 +1,5 @@
-import {instantAt} from '@ustapad/core/domain/days';
-import {DEFAULT_APPOINTMENT_TIME} from '@ustapad/core/forms/useAppointmentForm';
+import {instantAt} from '@ustapad/core/domain/values/days';
+import {DEFAULT_APPOINTMENT_TIME} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';

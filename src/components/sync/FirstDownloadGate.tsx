@@ -1,5 +1,5 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';

@@ -1,5 +1,5 @@
+import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
 import {useAccount} from '@ustapad/core/hooks/useSession';
-import {useSyncStanding} from '@ustapad/core/hooks/useSyncStanding';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,8 +10,8 @@ export function SyncButton(): ReactNode {
   const {t} = useTranslation();
   const {sync} = useAccount();
   const {run, isRunning} = useAction();
-  const standing = useSyncStanding();
-  const hasFailed = standing === 'offline' || standing === 'refused';
+  const status = useSyncStatus();
+  const hasFailed = status === 'offline' || status === 'refused';
 
   async function syncEverything(): Promise<void> {
     await sync.retry();

@@ -1,4 +1,4 @@
-import {useSyncStanding} from '@ustapad/core/hooks/useSyncStanding';
+import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
@@ -11,9 +11,9 @@ import {SyncSheet} from './SyncSheet';
 export function SyncIndicator(): ReactNode {
   const {t} = useTranslation();
   const sheet = useToggle();
-  const standing = useSyncStanding();
-  const {icon, tone} = SYNC_LOOKS[standing];
-  const label = t(`sync.status.${standing}`);
+  const status = useSyncStatus();
+  const {icon, tone} = SYNC_LOOKS[status];
+  const label = t(`sync.status.${status}`);
 
   return (
     <>
@@ -26,7 +26,7 @@ export function SyncIndicator(): ReactNode {
         <Text
           variant="caption"
           weight="semibold"
-          tone={standing === 'synced' ? 'muted' : tone}
+          tone={status === 'synced' ? 'muted' : tone}
           maxFontSizeMultiplier={1.2}>
           {label}
         </Text>

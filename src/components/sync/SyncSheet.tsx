@@ -1,6 +1,6 @@
+import {useSyncState, useUnsent} from '@ustapad/core/hooks/sync/useSyncState';
+import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {useSyncStanding} from '@ustapad/core/hooks/useSyncStanding';
-import {useSyncState, useUnsent} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -13,10 +13,10 @@ import {UnsentList} from './UnsentList';
 export function SyncSheet({onClose}: {onClose: () => void}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const standing = useSyncStanding();
+  const status = useSyncStatus();
   const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
   const {waiting, refused, waitingPhotos, refusedPhotos} = useUnsent();
-  const {icon, banner} = SYNC_LOOKS[standing];
+  const {icon, banner} = SYNC_LOOKS[status];
 
   return (
     <BottomSheet
@@ -24,7 +24,7 @@ export function SyncSheet({onClose}: {onClose: () => void}): ReactNode {
       title={t('sync.title')}
       onClose={onClose}
       footer={<SyncButton />}>
-      <Banner kind={banner} icon={icon} message={t(`sync.about.${standing}`)} />
+      <Banner kind={banner} icon={icon} message={t(`sync.about.${status}`)} />
       <Text variant="secondary">
         {lastSyncedAt
           ? t('sync.lastSynced', {when: format.dateTime(lastSyncedAt)})

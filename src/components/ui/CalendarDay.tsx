@@ -1,5 +1,5 @@
-import {partsOf} from '@ustapad/core/domain/days';
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {partsOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';

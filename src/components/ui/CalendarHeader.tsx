@@ -1,5 +1,5 @@
-import {addMonths} from '@ustapad/core/domain/days';
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {addMonths} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import type {Day} from '@ustapad/core/domain/fields';
-import {isWithin, type Period} from '@ustapad/core/domain/periods';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {isWithin, type Period} from '@ustapad/core/domain/values/periods';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {createContext, use, useLayoutEffect, type ReactNode} from 'react';
 import {View} from 'react-native';

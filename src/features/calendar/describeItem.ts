@@ -1,5 +1,5 @@
-import type {Book} from '@ustapad/core/domain/book';
-import type {CalendarItem} from '@ustapad/core/domain/calendar';
+import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
+import type {Book} from '@ustapad/core/domain/ledger/book';
 import {paymentPurpose} from '@ustapad/core/i18n/entryText';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 

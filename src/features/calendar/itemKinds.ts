@@ -1,4 +1,4 @@
-import type {CalendarItem} from '@ustapad/core/domain/calendar';
+import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 import {labelColors} from '@ustapad/core/theme/tokens';
 

@@ -1,4 +1,4 @@
-import type {LocalBook} from '@ustapad/core/data/book/LocalBook';
+import type {LocalDatabase} from '@ustapad/core/data/db/LocalDatabase';
 
 import type {AppRoutes} from '@navigation/routes';
 
@@ -7,14 +7,17 @@ const KEY = 'jobDraft';
 /** All that is needed to open Job Edit again as it was left. */
 export type JobDraft = Required<AppRoutes['JobEdit']>;
 
-export function readJobDraft(book: LocalBook): Promise<JobDraft | null> {
-  return book.storage.read<JobDraft>(KEY);
+export function readJobDraft(db: LocalDatabase): Promise<JobDraft | null> {
+  return db.storage.read<JobDraft>(KEY);
 }
 
-export function writeJobDraft(book: LocalBook, draft: JobDraft): Promise<void> {
-  return book.storage.write(KEY, draft);
+export function writeJobDraft(
+  db: LocalDatabase,
+  draft: JobDraft,
+): Promise<void> {
+  return db.storage.write(KEY, draft);
 }
 
-export function removeJobDraft(book: LocalBook): Promise<void> {
-  return book.storage.removeMany([KEY]);
+export function removeJobDraft(db: LocalDatabase): Promise<void> {
+  return db.storage.removeMany([KEY]);
 }

@@ -1,5 +1,5 @@
-import type {LocalBook} from '@ustapad/core/data/book/LocalBook';
-import {bulkRunSchema} from '@ustapad/core/domain/bulkSend';
+import type {LocalDatabase} from '@ustapad/core/data/db/LocalDatabase';
+import {bulkRunSchema} from '@ustapad/core/domain/messages/bulkSend';
 import * as v from 'valibot';
 
 const KEY = 'bulkMessage';
@@ -11,19 +11,19 @@ const bulkMessageSchema = v.object({
 export type BulkMessage = v.InferOutput<typeof bulkMessageSchema>;
 
 export async function readBulkMessage(
-  book: LocalBook,
+  db: LocalDatabase,
 ): Promise<BulkMessage | null> {
-  const stored = await book.storage.read(KEY);
+  const stored = await db.storage.read(KEY);
   return v.is(bulkMessageSchema, stored) ? stored : null;
 }
 
 export function writeBulkMessage(
-  book: LocalBook,
+  db: LocalDatabase,
   bulk: BulkMessage,
 ): Promise<void> {
-  return book.storage.write(KEY, bulk);
+  return db.storage.write(KEY, bulk);
 }
 
-export function removeBulkMessage(book: LocalBook): Promise<void> {
-  return book.storage.removeMany([KEY]);
+export function removeBulkMessage(db: LocalDatabase): Promise<void> {
+  return db.storage.removeMany([KEY]);
 }

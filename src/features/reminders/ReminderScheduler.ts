@@ -1,8 +1,8 @@
 import type {Unsubscribe} from '@ustapad/core/data/platform';
-import {createTurns} from '@ustapad/core/data/scheduling';
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
-import {planReminders} from '@ustapad/core/domain/reminders';
+import {planReminders} from '@ustapad/core/domain/calendar/reminders';
 import {translatorFor} from '@ustapad/core/i18n/i18n';
+import {Mutex} from 'async-mutex';
 
 import type {DeviceServices} from '@services/deviceServices';
 import {wordReminder} from './wordReminder';
@@ -12,7 +12,7 @@ const DELAY_MS = 1000;
 
 /** Keeps the phone's waiting notifications in step with the book. */
 export class ReminderScheduler {
-  private readonly inTurn = createTurns();
+  private readonly mutex = new Mutex();
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isRunning = true;
   private isInFront = true;
@@ -26,9 +26,9 @@ export class ReminderScheduler {
   ) {}
 
   start(): Unsubscribe {
-    const {book, sync} = this.account;
+    const {db, sync} = this.account;
     const subscriptions = [
-      book.state.subscribe(() => this.updateSoon()),
+      db.state.subscribe(() => this.updateSoon()),
       sync.state.subscribe((now, before) => {
         if (now.firstDownload !== before.firstDownload) this.updateSoon();
       }),
@@ -58,16 +58,18 @@ export class ReminderScheduler {
   private updateNow(): void {
     clearTimeout(this.timer);
     this.timer = undefined;
-    this.inTurn(() => this.update()).catch(() => {
-      // The next change, or leaving the app, tries again.
-      this.scheduled = null;
-    });
+    this.mutex
+      .runExclusive(() => this.update())
+      .catch(() => {
+        // The next change, or leaving the app, tries again.
+        this.scheduled = null;
+      });
   }
 
   private async update(): Promise<void> {
     // Half a book would remind of debts that have been paid.
     if (this.account.sync.state.getState().firstDownload !== null) return;
-    const book = this.account.book.state.getState();
+    const book = this.account.db.state.getState();
     const wanted = planReminders(book, this.services.platform.now()).map(
       reminder => wordReminder(reminder, book.settings),
     );

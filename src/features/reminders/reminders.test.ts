@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
-import {updateSettings} from '@ustapad/core/data/actions/settings';
-import {instantAt} from '@ustapad/core/domain/days';
+import {updateSettings} from '@ustapad/core/data/actions/settings/settings';
+import {instantAt} from '@ustapad/core/domain/values/days';
 import {
   aCustomer,
   aJob,
@@ -82,7 +82,7 @@ describe('a reminder', () => {
   it('follows the language', async () => {
     const app = await launchWithOneReminder();
 
-    await updateSettings((await app.otherPhone()).account.book, {
+    await updateSettings((await app.otherPhone()).account.db, {
       language: 'tr',
     });
 

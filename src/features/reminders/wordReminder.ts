@@ -1,5 +1,5 @@
-import type {Settings} from '@ustapad/core/domain/records';
-import type {Reminder} from '@ustapad/core/domain/reminders';
+import type {Reminder} from '@ustapad/core/domain/calendar/reminders';
+import type {Settings} from '@ustapad/core/domain/records/records';
 import {formatterFor} from '@ustapad/core/i18n/format';
 import {translatorFor, type Translate} from '@ustapad/core/i18n/i18n';
 

@@ -1,4 +1,4 @@
-import type {Money} from '@ustapad/core/domain/fields';
+import type {Money} from '@ustapad/core/domain/records/fields';
 
 export const AXIS_SECTIONS = 4;
 const SMALLEST_STEP: Money = 100;

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import {idField} from '@ustapad/core/domain/fields';
+import {idField} from '@ustapad/core/domain/records/fields';
 import {AppState} from 'react-native';
 import {findBestLanguageTag} from 'react-native-localize';
 import * as v from 'valibot';

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {DeviceLocale, Platform} from '@ustapad/core/data/platform';
-import {LANGUAGES} from '@ustapad/core/domain/records';
+import {LANGUAGES} from '@ustapad/core/domain/records/records';
 import {AppState, Platform as System} from 'react-native';
 import {findBestLanguageTag, getCountry} from 'react-native-localize';
 import uuid from 'react-native-uuid';

@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '@ustapad/core/data/platform';
-import {createTurns, slicesOf} from '@ustapad/core/data/scheduling';
+import {slicesOf} from '@ustapad/core/data/scheduling';
+import {Mutex} from 'async-mutex';
 
 import {slicesOfText} from '../slicesOfText';
 
@@ -19,11 +20,11 @@ export function withJournal(
   storage: KeyValueStorage,
   maxEntries: number,
 ): KeyValueStorage {
-  const inTurn = createTurns();
+  const mutex = new Mutex();
   let mayHaveJournal = true;
 
   function whenUnpacked<T>(call: () => Promise<T>): Promise<T> {
-    return inTurn(async () => {
+    return mutex.runExclusive(async () => {
       if (mayHaveJournal) await unpack(storage, maxEntries);
       mayHaveJournal = false;
       return call();

@@ -1,7 +1,7 @@
 import {disk, download, resetDisk} from '@ustapad/dev/phone/fakes/fs';
 import {Platform} from 'react-native';
 
-import {createOutbox} from '../outbox.adapter';
+import {createShareFolder} from '../shareFolder.adapter';
 import {createPhotoFiles} from './photoFiles.adapter';
 
 jest.mock('react-native-fs', () =>
@@ -11,7 +11,7 @@ jest.mock('react-native-share', () =>
   jest.requireActual('@ustapad/dev/phone/fakes/share'),
 );
 
-let outbox;
+let shareFolder;
 let photos;
 
 const downloadTap = () =>
@@ -24,8 +24,8 @@ async function keepTap() {
 
 beforeEach(() => {
   resetDisk();
-  outbox = createOutbox();
-  photos = createPhotoFiles('ali', outbox);
+  shareFolder = createShareFolder();
+  photos = createPhotoFiles('ali', shareFolder);
 });
 
 afterEach(() => {
@@ -43,7 +43,7 @@ it("lists an account's own photos only", async () => {
   await keepTap();
 
   expect(await photos.keys()).toEqual(['tap']);
-  expect(await createPhotoFiles('veli', outbox).keys()).toEqual([]);
+  expect(await createPhotoFiles('veli', shareFolder).keys()).toEqual([]);
 });
 
 it('uploads the key first and then the file by its address', async () => {
@@ -93,7 +93,7 @@ it('gives up on a download that iOS leaves unanswered', async () => {
 
 it('leaves neither photos nor shared files when cleared', async () => {
   await keepTap();
-  disk.set(await outbox.pathFor('backup.json'), Uint8Array.of(1));
+  disk.set(await shareFolder.pathFor('backup.json'), Uint8Array.of(1));
   await photos.clear();
 
   expect(disk.size).toBe(0);

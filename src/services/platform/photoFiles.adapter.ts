@@ -1,17 +1,20 @@
 import type {PhotoFiles} from '@ustapad/core/data/platform';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import RNFS from 'react-native-fs';
 import uuid from 'react-native-uuid';
 
 import {pathOf, removeIfThere, uriOf} from '../disk.adapter';
-import type {Outbox} from '../outbox';
+import type {ShareFolder} from '../shareFolder';
 import {withTimeout} from '../withTimeout';
 
 const EXTENSION = '.jpg';
 /** On iOS a download that breaks off midway may never settle. */
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
-export function createPhotoFiles(accountId: Id, outbox: Outbox): PhotoFiles {
+export function createPhotoFiles(
+  accountId: Id,
+  shareFolder: ShareFolder,
+): PhotoFiles {
   // iOS moves this folder when the app updates, so only keys are ever stored.
   const folder = `${RNFS.DocumentDirectoryPath}/photos/${accountId}`;
   const fileOf = (key: string): string => `${folder}/${key}${EXTENSION}`;
@@ -60,7 +63,7 @@ export function createPhotoFiles(accountId: Id, outbox: Outbox): PhotoFiles {
     async clear() {
       await removeIfThere(folder);
       // Shared statements and backups must not outlast the account either.
-      await outbox.clear();
+      await shareFolder.clear();
     },
   };
 }

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import {Logo} from '../components/ui/Logo';
+import {Logo} from '@components/ui/Logo';
 
 /** For what is shown before there is a book to show. */
 export function BarePage({children}: {children: ReactNode}): ReactNode {

@@ -1,12 +1,12 @@
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {Suspense, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Outlet, useLocation} from 'react-router';
 
-import {Button} from '../components/ui/Button';
-import {Loading} from '../components/ui/EmptyState';
-import {ErrorBoundary} from '../components/ui/ErrorBoundary';
-import {FirstDownload} from '../features/sync/FirstDownload';
+import {Button} from '@components/ui/Button';
+import {Loading} from '@components/ui/EmptyState';
+import {ErrorBoundary} from '@components/ui/ErrorBoundary';
+import {FirstDownload} from '@features/sync/components/FirstDownload';
 import {SideBar} from './SideBar';
 import {ToastOutlet} from './ToastOutlet';
 import {usePageStart} from './usePageStart';

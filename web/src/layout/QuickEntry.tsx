@@ -1,17 +1,17 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
 import {useMatch, useNavigate} from 'react-router';
 
+import {useShortcut} from '@/hooks/useShortcut';
 import {
   addCustomer,
   addEntryFor,
   addEntryForAnyone,
-} from '../components/dialogs/dialog.store';
-import {Kbd} from '../components/ui/Kbd';
-import {useShortcut} from '../components/ui/useShortcut';
+} from '@/store/dialog.store';
+import {Kbd} from '@components/ui/Kbd';
 
 /** The shortcuts that work on every page. On a customer's page, entries are for that customer. */
 export function QuickEntry(): ReactNode {

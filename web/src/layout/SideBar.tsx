@@ -11,10 +11,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, NavLink} from 'react-router';
 
-import {Logo} from '../components/ui/Logo';
-import {showIfCurrent} from '../components/ui/TabLink';
-import {AccountLine} from '../features/account/AccountLine';
-import {SyncIndicator} from '../features/sync/SyncIndicator';
+import {Logo} from '@components/ui/Logo';
+import {showIfCurrent} from '@components/ui/TabLink';
+import {AccountLine} from '@features/account/components/AccountLine';
+import {SyncIndicator} from '@features/sync/components/SyncIndicator';
 import {QuickEntry} from './QuickEntry';
 
 const SECTIONS = [

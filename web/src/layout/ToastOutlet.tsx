@@ -2,14 +2,14 @@ import {CircleAlert, CircleCheck, X} from 'lucide-react';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useAction} from '@/hooks/useAction';
+import {useShortcut} from '@/hooks/useShortcut';
 import {
   hideToast,
   showToast,
   useToastStore,
   type Toast,
-} from '../components/ui/toast.store';
-import {useAction} from '../components/ui/useAction';
-import {useShortcut} from '../components/ui/useShortcut';
+} from '@/store/toast.store';
 
 const SHOWN_MS = 10_000;
 const BUTTON =

@@ -4,29 +4,31 @@ import {
   closeDialog,
   useDialogStore,
   type DialogRequest,
-} from '../components/dialogs/dialog.store';
-import {AppointmentDialog} from '../features/customers/edit/AppointmentDialog';
-import {ChooseCustomerDialog} from '../features/customers/edit/ChooseCustomerDialog';
-import {CustomerDialog} from '../features/customers/edit/CustomerDialog';
-import {DeleteCustomerDialog} from '../features/customers/edit/DeleteCustomerDialog';
-import {PlanDialog} from '../features/installments/PlanDialog';
-import {JobDialog} from '../features/jobs/JobDialog';
-import {PhotoViewer} from '../features/jobs/PhotoViewer';
-import {PaymentDialog} from '../features/payments/PaymentDialog';
+} from '@/store/dialog.store';
+import {AppointmentDialog} from '@features/customers/components/edit/AppointmentDialog';
+import {ChooseCustomerDialog} from '@features/customers/components/edit/ChooseCustomerDialog';
+import {CustomerDialog} from '@features/customers/components/edit/CustomerDialog';
+import {DeleteCustomerDialog} from '@features/customers/components/edit/DeleteCustomerDialog';
+import {PlanDialog} from '@features/installments/components/PlanDialog';
+import {JobDialog} from '@features/jobs/components/JobDialog';
+import {PhotoViewer} from '@features/jobs/components/PhotoViewer';
+import {PaymentDialog} from '@features/payments/components/PaymentDialog';
 import {lazyPart} from './lazyPart';
 
 // The forms are not lazy: keys typed right after a shortcut must land in them.
 const StatementDialog = lazyPart(
   async () =>
-    (await import('../features/documents/StatementDialog')).StatementDialog,
+    (await import('@features/documents/components/StatementDialog'))
+      .StatementDialog,
 );
 const ReceiptDialog = lazyPart(
   async () =>
-    (await import('../features/documents/ReceiptDialog')).ReceiptDialog,
+    (await import('@features/documents/components/ReceiptDialog'))
+      .ReceiptDialog,
 );
 const MessageDialog = lazyPart(
   async () =>
-    (await import('../features/messages/MessageDialog')).MessageDialog,
+    (await import('@features/messages/components/MessageDialog')).MessageDialog,
 );
 
 export function DialogHost(): ReactNode {

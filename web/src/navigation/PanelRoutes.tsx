@@ -1,26 +1,28 @@
 import {useEffect, type ReactNode} from 'react';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
-import type {SignInState} from '../features/auth/AuthRoutes';
-import {CustomerPage} from '../features/customers/detail/CustomerPage';
-import {CustomersPage} from '../features/customers/list/CustomersPage';
-import {InstallmentsTab} from '../features/installments/InstallmentsTab';
-import {JobsPage} from '../features/jobs/JobsPage';
-import {JobsTab} from '../features/jobs/JobsTab';
-import {PaymentsPage} from '../features/payments/PaymentsPage';
-import {PaymentsTab} from '../features/payments/PaymentsTab';
-import {PanelLayout} from '../layout/PanelLayout';
+import {PanelLayout} from '@/layout/PanelLayout';
+import type {SignInState} from '@features/auth/components/AuthRoutes';
+import {CustomerPage} from '@features/customers/pages/CustomerPage';
+import {CustomersPage} from '@features/customers/pages/CustomersPage';
+import {InstallmentsTab} from '@features/installments/components/InstallmentsTab';
+import {JobsTab} from '@features/jobs/components/JobsTab';
+import {JobsPage} from '@features/jobs/pages/JobsPage';
+import {PaymentsTab} from '@features/payments/components/PaymentsTab';
+import {PaymentsPage} from '@features/payments/pages/PaymentsPage';
 import {DialogHost} from './DialogHost';
 import {lazyPart} from './lazyPart';
 
 const UpcomingPage = lazyPart(
-  async () => (await import('../features/upcoming/UpcomingPage')).UpcomingPage,
+  async () =>
+    (await import('@features/upcoming/pages/UpcomingPage')).UpcomingPage,
 );
 const ActivityPage = lazyPart(
-  async () => (await import('../features/activity/ActivityPage')).ActivityPage,
+  async () =>
+    (await import('@features/activity/pages/ActivityPage')).ActivityPage,
 );
 const ReportsPage = lazyPart(
-  async () => (await import('../features/reports/ReportsPage')).ReportsPage,
+  async () => (await import('@features/reports/pages/ReportsPage')).ReportsPage,
 );
 const SettingsRoutes = lazyPart(
   async () => (await import('./SettingsRoutes')).SettingsRoutes,

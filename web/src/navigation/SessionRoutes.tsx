@@ -7,10 +7,10 @@ import {HardDrive} from 'lucide-react';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../components/ui/Button';
-import {EmptyState, Loading} from '../components/ui/EmptyState';
-import {AuthRoutes} from '../features/auth/AuthRoutes';
-import {BarePage} from '../layout/BarePage';
+import {BarePage} from '@/layout/BarePage';
+import {Button} from '@components/ui/Button';
+import {EmptyState, Loading} from '@components/ui/EmptyState';
+import {AuthRoutes} from '@features/auth/components/AuthRoutes';
 import {PanelRoutes} from './PanelRoutes';
 
 export function SessionRoutes(): ReactNode {

@@ -1,17 +1,17 @@
 import type {ReactNode} from 'react';
 import {Navigate, Route, Routes} from 'react-router';
 
-import {AccountPage} from '../features/account/AccountPage';
-import {BackupPage} from '../features/backup/BackupPage';
-import {LabelsPage} from '../features/labels/LabelsPage';
-import {TemplatesPage} from '../features/messages/TemplatesPage';
-import {GeneralPage} from '../features/settings/GeneralPage';
-import {RecentlyDeletedPage} from '../features/settings/RecentlyDeletedPage';
-import {SettingsLayout} from '../features/settings/SettingsLayout';
+import {AccountPage} from '@features/account/pages/AccountPage';
+import {BackupPage} from '@features/backup/pages/BackupPage';
+import {LabelsPage} from '@features/labels/pages/LabelsPage';
+import {TemplatesPage} from '@features/messages/pages/TemplatesPage';
+import {SettingsLayout} from '@features/settings/components/SettingsLayout';
+import {GeneralPage} from '@features/settings/pages/GeneralPage';
+import {RecentlyDeletedPage} from '@features/settings/pages/RecentlyDeletedPage';
 import {lazyPart} from './lazyPart';
 
 const ImportPage = lazyPart(
-  async () => (await import('../features/import/ImportPage')).ImportPage,
+  async () => (await import('@features/import/pages/ImportPage')).ImportPage,
 );
 
 export function SettingsRoutes(): ReactNode {

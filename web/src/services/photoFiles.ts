@@ -1,6 +1,6 @@
 import {AppError} from '@ustapad/core/data/AppError';
 import type {PhotoFiles} from '@ustapad/core/data/platform';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 
 import {database} from './database';
 import {takePickedPhoto} from './pickedPhotos';

@@ -1,5 +1,5 @@
 import {AppError} from '@ustapad/core/data/AppError';
-import {LIMITS} from '@ustapad/core/domain/limits';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 const JPEG_QUALITY = 0.8;
 

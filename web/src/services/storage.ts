@@ -1,13 +1,13 @@
 import {keysUnder} from '@ustapad/core/data/keysUnder';
 import type {KeyValueStorage} from '@ustapad/core/data/platform';
-import {createTurns} from '@ustapad/core/data/scheduling';
+import {Mutex} from 'async-mutex';
 
 import {database} from './database';
 import {Folder, storedPaths, type Batches, type Write} from './Folder';
 import {tellOtherTabs} from './otherTabs';
 
 const folders = new Map<string, Folder>();
-const inTurn = createTurns();
+const mutex = new Mutex();
 
 /** IndexedDB, with a copy in memory of each folder that has been read. */
 export const storage: KeyValueStorage = {
@@ -59,7 +59,7 @@ function transact<Mode extends 'readonly' | 'readwrite', Result>(
   mode: Mode,
   work: (batches: Batches<Mode>) => Promise<Result>,
 ): Promise<Result> {
-  return inTurn(async () => {
+  return mutex.runExclusive(async () => {
     const transaction = (await database()).transaction('batches', mode, {
       durability: 'strict',
     });

@@ -1,4 +1,4 @@
-import type {Collection, RecordOf} from '@ustapad/core/domain/records';
+import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
 
 export type ColumnType =
   | 'uuid'

@@ -1,5 +1,8 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import {COLLECTIONS, type Collection} from '@ustapad/core/domain/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {
+  COLLECTIONS,
+  type Collection,
+} from '@ustapad/core/domain/records/records';
 import type pg from 'pg';
 
 import type {

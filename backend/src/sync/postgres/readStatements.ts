@@ -1,4 +1,7 @@
-import {COLLECTIONS, type Collection} from '@ustapad/core/domain/records';
+import {
+  COLLECTIONS,
+  type Collection,
+} from '@ustapad/core/domain/records/records';
 
 import {columnsOf, tableOf, type Column} from './columns';
 import {acrossCollections, type Statement} from './statement';

@@ -1,4 +1,4 @@
-import type {Collection} from '@ustapad/core/domain/records';
+import type {Collection} from '@ustapad/core/domain/records/records';
 import type pg from 'pg';
 
 /** pg prepares a named statement once on each connection. */

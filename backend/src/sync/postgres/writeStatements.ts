@@ -1,4 +1,4 @@
-import type {Collection} from '@ustapad/core/domain/records';
+import type {Collection} from '@ustapad/core/domain/records/records';
 
 import {columnsOf, tableOf} from './columns';
 import {acrossCollections, type Statement} from './statement';

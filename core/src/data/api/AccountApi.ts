@@ -6,9 +6,9 @@ import type {
   ReceiptReply,
   ServerStamp,
 } from '../../contract/sync';
-import type {Id} from '../../domain/fields';
+import type {Id} from '../../domain/records/fields';
 import {AppError} from '../AppError';
-import type {Clock} from '../book/Clock';
+import type {Clock} from '../db/Clock';
 import type {PhotoFiles, Platform} from '../platform';
 import type {Credentials} from './Credentials';
 import {bearer, send, type ApiRequest} from './http';

@@ -1,5 +1,5 @@
 import type {AuthOptionsReply, SessionReply} from '../../contract/auth';
-import type {Language} from '../../domain/records';
+import type {Language} from '../../domain/records/records';
 import type {Platform} from '../platform';
 import {send} from './http';
 

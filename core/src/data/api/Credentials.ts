@@ -1,8 +1,8 @@
 import type {Tokens} from '../../contract/auth';
-import type {Id} from '../../domain/fields';
+import type {Id} from '../../domain/records/fields';
 import {AppError, codeOf} from '../AppError';
 import type {Platform} from '../platform';
-import {aloneAmongTabs} from '../tabs';
+import {withTabLock} from '../withTabLock';
 import {AuthApi} from './AuthApi';
 
 /** Supplies one account's access token, and renews it when it is refused. */
@@ -41,9 +41,7 @@ export class Credentials {
   }
 
   private renewOnce(): Promise<string> {
-    this.renewal ??= aloneAmongTabs(this.platform, 'refresh', () =>
-      this.renew(),
-    )
+    this.renewal ??= withTabLock(this.platform, 'refresh', () => this.renew())
       .catch((error: unknown) => {
         if (codeOf(error) === 'session_ended' && !this.isClosed)
           this.onSessionEnded();

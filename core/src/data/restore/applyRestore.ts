@@ -1,4 +1,4 @@
-import type {LocalBook, OnProgress} from '../book/LocalBook';
+import type {LocalDatabase, OnProgress} from '../db/LocalDatabase';
 import {
   readPending,
   removePending,
@@ -11,12 +11,12 @@ import {wholeBook} from './wholeBook';
  * both what is already written and what has been edited since, on any device.
  */
 export async function applyRestore(
-  book: LocalBook,
+  db: LocalDatabase,
   pending: PendingRestore,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const {records} = await wholeBook(book);
-  await book.saveEach(
+  const {records} = await wholeBook(db);
+  await db.saveEach(
     pending.changes,
     (edit, {collection, record}) => {
       const current = records[collection].get(record.id);
@@ -25,11 +25,11 @@ export async function applyRestore(
     },
     onProgress,
   );
-  await removePending(book.storage, pending);
+  await removePending(db.storage, pending);
 }
 
 /** Finishes a restore that was cut off. Needs no network. */
-export async function finishRestore(book: LocalBook): Promise<void> {
-  const pending = await readPending(book.storage);
-  if (pending) await applyRestore(book, pending);
+export async function finishRestore(db: LocalDatabase): Promise<void> {
+  const pending = await readPending(db.storage);
+  if (pending) await applyRestore(db, pending);
 }

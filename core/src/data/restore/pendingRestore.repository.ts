@@ -1,7 +1,7 @@
-import type {Instant} from '../../domain/fields';
-import type {Change} from '../../domain/records';
-import type {AccountStorage} from '../book/AccountStorage';
-import {createBreather} from '../scheduling';
+import type {Instant} from '../../domain/records/fields';
+import type {Change} from '../../domain/records/records';
+import type {AccountStorage} from '../db/AccountStorage';
+import {createYielder} from '../scheduling';
 
 const MANIFEST_KEY = 'restore/manifest';
 /** At three bytes a character this stays under 2 MB, the most that Android reads back. */
@@ -53,7 +53,7 @@ export function storePending(
     const unfinished = await storage.read<Manifest>(MANIFEST_KEY);
     if (unfinished) await remove(storage, unfinished);
 
-    const breathe = createBreather();
+    const yieldIfSlow = createYielder();
     const manifest: Manifest = {startedAt, pieceKeys: [], isWhole: false};
     for (const piece of piecesOf(changes)) {
       const key = `restore/piece/${manifest.pieceKeys.length}`;
@@ -62,7 +62,7 @@ export function storePending(
         [key, piece],
         [MANIFEST_KEY, JSON.stringify(manifest)],
       ]);
-      await breathe();
+      await yieldIfSlow();
     }
     await storage.write(MANIFEST_KEY, {...manifest, isWhole: true});
   });

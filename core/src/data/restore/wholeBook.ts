@@ -1,9 +1,9 @@
-import type {Book} from '../../domain/book';
-import type {LocalBook} from '../book/LocalBook';
+import type {Book} from '../../domain/ledger/book';
+import type {LocalDatabase} from '../db/LocalDatabase';
 
 /** The book with every activity line among its records. */
-export async function wholeBook(book: LocalBook): Promise<Book> {
-  const activities = await book.feed.all();
-  const shown = book.state.getState();
+export async function wholeBook(db: LocalDatabase): Promise<Book> {
+  const activities = await db.feed.all();
+  const shown = db.state.getState();
   return {...shown, records: {...shown.records, activities}};
 }

@@ -1,20 +1,20 @@
 import type {Account} from '../../contract/auth';
-import type {Settings} from '../../domain/records';
+import type {Settings} from '../../domain/records/records';
 import {AccountApi} from '../api/AccountApi';
 import {Credentials} from '../api/Credentials';
-import {LocalBook} from '../book/LocalBook';
-import {FEED_PREFIX} from '../book/recordKeys';
+import {LocalDatabase} from '../db/LocalDatabase';
+import {FEED_PREFIX} from '../db/recordKeys';
 import type {Platform, Unsubscribe} from '../platform';
 import {finishRestore} from '../restore/applyRestore';
 import {Photos} from '../sync/Photos';
-import {PositionStore} from '../sync/position.store';
+import {PositionStore} from '../sync/PositionStore';
 import {Sync} from '../sync/Sync';
 
 const DAY_CHECK_MS = 30_000;
 
 /** A signed-in account, with its book loaded and syncing. */
 export interface OpenAccount extends Account {
-  book: LocalBook;
+  db: LocalDatabase;
   sync: Sync;
   photos: Photos;
   api: AccountApi;
@@ -34,48 +34,48 @@ export async function openAccount(
   defaults: Settings,
   events: AccountEvents,
 ): Promise<OpenAccount> {
-  const book = new LocalBook(platform, account.id, defaults);
+  const db = new LocalDatabase(platform, account.id, defaults);
   const credentials = new Credentials(
     platform,
     account.id,
     events.onSessionEnded,
   );
-  const api = new AccountApi(platform, credentials, book.clock);
+  const api = new AccountApi(platform, credentials, db.clock);
   const photoFiles = platform.photoFiles(account.id);
-  const photos = new Photos(book, api, photoFiles, () => platform.newId());
-  const position = new PositionStore(book, photoFiles);
-  const sync = new Sync(book, api, position, photos);
+  const photos = new Photos(db, api, photoFiles, () => platform.newId());
+  const position = new PositionStore(db, photoFiles);
+  const sync = new Sync(db, api, position, photos);
 
-  const stopWatchingTabs = book.storage.watchOtherTabs(
-    keys => void book.load(keys).catch(events.onUnreadable),
+  const stopWatchingTabs = db.storage.watchOtherTabs(
+    keys => void db.load(keys).catch(events.onUnreadable),
   );
   try {
-    await book.load(await book.storage.keys('', FEED_PREFIX));
-    book.clock.offset = (await position.read()).clockOffset;
+    await db.load(await db.storage.keys('', FEED_PREFIX));
+    db.clock.offset = (await position.read()).clockOffset;
   } catch (error) {
     stopWatchingTabs?.();
     throw error;
   }
 
   // A full device must not bar the way to the book; the next start tries again.
-  await finishRestore(book).catch(() => undefined);
+  await finishRestore(db).catch(() => undefined);
 
   const stops = [
     stopWatchingTabs,
-    watchForNewDay(platform, book),
+    watchForNewDay(platform, db),
     sync.start(platform),
   ];
   async function close(): Promise<void> {
     stops.forEach(stop => stop?.());
     credentials.close();
-    await book.storage.close();
+    await db.storage.close();
   }
-  return {...account, book, sync, photos, api, close};
+  return {...account, db, sync, photos, api, close};
 }
 
 /** Dues turn overdue at midnight. Polling also follows a changed clock or time zone. */
-function watchForNewDay(platform: Platform, book: LocalBook): Unsubscribe {
-  const check = (): void => void book.showNewDay();
+function watchForNewDay(platform: Platform, db: LocalDatabase): Unsubscribe {
+  const check = (): void => void db.showNewDay();
   const timer = setInterval(check, DAY_CHECK_MS);
   const stopWatching = platform.watchForeground(check);
   return () => {

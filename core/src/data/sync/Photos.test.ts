@@ -1,10 +1,10 @@
-import {aJpegUri} from '@ustapad/dev/client/testPhoto';
 import {
   balanceOn,
   enterCustomer,
   enterJob,
   goOffline,
 } from '@ustapad/dev/client/testEntries';
+import {aJpegUri} from '@ustapad/dev/client/testPhoto';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
@@ -33,7 +33,7 @@ it('brings a photo attached offline to another phone, after a restart and a lost
   const reopened = await restart(van);
   reopened.device.setOnline(true);
   await expect
-    .poll(() => reopened.account.book.photoQueue.hasWaiting)
+    .poll(() => reopened.account.db.photoQueue.hasWaiting)
     .toBe(false);
 
   expect(await office.account.photos.uri(key)).toMatch(/^data:image\/jpeg/);
@@ -65,6 +65,6 @@ it('sets aside a photo that the server refuses, with the reason', async () => {
 
   const {key} = await enterJobWithPhoto(phone, 'data:text/plain,not a photo');
 
-  const {refused} = phone.account.book.photoQueue.state.getState();
+  const {refused} = phone.account.db.photoQueue.state.getState();
   await expect.poll(() => refused.get(key)?.refusal).toBe('not_an_image');
 });

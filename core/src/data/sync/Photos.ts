@@ -1,8 +1,8 @@
-import {codeOf, type ErrorCode} from '../AppError';
 import type {AccountApi} from '../api/AccountApi';
-import type {LocalBook} from '../book/LocalBook';
+import {codeOf, type ErrorCode} from '../AppError';
+import type {LocalDatabase} from '../db/LocalDatabase';
 import type {PhotoFiles} from '../platform';
-import type {QueueItem} from './queue.store';
+import type {QueueItem} from './Queue';
 
 /** Sending the same photo again would get the same answer. */
 const REFUSALS: readonly ErrorCode[] = [
@@ -15,7 +15,7 @@ const REFUSALS: readonly ErrorCode[] = [
 /** Job photos. They travel apart from the records, and never hold those up. */
 export class Photos {
   constructor(
-    private readonly book: LocalBook,
+    private readonly db: LocalDatabase,
     private readonly api: AccountApi,
     private readonly files: PhotoFiles,
     private readonly newKey: () => string,
@@ -42,7 +42,7 @@ export class Photos {
   }
 
   async uploadAll(signal?: AbortSignal): Promise<void> {
-    const {photoQueue, storage} = this.book;
+    const {photoQueue, storage} = this.db;
     for (const item of [...photoQueue.state.getState().waiting]) {
       const refusal = await this.upload(item, signal);
       await storage.exclusively(() => photoQueue.settle([item], () => refusal));
@@ -60,7 +60,7 @@ export class Photos {
       return undefined;
     } catch (error) {
       if (REFUSALS.includes(codeOf(error))) return codeOf(error);
-      this.book.photoQueue.moveToBack(key);
+      this.db.photoQueue.moveToBack(key);
       throw error;
     }
   }

@@ -1,8 +1,10 @@
+import {Mutex} from 'async-mutex';
+
 import {MAX_WAIT_SECONDS, type PullReply} from '../../contract/sync';
 import type {AccountApi} from '../api/AccountApi';
-import type {LocalBook} from '../book/LocalBook';
-import {createBreather, createTurns, letScreenRedraw} from '../scheduling';
-import type {Position, PositionStore} from './position.store';
+import type {LocalDatabase} from '../db/LocalDatabase';
+import {createYielder, letScreenRedraw} from '../scheduling';
+import type {Position, PositionStore} from './PositionStore';
 import {createReadAhead} from './readAhead';
 import {storePulled} from './storePulled';
 
@@ -22,10 +24,10 @@ export interface PullEvents {
 
 /** Brings the server's changes into the book. */
 export class Puller {
-  private readonly inTurn = createTurns();
+  private readonly mutex = new Mutex();
 
   constructor(
-    private readonly book: LocalBook,
+    private readonly db: LocalDatabase,
     private readonly api: AccountApi,
     private readonly position: PositionStore,
     private readonly events: PullEvents,
@@ -65,16 +67,16 @@ export class Puller {
 
   /** Screens see the pages together, so that no balance is shown from half its entries. */
   private storeFrom(first: Page | null, signal: AbortSignal): Promise<void> {
-    return this.inTurn(async () => {
-      const breathe = createBreather();
+    return this.mutex.runExclusive(async () => {
+      const yieldIfSlow = createYielder();
       const fetchAfter = createReadAhead(from => this.fetch(from, 0, signal));
       try {
         let page: Page | null = first ?? (await this.fetchNext(0, signal));
         while (page)
           page = await this.storeAndFetchNext(page, fetchAfter, signal);
       } finally {
-        await breathe();
-        await this.book.publish();
+        await yieldIfSlow();
+        await this.db.publish();
         this.events.onDownloading(false);
       }
     });
@@ -87,7 +89,7 @@ export class Puller {
   ): Promise<Page | null> {
     // The next page travels while this one is stored.
     const next = page.more ? fetchAfter(page) : null;
-    const wasStored = this.book.storage.exclusively(() => this.store(page));
+    const wasStored = this.db.storage.exclusively(() => this.store(page));
     await Promise.allSettled([next, wasStored]);
     return (await wasStored) ? next : this.fetchNext(0, signal);
   }
@@ -103,7 +105,7 @@ export class Puller {
     // Parsing a full page has held up the screen, and the next request too.
     if (page.more) await letScreenRedraw();
     // The cursor goes last, so that it never gets ahead of its page.
-    await storePulled(this.book, page.changes);
+    await storePulled(this.db, page.changes);
     await this.position.move({
       cursor: page.cursor,
       lastSyncedAt: page.more ? lastSyncedAt : page.serverTime,

@@ -1,10 +1,12 @@
+import {Mutex} from 'async-mutex';
+
 import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '../../contract/sync';
 import type {AccountApi} from '../api/AccountApi';
-import type {LocalBook} from '../book/LocalBook';
-import {collectionIn, idIn} from '../book/recordKeys';
-import {createTurns, slicesOf} from '../scheduling';
-import type {PositionStore} from './position.store';
-import type {QueueItem} from './queue.store';
+import type {LocalDatabase} from '../db/LocalDatabase';
+import {collectionIn, idIn} from '../db/recordKeys';
+import {slicesOf} from '../scheduling';
+import type {PositionStore} from './PositionStore';
+import type {QueueItem} from './Queue';
 
 /** The server stores one push while the next is read and travels. */
 const PUSHES_AT_ONCE = 2;
@@ -19,22 +21,22 @@ interface Batch {
 
 /** Sends the queue of records to the server. */
 export class Pusher {
-  private readonly inTurn = createTurns();
+  private readonly mutex = new Mutex();
 
   constructor(
-    private readonly book: LocalBook,
+    private readonly db: LocalDatabase,
     private readonly api: AccountApi,
     private readonly position: PositionStore,
   ) {}
 
   pushAll(signal?: AbortSignal): Promise<void> {
-    return this.inTurn(async () => {
-      while (this.book.recordQueue.hasWaiting) await this.pushWaiting(signal);
+    return this.mutex.runExclusive(async () => {
+      while (this.db.recordQueue.hasWaiting) await this.pushWaiting(signal);
     });
   }
 
   private async pushWaiting(signal?: AbortSignal): Promise<void> {
-    const {waiting} = this.book.recordQueue.state.getState();
+    const {waiting} = this.db.recordQueue.state.getState();
     const slices = slicesOf([...waiting], CHANGES_PER_PUSH).values();
     // They share the iterator, so each takes the next slice that is free.
     const senders = Array.from({length: PUSHES_AT_ONCE}, async () => {
@@ -48,7 +50,7 @@ export class Pusher {
 
   /** What does not fit stays in the queue. */
   private async batchFrom(candidates: QueueItem[]): Promise<Batch> {
-    const records = await this.book.storage.getMany(
+    const records = await this.db.storage.getMany(
       candidates.map(([key]) => key),
     );
     const changes: string[] = [];
@@ -72,9 +74,9 @@ export class Pusher {
   ): Promise<void> {
     const reply = await this.api.push(body, signal);
     const refusals = new Map(reply.refused.map(({id, code}) => [id, code]));
-    await this.book.storage.exclusively(async () => {
+    await this.db.storage.exclusively(async () => {
       await this.position.enterEpoch(reply.epoch);
-      await this.book.recordQueue.settle(items, key => refusals.get(idIn(key)));
+      await this.db.recordQueue.settle(items, key => refusals.get(idIn(key)));
     });
   }
 }

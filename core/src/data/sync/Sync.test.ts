@@ -10,7 +10,7 @@ import {
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
-import {addCustomers} from '../actions/customers';
+import {addCustomers} from '../actions/customers/customers';
 
 const statusOf = phone => phone.account.sync.state.getState().status;
 
@@ -103,7 +103,7 @@ it('moves a book of more records than one request holds', async () => {
   const {addPhone} = await startTeam();
   const van = await addPhone();
   await addCustomers(
-    van.account.book,
+    van.account.db,
     Array.from({length: 2100}, (_, n) => ({name: `Customer ${n}`})),
   );
   await van.sync();
@@ -116,7 +116,7 @@ it('moves a book of more bytes than one request holds', async () => {
   const van = await addPhone();
   goOffline(van);
   await addCustomers(
-    van.account.book,
+    van.account.db,
     Array(400).fill({name: 'Cem', notes: '₺'.repeat(10_000)}),
   );
   await syncAll(van);

@@ -1,15 +1,15 @@
 import {createStore} from 'zustand/vanilla';
 
-import {saveFirstSettings} from '../actions/settings';
+import {saveFirstSettings} from '../actions/settings/settings';
 import type {AccountApi} from '../api/AccountApi';
 import type {ErrorCode} from '../AppError';
-import type {LocalBook} from '../book/LocalBook';
+import type {LocalDatabase} from '../db/LocalDatabase';
 import type {Platform, Unsubscribe} from '../platform';
 import type {Photos} from './Photos';
-import type {PositionStore} from './position.store';
+import type {PositionStore} from './PositionStore';
 import {Puller} from './Puller';
 import {Pusher} from './Pusher';
-import type {Queue} from './queue.store';
+import type {Queue} from './Queue';
 import {Runner} from './Runner';
 import {
   describeSync,
@@ -31,13 +31,13 @@ export class Sync {
   private readonly puller: Puller;
 
   private readonly pushing = new Runner({
-    isWanted: isRetry => this.shouldSend(this.book.recordQueue, isRetry),
+    isWanted: isRetry => this.shouldSend(this.db.recordQueue, isRetry),
     run: signal => this.pusher.pushAll(signal),
     onResult: pushFailure => this.update({pushFailure}),
   });
 
   private readonly uploading = new Runner({
-    isWanted: isRetry => this.shouldSend(this.book.photoQueue, isRetry),
+    isWanted: isRetry => this.shouldSend(this.db.photoQueue, isRetry),
     run: signal => this.photos.uploadAll(signal),
   });
 
@@ -52,13 +52,13 @@ export class Sync {
   });
 
   constructor(
-    private readonly book: LocalBook,
+    private readonly db: LocalDatabase,
     api: AccountApi,
     private readonly position: PositionStore,
     private readonly photos: Photos,
   ) {
-    this.pusher = new Pusher(book, api, position);
-    this.puller = new Puller(book, api, position, {
+    this.pusher = new Pusher(db, api, position);
+    this.puller = new Puller(db, api, position, {
       onPage: count =>
         this.update({received: this.connection.received + count}),
       onDownloading: isDownloading => this.update({isDownloading}),
@@ -71,8 +71,8 @@ export class Sync {
   start(platform: Platform): Unsubscribe {
     this.isStarted = true;
     const subscriptions = [
-      this.book.recordQueue.state.subscribe(() => this.afterQueueChange()),
-      this.book.photoQueue.state.subscribe(() => this.uploading.wake()),
+      this.db.recordQueue.state.subscribe(() => this.afterQueueChange()),
+      this.db.photoQueue.state.subscribe(() => this.uploading.wake()),
       platform.watchOnline(isOnline => this.afterNetworkChange(isOnline)),
       platform.watchForeground(isInFront =>
         this.afterForegroundChange(isInFront),
@@ -101,9 +101,9 @@ export class Sync {
 
   /** Sends again what the server refused, and tries the connection at once. */
   async retry(): Promise<void> {
-    await this.book.storage.exclusively(async () => {
-      await this.book.recordQueue.retryRefused();
-      await this.book.photoQueue.retryRefused();
+    await this.db.storage.exclusively(async () => {
+      await this.db.recordQueue.retryRefused();
+      await this.db.photoQueue.retryRefused();
     });
     this.runners.forEach(runner => runner.wake());
   }
@@ -114,7 +114,7 @@ export class Sync {
 
   private async catchUp(signal: AbortSignal): Promise<void> {
     await this.puller.catchUp(signal);
-    await saveFirstSettings(this.book);
+    await saveFirstSettings(this.db);
   }
 
   /** In the background there is one try, which spares the battery. */
@@ -161,7 +161,7 @@ export class Sync {
   private update(change: Partial<Connection>): void {
     this.connection = {...this.connection, ...change};
     this.state.setState(
-      describeSync(this.connection, this.book.recordQueue.hasWaiting),
+      describeSync(this.connection, this.db.recordQueue.hasWaiting),
     );
   }
 }

@@ -6,16 +6,16 @@ import {
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
-import {PositionStore} from './position.store';
+import {PositionStore} from './PositionStore';
 
 it('keeps an edit queued when entering an epoch is repeated during a push', async () => {
   const phone = await (await startTeam()).addPhone();
   goOffline(phone);
   const id = await enterCustomer(phone);
-  const {book} = phone.account;
-  const {waiting} = book.recordQueue.state.getState();
+  const {db} = phone.account;
+  const {waiting} = db.recordQueue.state.getState();
   const position = new PositionStore(
-    book,
+    db,
     phone.device.platform.photoFiles(phone.account.id),
   );
   await position.enterEpoch('restored');
@@ -24,7 +24,7 @@ it('keeps an edit queued when entering an epoch is repeated during a push', asyn
 
   await rename(phone, id, 'Edited during the push');
   await position.enterEpoch('restored');
-  await book.recordQueue.settle(sent, () => undefined);
+  await db.recordQueue.settle(sent, () => undefined);
 
   expect(waiting.has(`book/customers/${id}`)).toBe(true);
 });

@@ -2,14 +2,14 @@ import {enterCustomer, namesOn, rename} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
-import {saveLabel} from '../actions/labels';
+import {saveLabel} from '../actions/customers/labels';
 import {listUnsent} from './unsent';
 
-function unsentOn({shown, account: {book}}) {
+function unsentOn({shown, account: {db}}) {
   return listUnsent(
     shown,
-    book.recordQueue.state.getState(),
-    book.photoQueue.state.getState(),
+    db.recordQueue.state.getState(),
+    db.photoQueue.state.getState(),
   );
 }
 
@@ -18,7 +18,7 @@ async function phoneWithFullAccount() {
   const team = await startTeam({limits: {accountRecords: 2}});
   const phone = await team.addPhone();
   const tagId = crypto.randomUUID();
-  await saveLabel(phone.account.book, 'tags', tagId, {name: 'Old'});
+  await saveLabel(phone.account.db, 'tags', tagId, {name: 'Old'});
   await phone.sync();
   return {...team, phone, tagId};
 }
@@ -66,7 +66,7 @@ it('goes on sending other edits after a refusal', async () => {
   const {phone, addPhone, tagId} = await phoneWithFullAccount();
   await enterCustomer(phone);
 
-  await saveLabel(phone.account.book, 'tags', tagId, {name: 'New'});
+  await saveLabel(phone.account.db, 'tags', tagId, {name: 'New'});
   await phone.sync();
 
   expect((await addPhone()).shown.tags).toMatchObject([{name: 'New'}]);

@@ -1,4 +1,3 @@
-import {aJpegUri} from '@ustapad/dev/client/testPhoto';
 import {
   enterCustomer,
   enterJob,
@@ -7,10 +6,11 @@ import {
   namesOn,
   syncAll,
 } from '@ustapad/dev/client/testEntries';
+import {aJpegUri} from '@ustapad/dev/client/testPhoto';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
-import {withReceiptNo} from '../actions/receipts';
+import {withReceiptNo} from '../actions/ledger/receipts';
 
 it('puts back the work done since the dump', async () => {
   const {addPhone, store} = await startTeam();
@@ -119,7 +119,7 @@ it('sends its photos again', async () => {
     customerId: await enterCustomer(phone),
     photoKeys: [key],
   });
-  await expect.poll(() => phone.account.book.photoQueue.hasWaiting).toBe(false);
+  await expect.poll(() => phone.account.db.photoQueue.hasWaiting).toBe(false);
 
   store.restore(dump);
   const other = await addPhone();

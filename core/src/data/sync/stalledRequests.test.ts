@@ -53,7 +53,7 @@ it('sends a restored server a photo that was uploaded before the first sync', as
   const dump = store.dump();
   const key = await van.account.photos.attach(await aJpegUri());
   await enterJob(van, {customerId: await enterCustomer(van), photoKeys: [key]});
-  await expect.poll(() => van.account.book.photoQueue.hasWaiting).toBe(false);
+  await expect.poll(() => van.account.db.photoQueue.hasWaiting).toBe(false);
   goOffline(van);
 
   store.restore(dump);

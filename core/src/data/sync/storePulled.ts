@@ -1,7 +1,7 @@
-import type {Change} from '../../domain/records';
-import type {LocalBook} from '../book/LocalBook';
-import {recordKey, storageEntry} from '../book/recordKeys';
-import {createBreather} from '../scheduling';
+import type {Change} from '../../domain/records/records';
+import type {LocalDatabase} from '../db/LocalDatabase';
+import {recordKey, storageEntry} from '../db/recordKeys';
+import {createYielder} from '../scheduling';
 
 interface Arrival {
   change: Change;
@@ -12,35 +12,35 @@ interface Arrival {
 
 /** Stores the server's records, except where this device has a later version. */
 export async function storePulled(
-  book: LocalBook,
+  db: LocalDatabase,
   changes: readonly Change[],
 ): Promise<void> {
-  const breathe = createBreather();
-  for (const slice of book.storage.inCalls(changes)) {
-    await breathe();
-    await storeSlice(book, slice);
+  const yieldIfSlow = createYielder();
+  for (const slice of db.storage.inCalls(changes)) {
+    await yieldIfSlow();
+    await storeSlice(db, slice);
   }
 }
 
-async function storeSlice(book: LocalBook, changes: Change[]): Promise<void> {
-  const winners = (await besideStored(book, changes)).filter(wins);
+async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
+  const winners = (await besideStored(db, changes)).filter(wins);
   // This device's own edits come back too, and need no write or redraw.
   const news = winners.filter(({json, storedJson}) => json !== storedJson);
-  await book.storage.setMany(news.map(({key, json}) => [key, json]));
-  news.forEach(({change}) => book.mirror(change));
+  await db.storage.setMany(news.map(({key, json}) => [key, json]));
+  news.forEach(({change}) => db.mirror(change));
 
-  const {refused} = book.recordQueue.state.getState();
+  const {refused} = db.recordQueue.state.getState();
   if (refused.size === 0) return;
-  await book.recordQueue.remove(
+  await db.recordQueue.remove(
     winners.map(({key}) => key).filter(key => refused.has(key)),
   );
 }
 
 async function besideStored(
-  book: LocalBook,
+  db: LocalDatabase,
   changes: Change[],
 ): Promise<Arrival[]> {
-  const stored = await book.storage.getMany(changes.map(recordKey));
+  const stored = await db.storage.getMany(changes.map(recordKey));
   return changes.map((change, index) => {
     const [key, json] = storageEntry(change);
     return {change, key, json, storedJson: stored[index] ?? null};

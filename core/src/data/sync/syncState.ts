@@ -1,4 +1,4 @@
-import type {Instant} from '../../domain/fields';
+import type {Instant} from '../../domain/records/fields';
 import type {ErrorCode} from '../AppError';
 
 export type SyncStatus = 'offline' | 'syncing' | 'synced';

@@ -1,8 +1,8 @@
-import type {Book} from '../../domain/book';
-import type {Change, Collection} from '../../domain/records';
+import type {Book} from '../../domain/ledger/book';
+import type {Change, Collection} from '../../domain/records/records';
 import type {ErrorCode} from '../AppError';
-import {collectionIn, idIn} from '../book/recordKeys';
-import type {QueueState} from './queue.store';
+import {collectionIn, idIn} from '../db/recordKeys';
+import type {QueueState} from './Queue';
 
 /** These go along with an edit; nobody thinks of them as edits of their own. */
 type Companion = 'activities' | 'installments';

@@ -1,4 +1,4 @@
-import type {Money} from '../../domain/fields';
+import type {Money} from '../../domain/records/fields';
 import type {PrintContext} from './printable';
 
 /** A credit is spelled out, since a minus sign is easily missed. */

@@ -1,4 +1,4 @@
-import type {Customer} from '../../domain/records';
+import type {Customer} from '../../domain/records/records';
 import {fontSize} from '../../theme/tokens';
 import {countLines} from './countLines';
 import {html} from './html';

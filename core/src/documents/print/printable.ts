@@ -1,5 +1,5 @@
-import type {Day} from '../../domain/fields';
-import type {Settings} from '../../domain/records';
+import type {Day} from '../../domain/records/fields';
+import type {Settings} from '../../domain/records/records';
 import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor, type Translate} from '../../i18n/i18n';
 import {html, type Html} from './html';

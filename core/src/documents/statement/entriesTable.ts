@@ -1,6 +1,6 @@
-import type {History, HistoryLine} from '../../domain/history';
-import type {Period} from '../../domain/periods';
-import type {Job, Payment, PaymentMethod} from '../../domain/records';
+import type {History, HistoryLine} from '../../domain/ledger/history';
+import type {Job, Payment, PaymentMethod} from '../../domain/records/records';
+import type {Period} from '../../domain/values/periods';
 import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';

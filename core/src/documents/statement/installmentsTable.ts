@@ -2,8 +2,8 @@ import {
   currentPlan,
   planProgress,
   type InstallmentRow,
-} from '../../domain/installments';
-import type {Ledger} from '../../domain/ledger';
+} from '../../domain/installments/installments';
+import type {Ledger} from '../../domain/ledger/ledger';
 import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';

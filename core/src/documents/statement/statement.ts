@@ -1,7 +1,7 @@
-import type {Money} from '../../domain/fields';
-import {historyOf} from '../../domain/history';
-import {standingOf, type Ledger} from '../../domain/ledger';
-import type {Period} from '../../domain/periods';
+import {historyOf} from '../../domain/ledger/history';
+import {balanceStatusOf, type Ledger} from '../../domain/ledger/ledger';
+import type {Money} from '../../domain/records/fields';
+import type {Period} from '../../domain/values/periods';
 import {fileNameOf} from '../fileName';
 import {balanceText} from '../print/balanceText';
 import {html} from '../print/html';
@@ -40,7 +40,7 @@ function summary(
 ): Block {
   const {t, format} = context;
   const customer = addressee(t('statement.customer'), ledger.customer);
-  const standing = standingOf({balance: closingBalance, overdue: 0});
+  const status = balanceStatusOf({balance: closingBalance, overdue: 0});
   const balanceToday = t('statement.balanceToday', {
     amount: balanceText(ledger.balance, context),
   });
@@ -52,9 +52,9 @@ function summary(
       ${customer.markup}
       <div class="box narrow">
         <p class="muted">
-          ${t(standing === 'credit' ? 'statement.closingCredit' : 'statement.closingBalance')}
+          ${t(status === 'credit' ? 'statement.closingCredit' : 'statement.closingBalance')}
         </p>
-        <p class="figure ${standing}">
+        <p class="figure ${status}">
           ${format.money(Math.abs(closingBalance))}
         </p>
         ${ledger.balance !== closingBalance && html`<p>${balanceToday}</p>`}

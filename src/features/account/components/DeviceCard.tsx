@@ -1,6 +1,6 @@
 import type {Device} from '@ustapad/core/contract/auth';
-import {dayOf} from '@ustapad/core/domain/days';
-import {useSignOutDevice} from '@ustapad/core/hooks/useAccountQueries';
+import {dayOf} from '@ustapad/core/domain/values/days';
+import {useSignOutDevice} from '@ustapad/core/hooks/account/useAccountQueries';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

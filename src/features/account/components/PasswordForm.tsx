@@ -1,4 +1,4 @@
-import {useChangePasswordForm} from '@ustapad/core/forms/useAccountForms';
+import {useChangePasswordForm} from '@ustapad/core/forms/account/useAccountForms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import {useAccountDetails} from '@ustapad/core/hooks/useAccountQueries';
+import {useAccountDetails} from '@ustapad/core/hooks/account/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

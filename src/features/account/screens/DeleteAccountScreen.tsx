@@ -1,5 +1,5 @@
-import {useDeleteAccountForm} from '@ustapad/core/forms/useAccountForms';
-import {useAccountDetails} from '@ustapad/core/hooks/useAccountQueries';
+import {useDeleteAccountForm} from '@ustapad/core/forms/account/useAccountForms';
+import {useAccountDetails} from '@ustapad/core/hooks/account/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,5 @@
 import type {Device} from '@ustapad/core/contract/auth';
-import {useDevices} from '@ustapad/core/hooks/useAccountQueries';
+import {useDevices} from '@ustapad/core/hooks/account/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

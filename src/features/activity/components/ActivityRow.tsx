@@ -1,4 +1,4 @@
-import type {Activity} from '@ustapad/core/domain/records';
+import type {Activity} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeActivity} from '@ustapad/core/i18n/activityText';
 import type {ReactNode} from 'react';

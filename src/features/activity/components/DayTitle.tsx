@@ -1,4 +1,4 @@
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {nearDayName} from '@ustapad/core/i18n/dayText';
 import type {ReactNode} from 'react';

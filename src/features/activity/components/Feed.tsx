@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useActivityFeed} from '@ustapad/core/hooks/useActivityFeed';
+import {useActivityFeed} from '@ustapad/core/hooks/activity/useActivityFeed';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

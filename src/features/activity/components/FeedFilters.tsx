@@ -1,8 +1,8 @@
 import {
   ACTIVITY_KINDS,
   type ActivityKind,
-} from '@ustapad/core/domain/activityFeed';
-import type {PeriodChoice} from '@ustapad/core/domain/periodChoice';
+} from '@ustapad/core/domain/activity/activityFeed';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

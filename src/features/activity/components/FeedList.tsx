@@ -1,7 +1,10 @@
-import {filterFeed, groupByDay} from '@ustapad/core/domain/activityFeed';
-import type {Day} from '@ustapad/core/domain/fields';
-import {periodOf} from '@ustapad/core/domain/periodChoice';
-import type {Activity} from '@ustapad/core/domain/records';
+import {
+  filterFeed,
+  groupByDay,
+} from '@ustapad/core/domain/activity/activityFeed';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import type {Activity} from '@ustapad/core/domain/records/records';
+import {periodOf} from '@ustapad/core/domain/values/periodChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

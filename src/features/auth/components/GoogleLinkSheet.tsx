@@ -1,4 +1,4 @@
-import {useGoogleLinkForm} from '@ustapad/core/forms/useAuthForms';
+import {useGoogleLinkForm} from '@ustapad/core/forms/account/useAuthForms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import {useResetConfirmForm} from '@ustapad/core/forms/useAuthForms';
+import {useResetConfirmForm} from '@ustapad/core/forms/account/useAuthForms';
 import {useClient, useLanguage} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {useRegisterForm} from '@ustapad/core/forms/useAuthForms';
+import {useRegisterForm} from '@ustapad/core/forms/account/useAuthForms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import {useResetRequestForm} from '@ustapad/core/forms/useAuthForms';
+import {useResetRequestForm} from '@ustapad/core/forms/account/useAuthForms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

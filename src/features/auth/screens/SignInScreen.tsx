@@ -1,4 +1,4 @@
-import {useSignInForm} from '@ustapad/core/forms/useAuthForms';
+import {useSignInForm} from '@ustapad/core/forms/account/useAuthForms';
 import {useSession} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
-import type {RestoreFlow} from '@ustapad/core/hooks/useRestore';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
+import type {RestoreFlow} from '@ustapad/core/features/backup/hooks/useRestore';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,7 +1,7 @@
 import {
   willChange,
   type PreviewRow,
-} from '@ustapad/core/data/restore/describeRestore';
+} from '@ustapad/core/features/backup/restore/describeRestore';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

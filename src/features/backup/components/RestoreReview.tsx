@@ -1,6 +1,6 @@
-import type {RestorePreview} from '@ustapad/core/data/restore/describeRestore';
-import {RESTORE_MODES} from '@ustapad/core/data/restore/wantedRecords';
-import type {RestoreFlow} from '@ustapad/core/hooks/useRestore';
+import type {RestoreFlow} from '@ustapad/core/features/backup/hooks/useRestore';
+import type {RestorePreview} from '@ustapad/core/features/backup/restore/describeRestore';
+import {RESTORE_MODES} from '@ustapad/core/features/backup/restore/wantedRecords';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import {useBackup} from '@ustapad/core/hooks/useBackup';
+import {useBackup} from '@ustapad/core/features/backup/hooks/useBackup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import {useRestore} from '@ustapad/core/hooks/useRestore';
+import {useRestore} from '@ustapad/core/features/backup/hooks/useRestore';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

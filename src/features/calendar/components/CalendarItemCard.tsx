@@ -1,4 +1,4 @@
-import type {CalendarItem} from '@ustapad/core/domain/calendar';
+import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
@@ -45,7 +45,7 @@ export function CalendarItemCard({item}: {item: CalendarItem}): ReactNode {
           {description}
         </Text>
         {item.kind !== 'appointment' && item.overdue && (
-          <StatusPill tone="overdue" label={t('terms.standing.overdue')} />
+          <StatusPill tone="overdue" label={t('terms.balanceStatus.overdue')} />
         )}
       </View>
     </Card>

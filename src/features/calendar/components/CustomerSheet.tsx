@@ -1,6 +1,6 @@
-import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
-import type {Id} from '@ustapad/core/domain/fields';
-import {useCustomerList} from '@ustapad/core/hooks/useCustomerList';
+import {DEFAULT_QUERY} from '@ustapad/core/domain/customers/customerList';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

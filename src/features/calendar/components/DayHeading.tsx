@@ -1,5 +1,5 @@
-import {weekdayOf} from '@ustapad/core/domain/days';
-import type {Day} from '@ustapad/core/domain/fields';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {weekdayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {nearDayName} from '@ustapad/core/i18n/dayText';

@@ -1,7 +1,7 @@
-import type {Book} from '@ustapad/core/domain/book';
-import {calendarMarks} from '@ustapad/core/domain/calendar';
-import type {Day} from '@ustapad/core/domain/fields';
-import {isWithin, monthOf} from '@ustapad/core/domain/periods';
+import {calendarMarks} from '@ustapad/core/domain/calendar/calendar';
+import type {Book} from '@ustapad/core/domain/ledger/book';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import {isWithin, monthOf} from '@ustapad/core/domain/values/periods';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
-import {itemsOn} from '@ustapad/core/domain/calendar';
-import type {Day} from '@ustapad/core/domain/fields';
+import {itemsOn} from '@ustapad/core/domain/calendar/calendar';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

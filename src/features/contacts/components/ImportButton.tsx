@@ -1,4 +1,4 @@
-import type {DeviceContact} from '@ustapad/core/domain/contacts';
+import type {DeviceContact} from '@ustapad/core/domain/customers/contacts';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -2,10 +2,10 @@ import {
   markContacts,
   type DeviceContact,
   type MarkedContact,
-} from '@ustapad/core/domain/contacts';
-import {sortByName} from '@ustapad/core/domain/customerList';
-import type {Customer} from '@ustapad/core/domain/records';
-import {createMatcher} from '@ustapad/core/domain/search';
+} from '@ustapad/core/domain/customers/contacts';
+import {sortByName} from '@ustapad/core/domain/customers/customerList';
+import {createMatcher} from '@ustapad/core/domain/customers/search';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {useMemo, useState} from 'react';
 

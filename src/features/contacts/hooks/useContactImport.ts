@@ -1,10 +1,10 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {addCustomers} from '@ustapad/core/data/actions/customers';
+import {addCustomers} from '@ustapad/core/data/actions/customers/customers';
 import {
   customersFromContacts,
   type DeviceContact,
-} from '@ustapad/core/domain/contacts';
-import type {Customer} from '@ustapad/core/domain/records';
+} from '@ustapad/core/domain/customers/contacts';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, useState} from 'react';
@@ -25,7 +25,7 @@ export interface ContactImport {
 
 export function useContactImport(): ContactImport {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const navigation = useAppNavigation();
   const snackbar = useSnackbar();
   const {run, isRunning} = useAction();
@@ -44,7 +44,7 @@ export function useContactImport(): ContactImport {
     setHeld(customers);
     setProgress(0);
     const newcomers = customersFromContacts(contacts, customers);
-    await addCustomers(book, newcomers, (done, total) =>
+    await addCustomers(db, newcomers, (done, total) =>
       setProgress(done / total),
     );
 

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

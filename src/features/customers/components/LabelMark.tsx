@@ -1,4 +1,4 @@
-import type {Group} from '@ustapad/core/domain/records';
+import type {Group} from '@ustapad/core/domain/records/records';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 

@@ -1,5 +1,5 @@
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Customer} from '@ustapad/core/domain/records';
+import type {Customer} from '@ustapad/core/domain/records/records';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {nearDayName} from '@ustapad/core/i18n/dayText';

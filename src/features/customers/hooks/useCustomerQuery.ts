@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {
   DEFAULT_QUERY,
   type CustomerQuery,
-} from '@ustapad/core/domain/customerList';
+} from '@ustapad/core/domain/customers/customerList';
 import {useCallback, useState} from 'react';
 
 import type {TabScreenProps} from '@navigation/routes';

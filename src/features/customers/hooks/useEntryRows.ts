@@ -1,18 +1,21 @@
-import type {Day} from '@ustapad/core/domain/fields';
-import {sortNewestFirst} from '@ustapad/core/domain/history';
-import type {InstallmentRow} from '@ustapad/core/domain/installments';
-import {jobStandings, type JobStanding} from '@ustapad/core/domain/jobStanding';
-import type {Ledger} from '@ustapad/core/domain/ledger';
-import type {Job, Payment} from '@ustapad/core/domain/records';
+import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
+import {sortNewestFirst} from '@ustapad/core/domain/ledger/history';
+import {
+  progressByJob,
+  type JobProgress,
+} from '@ustapad/core/domain/ledger/jobProgress';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Day} from '@ustapad/core/domain/records/fields';
+import type {Job, Payment} from '@ustapad/core/domain/records/records';
+import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import type {PlanView} from '@ustapad/core/hooks/usePlan';
 import {useMemo} from 'react';
 
 export const ENTRY_TABS = ['jobs', 'payments', 'installments'] as const;
 export type EntryTab = (typeof ENTRY_TABS)[number];
 
 export type EntryRow =
-  | {type: 'job'; record: Job; standing: JobStanding}
+  | {type: 'job'; record: Job; progress: JobProgress}
   | {type: 'payment'; record: Payment}
   | {type: 'installment'; record: InstallmentRow};
 
@@ -42,9 +45,9 @@ export function useEntryRows(
 }
 
 function jobRows(ledger: Ledger, today: Day): EntryRow[] {
-  const standings = jobStandings(ledger, today);
+  const byJob = progressByJob(ledger, today);
   return sortNewestFirst(ledger.jobs).flatMap(record => {
-    const standing = standings.get(record.id);
-    return standing ? {type: 'job', record, standing} : [];
+    const progress = byJob.get(record.id);
+    return progress ? {type: 'job', record, progress} : [];
   });
 }

@@ -1,5 +1,5 @@
-import {labelsOf} from '@ustapad/core/domain/customerList';
-import type {Customer, Group, Tag} from '@ustapad/core/domain/records';
+import {labelsOf} from '@ustapad/core/domain/customers/customerList';
+import type {Customer, Group, Tag} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useShallow} from 'zustand/react/shallow';
 

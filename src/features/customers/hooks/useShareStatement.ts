@@ -1,6 +1,6 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Period} from '@ustapad/core/domain/periods';
-import {useStatement} from '@ustapad/core/hooks/useDocuments';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Period} from '@ustapad/core/domain/values/periods';
+import {useStatement} from '@ustapad/core/hooks/ledger/useDocuments';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';

@@ -1,5 +1,5 @@
-import {deleteRecord} from '@ustapad/core/data/actions/deletion';
-import {instantAt} from '@ustapad/core/domain/days';
+import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
+import {instantAt} from '@ustapad/core/domain/values/days';
 import {
   aCustomer,
   aJob,
@@ -91,7 +91,7 @@ it('leads back to the list when another phone deletes the customer', async () =>
   const app = await openAli();
   const other = await app.otherPhone();
 
-  await deleteRecord(other.account.book, 'customers', customerId);
+  await deleteRecord(other.account.db, 'customers', customerId);
   await app.press('Back to customers');
 
   expect(await app.findByText('No customers yet')).toBeVisible();

@@ -1,4 +1,4 @@
-import {instantAt} from '@ustapad/core/domain/days';
+import {instantAt} from '@ustapad/core/domain/values/days';
 import {aCustomer, aJob, aTag, TODAY} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 

@@ -1,4 +1,4 @@
-import {useCustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,6 @@
-import {deleteRecord} from '@ustapad/core/data/actions/deletion';
-import {instantAt} from '@ustapad/core/domain/days';
+import {waitFor} from '@testing-library/react-native';
+import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
+import {instantAt} from '@ustapad/core/domain/values/days';
 import {
   aCustomer,
   aGroup,
@@ -9,7 +10,6 @@ import {
   TODAY,
 } from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
-import {waitFor} from '@testing-library/react-native';
 
 const SEARCH = 'Search name, phone or notes';
 const now = () => Date.parse(instantAt(TODAY, '12:00'));
@@ -46,7 +46,7 @@ const expectListed = (app, names) =>
   });
 
 describe('the list', () => {
-  it('shows each customer with their labels, balance and standing', async () => {
+  it('shows each customer with their labels, balance and status', async () => {
     const app = await launchApp({book, now});
 
     expect(await app.findByRole('button', {name: /Banu/})).toHaveTextContent(
@@ -99,7 +99,7 @@ describe('the list', () => {
     await app.press('Shops');
     await app.seeNo('Ali');
 
-    await deleteRecord(other.account.book, 'groups', shops.id);
+    await deleteRecord(other.account.db, 'groups', shops.id);
 
     await expectListed(app, ['Ali', 'Banu', 'Cem']);
   });

@@ -1,5 +1,5 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import type {SheetReview} from '@ustapad/core/hooks/useSheetReview';
+import type {SheetReview} from '@ustapad/core/features/spreadsheet/hooks/useSheetReview';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

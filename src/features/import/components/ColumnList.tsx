@@ -1,4 +1,7 @@
-import type {Selection, SheetReview} from '@ustapad/core/hooks/useSheetReview';
+import type {
+  Selection,
+  SheetReview,
+} from '@ustapad/core/features/spreadsheet/hooks/useSheetReview';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,5 @@
-import type {ResultText} from '@ustapad/core/documents/spreadsheet/wording';
-import type {ImportFlow} from '@ustapad/core/hooks/useSpreadsheetImport';
+import type {ImportFlow} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
+import type {ResultText} from '@ustapad/core/features/spreadsheet/wording';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

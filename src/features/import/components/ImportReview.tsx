@@ -1,5 +1,5 @@
-import type {SheetReview} from '@ustapad/core/hooks/useSheetReview';
-import type {ImportFlow} from '@ustapad/core/hooks/useSpreadsheetImport';
+import type {SheetReview} from '@ustapad/core/features/spreadsheet/hooks/useSheetReview';
+import type {ImportFlow} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

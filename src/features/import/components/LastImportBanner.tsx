@@ -1,4 +1,4 @@
-import type {ImportFlow} from '@ustapad/core/hooks/useSpreadsheetImport';
+import type {ImportFlow} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

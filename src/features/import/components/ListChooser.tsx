@@ -1,5 +1,5 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
-import type {ImportFlow} from '@ustapad/core/hooks/useSpreadsheetImport';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
+import type {ImportFlow} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,4 +1,4 @@
-import type {ListedCustomer} from '@ustapad/core/documents/spreadsheet/rows/outcome';
+import type {ListedCustomer} from '@ustapad/core/features/spreadsheet/rows/outcome';
 import type {ReactNode} from 'react';
 
 import {CustomerBalance} from '@components/customers';

@@ -1,8 +1,8 @@
-import type {ShownPreview} from '@ustapad/core/documents/spreadsheet/describePreview';
+import type {ShownPreview} from '@ustapad/core/features/spreadsheet/describePreview';
 import type {
   ListedCustomer,
   SkippedRow,
-} from '@ustapad/core/documents/spreadsheet/rows/outcome';
+} from '@ustapad/core/features/spreadsheet/rows/outcome';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

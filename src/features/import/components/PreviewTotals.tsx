@@ -1,4 +1,4 @@
-import type {ShownPreview} from '@ustapad/core/documents/spreadsheet/describePreview';
+import type {ShownPreview} from '@ustapad/core/features/spreadsheet/describePreview';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {useSpreadsheetImport} from '@ustapad/core/hooks/useSpreadsheetImport';
+import {useSpreadsheetImport} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,5 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
-import type {PlanForm} from '@ustapad/core/forms/usePlanForm';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
+import type {PlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

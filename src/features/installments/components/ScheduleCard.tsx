@@ -1,4 +1,4 @@
-import type {ScheduleRow} from '@ustapad/core/domain/schedule';
+import type {ScheduleRow} from '@ustapad/core/domain/installments/schedule';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import {FREQUENCIES} from '@ustapad/core/domain/records';
-import {usePlanForm} from '@ustapad/core/forms/usePlanForm';
+import {FREQUENCIES} from '@ustapad/core/domain/records/records';
+import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';

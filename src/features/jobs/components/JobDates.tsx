@@ -1,5 +1,5 @@
-import {addDays} from '@ustapad/core/domain/days';
-import {QUICK_TERMS, type JobForm} from '@ustapad/core/forms/useJobForm';
+import {addDays} from '@ustapad/core/domain/values/days';
+import {QUICK_TERMS, type JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {describeTerm} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';

@@ -6,19 +6,19 @@ import {readJobDraft} from '../jobDraft.repository';
 
 /** At the start, returns to the job form that was open when the app was killed. */
 export function JobDraftOpener(): null {
-  const {book} = useAccount();
+  const {db} = useAccount();
   const navigation = useAppNavigation();
 
   useEffect(() => {
     async function reopen(): Promise<void> {
-      const draft = await readJobDraft(book);
+      const draft = await readJobDraft(db);
       if (!draft) return;
       navigation.navigate('CustomerDetail', {customerId: draft.customerId});
       navigation.navigate('JobEdit', draft);
     }
     // A draft that cannot be read now waits for the next start.
     reopen().catch(() => undefined);
-  }, [book, navigation]);
+  }, [db, navigation]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import type {JobForm} from '@ustapad/core/forms/useJobForm';
+import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';

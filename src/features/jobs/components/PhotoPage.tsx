@@ -1,4 +1,4 @@
-import {usePhotoUri} from '@ustapad/core/hooks/usePhoto';
+import {usePhotoUri} from '@ustapad/core/hooks/ledger/usePhoto';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';

@@ -1,4 +1,7 @@
-import {useIsPhotoPending, usePhotoUri} from '@ustapad/core/hooks/usePhoto';
+import {
+  useIsPhotoPending,
+  usePhotoUri,
+} from '@ustapad/core/hooks/ledger/usePhoto';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {

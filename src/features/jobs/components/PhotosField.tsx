@@ -1,5 +1,5 @@
-import {LIMITS} from '@ustapad/core/domain/limits';
-import type {JobForm} from '@ustapad/core/forms/useJobForm';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
+import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

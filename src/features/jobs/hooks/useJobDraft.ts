@@ -1,4 +1,4 @@
-import type {JobForm} from '@ustapad/core/forms/useJobForm';
+import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, useEffectEvent, useRef} from 'react';
 
@@ -20,14 +20,14 @@ export function useJobDraft(
   {form, jobId, kind}: JobForm,
   {customerId, unsaved}: AppRoutes['JobEdit'],
 ): JobDraftKeeper {
-  const {book, photos} = useAccount();
+  const {db, photos} = useAccount();
   const {platform} = useServices();
   const attachedKeys = useRef(unsaved?.attachedKeys ?? []);
   const isStored = useRef(unsaved !== undefined);
 
   async function store(): Promise<void> {
     isStored.current = true;
-    await writeJobDraft(book, {
+    await writeJobDraft(db, {
       customerId,
       jobId,
       kind,
@@ -54,8 +54,8 @@ export function useJobDraft(
     if (!isStored.current) return;
     isStored.current = false;
     // In turn with the book's writes, since Save may still be under way.
-    await book.storage.exclusively(() => removeJobDraft(book));
-    const saved = book.state.getState().records.jobs.get(jobId);
+    await db.storage.exclusively(() => removeJobDraft(db));
+    const saved = db.state.getState().records.jobs.get(jobId);
     for (const key of attachedKeys.current) {
       if (!saved?.photoKeys.includes(key)) await photos.discard(key);
     }

@@ -1,4 +1,4 @@
-import {usePhotoUri} from '@ustapad/core/hooks/usePhoto';
+import {usePhotoUri} from '@ustapad/core/hooks/ledger/usePhoto';
 import {useEffect, useState} from 'react';
 import {Image} from 'react-native';
 

@@ -1,4 +1,4 @@
-import {useJobForm} from '@ustapad/core/forms/useJobForm';
+import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';

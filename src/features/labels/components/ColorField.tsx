@@ -1,4 +1,4 @@
-import type {LabelValues} from '@ustapad/core/forms/useLabelForm';
+import type {LabelValues} from '@ustapad/core/forms/customers/useLabelForm';
 import {labelColors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useController} from 'react-hook-form';

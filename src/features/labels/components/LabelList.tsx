@@ -1,6 +1,9 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
-import {useLabelCounts, useLabels} from '@ustapad/core/hooks/useLabels';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {
+  useLabelCounts,
+  useLabels,
+} from '@ustapad/core/hooks/customers/useLabels';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,6 +1,6 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
-import {useLabelForm} from '@ustapad/core/forms/useLabelForm';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useLabelForm} from '@ustapad/core/forms/customers/useLabelForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,5 +1,5 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

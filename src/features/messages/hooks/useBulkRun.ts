@@ -6,7 +6,7 @@ import {
   stopRun,
   type BulkRun,
   type Recipient,
-} from '@ustapad/core/domain/bulkSend';
+} from '@ustapad/core/domain/messages/bulkSend';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
@@ -40,7 +40,7 @@ export function useBulkRun({
   const recipient = currentRecipient(run, book);
 
   function savePlace(place: BulkRun): Promise<void> {
-    return writeBulkMessage(account.book, {run: place, templateName});
+    return writeBulkMessage(account.db, {run: place, templateName});
   }
 
   function moveTo(next: BulkRun): Promise<void> {

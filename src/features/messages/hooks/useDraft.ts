@@ -1,6 +1,6 @@
-import type {Message} from '@ustapad/core/documents/message';
-import type {Ledger} from '@ustapad/core/domain/ledger';
-import {useComposeMessage} from '@ustapad/core/hooks/useTemplates';
+import type {Message} from '@ustapad/core/documents/messages/message';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {useComposeMessage} from '@ustapad/core/hooks/messages/useTemplates';
 import {useState} from 'react';
 
 export interface Draft extends Message {

@@ -1,5 +1,5 @@
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Instant} from '@ustapad/core/domain/fields';
+import type {Instant} from '@ustapad/core/domain/records/fields';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useTranslation} from 'react-i18next';
 

@@ -1,6 +1,6 @@
-import {noteReminderOpened} from '@ustapad/core/data/actions/customers';
-import type {Recipient} from '@ustapad/core/domain/bulkSend';
-import {smsLink, whatsAppLink} from '@ustapad/core/domain/phone';
+import {noteReminderOpened} from '@ustapad/core/data/actions/customers/customers';
+import type {Recipient} from '@ustapad/core/domain/messages/bulkSend';
+import {smsLink, whatsAppLink} from '@ustapad/core/domain/phones/phone';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
@@ -22,7 +22,7 @@ interface Messenger {
 
 export function useMessenger(templateName: string): Messenger {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const {links} = useServices();
   const snackbar = useSnackbar();
   const errorText = useErrorText();
@@ -39,7 +39,7 @@ export function useMessenger(templateName: string): Messenger {
       return false;
     }
     // The message has opened even if the note of it cannot be saved.
-    await noteReminderOpened(book, ledger.customer.id, templateName).catch(
+    await noteReminderOpened(db, ledger.customer.id, templateName).catch(
       (error: unknown) => snackbar.show(errorText(error)),
     );
     return true;

@@ -1,4 +1,4 @@
-import {deleteRecord} from '@ustapad/core/data/actions/deletion';
+import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {aCustomer, aJob} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 
@@ -144,7 +144,7 @@ it('passes over a customer whom another device deletes meanwhile', async () => {
   const app = await startWithEveryone();
   const other = await app.otherPhone();
 
-  await deleteRecord(other.account.book, 'customers', ali.id);
+  await deleteRecord(other.account.db, 'customers', ali.id);
 
   await app.see('Customer 2 of 2');
 });

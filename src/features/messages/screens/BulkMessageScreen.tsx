@@ -1,4 +1,4 @@
-import {DEFAULT_QUERY} from '@ustapad/core/domain/customerList';
+import {DEFAULT_QUERY} from '@ustapad/core/domain/customers/customerList';
 import {useState, type ReactNode} from 'react';
 
 import type {AppScreenProps} from '@navigation/routes';

@@ -1,7 +1,7 @@
-import {deleteTemplate} from '@ustapad/core/data/actions/templates';
-import {useTemplateForm} from '@ustapad/core/forms/useTemplateForm';
+import {deleteTemplate} from '@ustapad/core/data/actions/messages/templates';
+import {useTemplateForm} from '@ustapad/core/forms/messages/useTemplateForm';
+import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
 import {useAccount} from '@ustapad/core/hooks/useSession';
-import {useTemplates} from '@ustapad/core/hooks/useTemplates';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function TemplateEditScreen({
   route,
 }: AppScreenProps<'TemplateEdit'>): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const snackbar = useSnackbar();
   const templateId = route.params?.templateId;
   const template = useTemplateForm(templateId);
@@ -35,7 +35,7 @@ export function TemplateEditScreen({
             collection="templates"
             id={saved.id}
             done={t('messages.templates.deleted')}
-            remove={() => deleteTemplate(book, saved)}
+            remove={() => deleteTemplate(db, saved)}
           />
         )
       }

@@ -1,4 +1,4 @@
-import type {PaymentForm} from '@ustapad/core/forms/usePaymentForm';
+import type {PaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';

@@ -1,5 +1,5 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import type {PaymentForm} from '@ustapad/core/forms/usePaymentForm';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {PaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';

@@ -1,4 +1,4 @@
-import {deleteRecord} from '@ustapad/core/data/actions/deletion';
+import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {
   aCustomer,
   aJob,
@@ -122,7 +122,7 @@ describe('a new payment', () => {
     await app.press('Add payment');
     await app.fill('Amount', '200');
 
-    await deleteRecord(other.account.book, 'customers', customerId);
+    await deleteRecord(other.account.db, 'customers', customerId);
     await app.press('Bring the customer back');
     await app.press('Save');
 

@@ -1,6 +1,6 @@
-import {hasReceipt} from '@ustapad/core/documents/receipt';
-import {PAYMENT_METHODS} from '@ustapad/core/domain/records';
-import {usePaymentForm} from '@ustapad/core/forms/usePaymentForm';
+import {hasReceipt} from '@ustapad/core/documents/receipt/receipt';
+import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
+import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import type {AgingRow} from '@ustapad/core/domain/reports';
+import type {AgingRow} from '@ustapad/core/domain/reports/reports';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

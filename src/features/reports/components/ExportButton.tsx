@@ -1,5 +1,5 @@
-import {exportCustomers} from '@ustapad/core/documents/spreadsheet/exportCustomers';
-import type {Book} from '@ustapad/core/domain/book';
+import type {Book} from '@ustapad/core/domain/ledger/book';
+import {exportCustomers} from '@ustapad/core/features/spreadsheet/exportCustomers';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

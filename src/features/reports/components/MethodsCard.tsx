@@ -1,6 +1,6 @@
-import type {PeriodChoice} from '@ustapad/core/domain/periodChoice';
-import {PAYMENT_METHODS} from '@ustapad/core/domain/records';
-import type {PeriodReport} from '@ustapad/core/domain/reports';
+import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
+import type {PeriodReport} from '@ustapad/core/domain/reports/reports';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

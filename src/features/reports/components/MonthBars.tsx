@@ -1,5 +1,5 @@
-import type {Money} from '@ustapad/core/domain/fields';
-import type {MonthReport} from '@ustapad/core/domain/reports';
+import type {Money} from '@ustapad/core/domain/records/fields';
+import type {MonthReport} from '@ustapad/core/domain/reports/reports';
 import {colors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';

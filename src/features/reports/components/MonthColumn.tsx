@@ -1,4 +1,4 @@
-import type {MonthReport} from '@ustapad/core/domain/reports';
+import type {MonthReport} from '@ustapad/core/domain/reports/reports';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

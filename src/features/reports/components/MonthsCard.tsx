@@ -1,4 +1,4 @@
-import type {MonthReport} from '@ustapad/core/domain/reports';
+import type {MonthReport} from '@ustapad/core/domain/reports/reports';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

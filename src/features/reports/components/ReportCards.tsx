@@ -1,5 +1,8 @@
-import {periodOf, type PeriodChoice} from '@ustapad/core/domain/periodChoice';
-import {useReports} from '@ustapad/core/hooks/useReports';
+import {
+  periodOf,
+  type PeriodChoice,
+} from '@ustapad/core/domain/values/periodChoice';
+import {useReports} from '@ustapad/core/hooks/reports/useReports';
 import {useState, type ReactNode} from 'react';
 
 import {useBookWhileFocused} from '@/hooks/useBookWhileFocused';

@@ -1,4 +1,4 @@
-import type {Money} from '@ustapad/core/domain/fields';
+import type {Money} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';

@@ -1,4 +1,4 @@
-import type {MonthReport} from '@ustapad/core/domain/reports';
+import type {MonthReport} from '@ustapad/core/domain/reports/reports';
 
 export interface MonthChoice {
   months: MonthReport[];

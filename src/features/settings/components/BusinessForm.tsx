@@ -1,4 +1,4 @@
-import {useBusinessForm} from '@ustapad/core/forms/useBusinessForm';
+import {useBusinessForm} from '@ustapad/core/forms/settings/useBusinessForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import type {BusinessValues} from '@ustapad/core/forms/useBusinessForm';
+import type {BusinessValues} from '@ustapad/core/forms/settings/useBusinessForm';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {countryName, listCountries} from '@ustapad/core/i18n/countries';
 import {useMemo, type ReactNode} from 'react';

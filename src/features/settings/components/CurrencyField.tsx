@@ -1,4 +1,4 @@
-import type {BusinessValues} from '@ustapad/core/forms/useBusinessForm';
+import type {BusinessValues} from '@ustapad/core/forms/settings/useBusinessForm';
 import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';

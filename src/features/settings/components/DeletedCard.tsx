@@ -1,5 +1,8 @@
-import {deleteRecord, restoreRecord} from '@ustapad/core/data/actions/deletion';
-import type {DeletedItem} from '@ustapad/core/domain/recentlyDeleted';
+import {
+  deleteRecord,
+  restoreRecord,
+} from '@ustapad/core/data/actions/deletion/deletion';
+import type {DeletedItem} from '@ustapad/core/domain/deletion/recentlyDeleted';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useAccount} from '@ustapad/core/hooks/useSession';
@@ -22,7 +25,7 @@ const ICONS = {
 export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const records = useBook(shown => shown.records);
   const {run} = useAction();
   const {collection, record, customer, deletedAt} = item;
@@ -34,9 +37,9 @@ export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
   ];
 
   function bringBack(): void {
-    void run(() => restoreRecord(book, collection, record.id), {
+    void run(() => restoreRecord(db, collection, record.id), {
       done: t('data.deleted.broughtBack'),
-      undo: () => deleteRecord(book, collection, record.id),
+      undo: () => deleteRecord(db, collection, record.id),
     });
   }
 

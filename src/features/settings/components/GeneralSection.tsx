@@ -1,5 +1,5 @@
-import {updateSettings} from '@ustapad/core/data/actions/settings';
-import {LANGUAGES, type Settings} from '@ustapad/core/domain/records';
+import {updateSettings} from '@ustapad/core/data/actions/settings/settings';
+import {LANGUAGES, type Settings} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
@@ -22,7 +22,7 @@ export function GeneralSection(): ReactNode {
   const {run} = useAction();
 
   function save(change: Partial<Settings>): void {
-    void run(() => updateSettings(account.book, change));
+    void run(() => updateSettings(account.db, change));
   }
 
   return (

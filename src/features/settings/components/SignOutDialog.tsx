@@ -1,6 +1,6 @@
 import type {Unsent} from '@ustapad/core/data/sync/unsent';
+import {useUnsent} from '@ustapad/core/hooks/sync/useSyncState';
 import {useClient} from '@ustapad/core/hooks/useSession';
-import {useUnsent} from '@ustapad/core/hooks/useSyncState';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {useSyncState} from '@ustapad/core/hooks/useSyncState';
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

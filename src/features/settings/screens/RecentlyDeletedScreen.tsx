@@ -1,4 +1,4 @@
-import {recentlyDeleted} from '@ustapad/core/domain/recentlyDeleted';
+import {recentlyDeleted} from '@ustapad/core/domain/deletion/recentlyDeleted';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, type ButtonVariant} from '../ui/Button';
+import {Button, type ButtonVariant} from '@components/ui/Button';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
 
 interface ConfirmDialogProps extends DialogProps {

@@ -11,7 +11,7 @@ import {
 import {createPortal} from 'react-dom';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '../ui/Button';
+import {IconButton} from '@components/ui/Button';
 
 const WIDTHS = {
   narrow: 'max-w-md',

@@ -4,9 +4,9 @@ import type {KeyboardEvent, ReactNode, SyntheticEvent} from 'react';
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {Button, type ButtonVariant} from '../ui/Button';
-import {Kbd} from '../ui/Kbd';
-import {Notice} from '../ui/Notice';
+import {Button, type ButtonVariant} from '@components/ui/Button';
+import {Kbd} from '@components/ui/Kbd';
+import {Notice} from '@components/ui/Notice';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
 import {useDiscardGuard} from './useDiscardGuard';
 

@@ -1,13 +1,13 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
-import {useLabelForm} from '@ustapad/core/forms/useLabelForm';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useLabelForm} from '@ustapad/core/forms/customers/useLabelForm';
 import {labelColors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ChoiceField} from '../form/ChoiceField';
-import {TextField} from '../form/TextField';
-import {ColorDot} from '../ui/Pill';
+import {ChoiceField} from '@components/form/ChoiceField';
+import {TextField} from '@components/form/TextField';
+import {ColorDot} from '@components/ui/Pill';
 import {FormDialog} from './FormDialog';
 
 const COLOR_NAMES = Object.keys(labelColors) as (keyof typeof labelColors)[];

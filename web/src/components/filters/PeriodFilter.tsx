@@ -1,13 +1,16 @@
-import {isDay} from '@ustapad/core/domain/fields';
-import {periodOf, type PeriodChoice} from '@ustapad/core/domain/periodChoice';
-import {monthOf, type Period} from '@ustapad/core/domain/periods';
+import {isDay} from '@ustapad/core/domain/records/fields';
+import {
+  periodOf,
+  type PeriodChoice,
+} from '@ustapad/core/domain/values/periodChoice';
+import {monthOf, type Period} from '@ustapad/core/domain/values/periods';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {LAST_DAY} from '../form/DayField';
+import {NAMED_PERIODS} from '@/hooks/usePeriodParams';
+import {LAST_DAY} from '@components/form/DayField';
 import {Chip} from './Chip';
-import {NAMED_PERIODS} from './usePeriodInAddress';
 
 interface PeriodFilterProps {
   choice: PeriodChoice;

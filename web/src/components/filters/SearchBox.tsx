@@ -1,7 +1,7 @@
 import {Search} from 'lucide-react';
 import type {ComponentProps, ReactNode} from 'react';
 
-import {Kbd} from '../ui/Kbd';
+import {Kbd} from '@components/ui/Kbd';
 
 interface SearchBoxProps extends ComponentProps<'input'> {
   label: string;

@@ -1,4 +1,4 @@
-import {isDay} from '@ustapad/core/domain/fields';
+import {isDay} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode, SyntheticEvent} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';

@@ -4,7 +4,7 @@ import {useClient, useLanguage} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Notice} from '../ui/Notice';
+import {Notice} from '@components/ui/Notice';
 
 const WIDTH = 320;
 

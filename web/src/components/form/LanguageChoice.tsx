@@ -1,9 +1,9 @@
-import {LANGUAGES} from '@ustapad/core/domain/records';
+import {LANGUAGES} from '@ustapad/core/domain/records/records';
 import {useClient, useLanguage} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAction} from '../ui/useAction';
+import {useAction} from '@/hooks/useAction';
 import {Choices} from './ChoiceField';
 
 export function LanguageChoice(): ReactNode {

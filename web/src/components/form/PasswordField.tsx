@@ -4,7 +4,7 @@ import {useState, type ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '../ui/Button';
+import {IconButton} from '@components/ui/Button';
 import {TextField, type TextFieldProps} from './TextField';
 
 export function PasswordField<Values extends FieldValues>({

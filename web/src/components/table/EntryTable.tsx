@@ -1,6 +1,10 @@
-import type {EntryRow} from '@ustapad/core/domain/entries';
-import {sortNewestFirst} from '@ustapad/core/domain/history';
-import type {Customer, Job, Payment} from '@ustapad/core/domain/records';
+import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
+import {sortNewestFirst} from '@ustapad/core/domain/ledger/history';
+import type {
+  Customer,
+  Job,
+  Payment,
+} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,6 @@
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Day, Instant, Money} from '@ustapad/core/domain/fields';
-import type {Customer} from '@ustapad/core/domain/records';
+import type {Day, Instant, Money} from '@ustapad/core/domain/records/fields';
+import type {Customer} from '@ustapad/core/domain/records/records';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {nearDayName} from '@ustapad/core/i18n/dayText';
@@ -9,7 +9,7 @@ import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 
-import {TEXT_TONES, type Tone} from '../ui/tones';
+import {TEXT_TONES, type Tone} from '@theme/tones';
 
 interface TwoLinesProps {
   lead?: ReactNode;

@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 
-import {TEXT_TONES, type Tone} from './tones';
+import {TEXT_TONES, type Tone} from '@theme/tones';
 
 /** Draws a share, from 0 to 1, that the text beside it states. */
 export function Bar({share, tone}: {share: number; tone: Tone}): ReactNode {

@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import type {LucideIcon} from 'lucide-react';
 import type {ReactNode} from 'react';
 
-import {TINTED_TONES, type Tone} from './tones';
+import {TINTED_TONES, type Tone} from '@theme/tones';
 
 export interface IconBadgeProps {
   icon: LucideIcon;

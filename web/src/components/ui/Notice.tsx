@@ -2,7 +2,7 @@ import {clsx} from 'clsx';
 import {CircleAlert, CircleCheck, Info, TriangleAlert} from 'lucide-react';
 import type {ReactNode} from 'react';
 
-import {TINTED_TONES} from './tones';
+import {TINTED_TONES} from '@theme/tones';
 
 const KINDS = {
   info: {Icon: Info, className: clsx(TINTED_TONES.brand, 'border-blue-200')},

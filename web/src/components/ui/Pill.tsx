@@ -1,7 +1,7 @@
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 
-import {TINTED_TONES, type Tone} from './tones';
+import {TINTED_TONES, type Tone} from '@theme/tones';
 
 export function Pill({
   tone,

@@ -1,7 +1,7 @@
-import {entryTotals} from '@ustapad/core/domain/history';
-import {standingOf, type Ledger} from '@ustapad/core/domain/ledger';
+import {entryTotals} from '@ustapad/core/domain/ledger/history';
+import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {usePaidLabel} from '@ustapad/core/hooks/usePaidLabel';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -18,17 +18,19 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const paidLabel = usePaidLabel(ledger);
   const format = useFormat();
-  const standing = standingOf(ledger);
+  const status = balanceStatusOf(ledger);
   const {billed, paid} = useMemo(() => entryTotals(ledger), [ledger]);
 
   return (
     <SummaryCard
       headline={{
         label: t(
-          standing === 'credit' ? 'terms.standing.credit' : 'customers.balance',
+          status === 'credit'
+            ? 'terms.balanceStatus.credit'
+            : 'customers.balance',
         ),
         value: format.money(Math.abs(ledger.balance)),
-        tone: TONES[standing],
+        tone: TONES[status],
       }}
       tiles={[
         {label: t('customers.billed'), value: format.money(billed)},

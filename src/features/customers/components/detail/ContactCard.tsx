@@ -1,5 +1,5 @@
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Ledger} from '@ustapad/core/domain/ledger';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

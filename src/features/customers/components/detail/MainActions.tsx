@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/fields';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,9 +1,12 @@
-import type {Money} from '@ustapad/core/domain/fields';
-import {historyOf} from '@ustapad/core/domain/history';
-import type {Ledger} from '@ustapad/core/domain/ledger';
-import {periodOf, type PeriodChoice} from '@ustapad/core/domain/periodChoice';
+import {historyOf} from '@ustapad/core/domain/ledger/history';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Money} from '@ustapad/core/domain/records/fields';
+import {
+  periodOf,
+  type PeriodChoice,
+} from '@ustapad/core/domain/values/periodChoice';
+import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {usePaidLabel} from '@ustapad/core/hooks/usePaidLabel';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -67,7 +70,7 @@ function Line({label, amount}: {label: string; amount: Money}): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-gap">
       <Text variant="secondary" className="flex-1">
-        {isCredit ? `${label} · ${t('terms.standing.credit')}` : label}
+        {isCredit ? `${label} · ${t('terms.balanceStatus.credit')}` : label}
       </Text>
       <Amount value={Math.abs(amount)} tone={isCredit ? 'paid' : 'ink'} />
     </View>

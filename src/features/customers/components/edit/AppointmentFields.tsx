@@ -1,4 +1,4 @@
-import type {CustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import type {CustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';

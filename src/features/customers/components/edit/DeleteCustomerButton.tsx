@@ -1,4 +1,4 @@
-import type {CustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import type {CustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

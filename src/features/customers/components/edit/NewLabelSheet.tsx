@@ -1,8 +1,8 @@
-import type {LabelCollection} from '@ustapad/core/data/actions/labels';
-import type {Id} from '@ustapad/core/domain/fields';
-import {NAME_LIMITS} from '@ustapad/core/forms/useLabelForm';
+import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {NAME_LIMITS} from '@ustapad/core/forms/customers/useLabelForm';
 import {useSavingForm} from '@ustapad/core/forms/useSavingForm';
-import {useLabelNamed} from '@ustapad/core/hooks/useLabels';
+import {useLabelNamed} from '@ustapad/core/hooks/customers/useLabels';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as v from 'valibot';

@@ -1,5 +1,5 @@
-import type {Customer} from '@ustapad/core/domain/records';
-import type {CustomerForm} from '@ustapad/core/forms/useCustomerForm';
+import type {Customer} from '@ustapad/core/domain/records/records';
+import type {CustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

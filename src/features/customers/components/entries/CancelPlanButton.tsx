@@ -1,4 +1,4 @@
-import type {PlanView} from '@ustapad/core/hooks/usePlan';
+import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

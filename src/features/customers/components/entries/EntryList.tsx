@@ -1,6 +1,6 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import type {Ledger} from '@ustapad/core/domain/ledger';
-import {usePlan} from '@ustapad/core/hooks/usePlan';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {usePlan} from '@ustapad/core/hooks/installments/usePlan';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
@@ -42,7 +42,7 @@ export function EntryList({
   function drawRow(row: EntryRow): ReactElement {
     switch (row.type) {
       case 'job':
-        return <JobCard job={row.record} standing={row.standing} />;
+        return <JobCard job={row.record} progress={row.progress} />;
       case 'payment':
         return <PaymentCard payment={row.record} onReceipt={shareReceipt} />;
       case 'installment':

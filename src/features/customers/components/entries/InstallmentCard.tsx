@@ -1,5 +1,5 @@
-import type {Id} from '@ustapad/core/domain/fields';
-import type {InstallmentRow} from '@ustapad/core/domain/installments';
+import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

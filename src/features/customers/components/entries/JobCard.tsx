@@ -1,5 +1,5 @@
-import type {JobStanding} from '@ustapad/core/domain/jobStanding';
-import type {Job} from '@ustapad/core/domain/records';
+import type {JobProgress} from '@ustapad/core/domain/ledger/jobProgress';
+import type {Job} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,12 +19,12 @@ const TONES = {
 
 interface JobCardProps {
   job: Job;
-  standing: JobStanding;
+  progress: JobProgress;
 }
 
 export function JobCard({
   job,
-  standing: {status, open},
+  progress: {status, open},
 }: JobCardProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();

@@ -1,6 +1,6 @@
-import {hasReceipt} from '@ustapad/core/documents/receipt';
-import type {Id} from '@ustapad/core/domain/fields';
-import type {Payment} from '@ustapad/core/domain/records';
+import {hasReceipt} from '@ustapad/core/documents/receipt/receipt';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Payment} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {paymentPurpose, paymentTitle} from '@ustapad/core/i18n/entryText';

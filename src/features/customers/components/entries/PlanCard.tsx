@@ -1,5 +1,5 @@
+import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import type {PlanView} from '@ustapad/core/hooks/usePlan';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

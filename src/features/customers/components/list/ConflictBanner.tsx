@@ -1,7 +1,7 @@
 import {
   confirmDeletion,
   restoreRecord,
-} from '@ustapad/core/data/actions/deletion';
+} from '@ustapad/core/data/actions/deletion/deletion';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
@@ -13,7 +13,7 @@ import {Banner} from '@components/ui';
 /** Asks about one conflict at a time; the next shows once it is settled. */
 export function ConflictBanner(): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const {run} = useAction();
   const conflict = useBook(state => state.conflicts[0]);
   if (!conflict) return null;
@@ -25,11 +25,11 @@ export function ConflictBanner(): ReactNode {
       message={t(`customers.conflict.${kind}.message`, {name: customer.name})}
       action={{
         label: t(`customers.conflict.${kind}.restore`),
-        onPress: () => run(() => restoreRecord(book, 'customers', customer.id)),
+        onPress: () => run(() => restoreRecord(db, 'customers', customer.id)),
       }}
       secondaryAction={{
         label: t(`customers.conflict.${kind}.confirm`),
-        onPress: () => run(() => confirmDeletion(book, customer.id)),
+        onPress: () => run(() => confirmDeletion(db, customer.id)),
       }}
     />
   );

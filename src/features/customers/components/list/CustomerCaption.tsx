@@ -1,6 +1,6 @@
-import type {CustomerSort} from '@ustapad/core/domain/customerList';
-import {dayOf} from '@ustapad/core/domain/days';
-import type {Ledger} from '@ustapad/core/domain/ledger';
+import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';

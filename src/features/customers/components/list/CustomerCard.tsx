@@ -1,6 +1,6 @@
-import type {Customer} from '@ustapad/core/domain/records';
+import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {useLedger} from '@ustapad/core/hooks/useBook';
-import type {CustomerSort} from '@ustapad/core/domain/customerList';
 import {memo, type ReactNode} from 'react';
 
 import {CustomerBalance} from '@components/customers';

@@ -1,4 +1,4 @@
-import type {CustomerQuery} from '@ustapad/core/domain/customerList';
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,7 +1,7 @@
 import {
   CUSTOMER_SORTS,
   type CustomerSort,
-} from '@ustapad/core/domain/customerList';
+} from '@ustapad/core/domain/customers/customerList';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

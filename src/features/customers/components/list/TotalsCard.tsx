@@ -1,4 +1,4 @@
-import type {CustomerQuery} from '@ustapad/core/domain/customerList';
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';

@@ -6,17 +6,17 @@ import {readBulkMessage} from '../../bulkMessage.repository';
 
 /** At the start, returns to the bulk message that was under way when the app was killed. */
 export function BulkMessageOpener(): null {
-  const {book} = useAccount();
+  const {db} = useAccount();
   const navigation = useAppNavigation();
 
   useEffect(() => {
-    readBulkMessage(book)
+    readBulkMessage(db)
       .then(
         bulk => bulk && navigation.navigate('BulkMessage', {unfinished: bulk}),
       )
       // A place that cannot be read now waits for the next start.
       .catch(() => undefined);
-  }, [book, navigation]);
+  }, [db, navigation]);
 
   return null;
 }

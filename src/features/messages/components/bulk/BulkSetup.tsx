@@ -1,7 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {startRun} from '@ustapad/core/domain/bulkSend';
-import type {CustomerQuery} from '@ustapad/core/domain/customerList';
-import type {MessageTemplate} from '@ustapad/core/domain/templates';
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
+import {startRun} from '@ustapad/core/domain/messages/bulkSend';
+import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,14 +22,14 @@ export function BulkSetup({
   onStart: (bulk: BulkMessage) => void;
 }): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const [template, setTemplate] = useState<MessageTemplate | null>(null);
   const selection = useSelection();
   const count = selection.ids.size;
   usePreventRemove(template !== null, () => setTemplate(null));
 
   function start({name, body}: MessageTemplate): void {
-    const run = startRun(body, selection.ids, book.state.getState());
+    const run = startRun(body, selection.ids, db.state.getState());
     onStart({run, templateName: name});
   }
 

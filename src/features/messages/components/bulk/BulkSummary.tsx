@@ -1,4 +1,7 @@
-import {skippedByReason, type BulkRun} from '@ustapad/core/domain/bulkSend';
+import {
+  skippedByReason,
+  type BulkRun,
+} from '@ustapad/core/domain/messages/bulkSend';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +14,7 @@ import {SkippedRow} from './SkippedRow';
 
 export function BulkSummary({run}: {run: BulkRun}): ReactNode {
   const {t} = useTranslation();
-  const {book} = useAccount();
+  const {db} = useAccount();
   const navigation = useAppNavigation();
   const action = useAction();
 
@@ -20,9 +23,9 @@ export function BulkSummary({run}: {run: BulkRun}): ReactNode {
     () =>
       navigation.addListener(
         'beforeRemove',
-        () => void action.run(() => removeBulkMessage(book)),
+        () => void action.run(() => removeBulkMessage(db)),
       ),
-    [action, book, navigation],
+    [action, db, navigation],
   );
 
   return (

@@ -1,8 +1,8 @@
 import {
   DEFAULT_QUERY,
   type CustomerQuery,
-} from '@ustapad/core/domain/customerList';
-import {useCustomerList} from '@ustapad/core/hooks/useCustomerList';
+} from '@ustapad/core/domain/customers/customerList';
+import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
-import {reach} from '@ustapad/core/domain/bulkSend';
-import type {Id} from '@ustapad/core/domain/fields';
+import {reach} from '@ustapad/core/domain/messages/bulkSend';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
-import type {SkipReason} from '@ustapad/core/domain/bulkSend';
-import type {Id} from '@ustapad/core/domain/fields';
+import type {SkipReason} from '@ustapad/core/domain/messages/bulkSend';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';

@@ -1,6 +1,6 @@
-import type {Recipient} from '@ustapad/core/domain/bulkSend';
-import {suggestTemplate} from '@ustapad/core/domain/templates';
-import {useTemplates} from '@ustapad/core/hooks/useTemplates';
+import type {Recipient} from '@ustapad/core/domain/messages/bulkSend';
+import {suggestTemplate} from '@ustapad/core/domain/messages/templates';
+import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

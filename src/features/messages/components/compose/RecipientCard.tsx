@@ -1,4 +1,4 @@
-import type {Ledger} from '@ustapad/core/domain/ledger';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 

@@ -1,4 +1,4 @@
-import type {Customer} from '@ustapad/core/domain/records';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {countryName} from '@ustapad/core/i18n/countries';

@@ -1,8 +1,11 @@
-import {PLACEHOLDERS, type Placeholder} from '@ustapad/core/domain/templates';
+import {
+  PLACEHOLDERS,
+  type Placeholder,
+} from '@ustapad/core/domain/messages/templates';
 import type {
   TemplateForm,
   TextSelection,
-} from '@ustapad/core/forms/useTemplateForm';
+} from '@ustapad/core/forms/messages/useTemplateForm';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,7 +1,7 @@
 import {
   PLACEHOLDERS,
   type MessageTemplate,
-} from '@ustapad/core/domain/templates';
+} from '@ustapad/core/domain/messages/templates';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,5 +1,5 @@
-import type {MessageTemplate} from '@ustapad/core/domain/templates';
-import {useTemplates} from '@ustapad/core/hooks/useTemplates';
+import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
+import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import type {TemplateForm} from '@ustapad/core/forms/useTemplateForm';
+import type {TemplateForm} from '@ustapad/core/forms/messages/useTemplateForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,0 +1,74 @@
+import {MAX_PUSH_BYTES} from '@ustapad/core/contract/sync';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {Semaphore} from 'async-mutex';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+
+/** An everyday edit is smaller than this, and never waits. */
+const SMALL_BODY_BYTES = 32 * 1024;
+const BYTES_PER_ACCOUNT = 2 * MAX_PUSH_BYTES;
+const BYTES_PER_PROCESS = 6 * MAX_PUSH_BYTES;
+
+/** Calling it again does nothing. */
+type Release = () => void;
+
+/** Memory for request bodies, of which no account can take all. */
+class BodyBudget {
+  private readonly whole = new Semaphore(BYTES_PER_PROCESS);
+  private readonly shares = new Map<Id, Semaphore>();
+
+  async take(ownerId: Id, bytes: number): Promise<Release> {
+    const share = this.shares.get(ownerId) ?? new Semaphore(BYTES_PER_ACCOUNT);
+    this.shares.set(ownerId, share);
+    const [, releaseShare] = await share.acquire({weight: bytes});
+    const [, releaseWhole] = await this.whole.acquire({weight: bytes});
+    return () => {
+      releaseWhole();
+      releaseShare();
+      const free = this.shares.get(ownerId)?.getValue();
+      if (free === BYTES_PER_ACCOUNT) this.shares.delete(ownerId);
+    };
+  }
+}
+
+/** A gzipped or chunked body may prove as large as any. */
+function expectedBytes({headers}: FastifyRequest): number {
+  const isUnknown = headers['content-encoding'] || headers['transfer-encoding'];
+  const declared = Number(headers['content-length'] ?? 0);
+  return isUnknown ? MAX_PUSH_BYTES : Math.min(declared, MAX_PUSH_BYTES);
+}
+
+interface Hold {
+  release: Release;
+  ignoreHangUp(): void;
+}
+
+/** Leaves a caller's large body unread until there is room for it. */
+export function queueLargeBodies(app: FastifyInstance): void {
+  const budget = new BodyBudget();
+  const holds = new WeakMap<FastifyRequest, Hold>();
+
+  app.addHook('onRequest', async request => {
+    const {caller, socket} = request;
+    const bytes = expectedBytes(request);
+    if (bytes <= SMALL_BODY_BYTES) return;
+    const release = await budget.take(caller.ownerId, bytes);
+    if (socket.destroyed) release();
+    socket.once('close', release);
+    holds.set(request, {
+      release,
+      ignoreHangUp: () => socket.off('close', release),
+    });
+  });
+
+  // A handler keeps the body until it replies, even if the caller has gone.
+  app.addHook('preHandler', (request, _reply, done) => {
+    holds.get(request)?.ignoreHangUp();
+    done();
+  });
+
+  app.addHook('onSend', (request, _reply, _payload, done) => {
+    holds.get(request)?.ignoreHangUp();
+    holds.get(request)?.release();
+    done();
+  });
+}

@@ -1,0 +1,99 @@
+import type {Id, Instant, Money} from '../../../domain/records/fields';
+import type {Customer, FieldsOf} from '../../../domain/records/records';
+import type {Edit} from '../../db/Edit';
+import type {LocalDatabase, OnProgress} from '../../db/LocalDatabase';
+import {addOpeningBalance} from '../ledger/entries';
+
+export type CustomerFields = Partial<FieldsOf<'customers'>> & {name: string};
+
+const BLANK = {
+  phone: null,
+  address: null,
+  notes: null,
+  groupId: null,
+  tagIds: [],
+  nextAppointmentAt: null,
+  contactSourceId: null,
+};
+
+/**
+ * Adds the customer, or changes the one with this id. Only a new customer
+ * takes the opening balance, which is negative for a credit.
+ */
+export function saveCustomer(
+  db: LocalDatabase,
+  id: Id,
+  fields: CustomerFields,
+  openingBalance: Money = 0,
+): Promise<void> {
+  return db.save(edit => {
+    if (edit.find('customers', id)) changeCustomer(edit, id, fields);
+    else
+      addOpeningBalance(edit, addCustomer(edit, fields, id).id, openingBalance);
+  });
+}
+
+export function addCustomers(
+  db: LocalDatabase,
+  customers: readonly CustomerFields[],
+  onProgress?: OnProgress,
+): Promise<void> {
+  return db.saveEach(
+    customers,
+    (edit, fields) => addCustomer(edit, fields),
+    onProgress,
+  );
+}
+
+export function setAppointment(
+  db: LocalDatabase,
+  id: Id,
+  nextAppointmentAt: Instant | null,
+): Promise<void> {
+  return db.save(edit => changeCustomer(edit, id, {nextAppointmentAt}));
+}
+
+/** We cannot know that a message was sent, only that it was opened for sending. */
+export function noteReminderOpened(
+  db: LocalDatabase,
+  customerId: Id,
+  templateName: string,
+): Promise<void> {
+  return db.save(edit =>
+    edit.log('reminder_opened', {
+      customerId,
+      refId: customerId,
+      summary: templateName,
+    }),
+  );
+}
+
+export function addCustomer(
+  edit: Edit,
+  fields: CustomerFields,
+  id?: Id,
+): Customer {
+  const customer = edit.create('customers', {...BLANK, ...fields}, id);
+  logCustomer(edit, 'added', customer);
+  return customer;
+}
+
+export function logCustomer(
+  edit: Edit,
+  event: 'added' | 'edited' | 'deleted' | 'restored',
+  {id, name}: Customer,
+): void {
+  edit.log(`customer_${event}`, {customerId: id, refId: id, summary: name});
+}
+
+function changeCustomer(
+  edit: Edit,
+  id: Id,
+  fields: Partial<CustomerFields>,
+): void {
+  const saved = edit.save('customers', id, {
+    ...edit.get('customers', id),
+    ...fields,
+  });
+  if (saved) logCustomer(edit, 'edited', saved);
+}

@@ -1,0 +1,118 @@
+import {
+  balanceOn,
+  enterCustomer,
+  enterJob,
+  enterPayment,
+  goOffline,
+  namesOn,
+  rename,
+  syncAll,
+} from '@ustapad/dev/client/testEntries';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {expect, it} from 'vitest';
+
+import {confirmDeletion, deleteRecord, restoreRecord} from './deletion';
+
+/** The office deletes a customer who owes 500.00, while the van is offline. */
+async function deletedBehindTheVansBack() {
+  let now = Date.now();
+  const {addPhone} = await startTeam({now: () => now});
+  const [office, van] = [
+    await addPhone({now: () => now}),
+    await addPhone({now: () => now}),
+  ];
+  const customerId = await enterCustomer(office, {}, 50_000);
+  await syncAll(office, van);
+  goOffline(van);
+  await deleteRecord(office.account.db, 'customers', customerId);
+  now += 500;
+  return {office, van, customerId};
+}
+
+it('deletes a customer and their entries under one stamp', async () => {
+  const phone = await (await startTeam()).addPhone();
+  const customerId = await enterCustomer(phone);
+  const jobId = await enterJob(phone, {customerId});
+
+  await deleteRecord(phone.account.db, 'customers', customerId);
+
+  const {customers, jobs} = phone.shown.records;
+  expect(namesOn(phone)).toEqual([]);
+  expect(jobs.get(jobId).deletedAt).toBe(customers.get(customerId).deletedAt);
+});
+
+it('brings a customer back without an entry that was deleted before them', async () => {
+  const phone = await (await startTeam()).addPhone();
+  const {db} = phone.account;
+  const customerId = await enterCustomer(phone, {}, 50_000);
+  await deleteRecord(db, 'payments', await enterPayment(phone, {customerId}));
+  await deleteRecord(db, 'customers', customerId);
+
+  await restoreRecord(db, 'customers', customerId);
+
+  expect(balanceOn(phone, customerId)).toBe(50_000);
+});
+
+it('counts a deleted payment again after Undo', async () => {
+  const phone = await (await startTeam()).addPhone();
+  const customerId = await enterCustomer(phone, {}, 50_000);
+  const paymentId = await enterPayment(phone, {customerId, amount: 20_000});
+  await deleteRecord(phone.account.db, 'payments', paymentId);
+
+  await restoreRecord(phone.account.db, 'payments', paymentId);
+
+  expect(balanceOn(phone, customerId)).toBe(30_000);
+});
+
+it('points out an entry that arrives for a deleted customer', async () => {
+  const {office, van, customerId} = await deletedBehindTheVansBack();
+
+  await enterPayment(van, {customerId});
+  await syncAll(office, van);
+
+  expect(office.shown.conflicts).toMatchObject([
+    {kind: 'entryForDeletedCustomer'},
+  ]);
+});
+
+it('counts the late entry too when the customer is brought back', async () => {
+  const {office, van, customerId} = await deletedBehindTheVansBack();
+  await enterPayment(van, {customerId, amount: 20_000});
+  await syncAll(office, van);
+
+  await restoreRecord(office.account.db, 'customers', customerId);
+
+  expect(balanceOn(office, customerId)).toBe(30_000);
+});
+
+it('points out entries left deleted when a later edit revives their customer', async () => {
+  const {office, van, customerId} = await deletedBehindTheVansBack();
+
+  await rename(van, customerId, 'Still a customer');
+  await syncAll(office, van);
+
+  expect(van.shown.conflicts).toMatchObject([{kind: 'entriesStillDeleted'}]);
+});
+
+it('brings back the entries of a customer whom a later edit revived', async () => {
+  const {office, van, customerId} = await deletedBehindTheVansBack();
+  await rename(van, customerId, 'Still a customer');
+  await syncAll(office, van);
+
+  await restoreRecord(van.account.db, 'customers', customerId);
+
+  expect(balanceOn(van, customerId)).toBe(50_000);
+});
+
+it.each([
+  ['a late entry', (van, customerId) => enterPayment(van, {customerId})],
+  ['a late edit', (van, customerId) => rename(van, customerId, 'Renamed')],
+])('stops pointing out %s once the deletion is confirmed', async (_, work) => {
+  const {office, van, customerId} = await deletedBehindTheVansBack();
+  await work(van, customerId);
+  await syncAll(office, van);
+
+  await confirmDeletion(office.account.db, customerId);
+
+  expect(office.shown.conflicts).toEqual([]);
+});

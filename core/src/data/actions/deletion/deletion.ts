@@ -1,0 +1,89 @@
+import type {Id} from '../../../domain/records/fields';
+import {isLive, type Collection} from '../../../domain/records/records';
+import {deletedWith, isEntry, liveRecords} from '../../db/deletedTogether';
+import type {Edit} from '../../db/Edit';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+import {logCustomer} from '../customers/customers';
+import {logEntry} from '../ledger/entries';
+
+/** Customers keep the id of a deleted group or tag, so bringing it back restores its members. */
+export type Deletable =
+  'customers' | 'jobs' | 'payments' | 'groups' | 'tags' | 'templates';
+
+/** A customer goes with their jobs, payments and installments. */
+export function deleteRecord(
+  db: LocalDatabase,
+  collection: Deletable,
+  id: Id,
+): Promise<void> {
+  return db.save(edit => {
+    if (collection === 'customers') removeCustomer(edit, id);
+    else removeOne(edit, collection, id);
+  });
+}
+
+/** Undoes `deleteRecord`. A customer comes back with exactly the records deleted with them. */
+export function restoreRecord(
+  db: LocalDatabase,
+  collection: Deletable,
+  id: Id,
+): Promise<void> {
+  return db.save(edit => {
+    if (collection === 'customers') reviveCustomer(edit, id);
+    else reviveOne(edit, collection, id);
+  });
+}
+
+/** Settles a `DeletionConflict` by leaving its entries deleted. `restoreRecord` is the other way. */
+export function confirmDeletion(
+  db: LocalDatabase,
+  customerId: Id,
+): Promise<void> {
+  return db.save(edit => {
+    const customer = edit.get('customers', customerId);
+    const records = edit.recordsOf(customerId);
+    if (isLive(customer)) {
+      // Under a new stamp they count as deleted on their own.
+      deletedWith(customer, records).forEach(({collection, record}) =>
+        edit.remove(collection, record),
+      );
+    } else {
+      liveRecords(records).forEach(({collection, record}) =>
+        removeOne(edit, collection, record.id),
+      );
+    }
+  });
+}
+
+export function removeCustomer(edit: Edit, id: Id): void {
+  const customer = edit.get('customers', id);
+  if (!isLive(customer)) return;
+  edit.remove('customers', customer);
+  logCustomer(edit, 'deleted', customer);
+  liveRecords(edit.recordsOf(id)).forEach(({collection, record}) =>
+    edit.remove(collection, record),
+  );
+}
+
+function reviveCustomer(edit: Edit, id: Id): void {
+  const customer = edit.get('customers', id);
+  const deleted = deletedWith(customer, edit.recordsOf(id));
+  if (isLive(customer) && deleted.length === 0) return;
+  edit.revive('customers', customer);
+  logCustomer(edit, 'restored', customer);
+  deleted.forEach(({collection, record}) => edit.revive(collection, record));
+}
+
+function removeOne(edit: Edit, collection: Collection, id: Id): void {
+  const record = edit.get(collection, id);
+  if (!isLive(record)) return;
+  edit.remove(collection, record);
+  if (isEntry(record)) logEntry(edit, 'deleted', record, record.amount);
+}
+
+function reviveOne(edit: Edit, collection: Collection, id: Id): void {
+  const record = edit.get(collection, id);
+  if (isLive(record)) return;
+  edit.revive(collection, record);
+  if (isEntry(record)) logEntry(edit, 'restored', record);
+}

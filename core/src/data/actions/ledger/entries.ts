@@ -1,0 +1,114 @@
+import type {Id, Money} from '../../../domain/records/fields';
+import {
+  isLive,
+  type FieldsOf,
+  type Job,
+  type Payment,
+} from '../../../domain/records/records';
+import {translatorFor} from '../../../i18n/i18n';
+import type {Edit} from '../../db/Edit';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+
+export type JobFields = FieldsOf<'jobs'>;
+export type PaymentFields = Omit<FieldsOf<'payments'>, 'receiptNo'>;
+
+/** Adds the job, or corrects the one with this id. Saving twice saves once. */
+export function saveJob(
+  db: LocalDatabase,
+  id: Id,
+  fields: JobFields,
+): Promise<void> {
+  return db.save(edit => {
+    const before = edit.find('jobs', id);
+    const job = edit.save('jobs', id, fields);
+    if (job) logSaved(edit, job, before);
+  });
+}
+
+/** Adds the payment, or corrects the one with this id. Saving twice saves once. */
+export function savePayment(
+  db: LocalDatabase,
+  id: Id,
+  fields: PaymentFields,
+): Promise<void> {
+  return db.save(edit => {
+    const before = edit.find('payments', id);
+    const payment = edit.save('payments', id, {
+      ...fields,
+      receiptNo: before?.receiptNo ?? null,
+    });
+    if (payment) logSaved(edit, payment, before);
+  });
+}
+
+/** Carries a debt over from the notebook, or a credit if `balance` is negative. */
+export function addOpeningBalance(
+  edit: Edit,
+  customerId: Id,
+  balance: Money,
+  id?: Id,
+): void {
+  if (balance === 0) return;
+  const {today, settings} = edit.book;
+  const opening = {
+    customerId,
+    kind: 'opening',
+    date: today,
+    amount: Math.abs(balance),
+  } as const;
+  const entry =
+    balance > 0
+      ? edit.create(
+          'jobs',
+          {
+            ...opening,
+            description: translatorFor(settings.language)(
+              'terms.jobKind.opening',
+            ),
+            notes: null,
+            dueDate: null,
+            photoKeys: [],
+          },
+          id,
+        )
+      : edit.create(
+          'payments',
+          {
+            ...opening,
+            method: 'other',
+            jobId: null,
+            installmentId: null,
+            note: null,
+            receiptNo: null,
+          },
+          id,
+        );
+  logEntry(edit, 'added', entry);
+}
+
+/** Saving brings back an entry that was deleted while its form was open. */
+function logSaved(
+  edit: Edit,
+  entry: Job | Payment,
+  before?: Job | Payment,
+): void {
+  if (!before) logEntry(edit, 'added', entry);
+  else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
+  else logEntry(edit, 'restored', entry);
+}
+
+export function logEntry(
+  edit: Edit,
+  event: 'added' | 'edited' | 'deleted' | 'restored',
+  entry: Job | Payment,
+  amountBefore: Money | null = null,
+): void {
+  const isJob = 'description' in entry;
+  edit.log(isJob ? `job_${event}` : `payment_${event}`, {
+    customerId: entry.customerId,
+    refId: entry.id,
+    summary: isJob && entry.kind === 'work' ? entry.description : '',
+    amountBefore,
+    amountAfter: event === 'deleted' ? null : entry.amount,
+  });
+}

@@ -1,0 +1,23 @@
+import {SETTINGS_ID, type Settings} from '../../../domain/records/records';
+import {AppError} from '../../AppError';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+
+export function updateSettings(
+  db: LocalDatabase,
+  change: Partial<Settings>,
+): Promise<void> {
+  return db.save(edit => {
+    const settings = edit.find('settings', SETTINGS_ID);
+    // They have not arrived yet, and this phone's defaults would replace them.
+    if (!settings) throw new AppError('book_not_ready');
+    edit.save('settings', SETTINGS_ID, {...settings, ...change});
+  });
+}
+
+/** Once the server is known to have none, so that every device shows the same currency. */
+export function saveFirstSettings(db: LocalDatabase): Promise<void> {
+  return db.save(edit => {
+    if (!edit.find('settings', SETTINGS_ID))
+      edit.createDefault('settings', edit.book.settings, SETTINGS_ID);
+  });
+}

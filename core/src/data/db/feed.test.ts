@@ -1,0 +1,61 @@
+import {
+  enterCustomer,
+  enterJob,
+  goOffline,
+  syncAll,
+} from '@ustapad/dev/client/testEntries';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {expect, it} from 'vitest';
+
+import {noteReminderOpened} from '../actions/customers/customers';
+
+const summariesOn = async phone =>
+  (await phone.account.db.feed.newestFirst()).map(line => line.summary);
+
+it('reads the stored lines newest first after a restart', async () => {
+  const {addPhone, restart} = await startTeam();
+  const phone = await addPhone();
+  goOffline(phone);
+  const customerId = await enterCustomer(phone, {name: 'Cem'});
+  await noteReminderOpened(phone.account.db, customerId, 'Gentle reminder');
+  await enterJob(phone, {customerId, description: 'Tap'});
+
+  expect(await summariesOn(await restart(phone))).toEqual([
+    'Tap',
+    'Gentle reminder',
+    'Cem',
+  ]);
+});
+
+it('sorts in a line that arrives late', async () => {
+  let now = Date.now();
+  const {addPhone} = await startTeam({now: () => now});
+  const [van, office] = [
+    await addPhone({now: () => now}),
+    await addPhone({now: () => now}),
+  ];
+  goOffline(van);
+  await enterCustomer(van, {name: 'First'});
+  now += 100;
+  await enterCustomer(office, {name: 'Second'});
+  await summariesOn(office);
+
+  await syncAll(van, office);
+
+  expect(await summariesOn(office)).toEqual(['Second', 'First']);
+});
+
+it('knows when a customer was last reminded without the feed being opened', async () => {
+  const {addPhone, restart} = await startTeam();
+  const van = await addPhone();
+  const customerId = await enterCustomer(van);
+  await noteReminderOpened(van.account.db, customerId, 'Overdue');
+  await van.sync();
+  const lines = await van.account.db.feed.newestFirst();
+
+  const office = await restart(await addPhone());
+
+  expect(office.shown.ledgers.get(customerId).lastRemindedAt).toBe(
+    lines.find(line => line.summary === 'Overdue').at,
+  );
+});

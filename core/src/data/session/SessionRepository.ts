@@ -1,0 +1,59 @@
+import type {Account} from '../../contract/auth';
+import type {Id} from '../../domain/records/fields';
+import type {Language} from '../../domain/records/records';
+import {AppError} from '../AppError';
+import {AccountStorage} from '../db/AccountStorage';
+import type {Platform} from '../platform';
+
+export const SESSION_KEY = 'session';
+const LANGUAGE_KEY = 'language';
+
+export interface StoredSession {
+  account: Account;
+  /**
+   * `ended`: the server refused the session, and the book waits for the next sign-in.
+   * `leaving`: the user signed out, and erasing the book has yet to finish.
+   */
+  state: 'open' | 'ended' | 'leaving';
+}
+
+/** What the device remembers outside any account's book. */
+export class SessionRepository {
+  constructor(private readonly platform: Platform) {}
+
+  async read(): Promise<{session: StoredSession | null; language: Language}> {
+    const [session, language] = await this.platform.storage.getMany([
+      SESSION_KEY,
+      LANGUAGE_KEY,
+    ]);
+    return {
+      session: session ? (JSON.parse(session) as StoredSession) : null,
+      language: (language as Language | null) ?? this.platform.locale.language,
+    };
+  }
+
+  write({id, email}: Account, state: StoredSession['state']): Promise<void> {
+    return this.set(SESSION_KEY, JSON.stringify({account: {id, email}, state}));
+  }
+
+  writeLanguage(language: Language): Promise<void> {
+    return this.set(LANGUAGE_KEY, language);
+  }
+
+  async eraseBook(accountId: Id): Promise<void> {
+    await new AccountStorage(this.platform, accountId).erase();
+    await this.platform.photoFiles(accountId).clear();
+  }
+
+  forget(): Promise<void> {
+    return this.platform.storage.removeMany([SESSION_KEY]);
+  }
+
+  private async set(key: string, value: string): Promise<void> {
+    try {
+      await this.platform.storage.setMany(new Map([[key, value]]));
+    } catch (cause) {
+      throw new AppError('storage_failed', cause);
+    }
+  }
+}

@@ -1,0 +1,138 @@
+import {Mutex} from 'async-mutex';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+
+import type {Account} from '../../contract/auth';
+import type {Language} from '../../domain/records/records';
+import {defaultSettings} from '../../domain/settings/settings';
+import type {Platform} from '../platform';
+import {withTabLock} from '../withTabLock';
+import {openAccount, type OpenAccount} from './openAccount';
+import {SessionRepository, type StoredSession} from './SessionRepository';
+
+export type Session =
+  | {status: 'starting'}
+  /** Storage could not be read. Nothing has been changed: try `client.start()` again. */
+  | {status: 'unreadable'}
+  /** `endedFor` is the account whose session the server refused, and whose book waits here. */
+  | {status: 'signedOut'; endedFor: Account | null}
+  | {status: 'signedIn'; account: OpenAccount};
+
+/** Makes the running app match the stored session, whichever tab changed it. */
+export class SessionStore {
+  readonly state = createStore<Session>(() => ({status: 'starting'}));
+  /** The account's language when signed in, and the last one used when not. */
+  readonly language: StoreApi<Language>;
+  private readonly repository: SessionRepository;
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly platform: Platform) {
+    this.repository = new SessionRepository(platform);
+    this.language = createStore<Language>(() => platform.locale.language);
+  }
+
+  get account(): OpenAccount | null {
+    const session = this.state.getState();
+    return session.status === 'signedIn' ? session.account : null;
+  }
+
+  /** Runs `change` on the stored session, if given, and then follows what is stored. */
+  update(
+    change?: (repository: SessionRepository) => Promise<void>,
+  ): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      withTabLock(this.platform, 'session', async () => {
+        await change?.(this.repository);
+        await this.follow().catch(() =>
+          this.closeAndShow({status: 'unreadable'}),
+        );
+      }),
+    );
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.closeAndShow({status: 'starting'}),
+    );
+  }
+
+  setLanguage(language: Language): void {
+    if (language === this.language.getState()) return;
+    this.language.setState(language);
+    // If this fails, the next start merely opens in the previous language.
+    this.repository.writeLanguage(language).catch(() => undefined);
+  }
+
+  private async follow(): Promise<void> {
+    const {session, language} = await this.repository.read();
+    if (session?.state === 'open' && session.account.id === this.account?.id)
+      return;
+
+    const signedOutElsewhere = session === null ? this.account : null;
+    if (this.account) await this.closeAndShow({status: 'starting'});
+    else if (this.state.getState().status !== 'signedOut')
+      this.language.setState(language);
+    // This tab may have written to the book after the other tab erased it.
+    if (signedOutElsewhere)
+      await this.repository.eraseBook(signedOutElsewhere.id);
+
+    this.state.setState(
+      session?.state === 'open'
+        ? await this.open(session.account)
+        : await this.leave(session),
+      true,
+    );
+  }
+
+  private async open(stored: Account): Promise<Session> {
+    const defaults = defaultSettings({
+      ...this.platform.locale,
+      language: this.language.getState(),
+    });
+    const account = await openAccount(this.platform, stored, defaults, {
+      // If this cannot be stored, the next refused request brings us here again.
+      onSessionEnded: () => void this.end(account).catch(() => undefined),
+      onUnreadable: () =>
+        void this.mutex.runExclusive(() => this.giveUp(stored)),
+    });
+    this.setLanguage(account.db.state.getState().settings.language);
+    account.db.state.subscribe(book =>
+      this.setLanguage(book.settings.language),
+    );
+    return {status: 'signedIn', account};
+  }
+
+  private async leave(session: StoredSession | null): Promise<Session> {
+    if (session?.state === 'leaving') {
+      await this.repository.eraseBook(session.account.id);
+      await this.repository.forget();
+    }
+    // Also at a first launch, since the iOS keychain outlives an uninstall.
+    // A locked keychain must not bar the way to Sign-in; the next start clears it.
+    await this.platform.vault.clear().catch(() => undefined);
+    return {
+      status: 'signedOut',
+      endedFor: session?.state === 'ended' ? session.account : null,
+    };
+  }
+
+  private end(account: OpenAccount): Promise<void> {
+    return this.update(async repository => {
+      const {session} = await repository.read();
+      const isStillOpen =
+        session?.state === 'open' && session.account.id === account.id;
+      if (isStillOpen && this.account === account)
+        await repository.write(account, 'ended');
+    });
+  }
+
+  private async giveUp(account: Account): Promise<void> {
+    if (this.account?.id === account.id)
+      await this.closeAndShow({status: 'unreadable'});
+  }
+
+  private async closeAndShow(session: Session): Promise<void> {
+    const {account} = this;
+    this.state.setState(session, true);
+    await account?.close();
+  }
+}

@@ -1,9 +1,0 @@
-import type {Platform} from './platform';
-
-export function aloneAmongTabs<T>(
-  {otherTabs}: Platform,
-  name: string,
-  task: () => Promise<T>,
-): Promise<T> {
-  return otherTabs ? otherTabs.lock(name, task) : task();
-}

@@ -1,0 +1,135 @@
+import {agingAsOf, type AgingBucket} from '../ledger/aging';
+import type {Book} from '../ledger/book';
+import type {Ledger} from '../ledger/ledger';
+import {digitsOf, phoneKey} from '../phones/phoneKey';
+import type {Day, Id} from '../records/fields';
+import {
+  type Customer,
+  type Group,
+  isLive,
+  type Language,
+  type Tag,
+} from '../records/records';
+import {CUSTOMER_SORTS, type CustomerSort, sortLedgers} from './customerSort';
+import {collatorFor, createMatcher} from './search';
+
+export {CUSTOMER_SORTS, type CustomerSort};
+
+export interface CustomerQuery {
+  search: string;
+  overdue: boolean;
+  /** A debt or a credit. */
+  hasBalance: boolean;
+  groupId: Id | null;
+  tagId: Id | null;
+  aging: AgingBucket | null;
+  sort: CustomerSort;
+  reversed: boolean;
+}
+
+type ListChoices = Omit<CustomerQuery, 'search'>;
+
+export const DEFAULT_QUERY: CustomerQuery = {
+  search: '',
+  overdue: false,
+  hasBalance: false,
+  groupId: null,
+  tagId: null,
+  aging: null,
+  sort: 'name',
+  reversed: false,
+};
+
+export function sortByName<Named extends {name: string}>(
+  items: readonly Named[],
+  language: Language,
+): Named[] {
+  const collator = collatorFor(language);
+  return [...items].sort((a, b) => collator.compare(a.name, b.name));
+}
+
+function filterFor(
+  {overdue, hasBalance, groupId, tagId, aging}: ListChoices,
+  today: Day,
+): (ledger: Ledger) => boolean {
+  const bucketOf = agingAsOf(today);
+  return ledger =>
+    (!overdue || ledger.overdue > 0) &&
+    (!hasBalance || ledger.balance !== 0) &&
+    (!groupId || ledger.customer.groupId === groupId) &&
+    (!tagId || ledger.customer.tagIds.includes(tagId)) &&
+    (!aging || ledger.dues.some(due => bucketOf(due) === aging));
+}
+
+/** Filters and sorts customers who are already in name order. */
+export function listLedgers(
+  byName: readonly Customer[],
+  {ledgers, today}: Pick<Book, 'ledgers' | 'today'>,
+  choices: ListChoices,
+): Ledger[] {
+  const isListed = filterFor(choices, today);
+  const listed: Ledger[] = [];
+  for (const {id} of byName) {
+    const ledger = ledgers.get(id);
+    if (ledger && isListed(ledger)) listed.push(ledger);
+  }
+  return sortLedgers(listed, today, choices);
+}
+
+/** Keeps the order, so that a keystroke sorts nothing. */
+export function searchCustomers(
+  listed: readonly Ledger[],
+  search: string,
+): Customer[] {
+  const matches = createMatcher(search);
+  const found = search
+    ? listed.filter(ledger => matches(ledger.searchText))
+    : listed;
+  return found.map(ledger => ledger.customer);
+}
+
+/** False when no job or payment can change who is listed, or in what order. */
+export function dependsOnEntries({
+  overdue,
+  hasBalance,
+  aging,
+  sort,
+}: CustomerQuery): boolean {
+  return (
+    overdue ||
+    hasBalance ||
+    aging !== null ||
+    sort === 'balance' ||
+    sort === 'lastActivity'
+  );
+}
+
+/** A customer keeps the ids of deleted labels, so that they can come back. */
+export function labelsOf(
+  {groupId, tagIds}: Pick<Customer, 'groupId' | 'tagIds'>,
+  {records}: Pick<Book, 'records'>,
+): {group: Group | null; tags: Tag[]} {
+  const group = groupId === null ? undefined : records.groups.get(groupId);
+  return {
+    group: group && isLive(group) ? group : null,
+    tags: tagIds.flatMap(id => records.tags.get(id) ?? []).filter(isLive),
+  };
+}
+
+/** `exceptId` is the customer who is being edited. */
+export function findByPhone(
+  customers: readonly Customer[],
+  phone: string | null,
+  exceptId?: Id,
+): Customer | null {
+  const key = phoneKey(phone);
+  if (key === null) return null;
+  // Its digits rule nearly everyone out, at a fraction of the cost of a key.
+  const isSame = (other: string): boolean =>
+    digitsOf(other).includes(key) && phoneKey(other) === key;
+  return (
+    customers.find(
+      customer => customer.id !== exceptId && isSame(customer.phone ?? ''),
+    ) ?? null
+  );
+}

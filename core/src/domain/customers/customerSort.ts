@@ -1,0 +1,50 @@
+import type {Ledger} from '../ledger/ledger';
+import type {Day} from '../records/fields';
+import {instantAt} from '../values/days';
+import {compareText} from '../values/order';
+
+export const CUSTOMER_SORTS = [
+  'name',
+  'balance',
+  'nextAppointment',
+  'lastActivity',
+] as const;
+export type CustomerSort = (typeof CUSTOMER_SORTS)[number];
+
+/** Whichever way it runs, customers with no coming appointment stay last. */
+function byNextAppointment(
+  byName: Ledger[],
+  today: Day,
+  direction: number,
+): Ledger[] {
+  const midnight = instantAt(today, '00:00');
+  const at = ({customer}: Ledger): string => customer.nextAppointmentAt ?? '';
+  return byName
+    .filter(ledger => at(ledger) >= midnight)
+    .sort((a, b) => direction * compareText(at(a), at(b)))
+    .concat(byName.filter(ledger => at(ledger) < midnight));
+}
+
+/**
+ * Sorts in place: the largest balance, the soonest appointment or the latest
+ * activity first. Ties keep their name order.
+ */
+export function sortLedgers(
+  byName: Ledger[],
+  today: Day,
+  {sort, reversed}: {sort: CustomerSort; reversed: boolean},
+): Ledger[] {
+  const direction = reversed ? -1 : 1;
+  switch (sort) {
+    case 'name':
+      return reversed ? byName.reverse() : byName;
+    case 'balance':
+      return byName.sort((a, b) => direction * (b.balance - a.balance));
+    case 'nextAppointment':
+      return byNextAppointment(byName, today, direction);
+    case 'lastActivity':
+      return byName.sort(
+        (a, b) => direction * compareText(b.lastActivityAt, a.lastActivityAt),
+      );
+  }
+}

@@ -1,0 +1,55 @@
+import {digitsOf, nationalDigits} from '../phones/phoneKey';
+import type {Language} from '../records/records';
+
+interface Searchable {
+  name: string;
+  phone?: string | null;
+  notes?: string | null;
+}
+
+const NOT_ASCII = /[\u0080-\uffff]/;
+const ACCENTS = /[\u0300-\u036f]/g;
+const PHONE_LIKE = /^[\s()+.-]*\d[\d\s()+.-]*$/;
+
+/** Lower case with no accents: `İsmail IŞIK` becomes `ismail isik`. */
+export function foldText(text: string): string {
+  if (!NOT_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .replace(/[İı]/g, 'i')
+    .replace(/[‘’]/g, "'")
+    .normalize('NFD')
+    .replace(ACCENTS, '')
+    .toLowerCase();
+}
+
+/** Folded once for each record, so that a keystroke only compares. */
+export function searchTextOf({name, phone, notes}: Searchable): string {
+  const text = foldText(notes ? `${name}\n${notes}` : name);
+  return phone
+    ? `${text}\n${digitsOf(phone)}\n0${nationalDigits(phone)}`
+    : text;
+}
+
+function numberMatcher(query: string): (searchText: string) => boolean {
+  const digits = digitsOf(query);
+  const national = nationalDigits(query);
+  const local = national ? `0${national}` : digits;
+  return text =>
+    text.includes(digits) || text.includes(local) || text.includes(query);
+}
+
+/** Finds all the words in any order, or a number however it is spaced. */
+export function createMatcher(query: string): (searchText: string) => boolean {
+  const folded = foldText(query).trim();
+  if (PHONE_LIKE.test(folded)) return numberMatcher(folded);
+
+  const words = folded.split(/\s+/);
+  if (words.length === 1) return text => text.includes(folded);
+  return text => words.every(word => text.includes(word));
+}
+
+const collators: Partial<Record<Language, Intl.Collator>> = {};
+
+export function collatorFor(language: Language): Intl.Collator {
+  return (collators[language] ??= new Intl.Collator(language, {numeric: true}));
+}

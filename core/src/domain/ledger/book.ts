@@ -1,0 +1,48 @@
+import type {Day, Id, Money} from '../records/fields';
+import type {
+  Collection,
+  Customer,
+  Group,
+  RecordOf,
+  Settings,
+  Tag,
+  Template,
+} from '../records/records';
+import type {Ledger} from './ledger';
+
+export type RecordsById = {[C in Collection]: ReadonlyMap<Id, RecordOf<C>>};
+
+export interface Totals {
+  /** What debtors owe. One customer's credit does not offset another's debt. */
+  owed: Money;
+  overdue: Money;
+  overdueCustomers: number;
+}
+
+/** One device deleted a customer while another went on working with them. */
+export interface DeletionConflict {
+  customer: Customer;
+  kind: 'entryForDeletedCustomer' | 'entriesStillDeleted';
+}
+
+/**
+ * An account's records as screens read them. Each change gives a new `Book`,
+ * and a new array or `Ledger` only where the content changed. The two maps are
+ * updated in place, so that a save costs the same on any size of book: memoise
+ * on the book or on a ledger, never on a map.
+ */
+export interface Book {
+  today: Day;
+  settings: Settings;
+  /** Deleted records too. The activity feed is not here: it is read when opened. */
+  records: RecordsById;
+  /** By customer id, live customers only. */
+  ledgers: ReadonlyMap<Id, Ledger>;
+  customers: readonly Customer[];
+  groups: readonly Group[];
+  tags: readonly Tag[];
+  /** Deleted ones too, since they hide the ready-made template of the same id. */
+  storedTemplates: readonly Template[];
+  totals: Totals;
+  conflicts: readonly DeletionConflict[];
+}

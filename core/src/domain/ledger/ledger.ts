@@ -1,0 +1,86 @@
+import {searchTextOf} from '../customers/search';
+import type {Day, Instant, Money} from '../records/fields';
+import type {
+  Customer,
+  Installment,
+  InstallmentPlan,
+  Job,
+  Payment,
+} from '../records/records';
+import {sumOf} from '../values/money';
+import type {Due} from './debts';
+import {isLate, openDues} from './dues';
+
+export type {Due};
+
+/** One customer's live records. */
+export interface LedgerRecords {
+  customer: Customer;
+  jobs: readonly Job[];
+  payments: readonly Payment[];
+  plans: readonly InstallmentPlan[];
+  installments: readonly Installment[];
+  lastRemindedAt: Instant | null;
+}
+
+/** A customer's records, with what they come to on a given day. */
+export interface Ledger extends LedgerRecords {
+  /** Negative for a credit. */
+  balance: Money;
+  /** Earliest due date first; those without one come last. */
+  dues: readonly Due[];
+  overdue: Money;
+  overdueSince: Day | null;
+  /** When the customer, or their latest job, payment or plan, was entered. */
+  lastActivityAt: Instant;
+  searchText: string;
+}
+
+export type BalanceStatus = 'overdue' | 'owes' | 'settled' | 'credit';
+
+function lastEntryAt({
+  customer,
+  jobs,
+  payments,
+  plans,
+}: LedgerRecords): Instant {
+  let latest = customer.createdAt;
+  for (const entries of [jobs, payments, plans]) {
+    for (const {createdAt} of entries) {
+      if (createdAt > latest) latest = createdAt;
+    }
+  }
+  return latest;
+}
+
+/** The order of the records makes no difference. */
+export function buildLedger(records: LedgerRecords, today: Day): Ledger {
+  const {customer, jobs, payments, plans, installments, lastRemindedAt} =
+    records;
+  const balance = sumOf(jobs) - sumOf(payments);
+  const dues = balance > 0 ? openDues(records) : [];
+  const late = dues.filter(due => isLate(due, today));
+  return {
+    customer,
+    jobs,
+    payments,
+    plans,
+    installments,
+    lastRemindedAt,
+    balance,
+    dues,
+    overdue: sumOf(late),
+    overdueSince: late[0]?.dueDate ?? null,
+    lastActivityAt: lastEntryAt(records),
+    searchText: searchTextOf(customer),
+  };
+}
+
+export function balanceStatusOf({
+  balance,
+  overdue,
+}: Pick<Ledger, 'balance' | 'overdue'>): BalanceStatus {
+  if (overdue > 0) return 'overdue';
+  if (balance === 0) return 'settled';
+  return balance > 0 ? 'owes' : 'credit';
+}

@@ -1,0 +1,65 @@
+import {renderHook} from '@ustapad/dev/client/renderHook';
+import {enterCustomer, namesOn} from '@ustapad/dev/client/testEntries';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {act} from 'react';
+import {beforeEach, describe, expect, it} from 'vitest';
+
+import {deleteRecord} from '../../../data/actions/deletion/deletion';
+import {makeBackup} from '../makeBackup';
+import {useRestore} from './useRestore';
+
+let phone, customerId;
+beforeEach(async () => {
+  phone = await (await startTeam()).addPhone();
+  customerId = await enterCustomer(phone, {name: 'Ayşe'}, 30_000);
+});
+
+describe('the restore flow', () => {
+  async function previewOfReplace() {
+    const {text} = await makeBackup(phone.account);
+    await deleteRecord(phone.account.db, 'customers', customerId);
+    const flow = await renderHook(phone, useRestore);
+    await act(() => flow.current.open(Buffer.from(text)));
+    await act(async () => flow.current.setMode('replace'));
+    return flow;
+  }
+
+  it('says why a file is refused', async () => {
+    const flow = await renderHook(phone, useRestore);
+
+    await act(() => flow.current.open(Buffer.from('name;balance')));
+
+    expect(flow.current).toMatchObject({
+      step: 'choose',
+      failure: expect.stringContaining('not an Ustapad backup'),
+    });
+  });
+
+  it('words what the file holds and what will change', async () => {
+    const flow = await previewOfReplace();
+
+    expect(flow.current.preview.rows[0]).toMatchObject({
+      label: 'Customers',
+      holds: '1 in the backup',
+      outcomes: [{text: '1 to add'}],
+    });
+  });
+
+  it('does not replace before the word is typed', async () => {
+    const flow = await previewOfReplace();
+
+    await act(flow.current.restore);
+
+    expect(namesOn(phone)).toEqual([]);
+  });
+
+  it('replaces once the word is typed, in any case', async () => {
+    const flow = await previewOfReplace();
+    await act(async () => flow.current.setConfirmation('Replace '));
+
+    await act(flow.current.restore);
+
+    expect(flow.current.step).toBe('done');
+    expect(namesOn(phone)).toEqual(['Ayşe']);
+  });
+});

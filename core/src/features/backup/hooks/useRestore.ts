@@ -1,0 +1,111 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {letScreenRedraw} from '../../../data/scheduling';
+import {foldText} from '../../../domain/customers/search';
+import {useFormat} from '../../../hooks/useFormat';
+import type {TaskState} from '../../../hooks/useLongTask';
+import {useAccount} from '../../../hooks/useSession';
+import {BackupRefusal} from '../file/BackupRefusal';
+import type {Backup} from '../file/format';
+import {readBackup} from '../file/readBackup';
+import {describeRestore, type RestorePreview} from '../restore/describeRestore';
+import type {Tally} from '../restore/planRestore';
+import {previewRestore, restoreBackup} from '../restore/restore';
+import type {RestoreMode} from '../restore/wantedRecords';
+import {useBackupWork} from './useBackupWork';
+
+type Step = 'choose' | 'preview' | 'done';
+
+interface Opened {
+  backup: Backup;
+  tallies: Record<RestoreMode, Tally>;
+}
+
+export interface RestoreFlow extends TaskState {
+  step: Step;
+  /** Checks a file, and leads to the preview. A file over `LIMITS.backupBytes` need not be read. */
+  open(file: Uint8Array | 'tooLarge'): Promise<boolean>;
+  /** For the chosen mode. Null outside the preview. */
+  preview: RestorePreview | null;
+  mode: RestoreMode;
+  setMode(mode: RestoreMode): void;
+  /** What must be typed before a replace. */
+  confirmationWord: string;
+  confirmation: string;
+  setConfirmation(typed: string): void;
+  canRestore: boolean;
+  /** True once restored. After a failure the preview stays, for another try. */
+  restore(): Promise<boolean>;
+  /** Back to choosing a file. */
+  reset(): void;
+}
+
+export function useRestore(): RestoreFlow {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const account = useAccount();
+  const {progress, failure, run, clearFailure} = useBackupWork();
+  const [step, setStep] = useState<Step>('choose');
+  const [opened, setOpened] = useState<Opened | null>(null);
+  const [mode, setMode] = useState<RestoreMode>('merge');
+  const [confirmation, setConfirmation] = useState('');
+
+  const preview = useMemo(
+    () =>
+      opened && describeRestore(opened.backup, opened.tallies[mode], t, format),
+    [opened, mode, t, format],
+  );
+  const confirmationWord = t('backup.restore.confirmationWord');
+  const isConfirmed =
+    foldText(confirmation.trim()) === foldText(confirmationWord);
+  const canRestore =
+    opened !== null && progress === null && (mode === 'merge' || isConfirmed);
+
+  function reset(): void {
+    clearFailure();
+    setStep('choose');
+    setOpened(null);
+    setMode('merge');
+    setConfirmation('');
+  }
+
+  function open(file: Uint8Array | 'tooLarge'): Promise<boolean> {
+    return run(async begin => {
+      reset();
+      if (file === 'tooLarge') throw new BackupRefusal({cause: 'tooLarge'});
+      const onProgress = begin('checking');
+      // Parsing holds up the screen, so let it show the progress first.
+      await letScreenRedraw();
+      const backup = await readBackup(file, onProgress);
+      begin('comparing');
+      setOpened({backup, tallies: await previewRestore(account, backup)});
+      setStep('preview');
+    });
+  }
+
+  async function restore(): Promise<boolean> {
+    if (!canRestore) return false;
+    return run(async begin => {
+      await restoreBackup(account, opened.backup, mode, begin('restoring'));
+      setOpened(null);
+      setStep('done');
+    });
+  }
+
+  return {
+    step,
+    progress,
+    failure,
+    open,
+    preview,
+    mode,
+    setMode,
+    confirmationWord,
+    confirmation,
+    setConfirmation,
+    canRestore,
+    restore,
+    reset,
+  };
+}

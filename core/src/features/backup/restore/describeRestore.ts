@@ -1,0 +1,80 @@
+import {
+  isLive,
+  type Collection,
+  type RecordOf,
+} from '../../../domain/records/records';
+import type {Formatter} from '../../../i18n/format';
+import type {Translate} from '../../../i18n/i18n';
+import type {Backup} from '../file/format';
+import {OUTCOMES, type Outcome, type Tally} from './planRestore';
+
+const ROW_ORDER: readonly Collection[] = [
+  'customers',
+  'jobs',
+  'payments',
+  'installmentPlans',
+  'installments',
+  'groups',
+  'tags',
+  'templates',
+  'settings',
+  'activities',
+];
+
+export interface PreviewRow {
+  collection: Collection;
+  label: string;
+  /** "12 in the backup" */
+  holds: string;
+  /** "3 to add". Only those that come up. */
+  outcomes: {outcome: Outcome; text: string}[];
+}
+
+export interface RestorePreview {
+  /** When the backup was made. */
+  title: string;
+  rows: PreviewRow[];
+  changesNothing: boolean;
+}
+
+/** Words what a backup holds, and what restoring it will change. */
+export function describeRestore(
+  backup: Backup,
+  tally: Tally,
+  t: Translate,
+  format: Formatter,
+): RestorePreview {
+  function rowFor(collection: Collection): PreviewRow | null {
+    const records: RecordOf<Collection>[] = backup.records[collection];
+    const held = records.filter(isLive).length;
+    const counts = tally[collection];
+    const outcomes = OUTCOMES.filter(outcome => counts[outcome] > 0).map(
+      outcome => ({
+        outcome,
+        text: t(`backup.outcomes.${outcome}`, {
+          number: format.count(counts[outcome]),
+        }),
+      }),
+    );
+    if (held === 0 && outcomes.length === 0) return null;
+    return {
+      collection,
+      label: t(`backup.collections.${collection}`),
+      holds: t('backup.restore.holds', {number: format.count(held)}),
+      outcomes,
+    };
+  }
+
+  const rows = ROW_ORDER.flatMap(collection => rowFor(collection) ?? []);
+  return {
+    title: t('backup.restore.madeAt', {
+      date: format.dateTime(backup.exportedAt),
+    }),
+    rows,
+    changesNothing: !rows.some(willChange),
+  };
+}
+
+export function willChange({outcomes}: PreviewRow): boolean {
+  return outcomes.some(({outcome}) => outcome !== 'kept');
+}

@@ -1,0 +1,135 @@
+import type {OnProgress} from '../../data/db/LocalDatabase';
+import {knownPeople} from '../../domain/customers/knownPeople';
+import type {Money} from '../../domain/records/fields';
+import {LIMITS} from '../../domain/records/limits';
+import type {Customer} from '../../domain/records/records';
+import {isOwnExport} from './exportCustomers';
+import {headerOf} from './layout/headerRow';
+import type {Layout} from './layout/layout';
+import {currencyIn} from './rows/currency';
+import {sortByCurrency} from './rows/mixedCurrencies';
+import type {LeaveReason, SkippedRow} from './rows/outcome';
+import {readRows, type SortedRows} from './rows/readRows';
+import {repeatedPeople} from './rows/samePerson';
+import {surveyMarks, type AmbiguousAmount} from './rows/survey';
+import {createWalk, type Walk} from './rows/walk';
+import type {Row, Sheet} from './sheet';
+
+/** What the user has to settle before the list can be imported. */
+export type Question =
+  | {kind: 'nameColumn'}
+  | {kind: 'columnRole'; column: number}
+  | {kind: 'tooManyRows'}
+  | {kind: 'decimalMark'; unsettled: AmbiguousAmount};
+
+export interface Preview extends SortedRows {
+  kind: 'ready';
+  owed: Money;
+  /** What customers are in credit by, as a positive amount. */
+  credit: Money;
+  /** The list's currency, where it is not the book's. */
+  foreignCurrency: string | null;
+  /** The amount that the user was asked about. */
+  unsettled: AmbiguousAmount | null;
+}
+
+export interface Destination {
+  customers: readonly Customer[];
+  currency: string | null;
+}
+
+const NO_BOOK: Destination = {customers: [], currency: null};
+const NAME_ROLES = ['name', 'surname', 'company'] as const;
+/** Decimal marks, rows, the book's customers, who is on file, repeats and currencies. */
+const PASSES = 6;
+
+/** What importing the sheet would do. It changes nothing. */
+export async function previewImport(
+  {rows}: Sheet,
+  layout: Layout,
+  book: Destination = NO_BOOK,
+  onProgress?: OnProgress,
+): Promise<Preview | Question> {
+  if (!NAME_ROLES.some(role => layout.roles.includes(role)))
+    return {kind: 'nameColumn'};
+  if (layout.roles.includes(null))
+    return {kind: 'columnRole', column: layout.roles.indexOf(null)};
+
+  const walk = createWalk(PASSES, onProgress);
+  const {language, unsettled} = await surveyMarks(rows, layout, walk);
+  if (unsettled && !layout.amountsIn) return {kind: 'decimalMark', unsettled};
+
+  const notation = {
+    language: layout.amountsIn ?? language,
+    isConfirmed: layout.amountsIn !== null,
+  };
+  const read = await readRows(rows, layout, notation, walk);
+  if (read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows)
+    return {kind: 'tooManyRows'};
+  const compared = await compareRows(read, rows, layout, book, walk);
+  return {kind: 'ready', unsettled, ...compared};
+}
+
+/** Sets aside the rows that read well alone, but clash with other rows or with the book. */
+async function compareRows(
+  read: SortedRows,
+  rows: readonly Row[],
+  layout: Layout,
+  book: Destination,
+  walk: Walk,
+): Promise<Omit<Preview, 'kind' | 'unsettled'>> {
+  const onFile = await alreadyOnFile(read, book, walk);
+  const newcomers = without(read.customers, onFile);
+
+  const repeated = isOwnExport(headerOf(rows, layout.headerRow))
+    ? []
+    : await repeatedPeople(newcomers, walk);
+  const bookCurrency =
+    book.currency && (currencyIn(book.currency) ?? book.currency);
+  const currencies = await sortByCurrency(
+    read.customers,
+    rows,
+    layout,
+    bookCurrency,
+    walk,
+  );
+  const clashes = repeated.concat(
+    without(without(currencies.others, onFile), repeated),
+  );
+
+  const customers = without(newcomers, clashes);
+  return {
+    customers,
+    heldBack: read.heldBack.concat(clashes).sort(byRow),
+    leftOut: read.leftOut.concat(onFile).sort(byRow),
+    owed: customers.reduce((sum, {balance}) => sum + Math.max(balance, 0), 0),
+    credit: customers.reduce((sum, {balance}) => sum - Math.min(balance, 0), 0),
+    foreignCurrency: currencies.main === bookCurrency ? null : currencies.main,
+  };
+}
+
+async function alreadyOnFile(
+  read: SortedRows,
+  book: Destination,
+  walk: Walk,
+): Promise<SkippedRow<LeaveReason>[]> {
+  const known = knownPeople([]);
+  await walk(book.customers, known.add);
+  const onFile: SkippedRow<LeaveReason>[] = [];
+  await walk(read.customers, customer => {
+    if (known.has(customer)) onFile.push({row: customer.row, reason: 'onFile'});
+  });
+  return onFile;
+}
+
+function without<T extends {row: number}>(
+  items: readonly T[],
+  skipped: readonly SkippedRow[],
+): T[] {
+  const rows = new Set(skipped.map(({row}) => row));
+  return items.filter(({row}) => !rows.has(row));
+}
+
+function byRow(a: SkippedRow, b: SkippedRow): number {
+  return a.row - b.row;
+}

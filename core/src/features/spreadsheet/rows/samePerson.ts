@@ -1,0 +1,63 @@
+import {nameKey} from '../../../domain/customers/knownPeople';
+import {phoneKey} from '../../../domain/phones/phoneKey';
+import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
+import type {Walk} from './walk';
+
+/** A row with its name and phone as they are compared. */
+type Person = Pick<
+  ListedCustomer,
+  'row' | 'name' | 'phone' | 'address' | 'balance'
+>;
+
+/**
+ * One person's rows may be separate debts, or an old balance and a new one, so
+ * none is picked. Only where they all agree is the first one kept.
+ */
+export async function repeatedPeople(
+  customers: readonly ListedCustomer[],
+  walk: Walk,
+): Promise<SkippedRow<HoldReason>[]> {
+  const people: Person[] = [];
+  await walk(customers, ({row, name, phone, address, balance}) =>
+    people.push({
+      row,
+      name: nameKey(name),
+      phone: phoneKey(phone),
+      address,
+      balance,
+    }),
+  );
+  return groupBy(people, ({name}) => name)
+    .filter(namesakes => namesakes.length > 1)
+    .flatMap(tellApart)
+    .flatMap(rows => {
+      const [first, second] = rows;
+      if (!first || !second) return [];
+      const agree = rows.every(({balance}) => balance === first.balance);
+      return rows.slice(agree ? 1 : 0).map(({row}) => ({
+        row,
+        reason: 'samePerson' as const,
+        value: row === first.row ? second.row : first.row,
+      }));
+    });
+}
+
+/** Namesakes are different people when their numbers, or else their addresses, say so. */
+function tellApart(namesakes: Person[]): Person[][] {
+  if (namesakes.every(({phone}) => phone))
+    return groupBy(namesakes, ({phone}) => phone);
+  if (namesakes.every(({address}) => address))
+    return groupBy(namesakes, ({address}) => nameKey(address ?? ''));
+  return [namesakes];
+}
+
+function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
+  const groups = new Map<unknown, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return Array.from(groups.values());
+}

@@ -1,0 +1,63 @@
+import {
+  currentPlan,
+  planProgress,
+} from '../../domain/installments/installments';
+import type {Book} from '../../domain/ledger/book';
+import type {Ledger} from '../../domain/ledger/ledger';
+import type {Day, Id, Money} from '../../domain/records/fields';
+import type {Payment} from '../../domain/records/records';
+import {oldestFirst} from '../../domain/values/order';
+import type {Translate} from '../../i18n/i18n';
+
+/** An installment or a job that a payment can be made for. */
+export interface PaymentLink {
+  id: Id;
+  label: string;
+  /** The installment's due date, or the job's date. */
+  day: Day;
+  owed: Money;
+}
+
+/** What is still open, and the one that the payment is linked to already. */
+export function paymentLinks(
+  ledger: Ledger,
+  today: Day,
+  linkedId: Id,
+  t: Translate,
+): PaymentLink[] {
+  const plan = currentPlan(ledger);
+  const rows = plan ? planProgress(ledger, plan, today).rows : [];
+  const planNeedsMoney = rows.some(row => row.owed > 0);
+  const installments = rows
+    .filter(
+      row => (planNeedsMoney && row.status !== 'paid') || row.id === linkedId,
+    )
+    .map(({id, seq, dueDate, owed}) => ({
+      id,
+      label: t('terms.installmentOf', {seq, total: rows.length}),
+      day: dueDate,
+      owed,
+    }));
+
+  const owedOn = new Map(ledger.dues.map(due => [due.id, due.amount]));
+  const jobs = ledger.jobs
+    .filter(job => owedOn.has(job.id) || job.id === linkedId)
+    .sort(oldestFirst)
+    .map(({id, description, date}) => ({
+      id,
+      label: description,
+      day: date,
+      owed: owedOn.get(id) ?? 0,
+    }));
+  return [...installments, ...jobs];
+}
+
+export function linkFields(
+  {records}: Book,
+  linkId: Id,
+): Pick<Payment, 'jobId' | 'installmentId'> {
+  return {
+    jobId: records.jobs.has(linkId) ? linkId : null,
+    installmentId: records.installments.has(linkId) ? linkId : null,
+  };
+}

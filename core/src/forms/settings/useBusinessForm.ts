@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+
+import {updateSettings} from '../../data/actions/settings/settings';
+import {LIMITS} from '../../domain/records/limits';
+import {useBook} from '../../hooks/useBook';
+import {useAccount} from '../../hooks/useSession';
+import {useSavingForm, type SavingForm} from '../useSavingForm';
+import {useStoredValues} from '../useStoredValues';
+
+export type BusinessValues = {
+  businessName: string;
+  businessPhone: string;
+  businessAddress: string;
+  iban: string;
+  country: string;
+  currency: string;
+  /** Empty for no default due date. */
+  paymentTermDays: string;
+};
+
+export function useBusinessForm(): SavingForm<BusinessValues> {
+  const {db} = useAccount();
+  const settings = useBook(state => state.settings);
+  const defaultValues = {
+    businessName: settings.businessName ?? '',
+    businessPhone: settings.businessPhone ?? '',
+    businessAddress: settings.businessAddress ?? '',
+    iban: settings.iban ?? '',
+    country: settings.country,
+    currency: settings.currency,
+    paymentTermDays: String(settings.paymentTermDays ?? ''),
+  };
+  const savingForm = useSavingForm({
+    defaultValues,
+    schema: input =>
+      v.object({
+        businessName: input.optional(input.text(LIMITS.businessName)),
+        businessPhone: input.optional(input.text(LIMITS.phone)),
+        businessAddress: input.optional(input.text(LIMITS.address)),
+        iban: input.optional(input.text(LIMITS.iban)),
+        country: v.string(),
+        currency: input.text(LIMITS.currency),
+        paymentTermDays: input.optional(
+          input.wholeNumber(0, LIMITS.paymentTermDays),
+        ),
+      }),
+    save: fields => updateSettings(db, fields),
+  });
+  useStoredValues(savingForm, defaultValues);
+  return savingForm;
+}

@@ -1,0 +1,36 @@
+import {useMemo} from 'react';
+
+import {
+  dependsOnEntries,
+  listLedgers,
+  searchCustomers,
+  type CustomerQuery,
+} from '../../domain/customers/customerList';
+import {createNameSorter} from '../../domain/customers/nameOrder';
+import type {Customer} from '../../domain/records/records';
+import {useBook} from '../useBook';
+import {useAccount, useLanguage} from '../useSession';
+
+/** Rows read their own balance with `useLedger`, so a payment redraws one row and not the list. */
+export function useCustomerList(query: CustomerQuery): Customer[] {
+  const {state} = useAccount().db;
+  const language = useLanguage();
+  const customers = useBook(book => book.customers);
+  const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
+
+  const sortByName = useMemo(() => createNameSorter(language), [language]);
+  const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
+  const {overdue, hasBalance, groupId, tagId, aging, sort, reversed} = query;
+  const choices = useMemo(
+    () => ({overdue, hasBalance, groupId, tagId, aging, sort, reversed}),
+    [overdue, hasBalance, groupId, tagId, aging, sort, reversed],
+  );
+  const listed = useMemo(
+    () => listLedgers(byName, watchedBook ?? state.getState(), choices),
+    [byName, choices, state, watchedBook],
+  );
+  return useMemo(
+    () => searchCustomers(listed, query.search),
+    [listed, query.search],
+  );
+}

@@ -1,0 +1,59 @@
+import account from './en/account.json';
+import activity from './en/activity.json';
+import auth from './en/auth.json';
+import backup from './en/backup.json';
+import calendar from './en/calendar.json';
+import common from './en/common.json';
+import contacts from './en/contacts.json';
+import customers from './en/customers.json';
+import data from './en/data.json';
+import documents from './en/documents.json';
+import errors from './en/errors.json';
+import installments from './en/installments.json';
+import jobs from './en/jobs.json';
+import labels from './en/labels.json';
+import messages from './en/messages.json';
+import payments from './en/payments.json';
+import photos from './en/photos.json';
+import readyTemplates from './en/readyTemplates.json';
+import receipt from './en/receipt.json';
+import reminders from './en/reminders.json';
+import reports from './en/reports.json';
+import settings from './en/settings.json';
+import spreadsheet from './en/spreadsheet.json';
+import statement from './en/statement.json';
+import sync from './en/sync.json';
+import terms from './en/terms.json';
+import validation from './en/validation.json';
+import web from './en/web.json';
+
+export const en = {
+  account,
+  activity,
+  auth,
+  backup,
+  calendar,
+  common,
+  contacts,
+  customers,
+  data,
+  documents,
+  errors,
+  installments,
+  jobs,
+  labels,
+  messages,
+  payments,
+  photos,
+  readyTemplates,
+  receipt,
+  reminders,
+  reports,
+  settings,
+  spreadsheet,
+  statement,
+  sync,
+  terms,
+  validation,
+  web,
+};

@@ -1,0 +1,50 @@
+import type {Account} from '@ustapad/core/contract/auth';
+import {useState, type ChangeEvent, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Navigate, Route, Routes, useLocation} from 'react-router';
+
+import {Notice} from '@components/ui/Notice';
+import {RegisterPage} from '../pages/RegisterPage';
+import {ResetPasswordPage} from '../pages/ResetPasswordPage';
+import {SignInPage} from '../pages/SignInPage';
+import {AuthLayout} from './AuthLayout';
+
+export interface SignInState {
+  /** The page to open after signing in. */
+  wanted: string;
+}
+
+export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
+  const {t} = useTranslation();
+  const {pathname, search} = useLocation();
+  const state: SignInState = {wanted: pathname + search};
+  // An address typed on one page is there on the next.
+  const [email, setEmail] = useState(endedFor?.email ?? '');
+
+  function noteEmail({target}: ChangeEvent): void {
+    if (target instanceof HTMLInputElement && target.name === 'email')
+      setEmail(target.value);
+  }
+
+  return (
+    <AuthLayout>
+      <div onChange={noteEmail} className="space-y-5">
+        <Notice kind="info">
+          {endedFor && t('auth.sessionEnded', {email: endedFor.email})}
+        </Notice>
+        <Routes>
+          <Route path="sign-in" element={<SignInPage email={email} />} />
+          <Route path="register" element={<RegisterPage email={email} />} />
+          <Route
+            path="reset-password"
+            element={<ResetPasswordPage email={email} />}
+          />
+          <Route
+            path="*"
+            element={<Navigate replace to="/sign-in" state={state} />}
+          />
+        </Routes>
+      </div>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import {useSignInForm} from '@ustapad/core/forms/account/useAuthForms';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {PasswordField} from '@components/form/PasswordField';
+import {TextField} from '@components/form/TextField';
+import {AuthForm, AuthLink, EMAIL_FIELD} from '../components/AuthForm';
+import {GoogleSignIn} from '../components/GoogleSignIn';
+
+export function SignInPage({email}: {email: string}): ReactNode {
+  const {t} = useTranslation();
+  const saving = useSignInForm(email);
+  return (
+    <>
+      <AuthForm
+        title={t('auth.signIn')}
+        intro={t('web.signInIntro')}
+        saving={saving}
+        submitLabel={t('auth.signIn')}>
+        <TextField
+          form={saving.form}
+          label={t('auth.email')}
+          {...EMAIL_FIELD}
+        />
+        <PasswordField
+          form={saving.form}
+          name="password"
+          label={t('auth.password')}
+        />
+      </AuthForm>
+      <GoogleSignIn />
+      <div className="text-center text-muted">
+        <AuthLink to="/reset-password">{t('auth.forgotPassword')}</AuthLink>
+        <p>
+          {t('auth.newHere')}{' '}
+          <AuthLink to="/register">{t('auth.register.open')}</AuthLink>
+        </p>
+      </div>
+    </>
+  );
+}

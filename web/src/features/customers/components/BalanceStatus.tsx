@@ -1,0 +1,72 @@
+import {labelsOf} from '@ustapad/core/domain/customers/customerList';
+import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Customer} from '@ustapad/core/domain/records/records';
+import {daysBetween} from '@ustapad/core/domain/values/days';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Amount} from '@components/table/cells';
+import {ColorDot, Pill} from '@components/ui/Pill';
+
+export const STATUS_TONES = {
+  overdue: 'overdue',
+  owes: 'owed',
+  settled: 'muted',
+  credit: 'paid',
+} as const;
+
+/** A credit has no minus sign, so show it with a `BalanceStatusPill`. */
+export function Balance({ledger}: {ledger: Ledger}): ReactNode {
+  return (
+    <Amount
+      value={Math.abs(ledger.balance)}
+      tone={STATUS_TONES[balanceStatusOf(ledger)]}
+    />
+  );
+}
+
+export function BalanceStatusPill({ledger}: {ledger: Ledger}): ReactNode {
+  const {t} = useTranslation();
+  const today = useBook(book => book.today);
+  const status = balanceStatusOf(ledger);
+  return (
+    <Pill tone={STATUS_TONES[status]}>
+      {ledger.overdueSince
+        ? t('customers.daysLate', {
+            count: daysBetween(ledger.overdueSince, today),
+          })
+        : t(`terms.balanceStatus.${status}`)}
+    </Pill>
+  );
+}
+
+const LABEL =
+  'flex min-w-0 items-center gap-1.5 rounded-md border bg-card px-1.5 py-px text-caption font-medium text-muted';
+
+export function CustomerLabels({
+  customer,
+  most = Infinity,
+}: {
+  customer: Customer;
+  most?: number;
+}): ReactNode {
+  const {group, tags} = labelsOf(
+    customer,
+    useBook(book => book),
+  );
+  const labels = group ? [group, ...tags] : tags;
+  return (
+    <>
+      {labels.slice(0, most).map(label => (
+        <span key={label.id} className={LABEL}>
+          {label === group && <ColorDot color={group.color} />}
+          <span className="truncate">{label.name}</span>
+        </span>
+      ))}
+      {labels.length > most && (
+        <span className="text-caption text-muted">+{labels.length - most}</span>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import {entryTotals} from '@ustapad/core/domain/ledger/history';
+import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {FIGURE_TONES} from '@components/ui/SummaryCard';
+import {STATUS_TONES, BalanceStatusPill} from '../BalanceStatus';
+
+const MOST_CHARACTERS_AT_FULL_SIZE = 12;
+
+export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const totals = entryTotals(ledger);
+  const labels = {billed: t('customers.billed'), paid: usePaidLabel(ledger)};
+  const balance = format.money(Math.abs(ledger.balance));
+  const size =
+    balance.length > MOST_CHARACTERS_AT_FULL_SIZE
+      ? 'text-title'
+      : 'text-balance';
+
+  return (
+    <section
+      aria-label={t('customers.balance')}
+      className="flex flex-col rounded-sheet bg-summary p-2 text-summary-caption">
+      <div className="grow p-3 pb-4">
+        <div className="flex items-center justify-between">
+          <h2 className="font-medium">{t('customers.balance')}</h2>
+          <BalanceStatusPill ledger={ledger} />
+        </div>
+        <p
+          className={clsx(
+            'font-bold tabular-nums tracking-tight',
+            size,
+            FIGURE_TONES[STATUS_TONES[balanceStatusOf(ledger)]],
+          )}>
+          {balance}
+        </p>
+        <DueLine ledger={ledger} />
+      </div>
+      <dl className="flex flex-wrap gap-2">
+        {(['billed', 'paid'] as const).map(total => (
+          <div
+            key={total}
+            className="min-w-fit flex-1 rounded-card bg-summary-tile p-3">
+            <dt className="text-caption">{labels[total]}</dt>
+            <dd className="text-body font-semibold tabular-nums text-white">
+              {format.money(totals[total])}
+            </dd>
+          </div>
+        ))}
+      </dl>
+    </section>
+  );
+}
+
+function DueLine({
+  ledger: {overdue, overdueSince, dues},
+}: {
+  ledger: Ledger;
+}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [next] = dues;
+  if (overdueSince) {
+    return (
+      <p className="text-summary-overdue">
+        {t('customers.overdueSince', {
+          amount: format.money(overdue),
+          day: format.day(overdueSince),
+        })}
+      </p>
+    );
+  }
+  return (
+    next?.dueDate && (
+      <p>
+        {t('customers.nextDue', {
+          amount: format.money(next.amount),
+          day: format.day(next.dueDate),
+        })}
+      </p>
+    )
+  );
+}

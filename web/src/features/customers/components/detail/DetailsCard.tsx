@@ -1,0 +1,56 @@
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {telLink} from '@ustapad/core/domain/phones/telLink';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {Pencil} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {openDialog} from '@/store/dialog.store';
+import {Button} from '@components/ui/Button';
+import {Fact} from '@components/ui/Fact';
+import {SectionCard} from '@components/ui/SectionCard';
+
+export function DetailsCard({
+  ledger: {customer, lastRemindedAt},
+}: {
+  ledger: Ledger;
+}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {id, phone, address, notes, nextAppointmentAt} = customer;
+  const edit = (
+    <Button
+      isSmall
+      icon={Pencil}
+      onClick={() => openDialog({type: 'customer', customerId: id})}>
+      {t('common.edit')}
+    </Button>
+  );
+
+  return (
+    <SectionCard title={t('customers.details')} action={edit}>
+      {!phone && !address && !notes && (
+        <p className="text-muted">{t('customers.noDetails')}</p>
+      )}
+      <dl className="flex flex-wrap gap-x-8 gap-y-3 empty:hidden xl:*:w-full">
+        <Fact label={t('customers.field.phone')}>
+          {phone && (
+            <a href={telLink(phone)} className="link">
+              {phone}
+            </a>
+          )}
+        </Fact>
+        <Fact label={t('customers.field.address')}>{address}</Fact>
+        <Fact label={t('customers.field.appointment')}>
+          {nextAppointmentAt && format.dateTime(nextAppointmentAt)}
+        </Fact>
+        <Fact label={t('customers.lastReminded')}>
+          {lastRemindedAt && format.dateTime(lastRemindedAt)}
+        </Fact>
+        <Fact label={t('customers.field.notes')}>
+          {notes && <span className="line-clamp-6">{notes}</span>}
+        </Fact>
+      </dl>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  CUSTOMER_SORTS,
+  DEFAULT_QUERY,
+  type CustomerQuery,
+} from '@ustapad/core/domain/customers/customerList';
+import {AGING_BUCKETS} from '@ustapad/core/domain/ledger/aging';
+import type {Book} from '@ustapad/core/domain/ledger/book';
+
+import {oneOf, type QueryChange} from '@/hooks/useQueryParams';
+
+/** A bookmark may name a group or tag that has since been deleted. That filter is dropped. */
+export function queryFromAddress(
+  params: URLSearchParams,
+  {groups, tags}: Pick<Book, 'groups' | 'tags'>,
+): CustomerQuery {
+  return {
+    search: params.get('q') ?? '',
+    overdue: params.has('overdue'),
+    hasBalance: params.has('balance'),
+    groupId: groups.find(({id}) => id === params.get('group'))?.id ?? null,
+    tagId: tags.find(({id}) => id === params.get('tag'))?.id ?? null,
+    aging: oneOf(AGING_BUCKETS, params.get('aging')),
+    sort: oneOf(CUSTOMER_SORTS, params.get('sort')) ?? DEFAULT_QUERY.sort,
+    reversed: params.has('reversed'),
+  };
+}
+
+export function addressOfQuery(query: CustomerQuery): QueryChange {
+  const flag = (isOn: boolean): string | null => (isOn ? '1' : null);
+  return {
+    q: query.search,
+    overdue: flag(query.overdue),
+    balance: flag(query.hasBalance),
+    group: query.groupId,
+    tag: query.tagId,
+    aging: query.aging,
+    sort: query.sort === DEFAULT_QUERY.sort ? null : query.sort,
+    reversed: flag(query.reversed),
+  };
+}

@@ -1,0 +1,79 @@
+import {FREQUENCIES} from '@ustapad/core/domain/records/records';
+import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
+
+import {closeDialog, type Dialogs} from '@/store/dialog.store';
+import {showToast} from '@/store/toast.store';
+import {FormDialog} from '@components/dialogs/FormDialog';
+import {AmountField} from '@components/form/AmountField';
+import {ChoiceField} from '@components/form/ChoiceField';
+import {DayField} from '@components/form/DayField';
+import {FieldPair} from '@components/form/Field';
+import {TextField} from '@components/form/TextField';
+import {Notice} from '@components/ui/Notice';
+import {SchedulePreview} from './SchedulePreview';
+
+export function PlanDialog({customerId}: Dialogs['plan']): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigate = useNavigate();
+  const name = useLedger(customerId)?.customer.name;
+  const saving = usePlanForm(customerId);
+  const {form} = saving;
+
+  function showPlan(): void {
+    showToast({message: t('installments.saved')});
+    void navigate(`/customers/${customerId}?tab=installments`, {replace: true});
+  }
+
+  return (
+    <FormDialog
+      title={t('installments.split')}
+      subtitle={name}
+      saving={saving}
+      onClose={closeDialog}
+      onSaved={showPlan}>
+      <Notice kind="warning">
+        {saving.replacesActivePlan && t('installments.replacesPlan')}
+      </Notice>
+      <AmountField
+        form={form}
+        name="total"
+        label={t('installments.field.total')}
+      />
+      <Notice kind="warning">
+        {saving.exceedsBalance &&
+          t('installments.exceedsBalance', {
+            amount: format.money(saving.balance),
+          })}
+      </Notice>
+      <FieldPair>
+        <TextField
+          form={form}
+          name="count"
+          inputMode="numeric"
+          label={t('installments.field.count')}
+        />
+        <DayField
+          form={form}
+          name="firstDue"
+          label={t('installments.field.firstDue')}
+        />
+      </FieldPair>
+      <ChoiceField
+        form={form}
+        name="frequency"
+        label={t('installments.field.frequency')}
+        choices={FREQUENCIES.map(value => ({
+          value,
+          label: t(`terms.frequency.${value}`),
+        }))}
+      />
+      <SchedulePreview rows={saving.preview} />
+    </FormDialog>
+  );
+}

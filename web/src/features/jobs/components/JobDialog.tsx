@@ -1,0 +1,74 @@
+import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
+import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDelete} from '@/hooks/useAction';
+import {closeDialog, type Dialogs} from '@/store/dialog.store';
+import {showToast} from '@/store/toast.store';
+import {FormDialog} from '@components/dialogs/FormDialog';
+import {AmountField} from '@components/form/AmountField';
+import {TextArea, TextField} from '@components/form/TextField';
+import {Notice} from '@components/ui/Notice';
+import {usePhotoPicking} from '../hooks/usePhotoPicking';
+import {JobDates} from './JobDates';
+import {PhotosField} from './PhotosField';
+
+export function JobDialog({
+  justSaved,
+  addAnother,
+  ...target
+}: Dialogs['job']): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const remove = useDelete();
+  const name = useLedger(target.customerId)?.customer.name;
+  const saving = useJobForm(target);
+  const {form, kind, jobId} = saving;
+  const amount = useTypedAmount(saving, 'amount');
+  const picking = usePhotoPicking(saving);
+  const saved = t(`jobs.saved.${kind}`);
+
+  return (
+    <FormDialog
+      title={t(`jobs.${target.jobId ? 'editTitle' : 'newTitle'}.${kind}`)}
+      subtitle={name}
+      saving={{...saving, submit: () => picking.finished().then(saving.submit)}}
+      onClose={closeDialog}
+      onSaved={() => showToast({message: saved})}
+      onSavedForAnother={
+        addAnother &&
+        (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))
+      }
+      onDelete={
+        target.jobId
+          ? () => remove('jobs', jobId, t(`jobs.deleted.${kind}`))
+          : undefined
+      }>
+      <Notice kind="success">{justSaved}</Notice>
+      <Notice kind="info">{kind === 'refund' && t('jobs.refundHint')}</Notice>
+      <AmountField
+        form={form}
+        name="amount"
+        label={t('jobs.field.amount')}
+        hint={describeBalanceAfter(saving.balanceAfter, t, format)}
+      />
+      <TextField
+        form={form}
+        name="description"
+        label={t('jobs.field.description')}
+      />
+      <JobDates form={form} />
+      <TextArea
+        form={form}
+        name="notes"
+        label={t('jobs.field.notes')}
+        placeholder={t('customers.field.notesHint')}
+      />
+      <PhotosField form={form} picking={picking} />
+    </FormDialog>
+  );
+}

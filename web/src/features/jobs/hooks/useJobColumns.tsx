@@ -1,0 +1,126 @@
+import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
+import type {Job} from '@ustapad/core/domain/records/records';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {ImageIcon, Trash2, Wallet} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDelete} from '@/hooks/useAction';
+import {openDialog} from '@/store/dialog.store';
+import {Amount, RowButton, TwoLines} from '@components/table/cells';
+import type {Column} from '@components/table/ColumnHead';
+import {IconButton} from '@components/ui/Button';
+import {Pill} from '@components/ui/Pill';
+import {useJobProgress} from './useJobProgress';
+
+const STATUS_TONES = {
+  paid: 'paid',
+  open: 'owed',
+  overdue: 'overdue',
+  inPlan: 'brand',
+} as const;
+
+/** The columns after the date and the customer. */
+export function useJobColumns(): Column<EntryRow<Job>>[] {
+  const {t} = useTranslation();
+  return [
+    {
+      title: t('jobs.field.description'),
+      cell: ({record}) => <Description job={record} />,
+    },
+    {
+      title: t('web.status'),
+      className: 'w-36 max-md:hidden',
+      cell: ({record}) => <Status job={record} />,
+    },
+    {
+      title: t('jobs.field.amount'),
+      className: 'w-32 text-right max-md:pr-card',
+      cell: ({record}) => <JobAmount job={record} />,
+    },
+    {
+      title: t('web.actions'),
+      hidesTitle: true,
+      className: 'w-24 !pl-0 max-md:hidden',
+      cell: ({record}) => <Actions job={record} />,
+    },
+  ];
+}
+
+function Description({job}: {job: Job}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {id: jobId, customerId, photoKeys, dueDate} = job;
+  const {open} = useJobProgress(job);
+  return (
+    <div className="flex items-center justify-between gap-1">
+      <TwoLines
+        detail={
+          open > 0 && dueDate && t('jobs.due', {day: format.day(dueDate)})
+        }>
+        <RowButton onClick={() => openDialog({type: 'job', customerId, jobId})}>
+          {job.description}
+        </RowButton>
+      </TwoLines>
+      {photoKeys.length > 0 && (
+        <IconButton
+          icon={ImageIcon}
+          label={t('photos.count', {count: photoKeys.length})}
+          onClick={() => openDialog({type: 'photos', photoKeys})}
+        />
+      )}
+    </div>
+  );
+}
+
+function Status({job}: {job: Job}): ReactNode {
+  const {t} = useTranslation();
+  const {status} = useJobProgress(job);
+  if (job.kind === 'refund' && status === 'paid')
+    return <Pill tone="muted">{t('terms.jobKind.refund')}</Pill>;
+  return (
+    <Pill tone={STATUS_TONES[status]}>{t(`terms.jobStatus.${status}`)}</Pill>
+  );
+}
+
+function JobAmount({job}: {job: Job}): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {open} = useJobProgress(job);
+  return (
+    <div className="flex flex-col items-end">
+      <Amount value={job.amount} />
+      {open > 0 && open < job.amount && (
+        <span className="text-caption text-muted max-md:hidden">
+          {t('jobs.left', {amount: format.money(open)})}
+        </span>
+      )}
+      <span className="md:hidden">
+        <Status job={job} />
+      </span>
+    </div>
+  );
+}
+
+function Actions({job}: {job: Job}): ReactNode {
+  const {t} = useTranslation();
+  const remove = useDelete();
+  const {id: jobId, customerId} = job;
+  const {open} = useJobProgress(job);
+  return (
+    <div className="-mr-2 flex justify-end">
+      {open > 0 && (
+        <IconButton
+          icon={Wallet}
+          label={t('installments.pay')}
+          onClick={() => openDialog({type: 'payment', customerId, jobId})}
+        />
+      )}
+      <IconButton
+        icon={Trash2}
+        label={t('common.delete')}
+        onClick={() => remove('jobs', jobId, t(`jobs.deleted.${job.kind}`))}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,96 @@
+import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
+import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useDelete} from '@/hooks/useAction';
+import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
+import {showToast} from '@/store/toast.store';
+import {FormDialog} from '@components/dialogs/FormDialog';
+import {AmountField} from '@components/form/AmountField';
+import {ChoiceField} from '@components/form/ChoiceField';
+import {DayField} from '@components/form/DayField';
+import {FieldPair} from '@components/form/Field';
+import {TextArea} from '@components/form/TextField';
+import {Button} from '@components/ui/Button';
+import {Notice} from '@components/ui/Notice';
+import {LinkField} from './LinkField';
+
+export function PaymentDialog({
+  justSaved,
+  addAnother,
+  ...target
+}: Dialogs['payment']): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const remove = useDelete();
+  const name = useLedger(target.customerId)?.customer.name;
+  const saving = usePaymentForm(target);
+  const {form, kind, paymentId, balanceBefore, balanceAfter} = saving;
+  const isMoney = kind === 'payment';
+  const saved = t(`payments.saved.${kind}`);
+  const receipt = {
+    label: t('payments.createReceipt'),
+    run: () => openDialog({type: 'receipt', paymentId}),
+  };
+
+  return (
+    <FormDialog
+      title={t(
+        `payments.${target.paymentId ? 'editTitle' : 'newTitle'}.${kind}`,
+      )}
+      subtitle={name}
+      saving={saving}
+      onClose={closeDialog}
+      onSaved={() =>
+        showToast({message: saved, action: isMoney ? receipt : undefined})
+      }
+      onSavedForAnother={
+        addAnother &&
+        (() =>
+          addAnother(
+            `${saved}: ${name} · ${format.money(balanceBefore - balanceAfter)}`,
+          ))
+      }
+      onDelete={
+        target.paymentId
+          ? () => remove('payments', paymentId, t(`payments.deleted.${kind}`))
+          : undefined
+      }>
+      <Notice kind="success">{justSaved}</Notice>
+      <Notice kind="info">
+        {kind === 'write_off' && t('payments.writeOffHint')}
+      </Notice>
+      <AmountField
+        form={form}
+        name="amount"
+        label={t('payments.field.amount')}
+        hint={describeBalanceAfter(balanceAfter, t, format)}>
+        {isMoney && balanceBefore > 0 && (
+          <Button isSmall onClick={saving.payInFull} className="shrink-0">
+            {t('payments.payInFull')}
+          </Button>
+        )}
+      </AmountField>
+      {isMoney && (
+        <ChoiceField
+          form={form}
+          name="method"
+          label={t('payments.field.method')}
+          choices={PAYMENT_METHODS.map(value => ({
+            value,
+            label: t(`terms.method.${value}`),
+          }))}
+        />
+      )}
+      <LinkField saving={saving} />
+      <FieldPair>
+        <DayField form={form} name="date" label={t('payments.field.date')} />
+        <TextArea form={form} name="note" label={t('payments.field.note')} />
+      </FieldPair>
+    </FormDialog>
+  );
+}

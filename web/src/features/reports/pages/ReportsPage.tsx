@@ -1,0 +1,60 @@
+import {exportCustomers} from '@ustapad/core/features/spreadsheet/exportCustomers';
+import {useReports} from '@ustapad/core/hooks/reports/useReports';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {Download} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {usePeriodParams} from '@/hooks/usePeriodParams';
+import {PeriodFilter} from '@components/filters/PeriodFilter';
+import {Button} from '@components/ui/Button';
+import {Page} from '@components/ui/Page';
+import {SummaryCard, Tile} from '@components/ui/SummaryCard';
+import {downloadFile} from '@services/files';
+import {
+  AgingCard,
+  LargestDebtsCard,
+  MethodsCard,
+} from '../components/BreakdownCards';
+import {MonthlyChartCard} from '../components/MonthlyChartCard';
+
+export function ReportsPage(): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const book = useBook(state => state);
+  const {choice, period, choose} = usePeriodParams('thisMonth');
+  const {report, months, aging, largestDebts} = useReports(book, period);
+  const exportCsv = (): void => downloadFile(exportCustomers(book));
+
+  return (
+    <Page
+      title={t('common.tabs.reports')}
+      actions={
+        <Button icon={Download} onClick={exportCsv}>
+          {t('spreadsheet.export.action')}
+        </Button>
+      }>
+      <PeriodFilter choice={choice} onChoose={choose} />
+      <SummaryCard>
+        <Tile
+          label={t('reports.billed')}
+          value={format.money(report.billed)}
+          tone="owed"
+        />
+        <Tile
+          label={t('reports.collected')}
+          value={format.money(report.collected)}
+          tone="paid"
+        />
+        <Tile label={t('reports.rate')} value={format.percent(report.rate)} />
+      </SummaryCard>
+      <MonthlyChartCard months={months} />
+      <div className="grid grid-cols-1 gap-4 md:grid-cols-2 xl:grid-cols-3 md:max-xl:last:*:col-span-2">
+        <AgingCard aging={aging} />
+        <LargestDebtsCard ledgers={largestDebts} />
+        <MethodsCard report={report} />
+      </div>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {listCountries} from '@ustapad/core/i18n/countries';
+import {describeTerm} from '@ustapad/core/i18n/entryText';
+import {Pencil} from 'lucide-react';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {LanguageChoice} from '@components/form/LanguageChoice';
+import {Button} from '@components/ui/Button';
+import {Fact} from '@components/ui/Fact';
+import {SectionCard} from '@components/ui/SectionCard';
+import {BusinessDialog} from '../components/BusinessDialog';
+
+export function GeneralPage(): ReactNode {
+  const {t} = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <>
+      <SectionCard
+        title={t('common.language')}
+        about={t('settings.languageHint')}
+        action={<LanguageChoice />}
+      />
+      <SectionCard
+        title={t('settings.business.title')}
+        about={t('settings.business.about')}
+        action={
+          <Button icon={Pencil} onClick={() => setIsEditing(true)}>
+            {t('common.edit')}
+          </Button>
+        }>
+        <BusinessFacts />
+      </SectionCard>
+      {isEditing && <BusinessDialog onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+function BusinessFacts(): ReactNode {
+  const {t} = useTranslation();
+  const settings = useBook(book => book.settings);
+  const country = listCountries(settings.language).find(
+    ({code}) => code === settings.country,
+  );
+  const notSet = <span className="text-muted">{t('web.notSet')}</span>;
+  return (
+    <dl className="grid gap-x-8 gap-y-4 border-t pt-4 sm:grid-cols-2">
+      <Fact label={t('settings.business.name')}>
+        {settings.businessName ?? notSet}
+      </Fact>
+      <Fact label={t('settings.business.phone')}>
+        {settings.businessPhone ?? notSet}
+      </Fact>
+      <Fact label={t('settings.business.address')}>
+        {settings.businessAddress ?? notSet}
+      </Fact>
+      <Fact label={t('settings.business.iban')}>{settings.iban ?? notSet}</Fact>
+      <Fact label={t('settings.business.country')}>
+        {country?.name ?? settings.country}
+      </Fact>
+      <Fact label={t('settings.business.currency')}>{settings.currency}</Fact>
+      <Fact label={t('settings.business.paymentTerm')}>
+        {settings.paymentTermDays === null
+          ? notSet
+          : describeTerm(settings.paymentTermDays, t)}
+      </Fact>
+    </dl>
+  );
+}

@@ -1,0 +1,82 @@
+import {restoreRecord} from '@ustapad/core/data/actions/deletion/deletion';
+import {
+  recentlyDeleted,
+  type DeletedItem,
+} from '@ustapad/core/domain/deletion/recentlyDeleted';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {describeChange} from '@ustapad/core/i18n/changeText';
+import {Trash2} from 'lucide-react';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {showToast} from '@/store/toast.store';
+import {Moment, TwoLines} from '@components/table/cells';
+import type {Column} from '@components/table/ColumnHead';
+import {DataTable} from '@components/table/DataTable';
+import {TableCard} from '@components/table/TableCard';
+import {Button} from '@components/ui/Button';
+import {EmptyState} from '@components/ui/EmptyState';
+
+export function RecentlyDeletedPage(): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const account = useAccount();
+  const run = useAction();
+  const book = useBook(state => state);
+  const items = useMemo(() => recentlyDeleted(book), [book]);
+
+  async function bringBack({collection, record}: DeletedItem): Promise<void> {
+    await restoreRecord(account.db, collection, record.id);
+    showToast({message: t('data.deleted.broughtBack')});
+  }
+
+  const columns: Column<DeletedItem>[] = [
+    {
+      title: t('web.deletedRecord'),
+      cell: item => {
+        const {title, detail} = describeChange(item, book, t, format);
+        return (
+          <TwoLines detail={title}>
+            <p className="truncate font-medium">{detail}</p>
+          </TwoLines>
+        );
+      },
+    },
+    {
+      title: t('web.when'),
+      className: 'w-36 max-md:hidden',
+      cell: ({deletedAt}) => <Moment at={deletedAt} />,
+    },
+    {
+      title: t('web.actions'),
+      hidesTitle: true,
+      className: 'w-36 text-right',
+      cell: item => (
+        <Button isSmall onClick={() => run(() => bringBack(item))}>
+          {t('data.deleted.bringBack')}
+        </Button>
+      ),
+    },
+  ];
+  const empty = (
+    <EmptyState
+      icon={Trash2}
+      title={t('data.deleted.none')}
+      message={t('data.deleted.noneHint')}
+    />
+  );
+  return (
+    <TableCard>
+      <DataTable
+        label={t('settings.recentlyDeleted')}
+        columns={columns}
+        rows={items}
+        keyOf={({record}) => record.id}
+        empty={empty}
+      />
+    </TableCard>
+  );
+}

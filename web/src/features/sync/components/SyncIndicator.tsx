@@ -1,0 +1,52 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+import {CircleAlert, CloudCheck, CloudOff, RefreshCw} from 'lucide-react';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {SyncDialog} from './SyncDialog';
+
+const ICONS = {
+  offline: <CloudOff size={18} className="text-owed" />,
+  syncing: (
+    <RefreshCw size={18} className="text-brand motion-safe:animate-spin" />
+  ),
+  synced: <CloudCheck size={18} className="text-paid" />,
+};
+
+export function SyncIndicator(): ReactNode {
+  const {t} = useTranslation();
+  const {db} = useAccount();
+  const status = useSyncState(state => state.status);
+  const refusedRecords = useStore(
+    db.recordQueue.state,
+    ({refused}) => refused.size,
+  );
+  const refusedPhotos = useStore(
+    db.photoQueue.state,
+    ({refused}) => refused.size,
+  );
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <button
+        type="button"
+        onClick={() => setIsOpen(true)}
+        className="flex min-h-touch w-full items-center gap-2 rounded-control px-3 font-medium hover:bg-slate-100 focus-visible:-outline-offset-2 lg:min-h-10 lg:gap-3">
+        {ICONS[status]}
+        {t(`sync.status.${status}`)}
+        {refusedRecords + refusedPhotos > 0 && (
+          <CircleAlert
+            role="img"
+            aria-label={t('sync.refused')}
+            size={18}
+            className="ml-auto text-overdue"
+          />
+        )}
+      </button>
+      {isOpen && <SyncDialog onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

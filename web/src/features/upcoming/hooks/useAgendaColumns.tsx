@@ -1,0 +1,78 @@
+import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
+import {weekdayOf} from '@ustapad/core/domain/values/days';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {paymentPurpose} from '@ustapad/core/i18n/entryText';
+import {CalendarClock, CalendarRange, Wrench} from 'lucide-react';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Amount, CustomerLink, DayName, TwoLines} from '@components/table/cells';
+import type {Column} from '@components/table/ColumnHead';
+import {IconBadge, type IconBadgeProps} from '@components/ui/IconBadge';
+
+const BADGES: Record<CalendarItem['kind'], IconBadgeProps> = {
+  appointment: {icon: CalendarClock, tone: 'brand'},
+  installment: {icon: CalendarRange, tone: 'owed'},
+  job: {icon: Wrench, tone: 'owed'},
+};
+
+export function useAgendaColumns(): Column<CalendarItem>[] {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return [
+    {
+      title: t('calendar.field.day'),
+      className: 'w-28 md:w-36',
+      cell: ({day}) => (
+        <TwoLines detail={format.weekdayNames[weekdayOf(day)]}>
+          <DayName day={day} />
+        </TwoLines>
+      ),
+    },
+    {
+      title: t('customers.one'),
+      cell: ({customer}) => (
+        <TwoLines detail={customer.phone}>
+          <CustomerLink opensRow customer={customer} />
+        </TwoLines>
+      ),
+    },
+    {
+      title: t('activity.filter'),
+      className: 'max-md:hidden',
+      cell: item => <Subject item={item} />,
+    },
+    {
+      title: t('web.upcoming.timeOrAmount'),
+      className: 'w-32 text-right md:w-40',
+      cell: item => (
+        <div className="flex justify-end font-semibold">
+          {item.kind === 'appointment' ? (
+            <span className="text-brand">{format.time(item.at)}</span>
+          ) : (
+            <Amount value={item.amount} />
+          )}
+        </div>
+      ),
+    },
+  ];
+}
+
+function Subject({
+  item: {id, kind, customer},
+}: {
+  item: CalendarItem;
+}): ReactNode {
+  const {t} = useTranslation();
+  const purpose = useBook(book =>
+    paymentPurpose({jobId: id, installmentId: id}, book, t),
+  );
+  return (
+    <TwoLines
+      lead={<IconBadge {...BADGES[kind]} />}
+      detail={kind === 'appointment' ? customer.address : purpose}>
+      {t(`calendar.kind.${kind}`)}
+    </TwoLines>
+  );
+}

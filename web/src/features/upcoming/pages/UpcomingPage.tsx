@@ -1,0 +1,102 @@
+import {agenda} from '@ustapad/core/domain/calendar/calendar';
+import {sumOf} from '@ustapad/core/domain/values/money';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {CalendarDays, Plus} from 'lucide-react';
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
+
+import {oneOf, useQueryParams} from '@/hooks/useQueryParams';
+import {openDialog} from '@/store/dialog.store';
+import {Chip} from '@components/filters/Chip';
+import {DataTable} from '@components/table/DataTable';
+import {TableCard, Toolbar} from '@components/table/TableCard';
+import {Button} from '@components/ui/Button';
+import {EmptyState} from '@components/ui/EmptyState';
+import {Page} from '@components/ui/Page';
+import {SummaryCard, Tile} from '@components/ui/SummaryCard';
+import {useAgendaColumns} from '../hooks/useAgendaColumns';
+
+const SPANS = ['7', '30', '90', '365'] as const;
+
+export function UpcomingPage(): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const book = useBook(state => state);
+  const columns = useAgendaColumns();
+  const [params, update] = useQueryParams();
+  const days = oneOf(SPANS, params.get('days')) ?? '30';
+  const items = useMemo(
+    () => agenda(book, book.today, Number(days)).flatMap(day => day.items),
+    [book, days],
+  );
+  const dues = items.filter(item => item.kind !== 'appointment');
+
+  const setAppointment = (): void =>
+    openDialog({
+      type: 'chooseCustomer',
+      title: t('calendar.setAppointment'),
+      onChosen: customerId => openDialog({type: 'appointment', customerId}),
+    });
+
+  const empty = (
+    <EmptyState
+      icon={CalendarDays}
+      title={t('web.upcoming.none')}
+      message={t('web.upcoming.noneHint')}>
+      <Button icon={Plus} onClick={setAppointment}>
+        {t('calendar.setAppointment')}
+      </Button>
+    </EmptyState>
+  );
+  return (
+    <Page
+      title={t('web.upcoming.title')}
+      actions={
+        <Button variant="primary" icon={Plus} onClick={setAppointment}>
+          {t('calendar.setAppointment')}
+        </Button>
+      }>
+      <SummaryCard>
+        <Tile
+          label={t('web.upcoming.fallingDue')}
+          value={format.money(sumOf(dues))}
+          tone="owed"
+        />
+        <Tile
+          label={t('web.upcoming.appointments')}
+          value={format.count(items.length - dues.length)}
+        />
+      </SummaryCard>
+      <TableCard>
+        <Toolbar>
+          {SPANS.map(span => (
+            <Chip
+              key={span}
+              isOn={span === days}
+              onClick={() => update({days: span})}>
+              {t('web.upcoming.next', {days: span})}
+            </Chip>
+          ))}
+          {book.totals.overdue > 0 && (
+            <Link
+              to="/customers?overdue=1&sort=balance"
+              className="link p-1 text-overdue md:ml-auto">
+              {t('web.upcoming.alreadyOverdue', {
+                amount: format.money(book.totals.overdue),
+              })}
+            </Link>
+          )}
+        </Toolbar>
+        <DataTable
+          label={t('web.upcoming.title')}
+          columns={columns}
+          rows={items}
+          keyOf={({id}) => id}
+          empty={empty}
+        />
+      </TableCard>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import {
+  deleteRecord,
+  restoreRecord,
+  type Deletable,
+} from '@ustapad/core/data/actions/deletion/deletion';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import {useErrorText} from '@ustapad/core/hooks/useErrorText';
+import {useAccount} from '@ustapad/core/hooks/useSession';
+
+import {showToast} from '@/store/toast.store';
+
+/** Runs an action that has no form, and says so if it fails. */
+export function useAction(): (action: () => Promise<unknown>) => void {
+  const errorText = useErrorText();
+  return action =>
+    void action().catch((error: unknown) =>
+      showToast({message: errorText(error), isError: true}),
+    );
+}
+
+/** Deletes a record, and offers to undo that. */
+export function useDelete(): (
+  collection: Deletable,
+  id: Id,
+  message: string,
+) => void {
+  const {db} = useAccount();
+  const run = useAction();
+  return (collection, id, message) =>
+    run(async () => {
+      await deleteRecord(db, collection, id);
+      showToast({message, undo: () => restoreRecord(db, collection, id)});
+    });
+}

@@ -1,0 +1,44 @@
+import {isDay} from '@ustapad/core/domain/records/fields';
+import {
+  periodOf,
+  type PeriodChoice,
+} from '@ustapad/core/domain/values/periodChoice';
+import {PERIOD_PRESETS, type Period} from '@ustapad/core/domain/values/periods';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useMemo} from 'react';
+
+import {oneOf, useQueryParams} from './useQueryParams';
+
+export const NAMED_PERIODS = [...PERIOD_PRESETS, 'all'] as const;
+
+interface PeriodInAddress {
+  choice: PeriodChoice;
+  period: Period | null;
+  choose(choice: PeriodChoice): void;
+}
+
+export function usePeriodParams(
+  usual: (typeof NAMED_PERIODS)[number],
+): PeriodInAddress {
+  const today = useBook(book => book.today);
+  const [params, update] = useQueryParams();
+
+  const choice = useMemo(() => {
+    const from = params.get('from') ?? '';
+    const to = params.get('to') ?? '';
+    return isDay(from) && isDay(to)
+      ? {from, to}
+      : (oneOf(NAMED_PERIODS, params.get('period')) ?? usual);
+  }, [params, usual]);
+
+  function choose(next: PeriodChoice): void {
+    if (typeof next === 'string') update({period: next, from: null, to: null});
+    else update({period: null, ...next}, {replace: typeof choice !== 'string'});
+  }
+
+  return {
+    choice,
+    period: useMemo(() => periodOf(choice, today), [choice, today]),
+    choose,
+  };
+}
