@@ -94,6 +94,7 @@ export function aPlan(fields: Partial<InstallmentPlan> = {}): InstallmentPlan {
   return {
     ...envelope(),
     customerId: SOME_ID,
+    jobIds: [],
     total: 30_000,
     count: 3,
     frequency: 'monthly',

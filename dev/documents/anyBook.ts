@@ -81,6 +81,7 @@ export const anyBook: fc.Arbitrary<Backup> = fc
         .record({
           ...version,
           customerId: id,
+          jobIds: fc.array(id, {maxLength: 2}),
           status: fc.constantFrom('active', 'cancelled'),
         })
         .map(aPlan),

@@ -98,6 +98,7 @@ export class BookWriter {
     const plan = this.add('installmentPlans', day, {
       ...terms,
       customerId,
+      jobIds: [],
       status: 'active',
     });
     return buildSchedule(terms).map(row =>

@@ -10,7 +10,10 @@ export function oneOfEachRecord(): Change[] {
     {collection: 'templates', record: build.aTemplate()},
     {collection: 'customers', record: build.aCustomer()},
     {collection: 'jobs', record: build.aJob()},
-    {collection: 'installmentPlans', record: build.aPlan()},
+    {
+      collection: 'installmentPlans',
+      record: build.aPlan({jobIds: [build.aJob().id]}),
+    },
     {collection: 'installments', record: build.anInstallment()},
     {collection: 'payments', record: build.aPayment()},
     {collection: 'activities', record: build.anActivity()},

@@ -5,6 +5,7 @@ import {accounts} from './001-accounts';
 import {books} from './002-books';
 import {photos} from './003-photos';
 import {installation} from './004-installation';
+import {planJobs} from './005-plan-jobs';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '002-books': books,
   '003-photos': photos,
   '004-installation': installation,
+  '005-plan-jobs': planJobs,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

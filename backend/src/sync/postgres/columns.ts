@@ -73,6 +73,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
   installmentPlans: {
     ...envelope,
     customerId: 'uuid',
+    jobIds: 'uuid[]',
     total: 'bigint',
     count: 'integer',
     frequency: 'text',

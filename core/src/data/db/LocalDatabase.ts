@@ -86,7 +86,9 @@ export class LocalDatabase {
         keys.filter(isRecordKey),
         (key, record) => {
           if (record)
-            this.mirror({collection: collectionIn(key), record} as Change);
+            this.mirror(
+              withJobIds({collection: collectionIn(key), record} as Change),
+            );
         },
       );
       await this.recordQueue.load(keys);
@@ -150,6 +152,13 @@ export class LocalDatabase {
     if (added > 0 && this.index.size + added > LIMITS.accountRecords)
       throw new AppError('record_limit');
   }
+}
+
+/** Plans that release 1 stored have no `jobIds`. */
+function withJobIds(change: Change): Change {
+  if (change.collection !== 'installmentPlans') return change;
+  const {jobIds = []} = change.record;
+  return {...change, record: {...change.record, jobIds}};
 }
 
 function newPhotoKeys(edit: Edit): string[] {

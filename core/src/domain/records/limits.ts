@@ -12,6 +12,7 @@ export const LIMITS = {
   tagsPerCustomer: 50,
   jobDescription: 200,
   photosPerJob: 10,
+  jobsPerPlan: 1000,
   minInstallments: 2,
   maxInstallments: 60,
   templateName: 60,

@@ -98,6 +98,11 @@ const paymentSchema = v.object({
 const installmentPlanSchema = v.object({
   ...envelope,
   customerId: idField,
+  // With none, the plan is for the jobs entered before it or dated by `firstDue`.
+  jobIds: v.optional(
+    v.pipe(v.array(idField), v.maxLength(LIMITS.jobsPerPlan)),
+    () => [],
+  ),
   total: moneyField(1),
   count: integerField(LIMITS.minInstallments, LIMITS.maxInstallments),
   frequency: v.picklist(FREQUENCIES),

@@ -23,7 +23,7 @@ export function createPlan(
     cancelUnfinishedPlans(edit, customerId);
     edit.create(
       'installmentPlans',
-      {...terms, customerId, status: 'active'},
+      {...terms, customerId, jobIds: [], status: 'active'},
       id,
     );
     buildSchedule(terms).forEach(row =>
