@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import {MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
 import Fastify, {
   LogController,
@@ -17,7 +18,7 @@ import {securityHeaders} from './http/securityHeaders';
 import {apiRoutes} from './routes';
 import {createServices, type ServiceOptions} from './services';
 
-/** The most that a real one has is a customer's 15, and 50 tags. */
+/** The largest real change is a customer: about 15 fields and up to 50 tag ids. */
 const MAX_VALUES_PER_CHANGE = 100;
 
 export interface AppOptions extends ServiceOptions {
@@ -46,7 +47,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.setNotFoundHandler(refuseUnknownRoute);
   app.addHook('onResponse', logReply);
   drainOnClose(app);
-  app.addHook('onRequest', securityHeaders(hasGoogle));
+  app.register(helmet, securityHeaders(hasGoogle));
   allowGzip(app);
   limitJsonValues(app, MAX_PUSH_CHANGES * MAX_VALUES_PER_CHANGE);
 

@@ -1,10 +1,9 @@
 import {subtle, type webcrypto} from 'node:crypto';
 
 import {jwtVerify, SignJWT} from 'jose';
-import {LRUCache} from 'lru-cache';
 
 import {unauthorized} from '../apiError';
-import {MINUTE, SECOND, type Clock} from '../clock';
+import {MINUTE, type Clock} from '../clock';
 import type {Secret} from './secret';
 import type {Caller} from './session.repository';
 
@@ -13,14 +12,11 @@ export const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 interface Claims {
   sub: string;
   sid: string;
-  exp: number;
 }
 
 /** A token says who is calling. Only the store knows if they are signed in. */
 export class AccessTokens {
   private readonly key: Promise<webcrypto.CryptoKey>;
-  /** Checking a signature would be a tenth of the work of a small request. */
-  private readonly verified = new LRUCache<string, Claims>({max: 20_000});
 
   constructor(
     secret: Secret,
@@ -44,21 +40,13 @@ export class AccessTokens {
   }
 
   async read(token: string): Promise<Caller> {
-    const {sub, sid, exp} =
-      this.verified.get(token) ?? (await this.verify(token));
-    if (exp * SECOND <= this.now()) throw unauthorized();
-    return {ownerId: sub, sessionId: sid};
-  }
-
-  private async verify(token: string): Promise<Claims> {
     try {
       const {payload} = await jwtVerify<Claims>(token, await this.key, {
         algorithms: ['HS256'],
         requiredClaims: ['exp'],
         currentDate: new Date(this.now()),
       });
-      this.verified.set(token, payload);
-      return payload;
+      return {ownerId: payload.sub, sessionId: payload.sid};
     } catch {
       throw unauthorized();
     }

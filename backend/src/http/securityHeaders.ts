@@ -1,12 +1,11 @@
-import type {onRequestHookHandler} from 'fastify';
-import helmet, {type HelmetOptions} from 'helmet';
+import type {FastifyHelmetOptions} from '@fastify/helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 const GOOGLE_IDENTITY = 'https://accounts.google.com/gsi/';
 
 /** No request is upgraded to HTTPS, so the panel also works on localhost. */
-function policyFor(hasGoogle: boolean): HelmetOptions {
+export function securityHeaders(hasGoogle: boolean): FastifyHelmetOptions {
   const google = (path = ''): string[] =>
     hasGoogle ? [GOOGLE_IDENTITY + path] : [];
 
@@ -34,11 +33,4 @@ function policyFor(hasGoogle: boolean): HelmetOptions {
     strictTransportSecurity: {includeSubDomains: false},
     xFrameOptions: {action: 'deny'},
   };
-}
-
-/** Fastify's own plugin for Helmet would parse the policy on every request. */
-export function securityHeaders(hasGoogle: boolean): onRequestHookHandler {
-  const setHeaders = helmet(policyFor(hasGoogle));
-  return (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done());
 }
