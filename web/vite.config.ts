@@ -1,3 +1,4 @@
+import type {IncomingMessage} from 'node:http';
 import {join} from 'node:path';
 
 import react from '@vitejs/plugin-react';
@@ -6,7 +7,13 @@ import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
-const API_PATHS = /^\/(auth|account|sync|receipts|media|health)\b/;
+/** The panel uses `fetch` only to call the API, and a browser marks such requests. */
+function isApiCall({headers}: IncomingMessage): boolean {
+  return (
+    headers['sec-fetch-dest'] === 'empty' &&
+    headers['sec-fetch-mode'] === 'cors'
+  );
+}
 
 export default defineConfig({
   plugins: [
@@ -17,7 +24,8 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg}', '**/*-latin-*.woff2'],
-        navigateFallbackDenylist: [API_PATHS],
+        // The one API address that people open in a browser.
+        navigateFallbackDenylist: [/^\/health$/],
         skipWaiting: true,
         clientsClaim: true,
       },
@@ -41,6 +49,11 @@ export default defineConfig({
   server: {
     port: 5173,
     strictPort: true,
-    proxy: {[API_PATHS.source]: process.env.API_URL ?? 'http://127.0.0.1:3000'},
+    proxy: {
+      '/': {
+        target: process.env.API_URL ?? 'http://127.0.0.1:3000',
+        bypass: request => (isApiCall(request) ? undefined : request.url),
+      },
+    },
   },
 });

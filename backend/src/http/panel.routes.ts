@@ -3,19 +3,7 @@ import {join, sep} from 'node:path';
 import staticFiles from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 
-/** The panel's own router draws these paths, and everything under them. */
-const PAGES = [
-  '/customers',
-  '/jobs',
-  '/payments',
-  '/reports',
-  '/activity',
-  '/upcoming',
-  '/settings',
-  '/sign-in',
-  '/register',
-  '/reset-password',
-];
+import {refuseUnknownRoute} from './errorReplies';
 
 const FOREVER = 'public, max-age=31536000, immutable';
 
@@ -36,7 +24,11 @@ export async function panelRoutes(
     },
   });
 
-  for (const path of PAGES.flatMap(page => [page, `${page}/*`])) {
-    app.get(path, (_request, reply) => reply.sendFile('index.html'));
-  }
+  // The panel's own router knows its pages, so a browser gets the panel at any
+  // other address. API calls and missing files do not ask for HTML.
+  app.get('/*', (request, reply) =>
+    request.headers.accept?.includes('text/html')
+      ? reply.sendFile('index.html')
+      : refuseUnknownRoute(),
+  );
 }

@@ -12,10 +12,10 @@ await writeFile(join(panelFolder, 'index.html'), 'the page');
 await writeFile(join(panelFolder, 'assets/app-1a2b.js'), 'the script');
 afterAll(() => rm(panelFolder, {recursive: true}));
 
-function get(url, google = noGoogle) {
+function get(url, {google = noGoogle, accept = '*/*'} = {}) {
   const {app} = buildStandInApp({panelFolder, google});
   onTestFinished(() => app.close());
-  return app.inject(url);
+  return app.inject({url, headers: {accept}});
 }
 
 it.each([
@@ -25,7 +25,7 @@ it.each([
   '/settings/devices',
   '/reset-password',
 ])('serves the latest page at %s', async url => {
-  expect(await get(url)).toMatchObject({
+  expect(await get(url, {accept: 'text/html'})).toMatchObject({
     statusCode: 200,
     body: 'the page',
     headers: {'cache-control': 'no-cache'},
@@ -42,6 +42,10 @@ it('does not answer a missing asset with the page', async () => {
   expect((await get('/assets/app-old.js')).statusCode).toBe(404);
 });
 
+it('answers an unknown API call with a code, not with the page', async () => {
+  expect((await get('/account/unknown')).json().code).toBe('not_found');
+});
+
 it('lets the page run only its own scripts, also over plain HTTP', async () => {
   const policy = (await get('/')).headers['content-security-policy'];
 
@@ -50,7 +54,7 @@ it('lets the page run only its own scripts, also over plain HTTP', async () => {
 });
 
 it("admits Google's button and pop-up when Google sign-in is set up", async () => {
-  expect((await get('/', localGoogle)).headers).toMatchObject({
+  expect((await get('/', {google: localGoogle})).headers).toMatchObject({
     'content-security-policy': expect.stringContaining(
       "script-src 'self' https://accounts.google.com/gsi/client;",
     ),
