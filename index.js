@@ -33,7 +33,6 @@ const services = {
     apiUrl: env.apiUrl,
     storage,
     vault,
-    refreshTokenIn: 'vault',
     photoFiles: accountId => createPhotoFiles(accountId, shareFolder),
   },
   contacts,

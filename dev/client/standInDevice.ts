@@ -51,7 +51,6 @@ export function createStandInDevice(
     newId: options.newId ?? (() => crypto.randomUUID()),
     fetch: request,
     storage,
-    refreshTokenIn: 'vault',
     vault: {
       read: async () => disk.tokens,
       write: async tokens => void (disk.tokens = tokens),

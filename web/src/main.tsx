@@ -8,14 +8,12 @@ import {createRoot} from 'react-dom/client';
 import {InsecurePage} from '@/layout/InsecurePage';
 import {browserLocale} from '@services/browserInfo';
 import {createBrowserPlatform} from '@services/browserPlatform';
-import {finishSignOutWhenOnline} from '@services/sessionCookie';
 import {App} from './App';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 
 // Browsers offer Web Locks and random ids only over HTTPS or on localhost.
 if (window.isSecureContext) {
-  finishSignOutWhenOnline();
   root.render(
     <StrictMode>
       <App client={createClient(createBrowserPlatform())} />

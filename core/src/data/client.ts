@@ -59,8 +59,11 @@ export function createClient(platform: Platform): Client {
   async function signOut(account = sessions.account): Promise<void> {
     if (!account) return;
     const tokens = await platform.vault.read().catch(() => null);
-    await sessions.update(repository => repository.write(account, 'leaving'));
-    // Offline, the session stays on the list of devices until it is signed out there.
+    await sessions.update(async repository => {
+      await repository.write(account, 'leaving');
+      platform.sessionCookie?.clearWhenOnline();
+    });
+    // An offline phone stays on the list of devices until it is signed out there.
     await authApi.logout(tokens?.refreshToken).catch(() => undefined);
   }
 

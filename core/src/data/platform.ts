@@ -31,6 +31,14 @@ export interface TokenVault {
   clear(): Promise<void>;
 }
 
+/** The HttpOnly cookie with the refresh token, which only the server can set or clear. */
+export interface SessionCookie {
+  /** Runs a request that sets or clears the cookie, while no other such request runs. */
+  replace<Reply>(request: () => Promise<Reply>): Promise<Reply>;
+  /** Keeps asking the server to clear the cookie, until it is cleared or replaced. */
+  clearWhenOnline(): void;
+}
+
 /** One account's photos on this device. */
 export interface PhotoFiles {
   keys(): Promise<string[]>;
@@ -65,7 +73,8 @@ export interface Platform {
   /** Only a browser has them. */
   otherTabs?: OtherTabs;
   vault: TokenVault;
-  refreshTokenIn: 'vault' | 'cookie';
+  /** Only a browser has one. A phone keeps its refresh token in the vault. */
+  sessionCookie?: SessionCookie;
   photoFiles(accountId: Id): PhotoFiles;
   /** Shown in the account's list of signed-in devices. */
   deviceName: string;

@@ -5,10 +5,7 @@ import {AppState, Platform as System} from 'react-native';
 import {findBestLanguageTag, getCountry} from 'react-native-localize';
 import uuid from 'react-native-uuid';
 
-type Device = Omit<
-  Platform,
-  'apiUrl' | 'storage' | 'vault' | 'refreshTokenIn' | 'photoFiles'
->;
+type Device = Omit<Platform, 'apiUrl' | 'storage' | 'vault' | 'photoFiles'>;
 
 export function describeDevice(): Device {
   // Left to itself, NetInfo keeps calling a Google address on iOS.

@@ -8,17 +8,17 @@ import type {
 import {browserLocale, browserName} from './browserInfo';
 import {otherTabs} from './otherTabs';
 import {createPhotoFiles} from './photoFiles';
-import {fetchWithCookie} from './sessionCookie';
+import {createSessionCookie} from './sessionCookie';
 import {storage} from './storage';
 
 export function createBrowserPlatform(): Platform {
   return {
     apiUrl: window.location.origin,
-    fetch: fetchWithCookie,
+    fetch: (url, init) => fetch(url, init),
     storage,
     otherTabs,
     vault: createMemoryVault(),
-    refreshTokenIn: 'cookie',
+    sessionCookie: createSessionCookie(),
     photoFiles: createPhotoFiles,
     deviceName: browserName(),
     locale: browserLocale(),

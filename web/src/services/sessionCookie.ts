@@ -1,49 +1,42 @@
 import {COOKIE_SESSION_HEADER} from '@ustapad/core/contract/auth';
+import type {SessionCookie} from '@ustapad/core/data/platform';
 
-// Only the server can clear the HttpOnly cookie, so a sign-out is remembered until it has.
+/** Set in `localStorage` from a sign-out until the server has cleared the cookie. */
 const SIGN_OUT_PENDING = 'signOutPending';
+/** Held by any tab that changes the cookie, so that a late sign-out cannot end a new session. */
 const COOKIE_LOCK = 'cookie';
-const REPLACES_COOKIE = /\/auth\/(login|register|google|logout)$/;
 const RETRY_MS = 10_000;
 
-export function rememberSignOut(): void {
-  localStorage.setItem(SIGN_OUT_PENDING, 'yes');
+/** Also finishes a sign-out that was made offline, in this visit or an earlier one. */
+export function createSessionCookie(): SessionCookie {
+  window.addEventListener('online', retrySignOut);
+  setInterval(retrySignOut, RETRY_MS);
+  retrySignOut();
+
+  return {
+    replace: async request =>
+      navigator.locks.request(COOKIE_LOCK, async () => {
+        const reply = await request();
+        localStorage.removeItem(SIGN_OUT_PENDING);
+        return reply;
+      }),
+    clearWhenOnline: () => localStorage.setItem(SIGN_OUT_PENDING, 'yes'),
+  };
 }
 
-/** Calls that replace the cookie take turns, so that a late sign-out cannot end a new session. */
-export async function fetchWithCookie(
-  url: string,
-  init: RequestInit,
-): Promise<Response> {
-  return REPLACES_COOKIE.test(url)
-    ? navigator.locks.request(COOKIE_LOCK, () => replaceCookie(url, init))
-    : fetch(url, init);
+function retrySignOut(): void {
+  navigator.locks
+    .request(COOKIE_LOCK, sendPendingSignOut)
+    // It stays pending, for the next try.
+    .catch(() => undefined);
 }
 
-export function finishSignOutWhenOnline(): void {
-  const attempt = (): void =>
-    void navigator.locks
-      .request(COOKIE_LOCK, finishSignOut)
-      .catch(() => undefined);
-  window.addEventListener('online', attempt);
-  setInterval(attempt, RETRY_MS);
-  attempt();
-}
-
-async function finishSignOut(): Promise<void> {
+async function sendPendingSignOut(): Promise<void> {
   if (!navigator.onLine || !localStorage.getItem(SIGN_OUT_PENDING)) return;
-  await replaceCookie('/auth/logout', {
+  const response = await fetch('/auth/logout', {
     method: 'POST',
     headers: {[COOKIE_SESSION_HEADER]: '1'},
     signal: AbortSignal.timeout(RETRY_MS / 2),
   });
-}
-
-async function replaceCookie(
-  url: string,
-  init: RequestInit,
-): Promise<Response> {
-  const response = await fetch(url, init);
   if (response.ok) localStorage.removeItem(SIGN_OUT_PENDING);
-  return response;
 }

@@ -39,7 +39,7 @@ export class AuthApi {
   }
 
   logout(refreshToken: string | undefined): Promise<void> {
-    return this.post('/auth/logout', {refreshToken});
+    return this.changeSession('/auth/logout', {refreshToken});
   }
 
   requestReset(email: string, language: Language): Promise<void> {
@@ -54,7 +54,14 @@ export class AuthApi {
     path: string,
     proof: Login | GoogleLogin,
   ): Promise<SessionReply> {
-    return this.post(path, {...proof, deviceName: this.platform.deviceName});
+    const {deviceName} = this.platform;
+    return this.changeSession(path, {...proof, deviceName});
+  }
+
+  private changeSession<Reply>(path: string, body: object): Promise<Reply> {
+    const {sessionCookie} = this.platform;
+    const request = (): Promise<Reply> => this.post(path, body);
+    return sessionCookie ? sessionCookie.replace(request) : request();
   }
 
   private post<Reply>(path: string, body: object): Promise<Reply> {

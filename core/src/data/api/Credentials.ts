@@ -53,7 +53,7 @@ export class Credentials {
 
   private async renew(): Promise<string> {
     const refreshToken = this.tokens?.refreshToken;
-    if (!refreshToken && this.platform.refreshTokenIn === 'vault') {
+    if (!refreshToken && !this.platform.sessionCookie) {
       throw new AppError('session_ended');
     }
     const {account, ...tokens} = await new AuthApi(this.platform).refresh(

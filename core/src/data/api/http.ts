@@ -71,7 +71,6 @@ function headersFor(
 ): Record<string, string> {
   const headers = accessToken ? bearer(accessToken) : {};
   if (typeof body === 'string') headers['content-type'] = 'application/json';
-  if (platform.refreshTokenIn === 'cookie')
-    headers[COOKIE_SESSION_HEADER] = '1';
+  if (platform.sessionCookie) headers[COOKIE_SESSION_HEADER] = '1';
   return headers;
 }

@@ -7,7 +7,6 @@ import {useNavigate} from 'react-router';
 import {useAction} from '@/hooks/useAction';
 import {ConfirmDialog} from '@components/dialogs/ConfirmDialog';
 import {Notice} from '@components/ui/Notice';
-import {rememberSignOut} from '@services/sessionCookie';
 
 export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
@@ -19,7 +18,6 @@ export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
   async function signOut(): Promise<void> {
     // Otherwise the next person to sign in would be sent to this page.
     await navigate('/customers', {replace: true});
-    rememberSignOut();
     await client.signOut();
   }
 
