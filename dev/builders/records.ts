@@ -86,6 +86,7 @@ export function aPayment(fields: Partial<Payment> = {}): Payment {
     installmentId: null,
     note: null,
     receiptNo: null,
+    correctedAt: null,
     ...fields,
   };
 }

@@ -90,6 +90,7 @@ export class BookWriter {
       installmentId: null,
       note: null,
       receiptNo: null,
+      correctedAt: null,
       ...fields,
     });
   }

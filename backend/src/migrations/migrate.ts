@@ -6,6 +6,7 @@ import {books} from './002-books';
 import {photos} from './003-photos';
 import {installation} from './004-installation';
 import {planJobs} from './005-plan-jobs';
+import {correctionsAndTerm} from './006-corrections-and-term';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -14,6 +15,7 @@ const MIGRATIONS = {
   '003-photos': photos,
   '004-installation': installation,
   '005-plan-jobs': planJobs,
+  '006-corrections-and-term': correctionsAndTerm,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

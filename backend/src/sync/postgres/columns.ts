@@ -44,6 +44,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     iban: 'text',
     country: 'text',
     paymentTermDays: 'integer',
+    termAskedAt: 'timestamptz',
   },
   groups: {...envelope, name: 'text', color: 'text'},
   tags: {...envelope, name: 'text'},
@@ -98,6 +99,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     installmentId: 'uuid',
     note: 'text',
     receiptNo: 'integer',
+    correctedAt: 'timestamptz',
   },
   activities: {
     ...envelope,

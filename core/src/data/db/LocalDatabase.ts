@@ -87,7 +87,10 @@ export class LocalDatabase {
         (key, record) => {
           if (record)
             this.mirror(
-              withJobIds({collection: collectionIn(key), record} as Change),
+              withAddedFields({
+                collection: collectionIn(key),
+                record,
+              } as Change),
             );
         },
       );
@@ -154,11 +157,18 @@ export class LocalDatabase {
   }
 }
 
-/** Plans that release 1 stored have no `jobIds`. */
-function withJobIds(change: Change): Change {
-  if (change.collection !== 'installmentPlans') return change;
-  const {jobIds = []} = change.record;
-  return {...change, record: {...change.record, jobIds}};
+/** The records that release 1 stored lack these fields. */
+const ADDED_FIELDS: Partial<Record<Change['collection'], object>> = {
+  installmentPlans: {jobIds: []},
+  payments: {correctedAt: null},
+  settings: {termAskedAt: null},
+};
+
+function withAddedFields(change: Change): Change {
+  const added = ADDED_FIELDS[change.collection];
+  return added
+    ? ({...change, record: {...added, ...change.record}} as Change)
+    : change;
 }
 
 function newPhotoKeys(edit: Edit): string[] {

@@ -93,6 +93,8 @@ const paymentSchema = v.object({
   installmentId: v.nullable(idField),
   note: v.nullable(textField(0, LIMITS.notes)),
   receiptNo: v.nullable(integerField(1, LIMITS.receiptNo)),
+  // When something that its receipt shows was last changed.
+  correctedAt: v.nullish(instantField, null),
 });
 
 const installmentPlanSchema = v.object({
@@ -155,6 +157,8 @@ const settingsSchema = v.object({
   iban: v.nullish(textField(0, LIMITS.iban), null),
   country: v.nullish(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/)), 'TR'),
   paymentTermDays: v.nullish(integerField(0, LIMITS.paymentTermDays), null),
+  // When the owner last answered whether they want a payment term.
+  termAskedAt: v.nullish(instantField, null),
 });
 
 /** Parents come before their children. */

@@ -42,6 +42,7 @@ export function defaultSettings({
     reminderLeadMinutes: 60,
     nextReceiptNo: 1,
     paymentTermDays: null,
+    termAskedAt: null,
     businessName: null,
     businessPhone: null,
     businessAddress: null,

@@ -10,7 +10,12 @@ import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 
 export type JobFields = FieldsOf<'jobs'>;
-export type PaymentFields = Omit<FieldsOf<'payments'>, 'receiptNo'>;
+export type PaymentFields = Omit<
+  FieldsOf<'payments'>,
+  'receiptNo' | 'correctedAt'
+>;
+
+const SHOWN_ON_RECEIPT = ['amount', 'date', 'method'] as const;
 
 /** Adds the job, or corrects the one with this id. Saving twice saves once. */
 export function saveJob(
@@ -33,9 +38,12 @@ export function savePayment(
 ): Promise<void> {
   return db.save(edit => {
     const before = edit.find('payments', id);
+    const isCorrected =
+      before && SHOWN_ON_RECEIPT.some(name => fields[name] !== before[name]);
     const payment = edit.save('payments', id, {
       ...fields,
       receiptNo: before?.receiptNo ?? null,
+      correctedAt: isCorrected ? edit.now : (before?.correctedAt ?? null),
     });
     if (payment) logSaved(edit, payment, before);
   });
@@ -80,6 +88,7 @@ export function addOpeningBalance(
             installmentId: null,
             note: null,
             receiptNo: null,
+            correctedAt: null,
           },
           id,
         );
