@@ -1,17 +1,10 @@
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Amount, StatusPill} from '@components/ui';
-
-// A debt that is not late stays black, so that the red ones stand out in a list.
-const TONES = {
-  overdue: {amount: 'overdue', pill: 'overdue'},
-  owes: {amount: 'ink', pill: 'owed'},
-  settled: {amount: 'muted', pill: 'muted'},
-  credit: {amount: 'paid', pill: 'paid'},
-} as const;
 
 /** The right-hand side of a customer's row. */
 export function CustomerBalance({
@@ -21,13 +14,13 @@ export function CustomerBalance({
 }): ReactNode {
   const {t} = useTranslation();
   const status = balanceStatusOf(ledger);
+  const tone = BALANCE_TONES[status];
+  // A debt that is not late stays black, so that the red ones stand out in a list.
+  const amountTone = status === 'owes' ? 'ink' : tone;
   return (
     <View className="items-end gap-0.5">
-      <Amount value={Math.abs(ledger.balance)} tone={TONES[status].amount} />
-      <StatusPill
-        label={t(`terms.balanceStatus.${status}`)}
-        tone={TONES[status].pill}
-      />
+      <Amount value={Math.abs(ledger.balance)} tone={amountTone} />
+      <StatusPill label={t(`terms.balanceStatus.${status}`)} tone={tone} />
     </View>
   );
 }

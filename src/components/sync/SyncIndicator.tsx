@@ -1,4 +1,5 @@
 import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
+import {SYNC_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
@@ -12,7 +13,8 @@ export function SyncIndicator(): ReactNode {
   const {t} = useTranslation();
   const sheet = useToggle();
   const status = useSyncStatus();
-  const {icon, tone} = SYNC_LOOKS[status];
+  const {icon} = SYNC_LOOKS[status];
+  const tone = SYNC_TONES[status];
   const label = t(`sync.status.${status}`);
 
   return (

@@ -1,4 +1,6 @@
-export type Tone = 'muted' | 'brand' | 'owed' | 'paid' | 'overdue';
+import type {StatusTone} from '@ustapad/core/theme/tones';
+
+export type Tone = StatusTone;
 
 export const TEXT_TONES: Record<Tone, string> = {
   muted: 'text-muted',

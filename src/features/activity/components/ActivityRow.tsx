@@ -1,6 +1,7 @@
 import type {Activity} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeActivity} from '@ustapad/core/i18n/activityText';
+import {ACTIVITY_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
@@ -10,12 +11,12 @@ import {FigureRow, IconBadge, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {LineAmounts} from './LineAmounts';
 
-const BADGES = {
-  jobs: {icon: 'wrench-outline', tone: 'owed'},
-  payments: {icon: 'wallet-outline', tone: 'paid'},
-  customers: {icon: 'account-outline', tone: 'brand'},
-  plans: {icon: 'calendar-range-outline', tone: 'brand'},
-  reminders: {icon: 'message-text-outline', tone: 'muted'},
+const ICONS = {
+  jobs: 'wrench-outline',
+  payments: 'wallet-outline',
+  customers: 'account-outline',
+  plans: 'calendar-range-outline',
+  reminders: 'message-text-outline',
 } as const;
 
 interface ActivityRowProps {
@@ -49,7 +50,7 @@ export function ActivityRow({
         navigation.navigate('CustomerDetail', {customerId: line.customerId})
       }
       className={`flex-row gap-gap border-x border-b border-border bg-card p-gap active:bg-brand-tint ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`}>
-      <IconBadge {...BADGES[kind]} />
+      <IconBadge icon={ICONS[kind]} tone={ACTIVITY_TONES[kind]} />
       <FigureRow align="top" figure={<LineAmounts {...text} time={time} />}>
         <Text weight="medium" numberOfLines={1}>
           {customerName}

@@ -2,18 +2,12 @@ import {
   willChange,
   type PreviewRow,
 } from '@ustapad/core/features/backup/restore/describeRestore';
+import {RESTORE_OUTCOME_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ListSection, StatusPill, Text} from '@components/ui';
-
-const OUTCOME_TONES = {
-  added: 'paid',
-  changed: 'owed',
-  deleted: 'overdue',
-  kept: 'muted',
-} as const;
 
 export function RestoreChanges({rows}: {rows: PreviewRow[]}): ReactNode {
   const {t} = useTranslation();
@@ -53,7 +47,7 @@ function Section({
                 <StatusPill
                   key={outcome}
                   label={text}
-                  tone={OUTCOME_TONES[outcome]}
+                  tone={RESTORE_OUTCOME_TONES[outcome]}
                 />
               ))}
             </View>

@@ -1,4 +1,5 @@
 import type {AgingRow} from '@ustapad/core/domain/reports/reports';
+import {agingTone} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -23,7 +24,7 @@ export function AgingCard({aging}: {aging: AgingRow[]}): ReactNode {
           note={t('customers.count', {count: customers})}
           amount={amount}
           total={total}
-          tone={bucket === 'notDue' ? 'brand' : 'overdue'}
+          tone={agingTone(bucket)}
           onPress={() =>
             navigation.popTo('Tabs', {
               screen: 'Customers',

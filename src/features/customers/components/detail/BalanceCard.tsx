@@ -2,17 +2,11 @@ import {entryTotals} from '@ustapad/core/domain/ledger/history';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SummaryCard, Text} from '@components/ui';
-
-const TONES = {
-  overdue: 'overdue',
-  owes: 'owed',
-  settled: 'plain',
-  credit: 'paid',
-} as const;
 
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
@@ -30,7 +24,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
             : 'customers.balance',
         ),
         value: format.money(Math.abs(ledger.balance)),
-        tone: TONES[status],
+        tone: status === 'settled' ? 'plain' : BALANCE_TONES[status],
       }}
       tiles={[
         {label: t('customers.billed'), value: format.money(billed)},

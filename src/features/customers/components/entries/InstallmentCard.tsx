@@ -1,6 +1,7 @@
 import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {INSTALLMENT_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,14 +10,6 @@ import {Amount, Card, StatusPill, Text} from '@components/ui';
 import {tintClasses} from '@theme/tones';
 import {Details} from './Details';
 import {PayButton} from './PayButton';
-
-const TONES = {
-  pending: 'muted',
-  partial: 'owed',
-  paid: 'paid',
-  overdue: 'overdue',
-  covered: 'paid',
-} as const;
 
 interface InstallmentCardProps {
   customerId: Id;
@@ -30,7 +23,7 @@ export function InstallmentCard({
   const {id, seq, dueDate, amount, paidAmount, owed, shownAs} = installment;
   const {t} = useTranslation();
   const format = useFormat();
-  const tone = TONES[shownAs];
+  const tone = INSTALLMENT_TONES[shownAs];
   const name = `${t('installments.one')} ${seq}`;
   const status = t(`terms.installmentStatus.${shownAs}`);
   const isPartPaid = paidAmount > 0 && paidAmount < amount;

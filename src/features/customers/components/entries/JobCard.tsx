@@ -1,6 +1,7 @@
 import type {JobProgress} from '@ustapad/core/domain/ledger/jobProgress';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {JOB_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -9,13 +10,6 @@ import {Amount, Card, FigureRow, StatusPill, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 import {PayButton} from './PayButton';
-
-const TONES = {
-  paid: 'paid',
-  open: 'owed',
-  overdue: 'overdue',
-  inPlan: 'brand',
-} as const;
 
 interface JobCardProps {
   job: Job;
@@ -39,7 +33,7 @@ export function JobCard({
       ) : (
         <StatusPill
           label={t(`terms.jobStatus.${status}`)}
-          tone={TONES[status]}
+          tone={JOB_TONES[status]}
         />
       )}
     </View>

@@ -1,18 +1,12 @@
 import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {PLAN_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useAction} from '@/hooks/useAction';
 import {Banner, Card, ProgressBar, StatusPill, Text} from '@components/ui';
-
-const TONES = {
-  active: 'brand',
-  completed: 'paid',
-  covered: 'paid',
-  cancelled: 'muted',
-} as const;
 
 export function PlanCard({view}: {view: PlanView}): ReactNode {
   const {plan, paid, unlinked, shownAs} = view;
@@ -40,7 +34,7 @@ export function PlanCard({view}: {view: PlanView}): ReactNode {
           </Text>
           <StatusPill
             label={t(`terms.planStatus.${shownAs}`)}
-            tone={TONES[shownAs]}
+            tone={PLAN_TONES[shownAs]}
           />
         </View>
         <ProgressBar

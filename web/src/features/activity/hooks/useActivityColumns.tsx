@@ -1,4 +1,3 @@
-import type {ActivityKind} from '@ustapad/core/domain/activity/activityFeed';
 import type {Activity} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -6,20 +5,21 @@ import {
   describeActivity,
   type ActivityText,
 } from '@ustapad/core/i18n/activityText';
+import {ACTIVITY_TONES} from '@ustapad/core/theme/tones';
 import {CalendarRange, MessageCircle, User, Wallet, Wrench} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CustomerLink, Moment, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
-import {IconBadge, type IconBadgeProps} from '@components/ui/IconBadge';
+import {IconBadge} from '@components/ui/IconBadge';
 
-const BADGES: Record<ActivityKind, IconBadgeProps> = {
-  jobs: {icon: Wrench, tone: 'owed'},
-  payments: {icon: Wallet, tone: 'paid'},
-  customers: {icon: User, tone: 'brand'},
-  plans: {icon: CalendarRange, tone: 'brand'},
-  reminders: {icon: MessageCircle, tone: 'muted'},
+const ICONS = {
+  jobs: Wrench,
+  payments: Wallet,
+  customers: User,
+  plans: CalendarRange,
+  reminders: MessageCircle,
 };
 
 export function useActivityColumns(): Column<Activity>[] {
@@ -62,7 +62,9 @@ export function useActivityColumns(): Column<Activity>[] {
 
 function Event({kind, event, detail}: ActivityText): ReactNode {
   return (
-    <TwoLines lead={<IconBadge {...BADGES[kind]} />} detail={detail}>
+    <TwoLines
+      lead={<IconBadge icon={ICONS[kind]} tone={ACTIVITY_TONES[kind]} />}
+      detail={detail}>
       {event}
     </TwoLines>
   );

@@ -1,6 +1,7 @@
 import type {RestoreFlow} from '@ustapad/core/features/backup/hooks/useRestore';
 import type {RestorePreview} from '@ustapad/core/features/backup/restore/describeRestore';
 import {RESTORE_MODES} from '@ustapad/core/features/backup/restore/wantedRecords';
+import {RESTORE_OUTCOME_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,13 +10,6 @@ import {Field, FieldGroup} from '@components/form/Field';
 import {ListRow} from '@components/ui/ListRow';
 import {Notice} from '@components/ui/Notice';
 import {Pill} from '@components/ui/Pill';
-
-const OUTCOME_TONES = {
-  added: 'paid',
-  changed: 'owed',
-  deleted: 'overdue',
-  kept: 'muted',
-} as const;
 
 export function RestoreReview({
   flow,
@@ -52,7 +46,7 @@ export function RestoreReview({
             }>
             <div className="flex items-end gap-1 max-md:flex-col">
               {outcomes.map(({outcome, text}) => (
-                <Pill key={outcome} tone={OUTCOME_TONES[outcome]}>
+                <Pill key={outcome} tone={RESTORE_OUTCOME_TONES[outcome]}>
                   {text}
                 </Pill>
               ))}

@@ -3,25 +3,19 @@ import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {daysBetween} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Amount} from '@components/table/cells';
 import {ColorDot, Pill} from '@components/ui/Pill';
 
-export const STATUS_TONES = {
-  overdue: 'overdue',
-  owes: 'owed',
-  settled: 'muted',
-  credit: 'paid',
-} as const;
-
 /** A credit has no minus sign, so show it with a `BalanceStatusPill`. */
 export function Balance({ledger}: {ledger: Ledger}): ReactNode {
   return (
     <Amount
       value={Math.abs(ledger.balance)}
-      tone={STATUS_TONES[balanceStatusOf(ledger)]}
+      tone={BALANCE_TONES[balanceStatusOf(ledger)]}
     />
   );
 }
@@ -31,7 +25,7 @@ export function BalanceStatusPill({ledger}: {ledger: Ledger}): ReactNode {
   const today = useBook(book => book.today);
   const status = balanceStatusOf(ledger);
   return (
-    <Pill tone={STATUS_TONES[status]}>
+    <Pill tone={BALANCE_TONES[status]}>
       {ledger.overdueSince
         ? t('customers.daysLate', {
             count: daysBetween(ledger.overdueSince, today),

@@ -2,6 +2,7 @@ import type {InstallmentRow} from '@ustapad/core/domain/installments/installment
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {usePlan} from '@ustapad/core/hooks/installments/usePlan';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {INSTALLMENT_TONES} from '@ustapad/core/theme/tones';
 import {CalendarRange} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,14 +15,6 @@ import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Pill} from '@components/ui/Pill';
 import {PlanSummary} from './PlanSummary';
-
-const STATUS_TONES = {
-  pending: 'muted',
-  partial: 'owed',
-  paid: 'paid',
-  overdue: 'overdue',
-  covered: 'paid',
-} as const;
 
 export function InstallmentsTab({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
@@ -102,7 +95,7 @@ export function InstallmentsTab({ledger}: {ledger: Ledger}): ReactNode {
 function Status({row: {shownAs}}: {row: InstallmentRow}): ReactNode {
   const {t} = useTranslation();
   return (
-    <Pill tone={STATUS_TONES[shownAs]}>
+    <Pill tone={INSTALLMENT_TONES[shownAs]}>
       {t(`terms.installmentStatus.${shownAs}`)}
     </Pill>
   );

@@ -1,5 +1,6 @@
 import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {PLAN_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -38,7 +39,7 @@ export function PlanSummary({view}: {view: PlanView}): ReactNode {
           {t('installments.count', {count: plan.count})} ·{' '}
           {t(`terms.frequency.${plan.frequency}`)}
         </h2>
-        <Pill tone={shownAs === 'active' ? 'brand' : 'paid'}>
+        <Pill tone={PLAN_TONES[shownAs]}>
           {t(`terms.planStatus.${shownAs}`)}
         </Pill>
         {status === 'active' && (

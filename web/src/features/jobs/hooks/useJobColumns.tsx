@@ -1,6 +1,7 @@
 import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {JOB_TONES} from '@ustapad/core/theme/tones';
 import {ImageIcon, Trash2, Wallet} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,13 +13,6 @@ import type {Column} from '@components/table/ColumnHead';
 import {IconButton} from '@components/ui/Button';
 import {Pill} from '@components/ui/Pill';
 import {useJobProgress} from './useJobProgress';
-
-const STATUS_TONES = {
-  paid: 'paid',
-  open: 'owed',
-  overdue: 'overdue',
-  inPlan: 'brand',
-} as const;
 
 /** The columns after the date and the customer. */
 export function useJobColumns(): Column<EntryRow<Job>>[] {
@@ -78,9 +72,7 @@ function Status({job}: {job: Job}): ReactNode {
   const {status} = useJobProgress(job);
   if (job.kind === 'refund' && status === 'paid')
     return <Pill tone="muted">{t('terms.jobKind.refund')}</Pill>;
-  return (
-    <Pill tone={STATUS_TONES[status]}>{t(`terms.jobStatus.${status}`)}</Pill>
-  );
+  return <Pill tone={JOB_TONES[status]}>{t(`terms.jobStatus.${status}`)}</Pill>;
 }
 
 function JobAmount({job}: {job: Job}): ReactNode {

@@ -4,6 +4,7 @@ import type {
   AgingRow,
   PeriodReport,
 } from '@ustapad/core/domain/reports/reports';
+import {agingTone} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
@@ -18,7 +19,7 @@ export function AgingCard({aging}: {aging: AgingRow[]}): ReactNode {
     key: bucket,
     label: t(`terms.aging.${bucket}`),
     amount,
-    tone: bucket === 'notDue' ? 'owed' : 'overdue',
+    tone: agingTone(bucket),
     to: `/customers?aging=${bucket}&sort=balance`,
   }));
   return (

@@ -1,18 +1,18 @@
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useAccount} from '@ustapad/core/hooks/useSession';
+import {SYNC_TONES} from '@ustapad/core/theme/tones';
 import {CircleAlert, CloudCheck, CloudOff, RefreshCw} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {TEXT_TONES} from '@theme/tones';
 import {SyncDialog} from './SyncDialog';
 
 const ICONS = {
-  offline: <CloudOff size={18} className="text-owed" />,
-  syncing: (
-    <RefreshCw size={18} className="text-brand motion-safe:animate-spin" />
-  ),
-  synced: <CloudCheck size={18} className="text-paid" />,
+  offline: <CloudOff size={18} />,
+  syncing: <RefreshCw size={18} className="motion-safe:animate-spin" />,
+  synced: <CloudCheck size={18} />,
 };
 
 export function SyncIndicator(): ReactNode {
@@ -35,7 +35,7 @@ export function SyncIndicator(): ReactNode {
         type="button"
         onClick={() => setIsOpen(true)}
         className="flex min-h-touch w-full items-center gap-2 rounded-control px-3 font-medium hover:bg-slate-100 focus-visible:-outline-offset-2 lg:min-h-10 lg:gap-3">
-        {ICONS[status]}
+        <span className={TEXT_TONES[SYNC_TONES[status]]}>{ICONS[status]}</span>
         {t(`sync.status.${status}`)}
         {refusedRecords + refusedPhotos > 0 && (
           <CircleAlert

@@ -2,12 +2,13 @@ import {entryTotals} from '@ustapad/core/domain/ledger/history';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {FIGURE_TONES} from '@components/ui/SummaryCard';
-import {STATUS_TONES, BalanceStatusPill} from '../BalanceStatus';
+import {BalanceStatusPill} from '../BalanceStatus';
 
 const MOST_CHARACTERS_AT_FULL_SIZE = 12;
 
@@ -35,7 +36,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
           className={clsx(
             'font-bold tabular-nums tracking-tight',
             size,
-            FIGURE_TONES[STATUS_TONES[balanceStatusOf(ledger)]],
+            FIGURE_TONES[BALANCE_TONES[balanceStatusOf(ledger)]],
           )}>
           {balance}
         </p>
