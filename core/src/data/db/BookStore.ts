@@ -1,25 +1,36 @@
 import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-import type {Book, DeletionConflict, Totals} from '../../domain/ledger/book';
+import type {
+  Book,
+  DeletionConflict,
+  RecordsById,
+  Totals,
+} from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
 import type {Day, Id} from '../../domain/records/fields';
 import {
+  COLLECTIONS,
   isLive,
   SETTINGS_ID,
   type Collection,
+  type RecordOf,
   type Settings,
 } from '../../domain/records/records';
 import {createYielder, slicesOf} from '../scheduling';
+import {ImmutableMap} from './ImmutableMap';
 import type {RecordIndex} from './RecordIndex';
 import {reviewCustomer, type CustomerReview} from './reviewCustomer';
 
 const CUSTOMERS_PER_SLICE = 25;
 
+type Records = {[C in Collection]: ImmutableMap<Id, RecordOf<C>>};
+
 /** Keeps the `Book` that screens read in step with the index, redoing only what changed. */
 export class BookStore {
   readonly state: StoreApi<Book>;
-  private readonly ledgers = new Map<Id, Ledger>();
+  private records = buildRecords(() => new ImmutableMap());
+  private ledgers = new ImmutableMap<Id, Ledger>();
   private readonly mutex = new Mutex();
 
   constructor(
@@ -30,7 +41,7 @@ export class BookStore {
     this.state = createStore<Book>(() => ({
       today: today(),
       settings: defaults,
-      records: index.byId,
+      records: this.records,
       ledgers: this.ledgers,
       customers: [],
       groups: [],
@@ -46,19 +57,26 @@ export class BookStore {
     return this.mutex.runExclusive(async () => {
       const book = this.state.getState();
       const today = this.today();
-      const {collections, customerIds} = this.index.takeTouched();
-      if (today === book.today && collections.size === 0) return;
+      const {records, customerIds} = this.index.takeTouched();
+      const changed = new Set(
+        COLLECTIONS.filter(name => records[name].size > 0),
+      );
+      if (today === book.today && changed.size === 0) return;
 
-      const lists = this.listsFor(collections);
+      this.records = recordsAfter(this.records, records);
+      const lists = this.listsFor(changed);
       const stale =
         today === book.today
           ? customerIds
           : new Set(this.index.byId.customers.keys());
       const reviews = await this.review([...stale], today);
+      const totals = this.replaceLedgers(reviews, book.totals);
       this.state.setState({
         ...lists,
         today,
-        totals: this.replaceLedgers(reviews, book.totals),
+        records: this.records,
+        ledgers: this.ledgers,
+        totals,
         conflicts: conflictsAfter(book.conflicts, stale, reviews),
       });
     });
@@ -93,14 +111,29 @@ export class BookStore {
 
   private replaceLedgers(reviews: CustomerReview[], before: Totals): Totals {
     const totals = {...before};
+    const changes = new Map<Id, Ledger | undefined>();
     for (const {customerId, ledger} of reviews) {
       addTo(totals, this.ledgers.get(customerId), -1);
       addTo(totals, ledger, 1);
-      if (ledger) this.ledgers.set(customerId, ledger);
-      else this.ledgers.delete(customerId);
+      changes.set(customerId, ledger);
     }
+    this.ledgers = this.ledgers.with(changes);
     return totals;
   }
+}
+
+function buildRecords(
+  mapOf: <C extends Collection>(collection: C) => ImmutableMap<Id, RecordOf<C>>,
+): Records {
+  return Object.fromEntries(
+    COLLECTIONS.map(collection => [collection, mapOf(collection)]),
+  ) as Records;
+}
+
+function recordsAfter(before: Records, changes: RecordsById): Records {
+  return buildRecords(collection =>
+    before[collection].with(changes[collection]),
+  );
 }
 
 function addTo(totals: Totals, ledger: Ledger | undefined, sign: 1 | -1): void {

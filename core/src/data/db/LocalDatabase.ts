@@ -53,10 +53,13 @@ export class LocalDatabase {
   }
 
   /** Stores all that `write` does, with its place in the queue, or nothing at all. */
-  async save<T>(write: (edit: Edit) => T): Promise<T> {
-    const result = await this.commit(write);
-    await this.publish();
-    return result;
+  save<T>(write: (edit: Edit) => T): Promise<T> {
+    return this.storage.exclusively(async () => {
+      const result = await this.commit(write);
+      // Inside the lock, so that whoever takes it next reads a book with this save in it.
+      await this.publish();
+      return result;
+    });
   }
 
   /** For imports and restores. Each item is stored whole; the book redraws once, at the end. */
@@ -69,7 +72,9 @@ export class LocalDatabase {
     let done = 0;
     try {
       for (const slice of slicesOf(items, ITEMS_PER_WRITE)) {
-        await this.commit(edit => slice.forEach(item => write(edit, item)));
+        await this.storage.exclusively(() =>
+          this.commit(edit => slice.forEach(item => write(edit, item))),
+        );
         done += slice.length;
         onProgress?.(done, items.length);
         await yieldIfSlow();
@@ -115,36 +120,34 @@ export class LocalDatabase {
     if (this.today() !== this.state.getState().today) await this.publish();
   }
 
-  private commit<T>(write: (edit: Edit) => T): Promise<T> {
-    return this.storage.exclusively(async () => {
-      const edit = new Edit(
-        this.state.getState(),
-        this.clock.nextStamp(),
-        this.index,
-        this.author,
-      );
-      const result = write(edit);
-      this.checkRoomFor(edit);
+  private async commit<T>(write: (edit: Edit) => T): Promise<T> {
+    const edit = new Edit(
+      this.state.getState(),
+      this.clock.nextStamp(),
+      this.index,
+      this.author,
+    );
+    const result = write(edit);
+    this.checkRoomFor(edit);
 
-      const records = edit.changes.map((change): QueueItem => [
-        recordKey(change),
-        {version: change.record.updatedAt},
-      ]);
-      const photos = newPhotoKeys(edit).map((key): QueueItem => [
-        key,
-        {version: edit.now},
-      ]);
-      await this.storage.setMany([
-        ...edit.changes.map(storageEntry),
-        ...this.recordQueue.storageEntries(records),
-        ...this.photoQueue.storageEntries(photos),
-      ]);
+    const records = edit.changes.map((change): QueueItem => [
+      recordKey(change),
+      {version: change.record.updatedAt},
+    ]);
+    const photos = newPhotoKeys(edit).map((key): QueueItem => [
+      key,
+      {version: edit.now},
+    ]);
+    await this.storage.setMany([
+      ...edit.changes.map(storageEntry),
+      ...this.recordQueue.storageEntries(records),
+      ...this.photoQueue.storageEntries(photos),
+    ]);
 
-      edit.changes.forEach(change => this.mirror(change));
-      this.recordQueue.mirror(records);
-      this.photoQueue.mirror(photos);
-      return result;
-    });
+    edit.changes.forEach(change => this.mirror(change));
+    this.recordQueue.mirror(records);
+    this.photoQueue.mirror(photos);
+    return result;
   }
 
   private checkRoomFor(edit: Edit): void {

@@ -1,3 +1,4 @@
+import type {RecordsById} from '../../domain/ledger/book';
 import type {Id} from '../../domain/records/fields';
 import {
   COLLECTIONS,
@@ -25,7 +26,7 @@ export interface CustomerRecords {
 }
 
 export interface Touched {
-  collections: Set<Collection>;
+  records: RecordsById;
   customerIds: Set<Id>;
 }
 
@@ -49,7 +50,7 @@ export class RecordIndex {
     this.touchFamily(collection, record)?.set(record.id, record);
     records.set(record.id, record);
 
-    this.touched.collections.add(collection);
+    this.touched.records[collection].set(record.id, record);
     if (collection === 'customers') this.touched.customerIds.add(record.id);
   }
 
@@ -112,6 +113,6 @@ function mapForEachCollection(): Record<string, Map<Id, unknown>> {
   );
 }
 
-function nothingTouched(): Touched {
-  return {collections: new Set(), customerIds: new Set()};
+function nothingTouched(): {records: ById; customerIds: Set<Id>} {
+  return {records: mapForEachCollection() as ById, customerIds: new Set()};
 }

@@ -26,10 +26,9 @@ export interface DeletionConflict {
 }
 
 /**
- * An account's records as screens read them. Each change gives a new `Book`,
- * and a new array or `Ledger` only where the content changed. The two maps are
- * updated in place, so that a save costs the same on any size of book: memoise
- * on the book or on a ledger, never on a map.
+ * An account's records as screens read them. Nothing in it ever changes: a save
+ * gives a new `Book`, with a new map, array or `Ledger` only where the content
+ * differs.
  */
 export interface Book {
   today: Day;

@@ -12,10 +12,11 @@ export function useSyncState<T>(select: (state: SyncState) => T): T {
 /** Walks the whole queue on each change, so use it only in what is open just now. */
 export function useUnsent(): Unsent {
   const {db} = useAccount();
+  const book = useStore(db.state);
   const records = useStore(db.recordQueue.state);
   const photos = useStore(db.photoQueue.state);
   return useMemo(
-    () => listUnsent(db.state.getState(), records, photos),
-    [db, records, photos],
+    () => listUnsent(book, records, photos),
+    [book, records, photos],
   );
 }
