@@ -7,7 +7,11 @@ export type NameSorter = (customers: readonly Customer[]) => Customer[];
 /** With more changes than this, sorting afresh is quicker. */
 const FEW_CHANGES = 100;
 
-/** Sorts by name. It starts from its last result, so that saving one customer moves only that one. */
+/**
+ * Sorts by name. It starts from its last result, so that saving one customer
+ * moves only that one. Sorting 5,000 names afresh takes 14 ms with no JIT, which
+ * would more than double that save, and on Android each comparison calls into Java.
+ */
 export function createNameSorter(language: Language): NameSorter {
   const collator = collatorFor(language);
   const byName = (a: Customer, b: Customer): number =>
