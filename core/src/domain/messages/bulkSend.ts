@@ -1,14 +1,11 @@
 import * as v from 'valibot';
 
 import type {Book} from '../ledger/book';
-import type {Ledger} from '../ledger/ledger';
-import {whatsAppNumber} from '../phones/phone';
 import type {Id} from '../records/fields';
+import {reach, UNREACHABLE_REASONS, type Recipient} from './reach';
 
 export const SKIP_REASONS = [
-  'noPhone',
-  'invalidPhone',
-  'deleted',
+  ...UNREACHABLE_REASONS,
   'byUser',
   'stopped',
 ] as const;
@@ -26,24 +23,6 @@ export const bulkRunSchema = v.object({
   ),
 });
 export type BulkRun = v.InferOutput<typeof bulkRunSchema>;
-
-export interface Recipient {
-  ledger: Ledger;
-  /** For `whatsAppLink` and its kin. */
-  number: string;
-}
-
-/** How to reach a customer, or why that cannot be done. */
-export function reach(
-  customerId: Id,
-  book: Book,
-): Recipient | {reason: SkipReason} {
-  const ledger = book.ledgers.get(customerId);
-  if (!ledger) return {reason: 'deleted'};
-  if (!ledger.customer.phone?.trim()) return {reason: 'noPhone'};
-  const number = whatsAppNumber(ledger.customer.phone, book.settings.country);
-  return number ? {ledger, number} : {reason: 'invalidPhone'};
-}
 
 /** Moves on to someone who can be reached. Also for a resumed run or a changed book. */
 export function skipUnreachable(run: BulkRun, book: Book): BulkRun {

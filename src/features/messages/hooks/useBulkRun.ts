@@ -5,8 +5,8 @@ import {
   skipUnreachable,
   stopRun,
   type BulkRun,
-  type Recipient,
 } from '@ustapad/core/domain/messages/bulkSend';
+import type {Recipient} from '@ustapad/core/domain/messages/reach';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';

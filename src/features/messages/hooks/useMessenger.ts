@@ -1,5 +1,5 @@
 import {noteReminderOpened} from '@ustapad/core/data/actions/customers/customers';
-import type {Recipient} from '@ustapad/core/domain/messages/bulkSend';
+import type {Recipient} from '@ustapad/core/domain/messages/reach';
 import {smsLink, whatsAppLink} from '@ustapad/core/domain/phones/phone';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';

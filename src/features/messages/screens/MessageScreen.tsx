@@ -1,4 +1,4 @@
-import {reach} from '@ustapad/core/domain/messages/bulkSend';
+import {reach} from '@ustapad/core/domain/messages/reach';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {Button, ProgressBar, Screen} from '@components/ui';
 import type {BulkRunner} from '../../hooks/useBulkRun';
-import {useDraft} from '../../hooks/useDraft';
+import {useDraft} from '@ustapad/core/hooks/messages/useDraft';
 import {DraftField} from '../compose/DraftField';
 import {OpenButton} from '../compose/OpenButton';
 import {RecipientCard} from '../compose/RecipientCard';

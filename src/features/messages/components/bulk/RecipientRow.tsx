@@ -1,4 +1,4 @@
-import {reach} from '@ustapad/core/domain/messages/bulkSend';
+import {reach} from '@ustapad/core/domain/messages/reach';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo, type ReactNode} from 'react';

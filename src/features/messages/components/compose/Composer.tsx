@@ -1,4 +1,4 @@
-import type {Recipient} from '@ustapad/core/domain/messages/bulkSend';
+import type {Recipient} from '@ustapad/core/domain/messages/reach';
 import {suggestTemplate} from '@ustapad/core/domain/messages/templates';
 import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
 import {useRef, useState, type ReactNode} from 'react';
@@ -8,7 +8,7 @@ import {useAction} from '@/hooks/useAction';
 import {ChipRow, FilterChip} from '@components/filters';
 import {LeaveGuard, Screen} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
-import {useDraft} from '../../hooks/useDraft';
+import {useDraft} from '@ustapad/core/hooks/messages/useDraft';
 import {useMessenger} from '../../hooks/useMessenger';
 import {TemplatesButton} from '../templates/TemplatesButton';
 import {DraftField} from './DraftField';

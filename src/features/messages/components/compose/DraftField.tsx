@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {TextBox} from '@components/form';
-import type {Draft} from '../../hooks/useDraft';
+import type {Draft} from '@ustapad/core/hooks/messages/useDraft';
 import {Warnings} from './Warnings';
 
 export function DraftField({draft}: {draft: Draft}): ReactNode {

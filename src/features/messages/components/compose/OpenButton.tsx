@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Banner, Button} from '@components/ui';
-import type {Draft} from '../../hooks/useDraft';
+import type {Draft} from '@ustapad/core/hooks/messages/useDraft';
 import type {Channel} from '../../hooks/useMessenger';
 
 const CHANNELS = {

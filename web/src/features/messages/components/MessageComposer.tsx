@@ -1,11 +1,9 @@
 import {noteReminderOpened} from '@ustapad/core/data/actions/customers/customers';
-import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Recipient} from '@ustapad/core/domain/messages/reach';
 import {suggestTemplate} from '@ustapad/core/domain/messages/templates';
 import {waMeLink} from '@ustapad/core/domain/phones/phone';
-import {
-  useComposeMessage,
-  useTemplates,
-} from '@ustapad/core/hooks/messages/useTemplates';
+import {useDraft} from '@ustapad/core/hooks/messages/useDraft';
+import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {ExternalLink} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
@@ -19,27 +17,16 @@ import {Field, FieldGroup} from '@components/form/Field';
 import {buttonClass} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 
-export function MessageComposer({
-  ledger,
-  number,
-}: {
-  ledger: Ledger;
-  number: string;
-}): ReactNode {
+export function MessageComposer({ledger, number}: Recipient): ReactNode {
   const {t} = useTranslation();
   const {db} = useAccount();
   const run = useAction();
   const templates = useTemplates();
-  const compose = useComposeMessage();
   const [templateId, setTemplateId] = useState(
     suggestTemplate(templates, ledger)?.id ?? '',
   );
-  // By template, so that trying another one loses nothing that was typed.
-  const [reworded, setReworded] = useState<Record<string, string>>({});
-
   const template = templates.find(({id}) => id === templateId);
-  const {warnings, ...message} = compose(template?.body ?? '', ledger);
-  const text = reworded[templateId] ?? message.text;
+  const {text, warnings, setText} = useDraft(template?.body ?? '', ledger);
 
   function noteOpened(): void {
     run(() =>
@@ -70,9 +57,7 @@ export function MessageComposer({
               {...control}
               rows={5}
               value={text}
-              onChange={event =>
-                setReworded({...reworded, [templateId]: event.target.value})
-              }
+              onChange={event => setText(event.target.value)}
               className="input"
             />
           )}

@@ -1,5 +1,5 @@
-import {whatsAppNumber} from '@ustapad/core/domain/phones/phone';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {reach} from '@ustapad/core/domain/messages/reach';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {PhoneOff} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,23 +12,27 @@ import {MessageComposer} from './MessageComposer';
 
 export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
   const {t} = useTranslation();
-  const ledger = useLedger(customerId);
-  const country = useBook(book => book.settings.country);
-  if (!ledger) return null;
+  const book = useBook(whole => whole);
+  const name = book.ledgers.get(customerId)?.customer.name;
+  if (!name) return null;
 
-  const {name, phone} = ledger.customer;
-  const number = whatsAppNumber(phone, country);
+  const reached = reach(customerId, book);
+  const isReachable = 'number' in reached;
   return (
     <Dialog
       title={t('messages.whatsApp')}
-      subtitle={number ? `${name} · +${number}` : name}
+      subtitle={isReachable ? `${name} · +${reached.number}` : name}
       onClose={closeDialog}>
-      {number ? (
-        <MessageComposer ledger={ledger} number={number} />
+      {isReachable ? (
+        <MessageComposer {...reached} />
       ) : (
         <EmptyState
           icon={PhoneOff}
-          title={t(phone ? 'messages.invalidPhone' : 'messages.noPhone')}>
+          title={t(
+            reached.reason === 'noPhone'
+              ? 'messages.noPhone'
+              : 'messages.invalidPhone',
+          )}>
           <Button
             data-first
             variant="primary"
