@@ -1,5 +1,5 @@
+import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {Day, Id} from '@ustapad/core/domain/records/fields';
-import {dayOf} from '@ustapad/core/domain/values/days';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -40,7 +40,7 @@ export function AppointmentSheet({
   }
 
   if (!customer) return null;
-  const current = customer.nextAppointmentAt;
+  const current = comingAppointment(customer, today);
   return (
     <BottomSheet
       visible
@@ -65,7 +65,7 @@ export function AppointmentSheet({
           label={t('calendar.field.time')}
         />
       </FieldPair>
-      {current !== null && dayOf(current) >= today && (
+      {current !== null && (
         <Banner
           kind="warning"
           message={t('calendar.replacesAppointment', {

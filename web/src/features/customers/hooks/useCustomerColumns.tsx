@@ -1,6 +1,7 @@
+import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import type {Instant} from '@ustapad/core/domain/records/fields';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
@@ -60,9 +61,7 @@ export function useCustomerColumns(): Column<Ledger>[] {
     {
       ...sortedBy('nextAppointment'),
       className: 'w-40 max-md:hidden',
-      cell: ({customer}) => (
-        <ComingAppointment at={customer.nextAppointmentAt} />
-      ),
+      cell: ({customer}) => <ComingAppointment customer={customer} />,
     },
     {
       ...sortedBy('lastActivity'),
@@ -89,7 +88,7 @@ export function useCustomerColumns(): Column<Ledger>[] {
   ];
 }
 
-function ComingAppointment({at}: {at: Instant | null}): ReactNode {
-  const today = useBook(book => book.today);
-  return at && dayOf(at) >= today && <Moment at={at} />;
+function ComingAppointment({customer}: {customer: Customer}): ReactNode {
+  const at = useBook(book => comingAppointment(customer, book.today));
+  return at && <Moment at={at} />;
 }

@@ -1,5 +1,7 @@
+import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {telLink} from '@ustapad/core/domain/phones/telLink';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {Pencil} from 'lucide-react';
 import type {ReactNode} from 'react';
@@ -17,7 +19,8 @@ export function DetailsCard({
 }): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {id, phone, address, notes, nextAppointmentAt} = customer;
+  const appointment = useBook(book => comingAppointment(customer, book.today));
+  const {id, phone, address, notes} = customer;
   const edit = (
     <Button
       isSmall
@@ -42,7 +45,7 @@ export function DetailsCard({
         </Fact>
         <Fact label={t('customers.field.address')}>{address}</Fact>
         <Fact label={t('customers.field.appointment')}>
-          {nextAppointmentAt && format.dateTime(nextAppointmentAt)}
+          {appointment && format.dateTime(appointment)}
         </Fact>
         <Fact label={t('customers.lastReminded')}>
           {lastRemindedAt && format.dateTime(lastRemindedAt)}

@@ -1,4 +1,5 @@
-import {addDays, dayOf} from '@ustapad/core/domain/values/days';
+import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
+import {addDays} from '@ustapad/core/domain/values/days';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -21,7 +22,7 @@ export function AppointmentDialog({
   const today = useBook(book => book.today);
   const customer = useLedger(customerId)?.customer;
   const saving = useAppointmentForm(addDays(today, 1), customerId);
-  const current = customer?.nextAppointmentAt;
+  const current = customer && comingAppointment(customer, today);
 
   return (
     <FormDialog
@@ -47,7 +48,6 @@ export function AppointmentDialog({
       </FieldPair>
       <Notice kind="warning">
         {current &&
-          dayOf(current) >= today &&
           t('calendar.replacesAppointment', {when: format.dateTime(current)})}
       </Notice>
     </FormDialog>
