@@ -1,6 +1,6 @@
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
-import type {Id} from '@ustapad/core/domain/records/fields';
-import {useLabelForm} from '@ustapad/core/forms/customers/useLabelForm';
+import type {LabelValues} from '@ustapad/core/forms/customers/useLabelForm';
+import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
 import {labelColors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,19 +14,18 @@ const COLOR_NAMES = Object.keys(labelColors) as (keyof typeof labelColors)[];
 
 interface LabelDialogProps {
   collection: LabelCollection;
-  labelId?: Id;
-  onSaved?(labelId: Id): void;
+  action: 'add' | 'edit';
+  saving: SavingForm<LabelValues>;
   onClose(): void;
 }
 
 export function LabelDialog({
   collection,
-  labelId,
-  onSaved,
+  action,
+  saving,
   onClose,
 }: LabelDialogProps): ReactNode {
   const {t} = useTranslation();
-  const saving = useLabelForm(collection, labelId);
   const colors = COLOR_NAMES.map(name => ({
     value: labelColors[name],
     label: (
@@ -40,9 +39,8 @@ export function LabelDialog({
   return (
     <FormDialog
       width="narrow"
-      title={t(`labels.${collection}.${labelId ? 'edit' : 'add'}`)}
+      title={t(`labels.${collection}.${action}`)}
       saving={saving}
-      onSaved={() => onSaved?.(saving.labelId)}
       onClose={onClose}>
       <TextField
         data-first

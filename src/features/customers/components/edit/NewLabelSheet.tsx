@@ -1,11 +1,8 @@
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
 import type {Id} from '@ustapad/core/domain/records/fields';
-import {NAME_LIMITS} from '@ustapad/core/forms/customers/useLabelForm';
-import {useSavingForm} from '@ustapad/core/forms/useSavingForm';
-import {useLabelNamed} from '@ustapad/core/hooks/customers/useLabels';
+import {useInlineLabelForm} from '@ustapad/core/forms/customers/useInlineLabelForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import * as v from 'valibot';
 
 import {SaveButton, TextField} from '@components/form';
 import {BottomSheet} from '@components/ui';
@@ -16,19 +13,13 @@ interface NewLabelSheetProps {
   onClose: () => void;
 }
 
-/** A name that is in use already gives that label, and makes no second one. */
 export function NewLabelSheet({
   collection,
   onAdd,
   onClose,
 }: NewLabelSheetProps): ReactNode {
   const {t} = useTranslation();
-  const labelNamed = useLabelNamed(collection);
-  const saving = useSavingForm({
-    defaultValues: {name: ''},
-    schema: input => v.object({name: input.text(NAME_LIMITS[collection])}),
-    save: async ({name}) => onAdd(await labelNamed(name)),
-  });
+  const saving = useInlineLabelForm(collection, onAdd);
 
   async function add(): Promise<void> {
     if (await saving.submit()) onClose();

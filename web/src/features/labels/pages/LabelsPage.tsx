@@ -10,11 +10,11 @@ import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 
 import {useDelete} from '@/hooks/useAction';
-import {LabelDialog} from '@components/dialogs/LabelDialog';
 import {Button} from '@components/ui/Button';
 import {EditAndDelete, ListRow} from '@components/ui/ListRow';
 import {ColorDot} from '@components/ui/Pill';
 import {SectionCard} from '@components/ui/SectionCard';
+import {EditLabelDialog} from '../components/EditLabelDialog';
 
 const FILTER_NAMES = {groups: 'group', tags: 'tag'};
 
@@ -74,7 +74,7 @@ function LabelsCard({collection}: {collection: LabelCollection}): ReactNode {
         ))}
       </ul>
       {editing && (
-        <LabelDialog
+        <EditLabelDialog
           collection={collection}
           {...editing}
           onClose={() => setEditing(null)}
