@@ -7,11 +7,11 @@ import {Button} from '@components/ui/Button';
 import {Loading} from '@components/ui/EmptyState';
 import {ErrorBoundary} from '@components/ui/ErrorBoundary';
 import {FirstDownload} from '@features/sync/components/FirstDownload';
-import {SideBar} from './SideBar';
+import {SideBar, type SideBarProps} from './SideBar';
 import {ToastOutlet} from './ToastOutlet';
-import {usePageStart} from './usePageStart';
+import {usePageStart} from '@/hooks/usePageStart';
 
-export function PanelLayout(): ReactNode {
+export function PanelLayout({sections}: SideBarProps): ReactNode {
   const {t} = useTranslation();
   const mainRef = usePageStart();
   const [, section] = useLocation().pathname.split('/');
@@ -24,7 +24,7 @@ export function PanelLayout(): ReactNode {
         className="fixed -top-20 left-2 z-30 focus:top-2">
         {t('web.skipToContent')}
       </Button>
-      <SideBar />
+      <SideBar sections={sections} />
       <main
         ref={mainRef}
         tabIndex={-1}

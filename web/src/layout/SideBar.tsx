@@ -1,12 +1,5 @@
-import {
-  CalendarDays,
-  ChartColumn,
-  History,
-  Settings,
-  Users,
-  Wallet,
-  Wrench,
-} from 'lucide-react';
+import type {ParseKeys} from 'i18next';
+import type {LucideIcon} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, NavLink} from 'react-router';
@@ -17,18 +10,12 @@ import {AccountLine} from '@features/account/components/AccountLine';
 import {SyncIndicator} from '@features/sync/components/SyncIndicator';
 import {QuickEntry} from './QuickEntry';
 
-const SECTIONS = [
-  {to: '/customers', label: 'common.tabs.customers', Icon: Users},
-  {to: '/jobs', label: 'customers.tabs.jobs', Icon: Wrench},
-  {to: '/payments', label: 'customers.tabs.payments', Icon: Wallet},
-  {to: '/upcoming', label: 'web.upcoming.title', Icon: CalendarDays},
-  {to: '/activity', label: 'common.tabs.activity', Icon: History},
-  {to: '/reports', label: 'common.tabs.reports', Icon: ChartColumn},
-  {to: '/settings', label: 'common.tabs.settings', Icon: Settings},
-] as const;
+export interface SideBarProps {
+  sections: readonly {path: string; label: ParseKeys; Icon: LucideIcon}[];
+}
 
 /** On a narrow screen it lies across the top. */
-export function SideBar(): ReactNode {
+export function SideBar({sections}: SideBarProps): ReactNode {
   const {t} = useTranslation();
   return (
     <header className="flex flex-wrap items-center justify-between border-b bg-card lg:fixed lg:inset-y-0 lg:left-0 lg:w-56 lg:flex-col lg:flex-nowrap lg:items-stretch lg:justify-start lg:overflow-y-auto lg:border-b-0 lg:border-r lg:p-3">
@@ -40,10 +27,10 @@ export function SideBar(): ReactNode {
       <nav
         aria-label={t('web.sections')}
         className="flex w-full shrink-0 gap-0.5 max-lg:order-last max-lg:overflow-x-auto max-lg:px-2 max-lg:pb-2 lg:flex-col">
-        {SECTIONS.map(({to, label, Icon}) => (
+        {sections.map(({path, label, Icon}) => (
           <NavLink
-            key={to}
-            to={to}
+            key={path}
+            to={`/${path}`}
             ref={showIfCurrent}
             className="flex min-h-touch shrink-0 items-center gap-2 rounded-control px-3 font-medium text-muted hover:bg-slate-100 hover:text-ink focus-visible:-outline-offset-2 aria-[current=page]:bg-brand-tint aria-[current=page]:font-semibold aria-[current=page]:text-brand lg:min-h-10 lg:gap-3">
             <Icon size={18} />

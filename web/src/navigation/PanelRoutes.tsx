@@ -1,3 +1,12 @@
+import {
+  CalendarDays,
+  ChartColumn,
+  History,
+  Settings,
+  Users,
+  Wallet,
+  Wrench,
+} from 'lucide-react';
 import {useEffect, type ReactNode} from 'react';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
@@ -28,6 +37,47 @@ const SettingsRoutes = lazyPart(
   async () => (await import('./SettingsRoutes')).SettingsRoutes,
 );
 
+/** Each gets a route and a link in the side bar. */
+const SECTIONS = [
+  {
+    path: 'customers',
+    label: 'common.tabs.customers',
+    Icon: Users,
+    Page: CustomersPage,
+  },
+  {path: 'jobs', label: 'customers.tabs.jobs', Icon: Wrench, Page: JobsPage},
+  {
+    path: 'payments',
+    label: 'customers.tabs.payments',
+    Icon: Wallet,
+    Page: PaymentsPage,
+  },
+  {
+    path: 'upcoming',
+    label: 'web.upcoming.title',
+    Icon: CalendarDays,
+    Page: UpcomingPage,
+  },
+  {
+    path: 'activity',
+    label: 'common.tabs.activity',
+    Icon: History,
+    Page: ActivityPage,
+  },
+  {
+    path: 'reports',
+    label: 'common.tabs.reports',
+    Icon: ChartColumn,
+    Page: ReportsPage,
+  },
+  {
+    path: 'settings',
+    label: 'common.tabs.settings',
+    Icon: Settings,
+    Page: SettingsRoutes,
+  },
+] as const;
+
 const CUSTOMER_TABS = {
   jobs: JobsTab,
   payments: PaymentsTab,
@@ -41,18 +91,14 @@ export function PanelRoutes(): ReactNode {
   return (
     <>
       <Routes>
-        <Route element={<PanelLayout />}>
-          <Route path="customers" element={<CustomersPage />} />
+        <Route element={<PanelLayout sections={SECTIONS} />}>
+          {SECTIONS.map(({path, Page}) => (
+            <Route key={path} path={`${path}/*`} element={<Page />} />
+          ))}
           <Route
             path="customers/:id"
             element={<CustomerPage tabs={CUSTOMER_TABS} />}
           />
-          <Route path="jobs" element={<JobsPage />} />
-          <Route path="payments" element={<PaymentsPage />} />
-          <Route path="upcoming" element={<UpcomingPage />} />
-          <Route path="activity" element={<ActivityPage />} />
-          <Route path="reports" element={<ReportsPage />} />
-          <Route path="settings/*" element={<SettingsRoutes />} />
         </Route>
         <Route path="*" element={<ToWantedPage />} />
       </Routes>

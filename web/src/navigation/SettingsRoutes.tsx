@@ -14,17 +14,28 @@ const ImportPage = lazyPart(
   async () => (await import('@features/import/pages/ImportPage')).ImportPage,
 );
 
+/** Each gets a route under `/settings` and a tab. */
+const PAGES = [
+  {path: 'general', label: 'settings.general', Page: GeneralPage},
+  {path: 'labels', label: 'labels.title', Page: LabelsPage},
+  {path: 'templates', label: 'messages.templates.title', Page: TemplatesPage},
+  {path: 'import', label: 'web.import', Page: ImportPage},
+  {path: 'backup', label: 'backup.make.title', Page: BackupPage},
+  {
+    path: 'deleted',
+    label: 'settings.recentlyDeleted',
+    Page: RecentlyDeletedPage,
+  },
+  {path: 'account', label: 'account.title', Page: AccountPage},
+] as const;
+
 export function SettingsRoutes(): ReactNode {
   return (
     <Routes>
-      <Route element={<SettingsLayout />}>
-        <Route path="general" element={<GeneralPage />} />
-        <Route path="labels" element={<LabelsPage />} />
-        <Route path="templates" element={<TemplatesPage />} />
-        <Route path="import" element={<ImportPage />} />
-        <Route path="backup" element={<BackupPage />} />
-        <Route path="deleted" element={<RecentlyDeletedPage />} />
-        <Route path="account" element={<AccountPage />} />
+      <Route element={<SettingsLayout tabs={PAGES} />}>
+        {PAGES.map(({path, Page}) => (
+          <Route key={path} path={path} element={<Page />} />
+        ))}
       </Route>
       <Route path="*" element={<Navigate replace to="/settings/general" />} />
     </Routes>

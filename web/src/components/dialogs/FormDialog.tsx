@@ -8,7 +8,7 @@ import {Button, type ButtonVariant} from '@components/ui/Button';
 import {Kbd} from '@components/ui/Kbd';
 import {Notice} from '@components/ui/Notice';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
-import {useDiscardGuard} from './useDiscardGuard';
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 
 interface FormDialogProps<Values extends FieldValues> extends DialogProps {
   saving: SavingForm<Values>;

@@ -3,7 +3,7 @@ import type {MouseEvent, ReactNode} from 'react';
 
 import {CELL, ColumnHead, type Column} from './ColumnHead';
 import {ROW_OPENER} from './rowFocus';
-import {ROW_HEIGHT, useRowsInView} from './useRowsInView';
+import {ROW_HEIGHT, useRowsInView} from '@/hooks/useRowsInView';
 
 interface DataTableProps<Row> {
   label: string;

@@ -1,3 +1,4 @@
+import type {ParseKeys} from 'i18next';
 import {Suspense, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Outlet, useLocation} from 'react-router';
@@ -6,17 +7,11 @@ import {Loading} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {TabLink} from '@components/ui/TabLink';
 
-const TABS = {
-  '/settings/general': 'settings.general',
-  '/settings/labels': 'labels.title',
-  '/settings/templates': 'messages.templates.title',
-  '/settings/import': 'web.import',
-  '/settings/backup': 'backup.make.title',
-  '/settings/deleted': 'settings.recentlyDeleted',
-  '/settings/account': 'account.title',
-} as const;
+interface SettingsLayoutProps {
+  tabs: readonly {path: string; label: ParseKeys}[];
+}
 
-export function SettingsLayout(): ReactNode {
+export function SettingsLayout({tabs}: SettingsLayoutProps): ReactNode {
   const {t} = useTranslation();
   const {pathname} = useLocation();
   return (
@@ -24,8 +19,11 @@ export function SettingsLayout(): ReactNode {
       <nav
         aria-label={t('common.tabs.settings')}
         className="relative -mt-2 flex overflow-x-auto border-b border-slate-300">
-        {Object.entries(TABS).map(([to, label]) => (
-          <TabLink key={to} to={to} isCurrent={pathname === to}>
+        {tabs.map(({path, label}) => (
+          <TabLink
+            key={path}
+            to={`/settings/${path}`}
+            isCurrent={pathname === `/settings/${path}`}>
             {t(label)}
           </TabLink>
         ))}
