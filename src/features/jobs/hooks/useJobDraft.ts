@@ -1,3 +1,4 @@
+import {discardUnsavedPhotos} from '@ustapad/core/data/actions/ledger/photos';
 import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, useEffectEvent, useRef} from 'react';
@@ -20,7 +21,8 @@ export function useJobDraft(
   {form, jobId, kind}: JobForm,
   {customerId, unsaved}: AppRoutes['JobEdit'],
 ): JobDraftKeeper {
-  const {db, photos} = useAccount();
+  const account = useAccount();
+  const {db, photos} = account;
   const {platform} = useServices();
   const attachedKeys = useRef(unsaved?.attachedKeys ?? []);
   const isStored = useRef(unsaved !== undefined);
@@ -53,12 +55,8 @@ export function useJobDraft(
   const tidyUp = useEffectEvent(async () => {
     if (!isStored.current) return;
     isStored.current = false;
-    // In turn with the book's writes, since Save may still be under way.
-    await db.storage.exclusively(() => removeJobDraft(db));
-    const saved = db.state.getState().records.jobs.get(jobId);
-    for (const key of attachedKeys.current) {
-      if (!saved?.photoKeys.includes(key)) await photos.discard(key);
-    }
+    await discardUnsavedPhotos(account, jobId, attachedKeys.current);
+    await removeJobDraft(db);
   });
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import {discardUnsavedPhotos} from '@ustapad/core/data/actions/ledger/photos';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
@@ -17,7 +18,7 @@ export interface PhotoPicking {
 export function usePhotoPicking({form, jobId}: JobForm): PhotoPicking {
   const {t} = useTranslation();
   const errorText = useErrorText();
-  const {db, photos} = useAccount();
+  const account = useAccount();
   const [problem, setProblem] = useState<string | null>(null);
   const [attached] = useState<string[]>([]);
   const work = useRef(Promise.resolve());
@@ -25,22 +26,18 @@ export function usePhotoPicking({form, jobId}: JobForm): PhotoPicking {
   useEffect(() => {
     async function discardUnsaved(): Promise<void> {
       await work.current;
-      // In turn with the book's writes, since Save may still be under way.
-      const job = await db.storage.exclusively(async () =>
-        db.state.getState().records.jobs.get(jobId),
-      );
-      const unsaved = attached.filter(key => !job?.photoKeys.includes(key));
-      await Promise.all(unsaved.map(key => photos.discard(key)));
+      if (attached.length > 0)
+        await discardUnsavedPhotos(account, jobId, attached);
     }
     return () => void discardUnsaved();
-  }, [attached, db, jobId, photos]);
+  }, [account, attached, jobId]);
 
   async function attach(file: File): Promise<void> {
     if (form.getValues('photoKeys').length >= LIMITS.photosPerJob) {
       return setProblem(t('photos.tooMany', {max: LIMITS.photosPerJob}));
     }
     try {
-      const key = await photos.attach(await pickPhoto(file));
+      const key = await account.photos.attach(await pickPhoto(file));
       attached.push(key);
       form.setValue('photoKeys', [...form.getValues('photoKeys'), key], {
         shouldDirty: true,
