@@ -1,4 +1,5 @@
 import type {Language, Settings} from '../records/records';
+import {USUAL_TERM_DAYS} from './paymentTerm';
 
 const COUNTRIES_BY_CURRENCY = {
   '₺': 'TR',
@@ -41,7 +42,7 @@ export function defaultSettings({
     currency: currencyOf(country),
     reminderLeadMinutes: 60,
     nextReceiptNo: 1,
-    paymentTermDays: null,
+    paymentTermDays: USUAL_TERM_DAYS,
     termAskedAt: null,
     businessName: null,
     businessPhone: null,

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {TermOfferBanner} from '@components/customers';
 import {SyncIndicator} from '@components/sync';
 import {Screen} from '@components/ui';
 import {AccountSection} from '../components/AccountSection';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('common.tabs.settings')} actions={<SyncIndicator />}>
       <BusinessCard />
+      <TermOfferBanner place="settings" />
       <GeneralSection />
       <DataSection />
       <AccountSection />

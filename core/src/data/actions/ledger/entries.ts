@@ -5,6 +5,7 @@ import {
   type Job,
   type Payment,
 } from '../../../domain/records/records';
+import {dueDateByTerm} from '../../../domain/settings/paymentTerm';
 import {translatorFor} from '../../../i18n/i18n';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
@@ -74,7 +75,7 @@ export function addOpeningBalance(
               'terms.jobKind.opening',
             ),
             notes: null,
-            dueDate: null,
+            dueDate: dueDateByTerm(today, settings.paymentTermDays),
             photoKeys: [],
           },
           id,

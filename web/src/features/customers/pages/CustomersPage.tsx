@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 
 import {addCustomer} from '@/store/dialog.store';
+import {TermOfferNotice} from '@components/customers/TermOfferNotice';
 import {TableCard} from '@components/table/TableCard';
 import {Button, buttonClass} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
@@ -32,6 +33,7 @@ export function CustomersPage(): ReactNode {
   return (
     <Page title={t('common.tabs.customers')} actions={hasCustomers && actions}>
       <ConflictNotices />
+      <TermOfferNotice place="customers" />
       {hasCustomers ? (
         <>
           <TotalsCard />

@@ -5,6 +5,7 @@ import {Pencil} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {TermOfferNotice} from '@components/customers/TermOfferNotice';
 import {LanguageChoice} from '@components/form/LanguageChoice';
 import {Button} from '@components/ui/Button';
 import {Fact} from '@components/ui/Fact';
@@ -31,6 +32,7 @@ export function GeneralPage(): ReactNode {
         }>
         <BusinessFacts />
       </SectionCard>
+      <TermOfferNotice place="settings" />
       {isEditing && <BusinessDialog onClose={() => setIsEditing(false)} />}
     </>
   );
