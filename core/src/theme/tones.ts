@@ -1,4 +1,4 @@
-import type {AgingBucket} from '../domain/ledger/aging';
+import {isLateBucket, type AgingBucket} from '../domain/ledger/aging';
 
 // The colour of each status, on the phone and in the panel. A screen indexes
 // these by status, so a status that is missing here is a type error there.
@@ -59,5 +59,5 @@ export const SYNC_TONES = {
 } satisfies Tones;
 
 export function agingTone(bucket: AgingBucket): StatusTone {
-  return bucket === 'notDue' ? 'owed' : 'overdue';
+  return isLateBucket(bucket) ? 'overdue' : 'owed';
 }

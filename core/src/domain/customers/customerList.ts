@@ -40,6 +40,14 @@ export const DEFAULT_QUERY: CustomerQuery = {
   reversed: false,
 };
 
+/** A total's tile lists the customers behind that figure, so it switches the other tile off. */
+export function toggleTotal(
+  query: CustomerQuery,
+  tile: 'hasBalance' | 'overdue',
+): CustomerQuery {
+  return {...query, hasBalance: false, overdue: false, [tile]: !query[tile]};
+}
+
 export function sortByName<Named extends {name: string}>(
   items: readonly Named[],
   language: Language,
@@ -52,13 +60,13 @@ function filterFor(
   {overdue, hasBalance, groupId, tagId, aging}: ListChoices,
   today: Day,
 ): (ledger: Ledger) => boolean {
-  const bucketOf = agingAsOf(today);
+  const owedByAge = agingAsOf(today);
   return ledger =>
     (!overdue || ledger.overdue > 0) &&
     (!hasBalance || ledger.balance !== 0) &&
     (!groupId || ledger.customer.groupId === groupId) &&
     (!tagId || ledger.customer.tagIds.includes(tagId)) &&
-    (!aging || ledger.dues.some(due => bucketOf(due) === aging));
+    (!aging || owedByAge(ledger).has(aging));
 }
 
 /** Filters and sorts customers who are already in name order. */

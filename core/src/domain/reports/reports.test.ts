@@ -87,6 +87,12 @@ it('charts the twelve months that end with this one', async () => {
   ]);
 });
 
+it('gives a rate of nothing when more was refunded than received', async () => {
+  const book = await bookWith([{amount: 100}, {kind: 'refund', amount: 50}]);
+
+  expect(periodReport(book, null)).toMatchObject({collected: -50, rate: 0});
+});
+
 describe('aging', () => {
   it.each([
     [0, 'notDue'],
@@ -100,15 +106,30 @@ describe('aging', () => {
   ])('puts a debt %i days late under %s', async (days, bucket) => {
     const book = await bookWith([{dueDate: addDays(TODAY, -days)}]);
 
-    expect(agingReport(book).filter(row => row.amount > 0)).toMatchObject([
-      {bucket},
-    ]);
+    expect(agingReport(book)).toMatchObject([{bucket}]);
   });
+
+  it.each([
+    [0, 'undatedTo30'],
+    [30, 'undatedTo30'],
+    [31, 'undated31to60'],
+    [61, 'undated61to90'],
+    [91, 'undatedOver90'],
+  ])(
+    'puts a debt of %i days ago with no due date under %s',
+    async (days, bucket) => {
+      const book = await bookWith([
+        {date: addDays(TODAY, -days), dueDate: null},
+      ]);
+
+      expect(agingReport(book)).toMatchObject([{bucket}]);
+    },
+  );
 
   it('counts a customer once for two debts of one age', async () => {
     const book = await bookWith([
       {amount: 10, dueDate: TODAY},
-      {amount: 20, dueDate: null},
+      {amount: 20, dueDate: addDays(TODAY, 7)},
     ]);
 
     expect(agingReport(book)[0]).toEqual({

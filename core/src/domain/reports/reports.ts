@@ -9,7 +9,7 @@ import {takingsIn, type Takings} from './takings';
 
 export interface PeriodReport extends Takings {
   collected: Money;
-  /** Collected over billed, 0.75 for 75%. Null when nothing was billed. */
+  /** Collected over billed, 0.75 for 75%, and never negative. Null when nothing was billed. */
   rate: number | null;
 }
 
@@ -34,7 +34,7 @@ function reportOf(takings: Takings): PeriodReport {
   return {
     ...takings,
     collected,
-    rate: billed === 0 ? null : collected / billed,
+    rate: billed === 0 ? null : Math.max(collected, 0) / billed,
   };
 }
 
@@ -53,24 +53,21 @@ export function monthlyReports(
   });
 }
 
-/** A customer counts once in each bucket in which they owe something. */
+/** The buckets in which something is owed. A customer counts once in each of theirs. */
 export function agingReport(book: Book): AgingRow[] {
-  const bucketOf = agingAsOf(book.today);
-  const rows = new Map(
-    AGING_BUCKETS.map(bucket => [bucket, {bucket, amount: 0, customers: 0}]),
-  );
-  for (const {dues} of book.ledgers.values()) {
-    // Dues are in date order, so those of one bucket lie together.
-    let previous: AgingRow | undefined;
-    for (const due of dues) {
-      const row = rows.get(bucketOf(due));
-      if (!row) continue;
-      row.amount += due.amount;
-      if (row !== previous) row.customers += 1;
-      previous = row;
+  const owedByAge = agingAsOf(book.today);
+  const rows = AGING_BUCKETS.map(bucket => ({bucket, amount: 0, customers: 0}));
+  for (const ledger of book.ledgers.values()) {
+    if (ledger.balance <= 0) continue;
+    const owed = owedByAge(ledger);
+    for (const row of rows) {
+      const amount = owed.get(row.bucket);
+      if (!amount) continue;
+      row.amount += amount;
+      row.customers += 1;
     }
   }
-  return [...rows.values()];
+  return rows.filter(row => row.amount > 0);
 }
 
 export function largestDebts(book: Book, count = 5): Ledger[] {

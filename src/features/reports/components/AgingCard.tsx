@@ -10,14 +10,13 @@ import {ShareRow} from './ShareRow';
 export function AgingCard({aging}: {aging: AgingRow[]}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const rows = aging.filter(({amount}) => amount > 0);
-  const total = rows.reduce((sum, {amount}) => sum + amount, 0);
+  const total = aging.reduce((sum, {amount}) => sum + amount, 0);
 
   return (
     <ReportCard
       title={t('reports.aging')}
-      emptyText={rows.length === 0 && t('reports.nothingOwed')}>
-      {rows.map(({bucket, amount, customers}) => (
+      emptyText={aging.length === 0 && t('reports.nothingOwed')}>
+      {aging.map(({bucket, amount, customers}) => (
         <ShareRow
           key={bucket}
           label={t(`terms.aging.${bucket}`)}

@@ -1,4 +1,7 @@
-import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
+import {
+  toggleTotal,
+  type CustomerQuery,
+} from '@ustapad/core/domain/customers/customerList';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
@@ -24,16 +27,14 @@ export function TotalsCard({query, onChange}: TotalsCardProps): ReactNode {
           value: format.money(owed),
           tone: owed > 0 ? 'owed' : 'plain',
           selected: query.hasBalance,
-          onPress: () =>
-            onChange({...query, hasBalance: !query.hasBalance, overdue: false}),
+          onPress: () => onChange(toggleTotal(query, 'hasBalance')),
         },
         {
           label: t('customers.overdue'),
           value: format.money(overdue),
           tone: overdue > 0 ? 'overdue' : 'plain',
           selected: query.overdue,
-          onPress: () =>
-            onChange({...query, overdue: !query.overdue, hasBalance: false}),
+          onPress: () => onChange(toggleTotal(query, 'overdue')),
         },
       ]}
     />

@@ -1,3 +1,4 @@
+import {toggleTotal} from '@ustapad/core/domain/customers/customerList';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
@@ -19,7 +20,7 @@ export function TotalsCard(): ReactNode {
         tone={owed > 0 ? 'owed' : 'muted'}
         filter={{
           isOn: query.hasBalance,
-          toggle: () => change({hasBalance: !query.hasBalance}),
+          toggle: () => change(toggleTotal(query, 'hasBalance')),
         }}
       />
       <Tile
@@ -33,7 +34,7 @@ export function TotalsCard(): ReactNode {
         tone={overdue > 0 ? 'overdue' : 'muted'}
         filter={{
           isOn: query.overdue,
-          toggle: () => change({overdue: !query.overdue}),
+          toggle: () => change(toggleTotal(query, 'overdue')),
         }}
       />
     </SummaryCard>
