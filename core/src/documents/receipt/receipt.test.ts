@@ -12,6 +12,7 @@ import {
 import {printedPages} from '@ustapad/dev/documents/printPdf';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
+import {instantAt} from '../../domain/values/days';
 import {buildReceipt} from './receipt';
 
 let browser;
@@ -56,7 +57,15 @@ describe('a printed receipt', () => {
       jobs,
     });
 
-    expect(page).toContain('Balance after this payment ₺300.00');
+    expect(page).toContain('Remaining balance ₺300.00');
+  });
+
+  it('says when its payment was corrected', async () => {
+    const correctedAt = instantAt('2027-03-05', '14:30');
+
+    const [page] = await print(aPayment({correctedAt}));
+
+    expect(page).toMatch(/Corrected 5 Mar 2027.*2:30\sPM\. This copy replaces/);
   });
 
   it('calls an overpayment a credit', async () => {
@@ -64,7 +73,7 @@ describe('a printed receipt', () => {
       jobs: [aJob({amount: 50_000})],
     });
 
-    expect(page).toContain('Balance after this payment ₺100.00 in credit');
+    expect(page).toContain('Remaining balance ₺100.00 in credit');
   });
 
   it('carries the payment’s reference until it has a number', async () => {

@@ -1,5 +1,5 @@
-import {balanceAfter, paymentReference} from '../../domain/ledger/history';
 import type {Ledger} from '../../domain/ledger/ledger';
+import {paymentReference, remainingBalance} from '../../domain/ledger/receipts';
 import type {Payment} from '../../domain/records/records';
 import {fileNameOf} from '../fileName';
 import {balanceText} from '../print/balanceText';
@@ -16,11 +16,6 @@ import {
 export interface Receipt extends Printable {
   /** False when it carries the payment's reference in place of a number. */
   isNumbered: boolean;
-}
-
-/** No money changed hands for a write-off or an opening credit. */
-export function hasReceipt({kind}: Pick<Payment, 'kind'>): boolean {
-  return kind === 'payment';
 }
 
 function paidFor(
@@ -51,15 +46,16 @@ function particulars(
   context: PrintContext,
 ): Html {
   const {t, format} = context;
-  const balance = balanceAfter(ledger, payment.id);
+  const balance = remainingBalance(ledger, payment);
+  const correction =
+    payment.correctedAt &&
+    t('receipt.correctedAt', {time: format.dateTime(payment.correctedAt)});
   const facts = [
     fact(t('receipt.date'), format.day(payment.date)),
     fact(t('receipt.method'), t(`terms.method.${payment.method}`)),
     fact(t('receipt.paidFor'), paidFor(ledger, payment, context)),
-    fact(
-      t('receipt.balanceAfter'),
-      balance === null ? null : balanceText(balance, context),
-    ),
+    fact(t('receipt.remainingBalance'), balanceText(balance, context)),
+    fact(t('receipt.corrected'), correction),
   ];
   return html`
     <section>

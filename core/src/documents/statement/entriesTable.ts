@@ -1,3 +1,4 @@
+import {sumOfJobs, sumOfPayments} from '../../domain/ledger/entryTotals';
 import type {History, HistoryLine} from '../../domain/ledger/history';
 import type {Job, Payment, PaymentMethod} from '../../domain/records/records';
 import type {Period} from '../../domain/values/periods';
@@ -84,8 +85,8 @@ export function entriesTable(
     date: '',
     text: t('statement.closingBalance'),
     amounts: [
-      format.amount(history.billed),
-      format.amount(history.paid),
+      format.amount(sumOfJobs(history.totals)),
+      format.amount(sumOfPayments(history.totals)),
       format.amount(history.closingBalance),
     ],
     look: 'total',

@@ -1,8 +1,8 @@
-import type {Money} from '../records/fields';
 import type {Customer, Job, Payment} from '../records/records';
 import {newestFirst} from '../values/order';
 import {isWithin, type Period} from '../values/periods';
 import type {Book} from './book';
+import {entryTotals, type EntryTotals} from './entryTotals';
 import type {Ledger} from './ledger';
 
 export interface EntryRow<Entry> {
@@ -13,34 +13,33 @@ export interface EntryRow<Entry> {
 export interface EntryList<Entry> {
   /** Newest first. */
   rows: EntryRow<Entry>[];
-  /** Of every row, whatever its kind. `periodReport` has billed and collected. */
-  total: Money;
+  totals: EntryTotals;
 }
 
-function listEntries<Entry extends Job | Payment>(
+function rowsIn<Entry extends Job | Payment>(
   book: Book,
   period: Period | null,
   entriesOf: (ledger: Ledger) => readonly Entry[],
-): EntryList<Entry> {
+): EntryRow<Entry>[] {
   const rows: EntryRow<Entry>[] = [];
-  let total = 0;
   for (const ledger of book.ledgers.values()) {
     for (const record of entriesOf(ledger)) {
       if (!isWithin(record.date, period)) continue;
       rows.push({record, customer: ledger.customer});
-      total += record.amount;
     }
   }
-  return {rows: rows.sort((a, b) => newestFirst(a.record, b.record)), total};
+  return rows.sort((a, b) => newestFirst(a.record, b.record));
 }
 
 export function listJobs(book: Book, period: Period | null): EntryList<Job> {
-  return listEntries(book, period, ledger => ledger.jobs);
+  const rows = rowsIn(book, period, ledger => ledger.jobs);
+  return {rows, totals: entryTotals({jobs: rows.map(row => row.record)})};
 }
 
 export function listPayments(
   book: Book,
   period: Period | null,
 ): EntryList<Payment> {
-  return listEntries(book, period, ledger => ledger.payments);
+  const rows = rowsIn(book, period, ledger => ledger.payments);
+  return {rows, totals: entryTotals({payments: rows.map(row => row.record)})};
 }

@@ -1,8 +1,13 @@
-import type {Day, Id, Money} from '../records/fields';
+import type {Day, Money} from '../records/fields';
 import type {Job, Payment} from '../records/records';
-import {sumOf} from '../values/money';
 import {compareText, newestFirst, oldestFirst} from '../values/order';
 import {isWithin, type Period} from '../values/periods';
+import {
+  entryTotals,
+  sumOfJobs,
+  sumOfPayments,
+  type EntryTotals,
+} from './entryTotals';
 import type {Ledger} from './ledger';
 
 type Entries = Pick<Ledger, 'jobs' | 'payments'>;
@@ -14,16 +19,12 @@ export type HistoryLine = (
   balance: Money;
 };
 
-/** Entries of every kind count, so that `billed - paid` is the change in balance. */
-export interface EntryTotals {
-  billed: Money;
-  paid: Money;
-}
-
-export interface History extends EntryTotals {
+export interface History {
   broughtForward: Money;
   /** Oldest first. */
   lines: HistoryLine[];
+  /** Of those lines. */
+  totals: EntryTotals;
   closingBalance: Money;
 }
 
@@ -71,16 +72,6 @@ function allLines(entries: Entries): HistoryLine[] {
   return lines;
 }
 
-export function entryTotals(
-  {jobs, payments}: Entries,
-  period: Period | null = null,
-): EntryTotals {
-  return {
-    billed: sumOf(jobs.filter(job => isWithin(job.date, period))),
-    paid: sumOf(payments.filter(payment => isWithin(payment.date, period))),
-  };
-}
-
 /** A statement's lines. With no period it is the whole history. */
 export function historyOf(
   entries: Entries,
@@ -92,33 +83,20 @@ export function historyOf(
     ? all.filter(line => line.record.date < period.from)
     : [];
   const broughtForward = earlier.at(-1)?.balance ?? 0;
-  const {billed, paid} = entryTotals(dated, period);
+  const totals = entryTotals({
+    jobs: dated.jobs.filter(job => isWithin(job.date, period)),
+    payments: dated.payments.filter(payment => isWithin(payment.date, period)),
+  });
   return {
     broughtForward,
     lines: all.filter(line => isWithin(line.record.date, period)),
-    billed,
-    paid,
-    closingBalance: broughtForward + billed - paid,
+    totals,
+    closingBalance: broughtForward + sumOfJobs(totals) - sumOfPayments(totals),
   };
-}
-
-/** What the statement shows beside that payment; null if it is not listed. */
-export function balanceAfter(entries: Entries, paymentId: Id): Money | null {
-  const lines = unsortedLines(withOpeningFirst(entries));
-  const payment = lines.find(line => line.record.id === paymentId);
-  if (!payment) return null;
-  return lines
-    .filter(line => inLedgerOrder(line, payment) <= 0)
-    .reduce((balance, line) => balance + changeBy(line), 0);
 }
 
 export function sortNewestFirst<Entry extends Job | Payment>(
   entries: readonly Entry[],
 ): Entry[] {
   return [...entries].sort(newestFirst);
-}
-
-/** Stands on a receipt until the server gives it a number. */
-export function paymentReference({id}: Pick<Payment, 'id'>): string {
-  return id.slice(-8).toUpperCase();
 }

@@ -3,12 +3,9 @@ import {useCallback} from 'react';
 import {withReceiptNo} from '../../data/actions/ledger/receipts';
 import {AppError} from '../../data/AppError';
 import type {Printable} from '../../documents/print/printable';
-import {
-  buildReceipt,
-  hasReceipt,
-  type Receipt,
-} from '../../documents/receipt/receipt';
+import {buildReceipt, type Receipt} from '../../documents/receipt/receipt';
 import {buildStatement} from '../../documents/statement/statement';
+import {hasReceipt} from '../../domain/ledger/receipts';
 import type {Id} from '../../domain/records/fields';
 import {isLive} from '../../domain/records/records';
 import type {Period} from '../../domain/values/periods';

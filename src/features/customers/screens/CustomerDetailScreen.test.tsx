@@ -46,7 +46,7 @@ it('does not call a written-off debt paid', async () => {
     payments: [aPayment({customerId, amount: 5000, kind: 'write_off'})],
   });
 
-  await app.findByLabelText('Paid or written off: $50.00');
+  await app.findByLabelText('Written off: $50.00');
 });
 
 it('books a visit without leaving the customer', async () => {

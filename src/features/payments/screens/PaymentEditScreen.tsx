@@ -1,4 +1,4 @@
-import {hasReceipt} from '@ustapad/core/documents/receipt/receipt';
+import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useBook} from '@ustapad/core/hooks/useBook';

@@ -1,7 +1,7 @@
-import {entryTotals} from '@ustapad/core/domain/ledger/history';
+import {entryTotals} from '@ustapad/core/domain/ledger/entryTotals';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,10 +10,9 @@ import {SummaryCard, Text} from '@components/ui';
 
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
-  const paidLabel = usePaidLabel(ledger);
   const format = useFormat();
   const status = balanceStatusOf(ledger);
-  const {billed, paid} = useMemo(() => entryTotals(ledger), [ledger]);
+  const totals = useMemo(() => entryTotals(ledger), [ledger]);
 
   return (
     <SummaryCard
@@ -26,14 +25,11 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
         value: format.money(Math.abs(ledger.balance)),
         tone: status === 'settled' ? 'plain' : BALANCE_TONES[status],
       }}
-      tiles={[
-        {label: t('customers.billed'), value: format.money(billed)},
-        {
-          label: paidLabel,
-          value: format.money(paid),
-          tone: paid > 0 ? 'paid' : 'plain',
-        },
-      ]}>
+      tiles={balanceParts(totals, t).map(({name, label, amount}) => ({
+        label,
+        value: format.money(amount),
+        tone: name === 'paid' && amount > 0 ? 'paid' : 'plain',
+      }))}>
       <DueLine ledger={ledger} />
     </SummaryCard>
   );

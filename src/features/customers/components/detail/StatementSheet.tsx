@@ -5,8 +5,8 @@ import {
   periodOf,
   type PeriodChoice,
 } from '@ustapad/core/domain/values/periodChoice';
-import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -25,12 +25,11 @@ export function StatementSheet({
   onClose,
 }: StatementSheetProps): ReactNode {
   const {t} = useTranslation();
-  const paidLabel = usePaidLabel(ledger);
   const today = useBook(book => book.today);
   const statement = useShareStatement(ledger.customer.id);
   const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
   const period = useMemo(() => periodOf(choice, today), [choice, today]);
-  const {broughtForward, billed, paid, closingBalance} = useMemo(
+  const {broughtForward, totals, closingBalance} = useMemo(
     () => historyOf(ledger, period),
     [ledger, period],
   );
@@ -55,8 +54,9 @@ export function StatementSheet({
       <PeriodPicker wrap value={choice} onChange={setChoice} />
       <Card className="gap-2">
         <Line label={t('statement.broughtForward')} amount={broughtForward} />
-        <Line label={t('customers.billed')} amount={billed} />
-        <Line label={paidLabel} amount={paid} />
+        {balanceParts(totals, t).map(({name, label, amount}) => (
+          <Line key={name} label={label} amount={amount} />
+        ))}
         <View className="h-px bg-border" />
         <Line label={t('statement.closingBalance')} amount={closingBalance} />
       </Card>

@@ -1,4 +1,4 @@
-import {hasReceipt} from '@ustapad/core/documents/receipt/receipt';
+import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Payment} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';

@@ -1,5 +1,4 @@
 import {listJobs} from '@ustapad/core/domain/ledger/entries';
-import {periodReport} from '@ustapad/core/domain/reports/reports';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {Plus, Wrench} from 'lucide-react';
@@ -23,12 +22,8 @@ export function JobsPage(): ReactNode {
   const book = useBook(state => state);
   const columns = useJobColumns();
   const {choice, period, choose} = usePeriodParams('thisMonth');
-  const {rows, total} = useMemo(() => listJobs(book, period), [book, period]);
-  const {billed, refunded} = useMemo(
-    () => periodReport(book, period),
-    [book, period],
-  );
-  const opening = total - billed - refunded;
+  const {rows, totals} = useMemo(() => listJobs(book, period), [book, period]);
+  const {billed, openingDebt, refunded} = totals;
   const add = (): void => addEntryForAnyone('job', t('jobs.add'));
 
   const empty = (
@@ -55,8 +50,11 @@ export function JobsPage(): ReactNode {
           value={format.money(billed)}
           tone="owed"
         />
-        {opening > 0 && (
-          <Tile label={t('web.jobs.opening')} value={format.money(opening)} />
+        {openingDebt > 0 && (
+          <Tile
+            label={t('web.jobs.opening')}
+            value={format.money(openingDebt)}
+          />
         )}
         {refunded > 0 && (
           <Tile label={t('reports.refunded')} value={format.money(refunded)} />

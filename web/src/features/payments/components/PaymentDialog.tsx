@@ -1,3 +1,4 @@
+import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
@@ -46,7 +47,10 @@ export function PaymentDialog({
       saving={saving}
       onClose={closeDialog}
       onSaved={() =>
-        showToast({message: saved, action: isMoney ? receipt : undefined})
+        showToast({
+          message: saved,
+          action: hasReceipt({kind}) ? receipt : undefined,
+        })
       }
       onSavedForAnother={
         addAnother &&

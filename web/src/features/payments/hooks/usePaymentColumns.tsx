@@ -1,4 +1,5 @@
 import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
+import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import type {Payment} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {paymentPurpose, paymentTitle} from '@ustapad/core/i18n/entryText';
@@ -72,7 +73,7 @@ function Actions({
   const remove = useDelete();
   return (
     <div className="-mr-2 flex justify-end">
-      {kind === 'payment' && (
+      {hasReceipt({kind}) && (
         <IconButton
           icon={ReceiptText}
           label={t('receipt.title')}

@@ -1,5 +1,4 @@
 import {listPayments} from '@ustapad/core/domain/ledger/entries';
-import {periodReport} from '@ustapad/core/domain/reports/reports';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {Plus, Wallet} from 'lucide-react';
@@ -23,16 +22,11 @@ export function PaymentsPage(): ReactNode {
   const book = useBook(state => state);
   const columns = usePaymentColumns({isBesideCustomer: true});
   const {choice, period, choose} = usePeriodParams('thisMonth');
-  const {rows, total} = useMemo(
+  const {rows, totals} = useMemo(
     () => listPayments(book, period),
     [book, period],
   );
-  const {collected, refunded} = useMemo(
-    () => periodReport(book, period),
-    [book, period],
-  );
-  // Refunds are listed with the jobs, so the money in these rows is counted before them.
-  const received = collected + refunded;
+  const notMoney = totals.writtenOff + totals.openingCredit;
   const add = (): void => addEntryForAnyone('payment', t('payments.add'));
 
   const empty = (
@@ -56,13 +50,13 @@ export function PaymentsPage(): ReactNode {
       <SummaryCard>
         <Tile
           label={t('web.payments.received')}
-          value={format.money(received)}
+          value={format.money(totals.received)}
           tone="paid"
         />
-        {total > received && (
+        {notMoney > 0 && (
           <Tile
             label={t('web.payments.notMoney')}
-            value={format.money(total - received)}
+            value={format.money(notMoney)}
           />
         )}
         <Tile label={t('web.entryCount')} value={format.count(rows.length)} />

@@ -1,7 +1,7 @@
-import {entryTotals} from '@ustapad/core/domain/ledger/history';
+import {entryTotals} from '@ustapad/core/domain/ledger/entryTotals';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {usePaidLabel} from '@ustapad/core/hooks/ledger/usePaidLabel';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
@@ -15,8 +15,7 @@ const MOST_CHARACTERS_AT_FULL_SIZE = 12;
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const totals = entryTotals(ledger);
-  const labels = {billed: t('customers.billed'), paid: usePaidLabel(ledger)};
+  const parts = balanceParts(entryTotals(ledger), t);
   const balance = format.money(Math.abs(ledger.balance));
   const size =
     balance.length > MOST_CHARACTERS_AT_FULL_SIZE
@@ -43,13 +42,13 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
         <DueLine ledger={ledger} />
       </div>
       <dl className="flex flex-wrap gap-2">
-        {(['billed', 'paid'] as const).map(total => (
+        {parts.map(({name, label, amount}) => (
           <div
-            key={total}
-            className="min-w-fit flex-1 rounded-card bg-summary-tile p-3">
-            <dt className="text-caption">{labels[total]}</dt>
+            key={name}
+            className="min-w-fit grow basis-2/5 rounded-card bg-summary-tile p-3">
+            <dt className="text-caption">{label}</dt>
             <dd className="text-body font-semibold tabular-nums text-white">
-              {format.money(totals[total])}
+              {format.money(amount)}
             </dd>
           </div>
         ))}
