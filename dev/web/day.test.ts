@@ -100,7 +100,7 @@ it('rolls an overpaid installment on to the next', async () => {
     .poll(tab.rows)
     .toEqual([
       expect.stringContaining('Paid $100.00'),
-      expect.stringContaining('Partial $100.00 $50.00 paid'),
+      expect.stringContaining('Partial $100.00 $50.00 paid · $50.00 left'),
       expect.stringContaining('Pending $100.00'),
     ]);
 });
@@ -109,7 +109,7 @@ it('brings a cancelled plan back with Undo', async () => {
   const {tab} = await panel.openDebtor();
   await tab.enter('Split into installments');
   await tab.click('Cancel plan');
-  await tab.waitFor('No installment plan');
+  await tab.waitFor('Bring back');
 
   await tab.click('Undo');
 

@@ -19,6 +19,8 @@ export const JOB_TONES = {
   open: 'owed',
   overdue: 'overdue',
   inPlan: 'brand',
+  partlyWrittenOff: 'muted',
+  writtenOff: 'muted',
 } satisfies Tones;
 
 export const PLAN_TONES = {
@@ -26,6 +28,8 @@ export const PLAN_TONES = {
   completed: 'paid',
   covered: 'paid',
   cancelled: 'muted',
+  rescheduled: 'muted',
+  writtenOff: 'muted',
 } satisfies Tones;
 
 export const INSTALLMENT_TONES = {
@@ -34,6 +38,8 @@ export const INSTALLMENT_TONES = {
   paid: 'paid',
   overdue: 'overdue',
   covered: 'paid',
+  rescheduled: 'muted',
+  writtenOff: 'muted',
 } satisfies Tones;
 
 export const ACTIVITY_TONES = {

@@ -85,7 +85,7 @@ it('5. Overpayment roll-over: 150 on the first of 3 × 100 pays it and half of t
   ).toBeVisible();
   expect(
     app.getByLabelText(
-      'Installment 2, $100.00, Partial, 1 May 2027, $50.00 paid',
+      'Installment 2, $100.00, Partial, 1 May 2027, $50.00 paid · $50.00 left',
     ),
   ).toBeVisible();
 });

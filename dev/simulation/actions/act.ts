@@ -32,7 +32,7 @@ const ROUTINES: Action[][] = [
   [setup.savesTemplate, setup.changesSettings],
   [entries.addsJobWithPhoto, entries.correctsJob, entries.opensPhoto],
   [entries.addsPayment, entries.correctsPayment, entries.makesReceipt],
-  [entries.addsPayment, plans.makesPlan, plans.appliesPaymentToPlan],
+  [entries.addsPayment, plans.makesPlan, plans.changesPlanJobs],
   [
     entries.addsJob,
     deletion.deletesRecord,

@@ -1,7 +1,11 @@
-import {planProgress} from '@ustapad/core/domain/installments/installments';
+import {progressOfPlans} from '@ustapad/core/domain/installments/planProgress';
 import type {Book} from '@ustapad/core/domain/ledger/book';
 import type {Id, Money} from '@ustapad/core/domain/records/fields';
-import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
+import type {
+  Collection,
+  Payment,
+  RecordOf,
+} from '@ustapad/core/domain/records/records';
 
 import {recordsIn, type Snapshot} from './snapshots';
 
@@ -10,6 +14,17 @@ export type Sums = Map<string, Money>;
 
 function total(items: readonly {amount: Money}[]): Money {
   return items.reduce((sum, item) => sum + item.amount, 0);
+}
+
+function totalNaming(
+  parts: readonly {id: Id}[],
+  payments: readonly Payment[],
+): Money {
+  return total(
+    payments.filter(payment =>
+      parts.some(part => part.id === payment.installmentId),
+    ),
+  );
 }
 
 /** Worked out from the bare records, with none of the product's rules. */
@@ -22,12 +37,9 @@ export function sumsOfRecords(snapshot: Snapshot): Sums {
     live('installments'),
   ];
 
-  function paidOn(planId: Id): Money {
+  function namedOn(planId: Id): Money {
     const parts = installments.filter(part => part.planId === planId);
-    const linked = payments.filter(payment =>
-      parts.some(part => part.id === payment.installmentId),
-    );
-    return Math.min(total(linked), total(parts));
+    return Math.min(totalNaming(parts, payments), total(parts));
   }
 
   const sums: Sums = new Map();
@@ -43,7 +55,7 @@ export function sumsOfRecords(snapshot: Snapshot): Sums {
       .set(`dues of ${id}`, Math.max(balance, 0));
     plans
       .filter(isTheirs)
-      .forEach(plan => sums.set(`paid on ${plan.id}`, paidOn(plan.id)));
+      .forEach(plan => sums.set(`named money on ${plan.id}`, namedOn(plan.id)));
   }
   return sums.set('total owed', owed);
 }
@@ -54,8 +66,14 @@ export function sumsOnScreen({ledgers, totals, today}: Book): Sums {
     sums
       .set(`balance of ${id}`, ledger.balance)
       .set(`dues of ${id}`, total(ledger.dues));
-    for (const plan of ledger.plans)
-      sums.set(`paid on ${plan.id}`, planProgress(ledger, plan, today).paid);
+    for (const {plan, rows, owed, unneeded} of progressOfPlans(ledger, today)) {
+      // Other money and later plans can settle more of a plan, but never less.
+      const settled = total(rows) - owed - unneeded;
+      sums.set(
+        `named money on ${plan.id}`,
+        Math.min(totalNaming(rows, ledger.payments), settled),
+      );
+    }
   }
   return sums.set('total owed', totals.owed);
 }

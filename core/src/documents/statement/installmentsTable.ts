@@ -1,15 +1,33 @@
+import type {InstallmentRow} from '../../domain/installments/installments';
 import {
-  currentPlan,
-  planProgress,
-  type InstallmentRow,
-} from '../../domain/installments/installments';
+  progressOfPlans,
+  type PlanProgress,
+} from '../../domain/installments/planProgress';
 import type {Ledger} from '../../domain/ledger/ledger';
+import {describeReductions, planTitle} from '../../i18n/planText';
 import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';
 
+function planRow(progress: PlanProgress, {t, format}: PrintContext): Row {
+  const {plan, paid, owed} = progress;
+  return {
+    date: '',
+    text: [
+      planTitle(progress, t),
+      ...describeReductions(progress, t, format),
+    ].join(' · '),
+    amounts: [
+      format.amount(plan.total),
+      format.amount(paid),
+      format.amount(owed),
+    ],
+    look: 'total',
+  };
+}
+
 function installmentRow(
-  {seq, dueDate, amount, owed, shownAs}: InstallmentRow,
+  {seq, dueDate, amount, paidAmount, owed, shownAs}: InstallmentRow,
   total: number,
   {t, format}: PrintContext,
 ): Row {
@@ -18,7 +36,7 @@ function installmentRow(
     text: t('terms.installmentOf', {seq, total}),
     amounts: [
       format.amount(amount),
-      format.amount(amount - owed),
+      format.amount(paidAmount),
       format.amount(owed),
     ],
   };
@@ -30,7 +48,7 @@ function installmentRow(
   };
 }
 
-/** The installments that are open today. With none, the section takes no room. */
+/** Each plan that is owed today, above its open installments. With none, the section takes no room. */
 export function installmentsTable(
   ledger: Ledger,
   context: PrintContext,
@@ -41,15 +59,17 @@ export function installmentsTable(
     text: t('statement.columns.description'),
     amounts: [
       t('statement.columns.amount'),
-      t('statement.columns.settled'),
+      t('statement.columns.paid'),
       t('statement.columns.remaining'),
     ],
   };
-  const plan = currentPlan(ledger);
-  const rows = plan
-    ? planProgress(ledger, plan, today)
-        .rows.filter(row => row.owed > 0)
-        .map(row => installmentRow(row, plan.count, context))
-    : [];
+  const rows = progressOfPlans(ledger, today)
+    .filter(({owed, jobs}) => owed > 0 && jobs.length > 0)
+    .flatMap(progress => [
+      planRow(progress, context),
+      ...progress.rows
+        .filter(row => row.owed > 0)
+        .map(row => installmentRow(row, progress.plan.count, context)),
+    ]);
   return table(t('statement.openInstallments'), heads, rows);
 }

@@ -1,121 +1,111 @@
-import {installmentDebt, settleLinkedInstallments} from '../ledger/debts';
+import {onwardsFrom} from '../ledger/debts';
 import {isLate} from '../ledger/dues';
-import type {Ledger} from '../ledger/ledger';
-import type {Day, Id, Money} from '../records/fields';
+import {isWriteOff, type Reading, type Settlement} from '../ledger/Reading';
+import type {DueRecords} from '../ledger/readingOrder';
+import type {Day, Money} from '../records/fields';
 import type {Installment, InstallmentPlan, Payment} from '../records/records';
-import {oldestFirst} from '../values/order';
-import {currentPlan, enteredBefore, installmentsOf} from './plans';
-
-export {currentPlan};
+import {sumOf} from '../values/money';
+import {installmentsOf, isForNoJob} from './plans';
 
 export type InstallmentStatus = 'pending' | 'partial' | 'paid' | 'overdue';
-export type PlanStatus = 'active' | 'completed' | 'cancelled';
+/** Why nothing is owed on what was not paid in full. `covered`: its jobs needed less. */
+export type ClosedAs = 'rescheduled' | 'writtenOff' | 'covered';
 
-export interface InstallmentRow extends Installment {
-  /** From linked payments alone, as is `status`. */
+interface InstallmentAmounts extends Installment {
+  /** All the money that reached it, linked or not. */
   paidAmount: Money;
-  status: InstallmentStatus;
-  /** What is still due on it, once unlinked money and corrections count too. */
+  writtenOff: Money;
+  /** Taken over by a later plan. */
+  rescheduled: Money;
+  /** What is left on it. */
   owed: Money;
-  /** `covered`: not paid by its own payments, yet nothing is owed on it. */
-  shownAs: InstallmentStatus | 'covered';
 }
 
-export interface PlanProgress {
-  rows: InstallmentRow[];
-  status: PlanStatus;
-  shownAs: PlanStatus | 'covered';
-  paid: Money;
-  /** Paid since the plan began, for no installment or job. Oldest first. */
-  unlinkedPayments: Payment[];
+export interface InstallmentRow extends InstallmentAmounts {
+  /** The part that its jobs did not need. */
+  unneeded: Money;
+  /** From `paidAmount` alone, as backups give it. */
+  status: InstallmentStatus;
+  shownAs: InstallmentStatus | ClosedAs;
 }
 
-function statusOf(
+export function closedAs(amounts: {
+  rescheduled: Money;
+  writtenOff: Money;
+}): ClosedAs {
+  if (amounts.rescheduled > 0) return 'rescheduled';
+  return amounts.writtenOff > 0 ? 'writtenOff' : 'covered';
+}
+
+function amountsOf(
   installment: Installment,
-  paidAmount: Money,
-  today: Day,
-): InstallmentStatus {
-  if (paidAmount === installment.amount) return 'paid';
-  if (isLate(installment, today)) return 'overdue';
-  return paidAmount > 0 ? 'partial' : 'pending';
-}
-
-function rowsOf(
-  ledger: Ledger,
-  plan: InstallmentPlan,
-  today: Day,
-): InstallmentRow[] {
-  const schedule = installmentsOf(ledger, plan);
-  const unpaid = schedule.map(installmentDebt);
-  settleLinkedInstallments(unpaid, ledger.payments);
-  const dues = new Map(ledger.dues.map(due => [due.id, due.amount]));
-
-  return schedule.map((installment, index) => {
-    const paidAmount = installment.amount - (unpaid[index]?.amount ?? 0);
-    const status = statusOf(installment, paidAmount, today);
-    const owed = dues.get(installment.id) ?? 0;
-    const shownAs = owed === 0 && status !== 'paid' ? 'covered' : status;
-    return {...installment, paidAmount, status, owed, shownAs};
-  });
-}
-
-function planStatus(
-  ledger: Ledger,
-  plan: InstallmentPlan,
-  rows: readonly InstallmentRow[],
-): PlanStatus {
-  if (plan.status === 'cancelled') return 'cancelled';
-  const allArrived = rows.length >= plan.count;
-  if (allArrived && rows.every(row => row.status === 'paid'))
-    return 'completed';
-  return plan.id === currentPlan(ledger)?.id ? 'active' : 'cancelled';
-}
-
-function unlinkedSince(
-  ledger: Ledger,
-  plan: InstallmentPlan,
-  rows: readonly InstallmentRow[],
-): Payment[] {
-  const targets = new Set<Id | null>(
-    [...rows, ...ledger.jobs].map(({id}) => id),
-  );
-  return ledger.payments
-    .filter(
-      payment => payment.kind === 'payment' && !enteredBefore(payment, plan),
-    )
-    .filter(
-      ({installmentId, jobId}) =>
-        !targets.has(installmentId) && !targets.has(jobId),
-    )
-    .sort(oldestFirst);
-}
-
-export function planProgress(
-  ledger: Ledger,
-  plan: InstallmentPlan,
-  today: Day,
-): PlanProgress {
-  const rows = rowsOf(ledger, plan, today);
-  const status = planStatus(ledger, plan, rows);
-  const isActive = status === 'active';
-  const nothingOwed =
-    rows.length >= plan.count && rows.every(row => row.owed === 0);
+  settlements: readonly Settlement[],
+  {debts}: Reading,
+): InstallmentAmounts {
+  const own = settlements.filter(({debt}) => debt.id === installment.id);
+  const rescheduled = sumOf(own.filter(({entry}) => entry.type === 'plan'));
+  const writtenOff = sumOf(own.filter(isWriteOff));
   return {
-    rows,
-    status,
-    shownAs: isActive && nothingOwed ? 'covered' : status,
-    paid: rows.reduce((total, row) => total + row.paidAmount, 0),
-    unlinkedPayments: isActive ? unlinkedSince(ledger, plan, rows) : [],
+    ...installment,
+    paidAmount: sumOf(own) - rescheduled - writtenOff,
+    writtenOff,
+    rescheduled,
+    owed: debts.get(installment.id)?.amount ?? 0,
   };
 }
 
-/** What a new payment is linked to at first. Null once the plan needs no more. */
-export function firstUnpaidInstallment(
-  ledger: Ledger,
+/** The part of an installment that no job needed, and no payment has named. */
+function unneeded(row: InstallmentAmounts): Money {
+  return (
+    row.amount - row.paidAmount - row.writtenOff - row.rescheduled - row.owed
+  );
+}
+
+/** Money that names an installment shows on its plan, even when the customer owed less. */
+function showExcess(
+  rows: readonly InstallmentAmounts[],
+  payment: Payment,
+  settlements: readonly Settlement[],
+): void {
+  const named = onwardsFrom(payment.installmentId, rows);
+  if (named.length === 0) return;
+  const used = settlements.filter(({entry}) => entry.record.id === payment.id);
+  let excess = payment.amount - sumOf(used);
+  for (const row of named) {
+    const amount = Math.min(unneeded(row), excess);
+    row[payment.kind === 'write_off' ? 'writtenOff' : 'paidAmount'] += amount;
+    excess -= amount;
+  }
+}
+
+function statusOf(row: InstallmentAmounts, today: Day): InstallmentStatus {
+  if (row.paidAmount === row.amount) return 'paid';
+  if (isLate(row, today)) return 'overdue';
+  return row.paidAmount > 0 ? 'partial' : 'pending';
+}
+
+export function installmentRows(
+  records: DueRecords,
+  plan: InstallmentPlan,
+  reading: Reading,
   today: Day,
-): InstallmentRow | null {
-  const plan = currentPlan(ledger);
-  const rows = plan ? rowsOf(ledger, plan, today) : [];
-  if (rows.every(row => row.owed === 0)) return null;
-  return rows.find(row => row.status !== 'paid') ?? null;
+): InstallmentRow[] {
+  const settlements = reading.settlements.filter(
+    ({debt}) => debt.planId === plan.id,
+  );
+  const rows = installmentsOf(records, plan).map(installment =>
+    amountsOf(installment, settlements, reading),
+  );
+  for (const payment of records.payments)
+    showExcess(rows, payment, settlements);
+
+  // With no job to replace, a plan is only a schedule, and all of it is asked for.
+  if (plan.status === 'active' && isForNoJob(records, plan))
+    for (const row of rows) row.owed = unneeded(row);
+
+  return rows.map(row => {
+    const status = statusOf(row, today);
+    const shownAs = row.owed > 0 || status === 'paid' ? status : closedAs(row);
+    return {...row, unneeded: unneeded(row), status, shownAs};
+  });
 }

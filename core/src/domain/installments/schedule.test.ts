@@ -24,6 +24,21 @@ it.each([
   expect(schedule.map(row => row.dueDate)).toEqual([firstDue, ...later]);
 });
 
+it.each([
+  {total: 16_700_000, count: 9, each: 1_850_000, last: 1_900_000},
+  {total: 100_000, count: 3, each: 33_000, last: 34_000},
+  {total: 10_000_000, count: 60, each: 166_000, last: 206_000},
+  {total: 1050, count: 3, each: 300, last: 450},
+  {total: 100, count: 3, each: 33, last: 34},
+])(
+  'rounds $total in $count to $each, and $last on the last',
+  ({each, last, ...terms}) => {
+    const schedule = buildSchedule(aPlan(terms), {isRounded: true});
+
+    expect(schedule.slice(-2).map(row => row.amount)).toEqual([each, last]);
+  },
+);
+
 it('always adds up to its total', () => {
   const terms = fc.record({
     total: fc.integer({min: LIMITS.maxInstallments, max: LIMITS.amount}),

@@ -1,4 +1,4 @@
-import type {Day} from '../records/fields';
+import type {Day, Money} from '../records/fields';
 import type {Installment, InstallmentPlan} from '../records/records';
 import {addDays, addMonths} from '../values/days';
 
@@ -7,6 +7,8 @@ export type PlanTerms = Pick<
   'total' | 'count' | 'frequency' | 'firstDue'
 >;
 export type ScheduleRow = Pick<Installment, 'seq' | 'dueDate' | 'amount'>;
+
+const WHOLE_UNIT: Money = 100;
 
 // Counted from the first date, so that February does not shorten later months.
 function dueDateAt({frequency, firstDue}: PlanTerms, index: number): Day {
@@ -20,14 +22,34 @@ function dueDateAt({frequency, firstDue}: PlanTerms, index: number): Day {
   }
 }
 
+/** The largest of 1, 5, 10, 50… whole units that is within the limit. */
+function roundAmountWithin(limit: Money): Money {
+  let power = WHOLE_UNIT;
+  while (power * 10 <= limit) power *= 10;
+  return power * 5 <= limit ? power * 5 : power;
+}
+
+/**
+ * Rounds down to an amount that is easy to pay in cash. Small change aside, it
+ * takes at most a twentieth off each installment and adds at most half to the last.
+ */
+function roundDown(part: Money, count: number): Money {
+  if (part < WHOLE_UNIT) return part;
+  const step = roundAmountWithin(Math.min(part / 20, part / 2 / count));
+  return part - (part % step);
+}
+
 /** Equal parts, with the remainder on the last. */
-export function buildSchedule(terms: PlanTerms): ScheduleRow[] {
+export function buildSchedule(
+  terms: PlanTerms,
+  {isRounded = false} = {},
+): ScheduleRow[] {
   const {total, count} = terms;
-  const remainder = total % count;
-  const part = (total - remainder) / count;
+  const equalPart = Math.floor(total / count);
+  const part = isRounded ? roundDown(equalPart, count) : equalPart;
   return Array.from({length: count}, (_, index) => ({
     seq: index + 1,
     dueDate: dueDateAt(terms, index),
-    amount: index === count - 1 ? part + remainder : part,
+    amount: index === count - 1 ? total - part * index : part,
   }));
 }

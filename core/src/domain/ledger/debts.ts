@@ -1,5 +1,6 @@
 import type {Day, Id, Instant, Money} from '../records/fields';
-import type {Installment, Job, Payment} from '../records/records';
+import type {Job} from '../records/records';
+import {compareText} from '../values/order';
 
 export interface Due {
   source: 'job' | 'installment';
@@ -10,79 +11,31 @@ export interface Due {
   amount: Money;
 }
 
-/**
- * A due while it is being worked out. Each `settle…` function lowers the
- * amounts in place and returns the money that is left over.
- */
+/** A due while it is being worked out. Its amount falls as it is settled. */
 export interface Debt extends Due {
-  /** Decides which debt is the oldest. */
-  date: Day;
+  /** Null for a job. */
+  planId: Id | null;
   createdAt: Instant;
-  /** A job of which installments have replaced some or all. */
-  inPlan?: boolean;
 }
 
-export function jobDebt({id, dueDate, amount, date, createdAt}: Job): Debt {
-  return {source: 'job', id, dueDate, amount, date, createdAt};
+/** Money that was handed back without lowering the bill is owed at once. */
+export function dueDateOf({kind, date, dueDate}: Job): Day | null {
+  return kind === 'refund' ? date : dueDate;
 }
 
-export function installmentDebt(installment: Installment): Debt {
-  const {id, dueDate, amount, createdAt} = installment;
-  return {source: 'installment', id, dueDate, amount, date: dueDate, createdAt};
+/** Those with no due date come last. */
+export function earliestDueFirst(a: Due, b: Due): number {
+  if (a.dueDate === null || b.dueDate === null)
+    return Number(a.dueDate === null) - Number(b.dueDate === null);
+  return compareText(a.dueDate, b.dueDate);
 }
 
-export function settle(debt: Debt, money: Money): Money {
-  const paid = Math.min(debt.amount, money);
-  debt.amount -= paid;
-  return money - paid;
-}
-
-export function settleInOrder(debts: readonly Debt[], money: Money): Money {
-  let left = money;
-  for (const debt of debts) {
-    if (left === 0) break;
-    left = settle(debt, left);
-  }
-  return left;
-}
-
-export type DatedMoney = Pick<Payment, 'date' | 'amount'>;
-
-/** What is left of each payment. With no link, or one to a job that is gone, that is all of it. */
-export function settleLinkedJobs(
-  jobs: readonly Debt[],
-  payments: readonly Payment[],
-): DatedMoney[] {
-  const jobsById = new Map<Id | null, Debt>();
-  for (const job of jobs) jobsById.set(job.id, job);
-  return payments.map(payment => {
-    const job = jobsById.get(payment.jobId);
-    return job
-      ? {date: payment.date, amount: settle(job, payment.amount)}
-      : payment;
-  });
-}
-
-function totalsByInstallment(
-  payments: readonly Payment[],
-): Map<Id | null, Money> {
-  const totals = new Map<Id | null, Money>();
-  for (const {installmentId, amount} of payments) {
-    totals.set(installmentId, (totals.get(installmentId) ?? 0) + amount);
-  }
-  return totals;
-}
-
-/** An excess rolls to the next installments, and from the last to the first. */
-export function settleLinkedInstallments(
-  installments: readonly Debt[],
-  payments: readonly Payment[],
-): Money {
-  const totals = totalsByInstallment(payments);
-  let rolling = 0;
-  for (const installment of installments) {
-    rolling += totals.get(installment.id) ?? 0;
-    if (rolling > 0) rolling = settle(installment, rolling);
-  }
-  return settleInOrder(installments, rolling);
+/** How money for one installment rolls: to the next ones, and from the last to the first. */
+export function onwardsFrom<Item extends {id: Id}>(
+  installmentId: Id | null,
+  installments: readonly Item[],
+): Item[] {
+  const start = installments.findIndex(({id}) => id === installmentId);
+  if (start < 0) return [];
+  return [...installments.slice(start), ...installments.slice(0, start)];
 }

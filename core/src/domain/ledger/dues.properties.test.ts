@@ -9,6 +9,7 @@ import {
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 
+import {jobsOf} from '../installments/plans';
 import {
   FREQUENCIES,
   type Installment,
@@ -18,6 +19,7 @@ import {
 } from '../records/records';
 import {addDays} from '../values/days';
 import {sumOf} from '../values/money';
+import {progressByJob} from './jobProgress';
 
 fc.configureGlobal({seed: 2027, numRuns: 500});
 
@@ -30,15 +32,18 @@ const link = fc.option(fc.nat(5), {freq: 2});
 const job = fc.record({
   amount,
   date: dayFrom(-6),
+  kind: fc.constantFrom('work', 'work', 'work', 'opening', 'refund'),
   dueInDays: fc.option(fc.constantFrom(0, 7, 30)),
 });
 const payment = fc.record({
   amount,
   date: dayFrom(-6),
+  kind: fc.constantFrom('payment', 'payment', 'write_off'),
   job: link,
   installment: link,
 });
 const plan = fc.record({
+  jobs: fc.uniqueArray(fc.nat(3), {maxLength: 3}),
   total: amount.map(value => value * 2),
   count: fc.integer({min: 2, max: 4}),
   frequency: fc.constantFrom(...FREQUENCIES),
@@ -69,14 +74,16 @@ function enter(records: Records, next: ValueOf<typeof step>): Records {
   }
   if ('payment' in next) {
     const {job, installment, ...fields} = next.payment;
-    const jobId = jobs[job ?? -1]?.id ?? null;
     const installmentId = installments[installment ?? -1]?.id ?? null;
+    const jobId = installmentId ? null : (jobs[job ?? -1]?.id ?? null);
     return {
       ...records,
       payments: [...payments, aPayment({...fields, jobId, installmentId})],
     };
   }
-  const made = aPlan(next.plan);
+  const {jobs: ticked, ...terms} = next.plan;
+  const jobIds = ticked.flatMap(index => jobs[index]?.id ?? []);
+  const made = aPlan({...terms, jobIds});
   return {
     ...records,
     plans: [...plans, made],
@@ -85,7 +92,7 @@ function enter(records: Records, next: ValueOf<typeof step>): Records {
 }
 
 const history = fc
-  .array(step, {maxLength: 10})
+  .array(step, {maxLength: 14, size: 'max'})
   .map(steps =>
     steps.reduce(enter, {jobs: [], payments: [], plans: [], installments: []}),
   );
@@ -100,7 +107,7 @@ it('has dues that add up to the balance, or to nothing for a credit', () => {
   );
 });
 
-it('never raises the overdue amount on a payment', () => {
+it('never raises the overdue amount on a payment, whatever its date', () => {
   fc.assert(
     fc.property(history, payment, (records, payment) => {
       const after = aLedger(enter(records, {payment}));
@@ -110,29 +117,35 @@ it('never raises the overdue amount on a payment', () => {
   );
 });
 
-it('never raises a due on a payment that arrives late from another phone', () => {
+it("changes no other due on today's new job, unless a plan covers it", () => {
   fc.assert(
-    fc.property(history, records => {
-      const {dues} = aLedger(records);
+    fc.property(history, job, (records, job) => {
+      const untilToday = {
+        ...records,
+        jobs: records.jobs.filter(({date}) => date <= TODAY),
+        payments: records.payments.filter(({date}) => date <= TODAY),
+      };
+      const after = enter(untilToday, {
+        job: {...job, kind: 'work', date: TODAY},
+      });
+      const added = after.jobs.at(-1);
+      fc.pre(after.plans.every(plan => !jobsOf(after, plan).includes(added)));
 
-      for (const late of records.payments) {
-        const payments = records.payments.filter(other => other !== late);
-        const before = aLedger({...records, payments}).dues;
-        const raised = dues.filter(
-          due => due.amount > sumOf(before.filter(({id}) => id === due.id)),
-        );
-        expect(raised).toEqual([]);
-      }
+      const others = aLedger(after).dues.filter(due => due.id !== added.id);
+
+      expect(others).toEqual(aLedger(untilToday).dues);
     }),
   );
 });
 
-it("never raises the overdue amount on today's new job", () => {
+it('leaves as much on the jobs as the dues add up to', () => {
   fc.assert(
-    fc.property(history, job, (records, job) => {
-      const after = aLedger(enter(records, {job: {...job, date: TODAY}}));
+    fc.property(history, records => {
+      const left = [...progressByJob(records, TODAY).values()].map(
+        ({open, onPlans}) => ({amount: open + onPlans}),
+      );
 
-      expect(after.overdue).toBeLessThanOrEqual(aLedger(records).overdue);
+      expect(sumOf(left)).toBe(sumOf(aLedger(records).dues));
     }),
   );
 });

@@ -1,22 +1,23 @@
-import {
-  aJob,
-  aLedger,
-  aPayment,
-  aPlan,
-  installmentsFor,
-} from '@ustapad/dev/builders/records';
-import {describe, expect, it} from 'vitest';
+import {Notebook} from '@ustapad/dev/builders/Notebook';
+import {aJob, aLedger} from '@ustapad/dev/builders/records';
+import {beforeEach, describe, expect, it} from 'vitest';
 
-// Today is 10 March 2027, and records are entered in the order they are built.
+// Today is 10 March 2027. Money is paid today and unlinked, unless a test says otherwise.
+let notebook: Notebook;
+beforeEach(() => {
+  notebook = new Notebook();
+});
+const overdue = () => notebook.ledger.overdue;
 
 describe('without a plan', () => {
   it('counts the unpaid part of a job due yesterday as overdue', () => {
-    const ledger = aLedger({
-      jobs: [aJob({amount: 500, dueDate: '2027-03-09'})],
-      payments: [aPayment({amount: 200})],
-    });
+    notebook.job(500, '2027-03-09', {date: '2027-03-01'});
+    notebook.pay(200);
 
-    expect(ledger).toMatchObject({overdue: 300, overdueSince: '2027-03-09'});
+    expect(notebook.ledger).toMatchObject({
+      overdue: 300,
+      overdueSince: '2027-03-09',
+    });
   });
 
   it('turns a job overdue only when its due day has passed', () => {
@@ -26,53 +27,83 @@ describe('without a plan', () => {
     expect(aLedger({jobs}, '2027-03-11').overdue).toBe(500);
   });
 
-  it('does not hold a paid job against a returning customer', () => {
-    const ledger = aLedger({
-      jobs: [
-        aJob({amount: 500, dueDate: '2027-02-01'}),
-        aJob({amount: 200, date: '2027-03-08', dueDate: '2027-04-01'}),
-      ],
-      payments: [aPayment({amount: 500})],
-    });
+  it('leaves money with the undated job that was owed when it was paid', () => {
+    notebook.job(500, null, {date: '2027-01-15'});
+    notebook.pay(500, {date: '2027-02-15'});
+    notebook.job(200, '2027-03-01');
 
-    expect(ledger).toMatchObject({balance: 200, overdue: 0});
+    expect(overdue()).toBe(200);
   });
 
-  it('settles the job that a payment names before an older one', () => {
-    const older = aJob({
-      amount: 500,
-      date: '2027-03-01',
-      dueDate: '2027-04-01',
-    });
-    const newer = aJob({amount: 80, date: '2027-03-02', dueDate: '2027-03-05'});
-    const payments = [aPayment({amount: 80, jobId: newer.id})];
+  it('settles the job that is due first, not the oldest', () => {
+    notebook.job(500, '2027-04-01', {date: '2027-03-01'});
+    notebook.job(80, '2027-03-05', {date: '2027-03-02'});
+    notebook.pay(80, {date: '2027-03-04'});
 
-    expect(aLedger({jobs: [older, newer], payments}).overdue).toBe(0);
+    expect(overdue()).toBe(0);
+  });
+
+  it('settles the job that a payment names before one that is due earlier', () => {
+    notebook.job(80, '2027-03-05');
+    const {id: jobId} = notebook.job(500, '2027-04-01', {date: '2027-03-08'});
+    notebook.pay(80, {jobId});
+
+    expect(overdue()).toBe(80);
+  });
+
+  it('settles a new job from credit', () => {
+    notebook.pay(200, {date: '2027-02-15'});
+    notebook.job(500, '2027-03-01');
+
+    expect(overdue()).toBe(300);
+  });
+
+  it('reads entries by their dates, whenever they were typed', () => {
+    notebook.job(500, '2027-03-31', {date: '2027-03-01'});
+    notebook.pay(300, {date: '2027-01-20'});
+    notebook.job(300, '2027-01-10');
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('reads an opening balance first, even when it was typed last', () => {
+    notebook.job(500, '2027-03-01');
+    notebook.pay(300, {date: '2027-01-15'});
+    notebook.opening(300);
+
+    expect(overdue()).toBe(500);
+  });
+
+  it('keeps a write-off on the job that it names', () => {
+    const forgiven = notebook.job(220, '2027-03-05');
+    notebook.writeOff(220, {jobId: forgiven.id});
+    const {id} = notebook.job(200, '2027-03-01');
+
+    expect(notebook.ledger).toMatchObject({overdue: 200, dues: [{id}]});
+  });
+
+  it('makes a refund due on its own date', () => {
+    notebook.job(500, '2027-02-01');
+    notebook.pay(500, {date: '2027-02-01'});
+    notebook.job(500, null, {kind: 'refund', date: '2027-02-05'});
+
+    expect(notebook.ledger).toMatchObject({
+      overdue: 500,
+      overdueSince: '2027-02-05',
+    });
   });
 
   it('treats money for a deleted job as unlinked', () => {
-    const jobs = [aJob({amount: 500, dueDate: '2027-02-01'})];
-    const payments = [aPayment({amount: 200, jobId: aJob().id})];
+    notebook.job(500, '2027-02-01');
+    notebook.pay(200, {jobId: aJob().id});
 
-    expect(aLedger({jobs, payments}).overdue).toBe(300);
-  });
-
-  it('lets a write-off settle a debt', () => {
-    const jobs = [aJob({amount: 500, dueDate: '2027-01-01'})];
-    const payments = [
-      aPayment({amount: 450}),
-      aPayment({amount: 50, kind: 'write_off'}),
-    ];
-
-    expect(aLedger({jobs, payments}).overdue).toBe(0);
+    expect(overdue()).toBe(300);
   });
 
   it('lists the earliest due first, and those with no date last', () => {
-    const jobs = [null, '2027-05-01', '2027-04-01'].map(dueDate =>
-      aJob({dueDate}),
-    );
+    [null, '2027-05-01', '2027-04-01'].forEach(day => notebook.job(100, day));
 
-    expect(aLedger({jobs}).dues.map(due => due.dueDate)).toEqual([
+    expect(notebook.ledger.dues.map(due => due.dueDate)).toEqual([
       '2027-04-01',
       '2027-05-01',
       null,
@@ -80,185 +111,226 @@ describe('without a plan', () => {
   });
 });
 
-describe('with a plan, of 3 × 100 monthly from 1 March unless stated', () => {
-  const oldJob = (amount = 300) => aJob({amount, dueDate: '2027-01-01'});
+describe('after an undated opening balance of 2,000', () => {
+  beforeEach(() => {
+    notebook.opening(2000);
+  });
 
-  function split(job = oldJob(), plan = aPlan({total: 300})) {
-    return {jobs: [job], plans: [plan], installments: installmentsFor(plan)};
-  }
+  it('settles a job that is paid on the spot', () => {
+    notebook.job(500, '2027-03-09');
+    notebook.pay(500, {date: '2027-03-09'});
 
-  it('is not overdue while the installments are kept', () => {
-    const records = split();
-    const payments = [
-      aPayment({amount: 100, installmentId: records.installments[0]!.id}),
-    ];
+    expect(overdue()).toBe(0);
+  });
 
-    expect(aLedger({...records, payments}).overdue).toBe(0);
+  it('reads a job before the payment that was saved together with it', () => {
+    const {createdAt} = notebook.pay(500, {date: '2027-03-09'});
+    notebook.job(500, '2027-03-09', {createdAt});
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('settles a job that is paid in two parts before it is due', () => {
+    notebook.job(500, '2027-03-03', {date: '2027-02-01'});
+    notebook.pay(250, {date: '2027-02-10'});
+    notebook.pay(250, {date: '2027-02-20'});
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('writes off the oldest debt first', () => {
+    notebook.job(500, '2027-03-01');
+    notebook.writeOff(2000, {date: '2027-03-05'});
+
+    expect(overdue()).toBe(500);
+  });
+
+  it('moves a payment that is corrected to be for a later job', () => {
+    const payment = notebook.pay(200, {date: '2027-02-15'});
+    payment.jobId = notebook.job(500, '2027-03-01').id;
+
+    expect(overdue()).toBe(300);
+  });
+
+  it('gives unlinked money to the first installment', () => {
+    const plan = notebook.plan(
+      [notebook.job(300, '2027-01-01')],
+      3,
+      100,
+      '2027-03-01',
+    );
+    notebook.pay(100, {date: '2027-02-28'});
+
+    expect(overdue()).toBe(0);
+    expect(notebook.planProgress(plan).rows[0].status).toBe('paid');
+  });
+});
+
+describe('a job of 300 on a plan of 3 × 100 from 1 March', () => {
+  let job, plan;
+  beforeEach(() => {
+    job = notebook.job(300, '2027-01-01');
+    plan = notebook.plan([job], 3, 100, '2027-03-01');
   });
 
   it('is overdue by the missed installment alone', () => {
-    expect(aLedger(split()).overdue).toBe(100);
+    expect(overdue()).toBe(100);
   });
 
-  it('gives unlinked money to an installment before a newer job', () => {
-    const records = split();
-    const payments = [aPayment({amount: 100, date: '2027-03-01'})];
-    records.jobs.push(
-      aJob({amount: 200, date: '2027-03-08', dueDate: '2027-04-01'}),
-    );
+  it('lets unlinked money go to another job before a later installment', () => {
+    notebook.payInstallment(plan, 1, 100);
+    notebook.job(80, '2027-03-05');
+    notebook.pay(80, {date: '2027-03-05'});
 
-    expect(aLedger({...records, payments}).overdue).toBe(0);
+    expect(overdue()).toBe(0);
   });
 
-  it('gives unlinked money to a job before a later installment', () => {
-    const records = split();
-    const first = aPayment({
-      amount: 100,
-      installmentId: records.installments[0]!.id,
-    });
-    records.jobs.push(
-      aJob({amount: 80, date: '2027-03-05', dueDate: '2027-03-05'}),
-    );
-    const payments = [first, aPayment({amount: 80, date: '2027-03-05'})];
+  it('takes what is left of a payment for another job', () => {
+    notebook.pay(180, {jobId: notebook.job(80, '2027-02-20').id});
 
-    expect(aLedger({...records, payments}).overdue).toBe(0);
+    expect(overdue()).toBe(0);
+    expect(notebook.planProgress(plan).rows[0].status).toBe('paid');
+  });
+
+  it('stays written off when a job is added on the same day', () => {
+    notebook.writeOff(300, {date: '2027-02-20'});
+    notebook.job(200, '2027-02-20');
+
+    expect(overdue()).toBe(200);
+    expect(notebook.planProgress(plan).shownAs).toBe('writtenOff');
   });
 
   it('takes a correction of the job off the last installment', () => {
-    const ledger = aLedger(split(oldJob(200)));
+    job.amount = 200;
 
-    expect(ledger.overdue).toBe(100);
-    expect(ledger.dues.map(due => due.dueDate)).toEqual([
-      '2027-03-01',
-      '2027-04-01',
-    ]);
-  });
-
-  it('does not count a down payment towards the installments', () => {
-    const job = aJob({amount: 500, dueDate: '2027-05-30'});
-    const payments = [aPayment({amount: 200})];
-
-    expect(aLedger({...split(job), payments}).overdue).toBe(100);
-  });
-
-  it('leaves what the plan does not cover on its old due date', () => {
-    const records = split(
-      oldJob(500),
-      aPlan({total: 300, firstDue: '2027-04-01'}),
-    );
-
-    expect(aLedger(records).overdue).toBe(200);
-  });
-
-  it('covers a job entered after the plan but dated by its first due day', () => {
-    const plan = aPlan({total: 300});
-
-    expect(aLedger(split(oldJob(), plan)).overdue).toBe(100);
-  });
-
-  it('is not reopened by a new job after it was paid off without links', () => {
-    const records = split();
-    const payments = [aPayment({amount: 300})];
-    const newJob = aJob({
-      amount: 200,
-      date: '2027-03-08',
-      dueDate: '2027-06-01',
-    });
-    records.jobs.push(newJob);
-
-    expect(aLedger({...records, payments}).dues).toMatchObject([
-      {id: newJob.id, amount: 200},
-    ]);
-  });
-
-  it('does not move money paid ahead on the plan to a later job', () => {
-    const records = split(
-      oldJob(),
-      aPlan({total: 300, firstDue: '2027-04-01'}),
-    );
-    const payments = [aPayment({amount: 200, date: '2027-03-01'})];
-    records.jobs.push(
-      aJob({amount: 150, date: '2027-03-08', dueDate: '2027-03-08'}),
-    );
-
-    expect(aLedger({...records, payments}).dues).toMatchObject([
-      {dueDate: '2027-03-08', amount: 150},
-      {dueDate: '2027-06-01', amount: 100},
-    ]);
-  });
-
-  it('is no more overdue when an offline phone brings the payment that paid it off', () => {
-    const records = split(
-      oldJob(),
-      aPlan({total: 300, firstDue: '2027-04-01'}),
-    );
-    const known = aPayment({amount: 200});
-    const late = aPayment({amount: 100});
-    records.jobs.push(
-      aJob({amount: 150, date: '2027-03-08', dueDate: '2027-03-08'}),
-    );
-
-    expect(aLedger({...records, payments: [known, late]}).overdue).toBe(
-      aLedger({...records, payments: [known]}).overdue,
-    );
-  });
-
-  it('keeps covering its job when an older one is entered afterwards', () => {
-    const records = split(
-      oldJob(),
-      aPlan({total: 300, firstDue: '2027-04-01'}),
-    );
-    const forgotten = aJob({amount: 200, date: '2026-12-01'});
-    records.jobs.push(forgotten);
-
-    expect(aLedger(records).overdue).toBe(0);
-  });
-
-  it('returns a job to its own date when its plan is cancelled, even after a completed plan', () => {
-    const first = split();
-    const payoff = aPayment({
-      amount: 300,
-      installmentId: first.installments[0]!.id,
-    });
-    const job = aJob({amount: 600, date: '2027-02-20', dueDate: '2027-03-05'});
-    const second = split(job, aPlan({total: 600, status: 'cancelled'}));
-    const part = aPayment({
-      amount: 200,
-      installmentId: second.installments[0]!.id,
-    });
-
-    const ledger = aLedger({
-      jobs: [...first.jobs, job],
-      plans: [...first.plans, ...second.plans],
-      installments: [...first.installments, ...second.installments],
-      payments: [payoff, part],
-    });
-
-    expect(ledger.dues).toMatchObject([
-      {id: job.id, dueDate: '2027-03-05', amount: 400},
-    ]);
-  });
-
-  it('follows the newer of two plans made on offline phones', () => {
-    const records = split();
-    const newer = aPlan({total: 300, firstDue: '2027-04-01'});
-    records.plans.unshift(newer);
-    records.installments.push(...installmentsFor(newer));
-
-    expect(aLedger(records).dues[0]).toMatchObject({
-      dueDate: '2027-04-01',
-      amount: 100,
+    expect(notebook.ledger).toMatchObject({
+      overdue: 100,
+      dues: [{dueDate: '2027-03-01'}, {dueDate: '2027-04-01'}],
     });
   });
 
-  it('keeps on the job what belongs to installments that have not arrived', () => {
-    const records = split();
-    records.installments.pop();
+  it('does not pass its plan to another job when it is deleted', () => {
+    notebook.jobs = [];
+    notebook.job(800, '2027-06-01', {date: '2027-02-20'});
 
-    expect(aLedger(records).dues).toMatchObject([
+    expect(overdue()).toBe(0);
+  });
+
+  it('is due on its own date again, less what was paid, when the plan is cancelled', () => {
+    notebook.payInstallment(plan, 1, 100);
+    plan.status = 'cancelled';
+
+    expect(overdue()).toBe(200);
+  });
+
+  it('keeps what belongs to installments that have not arrived', () => {
+    notebook.installments.pop();
+
+    expect(notebook.ledger.dues).toMatchObject([
       {source: 'job', amount: 100},
       {source: 'installment', amount: 100},
       {source: 'installment', amount: 100},
     ]);
+  });
+});
+
+describe('a plan of 3 × 100 for a job of 500', () => {
+  const aLargeJob = () => notebook.job(500, '2027-05-30', {date: '2027-02-01'});
+
+  it('leaves the rest on the old due date', () => {
+    notebook.plan([notebook.job(500, '2027-01-01')], 3, 100, '2027-04-01');
+
+    expect(overdue()).toBe(200);
+  });
+
+  it('does not count a down payment towards the installments', () => {
+    const job = aLargeJob();
+    notebook.pay(200);
+    notebook.plan([job], 3, 100, '2027-03-01');
+
+    expect(overdue()).toBe(100);
+  });
+
+  it('does not count a down payment for the job that is typed after the plan', () => {
+    const job = aLargeJob();
+    notebook.plan([job], 3, 100, '2027-03-01');
+    notebook.pay(200, {jobId: job.id});
+
+    expect(overdue()).toBe(100);
+  });
+
+  it('takes an earlier payment that is corrected to be for an installment', () => {
+    const job = aLargeJob();
+    const payment = notebook.pay(100, {date: '2027-02-01'});
+    const plan = notebook.plan([job], 3, 100, '2027-03-01');
+    payment.installmentId = notebook.installment(plan, 1).id;
+
+    expect(overdue()).toBe(0);
+  });
+});
+
+describe('a plan that names no jobs', () => {
+  it('covers a job entered after it but dated by its first due day', () => {
+    const plan = notebook.plan([], 3, 100, '2027-03-01');
+    notebook.job(300, '2027-02-01');
+    notebook.payInstallment(plan, 1, 100);
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('keeps covering its job when an older one is entered afterwards', () => {
+    notebook.job(300, '2027-01-01');
+    notebook.plan([], 3, 100, '2027-04-01');
+    notebook.job(200, null, {date: '2026-12-01'});
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('is not reopened by a new job after it was paid off without links', () => {
+    notebook.job(300, '2027-01-01');
+    notebook.plan([], 3, 100, '2027-03-01');
+    notebook.pay(300, {date: '2027-03-01'});
+    const {id} = notebook.job(200, '2027-06-01', {date: '2027-03-08'});
+
+    expect(notebook.ledger.dues).toMatchObject([{id, amount: 200}]);
+  });
+});
+
+describe('a job of 600 on a plan of 6 × 100 from 1 January, with the first paid', () => {
+  let job, plan;
+  beforeEach(() => {
+    job = notebook.job(600, '2027-01-01');
+    plan = notebook.plan([job], 6, 100, '2027-01-01');
+    notebook.payInstallment(plan, 1, 100);
+  });
+
+  describe('and the second, beside a plan of 3 × 50 for another job', () => {
+    beforeEach(() => {
+      notebook.payInstallment(plan, 2, 100);
+      notebook.plan([notebook.job(150, '2027-02-10')], 3, 50, '2027-03-01');
+    });
+
+    it('is overdue on both plans', () => {
+      expect(overdue()).toBe(150);
+    });
+
+    it('is up to date after one payment for both', () => {
+      notebook.pay(150, {date: '2027-03-01'});
+
+      expect(overdue()).toBe(0);
+    });
+  });
+
+  it('is rescheduled by a new plan for the same job', () => {
+    notebook.plan([job], 5, 100, '2027-04-01');
+
+    expect(overdue()).toBe(0);
+  });
+
+  it('rolls an overpayment onwards, past an earlier installment that is short', () => {
+    notebook.payInstallment(plan, 2, 60);
+    notebook.payInstallment(plan, 3, 240);
+
+    expect(overdue()).toBe(40);
   });
 });

@@ -4,10 +4,6 @@ import * as v from 'valibot';
 
 import {createPlan} from '../../data/actions/installments/plans';
 import {
-  currentPlan,
-  planProgress,
-} from '../../domain/installments/installments';
-import {
   buildSchedule,
   type PlanTerms,
   type ScheduleRow,
@@ -36,7 +32,6 @@ export interface PlanForm extends SavingForm<PlanValues> {
   preview: ScheduleRow[];
   balance: Money;
   exceedsBalance: boolean;
-  replacesActivePlan: boolean;
 }
 
 export function usePlanForm(customerId: Id): PlanForm {
@@ -63,16 +58,11 @@ export function usePlanForm(customerId: Id): PlanForm {
     planSchema(new Inputs(useLanguage())),
     useWatch({control: savingForm.form.control}),
   );
-  const plan = ledger && currentPlan(ledger);
   return {
     ...savingForm,
     preview: typed.success ? buildSchedule(typed.output) : [],
     balance,
     exceedsBalance: useTypedAmount(savingForm, 'total') > Math.max(balance, 0),
-    replacesActivePlan:
-      !!plan &&
-      plan.id !== planId &&
-      planProgress(ledger, plan, today).status === 'active',
   };
 }
 

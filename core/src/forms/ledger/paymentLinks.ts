@@ -1,13 +1,11 @@
-import {
-  currentPlan,
-  planProgress,
-} from '../../domain/installments/installments';
+import {progressOfPlans} from '../../domain/installments/planProgress';
 import type {Book} from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
 import type {Day, Id, Money} from '../../domain/records/fields';
 import type {Payment} from '../../domain/records/records';
 import {oldestFirst} from '../../domain/values/order';
 import type {Translate} from '../../i18n/i18n';
+import {planTitle} from '../../i18n/planText';
 
 /** An installment or a job that a payment can be made for. */
 export interface PaymentLink {
@@ -25,19 +23,22 @@ export function paymentLinks(
   linkedId: Id,
   t: Translate,
 ): PaymentLink[] {
-  const plan = currentPlan(ledger);
-  const rows = plan ? planProgress(ledger, plan, today).rows : [];
-  const planNeedsMoney = rows.some(row => row.owed > 0);
-  const installments = rows
-    .filter(
-      row => (planNeedsMoney && row.status !== 'paid') || row.id === linkedId,
-    )
-    .map(({id, seq, dueDate, owed}) => ({
-      id,
-      label: t('terms.installmentOf', {seq, total: rows.length}),
-      day: dueDate,
-      owed,
-    }));
+  const plans = progressOfPlans(ledger, today).filter(
+    ({status}) => status !== 'cancelled',
+  );
+  const hasSeveral = plans.filter(({owed}) => owed > 0).length > 1;
+  const installments = plans.flatMap(progress =>
+    progress.rows
+      .filter(row => row.owed > 0 || row.id === linkedId)
+      .map(({id, seq, dueDate, owed}) => {
+        const name = t('terms.installmentOf', {
+          seq,
+          total: progress.plan.count,
+        });
+        const label = hasSeveral ? `${name} · ${planTitle(progress, t)}` : name;
+        return {id, label, day: dueDate, owed};
+      }),
+  );
 
   const owedOn = new Map(ledger.dues.map(due => [due.id, due.amount]));
   const jobs = ledger.jobs

@@ -1,4 +1,4 @@
-import {firstUnpaidInstallment} from '../../domain/installments/installments';
+import {firstUnpaidInstallment} from '../../domain/installments/planProgress';
 import type {Book} from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
 import type {Day, Id, Money} from '../../domain/records/fields';

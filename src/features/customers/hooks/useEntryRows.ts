@@ -1,4 +1,8 @@
 import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
+import {
+  progressOfPlans,
+  type PlanProgress,
+} from '@ustapad/core/domain/installments/planProgress';
 import {sortNewestFirst} from '@ustapad/core/domain/ledger/history';
 import {
   progressByJob,
@@ -6,8 +10,11 @@ import {
 } from '@ustapad/core/domain/ledger/jobProgress';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {Day} from '@ustapad/core/domain/records/fields';
-import type {Job, Payment} from '@ustapad/core/domain/records/records';
-import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
+import type {
+  InstallmentPlan,
+  Job,
+  Payment,
+} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo} from 'react';
 
@@ -17,14 +24,11 @@ export type EntryTab = (typeof ENTRY_TABS)[number];
 export type EntryRow =
   | {type: 'job'; record: Job; progress: JobProgress}
   | {type: 'payment'; record: Payment}
+  | {type: 'plan'; record: InstallmentPlan; progress: PlanProgress}
   | {type: 'installment'; record: InstallmentRow};
 
 /** Works out only the tab in sight. */
-export function useEntryRows(
-  tab: EntryTab,
-  ledger: Ledger,
-  plan: PlanView | null,
-): EntryRow[] {
+export function useEntryRows(tab: EntryTab, ledger: Ledger): EntryRow[] {
   const today = useBook(book => book.today);
   return useMemo((): EntryRow[] => {
     switch (tab) {
@@ -36,12 +40,9 @@ export function useEntryRows(
           record,
         }));
       case 'installments':
-        return (plan?.rows ?? []).map(record => ({
-          type: 'installment',
-          record,
-        }));
+        return progressOfPlans(ledger, today).flatMap(planRows);
     }
-  }, [ledger, plan, tab, today]);
+  }, [ledger, tab, today]);
 }
 
 function jobRows(ledger: Ledger, today: Day): EntryRow[] {
@@ -50,4 +51,12 @@ function jobRows(ledger: Ledger, today: Day): EntryRow[] {
     const progress = byJob.get(record.id);
     return progress ? {type: 'job', record, progress} : [];
   });
+}
+
+function planRows(progress: PlanProgress): EntryRow[] {
+  const installments = progress.status === 'cancelled' ? [] : progress.rows;
+  return [
+    {type: 'plan', record: progress.plan, progress},
+    ...installments.map((record): EntryRow => ({type: 'installment', record})),
+  ];
 }

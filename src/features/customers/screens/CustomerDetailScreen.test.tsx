@@ -170,26 +170,29 @@ describe('a plan', () => {
     installments: installmentsFor(plan),
   };
 
-  it('takes unlinked money in one tap', async () => {
+  it('counts unlinked money as paid', async () => {
     const app = await openAli({
       ...onPlan,
       payments: [aPayment({customerId, amount: 10_000})],
     });
+
     await app.press('Installments');
 
-    await app.press('Apply to the plan');
-
-    expect(await app.findByText('$100.00 of $300.00 paid')).toBeVisible();
+    expect(
+      await app.findByText('$100.00 of $300.00 paid · $200.00 left'),
+    ).toBeVisible();
   });
 
-  it('can be cancelled, and brought back by Undo', async () => {
+  it('can be cancelled, and brought back', async () => {
     const app = await openAli(onPlan);
     await app.press('Installments');
 
     await app.press('Cancel plan');
-    await app.see('No installment plan');
-    await app.press('Undo');
+    await app.see('Cancelled');
+    await app.press('Bring back');
 
-    expect(await app.findByText('$0.00 of $300.00 paid')).toBeVisible();
+    expect(
+      await app.findByText('$0.00 of $300.00 paid · $300.00 left'),
+    ).toBeVisible();
   });
 });

@@ -1,10 +1,4 @@
-import {
-  aCustomer,
-  aJob,
-  aPlan,
-  installmentsFor,
-  TODAY,
-} from '@ustapad/dev/builders/records';
+import {aCustomer, aJob, TODAY} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 
 const customer = aCustomer({name: 'Ali Demir'});
@@ -60,15 +54,4 @@ it('refuses more than 60 installments', async () => {
   await app.press('Save');
 
   await app.see(/from 2 to 60/);
-});
-
-it('says that saving cancels the plan that the customer has', async () => {
-  const plan = aPlan({customerId: customer.id});
-
-  const app = await openPlan({
-    installmentPlans: [plan],
-    installments: installmentsFor(plan),
-  });
-
-  await app.see(/Saving cancels the plan this customer has now/);
 });

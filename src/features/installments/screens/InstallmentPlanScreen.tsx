@@ -40,9 +40,6 @@ export function InstallmentPlanScreen({
         navigation.goBack();
       }}>
       <DeletedCustomerBanner customerId={customerId} />
-      {plan.replacesActivePlan && (
-        <Banner kind="warning" message={t('installments.replacesPlan')} />
-      )}
       <AmountField
         control={control}
         name="total"

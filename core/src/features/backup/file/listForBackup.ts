@@ -1,9 +1,9 @@
 import {createYielder} from '../../../data/scheduling';
+import type {InstallmentRow} from '../../../domain/installments/installments';
 import {
-  planProgress,
-  type InstallmentRow,
+  progressOfPlans,
   type PlanStatus,
-} from '../../../domain/installments/installments';
+} from '../../../domain/installments/planProgress';
 import type {Book} from '../../../domain/ledger/book';
 import type {Ledger} from '../../../domain/ledger/ledger';
 import type {Day, Id} from '../../../domain/records/fields';
@@ -19,8 +19,7 @@ async function statusesIn(ledgers: Ledger[], today: Day): Promise<Statuses> {
   const yieldIfSlow = createYielder();
   const statuses: Statuses = {plans: new Map(), installments: new Map()};
   for (const ledger of ledgers) {
-    for (const plan of ledger.plans) {
-      const {status, rows} = planProgress(ledger, plan, today);
+    for (const {plan, status, rows} of progressOfPlans(ledger, today)) {
       statuses.plans.set(plan.id, status);
       rows.forEach(row => statuses.installments.set(row.id, row));
       await yieldIfSlow();

@@ -1,6 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {usePlan} from '@ustapad/core/hooks/installments/usePlan';
 import {useRef, type ReactElement, type ReactNode} from 'react';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
@@ -10,7 +9,6 @@ import {
   type EntryRow,
   type EntryTab,
 } from '../../hooks/useEntryRows';
-import {CancelPlanButton} from './CancelPlanButton';
 import {EntryTabs} from './EntryTabs';
 import {InstallmentCard} from './InstallmentCard';
 import {JobCard} from './JobCard';
@@ -33,11 +31,9 @@ export function EntryList({
   header,
 }: EntryListProps): ReactNode {
   const customerId = ledger.customer.id;
-  const plan = usePlan(ledger);
-  const rows = useEntryRows(tab, ledger, plan);
+  const rows = useEntryRows(tab, ledger);
   const shareReceipt = useShareReceipt();
   const list = useRef<FlashListRef<EntryRow>>(null);
-  const shownPlan = tab === 'installments' ? plan : null;
 
   function drawRow(row: EntryRow): ReactElement {
     switch (row.type) {
@@ -45,6 +41,8 @@ export function EntryList({
         return <JobCard job={row.record} progress={row.progress} />;
       case 'payment':
         return <PaymentCard payment={row.record} onReceipt={shareReceipt} />;
+      case 'plan':
+        return <PlanCard progress={row.progress} />;
       case 'installment':
         return (
           <InstallmentCard customerId={customerId} installment={row.record} />
@@ -70,11 +68,9 @@ export function EntryList({
               list.current?.scrollToOffset({offset, animated: true})
             }
           />
-          {shownPlan && <PlanCard view={shownPlan} />}
         </>
       }
       empty={<NoEntries customerId={customerId} tab={tab} />}
-      ListFooterComponent={shownPlan && <CancelPlanButton view={shownPlan} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeInstallment} from '@ustapad/core/i18n/planText';
 import {INSTALLMENT_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,19 +21,15 @@ export function InstallmentCard({
   customerId,
   installment,
 }: InstallmentCardProps): ReactNode {
-  const {id, seq, dueDate, amount, paidAmount, owed, shownAs} = installment;
+  const {id, seq, dueDate, amount, owed, shownAs} = installment;
   const {t} = useTranslation();
   const format = useFormat();
   const tone = INSTALLMENT_TONES[shownAs];
   const name = `${t('installments.one')} ${seq}`;
   const status = t(`terms.installmentStatus.${shownAs}`);
-  const isPartPaid = paidAmount > 0 && paidAmount < amount;
-  const isReducedOtherwise = owed > 0 && owed < amount - paidAmount;
   const details = [
     format.day(dueDate),
-    isPartPaid &&
-      t('installments.paidAmount', {amount: format.money(paidAmount)}),
-    isReducedOtherwise && t('jobs.left', {amount: format.money(owed)}),
+    describeInstallment(installment, t, format),
   ];
 
   return (

@@ -1,55 +1,40 @@
-import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
+import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {
+  describePlanProgress,
+  describePlanTerms,
+  planTitle,
+} from '@ustapad/core/i18n/planText';
 import {PLAN_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {useAction} from '@/hooks/useAction';
-import {Banner, Card, ProgressBar, StatusPill, Text} from '@components/ui';
+import {Card, ProgressBar, StatusPill, Text} from '@components/ui';
+import {PlanButtons} from './PlanButtons';
 
-export function PlanCard({view}: {view: PlanView}): ReactNode {
-  const {plan, paid, unlinked, shownAs} = view;
+export function PlanCard({progress}: {progress: PlanProgress}): ReactNode {
+  const {plan, paid, shownAs} = progress;
   const {t} = useTranslation();
-  const format = useFormat();
-  const {run} = useAction();
-  const progress = t('installments.progress', {
-    paid: format.money(paid),
-    total: format.money(plan.total),
-  });
-
-  const apply = (): void =>
-    void run(view.applyUnlinked, {
-      done: t('installments.applied'),
-      undo: unlink => unlink(),
-    });
+  const amounts = describePlanProgress(progress, t, useFormat());
 
   return (
-    <>
-      <Card className="gap-2">
+    <Card flush>
+      <View className="gap-2 p-card">
+        <Text role="heading" weight="semibold" numberOfLines={3}>
+          {planTitle(progress, t)}
+        </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-gap">
-          <Text weight="semibold">
-            {t('installments.count', {count: plan.count})} ·{' '}
-            {t(`terms.frequency.${plan.frequency}`)}
-          </Text>
+          <Text variant="secondary">{describePlanTerms(progress, t)}</Text>
           <StatusPill
             label={t(`terms.planStatus.${shownAs}`)}
             tone={PLAN_TONES[shownAs]}
           />
         </View>
-        <ProgressBar
-          fraction={paid / plan.total}
-          label={progress}
-          tone="paid"
-        />
-        <Text variant="secondary">{progress}</Text>
-      </Card>
-      {unlinked > 0 && (
-        <Banner
-          message={t('installments.unlinked', {amount: format.money(unlinked)})}
-          action={{label: t('installments.apply'), onPress: apply}}
-        />
-      )}
-    </>
+        <ProgressBar fraction={paid / plan.total} label={amounts} tone="paid" />
+        <Text variant="secondary">{amounts}</Text>
+      </View>
+      <PlanButtons progress={progress} />
+    </Card>
   );
 }

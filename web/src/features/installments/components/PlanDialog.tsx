@@ -37,9 +37,6 @@ export function PlanDialog({customerId}: Dialogs['plan']): ReactNode {
       saving={saving}
       onClose={closeDialog}
       onSaved={showPlan}>
-      <Notice kind="warning">
-        {saving.replacesActivePlan && t('installments.replacesPlan')}
-      </Notice>
       <AmountField
         form={form}
         name="total"

@@ -1,74 +1,37 @@
-import type {PlanView} from '@ustapad/core/hooks/installments/usePlan';
+import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {
+  describePlanProgress,
+  describePlanTerms,
+  planTitle,
+} from '@ustapad/core/i18n/planText';
 import {PLAN_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAction} from '@/hooks/useAction';
-import {showToast} from '@/store/toast.store';
 import {Bar} from '@components/ui/Bar';
-import {Button} from '@components/ui/Button';
-import {Notice} from '@components/ui/Notice';
 import {Pill} from '@components/ui/Pill';
+import {PlanButtons} from './PlanButtons';
 
-export function PlanSummary({view}: {view: PlanView}): ReactNode {
+export function PlanSummary({progress}: {progress: PlanProgress}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const run = useAction();
-  const {plan, paid, unlinked, status, shownAs} = view;
-
-  const cancel = (): void =>
-    run(async () =>
-      showToast({
-        message: t('installments.cancelled'),
-        undo: await view.cancel(),
-      }),
-    );
-  const apply = (): void =>
-    run(async () =>
-      showToast({
-        message: t('installments.applied'),
-        undo: await view.applyUnlinked(),
-      }),
-    );
+  const {plan, paid, shownAs} = progress;
 
   return (
-    <div className="space-y-3 border-b p-card md:px-page">
+    <div className="space-y-3 border-b p-card last:border-b-0 md:px-page">
       <div className="flex flex-wrap items-center gap-x-3 gap-y-1">
-        <h2 className="text-body font-semibold">
-          {t('installments.count', {count: plan.count})} ·{' '}
-          {t(`terms.frequency.${plan.frequency}`)}
+        <h2 className="min-w-0 break-words text-body font-semibold">
+          {planTitle(progress, t)}
         </h2>
+        <span className="text-muted">{describePlanTerms(progress, t)}</span>
         <Pill tone={PLAN_TONES[shownAs]}>
           {t(`terms.planStatus.${shownAs}`)}
         </Pill>
-        {status === 'active' && (
-          <Button
-            isSmall
-            variant="quietDanger"
-            onClick={cancel}
-            className="-mr-3 ml-auto">
-            {t('installments.cancel')}
-          </Button>
-        )}
+        <PlanButtons progress={progress} />
       </div>
       <Bar share={paid / plan.total} tone="paid" />
-      <p className="text-muted">
-        {t('installments.progress', {
-          paid: format.money(paid),
-          total: format.money(plan.total),
-        })}
-      </p>
-      <Notice
-        kind="info"
-        actions={
-          <Button isSmall onClick={apply}>
-            {t('installments.apply')}
-          </Button>
-        }>
-        {unlinked > 0 &&
-          t('installments.unlinked', {amount: format.money(unlinked)})}
-      </Notice>
+      <p className="text-muted">{describePlanProgress(progress, t, format)}</p>
     </div>
   );
 }

@@ -9,7 +9,7 @@ import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 
 /** Worked out once for all of a customer's rows. A change, or a new day, gives a new ledger. */
 const byJob = new WeakMap<Ledger, Map<Id, JobProgress>>();
-const GONE: JobProgress = {status: 'paid', open: 0};
+const GONE: JobProgress = {status: 'paid', open: 0, onPlans: 0};
 
 export function useJobProgress({id, customerId}: Job): JobProgress {
   const today = useBook(book => book.today);

@@ -1,0 +1,128 @@
+import {installmentsOf, jobsOf} from '../installments/plans';
+import type {Id} from '../records/fields';
+import type {
+  Installment,
+  InstallmentPlan,
+  Job,
+  Payment,
+} from '../records/records';
+import {compareText} from '../values/order';
+
+/** One customer's live records, in any order. */
+export interface DueRecords {
+  jobs: readonly Job[];
+  payments: readonly Payment[];
+  plans: readonly InstallmentPlan[];
+  installments: readonly Installment[];
+}
+
+export interface JobEntry {
+  type: 'job';
+  record: Job;
+}
+
+export interface PaymentEntry {
+  type: 'payment';
+  record: Payment;
+}
+
+export interface PlanEntry {
+  type: 'plan';
+  record: InstallmentPlan;
+  jobIds: ReadonlySet<Id>;
+  installments: readonly Installment[];
+}
+
+type DatedEntry = JobEntry | PaymentEntry;
+export type Entry = DatedEntry | PlanEntry;
+
+/** Of entries saved together, jobs come first, then payments, then plans. */
+function inOrderOfEntry(a: Entry, b: Entry): number {
+  return (
+    compareText(a.record.createdAt, b.record.createdAt) ||
+    compareText(a.type, b.type) ||
+    compareText(a.record.id, b.record.id)
+  );
+}
+
+function inStatementOrder(a: DatedEntry, b: DatedEntry): number {
+  return (
+    Number(b.record.kind === 'opening') - Number(a.record.kind === 'opening') ||
+    compareText(a.record.date, b.record.date) ||
+    inOrderOfEntry(a, b)
+  );
+}
+
+/** A payment that was corrected to name a newer plan counts as entered right after it. */
+function asEntered(
+  payments: readonly PaymentEntry[],
+  plans: readonly PlanEntry[],
+): (PaymentEntry | PlanEntry)[] {
+  const planOf = new Map<Id | null, PlanEntry>(
+    plans.flatMap(plan => plan.installments.map(({id}) => [id, plan] as const)),
+  );
+
+  function enteredWith(entry: Entry): Entry {
+    const plan =
+      entry.type === 'payment' && planOf.get(entry.record.installmentId);
+    return plan && inOrderOfEntry(entry, plan) < 0 ? plan : entry;
+  }
+
+  // The sort is stable, so such a payment stays behind its plan.
+  return [...plans, ...payments].sort((a, b) =>
+    inOrderOfEntry(enteredWith(a), enteredWith(b)),
+  );
+}
+
+/**
+ * The order of a statement, with two exceptions. A plan comes right after the
+ * last of its jobs and of the payments and plans entered before it. A payment
+ * comes no earlier than the job or plan that it names.
+ */
+export function readingOrder(records: DueRecords): Entry[] {
+  const dated = [
+    ...records.jobs.map((record): JobEntry => ({type: 'job', record})),
+    ...records.payments.map((record): PaymentEntry => ({
+      type: 'payment',
+      record,
+    })),
+  ].sort(inStatementOrder);
+  const payments = dated.filter(entry => entry.type === 'payment');
+  const plans = records.plans
+    .filter(plan => plan.status !== 'cancelled')
+    .map((record): PlanEntry => ({
+      type: 'plan',
+      record,
+      jobIds: new Set(jobsOf(records, record).map(job => job.id)),
+      installments: installmentsOf(records, record),
+    }));
+
+  // Lines count from 1. An entry that moves goes after one of them, or after line 0.
+  const lines = new Map<Id | null, number>();
+  dated.forEach(({record}, index) => lines.set(record.id, index + 1));
+  const lineOf = (id: Id | null): number => lines.get(id) ?? 0;
+  const movedAfter = new Map<Entry, number>();
+
+  let lastLine = 0;
+  for (const entry of asEntered(payments, plans)) {
+    if (entry.type === 'plan') {
+      for (const id of entry.jobIds) lastLine = Math.max(lastLine, lineOf(id));
+      for (const {id} of entry.installments) lines.set(id, lastLine);
+      movedAfter.set(entry, lastLine);
+    } else {
+      const {id, jobId, installmentId} = entry.record;
+      const namedLine = Math.max(lineOf(jobId), lineOf(installmentId));
+      if (namedLine >= lineOf(id)) movedAfter.set(entry, namedLine);
+      lastLine = Math.max(lastLine, namedLine, lineOf(id));
+    }
+  }
+  if (movedAfter.size === 0) return dated;
+
+  // Stable again: entries that moved to one place keep their order of entry.
+  const placeOf = (entry: Entry): number =>
+    movedAfter.get(entry) ?? lineOf(entry.record.id);
+  return [
+    ...dated.filter(entry => !movedAfter.has(entry)),
+    ...movedAfter.keys(),
+  ].sort((a, b) => placeOf(a) - placeOf(b));
+}

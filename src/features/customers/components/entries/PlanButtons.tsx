@@ -1,0 +1,38 @@
+import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
+import {usePlanActions} from '@ustapad/core/hooks/installments/usePlanActions';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {useAction} from '@/hooks/useAction';
+import {Button} from '@components/ui';
+
+export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
+  const {t} = useTranslation();
+  const {run} = useAction();
+  const {canCancel, canBringBack, cancel, bringBack} = usePlanActions(progress);
+
+  if (!canCancel && !canBringBack) return null;
+  return (
+    <View className="flex-row flex-wrap justify-between border-t border-border px-1 py-0.5">
+      {canCancel && (
+        <Button
+          variant="dangerText"
+          label={t('installments.cancel')}
+          onPress={() =>
+            run(cancel, {done: t('installments.cancelled'), undo: bringBack})
+          }
+        />
+      )}
+      {canBringBack && (
+        <Button
+          variant="text"
+          label={t('installments.bringBack')}
+          onPress={() =>
+            run(bringBack, {done: t('installments.broughtBack'), undo: cancel})
+          }
+        />
+      )}
+    </View>
+  );
+}

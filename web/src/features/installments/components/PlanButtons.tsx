@@ -1,0 +1,39 @@
+import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
+import {usePlanActions} from '@ustapad/core/hooks/installments/usePlanActions';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useAction} from '@/hooks/useAction';
+import {showToast} from '@/store/toast.store';
+import {Button} from '@components/ui/Button';
+
+export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
+  const {t} = useTranslation();
+  const run = useAction();
+  const actions = usePlanActions(progress);
+
+  async function cancel(): Promise<void> {
+    await actions.cancel();
+    showToast({message: t('installments.cancelled'), undo: actions.bringBack});
+  }
+
+  async function bringBack(): Promise<void> {
+    await actions.bringBack();
+    showToast({message: t('installments.broughtBack'), undo: actions.cancel});
+  }
+
+  return (
+    <div className="-mr-3 ml-auto flex flex-wrap">
+      {actions.canCancel && (
+        <Button isSmall variant="quietDanger" onClick={() => run(cancel)}>
+          {t('installments.cancel')}
+        </Button>
+      )}
+      {actions.canBringBack && (
+        <Button isSmall variant="quiet" onClick={() => run(bringBack)}>
+          {t('installments.bringBack')}
+        </Button>
+      )}
+    </div>
+  );
+}
