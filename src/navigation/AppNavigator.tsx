@@ -5,6 +5,7 @@ import {ContactImportScreen} from '@features/contacts/screens/ContactImportScree
 import {CustomerDetailScreen} from '@features/customers/screens/CustomerDetailScreen';
 import {CustomerEditScreen} from '@features/customers/screens/CustomerEditScreen';
 import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentPlanScreen';
+import {PlanJobsScreen} from '@features/installments/screens/PlanJobsScreen';
 import {JobDraftOpener} from '@features/jobs/components/JobDraftOpener';
 import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
@@ -50,6 +51,7 @@ export function AppNavigator(): ReactNode {
           name="InstallmentPlan"
           component={InstallmentPlanScreen}
         />
+        <Stack.Screen name="PlanJobs" component={PlanJobsScreen} />
         <Stack.Screen
           name="BusinessDetails"
           component={BusinessDetailsScreen}

@@ -46,7 +46,8 @@ export type AppRoutes = {
     installmentId?: Id;
     kind?: Payment['kind'];
   };
-  InstallmentPlan: {customerId: Id};
+  InstallmentPlan: {customerId: Id; jobId?: Id};
+  PlanJobs: {customerId: Id; planId: Id};
   Templates: undefined;
   TemplateEdit: {templateId?: Id} | undefined;
   Message: {customerId: Id};

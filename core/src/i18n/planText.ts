@@ -1,24 +1,30 @@
 import type {InstallmentRow} from '../domain/installments/installments';
 import type {PlanProgress} from '../domain/installments/planProgress';
+import type {Job} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
 
 const JOBS_IN_TITLE = 3;
 const REDUCTIONS = ['writtenOff', 'rescheduled', 'unneeded'] as const;
 
-/** What a plan is for. */
-export function planTitle({plan, jobs}: PlanProgress, t: Translate): string {
-  if (jobs.length === 0) {
-    return plan.jobIds.length > 0
-      ? t('installments.forDeleted', {count: plan.jobIds.length})
-      : t('installments.plan');
-  }
+export function listJobNames(jobs: readonly Job[], t: Translate): string {
   const named = jobs
     .slice(0, JOBS_IN_TITLE)
     .map(job => job.description)
     .join(', ');
   const count = jobs.length - JOBS_IN_TITLE;
   return count > 0 ? t('installments.forMore', {jobs: named, count}) : named;
+}
+
+/** What a plan is for. */
+export function planTitle(
+  {plan, jobs, owed}: PlanProgress,
+  t: Translate,
+): string {
+  if (jobs.length > 0) return listJobNames(jobs, t);
+  if (plan.jobIds.length > 0)
+    return t('installments.forDeleted', {count: plan.jobIds.length});
+  return t(owed > 0 ? 'installments.forNoJob' : 'installments.plan');
 }
 
 /** Such as "3 installments · Monthly". */

@@ -10,6 +10,7 @@ import {ChooseCustomerDialog} from '@features/customers/components/edit/ChooseCu
 import {CustomerDialog} from '@features/customers/components/edit/CustomerDialog';
 import {DeleteCustomerDialog} from '@features/customers/components/edit/DeleteCustomerDialog';
 import {PlanDialog} from '@features/installments/components/PlanDialog';
+import {PlanJobsDialog} from '@features/installments/components/PlanJobsDialog';
 import {JobDialog} from '@features/jobs/components/JobDialog';
 import {PhotoViewer} from '@features/jobs/components/PhotoViewer';
 import {PaymentDialog} from '@features/payments/components/PaymentDialog';
@@ -56,6 +57,8 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <PaymentDialog {...request} />;
     case 'plan':
       return <PlanDialog {...request} />;
+    case 'planJobs':
+      return <PlanJobsDialog {...request} />;
     case 'statement':
       return <StatementDialog {...request} />;
     case 'receipt':

@@ -25,7 +25,8 @@ export interface Dialogs {
   deleteCustomer: {customerId: Id};
   job: Repeatable & JobFormTarget;
   payment: Repeatable & PaymentFormTarget;
-  plan: {customerId: Id};
+  plan: {customerId: Id; jobId?: Id};
+  planJobs: {customerId: Id; planId: Id};
   appointment: {customerId: Id};
   photos: {photoKeys: string[]};
   statement: {customerId: Id};

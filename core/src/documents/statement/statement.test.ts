@@ -138,6 +138,21 @@ describe('a printed statement', () => {
     expect(text).toContain('1 Apr 2027 Installment 3 of 3 100.00 0.00 100.00');
   });
 
+  it('says what each plan is for, what is paid and what is left', async () => {
+    const jobs = [
+      aJob({amount: 30_000}),
+      aJob({description: 'Radiators', amount: 60_000}),
+    ];
+    const plans = jobs.map(job => aPlan({jobIds: [job.id], total: job.amount}));
+    const installments = plans.flatMap(installmentsFor);
+    const payments = [aPayment({amount: 10_000})];
+
+    const text = await printed({jobs, plans, installments, payments});
+
+    expect(text).toContain('Boiler repair 300.00 100.00 200.00');
+    expect(text).toContain('Radiators 600.00 0.00 600.00');
+  });
+
   it('calls a credit a credit', async () => {
     const text = await printed({payments: [aPayment({amount: 20_000})]});
 

@@ -3,8 +3,8 @@ import type {PlanProgress} from '../../domain/installments/planProgress';
 import {useAccount} from '../useSession';
 
 export interface PlanActions {
-  canChangeJobs: boolean;
-  canCancel: boolean;
+  /** Whether it can be cancelled, or given other jobs. */
+  canChange: boolean;
   canBringBack: boolean;
   cancel(): Promise<void>;
   bringBack(): Promise<void>;
@@ -12,11 +12,9 @@ export interface PlanActions {
 
 export function usePlanActions({plan, shownAs}: PlanProgress): PlanActions {
   const {db} = useAccount();
-  // A plan that closed because its job was deleted can be given another.
-  const canChange = shownAs === 'active' || shownAs === 'covered';
   return {
-    canChangeJobs: canChange,
-    canCancel: canChange,
+    // A plan that closed because its job was deleted can be given another.
+    canChange: shownAs === 'active' || shownAs === 'covered',
     canBringBack: shownAs === 'cancelled',
     cancel: () => cancelPlan(db, plan.id),
     bringBack: () => reinstatePlan(db, plan.id),

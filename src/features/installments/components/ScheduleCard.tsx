@@ -1,23 +1,36 @@
-import type {ScheduleRow} from '@ustapad/core/domain/installments/schedule';
+import type {PlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Amount, ListSection, Text} from '@components/ui';
+import {Amount, ChoiceRow, ListSection, Text} from '@components/ui';
 
-export function ScheduleCard({rows}: {rows: ScheduleRow[]}): ReactNode {
+export function ScheduleCard({
+  form,
+  preview,
+}: Pick<PlanForm, 'form' | 'preview'>): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const {field: rounding} = useController({
+    control: form.control,
+    name: 'isRounded',
+  });
 
   return (
     <ListSection title={t('installments.preview')}>
-      {rows.length === 0 && (
+      <ChoiceRow
+        title={t('installments.field.isRounded')}
+        checked={rounding.value}
+        onPress={() => rounding.onChange(!rounding.value)}
+      />
+      {preview.length === 0 && (
         <Text variant="secondary" className="p-card text-center">
           {t('installments.noPreview')}
         </Text>
       )}
-      {rows.map(({seq, dueDate, amount}) => (
+      {preview.map(({seq, dueDate, amount}) => (
         <View
           key={seq}
           accessible

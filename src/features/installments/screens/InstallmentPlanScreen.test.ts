@@ -14,7 +14,7 @@ async function openPlan(records = {}) {
   return app;
 }
 
-it('starts from the balance', async () => {
+it('starts from what is left on the unpaid jobs', async () => {
   const app = await openPlan();
 
   expect(await app.findByLabelText('Total')).toHaveDisplayValue('600.00');
@@ -37,12 +37,12 @@ it('previews the dates of the chosen frequency', async () => {
   await app.see('8 May 2027');
 });
 
-it('points out a total above the balance, and allows it', async () => {
+it('points out a total above what is left, and allows it', async () => {
   const app = await openPlan();
 
   await app.fill('Total', '700');
 
-  await app.see('This total is more than the balance of $600.00.');
+  await app.see(/^Only \$600\.00 is left on the ticked jobs/);
   await app.press('Save');
   await app.see('Installment plan saved');
 });
@@ -54,4 +54,48 @@ it('refuses more than 60 installments', async () => {
   await app.press('Save');
 
   await app.see(/from 2 to 60/);
+});
+
+it('rounds the installments when asked', async () => {
+  const app = await openPlan();
+  await app.fill('Total', '500');
+
+  await app.press('Round the installments');
+  await app.press('Save');
+
+  await app.findByLabelText(/^Installment 2, \$165\.00/);
+  await app.findByLabelText(/^Installment 3, \$170\.00/);
+});
+
+it('makes a plan, and rolls 150 over on it, for a customer with no jobs', async () => {
+  const app = await openPlan({jobs: []});
+  await app.fill('Total', '300');
+  await app.press('Save');
+
+  await app.press('Pay: Installment 1');
+  await app.fill('Amount', '150');
+  await app.press('Save');
+
+  await app.findByLabelText(/^Installment 1, \$100\.00, Paid/);
+  await app.findByLabelText(
+    /^Installment 2, \$100\.00, Partial.*\$50\.00 paid/,
+  );
+});
+
+it('gives a plan whose job was deleted another job', async () => {
+  const tap = aJob({customerId: customer.id, description: 'Tap'});
+  const app = await openPlan({jobs: [job, tap]});
+  await app.fill('Total', '600');
+  await app.press('Save');
+  await app.press('Jobs');
+  await app.press(/^Boiler repair/);
+  await app.press('Delete');
+  await app.see('Job deleted. Its installments are no longer owed.');
+
+  await app.press('Installments');
+  await app.press('Change jobs');
+  await app.press(/^Tap/, 'checkbox');
+  await app.press('Save');
+
+  await app.see('$0.00 of $600.00 paid · $100.00 not owed · $500.00 left');
 });

@@ -1,7 +1,6 @@
 import {FREQUENCIES} from '@ustapad/core/domain/records/records';
 import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -16,6 +15,7 @@ import {
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {CountField} from '../components/CountField';
+import {JobsField} from '../components/JobsField';
 import {ScheduleCard} from '../components/ScheduleCard';
 
 export function InstallmentPlanScreen({
@@ -24,10 +24,9 @@ export function InstallmentPlanScreen({
 }: AppScreenProps<'InstallmentPlan'>): ReactNode {
   const {customerId} = route.params;
   const {t} = useTranslation();
-  const format = useFormat();
   const snackbar = useSnackbar();
   const customer = useBook(book => book.records.customers.get(customerId));
-  const plan = usePlanForm(customerId);
+  const plan = usePlanForm(route.params);
   const {control} = plan.form;
 
   return (
@@ -45,14 +44,10 @@ export function InstallmentPlanScreen({
         name="total"
         label={t('installments.field.total')}
       />
-      {plan.exceedsBalance && (
-        <Banner
-          kind="warning"
-          message={t('installments.exceedsBalance', {
-            amount: format.money(plan.balance),
-          })}
-        />
-      )}
+      <JobsField jobs={plan.jobs} />
+      {plan.warnings.map(warning => (
+        <Banner key={warning} kind="warning" message={warning} />
+      ))}
       <FieldPair>
         <CountField form={plan.form} />
         <DayField
@@ -70,7 +65,7 @@ export function InstallmentPlanScreen({
           label: t(`terms.frequency.${value}`),
         }))}
       />
-      <ScheduleCard rows={plan.preview} />
+      <ScheduleCard form={plan.form} preview={plan.preview} />
     </FormScreen>
   );
 }

@@ -6,14 +6,10 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DeletedCustomerBanner} from '@components/customers';
-import {
-  AmountField,
-  DeleteButton,
-  FormScreen,
-  TextField,
-} from '@components/form';
+import {AmountField, FormScreen, TextField} from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
+import {DeleteJobButton} from '../components/DeleteJobButton';
 import {JobDates} from '../components/JobDates';
 import {PhotosField} from '../components/PhotosField';
 import {useJobDraft} from '../hooks/useJobDraft';
@@ -40,14 +36,7 @@ export function JobEditScreen({
       title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
       subtitle={customer?.name}
       actions={
-        !isNew && (
-          <DeleteButton
-            form={form}
-            collection="jobs"
-            id={job.jobId}
-            done={t(`jobs.deleted.${kind}`)}
-          />
-        )
+        !isNew && <DeleteJobButton customerId={params.customerId} job={job} />
       }
       // Save waits, so that a photo still being shrunk is not left out.
       saving={{...job, isSaving: job.isSaving || adding.isBusy}}

@@ -6,7 +6,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Amount, Card, FigureRow, StatusPill, Text} from '@components/ui';
+import {
+  Amount,
+  Card,
+  FigureRow,
+  IconButton,
+  StatusPill,
+  Text,
+} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 import {PayButton} from './PayButton';
@@ -18,7 +25,7 @@ interface JobCardProps {
 
 export function JobCard({
   job,
-  progress: {status, open},
+  progress: {status, open, onPlans},
 }: JobCardProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
@@ -52,6 +59,8 @@ export function JobCard({
           <Details
             parts={[
               format.day(job.date),
+              onPlans > 0 &&
+                t('installments.leftOnPlans', {amount: format.money(onPlans)}),
               photos > 0 && t('photos.count', {count: photos}),
             ]}
           />
@@ -65,7 +74,15 @@ export function JobCard({
               job.dueDate && t('jobs.due', {day: format.day(job.dueDate)}),
             ]}
           />
-          <PayButton what={job.description} target={target} />
+          <View className="flex-row items-center">
+            <IconButton
+              icon="calendar-sync-outline"
+              tone="brand"
+              label={`${t('installments.split')}: ${job.description}`}
+              onPress={() => navigation.navigate('InstallmentPlan', target)}
+            />
+            <PayButton what={job.description} target={target} />
+          </View>
         </View>
       )}
     </Card>

@@ -6,16 +6,26 @@ import {View} from 'react-native';
 
 import {useAction} from '@/hooks/useAction';
 import {Button} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {id: planId, customerId} = progress.plan;
   const {run} = useAction();
-  const {canCancel, canBringBack, cancel, bringBack} = usePlanActions(progress);
+  const {canChange, canBringBack, cancel, bringBack} = usePlanActions(progress);
 
-  if (!canCancel && !canBringBack) return null;
+  if (!canChange && !canBringBack) return null;
   return (
     <View className="flex-row flex-wrap justify-between border-t border-border px-1 py-0.5">
-      {canCancel && (
+      {canChange && (
+        <Button
+          variant="text"
+          label={t('installments.changeJobs')}
+          onPress={() => navigation.navigate('PlanJobs', {customerId, planId})}
+        />
+      )}
+      {canChange && (
         <Button
           variant="dangerText"
           label={t('installments.cancel')}

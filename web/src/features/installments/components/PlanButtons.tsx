@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
+import {openDialog} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {Button} from '@components/ui/Button';
 
@@ -11,6 +12,7 @@ export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
   const {t} = useTranslation();
   const run = useAction();
   const actions = usePlanActions(progress);
+  const {id: planId, customerId} = progress.plan;
 
   async function cancel(): Promise<void> {
     await actions.cancel();
@@ -24,7 +26,15 @@ export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
 
   return (
     <div className="-mr-3 ml-auto flex flex-wrap">
-      {actions.canCancel && (
+      {actions.canChange && (
+        <Button
+          isSmall
+          variant="quiet"
+          onClick={() => openDialog({type: 'planJobs', customerId, planId})}>
+          {t('installments.changeJobs')}
+        </Button>
+      )}
+      {actions.canChange && (
         <Button isSmall variant="quietDanger" onClick={() => run(cancel)}>
           {t('installments.cancel')}
         </Button>

@@ -1,7 +1,6 @@
 import {FREQUENCIES} from '@ustapad/core/domain/records/records';
 import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
@@ -15,14 +14,14 @@ import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
 import {TextField} from '@components/form/TextField';
 import {Notice} from '@components/ui/Notice';
+import {JobsField} from './JobsField';
 import {SchedulePreview} from './SchedulePreview';
 
-export function PlanDialog({customerId}: Dialogs['plan']): ReactNode {
+export function PlanDialog({customerId, jobId}: Dialogs['plan']): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
   const navigate = useNavigate();
   const name = useLedger(customerId)?.customer.name;
-  const saving = usePlanForm(customerId);
+  const saving = usePlanForm({customerId, jobId});
   const {form} = saving;
 
   function showPlan(): void {
@@ -42,12 +41,8 @@ export function PlanDialog({customerId}: Dialogs['plan']): ReactNode {
         name="total"
         label={t('installments.field.total')}
       />
-      <Notice kind="warning">
-        {saving.exceedsBalance &&
-          t('installments.exceedsBalance', {
-            amount: format.money(saving.balance),
-          })}
-      </Notice>
+      <JobsField jobs={saving.jobs} />
+      <Notice kind="warning">{saving.warnings.join(' ')}</Notice>
       <FieldPair>
         <TextField
           form={form}
@@ -70,7 +65,7 @@ export function PlanDialog({customerId}: Dialogs['plan']): ReactNode {
           label: t(`terms.frequency.${value}`),
         }))}
       />
-      <SchedulePreview rows={saving.preview} />
+      <SchedulePreview form={form} preview={saving.preview} />
     </FormDialog>
   );
 }

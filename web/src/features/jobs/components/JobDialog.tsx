@@ -1,5 +1,6 @@
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
+import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
@@ -30,6 +31,11 @@ export function JobDialog({
   const {form, kind, jobId} = saving;
   const amount = useTypedAmount(saving, 'amount');
   const picking = usePhotoPicking(saving);
+  const deletedText = useJobDeletedText({
+    id: jobId,
+    customerId: target.customerId,
+    kind,
+  });
   const saved = t(`jobs.saved.${kind}`);
 
   return (
@@ -44,9 +50,7 @@ export function JobDialog({
         (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))
       }
       onDelete={
-        target.jobId
-          ? () => remove('jobs', jobId, t(`jobs.deleted.${kind}`))
-          : undefined
+        target.jobId ? () => remove('jobs', jobId, deletedText()) : undefined
       }>
       <Notice kind="success">{justSaved}</Notice>
       <Notice kind="info">{kind === 'refund' && t('jobs.refundHint')}</Notice>

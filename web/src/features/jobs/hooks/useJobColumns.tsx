@@ -1,8 +1,9 @@
 import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
 import type {Job} from '@ustapad/core/domain/records/records';
+import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {JOB_TONES} from '@ustapad/core/theme/tones';
-import {ImageIcon, Trash2, Wallet} from 'lucide-react';
+import {CalendarRange, ImageIcon, Trash2, Wallet} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -35,7 +36,7 @@ export function useJobColumns(): Column<EntryRow<Job>>[] {
     {
       title: t('web.actions'),
       hidesTitle: true,
-      className: 'w-24 !pl-0 max-md:hidden',
+      className: 'w-32 !pl-0 max-md:hidden',
       cell: ({record}) => <Actions job={record} />,
     },
   ];
@@ -78,13 +79,14 @@ function Status({job}: {job: Job}): ReactNode {
 function JobAmount({job}: {job: Job}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {open} = useJobProgress(job);
+  const {open, onPlans} = useJobProgress(job);
+  const left = open + onPlans;
   return (
     <div className="flex flex-col items-end">
       <Amount value={job.amount} />
-      {open > 0 && open < job.amount && (
+      {left > 0 && left < job.amount && (
         <span className="text-caption text-muted max-md:hidden">
-          {t('jobs.left', {amount: format.money(open)})}
+          {t('jobs.left', {amount: format.money(left)})}
         </span>
       )}
       <span className="md:hidden">
@@ -97,10 +99,18 @@ function JobAmount({job}: {job: Job}): ReactNode {
 function Actions({job}: {job: Job}): ReactNode {
   const {t} = useTranslation();
   const remove = useDelete();
+  const deletedText = useJobDeletedText(job);
   const {id: jobId, customerId} = job;
   const {open} = useJobProgress(job);
   return (
     <div className="-mr-2 flex justify-end">
+      {open > 0 && (
+        <IconButton
+          icon={CalendarRange}
+          label={`${t('installments.split')}: ${job.description}`}
+          onClick={() => openDialog({type: 'plan', customerId, jobId})}
+        />
+      )}
       {open > 0 && (
         <IconButton
           icon={Wallet}
@@ -111,7 +121,7 @@ function Actions({job}: {job: Job}): ReactNode {
       <IconButton
         icon={Trash2}
         label={t('common.delete')}
-        onClick={() => remove('jobs', jobId, t(`jobs.deleted.${job.kind}`))}
+        onClick={() => remove('jobs', jobId, deletedText())}
       />
     </div>
   );
