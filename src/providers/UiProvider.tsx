@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {PaperProvider} from 'react-native-paper';
 import {
   initialWindowMetrics,
@@ -14,10 +15,12 @@ export function UiProvider({children}: {children: ReactNode}): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PaperProvider theme={paperTheme}>
-          <StatusBar barStyle="dark-content" />
-          <SnackbarProvider>{children}</SnackbarProvider>
-        </PaperProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar barStyle="dark-content" />
+            <SnackbarProvider>{children}</SnackbarProvider>
+          </PaperProvider>
+        </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Overlay} from './Overlay';
-import {ScrollBody} from './ScrollBody';
 import {SheetPanel} from './SheetPanel';
 
 export interface SheetProps {
@@ -35,10 +34,13 @@ export function BottomSheet({
   return (
     <Overlay placement="bottom" onClose={onClose}>
       <SheetPanel title={title} onClose={onClose}>
-        <ScrollBody
-          className={flush ? 'px-1 pb-gap' : 'gap-card px-page pb-card'}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName={
+            flush ? 'px-1 pb-gap' : 'gap-card px-page pb-card'
+          }>
           {children}
-        </ScrollBody>
+        </ScrollView>
         {footer ? (
           <View className="gap-2 px-page pb-gap pt-1">{footer}</View>
         ) : null}

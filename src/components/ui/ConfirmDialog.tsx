@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Button} from './Button';
 import {Overlay} from './Overlay';
-import {ScrollBody} from './ScrollBody';
 import {Text} from './Text';
 
 interface ConfirmDialogProps {
@@ -34,7 +33,9 @@ export function ConfirmDialog({
   return (
     <Overlay placement="center" onClose={onClose}>
       <View role="alertdialog" className="m-6 shrink rounded-sheet bg-card">
-        <ScrollBody className="gap-2 p-page">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-2 p-page">
           <Text role="heading" variant="section">
             {title}
           </Text>
@@ -54,7 +55,7 @@ export function ConfirmDialog({
             label={cancelLabel ?? t('common.cancel')}
             onPress={onClose}
           />
-        </ScrollBody>
+        </ScrollView>
       </View>
     </Overlay>
   );

@@ -7,11 +7,11 @@ import {
   type ReactNode,
 } from 'react';
 import {BackHandler, Keyboard, Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {KeyboardFrame} from './KeyboardFrame';
 import {useIsTopOverlay} from './OverlayHost';
 import {SnackbarOutlet} from './SnackbarOutlet';
 
@@ -57,7 +57,15 @@ export function Overlay({
           collapsable={false}
           onAccessibilityEscape={onClose}
           className="flex-1 bg-ink/50">
-          <KeyboardFrame bottomInset={insets.bottom}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            // The keyboard may cover the room that a sheet leaves for the home bar.
+            keyboardVerticalOffset={-insets.bottom}
+            style={{
+              flex: 1,
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            }}>
             <View
               className={`flex-1 ${placement === 'bottom' ? 'justify-end' : 'justify-center'}`}
               style={{paddingTop: insets.top}}>
@@ -69,7 +77,7 @@ export function Overlay({
               {children}
               {isTop && <SnackbarOutlet top={insets.top} />}
             </View>
-          </KeyboardFrame>
+          </KeyboardAvoidingView>
         </View>
       </Animated.View>
     </Portal>

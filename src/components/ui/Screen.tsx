@@ -1,13 +1,13 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useIsFocused} from '@react-navigation/native';
-import {use, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {use, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {KeyboardFrame} from './KeyboardFrame';
 import {useHasOverlay} from './OverlayHost';
+import {ScreenBody} from './ScreenBody';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {ScrollBody} from './ScrollBody';
 import {SnackbarOutlet} from './SnackbarOutlet';
 
 const FAB_CLEARANCE = 76;
@@ -30,40 +30,53 @@ export function Screen({
   ...header
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = use(BottomTabBarHeightContext);
   const isFocused = useIsFocused();
   const hasOverlay = useHasOverlay();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The keyboard covers the tab bar or the home bar before it pushes anything up.
+  const barHeight = tabBarHeight ?? insets.bottom;
 
   return (
-    <KeyboardFrame bottomInset={hasTabBar ? 0 : insets.bottom}>
-      <View className="flex-1 bg-page" style={{paddingTop: insets.top}}>
+    <View
+      className="flex-1 bg-page"
+      style={{paddingLeft: insets.left, paddingRight: insets.right}}>
+      <View className="flex-1" style={{paddingTop: insets.top}}>
         <ScreenHeader {...header} />
-        {scroll ? (
-          <ScrollBody
-            className={`gap-gap px-page pt-1 ${fab ? 'pb-24' : 'pb-page'}`}>
-            {children}
-          </ScrollBody>
-        ) : (
-          <View className="flex-1">{children}</View>
-        )}
-        {fab ? (
-          <View className="absolute bottom-card right-page">{fab}</View>
-        ) : null}
-        {isFocused && !hasOverlay && (
-          <SnackbarOutlet bottom={fab ? FAB_CLEARANCE : 0} />
-        )}
+        <ScreenBody
+          scroll={scroll}
+          footerHeight={footer ? footerHeight : 0}
+          barHeight={barHeight}
+          hasFab={Boolean(fab)}>
+          {children}
+        </ScreenBody>
+        <KeyboardStickyView
+          offset={{opened: barHeight}}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}>
+          {fab ? (
+            <View className="absolute bottom-card right-page">{fab}</View>
+          ) : null}
+          {isFocused && !hasOverlay && (
+            <SnackbarOutlet bottom={fab ? FAB_CLEARANCE : 0} />
+          )}
+        </KeyboardStickyView>
       </View>
       {footer ? (
-        <View className="gap-2 border-t border-border bg-card px-page py-gap">
-          {footer}
-        </View>
+        <KeyboardStickyView
+          offset={{opened: barHeight}}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <View className="gap-2 border-t border-border bg-card px-page py-gap">
+            {footer}
+          </View>
+        </KeyboardStickyView>
       ) : null}
-      {!hasTabBar && (
+      {tabBarHeight === undefined && (
         <View
           className={footer ? 'bg-card' : 'bg-page'}
           style={{height: insets.bottom}}
         />
       )}
-    </KeyboardFrame>
+    </View>
   );
 }

@@ -6,7 +6,12 @@ import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {Icon, Text} from '@components/ui';
 import {toneColors} from '@theme/tones';
 
-export function PhotoPage({photoKey}: {photoKey: string}): ReactNode {
+interface PhotoPageProps {
+  photoKey: string;
+  onMeasured: (size: {width: number; height: number}) => void;
+}
+
+export function PhotoPage({photoKey, onMeasured}: PhotoPageProps): ReactNode {
   const {t} = useTranslation();
   const {data: uri, isFetched} = usePhotoUri(photoKey);
 
@@ -17,6 +22,7 @@ export function PhotoPage({photoKey}: {photoKey: string}): ReactNode {
         resizeMode="contain"
         // Android would otherwise shrink it to the screen, and zooming would blur.
         resizeMethod="scale"
+        onLoad={event => onMeasured(event.nativeEvent.source)}
         style={StyleSheet.absoluteFill}
       />
     );

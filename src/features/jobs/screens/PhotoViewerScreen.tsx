@@ -1,13 +1,20 @@
 import {useIsFocused} from '@react-navigation/native';
+import {colors} from '@ustapad/core/theme/tokens';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {StatusBar, View, type LayoutRectangle} from 'react-native';
+import {
+  GestureViewer,
+  useGestureViewerController,
+  useGestureViewerState,
+} from 'react-native-gesture-image-viewer';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton, Text} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
-import {PhotoPager} from '../components/PhotoPager';
-import type {Size} from '../zoom';
+import {PhotoPage} from '../components/PhotoPage';
+
+const MAX_ZOOM = 4;
 
 export function PhotoViewerScreen({
   navigation,
@@ -16,8 +23,11 @@ export function PhotoViewerScreen({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [index, setIndex] = useState(params.index);
-  const [frame, setFrame] = useState<Size | null>(null);
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const {goToPrevious, goToNext} = useGestureViewerController();
+  const {currentIndex, totalCount} = useGestureViewerState();
+  // The viewer reports no photos until it has mounted.
+  const index = totalCount > 0 ? currentIndex : params.index;
   const total = params.photoKeys.length;
 
   return (
@@ -38,17 +48,19 @@ export function PhotoViewerScreen({
       </View>
       <View
         className="flex-1 overflow-hidden"
-        onLayout={({nativeEvent: {layout}}) =>
-          setFrame({width: layout.width, height: layout.height})
-        }>
-        {frame && (
-          <PhotoPager
-            photoKeys={params.photoKeys}
-            index={index}
-            onIndexChange={setIndex}
-            frame={frame}
-          />
-        )}
+        onLayout={event => setFrame(event.nativeEvent.layout)}>
+        <GestureViewer
+          data={params.photoKeys}
+          initialIndex={params.index}
+          width={frame?.width}
+          height={frame?.height}
+          maxZoomScale={MAX_ZOOM}
+          backdropStyle={{backgroundColor: colors.ink}}
+          onDismiss={navigation.goBack}
+          renderItem={(photoKey, _index, {setItemDimensions}) => (
+            <PhotoPage photoKey={photoKey} onMeasured={setItemDimensions} />
+          )}
+        />
       </View>
       <View className="min-h-control flex-row items-center px-2">
         {index > 0 && (
@@ -56,7 +68,7 @@ export function PhotoViewerScreen({
             icon="chevron-left"
             tone="white"
             label={t('photos.previous')}
-            onPress={() => setIndex(index - 1)}
+            onPress={goToPrevious}
           />
         )}
         <View className="flex-1" />
@@ -65,7 +77,7 @@ export function PhotoViewerScreen({
             icon="chevron-right"
             tone="white"
             label={t('photos.next')}
-            onPress={() => setIndex(index + 1)}
+            onPress={goToNext}
           />
         )}
       </View>
