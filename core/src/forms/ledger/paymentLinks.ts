@@ -14,6 +14,8 @@ export interface PaymentLink {
   /** The installment's due date, or the job's date. */
   day: Day;
   owed: Money;
+  /** Null for a job. */
+  planId: Id | null;
 }
 
 /** What is still open, and the one that the payment is linked to already. */
@@ -36,7 +38,7 @@ export function paymentLinks(
           total: progress.plan.count,
         });
         const label = hasSeveral ? `${name} · ${planTitle(progress, t)}` : name;
-        return {id, label, day: dueDate, owed};
+        return {id, label, day: dueDate, owed, planId: progress.plan.id};
       }),
   );
 
@@ -49,8 +51,24 @@ export function paymentLinks(
       label: description,
       day: date,
       owed: owedOn.get(id) ?? 0,
+      planId: null,
     }));
   return [...installments, ...jobs];
+}
+
+/** The first installment that is still short, if the link is to a later one of its plan. */
+export function earlierInstallment(
+  links: readonly PaymentLink[],
+  linkId: Id,
+): PaymentLink | null {
+  const place = links.findIndex(link => link.id === linkId);
+  const planId = links[place]?.planId;
+  if (!planId) return null;
+  return (
+    links
+      .slice(0, place)
+      .find(link => link.planId === planId && link.owed > 0) ?? null
+  );
 }
 
 export function linkFields(

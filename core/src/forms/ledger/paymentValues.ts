@@ -1,9 +1,20 @@
-import {firstUnpaidInstallment} from '../../domain/installments/planProgress';
+import * as v from 'valibot';
+
 import type {Book} from '../../domain/ledger/book';
-import type {Ledger} from '../../domain/ledger/ledger';
 import type {Day, Id, Money} from '../../domain/records/fields';
-import type {Payment, PaymentMethod} from '../../domain/records/records';
+import {LIMITS} from '../../domain/records/limits';
+import {
+  PAYMENT_METHODS,
+  type Payment,
+  type PaymentMethod,
+} from '../../domain/records/records';
 import type {Formatter} from '../../i18n/format';
+import type {Inputs} from '../inputs';
+import {
+  defaultLink,
+  linkForAmount,
+  suggestedAmount,
+} from './paymentSuggestions';
 
 export type PaymentValues = {
   amount: string;
@@ -23,6 +34,54 @@ export interface PaymentFormTarget {
   installmentId?: Id;
 }
 
+interface PaymentContext {
+  kind: Payment['kind'];
+  saved: Payment | undefined;
+  /** The customer's balance without this payment. */
+  balanceBefore: Money;
+  today: Day;
+  format: Formatter;
+}
+
+type ParsedPayment = Pick<Payment, 'amount' | 'method' | 'date' | 'note'> & {
+  linkId: string;
+};
+
+/** An amount or a date that is saved already passes, so that the rest can be corrected. */
+export function paymentSchema(
+  input: Inputs,
+  {kind, saved, balanceBefore, today, format}: PaymentContext,
+): v.GenericSchema<PaymentValues, ParsedPayment> {
+  const aboveDebt =
+    balanceBefore > 0
+      ? input.t('validation.writeOffAboveDebt', {
+          max: format.money(balanceBefore),
+        })
+      : input.t('validation.nothingToWriteOff');
+  return v.object({
+    amount: v.pipe(
+      input.amount(),
+      v.check(
+        amount =>
+          kind !== 'write_off' ||
+          amount <= balanceBefore ||
+          amount === saved?.amount,
+        aboveDebt,
+      ),
+    ),
+    method: v.picklist(PAYMENT_METHODS),
+    date: v.pipe(
+      input.day(),
+      v.check(
+        date => date <= today || date === saved?.date,
+        input.t('validation.futureDay'),
+      ),
+    ),
+    linkId: v.string(),
+    note: input.optional(input.text(LIMITS.notes)),
+  });
+}
+
 export function valuesOf(payment: Payment, format: Formatter): PaymentValues {
   return {
     amount: format.amount(payment.amount),
@@ -40,39 +99,18 @@ export function newValues(
   format: Formatter,
 ): PaymentValues {
   const ledger = ledgers.get(target.customerId);
-  const isMoney = target.kind === 'payment';
-  const suggested = ledger && isMoney ? suggestedLink(ledger, today) : '';
-  const linkId = target.installmentId ?? target.jobId ?? suggested;
+  const {kind = 'payment'} = target;
+  const chosen = target.installmentId ?? target.jobId;
+  const linkId = chosen ?? (ledger ? defaultLink(ledger, kind, today) : '');
+  const amount = suggestedAmount(ledger, linkId);
+  const matching = ledger && linkForAmount(ledger, {amount, date: today});
   return {
-    amount: amountText(suggestedAmount(ledger, linkId), format),
-    method: isMoney ? 'cash' : 'other',
+    amount: amountText(amount, format),
+    method: kind === 'payment' ? 'cash' : 'other',
     date: today,
-    linkId,
+    linkId: chosen ?? matching ?? linkId,
     note: '',
   };
-}
-
-/** Under a plan, its next installment, unless a job falls due before that. */
-function suggestedLink(ledger: Ledger, today: Day): string {
-  const installment = firstUnpaidInstallment(ledger, today);
-  if (!installment) return '';
-  const [earliest] = ledger.dues;
-  return earliest?.source === 'job' ? earliest.id : installment.id;
-}
-
-/** What is owed on the link, or else the whole balance. */
-export function suggestedAmount(
-  ledger: Ledger | undefined,
-  linkId: string,
-): Money {
-  if (!ledger) return 0;
-  const {dues, installments, balance} = ledger;
-  const linked = dues.find(due => due.id === linkId);
-  // Unlinked money may have covered this installment: the next one is then due.
-  const next = installments.some(({id}) => id === linkId)
-    ? dues.find(due => due.source === 'installment')
-    : undefined;
-  return (linked ?? next)?.amount ?? balance;
 }
 
 export function amountText(amount: Money, format: Formatter): string {

@@ -1,46 +1,42 @@
-import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import * as v from 'valibot';
+import {useState} from 'react';
 
 import {savePayment} from '../../data/actions/ledger/entries';
 import type {Id, Money} from '../../domain/records/fields';
-import {LIMITS} from '../../domain/records/limits';
-import {
-  isLive,
-  PAYMENT_METHODS,
-  type Payment,
-} from '../../domain/records/records';
+import {isLive, type Payment} from '../../domain/records/records';
 import {useBook, useLedger} from '../../hooks/useBook';
 import {useFormat} from '../../hooks/useFormat';
 import {useAccount} from '../../hooks/useSession';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
 import {useTypedAmount} from '../useTypedAmount';
-import {linkFields, paymentLinks, type PaymentLink} from './paymentLinks';
+import {linkFields} from './paymentLinks';
+import {suggestedAmount} from './paymentSuggestions';
 import {
   amountText,
   newValues,
-  suggestedAmount,
+  paymentSchema,
   valuesOf,
   type PaymentFormTarget,
   type PaymentValues,
 } from './paymentValues';
+import {usePaymentLink, type PaymentLinkField} from './usePaymentLink';
 
-export interface PaymentForm extends SavingForm<PaymentValues> {
+export interface PaymentForm
+  extends SavingForm<PaymentValues>, PaymentLinkField {
   paymentId: Id;
   kind: Payment['kind'];
-  links: PaymentLink[];
   /** The customer's balance without this payment, and with what is typed. */
   balanceBefore: Money;
   balanceAfter: Money;
   payInFull(): void;
   /** Sets the link, and suggests its amount unless the user has entered one. */
   chooseLink(linkId: string): void;
+  /** Links to `earlier` and keeps the amount, whose rest rolls on from there. */
+  payEarlierFirst(): void;
 }
 
 export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
   const {customerId} = target;
-  const {t} = useTranslation();
   const {db} = useAccount();
   const format = useFormat();
   const ledger = useLedger(customerId);
@@ -48,6 +44,8 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
   const paymentId = useRecordId(target.paymentId);
   const saved = useBook(state => state.records.payments.get(paymentId));
   const kind = saved?.kind ?? target.kind ?? 'payment';
+  const balanceBefore =
+    (ledger?.balance ?? 0) + (saved && isLive(saved) ? saved.amount : 0);
   const [defaultValues] = useState(() =>
     saved
       ? valuesOf(saved, format)
@@ -57,13 +55,7 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
   const savingForm = useSavingForm({
     defaultValues,
     schema: input =>
-      v.object({
-        amount: input.amount(),
-        method: v.picklist(PAYMENT_METHODS),
-        date: input.day(),
-        linkId: v.string(),
-        note: input.optional(input.text(LIMITS.notes)),
-      }),
+      paymentSchema(input, {kind, saved, balanceBefore, today, format}),
     save: ({linkId, ...fields}) =>
       savePayment(db, paymentId, {
         ...fields,
@@ -75,12 +67,7 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
   useStoredValues(savingForm, saved && valuesOf(saved, format));
   const {form} = savingForm;
 
-  const links = useMemo(
-    () => (ledger ? paymentLinks(ledger, today, defaultValues.linkId, t) : []),
-    [defaultValues.linkId, ledger, t, today],
-  );
-  const balanceBefore =
-    (ledger?.balance ?? 0) + (saved && isLive(saved) ? saved.amount : 0);
+  const link = usePaymentLink(savingForm, target, saved);
   const balanceAfter = balanceBefore - useTypedAmount(savingForm, 'amount');
   const [suggestion, setSuggestion] = useState(
     saved ? null : defaultValues.amount,
@@ -94,22 +81,27 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
   }
 
   function chooseLink(linkId: string): void {
-    form.setValue('linkId', linkId, {shouldDirty: true});
+    link.chooseLink(linkId);
     if (form.getValues('amount') !== suggestion) return;
     const amount = amountText(suggestedAmount(ledger, linkId), format);
     setAmount(amount);
     setSuggestion(amount);
   }
 
+  function payEarlierFirst(): void {
+    if (link.earlier) link.chooseLink(link.earlier.id);
+  }
+
   const payInFull = (): void => setAmount(amountText(balanceBefore, format));
   return {
     ...savingForm,
+    ...link,
     paymentId,
     kind,
-    links,
     balanceBefore,
     balanceAfter,
     payInFull,
     chooseLink,
+    payEarlierFirst,
   };
 }

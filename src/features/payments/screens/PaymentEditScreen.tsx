@@ -16,6 +16,7 @@ import {
 } from '@components/form';
 import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
+import {EarlierInstallmentBanner} from '../components/EarlierInstallmentBanner';
 import {LinkField} from '../components/LinkField';
 import {PaymentAmountField} from '../components/PaymentAmountField';
 
@@ -72,6 +73,7 @@ export function PaymentEditScreen({
         customerId={customerId}
         autoFocus={isNew}
       />
+      <EarlierInstallmentBanner saving={saving} />
       {kind === 'payment' && (
         <ChipSelect
           control={control}

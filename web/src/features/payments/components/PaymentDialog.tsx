@@ -30,7 +30,7 @@ export function PaymentDialog({
   const remove = useDelete();
   const name = useLedger(target.customerId)?.customer.name;
   const saving = usePaymentForm(target);
-  const {form, kind, paymentId, balanceBefore, balanceAfter} = saving;
+  const {form, kind, paymentId, earlier, balanceBefore, balanceAfter} = saving;
   const isMoney = kind === 'payment';
   const saved = t(`payments.saved.${kind}`);
   const receipt = {
@@ -91,6 +91,19 @@ export function PaymentDialog({
         />
       )}
       <LinkField saving={saving} />
+      <Notice
+        kind="warning"
+        actions={
+          <Button isSmall onClick={saving.payEarlierFirst}>
+            {t('payments.payEarlierFirst')}
+          </Button>
+        }>
+        {earlier &&
+          t('payments.earlierIsShort', {
+            name: earlier.label,
+            amount: format.money(earlier.owed),
+          })}
+      </Notice>
       <FieldPair>
         <DayField form={form} name="date" label={t('payments.field.date')} />
         <TextArea form={form} name="note" label={t('payments.field.note')} />
