@@ -33,7 +33,11 @@ async function sellOnInstallments(tab, description, amount) {
 
 it('leaves nothing overdue tomorrow when a job is paid on the spot, beside an opening balance', async () => {
   const {tab, today} = await openAli([undatedOpening]);
-  await tab.enter('Add job', {Amount: '500', Description: 'Tap', 'Due date': today});
+  await tab.enter('Add job', {
+    Amount: '500',
+    Description: 'Tap',
+    'Due date': today,
+  });
   await tab.enter('Add payment', {Amount: '500'});
 
   await reopenOn(tab, addDays(today, 1));
@@ -49,7 +53,9 @@ it('leaves nothing overdue when a first installment is paid on time, beside an o
 
   await reopenOn(tab, addDays(addMonths(today, 1), 1));
 
-  await expect.poll(tab.text).toContain('Boiler In installments $3,000.00 $2,000.00 left');
+  await expect
+    .poll(tab.text)
+    .toContain('Boiler In installments $3,000.00 $2,000.00 left');
   expect(await tab.text()).not.toContain('overdue since');
 });
 
@@ -68,7 +74,11 @@ it('runs two plans for a customer who buys a second thing on installments', asyn
 
   await sellOnInstallments(tab, 'Radiators', '600');
 
-  await expect.poll(tab.text).toMatch(/Boiler 3 installments · Monthly Active.*Radiators 3 installments · Monthly Active/);
+  await expect
+    .poll(tab.text)
+    .toMatch(
+      /Boiler 3 installments · Monthly Active.*Radiators 3 installments · Monthly Active/,
+    );
 });
 
 it('owes a job that is added on the day that a plan was written off', async () => {
@@ -80,10 +90,12 @@ it('owes a job that is added on the day that a plan was written off', async () =
 
   await tab.waitFor('$0.00 of $3,000.00 paid · $3,000.00 written off');
   await tab.page.goto(`/customers/${ali.id}`);
-  await expect.poll(tab.rows).toEqual([
-    expect.stringMatching(/Tap .*Owed \$200\.00/),
-    expect.stringContaining('Boiler Written off'),
-  ]);
+  await expect
+    .poll(tab.rows)
+    .toEqual([
+      expect.stringMatching(/Tap .*Owed \$200\.00/),
+      expect.stringContaining('Boiler Written off'),
+    ]);
 });
 
 it("splits one job from its own row, and changes the plan's jobs later", async () => {
@@ -95,5 +107,7 @@ it("splits one job from its own row, and changes the plan's jobs later", async (
   await tab.front.getByRole('checkbox', {name: 'Opening balance'}).check();
   await tab.click('Save');
 
-  await expect.poll(tab.text).toMatch(/Opening balance, Boiler 3 installments.*\$900\.00 left/);
+  await expect
+    .poll(tab.text)
+    .toMatch(/Opening balance, Boiler 3 installments.*\$900\.00 left/);
 });
