@@ -16,7 +16,7 @@ it("takes a new owner from registering to the day's report", async () => {
   await tab.enter('Add job', {Amount: '1,000', Description: 'New boiler'});
   await tab.enter('Add payment', {Amount: '650'});
   await tab.enter('Split into installments', {Total: '300'});
-  await tab.enter('Add payment');
+  await tab.enter('Pay');
   await tab.click('Reports');
 
   await expect
@@ -55,6 +55,7 @@ it('does not save a half-typed due date as no due date', async () => {
   const {tab} = await panel.openDebtor();
   await tab.type('j80{Tab}Tap');
 
+  await tab.fill({'Due date': ''});
   await tab.field('Due date').focus();
   await tab.type('03{Enter}');
 

@@ -13,6 +13,12 @@ export class DebtQueue {
   ) {}
 
   add(debt: Debt): void {
+    const last = this.debts.at(-1);
+    if (!last || this.compare(last, debt) <= 0) this.debts.push(debt);
+    else this.insert(debt);
+  }
+
+  private insert(debt: Debt): void {
     const index = countLeading(
       this.debts,
       other => this.compare(other, debt) <= 0,

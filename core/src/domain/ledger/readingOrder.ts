@@ -46,11 +46,10 @@ function inOrderOfEntry(a: Entry, b: Entry): number {
 }
 
 function inStatementOrder(a: DatedEntry, b: DatedEntry): number {
-  return (
-    Number(b.record.kind === 'opening') - Number(a.record.kind === 'opening') ||
-    compareText(a.record.date, b.record.date) ||
-    inOrderOfEntry(a, b)
-  );
+  const isOpening = a.record.kind === 'opening';
+  if (isOpening !== (b.record.kind === 'opening')) return isOpening ? -1 : 1;
+  if (a.record.date === b.record.date) return inOrderOfEntry(a, b);
+  return a.record.date < b.record.date ? -1 : 1;
 }
 
 /** A payment that was corrected to name a newer plan counts as entered right after it. */
@@ -87,7 +86,6 @@ export function readingOrder(records: DueRecords): Entry[] {
       record,
     })),
   ].sort(inStatementOrder);
-  const payments = dated.filter(entry => entry.type === 'payment');
   const plans = records.plans
     .filter(plan => plan.status !== 'cancelled')
     .map((record): PlanEntry => ({
@@ -97,6 +95,16 @@ export function readingOrder(records: DueRecords): Entry[] {
       installments: installmentsOf(records, record),
     }));
 
+  const canMove =
+    plans.length > 0 || records.payments.some(({jobId}) => jobId !== null);
+  return canMove ? withExceptions(dated, plans) : dated;
+}
+
+function withExceptions(
+  dated: readonly DatedEntry[],
+  plans: readonly PlanEntry[],
+): Entry[] {
+  const payments = dated.filter(entry => entry.type === 'payment');
   // Lines count from 1. An entry that moves goes after one of them, or after line 0.
   const lines = new Map<Id | null, number>();
   dated.forEach(({record}, index) => lines.set(record.id, index + 1));
@@ -116,7 +124,6 @@ export function readingOrder(records: DueRecords): Entry[] {
       lastLine = Math.max(lastLine, namedLine, lineOf(id));
     }
   }
-  if (movedAfter.size === 0) return dated;
 
   // Stable again: entries that moved to one place keep their order of entry.
   const placeOf = (entry: Entry): number =>
