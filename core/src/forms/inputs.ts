@@ -50,6 +50,17 @@ export class Inputs {
     return v.pipe(v.string(), v.check(isDay, this.t('validation.day')));
   }
 
+  /** Today at the latest. A day that is saved already passes. */
+  pastDay(today: Day, savedDay?: Day): Input<Day> {
+    return v.pipe(
+      this.day(),
+      v.check(
+        day => day <= today || day === savedDay,
+        this.t('validation.futureDay'),
+      ),
+    );
+  }
+
   time(): Input<string> {
     return v.pipe(v.string(), v.isoTime(this.t('validation.time')));
   }

@@ -19,6 +19,7 @@ export const JOB_TONES = {
   open: 'owed',
   overdue: 'overdue',
   inPlan: 'brand',
+  refund: 'muted',
   partlyWrittenOff: 'muted',
   writtenOff: 'muted',
 } satisfies Tones;

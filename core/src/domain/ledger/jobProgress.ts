@@ -9,7 +9,13 @@ import type {DueRecords} from './readingOrder';
 export interface JobProgress {
   /** `inPlan`: all that is left of it is owed in installments. */
   status:
-    'open' | 'overdue' | 'inPlan' | 'paid' | 'partlyWrittenOff' | 'writtenOff';
+    | 'open'
+    | 'overdue'
+    | 'inPlan'
+    | 'paid'
+    | 'partlyWrittenOff'
+    | 'writtenOff'
+    | 'refund';
   /** What is owed by the job's own due date. */
   open: Money;
   /** What is owed for it in installments. */
@@ -24,6 +30,7 @@ function totalsByJob(shares: readonly Share[]): Map<Id, Money> {
 }
 
 function settledAs(job: Job, writtenOff: Money): JobProgress['status'] {
+  if (job.kind === 'refund') return 'refund';
   if (writtenOff === 0) return 'paid';
   return writtenOff < job.amount ? 'partlyWrittenOff' : 'writtenOff';
 }

@@ -2,13 +2,18 @@ import * as v from 'valibot';
 
 import type {JobFields} from '../../data/actions/ledger/entries';
 import type {Book} from '../../domain/ledger/book';
-import type {Day, Id} from '../../domain/records/fields';
+import type {Ledger} from '../../domain/ledger/ledger';
+import {creditBefore, refundable} from '../../domain/ledger/refunds';
+import type {Day, Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Job} from '../../domain/records/records';
-import {addDays} from '../../domain/values/days';
+import {dueDateByTerm} from '../../domain/settings/paymentTerm';
 import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
 import type {Inputs} from '../inputs';
+
+/** The due date's quick choices, in days from the job's date. */
+export const QUICK_TERMS = [0, 7, 15, 30] as const;
 
 export type JobValues = {
   amount: string;
@@ -20,16 +25,43 @@ export type JobValues = {
   photoKeys: string[];
 };
 
+interface JobContext {
+  kind: Job['kind'];
+  saved: Job | undefined;
+  ledger: Ledger | undefined;
+  today: Day;
+  format: Formatter;
+}
+
+/** An amount that is saved already passes, so that the rest can be corrected. */
+function refundAmount(
+  input: Inputs,
+  {saved, ledger, format}: JobContext,
+): v.GenericSchema<string, Money> {
+  const jobs = ledger?.jobs.filter(job => job.id !== saved?.id) ?? [];
+  const most = refundable({jobs, payments: ledger?.payments ?? []});
+  return v.pipe(
+    input.amount(),
+    v.check(
+      amount => amount <= most || amount === saved?.amount,
+      most > 0
+        ? input.t('validation.refundAbovePaid', {max: format.money(most)})
+        : input.t('validation.nothingToRefund'),
+    ),
+  );
+}
+
 export function jobSchema(
   input: Inputs,
-  kind: Job['kind'],
-  today: Day,
+  context: JobContext,
 ): v.GenericSchema<JobValues, Omit<JobFields, 'customerId' | 'kind'>> {
+  const {kind, saved, today} = context;
+  const amount = kind === 'work' ? input.amountOrZero() : input.amount();
   return v.pipe(
     v.object({
-      amount: kind === 'work' ? input.amountOrZero() : input.amount(),
+      amount: kind === 'refund' ? refundAmount(input, context) : amount,
       description: input.text(LIMITS.jobDescription),
-      date: input.day(),
+      date: kind === 'refund' ? input.pastDay(today, saved?.date) : input.day(),
       dueDate: input.optional(input.day()),
       notes: input.optional(input.text(LIMITS.notes)),
       photoKeys: v.array(v.string()),
@@ -60,10 +92,13 @@ export function valuesOf(job: Job, format: Formatter): JobValues {
 export function newValues(
   customerId: Id,
   kind: Job['kind'],
-  termDays: number | null,
   {settings, today, ledgers}: Book,
 ): JobValues {
-  const credit = -(ledgers.get(customerId)?.balance ?? 0);
+  const ledger = ledgers.get(customerId);
+  const credit = ledger
+    ? Math.min(creditBefore(ledger), refundable(ledger))
+    : 0;
+  const termDays = kind === 'refund' ? null : settings.paymentTermDays;
   return {
     amount:
       kind === 'refund' && credit > 0
@@ -74,7 +109,7 @@ export function newValues(
         ? ''
         : translatorFor(settings.language)(`terms.jobKind.${kind}`),
     date: today,
-    dueDate: termDays === null ? '' : addDays(today, termDays),
+    dueDate: dueDateByTerm(today, termDays) ?? '',
     notes: '',
     photoKeys: [],
   };

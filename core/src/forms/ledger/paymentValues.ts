@@ -70,13 +70,7 @@ export function paymentSchema(
       ),
     ),
     method: v.picklist(PAYMENT_METHODS),
-    date: v.pipe(
-      input.day(),
-      v.check(
-        date => date <= today || date === saved?.date,
-        input.t('validation.futureDay'),
-      ),
-    ),
+    date: input.pastDay(today, saved?.date),
     linkId: v.string(),
     note: input.optional(input.text(LIMITS.notes)),
   });

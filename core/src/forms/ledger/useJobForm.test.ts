@@ -5,6 +5,7 @@ import {act} from 'react';
 import {expect, it} from 'vitest';
 
 import {updateSettings} from '../../data/actions/settings/settings';
+import {addDays} from '../../domain/values/days';
 import {useJobForm} from './useJobForm';
 
 async function openJobForm(settings = {}) {
@@ -56,6 +57,15 @@ it("keeps a due date that the user picked when the job's date changes", async ()
   await fill({dueDate: '2020-06-01', date: '2020-03-01'});
 
   expect(job.current.form.getValues('dueDate')).toBe('2020-06-01');
+});
+
+it('moves a due date chosen as 7 days with the date, each time', async () => {
+  const {phone, job, fill} = await openJobForm();
+  await fill({dueDate: addDays(phone.shown.today, 7), date: '2020-03-01'});
+
+  await fill({date: '2020-04-01'});
+
+  expect(job.current.form.getValues('dueDate')).toBe('2020-04-08');
 });
 
 it('names half an emoji beside its field', async () => {

@@ -1,19 +1,22 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {saveJob} from '../../data/actions/ledger/entries';
-import {isDay, type Id, type Money} from '../../domain/records/fields';
+import {saveRefund} from '../../data/actions/ledger/refunds';
+import type {Id, Money} from '../../domain/records/fields';
 import {isLive, type Job} from '../../domain/records/records';
-import {addDays} from '../../domain/values/days';
 import {useBook, useLedger} from '../../hooks/useBook';
 import {useFormat} from '../../hooks/useFormat';
 import {useAccount} from '../../hooks/useSession';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
 import {useTypedAmount} from '../useTypedAmount';
+import {
+  useAttachmentOffer,
+  useLowerBillOffer,
+  type JobOffer,
+} from './jobOffers';
 import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
-
-/** The due date's quick choices, in days from the job's date. */
-export const QUICK_TERMS = [0, 7, 15, 30] as const;
+import {useDueDateFollowingDate} from './useDueDateFollowingDate';
 
 export interface JobFormTarget {
   customerId: Id;
@@ -27,6 +30,9 @@ export interface JobForm extends SavingForm<JobValues> {
   kind: Job['kind'];
   /** The customer's balance if the form were saved now. */
   balanceAfter: Money;
+  /** A refund has none to choose: it is due on its own date. */
+  hasDueDate: boolean;
+  offer: JobOffer | undefined;
 }
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
@@ -35,51 +41,47 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const jobId = useRecordId(target.jobId);
   const saved = useBook(state => state.records.jobs.get(jobId));
   const kind = saved?.kind ?? target.kind ?? 'work';
-  const termDays = useBook(state =>
-    saved || kind !== 'work' ? null : state.settings.paymentTermDays,
-  );
+  const ledger = useLedger(customerId);
+  const today = useBook(state => state.today);
+  const isRefund = kind === 'refund';
   const [defaultValues] = useState(() =>
     saved
       ? valuesOf(saved, format)
-      : newValues(customerId, kind, termDays, db.state.getState()),
+      : newValues(customerId, kind, db.state.getState()),
   );
 
-  const savingForm = useSavingForm({
+  const savingForm: SavingForm<JobValues> = useSavingForm({
     defaultValues,
-    schema: input => jobSchema(input, kind, db.state.getState().today),
-    save: fields => saveJob(db, jobId, {...fields, customerId, kind}),
+    schema: input => jobSchema(input, {kind, saved, ledger, today, format}),
+    save: typed => {
+      const fields = {...typed, customerId, kind};
+      return isRefund
+        ? saveRefund(db, jobId, fields, lowering.loweredBy)
+        : saveJob(db, jobId, fields, attaching.attachment);
+    },
   });
   useStoredValues(savingForm, saved && valuesOf(saved, format));
-  useDueDateFollowingDate(savingForm, termDays);
+  useDueDateFollowingDate(savingForm);
+  const attaching = useAttachmentOffer(
+    savingForm,
+    saved || isRefund ? undefined : ledger,
+  );
+  const lowering = useLowerBillOffer(
+    savingForm,
+    isRefund ? ledger : undefined,
+    saved,
+  );
 
-  const balance = useLedger(customerId)?.balance ?? 0;
+  const amount = useTypedAmount(savingForm, 'amount');
   const counted = saved && isLive(saved) ? saved.amount : 0;
+  const balanceBefore =
+    (ledger?.balance ?? 0) - counted + lowering.loweredBefore;
   return {
     ...savingForm,
     jobId,
     kind,
-    balanceAfter: balance - counted + useTypedAmount(savingForm, 'amount'),
+    balanceAfter: balanceBefore + amount - lowering.loweredBy,
+    hasDueDate: !isRefund,
+    offer: attaching.offer ?? lowering.offer,
   };
-}
-
-/** The default payment term counts from the job's date, until the user picks a due date. */
-function useDueDateFollowingDate(
-  {form}: SavingForm<JobValues>,
-  termDays: number | null,
-): void {
-  useEffect(() => {
-    if (termDays === null) return undefined;
-    let previousDate = form.getValues('date');
-    return form.subscribe({
-      name: 'date',
-      formState: {values: true},
-      callback: ({values: {date, dueDate}}) => {
-        if (!isDay(date) || date === previousDate) return;
-        const isDefault =
-          isDay(previousDate) && dueDate === addDays(previousDate, termDays);
-        previousDate = date;
-        if (isDefault) form.setValue('dueDate', addDays(date, termDays));
-      },
-    });
-  }, [form, termDays]);
 }

@@ -1,5 +1,6 @@
 import {addDays} from '@ustapad/core/domain/values/days';
-import {QUICK_TERMS, type JobForm} from '@ustapad/core/forms/ledger/useJobForm';
+import {QUICK_TERMS} from '@ustapad/core/forms/ledger/jobValues';
+import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {describeTerm} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -9,15 +10,15 @@ import {DayField} from '@components/form';
 
 export function JobDates({
   form: {control},
-  kind,
-}: Pick<JobForm, 'form' | 'kind'>): ReactNode {
+  hasDueDate,
+}: Pick<JobForm, 'form' | 'hasDueDate'>): ReactNode {
   const {t} = useTranslation();
   const date = useWatch({control, name: 'date'});
 
   return (
     <>
       <DayField control={control} name="date" label={t('jobs.field.date')} />
-      {kind !== 'refund' && (
+      {hasDueDate && (
         <DayField
           optional
           control={control}

@@ -11,6 +11,7 @@ import {Banner, useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {DeleteJobButton} from '../components/DeleteJobButton';
 import {JobDates} from '../components/JobDates';
+import {JobOfferCard} from '../components/JobOfferCard';
 import {PhotosField} from '../components/PhotosField';
 import {useJobDraft} from '../hooks/useJobDraft';
 import {usePhotoAdding} from '../hooks/usePhotoAdding';
@@ -66,7 +67,8 @@ export function JobEditScreen({
         placeholder={t('jobs.field.descriptionExample')}
         returnKeyType="done"
       />
-      <JobDates form={form} kind={kind} />
+      <JobOfferCard offer={job.offer} />
+      <JobDates form={form} hasDueDate={job.hasDueDate} />
       <PhotosField job={job} adding={adding} />
       <TextField
         multiline

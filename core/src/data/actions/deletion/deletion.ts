@@ -1,5 +1,10 @@
+import {writeOffsFor} from '../../../domain/ledger/refunds';
 import type {Id} from '../../../domain/records/fields';
-import {isLive, type Collection} from '../../../domain/records/records';
+import {
+  isLive,
+  type Collection,
+  type Payment,
+} from '../../../domain/records/records';
 import {deletedWith, isEntry, liveRecords} from '../../db/deletedTogether';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
@@ -79,6 +84,8 @@ function removeOne(edit: Edit, collection: Collection, id: Id): void {
   if (!isLive(record)) return;
   edit.remove(collection, record);
   if (isEntry(record)) logEntry(edit, 'deleted', record, record.amount);
+  for (const writeOff of writeOffsOfRefund(edit, id))
+    removeOne(edit, 'payments', writeOff.id);
 }
 
 function reviveOne(edit: Edit, collection: Collection, id: Id): void {
@@ -86,4 +93,16 @@ function reviveOne(edit: Edit, collection: Collection, id: Id): void {
   if (isLive(record)) return;
   edit.revive(collection, record);
   if (isEntry(record)) logEntry(edit, 'restored', record);
+  for (const writeOff of writeOffsOfRefund(edit, id)) {
+    if (writeOff.deletedAt === record.deletedAt)
+      reviveOne(edit, 'payments', writeOff.id);
+  }
+}
+
+/** They go and come back with their refund, or they would turn into a credit. */
+function writeOffsOfRefund(edit: Edit, id: Id): Payment[] {
+  const job = edit.find('jobs', id);
+  return job?.kind === 'refund'
+    ? writeOffsFor(edit.recordsOf(job.customerId).payments, id)
+    : [];
 }

@@ -1,3 +1,4 @@
+import type {Attachment} from '../../../domain/ledger/attachments';
 import type {Id, Money} from '../../../domain/records/fields';
 import {
   isLive,
@@ -23,12 +24,34 @@ export function saveJob(
   db: LocalDatabase,
   id: Id,
   fields: JobFields,
+  attachment?: Attachment,
 ): Promise<void> {
   return db.save(edit => {
-    const before = edit.find('jobs', id);
-    const job = edit.save('jobs', id, fields);
-    if (job) logSaved(edit, job, before);
+    writeJob(edit, id, fields);
+    if (attachment) attach(edit, attachment, id);
   });
+}
+
+export function writeJob(edit: Edit, id: Id, fields: JobFields): void {
+  const before = edit.find('jobs', id);
+  const job = edit.save('jobs', id, fields);
+  if (job) logSaved(edit, job, before);
+}
+
+function attach(
+  edit: Edit,
+  {paymentIds, planIds, deletedJob}: Attachment,
+  jobId: Id,
+): void {
+  for (const id of paymentIds)
+    edit.put('payments', {...edit.get('payments', id), jobId});
+  for (const id of planIds) {
+    const plan = edit.get('installmentPlans', id);
+    const jobIds = plan.jobIds.map(old =>
+      old === deletedJob?.id ? jobId : old,
+    );
+    edit.put('installmentPlans', {...plan, jobIds});
+  }
 }
 
 /** Adds the payment, or corrects the one with this id. Saving twice saves once. */
@@ -37,17 +60,19 @@ export function savePayment(
   id: Id,
   fields: PaymentFields,
 ): Promise<void> {
-  return db.save(edit => {
-    const before = edit.find('payments', id);
-    const isCorrected =
-      before && SHOWN_ON_RECEIPT.some(name => fields[name] !== before[name]);
-    const payment = edit.save('payments', id, {
-      ...fields,
-      receiptNo: before?.receiptNo ?? null,
-      correctedAt: isCorrected ? edit.now : (before?.correctedAt ?? null),
-    });
-    if (payment) logSaved(edit, payment, before);
+  return db.save(edit => writePayment(edit, id, fields));
+}
+
+export function writePayment(edit: Edit, id: Id, fields: PaymentFields): void {
+  const before = edit.find('payments', id);
+  const isCorrected =
+    before && SHOWN_ON_RECEIPT.some(name => fields[name] !== before[name]);
+  const payment = edit.save('payments', id, {
+    ...fields,
+    receiptNo: before?.receiptNo ?? null,
+    correctedAt: isCorrected ? edit.now : (before?.correctedAt ?? null),
   });
+  if (payment) logSaved(edit, payment, before);
 }
 
 /** Carries a debt over from the notebook, or a credit if `balance` is negative. */

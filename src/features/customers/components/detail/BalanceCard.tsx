@@ -1,5 +1,6 @@
 import {entryTotals} from '@ustapad/core/domain/ledger/entryTotals';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {surplusWriteOff} from '@ustapad/core/domain/ledger/refunds';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
@@ -11,6 +12,7 @@ import {SummaryCard, Text} from '@components/ui';
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const surplus = surplusWriteOff(ledger);
   const status = balanceStatusOf(ledger);
   const totals = useMemo(() => entryTotals(ledger), [ledger]);
 
@@ -31,6 +33,11 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
         tone: name === 'paid' && amount > 0 ? 'paid' : 'plain',
       }))}>
       <DueLine ledger={ledger} />
+      {surplus > 0 && (
+        <Text variant="secondary" tone="owedOnDark" className="-mt-2 mb-0.5">
+          {t('customers.surplusWriteOff', {amount: format.money(surplus)})}
+        </Text>
+      )}
     </SummaryCard>
   );
 }

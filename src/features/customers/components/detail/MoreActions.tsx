@@ -1,4 +1,5 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {refundable} from '@ustapad/core/domain/ledger/refunds';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -42,7 +43,7 @@ export function MoreActions({
       description: t('payments.writeOffHint'),
       onPress: onWriteOff,
     },
-    ledger.payments.length > 0 && {
+    refundable(ledger) > 0 && {
       icon: 'cash-refund',
       label: t('jobs.addRefund'),
       description: t('jobs.refundHint'),

@@ -1,3 +1,4 @@
+import {dueDateOf} from '@ustapad/core/domain/ledger/debts';
 import type {JobProgress} from '@ustapad/core/domain/ledger/jobProgress';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -31,18 +32,15 @@ export function JobCard({
   const format = useFormat();
   const navigation = useAppNavigation();
   const target = {customerId: job.customerId, jobId: job.id};
+  const dueDate = dueDateOf(job);
   const photos = job.photoKeys.length;
   const figure = (
     <View className="items-end gap-0.5">
       <Amount value={job.amount} />
-      {job.kind === 'refund' ? (
-        <StatusPill label={t('terms.jobKind.refund')} />
-      ) : (
-        <StatusPill
-          label={t(`terms.jobStatus.${status}`)}
-          tone={JOB_TONES[status]}
-        />
-      )}
+      <StatusPill
+        label={t(`terms.jobStatus.${status}`)}
+        tone={JOB_TONES[status]}
+      />
     </View>
   );
 
@@ -71,7 +69,7 @@ export function JobCard({
           <Details
             parts={[
               t('jobs.left', {amount: format.money(open)}),
-              job.dueDate && t('jobs.due', {day: format.day(job.dueDate)}),
+              dueDate && t('jobs.due', {day: format.day(dueDate)}),
             ]}
           />
           <View className="flex-row items-center">

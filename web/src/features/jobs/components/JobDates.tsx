@@ -1,6 +1,7 @@
 import {isDay} from '@ustapad/core/domain/records/fields';
 import {addDays} from '@ustapad/core/domain/values/days';
-import {QUICK_TERMS, type JobForm} from '@ustapad/core/forms/ledger/useJobForm';
+import {QUICK_TERMS} from '@ustapad/core/forms/ledger/jobValues';
+import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {describeTerm} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useController, useWatch} from 'react-hook-form';
@@ -10,7 +11,10 @@ import {Choices} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
 
-export function JobDates({form}: Pick<JobForm, 'form'>): ReactNode {
+export function JobDates({
+  form,
+  hasDueDate,
+}: Pick<JobForm, 'form' | 'hasDueDate'>): ReactNode {
   const {t} = useTranslation();
   const date = useWatch({control: form.control, name: 'date'});
   const {field: dueDate} = useController({
@@ -23,11 +27,15 @@ export function JobDates({form}: Pick<JobForm, 'form'>): ReactNode {
         label: describeTerm(days, t),
       }))
     : [];
+  const dateField = (
+    <DayField form={form} name="date" label={t('jobs.field.date')} />
+  );
 
+  if (!hasDueDate) return dateField;
   return (
     <div className="space-y-3">
       <FieldPair>
-        <DayField form={form} name="date" label={t('jobs.field.date')} />
+        {dateField}
         <DayField form={form} name="dueDate" label={t('jobs.field.dueDate')} />
       </FieldPair>
       <div

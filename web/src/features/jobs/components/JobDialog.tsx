@@ -12,6 +12,7 @@ import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {AmountField} from '@components/form/AmountField';
+import {CheckRow} from '@components/form/CheckRow';
 import {TextArea, TextField} from '@components/form/TextField';
 import {Notice} from '@components/ui/Notice';
 import {usePhotoPicking} from '../hooks/usePhotoPicking';
@@ -28,7 +29,7 @@ export function JobDialog({
   const remove = useDelete();
   const name = useLedger(target.customerId)?.customer.name;
   const saving = useJobForm(target);
-  const {form, kind, jobId} = saving;
+  const {form, kind, jobId, offer} = saving;
   const amount = useTypedAmount(saving, 'amount');
   const picking = usePhotoPicking(saving);
   const deletedText = useJobDeletedText({
@@ -65,7 +66,15 @@ export function JobDialog({
         name="description"
         label={t('jobs.field.description')}
       />
-      <JobDates form={form} />
+      {offer && (
+        <CheckRow isChecked={offer.isTicked} onChange={offer.toggle}>
+          <span className="min-w-0 break-words">
+            <span className="block font-medium">{offer.label}</span>
+            <span className="text-caption text-muted">{offer.hint}</span>
+          </span>
+        </CheckRow>
+      )}
+      <JobDates form={form} hasDueDate={saving.hasDueDate} />
       <TextArea
         form={form}
         name="notes"

@@ -1,3 +1,4 @@
+import {dueDateOf} from '@ustapad/core/domain/ledger/debts';
 import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
@@ -45,7 +46,8 @@ export function useJobColumns(): Column<EntryRow<Job>>[] {
 function Description({job}: {job: Job}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {id: jobId, customerId, photoKeys, dueDate} = job;
+  const {id: jobId, customerId, photoKeys} = job;
+  const dueDate = dueDateOf(job);
   const {open} = useJobProgress(job);
   return (
     <div className="flex items-center justify-between gap-1">
@@ -71,8 +73,6 @@ function Description({job}: {job: Job}): ReactNode {
 function Status({job}: {job: Job}): ReactNode {
   const {t} = useTranslation();
   const {status} = useJobProgress(job);
-  if (job.kind === 'refund' && status === 'paid')
-    return <Pill tone="muted">{t('terms.jobKind.refund')}</Pill>;
   return <Pill tone={JOB_TONES[status]}>{t(`terms.jobStatus.${status}`)}</Pill>;
 }
 

@@ -1,5 +1,6 @@
 import {entryTotals} from '@ustapad/core/domain/ledger/entryTotals';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {surplusWriteOff} from '@ustapad/core/domain/ledger/refunds';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
@@ -15,6 +16,7 @@ const MOST_CHARACTERS_AT_FULL_SIZE = 12;
 export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const surplus = surplusWriteOff(ledger);
   const parts = balanceParts(entryTotals(ledger), t);
   const balance = format.money(Math.abs(ledger.balance));
   const size =
@@ -40,6 +42,11 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
           {balance}
         </p>
         <DueLine ledger={ledger} />
+        {surplus > 0 && (
+          <p className="text-summary-owed">
+            {t('customers.surplusWriteOff', {amount: format.money(surplus)})}
+          </p>
+        )}
       </div>
       <dl className="flex flex-wrap gap-2">
         {parts.map(({name, label, amount}) => (

@@ -1,4 +1,5 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {refundable} from '@ustapad/core/domain/ledger/refunds';
 import {
   CalendarClock,
   CalendarRange,
@@ -48,7 +49,7 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
           />
         </>
       )}
-      {ledger.payments.length > 0 && (
+      {refundable(ledger) > 0 && (
         <Action
           icon={Undo2}
           label={t('jobs.addRefund')}

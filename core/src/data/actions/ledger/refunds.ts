@@ -1,0 +1,44 @@
+import {writeOffsFor} from '../../../domain/ledger/refunds';
+import type {Id, Money} from '../../../domain/records/fields';
+import {isLive} from '../../../domain/records/records';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+import {logEntry, writeJob, writePayment, type JobFields} from './entries';
+
+/** Saves a refund, and keeps one write-off for it that lowers the bill by this much. */
+export function saveRefund(
+  db: LocalDatabase,
+  id: Id,
+  fields: JobFields,
+  billLoweredBy: Money,
+): Promise<void> {
+  return db.save(edit => {
+    const {customerId, date} = fields;
+    writeJob(edit, id, fields);
+
+    const writeOffs = writeOffsFor(
+      edit.recordsOf(customerId).payments,
+      id,
+    ).filter(isLive);
+    const kept = billLoweredBy > 0 ? writeOffs.shift() : undefined;
+    for (const writeOff of writeOffs) {
+      edit.remove('payments', writeOff);
+      logEntry(edit, 'deleted', writeOff, writeOff.amount);
+    }
+    if (billLoweredBy === 0) return;
+
+    const change = {date, amount: billLoweredBy};
+    if (kept) return writePayment(edit, kept.id, {...kept, ...change});
+    const added = edit.create('payments', {
+      ...change,
+      customerId,
+      kind: 'write_off',
+      method: 'other',
+      jobId: id,
+      installmentId: null,
+      note: null,
+      receiptNo: null,
+      correctedAt: null,
+    });
+    logEntry(edit, 'added', added);
+  });
+}

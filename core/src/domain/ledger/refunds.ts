@@ -1,0 +1,39 @@
+import type {Id, Money} from '../records/fields';
+import type {Job, Payment} from '../records/records';
+import {sumOf} from '../values/money';
+import {entryTotals} from './entryTotals';
+import type {Ledger} from './ledger';
+
+type Entries = Pick<Ledger, 'jobs' | 'payments'>;
+
+/** What the customer has paid and not had back. A write-off was never money. */
+export function refundable(entries: Entries): Money {
+  const {received, openingCredit, refunded} = entryTotals(entries);
+  return received + openingCredit - refunded;
+}
+
+/** The part of a credit that was never money: a write-off whose debt has since been lowered or deleted. */
+export function surplusWriteOff(ledger: Ledger): Money {
+  if (ledger.balance >= 0) return 0;
+  return Math.max(-ledger.balance - Math.max(refundable(ledger), 0), 0);
+}
+
+/** The customer's credit just before this refund was entered, or now for a new one. */
+export function creditBefore({jobs, payments}: Entries, refund?: Job): Money {
+  const isEarlier = ({createdAt}: Job | Payment): boolean =>
+    !refund || createdAt < refund.createdAt;
+  return Math.max(
+    sumOf(payments.filter(isEarlier)) - sumOf(jobs.filter(isEarlier)),
+    0,
+  );
+}
+
+/** A refund lowers the bill through a write-off that names it. */
+export function writeOffsFor(
+  payments: readonly Payment[],
+  refundId: Id,
+): Payment[] {
+  return payments.filter(
+    ({kind, jobId}) => kind === 'write_off' && jobId === refundId,
+  );
+}
