@@ -4,7 +4,7 @@ import {ApiError} from './apiError';
 
 type WorkQueue = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
-/** Bounds the memory and threads that heavy work can take from the ledger. */
+/** Limits how much heavy work runs at once, so that it leaves memory and threads for sync. */
 export function workQueue(limits: {
   running: number;
   waiting: number;

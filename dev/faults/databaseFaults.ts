@@ -10,7 +10,7 @@ import type {TestDatabase} from '../server/testDatabase';
 const SERVERS_CONNECTIONS = `pg_stat_activity
   where datname = current_database() and application_name = 'ustapad'`;
 
-/** The one that listens for wakeups too. */
+/** Cuts every connection, including the one that listens for wakeups. */
 export async function cutConnections(database: TestDatabase): Promise<void> {
   await database.query(
     `select pg_terminate_backend(pid, 5000) from ${SERVERS_CONNECTIONS}`,

@@ -72,7 +72,7 @@ function checkBundle(platform: PhonePlatform, folder: string): void {
   reactNative('bundle', {
     platform,
     dev: 'false',
-    // As in the native builds, which leave that to Hermes.
+    // The native builds do not minify either, since Hermes compiles the bundle.
     minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': bundle,

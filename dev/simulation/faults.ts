@@ -53,7 +53,7 @@ function appDiesBetweenWrites({timeline}: World, phone: Phone): void {
   phone.app.writesLeft = timeline.random.between(0, 6);
 }
 
-/** All is suspended meanwhile, so replies under way arrive that much later too. */
+/** Skips time until the tokens have expired. Replies under way arrive that much later too. */
 function tokensExpire({timeline}: World): void {
   timeline.skip(ACCESS_TOKEN_LIFE);
   timeline.tell('all', 'wake to find their access tokens expired');
@@ -96,7 +96,10 @@ const EVERY_KIND: Fault[] = [
   operatorDumpsOrRestores,
 ];
 
-/** A run leaves some kinds out: with all at once, too little would get through to meet. */
+/**
+ * Each run uses only some kinds of fault. With all at once, too few edits would
+ * arrive to conflict.
+ */
 export function chooseFaults({timeline}: World): Fault[] {
   return [signalIsLost, ...EVERY_KIND.filter(() => timeline.chance(40))];
 }

@@ -6,5 +6,8 @@ const RINGS = [14.5, 22.5, 30.5]
 const PIPE_BEND =
   'M14.5 19.5h7v3h-1V30a3.5 3.5 0 0 0 7 0v-7.5h-1v-3h7v3h-1V30a8.5 8.5 0 0 1-17 0v-7.5h-1z';
 
-/** A pad with a U-bend on it, in a square. Fill it by the even-odd rule. */
+/**
+ * The logo as an SVG path: a notepad with a U-shaped pipe on it. Draw it with
+ * `fill-rule: evenodd`.
+ */
 export const BRAND_MARK = {size: 48, path: PAD + RINGS + PIPE_BEND} as const;

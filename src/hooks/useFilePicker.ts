@@ -5,7 +5,7 @@ import {useAction} from './useAction';
 
 interface FilePicker {
   pick: () => Promise<boolean>;
-  /** Also while the phone fetches the file from a cloud drive. */
+  /** True while the picker is open, and while the phone fetches the file from a cloud drive. */
   isPicking: boolean;
 }
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ErrorBoundary, ErrorState, Screen} from '@components/ui';
 
-/** The header's Back button and the tab bar still work around it. */
+/** Shown in place of a screen that crashed. Back and the tab bar still work. */
 function CrashedScreen({onRetry}: {onRetry: () => void}): ReactNode {
   const {t} = useTranslation();
   return (

@@ -1,5 +1,5 @@
 export interface DeviceContact {
-  /** Means something only on this phone. */
+  /** The contact's id in this phone's address book. It differs on other phones. */
   sourceId: string;
   /** Never empty. */
   name: string;

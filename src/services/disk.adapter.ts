@@ -38,7 +38,8 @@ export async function readBytes(
 ): Promise<Uint8Array | null> {
   const {size} = await RNFS.stat(path);
   if (size > maxBytes) return null;
-  // On iOS, `read` takes pointers, which React Native refuses to pass.
+  // react-native-fs's `read` has an iOS signature that React Native cannot
+  // call, so iOS reads the file whole.
   if (Platform.OS === 'ios')
     return toByteArray(await RNFS.readFile(path, 'base64'));
 

@@ -17,8 +17,8 @@ export function createGoogleSignIn(ids: GoogleClientIds): GoogleSignIn {
       await GoogleSignin.hasPlayServices();
       const response = await GoogleSignin.signIn();
       if (response.type === 'cancelled') return null;
-      // We keep a session of our own. Google's would skip the account chooser
-      // next time, and so vouch for whoever is holding the phone.
+      // Only the ID token is needed. Left signed in, Google would skip its
+      // account chooser next time, and confirm whoever is holding the phone.
       await GoogleSignin.signOut();
       if (!response.data.idToken) throw new Error('Google gave no ID token');
       return response.data.idToken;

@@ -33,7 +33,7 @@ export function limitByAddress(
   return request => limiter.count(name, networkOf(request.ip));
 }
 
-/** One IPv6 subscriber holds a whole /64. */
+/** An IPv6 subscriber has a whole /64 of addresses, so those count as one. */
 function networkOf(ip: string): string {
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');

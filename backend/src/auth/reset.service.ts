@@ -33,7 +33,7 @@ export class ResetService {
     private readonly now: Clock,
   ) {}
 
-  /** The part of a request that is the same for an unknown address. */
+  /** Counts the request against the limits, whether or not the address has an account. */
   async admit(email: string): Promise<void> {
     await this.limiter.count('resetMailsPerEmail', email);
     await this.limiter.forget('codeGuessesPerEmail', email);

@@ -2,7 +2,10 @@ import {createHmac} from 'node:crypto';
 
 type Purpose = 'access key' | 'next refresh token' | 'reset code' | 'attempt';
 
-/** `SESSION_SECRET`, which signs and hashes apart for each purpose. */
+/**
+ * Keyed hashes from `SESSION_SECRET`. Each names its purpose, so that one
+ * cannot pass for another.
+ */
 export class Secret {
   constructor(private readonly value: string) {}
 

@@ -12,13 +12,14 @@ import {SESSION_IDLE_LIFE, type OpenSession} from './session.service';
 
 const COOKIE = 'ustapad_session';
 
-// Another site cannot add a header without CORS, which the server never allows.
+// The header guards against CSRF: another site cannot send it without CORS,
+// which the server never allows.
 function usesCookie(request: FastifyRequest): boolean {
   return COOKIE_SESSION_HEADER in request.headers;
 }
 
 function cookieOptions(request: FastifyRequest): CookieSerializeOptions {
-  // The origin tells of HTTPS even when a proxy does not.
+  // `Origin` shows that the page is on HTTPS, even behind a proxy that does not say so.
   const isHttpsPage = request.headers.origin?.startsWith('https:') ?? false;
   return {
     path: '/auth',

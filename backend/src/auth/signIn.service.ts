@@ -49,7 +49,10 @@ export class SignInService {
     return account ?? this.linkGoogle(identity, password);
   }
 
-  /** Registering proves no address: the account may be a stranger's. */
+  /**
+   * Anyone can register with another person's email, so joining Google to that
+   * account needs its password.
+   */
   private async linkGoogle(
     {email, sub}: GoogleIdentity,
     password?: string,

@@ -4,7 +4,10 @@ import {RECEIPT_GAP_AFTER_RESTORE} from '../sync/receiptNumbers';
 import type {Database} from './database';
 import {EVERYONE, WAKEUP_CHANNEL} from './wakeupRelay';
 
-/** Restoring a dump changes at least one part of this. A snapshot changes none. */
+/**
+ * Identifies this copy of the database. Restoring a dump changes it; restoring
+ * a disk snapshot does not.
+ */
 const FINGERPRINT = sql<string>`concat_ws('/',
   (select system_identifier from pg_control_system()),
   (select oid from pg_database where datname = current_database()),
@@ -17,7 +20,8 @@ export async function startNewEpoch(db: Database): Promise<number> {
     .updateTable('books')
     .set(book => ({
       epoch: sql`gen_random_uuid()`,
-      // A moved cursor ends the wait of a device that is up to date.
+      // Raising the cursor ends the waiting pull of a device that is up to
+      // date, so it sees the new epoch.
       cursor: book('cursor', '+', 1),
       nextReceiptNo: book('nextReceiptNo', '+', RECEIPT_GAP_AFTER_RESTORE),
     }))

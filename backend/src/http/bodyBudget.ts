@@ -11,7 +11,7 @@ const BYTES_PER_PROCESS = 6 * MAX_PUSH_BYTES;
 /** Calling it again does nothing. */
 type Release = () => void;
 
-/** Memory for request bodies, of which no account can take all. */
+/** Limits the memory that request bodies take, in all and for each account. */
 class BodyBudget {
   private readonly whole = new Semaphore(BYTES_PER_PROCESS);
   private readonly shares = new Map<Id, Semaphore>();
@@ -30,7 +30,7 @@ class BodyBudget {
   }
 }
 
-/** A gzipped or chunked body may prove as large as any. */
+/** A gzipped or chunked body's size is unknown, so it counts as the largest allowed. */
 function expectedBytes({headers}: FastifyRequest): number {
   const isUnknown = headers['content-encoding'] || headers['transfer-encoding'];
   const declared = Number(headers['content-length'] ?? 0);

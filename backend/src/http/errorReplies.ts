@@ -29,8 +29,9 @@ export function replyWithError(
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({err: error}, message);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  // Closing on a client that is still sending can lose it this reply. The rest
-  // of a plain body is cheap to discard; a gzipped one would go on inflating.
+  // A client that is still sending may miss this reply if the connection
+  // closes, so it stays open. A gzipped request is closed anyway, since
+  // discarding the rest of it would mean inflating it.
   if (!request.headers['content-encoding']) reply.removeHeader('connection');
   reply
     .code(status)

@@ -2,7 +2,7 @@ import type {FastifyInstance} from 'fastify';
 
 import {ApiError} from '../apiError';
 
-/** Counts the marks that a value can follow, outside of strings. */
+/** Estimates the number of values without parsing, from the punctuation outside strings. */
 export function hasMoreValuesThan(limit: number, json: string): boolean {
   let values = 0;
   let isInString = false;

@@ -59,7 +59,10 @@ export function cleanPhoto(upload: Buffer): Promise<Buffer> {
   });
 }
 
-/** For the whole process: no other parser, such as SVG's, even reads a header. */
+/**
+ * Turns off sharp's other decoders, such as SVG's, for the whole process, so
+ * that they never see an upload.
+ */
 export function blockOtherDecoders(): void {
   sharp.block({operation: ['VipsForeignLoad']});
   sharp.unblock({operation: Object.values(DECODERS)});

@@ -25,7 +25,7 @@ export const ERROR_STATUS = {
 
 export type ApiErrorCode = keyof typeof ERROR_STATUS;
 
-/** Clients word the code; the message is for whoever reads the raw reply. */
+/** Clients show their own translation of `code`. `message` is for whoever reads the raw reply. */
 export interface ErrorReply {
   code: ApiErrorCode;
   message: string;

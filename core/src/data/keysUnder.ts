@@ -1,4 +1,4 @@
-/** Picks what `KeyValueStorage.keys` is asked for. */
+/** The keys that begin with `prefix`, and not with `except`. */
 export function keysUnder(
   keys: readonly string[],
   prefix: string,

@@ -17,7 +17,7 @@ import {useClient, useLanguage} from '../hooks/useSession';
 import {Inputs} from './inputs';
 
 export interface SavingForm<Values extends FieldValues> {
-  /** Its field errors are already worded. */
+  /** Its field errors are already in the user's language. */
   form: UseFormReturn<Values, unknown, FieldValues>;
   /** True once saved. False if a field is wrong, saving failed, or a save is under way. */
   submit(): Promise<boolean>;

@@ -5,7 +5,10 @@ import type {Ledger} from '../domain/ledger/ledger';
 import type {Id} from '../domain/records/fields';
 import {useAccount} from './useSession';
 
-/** Redraws when the selected part changes. Select what is there, and derive with `useMemo`. */
+/**
+ * Redraws when the selected part changes. `select` must not build a new object
+ * or array: do that in `useMemo`.
+ */
 export function useBook<T>(select: (book: Book) => T): T {
   return useStore(useAccount().db.state, select);
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {codeOf} from '../data/AppError';
 
-/** Words anything that an action or a server call rejects with. */
+/** Turns any error from an action or a server call into a sentence for the user. */
 export function useErrorText(): (error: unknown) => string {
   const {t} = useTranslation();
   return useCallback(error => t(`errors.${codeOf(error)}`), [t]);

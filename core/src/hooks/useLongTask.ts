@@ -2,13 +2,13 @@ import {useRef, useState} from 'react';
 
 import type {OnProgress} from '../data/db/LocalDatabase';
 
-/** Shows that a stage has begun, and gives the way to report on it. */
+/** Marks the start of a stage, and returns the function that reports its progress. */
 type Begin<Stage> = (stage: Stage) => OnProgress;
 
 export interface TaskState {
   /** Null when nothing is under way. `ratio` runs from 0 to 1, and is null while unknown. */
   progress: {label: string; ratio: number | null} | null;
-  /** Worded. */
+  /** Why the last task failed, in the user's language. */
   failure: string | null;
 }
 

@@ -19,7 +19,7 @@ export interface ActivityText {
   amount: string | null;
 }
 
-/** Words one line of the feed in the current language. */
+/** The text of one activity line, in the current language. */
 export function describeActivity(
   line: Activity,
   {records}: Pick<Book, 'records'>,

@@ -11,7 +11,7 @@ export interface ChangeText {
   detail: string;
 }
 
-/** Words a record that is waiting to be sent, or that the server refused. */
+/** Names a record for the user, in lists of unsent or deleted records. */
 export function describeChange(
   {
     collection,

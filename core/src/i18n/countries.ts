@@ -17,7 +17,7 @@ export function listCountries(language: Language): Country[] {
   return sortByName(countries, language);
 }
 
-/** A code that is not on the list stands for itself. */
+/** An unknown code is returned as it is. */
 export function countryName(code: string, language: Language): string {
   const names: Record<string, Record<Language, string>> = countryNames;
   return names[code]?.[language] ?? code;

@@ -8,7 +8,7 @@ import {dayOf, partsOf, timeOf, weekdayOf} from '../domain/values/days';
 interface DateNames {
   monthNames: string[];
   shortMonthNames: string[];
-  /** From Sunday. */
+  /** Starting with Sunday. */
   weekdayNames: string[];
   shortWeekdayNames: string[];
   /** 0 is Sunday, 1 Monday. */
@@ -22,7 +22,7 @@ export interface DateFormatter extends DateNames {
   longDay: (day: Day) => string;
   /** March 2027, from any of its days. */
   month: (day: Day) => string;
-  /** Mar */
+  /** Such as "Mar". */
   shortMonth: (day: Day) => string;
   /** 2:30 PM, or 14:30 in Turkish. */
   time: (instant: Instant) => string;

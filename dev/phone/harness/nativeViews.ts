@@ -1,4 +1,4 @@
-// Jest lays nothing out, so libraries that measure views are given fixed sizes.
+// Jest has no layout and no keyboard, so these libraries run as their own published mocks.
 
 jest.mock(
   'react-native-safe-area-context',

@@ -12,7 +12,7 @@ import type {Random} from '../../sample/random';
 import type {Phone} from '../world/Phone';
 import type {World} from '../world/World';
 
-/** Does nothing when the book has nothing to do it to. */
+/** An action does nothing if the book has no record that it applies to. */
 export type Action = (user: User) => Promise<void>;
 
 /** Someone holding a signed-in phone. */

@@ -27,7 +27,7 @@ export function AppointmentSheet({
   const format = useFormat();
   const snackbar = useSnackbar();
   const today = useBook(book => book.today);
-  // As they were when the sheet opened, so that saving does not raise the warning.
+  // The customer as the sheet found them, or saving would warn of replacing the new appointment.
   const [customer] = useState(useLedger(customerId)?.customer);
   const saving = useAppointmentForm(day, customerId);
   const {control} = saving.form;

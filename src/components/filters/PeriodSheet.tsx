@@ -14,7 +14,10 @@ interface PeriodSheetProps {
   onClose: () => void;
 }
 
-/** Two taps, in either order, give the two ends. Open for as long as it is mounted. */
+/**
+ * The user taps the period's first and last day, in either order. Open for as
+ * long as it is mounted.
+ */
 export function PeriodSheet({
   value,
   onChange,

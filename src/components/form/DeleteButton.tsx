@@ -13,7 +13,7 @@ interface DeleteButtonProps {
   id: Id;
   /** Shown in the snackbar, beside Undo. */
   done: string;
-  /** For what has an action of its own, in place of `deleteRecord`. */
+  /** Called in place of `deleteRecord`, for a record that is deleted in its own way. */
   remove?: () => Promise<void>;
 }
 

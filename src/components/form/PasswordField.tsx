@@ -7,7 +7,7 @@ import {IconButton} from '@components/ui';
 import {TextField, type TextFieldProps} from './TextField';
 
 type PasswordFieldProps<Values extends FieldValues> = TextFieldProps<Values> & {
-  /** States the least length, and has the password manager offer one. */
+  /** Shows the minimum length, and lets the password manager suggest a password. */
   isNew?: boolean;
 };
 

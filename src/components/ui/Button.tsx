@@ -28,7 +28,7 @@ interface ButtonProps extends Action {
   className?: string;
 }
 
-/** Not Paper's, which cuts a long label short where this one wraps it. */
+/** Paper's button cuts a long label short, so this one is our own and wraps it. */
 export function Button({
   label,
   onPress,

@@ -14,7 +14,7 @@ interface CalendarDayProps {
   isSelected: boolean;
   isInPeriod: boolean;
   isDisabled: boolean;
-  /** Room is kept for them even when there are none, unless this is left out. */
+  /** An empty list still keeps room for the dots. Leave it out to keep none. */
   dots?: readonly DayDot[];
   onPress: (day: Day) => void;
 }

@@ -58,7 +58,7 @@ export function List<Item>({
   return (
     <FlashList
       ref={list}
-      // Left on, a new first row would land above the visible part.
+      // By default FlashList holds its position, which would hide a new first row above the screen.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -53,7 +53,7 @@ export function Overlay({
         style={StyleSheet.absoluteFill}>
         <View
           aria-hidden={!isTop}
-          // Or changing `aria-hidden` re-parents the native views, and a field loses its focus.
+          // Without this, changing `aria-hidden` re-parents the native views and a field loses its focus.
           collapsable={false}
           onAccessibilityEscape={onClose}
           className="flex-1 bg-ink/50">

@@ -48,7 +48,7 @@ export class ReminderScheduler {
     };
   }
 
-  /** Timers stand still in the background, so nothing waits there. */
+  /** Android runs no timers in the background, so there the update is made at once. */
   private updateSoon(): void {
     if (this.isInFront)
       this.timer ??= setTimeout(() => this.updateNow(), DELAY_MS);
@@ -67,7 +67,7 @@ export class ReminderScheduler {
   }
 
   private async update(): Promise<void> {
-    // Half a book would remind of debts that have been paid.
+    // During the first download, a debt may be here without the payment that settled it.
     if (this.account.sync.state.getState().firstDownload !== null) return;
     const book = this.account.db.state.getState();
     const wanted = planReminders(book, this.services.platform.now()).map(

@@ -3,7 +3,10 @@ import {useBeforeUnload} from 'react-router';
 
 interface DiscardGuard {
   isAsking: boolean;
-  /** Closes at once if nothing was typed. A second call takes the question back. */
+  /**
+   * Closes at once if nothing was typed, and otherwise asks. Calling it again
+   * dismisses the question.
+   */
   askToClose(): void;
   keepEditing(): void;
 }

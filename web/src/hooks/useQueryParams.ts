@@ -2,7 +2,10 @@ import {useSearchParams, type NavigateOptions} from 'react-router';
 
 export type QueryChange = Record<string, string | null>;
 
-/** The address's query, so that Back and bookmarks keep a page's filters. An empty value leaves it. */
+/**
+ * The URL's query parameters, so that Back and bookmarks keep a page's filters.
+ * An empty value removes its parameter.
+ */
 export function useQueryParams(): [
   URLSearchParams,
   (change: QueryChange, options?: NavigateOptions) => void,

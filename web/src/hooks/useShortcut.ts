@@ -5,7 +5,7 @@ function shortcutOf({key, ctrlKey, metaKey, altKey}: KeyboardEvent): string {
   return `${ctrlKey || metaKey ? 'ctrl+' : ''}${altKey ? 'alt+' : ''}${key}`.toLowerCase();
 }
 
-/** A shortcut rests while the user is typing or a dialog is open. */
+/** The shortcut is ignored while the user is typing or a dialog is open. */
 export function useShortcut(
   shortcut: string,
   run: (() => void) | undefined,

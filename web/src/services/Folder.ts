@@ -4,7 +4,10 @@ import type {IDBPObjectStore} from 'idb';
 import type {Batch, Schema} from './database';
 
 const BATCH_SIZE = 2000;
-/** Past either of these, a folder is written afresh. So one with few entries always is. */
+/**
+ * Past either limit, a folder's rows are compacted. A folder with few entries
+ * reaches them on nearly every write.
+ */
 const MOST_VERSIONS_PER_ENTRY = 2;
 const FEWEST_ENTRIES_PER_BATCH = 10;
 
@@ -19,7 +22,7 @@ export type Write = [name: string, value: string | null];
  */
 export class Folder {
   readonly entries = new Map<string, string>();
-  /** Changes when the folder is written afresh, which tells other tabs to start over. */
+  /** Changes when the folder is compacted, which tells other tabs to read it from the start. */
   private edition = '';
   private batchCount = 0;
   private versionCount = 0;

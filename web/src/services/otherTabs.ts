@@ -1,6 +1,7 @@
 import type {OtherTabs} from '@ustapad/core/data/platform';
 
-// A channel does not hear its own messages, so one object both tells and listens.
+// A channel does not receive its own messages, so sending and listening on one
+// hides this tab's writes.
 const writes = new BroadcastChannel('ustapad-writes');
 
 // A page that comes back from the back/forward cache has missed those messages.

@@ -81,7 +81,7 @@ function rollBack(transaction: Pick<IDBTransaction, 'abort'>): void {
   try {
     transaction.abort();
   } catch {
-    // A failed request has aborted it already.
+    // `abort` throws if a failed request has already aborted the transaction.
   }
 }
 

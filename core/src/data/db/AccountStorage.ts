@@ -8,7 +8,7 @@ import {withTabLock} from '../withTabLock';
 
 const USUAL_KEYS_PER_CALL = 2000;
 
-/** One account's corner of the device's storage. */
+/** The device's storage, limited to the keys of one account. */
 export class AccountStorage implements KeyValueStorage {
   private readonly prefix: string;
   private readonly mutex = new Mutex();

@@ -11,8 +11,9 @@ export class Clock {
   constructor(private readonly deviceNow: () => number) {}
 
   /**
-   * The server read its clock at some moment between `askedAt` and now. An
-   * offset that fits stays, so that a slow reply never puts the time back.
+   * Corrects the offset from the server's time, which it read between `askedAt`
+   * and now. An offset within that range is kept, so that a slow reply never
+   * sets the clock back.
    */
   follow(serverTime: Instant, askedAt: number): void {
     const now = this.deviceNow();

@@ -20,8 +20,9 @@ export function liveRecords(records: CustomerRecords): OwnedChange[] {
 }
 
 /**
- * A customer and their records are deleted under one stamp. The activity lines
- * keep those stamps when another phone's edit has replaced the customer's own.
+ * A customer and their records share one `deletedAt`. If another phone's edit
+ * has since overwritten the customer, the `customer_deleted` activity lines
+ * still hold that time.
  */
 export function deletedWith(
   customer: Customer,

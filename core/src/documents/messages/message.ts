@@ -9,7 +9,7 @@ import {translatorFor} from '../../i18n/i18n';
 
 export interface Message {
   text: string;
-  /** Worded. If there are any, show them before the message goes out. */
+  /** In the user's language. If there are any, show them before the message goes out. */
   warnings: string[];
 }
 

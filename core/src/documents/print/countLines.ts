@@ -3,7 +3,7 @@ const ORDINARY = /[a-ln-vx-zçğöşü\d]/;
 const CAPITAL = /[A-LN-VX-ZÇĞİÖŞÜ]/;
 const SPACE_EMS = 0.3;
 
-/** On the wide side for the system fonts, so that a page is never overfilled. */
+/** A character's width in ems, overestimated so that a page is never overfilled. */
 function emsOf(character: string): number {
   if (THIN.test(character)) return 0.38;
   if (ORDINARY.test(character)) return 0.6;

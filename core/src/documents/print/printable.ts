@@ -13,7 +13,7 @@ export interface Printable {
   title: string;
 }
 
-/** A `Book` is one. */
+/** The business that issues a document, and on what day. A `Book` can be passed as it is. */
 export interface Issuer {
   settings: Settings;
   today: Day;

@@ -1,6 +1,6 @@
 import {colors, fontSize, radius} from '../../theme/tokens';
 
-/** In CSS pixels. A4 is about 719 × 1027 of them on iOS, and 794 × 1122 in Chromium. */
+/** Sizes in CSS pixels. An A4 page is about 719 × 1027 on iOS, and 794 × 1122 in Chromium. */
 export const PAGE = {contentWidth: 620, contentHeight: 940};
 export const LINE_HEIGHT = 16;
 export const HEADING_LINE_HEIGHT = 24;

@@ -31,7 +31,7 @@ export const KIND_OF_ACTIVITY: Record<ActivityType, ActivityKind> = {
   reminder_opened: 'reminders',
 };
 
-/** Null lets everything through. */
+/** A field that is null filters nothing out. */
 export interface FeedFilter {
   kind: ActivityKind | null;
   period: Period | null;

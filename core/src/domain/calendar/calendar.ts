@@ -8,7 +8,7 @@ import {compareText} from '../values/order';
 import {boundsOf, type Period} from '../values/periods';
 
 interface ItemOfDay {
-  /** The customer's, the job's or the installment's. */
+  /** The id of the customer, job or installment that the item is about. */
   id: Id;
   day: Day;
   customer: Customer;

@@ -83,7 +83,7 @@ function firingWithin(months: number, book: Book, now: number): Reminder[] {
 
 /** The soonest reminders: one for each appointment, and one for each due day. */
 export function planReminders(book: Book, now: number): Reminder[] {
-  // A busy book fills the list from the coming weeks, and need not be read on.
+  // If the coming weeks already fill the list, later dates need not be searched.
   const near = firingWithin(NEAR_MONTHS, book, now);
   const reminders =
     near.length >= MAX_REMINDERS ? near : firingWithin(FAR_MONTHS, book, now);

@@ -7,7 +7,7 @@ import {searchTextOf} from './search';
 const SOURCE_ID_LENGTH = 200;
 
 export interface DeviceContact {
-  /** Means something only on the phone that it came from. */
+  /** The contact's id in the address book. Another phone gives the same contact another id. */
   sourceId: string;
   name: string;
   phone: string | null;

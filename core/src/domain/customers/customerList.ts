@@ -84,7 +84,7 @@ export function listLedgers(
   return sortLedgers(listed, today, choices);
 }
 
-/** Keeps the order, so that a keystroke sorts nothing. */
+/** Keeps the order of `listed`, so that typing in the search box needs no new sort. */
 export function searchCustomers(
   listed: readonly Ledger[],
   search: string,
@@ -132,7 +132,7 @@ export function findByPhone(
 ): Customer | null {
   const key = phoneKey(phone);
   if (key === null) return null;
-  // Its digits rule nearly everyone out, at a fraction of the cost of a key.
+  // Comparing digits is much cheaper than `phoneKey`, and rules out nearly every customer.
   const isSame = (other: string): boolean =>
     digitsOf(other).includes(key) && phoneKey(other) === key;
   return (

@@ -22,7 +22,7 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
-/** Folded once for each record, so that a keystroke only compares. */
+/** The text that a search looks in. It is made once for each record, not on each keystroke. */
 export function searchTextOf({name, phone, notes}: Searchable): string {
   const text = foldText(notes ? `${name}\n${notes}` : name);
   return phone

@@ -18,7 +18,7 @@ export type DeletedItem = Change<(typeof RESTORABLE)[number]> & {
   customer: Customer | null;
 };
 
-/** Newest first. A deleted customer's entries wait until the customer is back. */
+/** Newest first. A deleted customer's jobs and payments are listed only once the customer is back. */
 export function recentlyDeleted(book: Book): DeletedItem[] {
   const items: DeletedItem[] = [];
   for (const collection of RESTORABLE) {

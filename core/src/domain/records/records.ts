@@ -161,7 +161,7 @@ const settingsSchema = v.object({
   termAskedAt: v.nullish(instantField, null),
 });
 
-/** Parents come before their children. */
+/** A collection comes before those that point at it, so records can be written in this order. */
 export const RECORD_SCHEMAS = {
   settings: settingsSchema,
   groups: groupSchema,

@@ -29,7 +29,7 @@ export function newestFirst(a: Dated, b: Dated): number {
   return oldestFirst(b, a);
 }
 
-/** How many items pass, found by halving. Those that do must all come first. */
+/** A binary search for how many items pass the test. Those that pass must come before all others. */
 export function countLeading<Item>(
   items: readonly Item[],
   passes: (item: Item) => boolean,

@@ -10,7 +10,7 @@ export interface Period {
 export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
-/** No period stands for all time. */
+/** A null period means all time. */
 export function isWithin(day: Day, period: Period | null): boolean {
   return period === null || (day >= period.from && day <= period.to);
 }

@@ -30,7 +30,7 @@ export function useRegisterForm(email = ''): SavingForm<LoginValues> {
   });
 }
 
-/** The step after `google_needs_password`. */
+/** Asks for the account's password, after the server has answered `google_needs_password`. */
 export function useGoogleLinkForm(
   idToken: string,
 ): SavingForm<{password: string}> {

@@ -35,7 +35,7 @@ export type CustomerValues = {
 
 export interface CustomerForm extends SavingForm<CustomerValues> {
   customerId: Id;
-  /** Another customer who has the phone number being typed. */
+  /** Another customer with the phone number that is being typed. */
   sameNumber: Customer | null;
 }
 

@@ -21,8 +21,9 @@ export function NoContacts({
   const navigation = useAppNavigation();
   const {run} = useAction();
 
-  // Not on every return: Android's permission dialog counts as leaving the
-  // app too, so asking again after it would never end.
+  // Asks again only on a return from the system's settings. Android's
+  // permission dialog also counts as leaving the app, so asking on every return
+  // would loop.
   const isInSettings = useRef(false);
   const onForeground = useEffectEvent((isInFront: boolean) => {
     if (!isInFront || !isInSettings.current) return;

@@ -15,7 +15,7 @@ import {useSnackbar} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export interface ContactImport {
-  /** Held still during an import, or each batch would mark every contact again. */
+  /** Not updated during an import, or every saved batch would compare all the contacts again. */
   customers: readonly Customer[];
   /** Adds them as customers, says how many were added, and goes back. */
   start: (contacts: DeviceContact[]) => Promise<void>;

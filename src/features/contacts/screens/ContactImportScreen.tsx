@@ -12,7 +12,7 @@ import {NoContacts} from '../components/NoContacts';
 export function ContactImportScreen(): ReactNode {
   const {t} = useTranslation();
   const {contacts} = useServices();
-  // Half a book cannot tell who is already on file.
+  // Until the first download ends, we cannot tell which contacts are already customers.
   const isBookWhole = useSyncState(sync => sync.firstDownload === null);
   const {data, status, refetch} = useQuery({
     queryKey: ['contacts'],

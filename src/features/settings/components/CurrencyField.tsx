@@ -8,7 +8,7 @@ import {View} from 'react-native';
 import {ChipRow, FilterChip} from '@components/filters';
 import {TextField} from '@components/form';
 
-/** Offered as chips, since a keyboard hides all but its own country's. */
+/** Offered as chips, since a phone's keyboard shows only its own country's symbol. */
 const USUAL_SYMBOLS = ['₺', '$', '€', '£', '₹'];
 
 export function CurrencyField({

@@ -35,7 +35,7 @@ export function DataSection(): ReactNode {
   );
 }
 
-/** The server that the app syncs with also serves the panel. */
+/** Opens the API's address, since the same server serves the web panel. */
 function WebPanelRow(): ReactNode {
   const {t} = useTranslation();
   const {links, platform} = useServices();

@@ -12,7 +12,8 @@ export function updateSettings(
 
 export function changeSettings(edit: Edit, change: Partial<Settings>): void {
   const settings = edit.find('settings', SETTINGS_ID);
-  // They have not arrived yet, and this phone's defaults would replace them.
+  // The account's settings have not been downloaded yet, and this phone's
+  // defaults would replace them.
   if (!settings) throw new AppError('book_not_ready');
 
   const {paymentTermDays = settings.paymentTermDays} = change;
@@ -23,7 +24,10 @@ export function changeSettings(edit: Edit, change: Partial<Settings>): void {
   edit.save('settings', SETTINGS_ID, {...settings, termAskedAt, ...change});
 }
 
-/** Once the server is known to have none, so that every device shows the same currency. */
+/**
+ * Saves this device's defaults once the server is known to have no settings, so
+ * that all devices share a currency.
+ */
 export function saveFirstSettings(db: LocalDatabase): Promise<void> {
   return db.save(edit => {
     if (!edit.find('settings', SETTINGS_ID))

@@ -32,7 +32,6 @@ async function statusesIn(ledgers: Ledger[], today: Day): Promise<Statuses> {
 export async function listForBackup(
   book: Book,
 ): Promise<Record<Collection, object[]>> {
-  // Both are copied before the first pause, in which a sync may change the book.
   const lists = listRecords(book.records);
   const {plans, installments} = await statusesIn(
     [...book.ledgers.values()],

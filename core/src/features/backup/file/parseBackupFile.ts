@@ -10,7 +10,7 @@ declare const TextDecoder: new (
 
 const HEADER_BYTES = 200;
 
-/** Tells a backup that has come to harm from a file that never was one. */
+/** Tells a damaged backup from a file that is not a backup at all. */
 function refusalOf(
   bytes: Uint8Array,
   harm: 'encoding' | 'damaged',

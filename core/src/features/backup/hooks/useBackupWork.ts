@@ -6,7 +6,7 @@ import {BackupRefusal, describeProblem} from '../file/BackupRefusal';
 
 type Stage = 'writing' | 'checking' | 'comparing' | 'restoring';
 
-/** A long task, worded for a backup or a restore. */
+/** `useLongTask`, with the stage names and error messages of a backup or a restore. */
 export function useBackupWork(): LongTask<Stage> {
   const {t} = useTranslation();
   const errorText = useErrorText();

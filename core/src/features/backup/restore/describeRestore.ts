@@ -37,7 +37,7 @@ export interface RestorePreview {
   changesNothing: boolean;
 }
 
-/** Words what a backup holds, and what restoring it will change. */
+/** What a backup holds and what restoring it will change, in the user's language. */
 export function describeRestore(
   backup: Backup,
   tally: Tally,

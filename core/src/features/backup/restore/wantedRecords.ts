@@ -47,7 +47,10 @@ function wantedSettings(
   ];
 }
 
-/** A ready-made template that the file lacks was untouched then: reset it, where others are deleted. */
+/**
+ * A ready-made template that the file lacks had not been edited when the backup
+ * was made, so it is reset and not deleted.
+ */
 function resetTemplates(file: RecordLists, book: RecordsById): Template[] {
   const settings = file.settings[0] ?? book.settings.get(SETTINGS_ID);
   const t = translatorFor(settings?.language ?? 'en');

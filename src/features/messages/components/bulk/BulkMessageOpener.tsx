@@ -14,7 +14,7 @@ export function BulkMessageOpener(): null {
       .then(
         bulk => bulk && navigation.navigate('BulkMessage', {unfinished: bulk}),
       )
-      // A place that cannot be read now waits for the next start.
+      // If the stored run cannot be read now, the next start tries again.
       .catch(() => undefined);
   }, [db, navigation]);
 

@@ -9,7 +9,7 @@ export function BulkProgress({bulk}: {bulk: BulkMessage}): ReactNode {
   const runner = useBulkRun(bulk);
   return runner.recipient ? (
     <BulkTurn
-      // Each turn starts afresh, scrolled up to its warnings.
+      // A new key for each recipient resets the draft and scrolls back to the top.
       key={runner.run.place}
       runner={runner}
       ledger={runner.recipient.ledger}

@@ -8,7 +8,7 @@ import {Button, ConfirmDialog} from '@components/ui';
 export function StopButton({onStop}: {onStop: () => void}): ReactNode {
   const {t} = useTranslation();
   const question = useToggle();
-  // Back asks too: on the way out of WhatsApp it is easily pressed once too often.
+  // Back also asks before stopping, since users leaving WhatsApp often press it once too many.
   usePreventRemove(true, question.open);
 
   return (

@@ -16,7 +16,8 @@ import {FieldFrame, TextField} from '@components/form';
 export function BodyField({template}: {template: TemplateForm}): ReactNode {
   const {t} = useTranslation();
   const selection = useRef<TextSelection>(undefined);
-  // Set only just after a chip: a selection that is always controlled fights the keyboard.
+  // Set only after a placeholder is inserted. Controlling the selection all the
+  // time makes the cursor jump.
   const [movedCursor, setMovedCursor] = useState<TextSelection>();
 
   function insert(name: Placeholder): void {

@@ -19,7 +19,7 @@ import {DetailsCard} from '../components/detail/DetailsCard';
 const TABS = ['jobs', 'payments', 'installments'] as const;
 
 interface CustomerPageProps {
-  /** They belong to other features, so the routes hand them in. */
+  /** The tabs belong to other features, so the routes pass them in. */
   tabs: Record<(typeof TABS)[number], ComponentType<{ledger: Ledger}>>;
 }
 
@@ -33,7 +33,7 @@ export function CustomerPage({tabs}: CustomerPageProps): ReactNode {
   if (!ledger) return <CustomerGone />;
   return (
     <div className="flex flex-col gap-4">
-      {/* Not the name, which would stay in the browser's history after signing out. */}
+      {/* The title leaves out the name, which would stay in the browser's history after signing out. */}
       <TabTitle title={t('customers.one')} />
       <CustomerHeader customer={ledger.customer} />
       <CustomerActions ledger={ledger} />
