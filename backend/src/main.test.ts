@@ -1,5 +1,5 @@
 import {aCustomer} from '@ustapad/dev/builders/records';
-import {HttpDevice, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {HttpDevice, TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {databaseForTest, processForTest} from '@ustapad/dev/server/perTest';
 import {runMain, settingsFor} from '@ustapad/dev/server/serverProcess';
 import {hasPostgres} from '@ustapad/dev/server/testDatabase';

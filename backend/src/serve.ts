@@ -4,7 +4,7 @@ import {createRemoteJWKSet} from 'jose';
 import type {Logger} from 'pino';
 
 import {buildApp} from './app';
-import {GOOGLE_KEYS_URL} from './auth/google';
+import {GOOGLE_KEYS_URL} from './auth/GoogleVerifier';
 import {argon2Hasher} from './auth/passwords';
 import {SECOND} from './clock';
 import type {Config} from './config';

@@ -1,12 +1,12 @@
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 import {AccountService} from './account/account.service';
-import {AccessTokens} from './auth/accessTokens';
-import {GoogleVerifier, type GoogleSettings} from './auth/google';
+import {AccessTokens} from './auth/AccessTokens';
+import {GoogleVerifier, type GoogleSettings} from './auth/GoogleVerifier';
 import type {PasswordHasher} from './auth/passwords';
-import {RATE_LIMITS, RateLimiter, type RateLimits} from './auth/rateLimiter';
+import {RATE_LIMITS, RateLimiter, type RateLimits} from './auth/RateLimiter';
 import {ResetService} from './auth/reset.service';
-import {Secret} from './auth/secret';
+import {Secret} from './auth/Secret';
 import {SessionService} from './auth/session.service';
 import {SignInService} from './auth/signIn.service';
 import type {Clock} from './clock';

@@ -1,9 +1,9 @@
 import type {AccountRepository} from './account/account.repository';
-import type {CreateCounter} from './auth/rateLimiter';
+import type {CreateCounter} from './auth/RateLimiter';
 import type {SessionRepository} from './auth/session.repository';
 import type {PhotoRepository} from './media/photo.repository';
 import type {BookRepository} from './sync/book.repository';
-import type {Wakeups} from './sync/wakeups';
+import type {Wakeups} from './sync/Wakeups';
 
 /** All of the server's state. Repositories keep it; services hold the rules. */
 export interface Store {

@@ -1,6 +1,6 @@
 import {Semaphore} from 'async-mutex';
 
-import {ApiError} from './apiError';
+import {ApiError} from './ApiError';
 
 type WorkQueue = <Result>(work: () => Promise<Result>) => Promise<Result>;
 

@@ -3,7 +3,7 @@ import {act, createElement} from 'react';
 import {create} from 'react-test-renderer';
 import {onTestFinished, vi} from 'vitest';
 
-import type {TestPhone} from './testPhone';
+import type {TestPhone} from './TestPhone';
 
 /** Runs one of core's hooks on this phone until the test ends. */
 export async function renderHook<T>(

@@ -11,7 +11,7 @@ import {
 import type {Id, Money} from '@ustapad/core/domain/records/fields';
 
 import {aJob, aPayment} from '../builders/records';
-import type {TestPhone} from './testPhone';
+import type {TestPhone} from './TestPhone';
 
 // Each goes through the app's own action, and resolves to the new record's id.
 

@@ -10,7 +10,7 @@ import {
   type StandInServerOptions,
 } from '../server/standInServer';
 import type {StandInOptions} from './standInDevice';
-import {TestPhone} from './testPhone';
+import {TestPhone} from './TestPhone';
 
 export interface TestTeam {
   server: StandInServer;

@@ -6,7 +6,7 @@ import type {
 import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
 import {makeBackup} from '@ustapad/core/features/backup/makeBackup';
 
-import type {TestPhone} from '../client/testPhone';
+import type {TestPhone} from '../client/TestPhone';
 
 export function aBackup(records: Partial<RecordLists> = {}): Backup {
   const lists = COLLECTIONS.map(collection => [

@@ -1,7 +1,7 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
 import {onTestFinished} from 'vitest';
 
-import {TestPhone} from '../client/testPhone';
+import {TestPhone} from '../client/TestPhone';
 import {databaseForTest, processForTest} from '../server/perTest';
 import type {ServerProcess} from '../server/serverProcess';
 import type {TestDatabase} from '../server/testDatabase';

@@ -3,7 +3,7 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Change} from '@ustapad/core/domain/records/records';
 
 import {aPayment} from '../builders/records';
-import {HttpDevice, newEmail} from '../server/httpDevice';
+import {HttpDevice, newEmail} from '../server/HttpDevice';
 import {oneOfEachRecord} from '../server/oneOfEachRecord';
 import {aJpeg} from '../server/testPhotos';
 

@@ -5,7 +5,7 @@ import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {aCustomer, aTag} from '../builders/records';
-import {HttpDevice} from '../server/httpDevice';
+import {HttpDevice} from '../server/HttpDevice';
 import {startServerProcess} from '../server/serverProcess';
 import {createTestDatabase, hasPostgres} from '../server/testDatabase';
 import {aJpeg, aPicture} from '../server/testPhotos';

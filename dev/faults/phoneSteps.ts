@@ -2,7 +2,7 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 import {expect} from 'vitest';
 
 import {enterJob} from '../client/testEntries';
-import type {TestPhone} from '../client/testPhone';
+import type {TestPhone} from '../client/TestPhone';
 import {aJpegUri} from '../client/testPhoto';
 
 /** Resolves to the photo's key. */

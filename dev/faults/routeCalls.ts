@@ -1,4 +1,4 @@
-import {TEST_PASSWORD} from '../server/httpDevice';
+import {TEST_PASSWORD} from '../server/HttpDevice';
 import {buildStandInApp, type StandInApp} from '../server/standInApp';
 import {aJpeg} from '../server/testPhotos';
 import type {FullAccount} from './fullAccount';

@@ -1,12 +1,12 @@
-import {ACCESS_TOKEN_LIFE} from '@ustapad/backend/auth/accessTokens';
-import {RATE_LIMITS} from '@ustapad/backend/auth/rateLimiter';
+import {ACCESS_TOKEN_LIFE} from '@ustapad/backend/auth/AccessTokens';
+import {RATE_LIMITS} from '@ustapad/backend/auth/RateLimiter';
 import {createLogger} from '@ustapad/backend/http/logging';
 import {ERROR_STATUS} from '@ustapad/core/contract/errors';
 import fc from 'fast-check';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {aTag} from '../builders/records';
-import {TEST_PASSWORD} from '../server/httpDevice';
+import {TEST_PASSWORD} from '../server/HttpDevice';
 import {describeOnBothStores} from '../server/serverSuite';
 import {instantHasher, UNLIMITED} from '../server/standInApp';
 import {aFullAccount, contentsOf, PRIVATE_TEXT} from './fullAccount';

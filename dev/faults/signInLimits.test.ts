@@ -1,7 +1,7 @@
-import {RATE_LIMITS} from '@ustapad/backend/auth/rateLimiter';
+import {RATE_LIMITS} from '@ustapad/backend/auth/RateLimiter';
 import {beforeEach, describe, expect, it} from 'vitest';
 
-import {callApi, newEmail} from '../server/httpDevice';
+import {callApi, newEmail} from '../server/HttpDevice';
 import {databaseForTest, processForTest} from '../server/perTest';
 import {hasPostgres} from '../server/testDatabase';
 

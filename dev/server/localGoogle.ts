@@ -1,4 +1,4 @@
-import type {GoogleSettings} from '@ustapad/backend/auth/google';
+import type {GoogleSettings} from '@ustapad/backend/auth/GoogleVerifier';
 import {HOUR, SECOND} from '@ustapad/backend/clock';
 import {
   createLocalJWKSet,

@@ -1,6 +1,6 @@
 import {expect, vi} from 'vitest';
 
-import type {Answer, HttpDevice} from './httpDevice';
+import type {Answer, HttpDevice} from './HttpDevice';
 import type {StandInApp} from './standInApp';
 
 // Less than the pull's own wait, so that a missed wakeup fails the test.

@@ -2,7 +2,7 @@ import {MAX_PUSH_CHANGES, type PushReply} from '@ustapad/core/contract/sync';
 import {slicesOf} from '@ustapad/core/data/scheduling';
 import type {Change} from '@ustapad/core/domain/records/records';
 
-import type {HttpDevice} from './httpDevice';
+import type {HttpDevice} from './HttpDevice';
 
 /** Puts a whole book into the device's account. */
 export async function pushBook(

@@ -1,6 +1,6 @@
 import {afterAll, beforeAll, describe} from 'vitest';
 
-import {callApi, HttpDevice, type Answer} from './httpDevice';
+import {callApi, HttpDevice, type Answer} from './HttpDevice';
 import {startPostgresServer} from './postgresServer';
 import {pullDuring} from './pullDuring';
 import {

@@ -2,7 +2,7 @@
 // Prints `{url, controlUrl}` as one line, and stops when its input closes.
 import Fastify from 'fastify';
 
-import type {Conditions} from './conditions';
+import type {Conditions} from './ConditionsSwitch';
 import type {GoogleClaims} from './localGoogle';
 import {startStandInServer} from './standInServer';
 

@@ -1,6 +1,6 @@
 import {afterAll, afterEach, expect, it} from 'vitest';
 
-import {callApi, HttpDevice, newEmail} from './httpDevice';
+import {callApi, HttpDevice, newEmail} from './HttpDevice';
 import {spawnStandInServer} from './standInProcess';
 
 const server = await spawnStandInServer();

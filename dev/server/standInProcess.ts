@@ -3,7 +3,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 
-import type {Conditions} from './conditions';
+import type {Conditions} from './ConditionsSwitch';
 
 interface SentMail {
   subject: string;

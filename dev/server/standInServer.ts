@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
-import {ConditionsSwitch, type Conditions} from './conditions';
+import {ConditionsSwitch, type Conditions} from './ConditionsSwitch';
 import {
   buildStandInApp,
   type StandInApp,

@@ -1,4 +1,4 @@
-import {ACCESS_TOKEN_LIFE} from '@ustapad/backend/auth/accessTokens';
+import {ACCESS_TOKEN_LIFE} from '@ustapad/backend/auth/AccessTokens';
 import {DAY, HOUR, SECOND} from '@ustapad/backend/clock';
 
 import {LONGEST_FAULT_MS} from './world/Network';

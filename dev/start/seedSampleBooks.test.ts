@@ -1,7 +1,7 @@
 import {afterEach, beforeEach, expect, it} from 'vitest';
 
 import {TEST_LOGINS} from '../sample/logins';
-import {HttpDevice} from '../server/httpDevice';
+import {HttpDevice} from '../server/HttpDevice';
 import {startStandInServer} from '../server/standInServer';
 import {seedSampleBooks} from './seedSampleBooks';
 

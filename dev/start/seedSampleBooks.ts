@@ -3,7 +3,7 @@ import {ERROR_STATUS} from '@ustapad/core/contract/errors';
 import {dayOf} from '@ustapad/core/domain/values/days';
 
 import {TEST_LOGINS, type TestLogin} from '../sample/logins';
-import {callApi, HttpDevice} from '../server/httpDevice';
+import {callApi, HttpDevice} from '../server/HttpDevice';
 import {pushBook} from '../server/pushBook';
 
 async function seed(

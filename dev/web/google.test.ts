@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 
-import {newEmail} from '../server/httpDevice';
+import {newEmail} from '../server/HttpDevice';
 import {localGoogle} from '../server/localGoogle';
 import {PanelSuite} from './harness/panelSuite';
 

@@ -1,5 +1,5 @@
 import {aCustomer} from '@ustapad/dev/builders/records';
-import {HttpDevice, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {HttpDevice, TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {oneOfEachRecord} from '@ustapad/dev/server/oneOfEachRecord';
 import {databaseForTest, serverForTest} from '@ustapad/dev/server/perTest';
 import {hasPostgres} from '@ustapad/dev/server/testDatabase';

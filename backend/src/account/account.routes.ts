@@ -7,7 +7,7 @@ import {idField} from '@ustapad/core/domain/records/fields';
 import type {FastifyInstance} from 'fastify';
 import * as v from 'valibot';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {requireSignedIn} from '../auth/guards';
 import {parseInput} from '../http/parseInput';
 import type {Services} from '../services';

@@ -4,10 +4,10 @@ import type {
   OwnerProof,
 } from '@ustapad/core/contract/auth';
 
-import {unauthorized, wrongCredentials} from '../apiError';
-import {invalidGoogleToken, type GoogleVerifier} from '../auth/google';
+import {unauthorized, wrongCredentials} from '../ApiError';
+import {invalidGoogleToken, type GoogleVerifier} from '../auth/GoogleVerifier';
 import type {PasswordHasher} from '../auth/passwords';
-import type {RateLimiter} from '../auth/rateLimiter';
+import type {RateLimiter} from '../auth/RateLimiter';
 import type {Caller} from '../auth/session.repository';
 import type {Store} from '../store';
 import type {StoredAccount} from './account.repository';

@@ -3,7 +3,7 @@ import {
   HttpDevice,
   newEmail,
   TEST_PASSWORD,
-} from '@ustapad/dev/server/httpDevice';
+} from '@ustapad/dev/server/HttpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {expect, it} from 'vitest';
 

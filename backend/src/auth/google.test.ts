@@ -1,4 +1,4 @@
-import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {
   GOOGLE_CLIENT_ID,
   localGoogle,
@@ -16,7 +16,7 @@ import {
 } from 'jose';
 import {expect, it, onTestFinished} from 'vitest';
 
-import {GoogleVerifier} from './google';
+import {GoogleVerifier} from './GoogleVerifier';
 
 describeOnBothStores('signing in with Google', {}, server => {
   const send = async (idToken, password) =>

@@ -1,8 +1,8 @@
 import type {FastifyRequest} from 'fastify';
 import ipaddr from 'ipaddr.js';
 
-import type {AccessTokens} from './accessTokens';
-import type {RateLimiter, RateLimitName} from './rateLimiter';
+import type {AccessTokens} from './AccessTokens';
+import type {RateLimiter, RateLimitName} from './RateLimiter';
 import type {Caller} from './session.repository';
 import type {SessionService} from './session.service';
 

@@ -3,7 +3,7 @@ import {createHash, randomBytes} from 'node:crypto';
 import {idField} from '@ustapad/core/domain/records/fields';
 import * as v from 'valibot';
 
-import type {Secret} from './secret';
+import type {Secret} from './Secret';
 import type {Caller} from './session.repository';
 
 function tokenOf({ownerId, sessionId}: Caller, proof: string): string {

@@ -3,14 +3,14 @@ import {randomInt} from 'node:crypto';
 import {RESET_CODE_DIGITS} from '@ustapad/core/contract/auth';
 import type {Language} from '@ustapad/core/domain/records/records';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {MINUTE, type Clock} from '../clock';
 import type {Mailer} from '../mail/mailer';
 import {resetMail} from '../mail/resetMail';
 import type {Store} from '../store';
 import type {PasswordHasher} from './passwords';
-import type {RateLimiter} from './rateLimiter';
-import type {Secret} from './secret';
+import type {RateLimiter} from './RateLimiter';
+import type {Secret} from './Secret';
 
 export const RESET_CODE_MINUTES = 30;
 

@@ -1,9 +1,9 @@
-import {newEmail} from '@ustapad/dev/server/httpDevice';
+import {newEmail} from '@ustapad/dev/server/HttpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {expect, it, vi} from 'vitest';
 
 import {MINUTE} from '../clock';
-import {RATE_LIMITS} from './rateLimiter';
+import {RATE_LIMITS} from './RateLimiter';
 import {RESET_CODE_MINUTES} from './reset.service';
 
 const password = 'a brand new password';

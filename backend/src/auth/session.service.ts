@@ -3,17 +3,17 @@ import {randomUUID} from 'node:crypto';
 import type {SessionReply} from '@ustapad/core/contract/auth';
 
 import type {NewAccount} from '../account/account.repository';
-import {ApiError, unauthorized, wrongCredentials} from '../apiError';
+import {ApiError, unauthorized, wrongCredentials} from '../ApiError';
 import {DAY, type Clock} from '../clock';
 import type {Store} from '../store';
-import type {AccessTokens} from './accessTokens';
+import type {AccessTokens} from './AccessTokens';
 import {
   claimedCaller,
   firstRefreshToken,
   hashRefreshToken,
   nextRefreshToken,
 } from './refreshTokens';
-import type {Secret} from './secret';
+import type {Secret} from './Secret';
 import type {Caller, StoredSession} from './session.repository';
 
 export const SESSION_IDLE_LIFE = 180 * DAY;

@@ -2,7 +2,7 @@ import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {expect, it} from 'vitest';
 
 import {DAY} from '../clock';
-import {ACCESS_TOKEN_LIFE} from './accessTokens';
+import {ACCESS_TOKEN_LIFE} from './AccessTokens';
 import {SESSION_IDLE_LIFE} from './session.service';
 
 describeOnBothStores('sessions', {}, server => {

@@ -1,5 +1,5 @@
 import {COOKIE_SESSION_HEADER} from '@ustapad/core/contract/auth';
-import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {buildStandInApp} from '@ustapad/dev/server/standInApp';
 import {afterAll, expect, it} from 'vitest';
 

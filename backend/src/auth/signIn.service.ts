@@ -4,11 +4,11 @@ import type {
   AccountRepository,
   NewAccount,
 } from '../account/account.repository';
-import {ApiError, wrongCredentials} from '../apiError';
+import {ApiError, wrongCredentials} from '../ApiError';
 import type {Clock} from '../clock';
-import type {GoogleIdentity, GoogleVerifier} from './google';
+import type {GoogleIdentity, GoogleVerifier} from './GoogleVerifier';
 import type {PasswordHasher} from './passwords';
-import type {RateLimiter} from './rateLimiter';
+import type {RateLimiter} from './RateLimiter';
 
 /** Each way of signing in gives the account that it proves, or refuses. */
 export class SignInService {

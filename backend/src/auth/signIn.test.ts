@@ -1,4 +1,4 @@
-import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/httpDevice';
+import {newEmail, TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {expect, it} from 'vitest';
 

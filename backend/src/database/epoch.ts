@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
 
-import {RECEIPT_GAP_AFTER_RESTORE} from '../sync/receiptNumbers';
+import {RECEIPT_GAP_AFTER_RESTORE} from '../sync/ReceiptNumbers';
 import type {Database} from './database';
-import {EVERYONE, WAKEUP_CHANNEL} from './wakeupRelay';
+import {EVERYONE, WAKEUP_CHANNEL} from './WakeupRelay';
 
 /**
  * Identifies this copy of the database. Restoring a dump changes it; restoring

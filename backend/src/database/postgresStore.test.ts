@@ -1,5 +1,5 @@
 import {aPayment, aTag} from '@ustapad/dev/builders/records';
-import {HttpDevice} from '@ustapad/dev/server/httpDevice';
+import {HttpDevice} from '@ustapad/dev/server/HttpDevice';
 import {databaseForTest, serverForTest} from '@ustapad/dev/server/perTest';
 import {pullDuring} from '@ustapad/dev/server/pullDuring';
 import {hasPostgres} from '@ustapad/dev/server/testDatabase';

@@ -10,7 +10,7 @@ import {createDatabase} from './database';
 import {startNewEpoch} from './epoch';
 import {createPool} from './pool';
 import {prepareDatabase} from './prepareDatabase';
-import {WakeupRelay} from './wakeupRelay';
+import {WakeupRelay} from './WakeupRelay';
 
 export interface PostgresStore extends Store {
   startNewEpoch(): Promise<number>;

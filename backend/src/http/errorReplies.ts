@@ -1,7 +1,7 @@
 import {ERROR_STATUS, type ErrorReply} from '@ustapad/core/contract/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {isOutage} from '../database/outage';
 
 type Failure = Error & Partial<Pick<FastifyError, 'statusCode'>>;

@@ -1,6 +1,6 @@
 import type {FastifyInstance} from 'fastify';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 
 /** Estimates the number of values without parsing, from the punctuation outside strings. */
 export function hasMoreValuesThan(limit: number, json: string): boolean {

@@ -1,7 +1,7 @@
 import {ERROR_STATUS, type ApiErrorCode} from '@ustapad/core/contract/errors';
 import * as v from 'valibot';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 
 function codeOf(issue: v.GenericIssue): ApiErrorCode {
   if (issue.message in ERROR_STATUS) return issue.message as ApiErrorCode;

@@ -1,7 +1,7 @@
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 import sharp from 'sharp';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {workQueue} from '../workQueue';
 
 const DECODERS = {

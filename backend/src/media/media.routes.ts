@@ -7,7 +7,7 @@ import {LIMITS} from '@ustapad/core/domain/records/limits';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import * as v from 'valibot';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {requireSignedIn} from '../auth/guards';
 import {parseInput} from '../http/parseInput';
 import type {Services} from '../services';

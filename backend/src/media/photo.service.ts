@@ -1,6 +1,6 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
 
-import {ApiError, unauthorized} from '../apiError';
+import {ApiError, unauthorized} from '../ApiError';
 import {HOUR, type Clock} from '../clock';
 import {cleanPhoto} from './cleanPhoto';
 import type {LockedAlbum, PhotoRepository} from './photo.repository';

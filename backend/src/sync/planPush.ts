@@ -4,7 +4,7 @@ import type {Change} from '@ustapad/core/domain/records/records';
 import type {LockedBook, Numbering} from './book.repository';
 import type {Edits} from './bookWrite';
 import {keyOf, pairUp, wins, type Contest} from './lastWriteWins';
-import {receiptNoOf, ReceiptNumbers} from './receiptNumbers';
+import {receiptNoOf, ReceiptNumbers} from './ReceiptNumbers';
 
 /** A stored receipt number is final, and the counter only ever rises. */
 function settleReceipt(

@@ -1,11 +1,11 @@
 import type {PullReply} from '@ustapad/core/contract/sync';
 
-import {unauthorized} from '../apiError';
+import {unauthorized} from '../ApiError';
 import type {Caller} from '../auth/session.repository';
 import type {Clock} from '../clock';
 import type {Store} from '../store';
 import type {Page, PageLimits} from './book.repository';
-import type {Wait} from './wait';
+import type {Wait} from './Wait';
 
 export const PAGE_LIMITS: PageLimits = {records: 2000, bytes: 2 * 1024 * 1024};
 

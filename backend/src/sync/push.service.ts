@@ -1,6 +1,6 @@
 import type {PushReply} from '@ustapad/core/contract/sync';
 
-import {unauthorized} from '../apiError';
+import {unauthorized} from '../ApiError';
 import type {Caller} from '../auth/session.repository';
 import type {Clock} from '../clock';
 import type {Store} from '../store';

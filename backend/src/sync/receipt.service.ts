@@ -2,7 +2,7 @@ import type {ReceiptReply} from '@ustapad/core/contract/sync';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 
-import {ApiError, unauthorized} from '../apiError';
+import {ApiError, unauthorized} from '../ApiError';
 import type {Caller} from '../auth/session.repository';
 import type {Clock} from '../clock';
 import type {Store} from '../store';

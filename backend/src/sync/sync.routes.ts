@@ -10,7 +10,7 @@ import {SECOND} from '../clock';
 import {parseInput} from '../http/parseInput';
 import type {Services} from '../services';
 import {screenChanges} from './screenChanges';
-import {Wait} from './wait';
+import {Wait} from './Wait';
 
 /** These need no `requireSignedIn`: the book repository checks the session. */
 export async function syncRoutes(

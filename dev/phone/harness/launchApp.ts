@@ -6,7 +6,7 @@ import {
   createStandInDevice,
   type StandInOptions,
 } from '../../client/standInDevice';
-import {TestPhone} from '../../client/testPhone';
+import {TestPhone} from '../../client/TestPhone';
 import {
   createStandInServices,
   type StandInServices,

@@ -2,7 +2,7 @@ import type {Login} from '@ustapad/core/data/api/AuthApi';
 
 import App from '../../../App';
 import type {StandInDevice} from '../../client/standInDevice';
-import {TestPhone} from '../../client/testPhone';
+import {TestPhone} from '../../client/TestPhone';
 import type {StandInProcess} from '../../server/standInProcess';
 import type {StandInServices} from '../standIns/standInServices';
 import {removeApp, showApp, type Queries} from './desk';

@@ -7,7 +7,7 @@ import {ServicesProvider} from '@/providers/ServicesProvider';
 import {UiProvider} from '@/providers/UiProvider';
 import {OverlayHost, Screen, Text} from '@components/ui';
 import {containCrashes} from '@navigation/containCrashes';
-import {TestPhone} from '../../client/testPhone';
+import {TestPhone} from '../../client/TestPhone';
 import {createStandInServices} from '../standIns/standInServices';
 import {showApp, type Queries} from './desk';
 import {gesturesOn, type Gestures} from './gestures';

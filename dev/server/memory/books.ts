@@ -8,7 +8,7 @@ import type {
   PageLimits,
 } from '@ustapad/backend/sync/book.repository';
 import {keyOf, nameOf} from '@ustapad/backend/sync/lastWriteWins';
-import {receiptNoOf} from '@ustapad/backend/sync/receiptNumbers';
+import {receiptNoOf} from '@ustapad/backend/sync/ReceiptNumbers';
 import type {Change} from '@ustapad/core/domain/records/records';
 
 import {withLock, type Owner, type Owners} from './state';

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
 import type {Store} from '@ustapad/backend/store';
-import {RECEIPT_GAP_AFTER_RESTORE} from '@ustapad/backend/sync/receiptNumbers';
-import {Wakeups} from '@ustapad/backend/sync/wakeups';
+import {RECEIPT_GAP_AFTER_RESTORE} from '@ustapad/backend/sync/ReceiptNumbers';
+import {Wakeups} from '@ustapad/backend/sync/Wakeups';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import {memoryAccounts} from './accounts';

@@ -1,4 +1,4 @@
-import {Wakeups} from '@ustapad/backend/sync/wakeups';
+import {Wakeups} from '@ustapad/backend/sync/Wakeups';
 import type {Id} from '@ustapad/core/domain/records/fields';
 
 /** The server's wakeups, counting the pulls that wait on them. */

@@ -5,8 +5,8 @@ import {afterAll, beforeAll, expect, inject, onTestFinished} from 'vitest';
 
 import {launchChromium} from '../../browser/launchChromium';
 import {enterCustomer, enterJob} from '../../client/testEntries';
-import {TestPhone} from '../../client/testPhone';
-import {HttpDevice, TEST_PASSWORD} from '../../server/httpDevice';
+import {TestPhone} from '../../client/TestPhone';
+import {HttpDevice, TEST_PASSWORD} from '../../server/HttpDevice';
 import {pushBook} from '../../server/pushBook';
 import type {
   StandInServer,

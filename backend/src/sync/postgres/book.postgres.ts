@@ -7,7 +7,7 @@ import type {
   LockedBook,
   Page,
 } from '../book.repository';
-import {PostgresLockedBook} from './lockedBook';
+import {PostgresLockedBook} from './PostgresLockedBook';
 import {FIND_CURSOR, LOCK_BOOK, READ_PAGE} from './readStatements';
 import {run} from './statement';
 

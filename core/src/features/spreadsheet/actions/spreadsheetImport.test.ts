@@ -7,7 +7,7 @@ import {
   rename,
   syncAll,
 } from '@ustapad/dev/client/testEntries';
-import type {TestPhone} from '@ustapad/dev/client/testPhone';
+import type {TestPhone} from '@ustapad/dev/client/TestPhone';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {describe, expect, it} from 'vitest';
 

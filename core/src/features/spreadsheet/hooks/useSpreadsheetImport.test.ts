@@ -1,7 +1,7 @@
 import {aWorkbook} from '@ustapad/dev/builders/spreadsheets';
 import {renderHook} from '@ustapad/dev/client/renderHook';
 import {goOffline, namesOn} from '@ustapad/dev/client/testEntries';
-import type {TestPhone} from '@ustapad/dev/client/testPhone';
+import type {TestPhone} from '@ustapad/dev/client/TestPhone';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {act} from 'react';
 import {beforeEach, expect, it} from 'vitest';

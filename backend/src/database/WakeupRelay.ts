@@ -2,7 +2,7 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
-import {Wakeups} from '../sync/wakeups';
+import {Wakeups} from '../sync/Wakeups';
 import {connectionTo} from './pool';
 
 export const WAKEUP_CHANNEL = 'wakeups';

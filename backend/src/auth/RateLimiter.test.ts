@@ -2,7 +2,7 @@ import {
   HttpDevice,
   newEmail,
   TEST_PASSWORD,
-} from '@ustapad/dev/server/httpDevice';
+} from '@ustapad/dev/server/HttpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {afterAll, beforeEach, expect, it, vi} from 'vitest';
 

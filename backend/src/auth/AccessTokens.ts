@@ -2,9 +2,9 @@ import {subtle, type webcrypto} from 'node:crypto';
 
 import {jwtVerify, SignJWT} from 'jose';
 
-import {unauthorized} from '../apiError';
+import {unauthorized} from '../ApiError';
 import {MINUTE, type Clock} from '../clock';
-import type {Secret} from './secret';
+import type {Secret} from './Secret';
 import type {Caller} from './session.repository';
 
 export const ACCESS_TOKEN_LIFE = 15 * MINUTE;

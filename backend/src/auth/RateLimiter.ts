@@ -1,8 +1,8 @@
 import {RateLimiterRes, type RateLimiterAbstract} from 'rate-limiter-flexible';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import {SECOND} from '../clock';
-import type {Secret} from './secret';
+import type {Secret} from './Secret';
 
 /** So many attempts (`points`) in so many seconds (`duration`). */
 export interface RateLimit {

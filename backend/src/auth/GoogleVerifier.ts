@@ -3,7 +3,7 @@ import {textField} from '@ustapad/core/domain/records/fields';
 import {errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
 import * as v from 'valibot';
 
-import {ApiError} from '../apiError';
+import {ApiError} from '../ApiError';
 import type {Clock} from '../clock';
 
 export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
