@@ -64,13 +64,32 @@ describeOnBothStores('every route', options, server => {
   });
 
   describe.each(ROUTES)('%s', route => {
-    it('shows nothing of an account to a stranger who has its ids', async () => {
-      const {status, headers, body} = await send(stranger, route);
+    // Otherwise the tests below would pass without reaching the route's own checks.
+    it("takes the stranger's call as well formed", async () => {
+      expect((await send(stranger, route)).body.code).not.toBe(
+        'invalid_request',
+      );
+    });
 
-      expect(status).toBeLessThan(500);
-      expect(body.code).not.toBe('invalid_request');
+    it("does not fail on another account's ids", async () => {
+      expect((await send(stranger, route)).status).toBeLessThan(500);
+    });
+
+    it('sends no photo to a stranger who has its key', async () => {
+      const {headers} = await send(stranger, route);
+
       expect(headers.get('content-type')).not.toBe('image/jpeg');
+    });
+
+    it("shows none of an account's text to a stranger who has its ids", async () => {
+      const {body} = await send(stranger, route);
+
       expect(JSON.stringify(body)).not.toContain(PRIVATE_TEXT);
+    });
+
+    it('does not tell a stranger whose records those ids are', async () => {
+      const {body} = await send(stranger, route);
+
       expect(JSON.stringify(body)).not.toContain(
         owner.device.session.account.id,
       );

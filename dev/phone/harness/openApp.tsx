@@ -1,4 +1,5 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
+import type {Book} from '@ustapad/core/domain/ledger/book';
 
 import App from '../../../App';
 import type {StandInDevice} from '../../client/standInDevice';
@@ -18,6 +19,8 @@ interface Surroundings {
 export interface RunningApp extends Surroundings, Gestures, Queries {
   /** Kills the app and opens it again. Carry on with the app that is returned. */
   restart(): Promise<RunningApp>;
+  /** Kills the app, and reads the book that it left in storage. */
+  savedBook(): Promise<Book>;
   /** A second device on the account, without screens. */
   otherPhone(): Promise<TestPhone>;
 }
@@ -46,6 +49,14 @@ export async function openApp(surroundings: Surroundings): Promise<RunningApp> {
     });
   }
 
+  async function savedBook(): Promise<Book> {
+    const phone = new TestPhone(device.restart(), login);
+    removeApp(id);
+    otherPhones.push(phone);
+    await phone.client.start();
+    return phone.shown;
+  }
+
   async function otherPhone(): Promise<TestPhone> {
     const {locale} = device.platform;
     const phone = await TestPhone.signIn({apiUrl: server.url, locale}, login);
@@ -58,6 +69,7 @@ export async function openApp(surroundings: Surroundings): Promise<RunningApp> {
     ...queries,
     ...gesturesOn(queries),
     restart,
+    savedBook,
     otherPhone,
   };
 }

@@ -145,6 +145,7 @@ describe('templates', () => {
     await app.press('Save');
 
     await app.findByHintText(/\{nmae\} cannot be filled in/);
+    expect((await app.savedBook()).storedTemplates).toEqual([]);
   });
 
   it('brings a deleted ready-made template back with Undo', async () => {

@@ -1,3 +1,4 @@
+import {AuthApi} from '@ustapad/core/data/api/AuthApi';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 import {launchSettings} from '@ustapad/dev/phone/harness/launchSettings';
 
@@ -8,6 +9,17 @@ async function launchAsGoogleUser(email, row) {
   await app.press('Settings');
   await app.press(row);
   return app;
+}
+
+/** Signing in with Google makes a new account if there is none. */
+async function googleAccountId(app, email) {
+  const idToken = await app.server.signGoogleToken({email});
+  const {account} = await new AuthApi(app.device.platform).google({idToken});
+  return account.id;
+}
+
+async function expectOldLoginToWork(app) {
+  expect((await app.otherPhone()).account.email).toBe(app.login.email);
 }
 
 describe('changing the password', () => {
@@ -32,6 +44,7 @@ describe('changing the password', () => {
     await app.press('Save');
 
     await app.see(/password is wrong/);
+    await expectOldLoginToWork(app);
   });
 
   it('tells a Google user how to add one', async () => {
@@ -87,18 +100,23 @@ describe('deleting the account', () => {
     await app.press('Delete for good');
 
     await app.see(/password is wrong/);
+    await expectOldLoginToWork(app);
   });
 
   it("takes Google's word for a Google user", async () => {
     const app = await launchAsGoogleUser('ben@example.com', 'Delete account');
+    const id = await googleAccountId(app, 'ben@example.com');
 
     await app.press('Confirm with Google and delete');
 
     await app.see('Your account has been deleted');
+    expect([...app.device.disk.entries.keys()]).toEqual([]);
+    expect(await googleAccountId(app, 'ben@example.com')).not.toBe(id);
   });
 
   it('refuses another Google account', async () => {
     const app = await launchAsGoogleUser('cy@example.com', 'Delete account');
+    const id = await googleAccountId(app, 'cy@example.com');
     app.services.googleSignIn.result = await app.server.signGoogleToken({
       email: 'someone.else@example.com',
     });
@@ -106,5 +124,6 @@ describe('deleting the account', () => {
     await app.press('Confirm with Google and delete');
 
     await app.see(/Google could not confirm who you are/);
+    expect(await googleAccountId(app, 'cy@example.com')).toBe(id);
   });
 });

@@ -37,6 +37,8 @@ it('shows a wrong code beside its field', async () => {
   await setPassword(app, '00000000');
 
   await app.see('This code is wrong or has expired.');
+  const withOldPassword = await app.otherPhone();
+  expect(withOldPassword.account.email).toBe(app.login.email);
 });
 
 it('says when a new code could not be sent', async () => {

@@ -54,6 +54,7 @@ it('refuses more than 60 installments', async () => {
   await app.press('Save');
 
   await app.see(/from 2 to 60/);
+  expect((await app.savedBook()).records.installmentPlans.size).toBe(0);
 });
 
 it('rounds the installments when asked', async () => {

@@ -47,6 +47,7 @@ it('refuses a second tag of the same name', async () => {
   await app.press('Save');
 
   await app.see(/already/);
+  expect((await app.savedBook()).tags).toMatchObject([{name: 'Boiler'}]);
 });
 
 it("keeps a deleted group's customers", async () => {

@@ -26,6 +26,8 @@ describe('preferences', () => {
     await app.press('Türkçe');
 
     await app.see(/This device could not save/);
+    expect(app.queryByText('Ayarlar')).toBeNull();
+    expect((await app.savedBook()).settings.language).toBe('en');
   });
 
   it("leads to the system's settings while notifications are off", async () => {
@@ -76,6 +78,7 @@ describe('business details', () => {
     await app.press('Save');
 
     await app.see(/365/);
+    expect((await app.savedBook()).settings.paymentTermDays).toBe(30);
   });
 });
 
