@@ -2,7 +2,7 @@ import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 
 interface Outcome<Result> {
   done?: string;

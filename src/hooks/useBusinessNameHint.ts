@@ -1,7 +1,7 @@
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useTranslation} from 'react-i18next';
 
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 /** For after a PDF is shared: says so if it does not name the business. */

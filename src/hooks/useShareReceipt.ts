@@ -3,7 +3,7 @@ import {useReceipt} from '@ustapad/core/hooks/ledger/useDocuments';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {useAction} from './useAction';
 import {useBusinessNameHint} from './useBusinessNameHint';
 

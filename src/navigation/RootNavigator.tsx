@@ -2,7 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useSession} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 
-import {OverlayHost} from '@components/ui';
+import {OverlayHost} from '@/providers/OverlayHost';
 import {StartingScreen} from '@features/auth/screens/StartingScreen';
 import {UnreadableScreen} from '@features/auth/screens/UnreadableScreen';
 import {useReminders} from '@features/reminders/hooks/useReminders';

@@ -8,8 +8,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import {SnackbarProvider} from '@components/ui';
 import {paperTheme} from '@theme/paperTheme';
+import {SnackbarProvider} from './SnackbarProvider';
 
 export function UiProvider({children}: {children: ReactNode}): ReactNode {
   return (

@@ -3,9 +3,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ClientProvider} from '@ustapad/core/hooks/ClientProvider';
 import type {ComponentType, ReactNode} from 'react';
 
+import {OverlayHost} from '@/providers/OverlayHost';
 import {ServicesProvider} from '@/providers/ServicesProvider';
 import {UiProvider} from '@/providers/UiProvider';
-import {OverlayHost, Screen, Text} from '@components/ui';
+import {Screen, Text} from '@components/ui';
 import {containCrashes} from '@navigation/containCrashes';
 import {TestPhone} from '../../client/TestPhone';
 import {createStandInServices} from '../standIns/standInServices';

@@ -7,8 +7,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DayField, FieldPair, SaveButton, TimeField} from '@components/form';
-import {Avatar, Banner, BottomSheet, Text, useSnackbar} from '@components/ui';
+import {Avatar, Banner, BottomSheet, Text} from '@components/ui';
 
 interface AppointmentSheetProps {
   day: Day;

@@ -12,7 +12,7 @@ import {Portal} from 'react-native-paper';
 import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useIsTopOverlay} from './OverlayHost';
+import {useIsTopOverlay} from '@/providers/OverlayHost';
 import {SnackbarOutlet} from './SnackbarOutlet';
 
 const FADE_MS = 150;

@@ -8,7 +8,7 @@ import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {toneColors} from '@theme/tones';
 import {ProgressBar} from './ProgressBar';
 import {Screen} from './Screen';
-import {useSnackbar} from './SnackbarProvider';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {Text} from './Text';
 
 interface ProgressScreenProps {

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useHasOverlay} from './OverlayHost';
+import {useHasOverlay} from '@/providers/OverlayHost';
 import {ScreenBody} from './ScreenBody';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {SnackbarOutlet} from './SnackbarOutlet';

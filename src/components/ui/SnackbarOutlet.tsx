@@ -3,7 +3,7 @@ import {use, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Snackbar} from 'react-native-paper';
 
-import {CurrentSnackContext} from './SnackbarProvider';
+import {CurrentSnackContext} from '@/providers/SnackbarProvider';
 
 type Position = {top: number} | {bottom: number};
 

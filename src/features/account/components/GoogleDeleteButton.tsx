@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {useGoogleToken} from '@/hooks/useGoogleToken';
-import {Button, useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
+import {Button} from '@components/ui';
 
 export function GoogleDeleteButton({
   variant,

@@ -2,8 +2,9 @@ import {useChangePasswordForm} from '@ustapad/core/forms/account/useAccountForms
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {FormScreen, PasswordField} from '@components/form';
-import {Banner, useSnackbar} from '@components/ui';
+import {Banner} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export function PasswordForm(): ReactNode {

@@ -4,8 +4,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {FormScreen, PasswordField} from '@components/form';
-import {Screen, Text, useSnackbar} from '@components/ui';
+import {Screen, Text} from '@components/ui';
 import {DeletionWarning} from '../components/DeletionWarning';
 import {GoogleDeleteButton} from '../components/GoogleDeleteButton';
 import {ServerReply} from '../components/ServerReply';

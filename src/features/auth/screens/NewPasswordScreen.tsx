@@ -4,8 +4,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {PasswordField, SaveButton, TextField} from '@components/form';
-import {Banner, Button, Screen, useSnackbar} from '@components/ui';
+import {Banner, Button, Screen} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
 
 export function NewPasswordScreen({

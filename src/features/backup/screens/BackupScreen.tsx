@@ -3,13 +3,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {
   Banner,
   Button,
   EmptyState,
   ProgressScreen,
   Screen,
-  useSnackbar,
 } from '@components/ui';
 import type {TextFile} from '@services/files';
 

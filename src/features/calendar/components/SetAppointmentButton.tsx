@@ -4,8 +4,9 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {AppointmentSheet} from '@components/customers';
-import {ActionPill, useSnackbar} from '@components/ui';
+import {ActionPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {CustomerSheet} from './CustomerSheet';
 

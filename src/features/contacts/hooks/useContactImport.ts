@@ -11,7 +11,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export interface ContactImport {

@@ -2,9 +2,9 @@ import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {FormScreen, TextField} from '@components/form';
-import {useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {AppointmentFields} from '../components/edit/AppointmentFields';
 import {DeleteCustomerButton} from '../components/edit/DeleteCustomerButton';

@@ -4,6 +4,7 @@ import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {
   AmountField,
@@ -12,7 +13,7 @@ import {
   FieldPair,
   FormScreen,
 } from '@components/form';
-import {Banner, useSnackbar} from '@components/ui';
+import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {CountField} from '../components/CountField';
 import {JobsField} from '../components/JobsField';

@@ -3,9 +3,10 @@ import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {FormScreen} from '@components/form';
-import {Banner, useSnackbar} from '@components/ui';
+import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {JobsField} from '../components/JobsField';
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {useServices} from '@/providers/ServicesProvider';
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import type {PhotoPickResult} from '@services/photoPicker';
 import type {JobDraftKeeper} from './useJobDraft';
 

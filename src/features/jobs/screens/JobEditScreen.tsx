@@ -5,9 +5,10 @@ import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {AmountField, FormScreen, TextField} from '@components/form';
-import {Banner, useSnackbar} from '@components/ui';
+import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {DeleteJobButton} from '../components/DeleteJobButton';
 import {JobDates} from '../components/JobDates';

@@ -7,7 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
-import {useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 
 const LINKS = {whatsApp: whatsAppLink, sms: smsLink};
 

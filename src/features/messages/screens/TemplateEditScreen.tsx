@@ -5,8 +5,8 @@ import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeleteButton, FormScreen, TextField} from '@components/form';
-import {useSnackbar} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {BodyField} from '../components/templates/BodyField';
 import {TemplatePreview} from '../components/templates/TemplatePreview';

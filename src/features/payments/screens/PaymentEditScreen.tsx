@@ -6,6 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {
   ChipSelect,
@@ -14,7 +15,7 @@ import {
   FormScreen,
   TextField,
 } from '@components/form';
-import {Banner, useSnackbar} from '@components/ui';
+import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {EarlierInstallmentBanner} from '../components/EarlierInstallmentBanner';
 import {LinkField} from '../components/LinkField';

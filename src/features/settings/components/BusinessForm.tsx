@@ -2,8 +2,9 @@ import {useBusinessForm} from '@ustapad/core/forms/settings/useBusinessForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useSnackbar} from '@/providers/SnackbarProvider';
 import {FormScreen, TextField} from '@components/form';
-import {Text, useSnackbar} from '@components/ui';
+import {Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {CountryField} from './CountryField';
 import {CurrencyField} from './CurrencyField';

@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
-import {Icon, ListRow, ListSection, useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
+import {Icon, ListRow, ListSection} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export function DataSection(): ReactNode {

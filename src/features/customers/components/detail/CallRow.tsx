@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 
 import {useServices} from '@/providers/ServicesProvider';
-import {Icon, Text, useSnackbar} from '@components/ui';
+import {useSnackbar} from '@/providers/SnackbarProvider';
+import {Icon, Text} from '@components/ui';
 
 export function CallRow({phone}: {phone: string}): ReactNode {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import type {Action} from './action';
+import type {Action} from '@components/ui/action';
 
 const READING_TIME_MS = 5000;
 const ACTING_TIME_MS = 10_000;
