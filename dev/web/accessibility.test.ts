@@ -4,7 +4,7 @@ import {expect, it} from 'vitest';
 
 import {edgeBook} from '../sample/edgeBook';
 import {sampleBook} from '../sample/sampleBook';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 import type {Tab} from './harness/Tab';
 
 const panel = new PanelSuite();

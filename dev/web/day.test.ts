@@ -1,7 +1,7 @@
 import {addDays} from '@ustapad/core/domain/values/days';
 import {expect, it} from 'vitest';
 
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

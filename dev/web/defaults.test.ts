@@ -2,7 +2,7 @@ import {addDays} from '@ustapad/core/domain/values/days';
 import {expect, it} from 'vitest';
 
 import {enterCustomer} from '../client/testEntries';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

@@ -2,7 +2,7 @@ import {readFile} from 'node:fs/promises';
 
 import {expect, it} from 'vitest';
 
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

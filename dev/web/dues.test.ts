@@ -3,7 +3,7 @@ import {expect, it} from 'vitest';
 
 import {changesOf} from '../builders/book';
 import {aCustomer, aJob} from '../builders/records';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 const ali = aCustomer({name: 'Ali Kaya'});

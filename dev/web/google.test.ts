@@ -2,7 +2,7 @@ import {expect, it} from 'vitest';
 
 import {newEmail} from '../server/HttpDevice';
 import {localGoogle} from '../server/localGoogle';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite({google: localGoogle});
 

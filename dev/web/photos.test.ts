@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import {expect, it} from 'vitest';
 
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 import type {Tab} from './harness/Tab';
 
 const panel = new PanelSuite();

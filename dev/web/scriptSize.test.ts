@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 
 import {loadedScriptKb} from './harness/loadedScriptKb';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

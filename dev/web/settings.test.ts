@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 
 import {balanceOn, namesOn} from '../client/testEntries';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

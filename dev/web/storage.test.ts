@@ -4,7 +4,7 @@ import {buildSync} from 'esbuild';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
 
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

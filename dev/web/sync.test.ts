@@ -2,7 +2,7 @@ import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {describe, expect, it} from 'vitest';
 
 import {balanceOn, enterPayment} from '../client/testEntries';
-import {PanelSuite} from './harness/panelSuite';
+import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
 

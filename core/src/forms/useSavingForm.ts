@@ -14,7 +14,7 @@ import type * as v from 'valibot';
 import {codeOf, type ErrorCode} from '../data/AppError';
 import type {Id} from '../domain/records/fields';
 import {useClient, useLanguage} from '../hooks/useSession';
-import {Inputs} from './inputs';
+import {Inputs} from './Inputs';
 
 export interface SavingForm<Values extends FieldValues> {
   /** Its field errors are already in the user's language. */

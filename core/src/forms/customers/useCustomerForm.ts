@@ -14,7 +14,7 @@ import {dayOf, instantAt, timeOf} from '../../domain/values/days';
 import {useBook} from '../../hooks/useBook';
 import {useAccount} from '../../hooks/useSession';
 import {DEFAULT_APPOINTMENT_TIME} from '../calendar/useAppointmentForm';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
 

@@ -8,7 +8,7 @@ import {FREQUENCIES, type Frequency} from '../../domain/records/records';
 import {addMonths} from '../../domain/values/days';
 import {sumOf} from '../../domain/values/money';
 import type {Formatter} from '../../i18n/format';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 import {amountText} from '../ledger/paymentValues';
 import {jobIdsSchema} from './useJobTicks';
 

@@ -6,7 +6,7 @@ import type {JobChoice} from '../../domain/installments/jobChoices';
 import type {Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {useFormat} from '../../hooks/useFormat';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 
 const SHOWN_AT_FIRST = 5;
 

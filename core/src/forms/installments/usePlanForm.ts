@@ -19,7 +19,7 @@ import {sumOf} from '../../domain/values/money';
 import {useFormat} from '../../hooks/useFormat';
 import {useAccount, useLanguage} from '../../hooks/useSession';
 import {newPlanWarnings} from '../../i18n/planWarnings';
-import {Inputs} from '../inputs';
+import {Inputs} from '../Inputs';
 import {amountText} from '../ledger/paymentValues';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
 import {useTypedAmount} from '../useTypedAmount';

@@ -10,7 +10,7 @@ import type {Job} from '../../domain/records/records';
 import {dueDateByTerm} from '../../domain/settings/paymentTerm';
 import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 
 /** The due date's quick choices, in days from the job's date. */
 export const QUICK_TERMS = [0, 7, 15, 30] as const;

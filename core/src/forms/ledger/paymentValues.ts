@@ -9,7 +9,7 @@ import {
   type PaymentMethod,
 } from '../../domain/records/records';
 import type {Formatter} from '../../i18n/format';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 import {
   defaultLink,
   linkForAmount,

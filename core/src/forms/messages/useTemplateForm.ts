@@ -15,7 +15,7 @@ import {LIMITS} from '../../domain/records/limits';
 import {useTemplates} from '../../hooks/messages/useTemplates';
 import {useBook} from '../../hooks/useBook';
 import {useAccount} from '../../hooks/useSession';
-import type {Inputs} from '../inputs';
+import type {Inputs} from '../Inputs';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
 
