@@ -48,7 +48,7 @@ export function confirmDeletion(
     const customer = edit.get('customers', customerId);
     const records = edit.recordsOf(customerId);
     if (isLive(customer)) {
-      // Under a new stamp they count as deleted on their own.
+      // With a new `deletedAt`, they no longer count as deleted together with the customer.
       deletedWith(customer, records).forEach(({collection, record}) =>
         edit.remove(collection, record),
       );
