@@ -169,7 +169,9 @@ const ADDED_FIELDS: Partial<Record<Change['collection'], object>> = {
 
 function withAddedFields(change: Change): Change {
   const added = ADDED_FIELDS[change.collection];
-  return added
+  const lacksAny =
+    added && Object.keys(added).some(field => !(field in change.record));
+  return lacksAny
     ? ({...change, record: {...added, ...change.record}} as Change)
     : change;
 }
