@@ -20,7 +20,10 @@ export function createMemoryPhotoFiles(
     async download(key, url, headers) {
       const response = await request(url, {headers});
       const bytes = new Uint8Array(await response.arrayBuffer());
-      if (response.status === 200) photos.set(key, dataUri(bytes));
+      if (response.status !== 200) return response.status;
+      const isJpeg = bytes[0] === 0xff && bytes[1] === 0xd8;
+      if (!isJpeg) throw new Error('The reply is no photo');
+      photos.set(key, dataUri(bytes));
       return response.status;
     },
     remove: async key => void photos.delete(key),

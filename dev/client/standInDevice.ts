@@ -1,5 +1,6 @@
 import type {Tokens} from '@ustapad/core/contract/auth';
 import type {Platform, Unsubscribe} from '@ustapad/core/data/platform';
+import {gzipSync, strToU8} from 'fflate';
 
 import {createMemoryPhotoFiles} from './memoryPhotoFiles';
 import {createMemoryStorage, type MemoryStorage} from './memoryStorage';
@@ -50,6 +51,7 @@ export function createStandInDevice(
     now: options.now ?? (() => Date.now()),
     newId: options.newId ?? (() => crypto.randomUUID()),
     fetch: request,
+    gzipBody: async json => gzipSync(strToU8(json)),
     storage,
     vault: {
       read: async () => disk.tokens,

@@ -48,7 +48,7 @@ export interface PhotoFiles {
   uri(key: string): Promise<string | null>;
   /** The body for `POST /media` (`key`, then `file`), or null if the photo is not here. */
   uploadForm(key: string): Promise<FormData | null>;
-  /** Resolves to the HTTP status, and keeps the photo only on a 200. */
+  /** Resolves to the HTTP status, and keeps the photo only on a 200. Rejects if that is no JPEG. */
   download(
     key: string,
     url: string,
@@ -69,6 +69,8 @@ export interface Platform {
   /** Without a trailing slash. */
   apiUrl: string;
   fetch(url: string, init: RequestInit): Promise<Response>;
+  /** The body to hand to `fetch` along with `Content-Encoding: gzip`. */
+  gzipBody(json: string): Promise<RequestInit['body']>;
   storage: KeyValueStorage;
   /** Only a browser has them. */
   otherTabs?: OtherTabs;

@@ -63,6 +63,9 @@ export const SYNC_TONES = {
   syncing: 'brand',
   synced: 'paid',
   refused: 'overdue',
+  storageFull: 'overdue',
+  serverFault: 'owed',
+  appFault: 'overdue',
 } satisfies Tones;
 
 export function agingTone(bucket: AgingBucket): StatusTone {

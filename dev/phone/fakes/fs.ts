@@ -4,12 +4,13 @@ import {Platform} from 'react-native';
 
 export const disk = new Map<string, Uint8Array>();
 const folders = new Set<string>();
-export const download = {status: 200, breaksOff: false};
+const JPEG = Uint8Array.of(0xff, 0xd8, 0xff);
+export const download = {status: 200, body: JPEG, breaksOff: false};
 
 export function resetDisk(): void {
   disk.clear();
   folders.clear();
-  Object.assign(download, {status: 200, breaksOff: false});
+  Object.assign(download, {status: 200, body: JPEG, breaksOff: false});
 }
 
 const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
@@ -28,7 +29,7 @@ function store(path: string, bytes: Uint8Array): void {
 
 async function receive(toFile: string): Promise<{statusCode: number}> {
   if (download.breaksOff && Platform.OS === 'ios') return new Promise(() => {});
-  if (download.status === 200) store(toFile, Uint8Array.of(1));
+  if (download.status === 200) store(toFile, download.body);
   if (download.breaksOff) throw new Error('Connection reset');
   return {statusCode: download.status};
 }

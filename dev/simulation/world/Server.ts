@@ -20,11 +20,13 @@ export class Server {
   isOutOfRoom = false;
   readonly heldPulls = new HeldPulls();
   private readonly store = createMemoryStore();
-  private readonly roomy = this.buildApp({});
-  private readonly full = this.buildApp({
-    accountRecords: 0,
-    accountPhotoBytes: 0,
-  });
+  private readonly roomy: FastifyInstance;
+  private readonly full: FastifyInstance;
+
+  constructor(page: Limits['page'] = PAGE) {
+    this.roomy = this.buildApp({page});
+    this.full = this.buildApp({page, accountRecords: 0, accountPhotoBytes: 0});
+  }
 
   async ready(): Promise<void> {
     await Promise.all([this.roomy.ready(), this.full.ready()]);
@@ -55,7 +57,7 @@ export class Server {
   private buildApp(limits: Partial<Limits>): FastifyInstance {
     return buildStandInApp({
       store: {...this.store, wakeups: this.heldPulls},
-      limits: {...limits, page: PAGE},
+      limits,
     }).app;
   }
 }
@@ -66,6 +68,8 @@ async function toInjection(
 ): Promise<InjectOptions> {
   const method = init.method as InjectOptions['method'];
   const headers = init.headers as Record<string, string>;
+  if (init.body instanceof Uint8Array)
+    return {url, method, headers, body: Buffer.from(init.body)};
   if (!(init.body instanceof FormData))
     return {url, method, headers, body: init.body as string | undefined};
 

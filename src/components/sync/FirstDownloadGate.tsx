@@ -1,5 +1,5 @@
+import {useFirstDownload} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
@@ -14,29 +14,25 @@ export function FirstDownloadGate({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const received = useSyncState(state => state.firstDownload);
-  return received === null ? children : <Downloading received={received} />;
+  const isWhole = useSyncState(state => state.firstDownload === null);
+  return isWhole ? children : <Downloading />;
 }
 
-function Downloading({received}: {received: number}): ReactNode {
+function Downloading(): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
-  const isOffline = useSyncState(state => state.status === 'offline');
-  const progress = t('sync.firstDownload.progress', {
-    received: format.count(received),
-  });
+  const {hasStopped, message} = useFirstDownload();
 
   return (
     <View className="grow justify-center px-page pb-16">
       <View>
         <EmptyState
-          icon={isOffline ? 'cloud-off-outline' : 'cloud-download-outline'}
+          icon={hasStopped ? 'cloud-off-outline' : 'cloud-download-outline'}
           title={t('sync.firstDownload.title')}
-          message={isOffline ? t('sync.firstDownload.offline') : progress}
+          message={message}
         />
       </View>
       <View className="min-h-control px-card">
-        {isOffline ? (
+        {hasStopped ? (
           <SyncButton />
         ) : (
           <ActivityIndicator color={toneColors.brand} />

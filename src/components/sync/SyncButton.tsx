@@ -1,4 +1,4 @@
-import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,8 +10,9 @@ export function SyncButton(): ReactNode {
   const {t} = useTranslation();
   const {sync} = useAccount();
   const {run, isRunning} = useAction();
-  const status = useSyncStatus();
-  const hasFailed = status === 'offline' || status === 'refused';
+  const hasFailed = useSyncState(
+    ({problem, status}) => problem !== null || status === 'refused',
+  );
 
   async function syncEverything(): Promise<void> {
     await sync.retry();

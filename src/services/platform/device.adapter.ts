@@ -19,6 +19,9 @@ export function describeDevice(): Device {
     newId: () => uuid.v4(),
     now: () => Date.now(),
     fetch: (url, init) => fetch(url, init),
+    // React Native gzips a text body itself when the header says so. Given
+    // gzipped bytes, Android would drop the header and iOS would gzip them again.
+    gzipBody: async json => json,
 
     watchOnline: listener =>
       NetInfo.addEventListener(state => listener(state.isConnected !== false)),

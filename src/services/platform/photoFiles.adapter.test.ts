@@ -98,3 +98,10 @@ it('leaves neither photos nor shared files when cleared', async () => {
 
   expect(disk.size).toBe(0);
 });
+
+it('does not keep a maintenance page as the photo', async () => {
+  download.body = new TextEncoder().encode('<h1>Back soon</h1>');
+
+  await expect(downloadTap()).rejects.toThrow('no photo');
+  expect(disk.size).toBe(0);
+});

@@ -9,7 +9,11 @@ import {withTimeout} from '../withTimeout';
 
 const EXTENSION = '.jpg';
 /** On iOS a download that breaks off midway may never settle. */
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+const DOWNLOAD_TIMEOUT_MS = 600_000;
+/** The library's own limits, 5 and 15 seconds, are too short for a weak signal. */
+const SILENCE_TIMEOUT_MS = 30_000;
+/** The first three bytes of every JPEG, in base64. */
+const JPEG_START = '/9j/';
 
 export function createPhotoFiles(
   accountId: Id,
@@ -81,9 +85,16 @@ async function downloadWhole(
       toFile,
       headers,
       cacheable: false,
+      connectionTimeout: SILENCE_TIMEOUT_MS,
+      readTimeout: SILENCE_TIMEOUT_MS,
     });
     const {statusCode} = await withTimeout(promise, DOWNLOAD_TIMEOUT_MS);
-    if (statusCode === 200) await moveUnlessThere(toFile, path);
+    if (statusCode !== 200) return statusCode;
+    // A maintenance page or a Wi-Fi login page comes with a 200 too.
+    const content = await RNFS.readFile(toFile, 'base64');
+    if (!content.startsWith(JPEG_START))
+      throw new Error('The reply is no photo');
+    await moveUnlessThere(toFile, path);
     return statusCode;
   } finally {
     await removeIfThere(toFile);

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import * as Keychain from 'react-native-keychain';
 
 import {vault} from './vault.adapter';
@@ -44,4 +45,17 @@ it('fails when the keychain declines the tokens', async () => {
   jest.mocked(Keychain.setGenericPassword).mockResolvedValueOnce(false);
 
   await expect(vault.write(tokens)).rejects.toThrow('did not take');
+});
+
+it("is empty when Android's keystore can no longer decrypt the tokens", async () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  jest
+    .mocked(Keychain.getGenericPassword)
+    .mockRejectedValueOnce({
+      code: 'E_INTERNAL_ERROR',
+      message: 'Decryption failed: Authentication tag verification failed.',
+    });
+
+  expect(await vault.read()).toBeNull();
+  system.restore();
 });

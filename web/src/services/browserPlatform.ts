@@ -15,6 +15,10 @@ export function createBrowserPlatform(): Platform {
   return {
     apiUrl: window.location.origin,
     fetch: (url, init) => fetch(url, init),
+    gzipBody: json =>
+      new Response(
+        new Blob([json]).stream().pipeThrough(new CompressionStream('gzip')),
+      ).arrayBuffer(),
     storage,
     otherTabs,
     vault: createMemoryVault(),

@@ -31,8 +31,10 @@ export function createPhotoFiles(accountId: Id): PhotoFiles {
     },
     async download(key, url, headers) {
       const response = await fetch(url, {headers, signal: downloads.signal});
-      if (response.status === 200)
-        await write(prefix + key, await response.blob());
+      if (response.status !== 200) return response.status;
+      const photo = await response.blob();
+      if (photo.type !== 'image/jpeg') throw new Error('The reply is no photo');
+      await write(prefix + key, photo);
       return response.status;
     },
     remove: key => remove(prefix + key),

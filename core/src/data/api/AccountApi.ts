@@ -7,6 +7,7 @@ import type {
   ServerStamp,
 } from '../../contract/sync';
 import type {Id} from '../../domain/records/fields';
+import type {Change} from '../../domain/records/records';
 import {AppError} from '../AppError';
 import type {Clock} from '../db/Clock';
 import type {PhotoFiles, Platform} from '../platform';
@@ -14,13 +15,18 @@ import type {Credentials} from './Credentials';
 import {bearer, send, type ApiRequest} from './http';
 
 /** Long enough for a full page or a photo on a weak signal. */
-const TRANSFER_TIMEOUT_MS = 90_000;
+const TRANSFER_TIMEOUT_MS = 150_000;
+const LONGEST_TRANSFER_TIMEOUT_MS = 600_000;
+/** An everyday edit is shorter, and gains nothing from compression. */
+const GZIP_FROM_CHARACTERS = 8000;
 const REPLY_MARGIN_MS = 10_000;
-/** Half of a very weak signal, since two pushes may share it. */
-const SLOWEST_CHARACTERS_PER_MS = 2.5;
+/** About 10 kbit/s, once compressed. */
+const SLOWEST_CHARACTERS_PER_MS = 8;
 
 /** The calls made as a signed-in account. */
 export class AccountApi {
+  private transferTimeoutMs = TRANSFER_TIMEOUT_MS;
+
   constructor(
     private readonly platform: Platform,
     private readonly credentials: Credentials,
@@ -35,20 +41,21 @@ export class AccountApi {
     return this.callSync({
       method: 'GET',
       path: `/sync?since=${since}&wait=${waitSeconds}`,
-      timeoutMs:
-        waitSeconds > 0
-          ? waitSeconds * 1000 + REPLY_MARGIN_MS
-          : TRANSFER_TIMEOUT_MS,
+      ...(waitSeconds > 0
+        ? {timeoutMs: waitSeconds * 1000 + REPLY_MARGIN_MS}
+        : this.transferTimeout()),
       signal,
     });
   }
 
-  push(body: string, signal?: AbortSignal): Promise<PushReply> {
+  push(changes: Change[], signal?: AbortSignal): Promise<PushReply> {
+    const body = JSON.stringify({changes});
     const timeoutMs = REPLY_MARGIN_MS + body.length / SLOWEST_CHARACTERS_PER_MS;
     return this.callSync({
       method: 'POST',
       path: '/sync',
       body,
+      gzip: body.length >= GZIP_FROM_CHARACTERS,
       timeoutMs,
       signal,
     });
@@ -62,14 +69,20 @@ export class AccountApi {
     });
   }
 
-  uploadPhoto(body: FormData, signal?: AbortSignal): Promise<MediaReply> {
-    return this.call({
+  async uploadPhoto(
+    key: string,
+    body: FormData,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const reply = await this.call<MediaReply | undefined>({
       method: 'POST',
       path: '/media',
       body,
-      timeoutMs: TRANSFER_TIMEOUT_MS,
+      ...this.transferTimeout(),
       signal,
     });
+    // Only our server answers with the photo's key.
+    if (reply?.key !== key) throw new AppError('offline');
   }
 
   downloadPhoto(files: PhotoFiles, key: string): Promise<void> {
@@ -81,7 +94,9 @@ export class AccountApi {
           bearer(accessToken),
         )
         .catch((cause: unknown) =>
-          Promise.reject(new AppError('offline', cause)),
+          Promise.reject(
+            cause instanceof AppError ? cause : new AppError('offline', cause),
+          ),
         );
       if (status === 401) throw new AppError('unauthorized');
       if (status === 404) throw new AppError('not_found');
@@ -119,6 +134,16 @@ export class AccountApi {
       body: JSON.stringify(proof),
       timeoutMs: TRANSFER_TIMEOUT_MS,
     });
+  }
+
+  /**
+   * React Native's fetch reports no progress, so a slow transfer cannot be told
+   * from a dead one. Each time one runs out of time, the next gets twice as long.
+   */
+  private transferTimeout(): Pick<ApiRequest, 'timeoutMs' | 'onTimeout'> {
+    const timeoutMs = this.transferTimeoutMs;
+    const longer = Math.min(timeoutMs * 2, LONGEST_TRANSFER_TIMEOUT_MS);
+    return {timeoutMs, onTimeout: () => (this.transferTimeoutMs = longer)};
   }
 
   private async callSync<Reply extends ServerStamp>(

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {COOKIE_SESSION_HEADER} from '../../contract/auth';
 import {ERROR_STATUS, type ApiErrorCode} from '../../contract/errors';
-import {AppError} from '../AppError';
+import {AppError, type ErrorCode} from '../AppError';
 import type {Platform} from '../platform';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -14,8 +14,17 @@ export interface ApiRequest {
   body?: string | FormData;
   accessToken?: string;
   timeoutMs?: number;
+  onTimeout?(): void;
+  /** Compresses a JSON body. */
+  gzip?: boolean;
   signal?: AbortSignal;
 }
+
+/** What a status means when the reply is not our server's. 511 is a Wi-Fi login page. */
+const PROXY_FAILURES: Record<number, ErrorCode> = {
+  413: 'too_large',
+  511: 'offline',
+};
 
 const errorReplySchema = v.object({
   code: v.picklist(Object.keys(ERROR_STATUS) as ApiErrorCode[]),
@@ -28,9 +37,8 @@ export async function send<Reply = void>(
 ): Promise<Reply> {
   const {status, reply} = await exchange(platform, request);
   if (status < 300) return reply as Reply;
-  throw new AppError(
-    v.is(errorReplySchema, reply) ? reply.code : 'unavailable',
-  );
+  if (v.is(errorReplySchema, reply)) throw new AppError(reply.code);
+  throw new AppError(PROXY_FAILURES[status] ?? 'unavailable');
 }
 
 export function bearer(accessToken: string): Record<string, string> {
@@ -41,23 +49,32 @@ async function exchange(
   platform: Platform,
   request: ApiRequest,
 ): Promise<{status: number; reply: unknown}> {
+  const body =
+    request.gzip && typeof request.body === 'string'
+      ? await platform.gzipBody(request.body)
+      : request.body;
   // Android's fetch has no timeout of its own.
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  const timer = setTimeout(() => {
+    request.onTimeout?.();
+    abort();
+  }, request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
   request.signal?.addEventListener('abort', abort);
   if (request.signal?.aborted) abort();
   try {
     const response = await platform.fetch(platform.apiUrl + request.path, {
       method: request.method,
       headers: headersFor(platform, request),
-      body: request.body,
+      body,
       signal: controller.signal,
     });
     const {status} = response;
+    if (status >= 400)
+      return {status, reply: await response.json().catch(() => undefined)};
     return {status, reply: status === 204 ? undefined : await response.json()};
   } catch (cause) {
-    // A reply that is not JSON came from a proxy or a Wi-Fi login page.
+    // This includes a success that is not JSON, such as a Wi-Fi login page.
     throw new AppError('offline', cause);
   } finally {
     clearTimeout(timer);
@@ -67,10 +84,11 @@ async function exchange(
 
 function headersFor(
   platform: Platform,
-  {body, accessToken}: ApiRequest,
+  {body, accessToken, gzip}: ApiRequest,
 ): Record<string, string> {
   const headers = accessToken ? bearer(accessToken) : {};
   if (typeof body === 'string') headers['content-type'] = 'application/json';
   if (platform.sessionCookie) headers[COOKIE_SESSION_HEADER] = '1';
+  if (gzip) headers['Content-Encoding'] = 'gzip';
   return headers;
 }

@@ -56,7 +56,7 @@ export class Photos {
     try {
       // A restored backup names photos that this device may never have had.
       const form = await this.files.uploadForm(key);
-      if (form) await this.api.uploadPhoto(form, signal);
+      if (form) await this.api.uploadPhoto(key, form, signal);
       return undefined;
     } catch (error) {
       if (REFUSALS.includes(codeOf(error))) return codeOf(error);

@@ -1,80 +1,81 @@
 import {Mutex} from 'async-mutex';
 
-import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '../../contract/sync';
+import {MAX_PUSH_BYTES, type PushReply} from '../../contract/sync';
+import type {Change} from '../../domain/records/records';
 import type {AccountApi} from '../api/AccountApi';
+import {codeOf} from '../AppError';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {collectionIn, idIn} from '../db/recordKeys';
-import {slicesOf} from '../scheduling';
+import {BatchSize} from './BatchSize';
 import type {PositionStore} from './PositionStore';
 import type {QueueItem} from './Queue';
 
-/** The server stores one push while the next is read and travels. */
-const PUSHES_AT_ONCE = 2;
-const CHANGES_PER_PUSH = MAX_PUSH_CHANGES / PUSHES_AT_ONCE;
 /** A character takes at most three bytes in UTF-8; the rest is room for the last record. */
-const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4 / PUSHES_AT_ONCE;
+const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4;
 
 interface Batch {
   items: QueueItem[];
-  body: string;
+  changes: Change[];
 }
 
-/** Sends the queue of records to the server. */
+/** Sends the queue of records, newest first, so that a new entry overtakes an import. */
 export class Pusher {
   private readonly mutex = new Mutex();
+  private readonly size = new BatchSize();
 
   constructor(
     private readonly db: LocalDatabase,
     private readonly api: AccountApi,
     private readonly position: PositionStore,
+    private readonly onPushed: () => void,
   ) {}
 
   pushAll(signal?: AbortSignal): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      while (this.db.recordQueue.hasWaiting) await this.pushWaiting(signal);
+      while (this.db.recordQueue.hasWaiting)
+        await this.push(await this.nextBatch(), signal);
+      this.size.reset();
     });
   }
 
-  private async pushWaiting(signal?: AbortSignal): Promise<void> {
-    const {waiting} = this.db.recordQueue.state.getState();
-    const slices = slicesOf([...waiting], CHANGES_PER_PUSH).values();
-    // They share the iterator, so each takes the next slice that is free.
-    const senders = Array.from({length: PUSHES_AT_ONCE}, async () => {
-      for (const slice of slices)
-        await this.push(await this.batchFrom(slice), signal);
-    });
-    // A failure is reported only once nothing is under way.
-    await Promise.allSettled(senders);
-    await Promise.all(senders);
-  }
-
-  /** What does not fit stays in the queue. */
-  private async batchFrom(candidates: QueueItem[]): Promise<Batch> {
-    const records = await this.db.storage.getMany(
-      candidates.map(([key]) => key),
-    );
-    const changes: string[] = [];
+  private async nextBatch(): Promise<Batch> {
+    const items = this.db.recordQueue.newest(this.size.value);
+    const stored = await this.db.storage.getMany(items.map(([key]) => key));
+    const changes: Change[] = [];
     let characters = 0;
-    for (const [key] of candidates) {
+    for (const [index, [key]] of items.entries()) {
       if (characters > MAX_PUSH_CHARACTERS) break;
-      // Records are stored as JSON, so they go out without being parsed again.
-      const change = `{"collection":"${collectionIn(key)}","record":${records[changes.length]}}`;
-      changes.push(change);
-      characters += change.length;
+      const json = stored[index] ?? 'null';
+      changes.push({collection: collectionIn(key), record: JSON.parse(json)});
+      characters += json.length;
     }
-    return {
-      items: candidates.slice(0, changes.length),
-      body: `{"changes":[${changes.join(',')}]}`,
-    };
+    return {items: items.slice(0, changes.length), changes};
   }
 
   private async push(
-    {items, body}: Batch,
+    {items, changes}: Batch,
     signal?: AbortSignal,
   ): Promise<void> {
-    const reply = await this.api.push(body, signal);
+    const {storage, recordQueue} = this.db;
+    const startedAt = Date.now();
+    try {
+      await this.settle(items, await this.api.push(changes, signal));
+      this.size.afterSuccess(items.length, Date.now() - startedAt);
+      this.onPushed();
+    } catch (error) {
+      this.size.afterFailure(items.length);
+      if (codeOf(error) !== 'too_large') throw error;
+      // A record that is too large by itself must not block the others.
+      if (items.length === 1)
+        await storage.exclusively(() =>
+          recordQueue.settle(items, () => 'too_large'),
+        );
+    }
+  }
+
+  private settle(items: QueueItem[], reply: PushReply): Promise<void> {
     const refusals = new Map(reply.refused.map(({id, code}) => [id, code]));
-    await this.db.storage.exclusively(async () => {
+    return this.db.storage.exclusively(async () => {
       await this.position.enterEpoch(reply.epoch);
       await this.db.recordQueue.settle(items, key => refusals.get(idIn(key)));
     });

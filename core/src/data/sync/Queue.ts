@@ -35,6 +35,15 @@ export class Queue {
     return this.waiting.size > 0;
   }
 
+  get hasRefused(): boolean {
+    return this.refused.size > 0;
+  }
+
+  /** The items that were queued last, in the order that they were queued. */
+  newest(count: number): QueueItem[] {
+    return [...this.waiting].slice(-count);
+  }
+
   /** For writing items in the same call as the records they stand for. */
   storageEntries(items: readonly QueueItem[]): [string, string][] {
     return items.map(([key, entry]) => [
@@ -62,7 +71,8 @@ export class Queue {
       storageKeys.filter(key => key.startsWith(this.prefix)),
       (key, entry) => items.push([key.slice(this.prefix.length), entry]),
     );
-    this.mirror(items);
+    // Storage keeps no order, but an edit's version is its time.
+    this.mirror(items.sort(([, a], [, b]) => compareVersions(a, b)));
   }
 
   async add(items: readonly QueueItem[]): Promise<void> {
@@ -107,4 +117,10 @@ export class Queue {
     this.waiting.delete(key);
     if (entry) this.waiting.set(key, entry);
   }
+}
+
+function compareVersions(a: QueueEntry | null, b: QueueEntry | null): number {
+  const [first, second] = [a?.version ?? '', b?.version ?? ''];
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }

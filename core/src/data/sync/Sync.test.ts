@@ -43,7 +43,7 @@ it('keeps the queue through server errors and sends it by itself', async () => {
   const [van, office] = [await addPhone(), await addPhone()];
   server.setConditions({refusal: 'server_error', only: 'POST /sync'});
   await enterCustomer(van, {name: 'Cem'});
-  await expect.poll(() => statusOf(van)).toBe('offline');
+  await expect.poll(() => statusOf(van)).toBe('serverFault');
 
   server.setConditions({});
 

@@ -14,6 +14,7 @@ import {Runner} from './Runner';
 import {
   describeSync,
   FIRST_CONNECTION,
+  NO_BACKLOG,
   type Connection,
   type SyncState,
 } from './syncState';
@@ -21,7 +22,7 @@ import {
 /** Decides when to push, pull and upload photos, and tells the screens how it is going. */
 export class Sync {
   readonly state = createStore<SyncState>(() =>
-    describeSync(FIRST_CONNECTION, false),
+    describeSync(FIRST_CONNECTION, NO_BACKLOG),
   );
   private connection = FIRST_CONNECTION;
   private isStarted = false;
@@ -39,6 +40,7 @@ export class Sync {
   private readonly uploading = new Runner({
     isWanted: isRetry => this.shouldSend(this.db.photoQueue, isRetry),
     run: signal => this.photos.uploadAll(signal),
+    onResult: uploadFailure => this.update({uploadFailure}),
   });
 
   private readonly pulling = new Runner({
@@ -57,7 +59,9 @@ export class Sync {
     private readonly position: PositionStore,
     private readonly photos: Photos,
   ) {
-    this.pusher = new Pusher(db, api, position);
+    this.pusher = new Pusher(db, api, position, () =>
+      this.update({pushFailure: null}),
+    );
     this.puller = new Puller(db, api, position, {
       onPage: count =>
         this.update({received: this.connection.received + count}),
@@ -71,8 +75,12 @@ export class Sync {
   start(platform: Platform): Unsubscribe {
     this.isStarted = true;
     const subscriptions = [
-      this.db.recordQueue.state.subscribe(() => this.afterQueueChange()),
-      this.db.photoQueue.state.subscribe(() => this.uploading.wake()),
+      this.db.recordQueue.state.subscribe(() =>
+        this.afterQueueChange(this.pushing),
+      ),
+      this.db.photoQueue.state.subscribe(() =>
+        this.afterQueueChange(this.uploading),
+      ),
       platform.watchOnline(isOnline => this.afterNetworkChange(isOnline)),
       platform.watchForeground(isInFront =>
         this.afterForegroundChange(isInFront),
@@ -133,9 +141,9 @@ export class Sync {
     if (hasRecovered) this.runners.forEach(runner => runner.wake());
   }
 
-  private afterQueueChange(): void {
+  private afterQueueChange(sender: Runner): void {
     this.update({});
-    this.pushing.wake();
+    sender.wake();
   }
 
   private afterNetworkChange(isOnline: boolean): void {
@@ -145,6 +153,7 @@ export class Sync {
       isCaughtUp: false,
       pushFailure: null,
       pullFailure: null,
+      uploadFailure: null,
     });
     this.onDemand.abort();
     this.onDemand = new AbortController();
@@ -160,8 +169,13 @@ export class Sync {
 
   private update(change: Partial<Connection>): void {
     this.connection = {...this.connection, ...change};
+    const {recordQueue, photoQueue} = this.db;
     this.state.setState(
-      describeSync(this.connection, this.db.recordQueue.hasWaiting),
+      describeSync(this.connection, {
+        hasRecords: recordQueue.hasWaiting,
+        hasPhotos: photoQueue.hasWaiting,
+        hasRefusals: recordQueue.hasRefused || photoQueue.hasRefused,
+      }),
     );
   }
 }

@@ -12,6 +12,8 @@ import {expect, it} from 'vitest';
 
 import {withReceiptNo} from '../actions/ledger/receipts';
 
+const paymentOn = (phone, id) => phone.shown.records.payments.get(id);
+
 it('puts back the work done since the dump', async () => {
   const {addPhone, store} = await startTeam();
   const phone = await addPhone();
@@ -26,16 +28,18 @@ it('puts back the work done since the dump', async () => {
 });
 
 it('reads a restored server from the start, even if its clock is behind', async () => {
-  let lagMs = 0;
-  const {addPhone, store} = await startTeam({now: () => Date.now() - lagMs});
+  let serverAheadMs = 0;
+  const {addPhone, store} = await startTeam({
+    now: () => Date.now() + serverAheadMs,
+  });
   const [van, office] = [await addPhone(), await addPhone()];
   const dump = store.dump();
-  lagMs = -60_000;
+  serverAheadMs = 60_000;
   await enterCustomer(van);
   await syncAll(van);
   goOffline(van);
 
-  lagMs = 60_000;
+  serverAheadMs = -60_000;
   store.restore(dump);
   await enterCustomer(office, {name: 'After the restore'});
   await syncAll(office, van);
@@ -43,52 +47,61 @@ it('reads a restored server from the start, even if its clock is behind', async 
   expect(namesOn(van)).toContain('After the restore');
 });
 
+/** The dump has the payment, but not its receipt number. */
+async function numberReceiptAfterDump(phone, store) {
+  const customerId = await enterCustomer(phone);
+  const paymentId = await enterPayment(phone, {customerId});
+  await phone.sync();
+  const dump = store.dump();
+  await withReceiptNo(phone.account, paymentOn(phone, paymentId));
+  await syncAll(phone);
+  return {dump, paymentId};
+}
+
+/** Calls `onReread` when the phone next pulls from the start, and loses the push after that. */
+function createInterruptedConnection() {
+  let losesNextPush = false;
+  const connection = {
+    onReread: null,
+    async fetch(url, init) {
+      if (connection.onReread && url.includes('since=0')) {
+        connection.onReread();
+        connection.onReread = null;
+        losesNextPush = true;
+      } else if (losesNextPush && init.method === 'POST') {
+        losesNextPush = false;
+        throw new TypeError('Network request failed');
+      }
+      return fetch(url, init);
+    },
+  };
+  return connection;
+}
+
 it('puts back a receipt number given since the dump', async () => {
   const {addPhone, store} = await startTeam();
   const phone = await addPhone();
-  const id = await enterPayment(phone, {
-    customerId: await enterCustomer(phone),
-  });
-  await phone.sync();
-  const dump = store.dump();
-  await withReceiptNo(phone.account, phone.shown.records.payments.get(id));
-  await syncAll(phone);
+  const {dump, paymentId} = await numberReceiptAfterDump(phone, store);
 
   store.restore(dump);
   await syncAll(phone);
 
-  expect((await addPhone()).shown.records.payments.get(id).receiptNo).toBe(1);
+  expect(paymentOn(await addPhone(), paymentId).receiptNo).toBe(1);
 });
 
 it('keeps a receipt number when the dump is restored again as the phone starts to reread', async () => {
-  let restoresLeft = 0;
-  let pushesToLose = 0;
+  const connection = createInterruptedConnection();
   const {addPhone, store} = await startTeam();
-  const phone = await addPhone({
-    async fetch(url, init) {
-      if (url.includes('since=0') && restoresLeft-- > 0) {
-        store.restore(dump);
-        pushesToLose = 1;
-      }
-      if (init.method === 'POST' && pushesToLose-- > 0)
-        throw new TypeError('Network request failed');
-      return fetch(url, init);
-    },
-  });
-  const id = await enterPayment(phone, {
-    customerId: await enterCustomer(phone),
-  });
-  await phone.sync();
-  const dump = store.dump();
-  await withReceiptNo(phone.account, phone.shown.records.payments.get(id));
+  const phone = await addPhone({fetch: connection.fetch});
+  // In the background, the phone pulls only when the test says so.
   phone.device.setInFront(false);
-  await syncAll(phone);
+  const {dump, paymentId} = await numberReceiptAfterDump(phone, store);
 
-  restoresLeft = 1;
   store.restore(dump);
+  connection.onReread = () => store.restore(dump);
   await syncAll(phone);
 
-  expect(phone.shown.records.payments.get(id).receiptNo).toBe(1);
+  expect(paymentOn(phone, paymentId).receiptNo).toBe(1);
 });
 
 it('puts back newer work after a fresh sign-in, when the dump lacks the session', async () => {

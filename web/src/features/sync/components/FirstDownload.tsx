@@ -1,5 +1,4 @@
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useFirstDownload} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {CloudDownload, CloudOff} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,21 +8,13 @@ import {EmptyState} from '@components/ui/EmptyState';
 /** Stands in for every page, since half a book would show wrong balances. */
 export function FirstDownload(): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
-  const {status, firstDownload} = useSyncState(state => state);
-  const isOffline = status === 'offline';
+  const {hasStopped, message} = useFirstDownload();
   return (
     <div className="card">
       <EmptyState
-        icon={isOffline ? CloudOff : CloudDownload}
+        icon={hasStopped ? CloudOff : CloudDownload}
         title={t('sync.firstDownload.title')}
-        message={
-          isOffline
-            ? t('sync.firstDownload.offline')
-            : t('sync.firstDownload.progress', {
-                received: format.count(firstDownload ?? 0),
-              })
-        }
+        message={message}
       />
     </div>
   );

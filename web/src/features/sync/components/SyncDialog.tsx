@@ -16,6 +16,10 @@ const NOTICE_KINDS = {
   offline: 'warning',
   syncing: 'info',
   synced: 'success',
+  refused: 'error',
+  storageFull: 'error',
+  serverFault: 'warning',
+  appFault: 'error',
 } as const;
 
 export function SyncDialog({onClose}: {onClose(): void}): ReactNode {

@@ -1,10 +1,14 @@
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
-import {useAccount} from '@ustapad/core/hooks/useSession';
 import {SYNC_TONES} from '@ustapad/core/theme/tones';
-import {CircleAlert, CloudCheck, CloudOff, RefreshCw} from 'lucide-react';
+import {
+  CircleAlert,
+  CloudAlert,
+  CloudCheck,
+  CloudOff,
+  RefreshCw,
+} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {TEXT_TONES} from '@theme/tones';
 import {SyncDialog} from './SyncDialog';
@@ -13,20 +17,15 @@ const ICONS = {
   offline: <CloudOff size={18} />,
   syncing: <RefreshCw size={18} className="motion-safe:animate-spin" />,
   synced: <CloudCheck size={18} />,
+  refused: <CloudAlert size={18} />,
+  storageFull: <CircleAlert size={18} />,
+  serverFault: <CloudAlert size={18} />,
+  appFault: <CircleAlert size={18} />,
 };
 
 export function SyncIndicator(): ReactNode {
   const {t} = useTranslation();
-  const {db} = useAccount();
   const status = useSyncState(state => state.status);
-  const refusedRecords = useStore(
-    db.recordQueue.state,
-    ({refused}) => refused.size,
-  );
-  const refusedPhotos = useStore(
-    db.photoQueue.state,
-    ({refused}) => refused.size,
-  );
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -37,14 +36,6 @@ export function SyncIndicator(): ReactNode {
         className="flex min-h-touch w-full items-center gap-2 rounded-control px-3 font-medium hover:bg-slate-100 focus-visible:-outline-offset-2 lg:min-h-10 lg:gap-3">
         <span className={TEXT_TONES[SYNC_TONES[status]]}>{ICONS[status]}</span>
         {t(`sync.status.${status}`)}
-        {refusedRecords + refusedPhotos > 0 && (
-          <CircleAlert
-            role="img"
-            aria-label={t('sync.refused')}
-            size={18}
-            className="ml-auto text-overdue"
-          />
-        )}
       </button>
       {isOpen && <SyncDialog onClose={() => setIsOpen(false)} />}
     </>
