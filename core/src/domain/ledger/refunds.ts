@@ -3,6 +3,7 @@ import type {Job, Payment} from '../records/records';
 import {sumOf} from '../values/money';
 import {entryTotals} from './entryTotals';
 import type {Ledger} from './ledger';
+import {isWriteOff, Reading} from './Reading';
 
 type Entries = Pick<Ledger, 'jobs' | 'payments'>;
 
@@ -15,7 +16,15 @@ export function refundable(entries: Entries): Money {
 /** The part of a credit that was never money: a write-off whose debt has since been lowered or deleted. */
 export function surplusWriteOff(ledger: Ledger): Money {
   if (ledger.balance >= 0) return 0;
-  return Math.max(-ledger.balance - Math.max(refundable(ledger), 0), 0);
+  const {writtenOff} = entryTotals(ledger);
+  if (writtenOff === 0) return 0;
+  return writtenOff - sumOf(new Reading(ledger).settlements.filter(isWriteOff));
+}
+
+/** The part of a credit that the customer can expect back. */
+export function overpaid(ledger: Ledger): Money {
+  const credit = -ledger.balance - surplusWriteOff(ledger);
+  return credit > 0 ? Math.min(credit, refundable(ledger)) : 0;
 }
 
 /** The customer's credit just before this refund was entered, or now for a new one. */

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type {JobFields} from '../../data/actions/ledger/entries';
 import type {Book} from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
-import {creditBefore, refundable} from '../../domain/ledger/refunds';
+import {overpaid, refundable} from '../../domain/ledger/refunds';
 import type {Day, Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Job} from '../../domain/records/records';
@@ -95,9 +95,7 @@ export function newValues(
   {settings, today, ledgers}: Book,
 ): JobValues {
   const ledger = ledgers.get(customerId);
-  const credit = ledger
-    ? Math.min(creditBefore(ledger), refundable(ledger))
-    : 0;
+  const credit = ledger ? overpaid(ledger) : 0;
   const termDays = kind === 'refund' ? null : settings.paymentTermDays;
   return {
     amount:

@@ -1,5 +1,5 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {refundable} from '@ustapad/core/domain/ledger/refunds';
+import {overpaid} from '@ustapad/core/domain/ledger/refunds';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -54,7 +54,7 @@ export function LesserActions({
         busy={statement.isSharing}
         onPress={() => statement.share(null)}
       />
-      {ledger.balance < 0 && refundable(ledger) > 0 ? (
+      {overpaid(ledger) > 0 ? (
         <ActionPill
           grow
           icon="cash-refund"
