@@ -4,6 +4,7 @@ import type {OwnerProof, SessionReply} from '../contract/auth';
 import type {Language} from '../domain/records/records';
 import {updateSettings} from './actions/settings/settings';
 import {AuthApi, type GoogleLogin, type Login} from './api/AuthApi';
+import {ErrorLog} from './diagnostics/ErrorLog';
 import type {Platform, Unsubscribe} from './platform';
 import {SESSION_KEY} from './session/SessionRepository';
 import {SessionStore, type Session} from './session/SessionStore';
@@ -12,6 +13,7 @@ import {SessionStore, type Session} from './session/SessionStore';
 export interface Client {
   platform: Platform;
   authApi: AuthApi;
+  errorLog: ErrorLog;
   session: StoreApi<Session>;
   language: StoreApi<Language>;
   /** Opens the stored session, if there is one. Needs no network. */
@@ -28,7 +30,8 @@ export interface Client {
 
 export function createClient(platform: Platform): Client {
   const authApi = new AuthApi(platform);
-  const sessions = new SessionStore(platform);
+  const errorLog = new ErrorLog(platform);
+  const sessions = new SessionStore(platform, errorLog);
   let stopWatchingTabs: Unsubscribe | undefined;
 
   function start(): Promise<void> {
@@ -77,6 +80,7 @@ export function createClient(platform: Platform): Client {
   return {
     platform,
     authApi,
+    errorLog,
     session: sessions.state,
     language: sessions.language,
     start,

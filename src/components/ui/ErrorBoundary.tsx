@@ -2,6 +2,7 @@ import {Component, type ReactNode} from 'react';
 
 interface ErrorBoundaryProps {
   fallback: (retry: () => void) => ReactNode;
+  onError: (error: unknown) => void;
   children: ReactNode;
 }
 
@@ -17,6 +18,10 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return {hasCrashed: true};
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   render(): ReactNode {

@@ -4,6 +4,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Account} from '../../contract/auth';
 import type {Language} from '../../domain/records/records';
 import {defaultSettings} from '../../domain/settings/settings';
+import type {ErrorLog} from '../diagnostics/ErrorLog';
 import type {Platform} from '../platform';
 import {withTabLock} from '../withTabLock';
 import {openAccount, type OpenAccount} from './openAccount';
@@ -25,7 +26,10 @@ export class SessionStore {
   private readonly repository: SessionRepository;
   private readonly mutex = new Mutex();
 
-  constructor(private readonly platform: Platform) {
+  constructor(
+    private readonly platform: Platform,
+    private readonly errorLog: ErrorLog,
+  ) {
     this.repository = new SessionRepository(platform);
     this.language = createStore<Language>(() => platform.locale.language);
   }
@@ -42,9 +46,10 @@ export class SessionStore {
     return this.mutex.runExclusive(() =>
       withTabLock(this.platform, 'session', async () => {
         await change?.(this.repository);
-        await this.follow().catch(() =>
-          this.closeAndShow({status: 'unreadable'}),
-        );
+        await this.follow().catch((error: unknown) => {
+          this.errorLog.record('opening', error);
+          return this.closeAndShow({status: 'unreadable'});
+        });
       }),
     );
   }
@@ -91,8 +96,11 @@ export class SessionStore {
     const account = await openAccount(this.platform, stored, defaults, {
       // If this cannot be stored, the next refused request brings us here again.
       onSessionEnded: () => void this.end(account).catch(() => undefined),
-      onUnreadable: () =>
-        void this.mutex.runExclusive(() => this.giveUp(stored)),
+      onUnreadable: error => {
+        this.errorLog.record('opening', error);
+        void this.mutex.runExclusive(() => this.giveUp(stored));
+      },
+      onSyncError: error => this.errorLog.record('sync', error),
     });
     this.setLanguage(account.db.state.getState().settings.language);
     account.db.state.subscribe(book =>
@@ -104,6 +112,7 @@ export class SessionStore {
   private async leave(session: StoredSession | null): Promise<Session> {
     if (session?.state === 'leaving') {
       await this.repository.eraseBook(session.account.id);
+      await this.errorLog.clear();
       await this.repository.forget();
     }
     // Also at a first launch, since the iOS keychain outlives an uninstall.

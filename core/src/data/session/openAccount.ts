@@ -24,7 +24,8 @@ export interface OpenAccount extends Account {
 export interface AccountEvents {
   onSessionEnded(): void;
   /** Another tab's writes could not be read, so the book in memory is out of date. */
-  onUnreadable(): void;
+  onUnreadable(error: unknown): void;
+  onSyncError(error: unknown): void;
 }
 
 /** Needs no network: the book is read from the device. */
@@ -44,7 +45,7 @@ export async function openAccount(
   const photoFiles = platform.photoFiles(account.id);
   const photos = new Photos(db, api, photoFiles, () => platform.newId());
   const position = new PositionStore(db, photoFiles);
-  const sync = new Sync(db, api, position, photos);
+  const sync = new Sync(db, api, position, photos, events.onSyncError);
 
   const stopWatchingTabs = db.storage.watchOtherTabs(
     keys => void db.load(keys).catch(events.onUnreadable),

@@ -10,6 +10,7 @@ export interface Work {
   isWanted(isRetry: boolean): boolean;
   /** Told after each run: null for a success. */
   onResult?(failure: ErrorCode | null): void;
+  onError(error: unknown): void;
 }
 
 /** Runs one kind of work for as long as it is wanted, backing off while it fails. */
@@ -43,7 +44,13 @@ export class Runner {
     if (!this.work.isWanted(isRetry)) return;
     this.running = new AbortController();
     const {signal} = this.running;
-    const failure = await this.work.run(signal).then(() => null, codeOf);
+    const failure = await this.work.run(signal).then(
+      () => null,
+      (error: unknown) => {
+        this.work.onError(error);
+        return codeOf(error);
+      },
+    );
     if (signal.aborted) return;
 
     this.running = null;

@@ -35,12 +35,14 @@ export class Sync {
     isWanted: isRetry => this.shouldSend(this.db.recordQueue, isRetry),
     run: signal => this.pusher.pushAll(signal),
     onResult: pushFailure => this.update({pushFailure}),
+    onError: error => this.onError(error),
   });
 
   private readonly uploading = new Runner({
     isWanted: isRetry => this.shouldSend(this.db.photoQueue, isRetry),
     run: signal => this.photos.uploadAll(signal),
     onResult: uploadFailure => this.update({uploadFailure}),
+    onError: error => this.onError(error),
   });
 
   private readonly pulling = new Runner({
@@ -51,6 +53,7 @@ export class Sync {
         ? this.puller.listen(signal)
         : this.catchUp(signal),
     onResult: failure => this.afterPull(failure),
+    onError: error => this.onError(error),
   });
 
   constructor(
@@ -58,6 +61,7 @@ export class Sync {
     api: AccountApi,
     private readonly position: PositionStore,
     private readonly photos: Photos,
+    private readonly onError: (error: unknown) => void,
   ) {
     this.pusher = new Pusher(db, api, position, () =>
       this.update({pushFailure: null}),

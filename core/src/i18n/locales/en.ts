@@ -7,6 +7,7 @@ import common from './en/common.json';
 import contacts from './en/contacts.json';
 import customers from './en/customers.json';
 import data from './en/data.json';
+import diagnostics from './en/diagnostics.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
 import installments from './en/installments.json';
@@ -37,6 +38,7 @@ export const en = {
   contacts,
   customers,
   data,
+  diagnostics,
   documents,
   errors,
   installments,

@@ -7,6 +7,7 @@ import common from './tr/common.json';
 import contacts from './tr/contacts.json';
 import customers from './tr/customers.json';
 import data from './tr/data.json';
+import diagnostics from './tr/diagnostics.json';
 import documents from './tr/documents.json';
 import errors from './tr/errors.json';
 import installments from './tr/installments.json';
@@ -37,6 +38,7 @@ export const tr = {
   contacts,
   customers,
   data,
+  diagnostics,
   documents,
   errors,
   installments,

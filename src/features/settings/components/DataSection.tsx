@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useShareErrorLog} from '@/hooks/useShareErrorLog';
 import {useServices} from '@/providers/ServicesProvider';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {Icon, ListRow, ListSection} from '@components/ui';
@@ -9,6 +10,7 @@ import {useAppNavigation} from '@navigation/useAppNavigation';
 export function DataSection(): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const shareLog = useShareErrorLog();
   return (
     <ListSection title={t('data.title')}>
       <ListRow
@@ -32,6 +34,12 @@ export function DataSection(): ReactNode {
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
       <WebPanelRow />
+      <ListRow
+        icon="alert-circle-outline"
+        title={shareLog.label}
+        subtitle={t('diagnostics.about')}
+        onPress={shareLog.onPress}
+      />
     </ListSection>
   );
 }

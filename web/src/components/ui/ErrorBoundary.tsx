@@ -1,15 +1,29 @@
+import {useDiagnostics} from '@ustapad/core/hooks/diagnostics/useDiagnostics';
 import {CircleAlert} from 'lucide-react';
 import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ErrorLogButton} from '@components/diagnostics/ErrorLogButton';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
-export class ErrorBoundary extends Component<{children: ReactNode}> {
+export function ErrorBoundary({children}: {children: ReactNode}): ReactNode {
+  const {recordCrash} = useDiagnostics();
+  return <CrashCatcher onError={recordCrash}>{children}</CrashCatcher>;
+}
+
+class CrashCatcher extends Component<{
+  onError(error: unknown): void;
+  children: ReactNode;
+}> {
   override state = {hasFailed: false};
 
   static getDerivedStateFromError(): {hasFailed: boolean} {
     return {hasFailed: true};
+  }
+
+  override componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {
@@ -28,6 +42,7 @@ function Crashed(): ReactNode {
       <Button variant="primary" onClick={() => window.location.reload()}>
         {t('common.retry')}
       </Button>
+      <ErrorLogButton />
     </EmptyState>
   );
 }

@@ -38,7 +38,7 @@ export function Notice({kind, actions, children}: NoticeProps): ReactNode {
         className,
       )}>
       <div className="flex min-w-0 flex-1 basis-56 gap-2.5">
-        <Icon size={17} className="mt-0.5" />
+        <Icon size={17} className="mt-0.5 shrink-0" />
         <div className="min-w-0 font-medium">{children}</div>
       </div>
       {actions && <div className="flex flex-wrap gap-2">{actions}</div>}

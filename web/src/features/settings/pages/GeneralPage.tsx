@@ -6,6 +6,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TermOfferNotice} from '@components/customers/TermOfferNotice';
+import {ErrorLogButton} from '@components/diagnostics/ErrorLogButton';
 import {LanguageChoice} from '@components/form/LanguageChoice';
 import {Button} from '@components/ui/Button';
 import {Fact} from '@components/ui/Fact';
@@ -33,6 +34,11 @@ export function GeneralPage(): ReactNode {
         <BusinessFacts />
       </SectionCard>
       <TermOfferNotice place="settings" />
+      <SectionCard
+        title={t('diagnostics.title')}
+        about={t('diagnostics.about')}
+        action={<ErrorLogButton />}
+      />
       {isEditing && <BusinessDialog onClose={() => setIsEditing(false)} />}
     </>
   );
