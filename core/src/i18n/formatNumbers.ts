@@ -1,12 +1,15 @@
 import type {Money} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
 import {NUMBER_MARKS} from '../domain/values/money';
+import {regroupAmount} from './regroupAmount';
 
 export interface NumberFormatter {
   /** ₺1,250.50 */
   money: (amount: Money) => string;
   /** 1,250.50, as a field shows it. */
   amount: (amount: Money) => string;
+  /** An amount field's text after a keystroke, with its thousands grouped. */
+  typedAmount: (before: string, typed: string) => string;
   /** ₺1.3K, for a chart's axis. */
   compactMoney: (amount: Money) => string;
   count: (count: number) => string;
@@ -57,6 +60,8 @@ export function numberFormatter(
   return {
     money: amount => signOf(amount) + withCurrency(unsigned(amount)),
     amount: amount => signOf(amount) + unsigned(amount),
+    typedAmount: (before, typed) =>
+      regroupAmount(before, typed, {decimal, thousands, grouped}),
     compactMoney: amount =>
       signOf(amount) + withCurrency(compact(Math.round(Math.abs(amount)))),
     count: count => grouped(String(count)),

@@ -11,6 +11,8 @@ interface FilterChipProps extends Action {
   trailingIcon?: IconName;
   /** A group's own colour. */
   dotColor?: string;
+  /** An amount after the label, which stays whole when the label is cut. */
+  figure?: string | null;
 }
 
 export function FilterChip({
@@ -21,6 +23,7 @@ export function FilterChip({
   icon,
   trailingIcon,
   dotColor,
+  figure,
 }: FilterChipProps): ReactNode {
   const tone = selected ? 'white' : 'ink';
   const state =
@@ -31,7 +34,7 @@ export function FilterChip({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={figure ? `${label} · ${figure}` : label}
       {...state}
       onPress={() => onPress()}
       className="min-h-touch max-w-72 justify-center active:opacity-70">
@@ -53,6 +56,13 @@ export function FilterChip({
           className="shrink">
           {label}
         </Text>
+        {figure ? (
+          <Text
+            variant="secondary"
+            tone={tone}
+            weight="medium"
+            maxFontSizeMultiplier={1.5}>{`· ${figure}`}</Text>
+        ) : null}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
       </View>
     </Pressable>

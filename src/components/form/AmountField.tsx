@@ -1,20 +1,24 @@
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import {useController, type FieldValues} from 'react-hook-form';
 
 import {Text} from '@components/ui';
-import {TextField, type TextFieldProps} from './TextField';
+import {TextBox} from './TextBox';
+import type {TextFieldProps} from './TextField';
 
-/** Holds the text as typed. The form's schema turns it into money. */
+/** Holds text, grouped as it is typed. The form's schema turns it into money. */
 export function AmountField<Values extends FieldValues>({
+  control,
+  name,
   large = true,
-  ...field
+  ...box
 }: TextFieldProps<Values>): ReactNode {
   const format = useFormat();
   const currency = useBook(book => book.settings.currency);
+  const {field, fieldState} = useController({control, name});
   return (
-    <TextField
+    <TextBox
       large={large}
       inputMode="decimal"
       selectTextOnFocus
@@ -28,7 +32,14 @@ export function AmountField<Values extends FieldValues>({
           {currency}
         </Text>
       }
-      {...field}
+      {...box}
+      ref={field.ref}
+      value={field.value}
+      onChangeText={typed =>
+        field.onChange(format.typedAmount(field.value, typed))
+      }
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
     />
   );
 }

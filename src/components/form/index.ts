@@ -7,6 +7,7 @@ export {DiscardGuard} from './DiscardGuard';
 export {FieldFrame} from './FieldFrame';
 export {FieldPair} from './FieldPair';
 export {FormScreen} from './FormScreen';
+export {MethodField} from './MethodField';
 export {PasswordField} from './PasswordField';
 export {PickerBox} from './PickerBox';
 export {SaveButton} from './SaveButton';

@@ -5,8 +5,8 @@ import {
   KeyboardAwareScrollView,
 } from 'react-native-keyboard-controller';
 
-/** Room under the cursor for the rest of its field, and the field's error. */
-const FIELD_MARGIN = 56;
+/** Room under the cursor for the rest of its field, and the field's error or suggestions. */
+const FIELD_MARGIN = 64;
 
 interface ScreenBodyProps {
   scroll: boolean;

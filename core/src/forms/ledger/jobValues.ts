@@ -2,11 +2,16 @@ import * as v from 'valibot';
 
 import type {JobFields} from '../../data/actions/ledger/entries';
 import type {Book} from '../../domain/ledger/book';
+import {lastMethodOf} from '../../domain/ledger/habits';
 import type {Ledger} from '../../domain/ledger/ledger';
 import {overpaid, refundable} from '../../domain/ledger/refunds';
 import type {Day, Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
-import type {Job} from '../../domain/records/records';
+import {
+  PAYMENT_METHODS,
+  type Job,
+  type PaymentMethod,
+} from '../../domain/records/records';
 import {dueDateByTerm} from '../../domain/settings/paymentTerm';
 import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
@@ -14,6 +19,8 @@ import type {Inputs} from '../Inputs';
 
 /** The due date's quick choices, in days from the job's date. */
 export const QUICK_TERMS = [0, 7, 15, 30] as const;
+
+export const PAID_NOW_CHOICES = ['no', 'full', 'part'] as const;
 
 export type JobValues = {
   amount: string;
@@ -23,6 +30,10 @@ export type JobValues = {
   dueDate: string;
   notes: string;
   photoKeys: string[];
+  /** These three are for a new job's payment. The amount counts only for a part. */
+  paidNow: (typeof PAID_NOW_CHOICES)[number];
+  paidAmount: string;
+  method: PaymentMethod;
 };
 
 interface JobContext {
@@ -31,6 +42,7 @@ interface JobContext {
   ledger: Ledger | undefined;
   today: Day;
   format: Formatter;
+  isPaidInPart: boolean;
 }
 
 /** An amount that is saved already passes, so that the rest can be corrected. */
@@ -55,7 +67,7 @@ export function jobSchema(
   input: Inputs,
   context: JobContext,
 ): v.GenericSchema<JobValues, Omit<JobFields, 'customerId' | 'kind'>> {
-  const {kind, saved, today} = context;
+  const {kind, saved, today, isPaidInPart} = context;
   const amount = kind === 'work' ? input.amountOrZero() : input.amount();
   return v.pipe(
     v.object({
@@ -65,6 +77,9 @@ export function jobSchema(
       dueDate: input.optional(input.day()),
       notes: input.optional(input.text(LIMITS.notes)),
       photoKeys: v.array(v.string()),
+      paidNow: v.picklist(PAID_NOW_CHOICES),
+      paidAmount: isPaidInPart ? input.amount() : v.string(),
+      method: v.picklist(PAYMENT_METHODS),
     }),
     // An old debt may be entered under today's date, but work to come cannot be due before it is done.
     v.forward(
@@ -86,6 +101,9 @@ export function valuesOf(job: Job, format: Formatter): JobValues {
     dueDate: job.dueDate ?? '',
     notes: job.notes ?? '',
     photoKeys: job.photoKeys,
+    paidNow: 'no',
+    paidAmount: '',
+    method: 'cash',
   };
 }
 
@@ -110,5 +128,8 @@ export function newValues(
     dueDate: dueDateByTerm(today, termDays) ?? '',
     notes: '',
     photoKeys: [],
+    paidNow: 'no',
+    paidAmount: '',
+    method: lastMethodOf(ledger),
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type {Book} from '../../domain/ledger/book';
+import {lastMethodOf} from '../../domain/ledger/habits';
 import type {Day, Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {
@@ -100,7 +101,7 @@ export function newValues(
   const matching = ledger && linkForAmount(ledger, {amount, date: today});
   return {
     amount: amountText(amount, format),
-    method: kind === 'payment' ? 'cash' : 'other',
+    method: kind === 'payment' ? lastMethodOf(ledger) : 'other',
     date: today,
     linkId: chosen ?? matching ?? linkId,
     note: '',

@@ -17,6 +17,8 @@ import {
 } from './jobOffers';
 import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
 import {useDueDateFollowingDate} from './useDueDateFollowingDate';
+import {useJobSuggestions, type JobSuggestions} from './useJobSuggestions';
+import {usePaidNow, type PaidNow} from './usePaidNow';
 
 export interface JobFormTarget {
   customerId: Id;
@@ -33,6 +35,9 @@ export interface JobForm extends SavingForm<JobValues> {
   /** A refund has none to choose: it is due on its own date. */
   hasDueDate: boolean;
   offer: JobOffer | undefined;
+  suggestions: JobSuggestions;
+  /** Only new work can be paid in its own form. */
+  paidNow: PaidNow | undefined;
 }
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
@@ -44,6 +49,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const ledger = useLedger(customerId);
   const today = useBook(state => state.today);
   const isRefund = kind === 'refund';
+  const [isNewWork] = useState(!saved && kind === 'work');
   const [defaultValues] = useState(() =>
     saved
       ? valuesOf(saved, format)
@@ -52,12 +58,24 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
 
   const savingForm: SavingForm<JobValues> = useSavingForm({
     defaultValues,
-    schema: input => jobSchema(input, {kind, saved, ledger, today, format}),
-    save: typed => {
+    schema: input =>
+      jobSchema(input, {
+        kind,
+        saved,
+        ledger,
+        today,
+        format,
+        isPaidInPart: paidNow?.choice === 'part',
+      }),
+    save: ({amount, description, date, dueDate, notes, photoKeys}) => {
+      const typed = {amount, description, date, dueDate, notes, photoKeys};
       const fields = {...typed, customerId, kind};
       return isRefund
         ? saveRefund(db, jobId, fields, lowering.loweredBy)
-        : saveJob(db, jobId, fields, attaching.attachment);
+        : saveJob(db, jobId, fields, {
+            attachment: attaching.attachment,
+            payment,
+          });
     },
   });
   useStoredValues(savingForm, saved && valuesOf(saved, format));
@@ -71,17 +89,27 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     isRefund ? ledger : undefined,
     saved,
   );
+  const paying = usePaidNow(savingForm, ledger, attaching.attachment);
+  const paidNow = isNewWork ? paying : undefined;
+  const payment = saved ? undefined : paidNow?.payment;
+  const suggestions = useJobSuggestions(
+    savingForm,
+    isNewWork ? ledger : undefined,
+  );
 
-  const amount = useTypedAmount(savingForm, 'amount');
+  const billed = useTypedAmount(savingForm, 'amount');
   const counted = saved && isLive(saved) ? saved.amount : 0;
+  const paid = payment?.amount ?? 0;
   const balanceBefore =
     (ledger?.balance ?? 0) - counted + lowering.loweredBefore;
   return {
     ...savingForm,
     jobId,
     kind,
-    balanceAfter: balanceBefore + amount - lowering.loweredBy,
+    balanceAfter: balanceBefore + billed - paid - lowering.loweredBy,
     hasDueDate: !isRefund,
     offer: attaching.offer ?? lowering.offer,
+    suggestions,
+    paidNow,
   };
 }

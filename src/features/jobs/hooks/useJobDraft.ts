@@ -60,7 +60,12 @@ export function useJobDraft(
   });
 
   useEffect(() => {
-    if (unsaved) form.reset(unsaved.values, {keepDefaultValues: true});
+    // A draft from an earlier release lacks the newer fields.
+    if (unsaved)
+      form.reset(
+        {...form.getValues(), ...unsaved.values},
+        {keepDefaultValues: true},
+      );
   }, [form, unsaved]);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import {waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {aCustomer, aJob, aPayment, TODAY} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 import {SAMPLE_PHOTO_URI} from '@ustapad/dev/phone/standIns/photoPicker';
@@ -36,6 +36,24 @@ function photosOnPhone(app) {
 }
 
 describe('a job', () => {
+  it('is repeated and paid in five taps from the list', async () => {
+    const app = await open('Add job', {jobs: [boilerJob]});
+
+    await app.press('Boiler repair · $500.00');
+    await app.press('In full');
+    await app.press('Save');
+
+    await app.see('Job and payment saved');
+  });
+
+  it('groups its amount as it is typed', async () => {
+    const app = await open('Add job');
+
+    await app.fill('Amount', '1250');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,250');
+  });
+
   it('shows the balance that it will leave as its amount is typed', async () => {
     const app = await open('Add job', {jobs: [boilerJob]});
 

@@ -4,6 +4,7 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
@@ -11,8 +12,10 @@ import {AmountField, FormScreen, TextField} from '@components/form';
 import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {DeleteJobButton} from '../components/DeleteJobButton';
+import {JobChips} from '../components/JobChips';
 import {JobDates} from '../components/JobDates';
 import {JobOfferCard} from '../components/JobOfferCard';
+import {PaidNowFields} from '../components/PaidNowFields';
 import {PhotosField} from '../components/PhotosField';
 import {useJobDraft} from '../hooks/useJobDraft';
 import {usePhotoAdding} from '../hooks/usePhotoAdding';
@@ -43,7 +46,9 @@ export function JobEditScreen({
       // Save waits, so that a photo still being shrunk is not left out.
       saving={{...job, isSaving: job.isSaving || adding.isBusy}}
       onSaved={() => {
-        snackbar.show(t(`jobs.saved.${kind}`));
+        snackbar.show(
+          t(job.paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`),
+        );
         navigation.goBack();
       }}>
       <DeletedCustomerBanner customerId={params.customerId} />
@@ -51,24 +56,31 @@ export function JobEditScreen({
         <Banner icon="history" message={t('jobs.draftBack')} />
       )}
       {kind === 'refund' && <Banner message={t('jobs.refundHint')} />}
-      <AmountField
-        control={form.control}
-        name="amount"
-        label={t('jobs.field.amount')}
-        hint={describeBalanceAfter(job.balanceAfter, t, format)}
-        autoFocus={isNew && !params.unsaved}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('description')}
-      />
-      <TextField
-        control={form.control}
-        name="description"
-        label={t('jobs.field.description')}
-        placeholder={t('jobs.field.descriptionExample')}
-        returnKeyType="done"
-      />
+      <View className="gap-1">
+        <JobChips jobs={job.suggestions.recent} />
+        <AmountField
+          control={form.control}
+          name="amount"
+          label={t('jobs.field.amount')}
+          hint={describeBalanceAfter(job.balanceAfter, t, format)}
+          autoFocus={isNew && !params.unsaved}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('description')}
+        />
+      </View>
+      <View className="gap-1">
+        <TextField
+          control={form.control}
+          name="description"
+          label={t('jobs.field.description')}
+          placeholder={t('jobs.field.descriptionExample')}
+          returnKeyType="done"
+        />
+        <JobChips jobs={job.suggestions.matching} />
+      </View>
       <JobOfferCard offer={job.offer} />
+      <PaidNowFields form={form} paidNow={job.paidNow} />
       <JobDates form={form} hasDueDate={job.hasDueDate} />
       <PhotosField job={job} adding={adding} />
       <TextField

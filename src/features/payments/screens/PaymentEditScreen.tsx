@@ -1,5 +1,4 @@
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
-import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
@@ -9,10 +8,10 @@ import {useShareReceipt} from '@/hooks/useShareReceipt';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
 import {
-  ChipSelect,
   DayField,
   DeleteButton,
   FormScreen,
+  MethodField,
   TextField,
 } from '@components/form';
 import {Banner} from '@components/ui';
@@ -75,17 +74,7 @@ export function PaymentEditScreen({
         autoFocus={isNew}
       />
       <EarlierInstallmentBanner saving={saving} />
-      {kind === 'payment' && (
-        <ChipSelect
-          control={control}
-          name="method"
-          label={t('payments.field.method')}
-          options={PAYMENT_METHODS.map(method => ({
-            value: method,
-            label: t(`terms.method.${method}`),
-          }))}
-        />
-      )}
+      {kind === 'payment' && <MethodField control={control} name="method" />}
       <LinkField saving={saving} />
       <DayField
         control={control}

@@ -1,10 +1,23 @@
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import type {ReactNode} from 'react';
+import type {ChangeEvent, ReactNode} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 
 import {Field} from './Field';
 import type {BoundField} from './TextField';
+
+/** Setting an input's value sends its caret to the end, so this puts it back after the same digit. */
+function rewriteKeepingCaret(input: HTMLInputElement, text: string): void {
+  const head = input.value.slice(0, input.selectionStart ?? undefined);
+  const digitCount = head.replace(/\D/g, '').length;
+  const lastDigit = [...text.matchAll(/\d/g)][digitCount - 1];
+  const afterDigit = lastDigit ? lastDigit.index + 1 : 0;
+  const wasAfterMark =
+    /\D$/.test(head) && head.endsWith(text.charAt(afterDigit));
+  const caret = wasAfterMark ? afterDigit + 1 : afterDigit;
+  input.value = text;
+  input.setSelectionRange(caret, caret);
+}
 
 /** The large amount that a form starts on. Its children go at the end of the box. */
 export function AmountField<Values extends FieldValues>({
@@ -17,6 +30,13 @@ export function AmountField<Values extends FieldValues>({
   const format = useFormat();
   const currency = useBook(book => book.settings.currency);
   const {field, fieldState} = useController({control: form.control, name});
+
+  function regroup({target: input}: ChangeEvent<HTMLInputElement>): void {
+    const text = format.typedAmount(field.value, input.value);
+    if (text !== input.value) rewriteKeepingCaret(input, text);
+    field.onChange(text);
+  }
+
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       {control => (
@@ -29,6 +49,7 @@ export function AmountField<Values extends FieldValues>({
           <input
             {...control}
             {...field}
+            onChange={regroup}
             data-first
             inputMode="decimal"
             placeholder={format.amount(0)}

@@ -17,6 +17,14 @@ export type PaymentFields = Omit<
   'receiptNo' | 'correctedAt'
 >;
 
+/** A payment that is saved together with the job that it is for. */
+export type PaymentWithJob = Pick<Payment, 'id' | 'date' | 'amount' | 'method'>;
+
+interface JobExtras {
+  attachment?: Attachment;
+  payment?: PaymentWithJob;
+}
+
 const SHOWN_ON_RECEIPT = ['amount', 'date', 'method'] as const;
 
 /** Adds the job, or corrects the one with this id. Saving twice saves once. */
@@ -24,11 +32,28 @@ export function saveJob(
   db: LocalDatabase,
   id: Id,
   fields: JobFields,
-  attachment?: Attachment,
+  {attachment, payment}: JobExtras = {},
 ): Promise<void> {
   return db.save(edit => {
     writeJob(edit, id, fields);
     if (attachment) attach(edit, attachment, id);
+    if (payment) payJob(edit, payment, fields.customerId, id);
+  });
+}
+
+function payJob(
+  edit: Edit,
+  {id, ...paid}: PaymentWithJob,
+  customerId: Id,
+  jobId: Id,
+): void {
+  writePayment(edit, id, {
+    ...paid,
+    customerId,
+    kind: 'payment',
+    jobId,
+    installmentId: null,
+    note: null,
   });
 }
 

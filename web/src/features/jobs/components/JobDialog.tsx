@@ -16,7 +16,9 @@ import {CheckRow} from '@components/form/CheckRow';
 import {TextArea, TextField} from '@components/form/TextField';
 import {Notice} from '@components/ui/Notice';
 import {usePhotoPicking} from '../hooks/usePhotoPicking';
+import {JobChips} from './JobChips';
 import {JobDates} from './JobDates';
+import {PaidNowFields} from './PaidNowFields';
 import {PhotosField} from './PhotosField';
 
 export function JobDialog({
@@ -29,7 +31,7 @@ export function JobDialog({
   const remove = useDelete();
   const name = useLedger(target.customerId)?.customer.name;
   const saving = useJobForm(target);
-  const {form, kind, jobId, offer} = saving;
+  const {form, kind, jobId, offer, paidNow, suggestions} = saving;
   const amount = useTypedAmount(saving, 'amount');
   const picking = usePhotoPicking(saving);
   const deletedText = useJobDeletedText({
@@ -37,7 +39,11 @@ export function JobDialog({
     customerId: target.customerId,
     kind,
   });
-  const saved = t(`jobs.saved.${kind}`);
+  const saved = t(
+    paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`,
+  );
+  // From a field, Enter saves.
+  const focusDescription = (): void => form.setFocus('description');
 
   return (
     <FormDialog
@@ -55,6 +61,11 @@ export function JobDialog({
       }>
       <Notice kind="success">{justSaved}</Notice>
       <Notice kind="info">{kind === 'refund' && t('jobs.refundHint')}</Notice>
+      <JobChips
+        label={t('jobs.recent')}
+        jobs={suggestions.recent}
+        onChosen={focusDescription}
+      />
       <AmountField
         form={form}
         name="amount"
@@ -66,6 +77,11 @@ export function JobDialog({
         name="description"
         label={t('jobs.field.description')}
       />
+      <JobChips
+        label={t('jobs.matching')}
+        jobs={suggestions.matching}
+        onChosen={focusDescription}
+      />
       {offer && (
         <CheckRow isChecked={offer.isTicked} onChange={offer.toggle}>
           <span className="min-w-0 break-words">
@@ -74,6 +90,7 @@ export function JobDialog({
           </span>
         </CheckRow>
       )}
+      <PaidNowFields form={form} paidNow={paidNow} />
       <JobDates form={form} hasDueDate={saving.hasDueDate} />
       <TextArea
         form={form}

@@ -1,5 +1,4 @@
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
-import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -12,9 +11,9 @@ import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {AmountField} from '@components/form/AmountField';
-import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
+import {MethodField} from '@components/form/MethodField';
 import {TextArea} from '@components/form/TextField';
 import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
@@ -79,17 +78,7 @@ export function PaymentDialog({
           </Button>
         )}
       </AmountField>
-      {isMoney && (
-        <ChoiceField
-          form={form}
-          name="method"
-          label={t('payments.field.method')}
-          choices={PAYMENT_METHODS.map(value => ({
-            value,
-            label: t(`terms.method.${value}`),
-          }))}
-        />
-      )}
+      {isMoney && <MethodField form={form} name="method" />}
       <LinkField saving={saving} />
       <Notice
         kind="warning"

@@ -1,0 +1,65 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import type {PaymentWithJob} from '../../data/actions/ledger/entries';
+import type {Attachment} from '../../domain/ledger/attachments';
+import type {Ledger} from '../../domain/ledger/ledger';
+import {isDay, type Money} from '../../domain/records/fields';
+import {sumOf} from '../../domain/values/money';
+import {useBook} from '../../hooks/useBook';
+import {useFormat} from '../../hooks/useFormat';
+import {useRecordId, type SavingForm} from '../useSavingForm';
+import {useTypedAmount} from '../useTypedAmount';
+import type {JobValues} from './jobValues';
+
+export interface PaidNow {
+  choice: JobValues['paidNow'];
+  /** What Save will record with the job. */
+  payment?: PaymentWithJob;
+  hint?: string;
+}
+
+/** What a new job has been paid before it is entered: a credit, or the payments that move to it. */
+function paidAhead(ledger?: Ledger, attachment?: Attachment): Money {
+  if (!ledger) return 0;
+  const attached = attachment
+    ? ledger.payments.filter(({id}) => attachment.paymentIds.includes(id))
+    : [];
+  return Math.max(sumOf(attached), -ledger.balance);
+}
+
+/** The payment that is taken on the spot. It has the job's date, unless that is still to come. */
+export function usePaidNow(
+  savingForm: SavingForm<JobValues>,
+  ledger: Ledger | undefined,
+  attachment: Attachment | undefined,
+): PaidNow {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const id = useRecordId(undefined);
+  const today = useBook(book => book.today);
+  const price = useTypedAmount(savingForm, 'amount');
+  const part = useTypedAmount(savingForm, 'paidAmount');
+  const [choice, method, jobDate] = useWatch({
+    control: savingForm.form.control,
+    name: ['paidNow', 'method', 'date'],
+  });
+  if (choice === 'no') return {choice};
+
+  const ahead = Math.min(paidAhead(ledger, attachment), price);
+  const amount = choice === 'part' ? part : price - ahead;
+  const date = isDay(jobDate) && jobDate < today ? jobDate : today;
+  const hint = [
+    ahead > 0 && t('jobs.paidNow.paidAhead', {amount: format.money(ahead)}),
+    amount > 0 &&
+      t('jobs.paidNow.payment', {
+        amount: format.money(amount),
+        day: format.day(date),
+      }),
+  ];
+  return {
+    choice,
+    payment: amount > 0 ? {id, amount, date, method} : undefined,
+    hint: hint.filter(Boolean).join(' '),
+  };
+}
