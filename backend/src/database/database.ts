@@ -14,6 +14,7 @@ interface Tables {
     ownerId: Id;
     epoch: Generated<string>;
     cursor: Generated<number>;
+    recordCount: Generated<number>;
     nextReceiptNo: Generated<number>;
     photoBytes: Generated<number>;
   };

@@ -31,7 +31,7 @@ export async function openPostgresStore(
   return {
     accounts: postgresAccounts(db),
     sessions: postgresSessions(db),
-    books: postgresBooks(pool),
+    books: postgresBooks(db, pool),
     photos: postgresPhotos(db),
     wakeups: relay.wakeups,
     createAttemptCounter: limit =>

@@ -7,6 +7,7 @@ import {photos} from './003-photos';
 import {installation} from './004-installation';
 import {planJobs} from './005-plan-jobs';
 import {correctionsAndTerm} from './006-corrections-and-term';
+import {fieldStamps} from './007-field-stamps';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -16,6 +17,7 @@ const MIGRATIONS = {
   '004-installation': installation,
   '005-plan-jobs': planJobs,
   '006-corrections-and-term': correctionsAndTerm,
+  '007-field-stamps': fieldStamps,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

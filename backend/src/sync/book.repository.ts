@@ -1,7 +1,8 @@
-import type {Id, Instant} from '@ustapad/core/domain/records/fields';
-import type {Change, Collection} from '@ustapad/core/domain/records/records';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {Caller} from '../auth/session.repository';
+import type {RecordKey} from './recordKey';
 
 export interface Counters {
   cursor: number;
@@ -9,35 +10,17 @@ export interface Counters {
   nextReceiptNo: number;
 }
 
-export interface RecordKey {
-  collection: Collection;
-  id: Id;
-}
-
-export interface Version extends RecordKey {
-  updatedAt: Instant;
-  /** Null for all but numbered payments. */
-  receiptNo: number | null;
-}
-
-/** A receipt number for a stored payment, which otherwise stays as it is. */
-export interface Numbering {
-  id: Id;
-  receiptNo: number;
-}
-
 export type AtCursor<Item> = Item & {cursor: number};
 
 export interface BookWrite {
   changes: AtCursor<Change>[];
-  numberings: AtCursor<Numbering>[];
   counters: Counters;
 }
 
 export interface LockedBook {
   counters: Counters;
   epoch: string;
-  findVersions(keys: RecordKey[]): Promise<Version[]>;
+  findRecords(keys: RecordKey[]): Promise<Change[]>;
   findTakenReceiptNos(receiptNos: number[]): Promise<number[]>;
   write(write: BookWrite): Promise<void>;
 }

@@ -1,10 +1,9 @@
 import type {Change} from '@ustapad/core/domain/records/records';
 
-import type {BookWrite, Counters, Numbering} from './book.repository';
+import type {BookWrite, Counters} from './book.repository';
 
 export interface Edits {
   changes: Change[];
-  numberings: Numbering[];
   counters: Counters;
 }
 
@@ -15,9 +14,5 @@ export interface Edits {
 export function assignCursors(edits: Edits, now: number): BookWrite {
   let cursor = Math.max(edits.counters.cursor, now);
   const changes = edits.changes.map(item => ({cursor: ++cursor, ...item}));
-  const numberings = edits.numberings.map(item => ({
-    cursor: ++cursor,
-    ...item,
-  }));
-  return {changes, numberings, counters: {...edits.counters, cursor}};
+  return {changes, counters: {...edits.counters, cursor}};
 }

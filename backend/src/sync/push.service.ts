@@ -19,7 +19,7 @@ export class PushService {
   async push(caller: Caller, {valid, refused}: Screened): Promise<PushReply> {
     const outcome = await this.store.books.withLock(caller, async book => {
       const plan = await planPush(book, valid, this.recordLimit);
-      const isNews = plan.changes.length + plan.numberings.length > 0;
+      const isNews = plan.changes.length > 0;
       if (isNews) await book.write(assignCursors(plan, this.now()));
       return {isNews, refused: plan.refused, epoch: book.epoch};
     });

@@ -4,13 +4,36 @@ import {
   COLLECTIONS,
   RECORD_SCHEMAS,
   type Change,
+  type Collection,
 } from '@ustapad/core/domain/records/records';
 import * as v from 'valibot';
 
+export interface PushedChange {
+  /** With a default for each optional field that was not sent. */
+  change: Change;
+  /** The fields that keep their stored value, since the sender may not know them. */
+  leftOut: string[];
+}
+
 export interface Screened {
-  valid: Change[];
+  valid: PushedChange[];
   refused: Refusal[];
 }
+
+/** The API promises that leaving one of these out sets it to its default. Add no more. */
+const RESET_WHEN_LEFT_OUT: Partial<Record<Collection, string[]>> = {
+  settings: [
+    'businessName',
+    'businessPhone',
+    'businessAddress',
+    'iban',
+    'country',
+    'paymentTermDays',
+  ],
+  jobs: ['kind'],
+  payments: ['kind', 'jobId'],
+  activities: ['amountBefore', 'amountAfter'],
+};
 
 const envelopeSchema = v.object({
   collection: v.picklist(COLLECTIONS),
@@ -22,14 +45,24 @@ function idOf(input: unknown): string {
   return v.is(namedSchema, input) ? input.record.id : '';
 }
 
-function screenChange(input: unknown): Change | Refusal {
+function leftOutOf({collection, record}: Change, sent: object): string[] {
+  return Object.keys(record).filter(
+    field =>
+      !(field in sent) && !RESET_WHEN_LEFT_OUT[collection]?.includes(field),
+  );
+}
+
+function screenChange(input: unknown): PushedChange | Refusal {
   if (!v.is(envelopeSchema, input)) {
     return {id: idOf(input), code: 'invalid_record'};
   }
   const {collection, record} = input;
   const schema = RECORD_SCHEMAS[collection];
   const result = v.safeParse(schema, record, {abortEarly: true});
-  if (result.success) return {collection, record: result.output} as Change;
+  if (result.success) {
+    const change = {collection, record: result.output} as Change;
+    return {change, leftOut: leftOutOf(change, record as object)};
+  }
 
   const isText = result.issues[0].requirement === isStorableText;
   return {id: idOf(input), code: isText ? 'invalid_text' : 'invalid_record'};
@@ -39,7 +72,7 @@ function screenChange(input: unknown): Change | Refusal {
 export function screenChanges(inputs: unknown[]): Screened {
   const results = inputs.map(screenChange);
   return {
-    valid: results.filter(result => 'record' in result),
+    valid: results.filter(result => 'change' in result),
     refused: results.filter(result => 'code' in result),
   };
 }

@@ -37,7 +37,8 @@ async function openAccount(
     : TestPhone.register(options));
   await phone.account.db.save(edit => {
     for (const {collection, record} of changesOf(book)) {
-      edit.put(collection, record);
+      if (edit.find(collection, record.id)) edit.put(collection, record);
+      else edit.putStamped(collection, {...record, updatedAt: edit.now});
     }
   });
   await phone.sync();

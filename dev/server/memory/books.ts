@@ -7,8 +7,8 @@ import type {
   Page,
   PageLimits,
 } from '@ustapad/backend/sync/book.repository';
-import {keyOf, nameOf} from '@ustapad/backend/sync/lastWriteWins';
 import {receiptNoOf} from '@ustapad/backend/sync/ReceiptNumbers';
+import {keyOf, nameOf} from '@ustapad/backend/sync/recordKey';
 import type {Change} from '@ustapad/core/domain/records/records';
 
 import {withLock, type Owner, type Owners} from './state';
@@ -41,13 +41,8 @@ function putLast({records}: Owner, change: AtCursor<Change>): void {
   records.set(name, change);
 }
 
-function write(owner: Owner, {changes, numberings, counters}: BookWrite): void {
+function write(owner: Owner, {changes, counters}: BookWrite): void {
   changes.forEach(change => putLast(owner, change));
-  for (const {id, receiptNo, cursor} of numberings) {
-    const stored = owner.records.get(nameOf({collection: 'payments', id}));
-    if (stored?.collection !== 'payments') continue;
-    putLast(owner, {...stored, record: {...stored.record, receiptNo}, cursor});
-  }
   owner.counters = counters;
 }
 
@@ -55,13 +50,10 @@ function lockedBook(owner: Owner): LockedBook {
   return {
     counters: owner.counters,
     epoch: owner.epoch,
-    findVersions: async keys =>
-      keys.flatMap(key => {
-        const stored = owner.records.get(nameOf(key));
-        if (!stored) return [];
-        const {updatedAt} = stored.record;
-        return {...key, updatedAt, receiptNo: receiptNoOf(stored)};
-      }),
+    findRecords: async keys =>
+      keys
+        .flatMap(key => owner.records.get(nameOf(key)) ?? [])
+        .map(({collection, record}) => ({collection, record}) as Change),
     async findTakenReceiptNos(receiptNos) {
       const taken = new Set([...owner.records.values()].map(receiptNoOf));
       return receiptNos.filter(receiptNo => taken.has(receiptNo));

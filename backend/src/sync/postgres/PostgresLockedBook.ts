@@ -1,81 +1,103 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {
   COLLECTIONS,
+  type Change,
   type Collection,
 } from '@ustapad/core/domain/records/records';
-import type pg from 'pg';
+import {sql, type Kysely} from 'kysely';
 
+import type {Database} from '../../database/database';
 import type {
+  AtCursor,
   BookWrite,
   Counters,
   LockedBook,
-  RecordKey,
-  Version,
 } from '../book.repository';
-import {FIND_TAKEN_RECEIPT_NOS, findVersionsIn} from './readStatements';
-import {run, type Statement} from './statement';
-import {NUMBER_PAYMENT, writeTo} from './writeStatements';
+import type {RecordKey} from '../recordKey';
+import {columnsOf} from './columns';
+import {changeJson} from './readStatements';
+
+/** The columns are listed in columns.ts, where the compiler checks them. */
+type RecordTables = Record<Collection, Record<string, unknown>>;
 
 function byCollection<Item extends {collection: Collection}>(
   items: Item[],
-): {collections: Collection[]; groups: Item[][]} {
-  const present = new Set(items.map(item => item.collection));
-  const collections = COLLECTIONS.filter(name => present.has(name));
-  const groups = collections.map(name =>
+): [Collection, Item[]][] {
+  return COLLECTIONS.map((name): [Collection, Item[]] => [
+    name,
     items.filter(item => item.collection === name),
-  );
-  return {collections, groups};
+  ]).filter(([, group]) => group.length > 0);
 }
 
 export class PostgresLockedBook implements LockedBook {
+  private readonly records: Kysely<RecordTables>;
+
   constructor(
-    private readonly client: pg.PoolClient,
+    private readonly db: Database,
     private readonly ownerId: Id,
     readonly counters: Counters,
     readonly epoch: string,
-  ) {}
+  ) {
+    this.records = db as unknown as Kysely<RecordTables>;
+  }
 
-  async findVersions(keys: RecordKey[]): Promise<Version[]> {
-    if (keys.length === 0) return [];
-    const {collections, groups} = byCollection(keys);
-    const idLists = groups.map(group => group.map(key => key.id));
-    return this.run<Version>(findVersionsIn(collections), ...idLists);
+  async findRecords(keys: RecordKey[]): Promise<Change[]> {
+    const found: Change[] = [];
+    for (const [collection, group] of byCollection(keys)) {
+      const rows = await this.records
+        .selectFrom(collection)
+        .select(sql.raw<string>(changeJson(collection)).as('json'))
+        .where('ownerId', '=', this.ownerId)
+        .where('id', '=', sql`any(${group.map(key => key.id)})`)
+        .execute();
+      found.push(...rows.map(row => JSON.parse(row.json) as Change));
+    }
+    return found;
   }
 
   async findTakenReceiptNos(receiptNos: number[]): Promise<number[]> {
-    const rows = await this.run<{receiptNo: number}>(
-      FIND_TAKEN_RECEIPT_NOS,
-      receiptNos,
-    );
+    const rows = await this.records
+      .selectFrom('payments')
+      .select('receiptNo')
+      .where('ownerId', '=', this.ownerId)
+      .where('receiptNo', '=', sql`any(${receiptNos})`)
+      .$castTo<{receiptNo: number}>()
+      .execute();
     return rows.map(row => row.receiptNo);
   }
 
-  async write({changes, numberings, counters}: BookWrite): Promise<void> {
-    const {cursor, recordCount, nextReceiptNo} = counters;
-    const {collections, groups} = byCollection(changes);
-    const batches = groups.flatMap(group => [
-      group.map(change => change.cursor),
-      JSON.stringify(group.map(change => change.record)),
-    ]);
-    await Promise.all([
-      this.run(
-        writeTo(collections),
-        cursor,
-        recordCount,
-        nextReceiptNo,
-        ...batches,
-      ),
-      ...numberings.map(item =>
-        this.run(NUMBER_PAYMENT, item.id, item.receiptNo, item.cursor),
-      ),
-    ]);
+  async write({changes, counters}: BookWrite): Promise<void> {
+    for (const [collection, group] of byCollection(changes))
+      await this.upsert(collection, group);
+    await this.db
+      .updateTable('books')
+      .set(counters)
+      .where('ownerId', '=', this.ownerId)
+      .execute();
   }
 
-  /** The owner is always the statement's first parameter. */
-  private run<Row extends pg.QueryResultRow>(
-    statement: Statement,
-    ...parameters: unknown[]
-  ): Promise<Row[]> {
-    return run(this.client, statement, [this.ownerId, ...parameters]);
+  private async upsert(
+    collection: Collection,
+    changes: AtCursor<Change>[],
+  ): Promise<void> {
+    const {ownerId} = this;
+    const fields = ['cursor', ...columnsOf(collection).map(({field}) => field)];
+    const newValues = Object.fromEntries(
+      fields.map(field => [field, sql.ref(`excluded.${field}`)]),
+    );
+    await this.records
+      .insertInto(collection)
+      .values(
+        changes.map(({record, cursor}) => ({
+          ...record,
+          ownerId,
+          cursor,
+          stamps: record.stamps ?? null,
+        })),
+      )
+      .onConflict(conflict =>
+        conflict.columns(['ownerId', 'id']).doUpdateSet(newValues),
+      )
+      .execute();
   }
 }

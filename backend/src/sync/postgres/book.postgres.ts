@@ -1,32 +1,34 @@
 import type pg from 'pg';
 
 import type {Caller} from '../../auth/session.repository';
-import type {
-  BookRepository,
-  Counters,
-  LockedBook,
-  Page,
-} from '../book.repository';
+import type {Database} from '../../database/database';
+import type {BookRepository, LockedBook, Page} from '../book.repository';
 import {PostgresLockedBook} from './PostgresLockedBook';
-import {FIND_CURSOR, LOCK_BOOK, READ_PAGE} from './readStatements';
+import {FIND_CURSOR, READ_PAGE} from './readStatements';
 import {run} from './statement';
 
-async function beginAndLock(
-  client: pg.PoolClient,
+async function lockBook(
+  db: Database,
   {ownerId, sessionId}: Caller,
 ): Promise<LockedBook | undefined> {
-  const values = [ownerId, sessionId];
-  const [, [row]] = await Promise.all([
-    client.query('begin'),
-    run<Counters & {epoch: string}>(client, LOCK_BOOK, values),
-  ]);
-  if (!row) return undefined;
-  const {epoch, ...counters} = row;
-  return new PostgresLockedBook(client, ownerId, counters, epoch);
+  const session = db
+    .selectFrom('sessions')
+    .select('sessionId')
+    .where(row => row.and({ownerId, sessionId}));
+  const book = await db
+    .selectFrom('books')
+    .select(['epoch', 'cursor', 'recordCount', 'nextReceiptNo'])
+    .where('ownerId', '=', ownerId)
+    .where(row => row.exists(session))
+    .forUpdate()
+    .executeTakeFirst();
+  if (!book) return undefined;
+  const {epoch, ...counters} = book;
+  return new PostgresLockedBook(db, ownerId, counters, epoch);
 }
 
-/** Uses pg directly, since Kysely does not prepare statements. */
-export function postgresBooks(pool: pg.Pool): BookRepository {
+/** Pulls use pg directly, since Kysely does not prepare statements. */
+export function postgresBooks(db: Database, pool: pg.Pool): BookRepository {
   return {
     async readPage({ownerId, sessionId}, since, limits) {
       const values = [ownerId, sessionId, since, limits.records, limits.bytes];
@@ -39,19 +41,10 @@ export function postgresBooks(pool: pg.Pool): BookRepository {
       return row?.cursor;
     },
 
-    async withLock(caller, work) {
-      const client = await pool.connect();
-      try {
-        const book = await beginAndLock(client, caller);
-        const result = book && (await work(book));
-        await client.query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback');
-        throw error;
-      } finally {
-        client.release();
-      }
-    },
+    withLock: (caller, work) =>
+      db.transaction().execute(async tx => {
+        const book = await lockBook(tx, caller);
+        return book && work(book);
+      }),
   };
 }

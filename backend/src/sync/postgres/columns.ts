@@ -7,6 +7,7 @@ export type ColumnType =
   | 'bigint'
   | 'date'
   | 'timestamptz'
+  | 'json'
   | 'uuid[]'
   | 'text[]';
 
@@ -28,6 +29,7 @@ const envelope = {
   createdAt: 'timestamptz',
   updatedAt: 'timestamptz',
   deletedAt: 'timestamptz',
+  stamps: 'json',
 } as const;
 
 /** A new field of a record fails to compile here. It also needs a migration. */

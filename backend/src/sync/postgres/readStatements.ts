@@ -4,7 +4,7 @@ import {
 } from '@ustapad/core/domain/records/records';
 
 import {columnsOf, tableOf, type Column} from './columns';
-import {acrossCollections, type Statement} from './statement';
+import type {Statement} from './statement';
 
 /** $1 is the owner and $2 the session. */
 const CALLERS_BOOK = `
@@ -30,17 +30,22 @@ function asJson({name, type}: Column): string {
 }
 
 /** Fields keep the order of their schema, so a device knows its own edits by their text. */
-function changesIn(collection: Collection): string {
+export function changeJson(collection: Collection): string {
   const fields = columnsOf(collection)
-    .filter(column => column.field !== 'id')
+    .filter(({field}) => field !== 'id' && field !== 'stamps')
     .map(
       column => `',"${column.field}":', coalesce(${asJson(column)}, 'null')`,
     );
+  // `concat` skips a null, so a record without stamps has no such key.
+  return `concat(
+    '{"collection":"${collection}","record":{"id":"', id,
+    '","ownerId":"', owner_id, '"', ${fields}, ',"stamps":' || stamps::text, '}}'
+  )`;
+}
+
+function changesIn(collection: Collection): string {
   return `(
-    select cursor, concat(
-      '{"collection":"${collection}","record":{"id":"', id,
-      '","ownerId":"', owner_id, '"', ${fields}, '}}'
-    ) as change
+    select cursor, ${changeJson(collection)} as change
     from ${tableOf(collection)}
     where owner_id = $1 and cursor > $3 and cursor > 0
     order by cursor limit $4
@@ -81,37 +86,4 @@ export const FIND_CURSOR: Statement = {
   text: `
     ${COLLECTIONS.map(cursorsIn).join(' union all ')}
     order by cursor offset $3 limit 1`,
-};
-
-export const LOCK_BOOK: Statement = {
-  name: 'lock book',
-  text: `
-    select epoch, cursor, record_count as "recordCount",
-      next_receipt_no as "nextReceiptNo"
-    from ${CALLERS_BOOK} for update`,
-};
-
-/** The limit keeps the planner to one look-up by key for each id. */
-function versionsIn(collection: Collection, index: number): string {
-  const receiptNo = collection === 'payments' ? 'receipt_no' : 'null::integer';
-  return `
-    select version.* from unnest($${2 + index}::uuid[]) as wanted, lateral (
-      select '${collection}' as collection, id, ${receiptNo} as "receiptNo",
-        to_char(updated_at, '${INSTANT}') as "updatedAt"
-      from ${tableOf(collection)} where owner_id = $1 and id = wanted limit 1
-    ) as version`;
-}
-
-/** From $2 on, a list of ids for each collection. */
-export const findVersionsIn = acrossCollections('find', collections =>
-  collections.map(versionsIn).join(' union all '),
-);
-
-export const FIND_TAKEN_RECEIPT_NOS: Statement = {
-  name: 'find taken receipt numbers',
-  text: `
-    select taken.* from unnest($2::integer[]) as wanted, lateral (
-      select receipt_no as "receiptNo" from payments
-      where owner_id = $1 and receipt_no = wanted limit 1
-    ) as taken`,
 };

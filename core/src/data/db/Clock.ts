@@ -34,10 +34,3 @@ export class Clock {
     return new Date(this.lastStamp).toISOString();
   }
 }
-
-/** The stamp for an edit made `now` to a version stamped `previous`. */
-export function stampAfter(previous: Instant, now: Instant): Instant {
-  return now > previous
-    ? now
-    : new Date(Date.parse(previous) + 1).toISOString();
-}

@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 
 import type {Book} from '../../domain/ledger/book';
+import {withCompanions} from '../../domain/merge/fieldRules';
+import {stampEdit} from '../../domain/merge/stampEdit';
+import {
+  changedFields,
+  OLDEST_STAMP,
+  stampAfter,
+  stampsOf,
+  withStamps,
+} from '../../domain/merge/stamps';
 import type {Id, Instant} from '../../domain/records/fields';
 import {
   RECORD_SCHEMAS,
@@ -12,10 +21,7 @@ import {
   type RecordOf,
 } from '../../domain/records/records';
 import {AppError} from '../AppError';
-import {stampAfter} from './Clock';
 import type {CustomerRecords, RecordIndex} from './RecordIndex';
-
-const OLDEST_STAMP = new Date(0).toISOString();
 
 type LineDetails = Pick<Activity, 'customerId' | 'refId'> &
   Partial<Pick<Activity, 'summary' | 'amountBefore' | 'amountAfter'>>;
@@ -56,45 +62,60 @@ export class Edit {
     fields: FieldsOf<C>,
     id: Id = this.author.newId(),
   ): RecordOf<C> {
-    return this.add(collection, {
-      ...fields,
-      id,
-      createdAt: this.now,
-      updatedAt: this.now,
-      deletedAt: null,
-    });
+    return this.add(collection, this.build(collection, fields, id, this.now));
   }
 
-  /** Creates a record that loses to any version a user has saved, on any device. */
+  /**
+   * Creates a record that the app fills in, under an id that another device may
+   * use too. It loses to any edit or deletion, except in the user's `changes`.
+   */
   createDefault<C extends Collection>(
     collection: C,
     fields: FieldsOf<C>,
     id: Id,
+    changes?: Partial<RecordOf<C>>,
   ): RecordOf<C> {
-    return this.add(collection, {
-      ...fields,
-      id,
-      createdAt: this.now,
-      updatedAt: OLDEST_STAMP,
-      deletedAt: null,
-    });
+    const filledIn = this.build(collection, fields, id, OLDEST_STAMP);
+    const changed = changes && this.changed(collection, filledIn, changes);
+    return this.add(collection, changed ?? filledIn);
   }
 
-  /** Writes the record as a version newer than the one in the book. */
+  /**
+   * Creates a record that the user asked for, under an id that another device
+   * may derive too. The act and the `typed` fields carry the real time, so it
+   * outlives an earlier deletion. The other fields lose to any edit.
+   */
+  createDerived<C extends Collection>(
+    collection: C,
+    fields: FieldsOf<C>,
+    id: Id,
+    typed: readonly (keyof FieldsOf<C> & string)[] = [],
+  ): RecordOf<C> {
+    const previous = this.find(collection, id);
+    const record = previous
+      ? this.changed(collection, previous, {...fields, deletedAt: null})
+      : this.build(collection, fields, id, OLDEST_STAMP);
+
+    const stamp = stampAfter(record.updatedAt, this.now);
+    const stamps = {...stampsOf(record)};
+    const done = ['createdAt', 'deletedAt', ...typed];
+    for (const field of withCompanions(collection, done)) stamps[field] = stamp;
+    return this.add(collection, withStamps(record, stamps));
+  }
+
+  /** Writes the fields in which the record differs from the one in the book. */
   put<C extends Collection>(collection: C, record: RecordOf<C>): RecordOf<C> {
-    const previous = this.find(collection, record.id) ?? record;
-    return this.add(collection, {
-      ...record,
-      updatedAt: stampAfter(previous.updatedAt, this.now),
-    });
+    const previous = this.get(collection, record.id);
+    const next = this.changed(collection, previous, record);
+    return next === previous ? previous : this.add(collection, next);
   }
 
-  /** Writes a record under the stamp that it already has. */
+  /** Writes a record under the stamps that it already has. */
   putStamped<C extends Collection>(collection: C, record: RecordOf<C>): void {
-    this.add(collection, record);
+    this.add(collection, {...record, ...this.check(collection, record)});
   }
 
-  /** Creates or changes a record. Null when it already holds these fields. */
+  /** Creates or changes a record, and leaves a deleted one deleted. Null when it already holds these fields. */
   save<C extends Collection>(
     collection: C,
     id: Id,
@@ -102,10 +123,9 @@ export class Edit {
   ): RecordOf<C> | null {
     const previous = this.find(collection, id);
     if (!previous) return this.create(collection, fields, id);
-    const next = {...previous, ...fields, deletedAt: null};
-    return JSON.stringify(next) === JSON.stringify(previous)
-      ? null
-      : this.put(collection, next);
+    const {deletedAt} = previous;
+    const saved = this.put(collection, {...previous, ...fields, id, deletedAt});
+    return saved === previous ? null : saved;
   }
 
   remove<C extends Collection>(collection: C, record: RecordOf<C>): void {
@@ -127,7 +147,38 @@ export class Edit {
     });
   }
 
-  private add<C extends Collection>(
+  private build<C extends Collection>(
+    collection: C,
+    fields: FieldsOf<C>,
+    id: Id,
+    updatedAt: Instant,
+  ): RecordOf<C> {
+    return this.check(collection, {
+      ...fields,
+      id,
+      createdAt: this.now,
+      updatedAt,
+      deletedAt: null,
+    });
+  }
+
+  /** Returns `previous` itself when the changes alter nothing. */
+  private changed<C extends Collection>(
+    collection: C,
+    previous: RecordOf<C>,
+    changes: object,
+  ): RecordOf<C> {
+    // Checking drops the fields of a later release, and `previous` keeps them.
+    const next = {
+      ...previous,
+      ...this.check(collection, {...previous, ...changes}),
+    };
+    return changedFields(previous, next).length > 0
+      ? stampEdit(collection, previous, next, this.now)
+      : previous;
+  }
+
+  private check<C extends Collection>(
     collection: C,
     record: object,
   ): RecordOf<C> {
@@ -136,7 +187,14 @@ export class Edit {
       ownerId: this.author.ownerId,
     });
     if (!result.success) throw new AppError('invalid_record', result.issues);
-    this.changes.push({collection, record: result.output} as Change);
     return result.output as RecordOf<C>;
+  }
+
+  private add<C extends Collection>(
+    collection: C,
+    record: RecordOf<C>,
+  ): RecordOf<C> {
+    this.changes.push({collection, record} as Change);
+    return record;
   }
 }

@@ -132,7 +132,8 @@ export class LocalDatabase {
 
     const records = edit.changes.map((change): QueueItem => [
       recordKey(change),
-      {version: change.record.updatedAt},
+      // A restore can change a record and leave its `updatedAt`, and a clock can repeat a time.
+      {version: `${edit.now} ${change.record.updatedAt}`},
     ]);
     const photos = newPhotoKeys(edit).map((key): QueueItem => [
       key,

@@ -1,4 +1,5 @@
 import type {DeletionConflict} from '../../domain/ledger/book';
+import {deletionsOf} from '../../domain/merge/deletions';
 import {
   isLive,
   type Change,
@@ -20,9 +21,9 @@ export function liveRecords(records: CustomerRecords): OwnedChange[] {
 }
 
 /**
- * A customer and their records share one `deletedAt`. If another phone's edit
- * has since overwritten the customer, the `customer_deleted` activity lines
- * still hold that time.
+ * The records that were deleted with their customer, under one `deletedAt`, and
+ * not also on their own. If another phone has since brought the customer back,
+ * the `customer_deleted` activity lines still hold that time.
  */
 export function deletedWith(
   customer: Customer,
@@ -33,10 +34,11 @@ export function deletedWith(
       .filter(line => line.type === 'customer_deleted' && isLive(line))
       .map(line => line.at),
   );
-  if (customer.deletedAt) stamps.add(customer.deletedAt);
+  deletionsOf(customer).forEach(time => stamps.add(time));
   if (stamps.size === 0) return [];
   return ownedRecords(records).filter(
-    ({record}) => record.deletedAt !== null && stamps.has(record.deletedAt),
+    ({record}) =>
+      !isLive(record) && deletionsOf(record).every(time => stamps.has(time)),
   );
 }
 

@@ -1,3 +1,5 @@
+import {mergeRecords} from '../../domain/merge/mergeRecords';
+import {codeOf, type ErrorCode} from '../AppError';
 import type {LocalDatabase, OnProgress} from '../db/LocalDatabase';
 import {
   readPending,
@@ -5,6 +7,12 @@ import {
   type PendingRestore,
 } from './pendingRestore.repository';
 import {wholeBook} from './wholeBook';
+
+/** Trying again would fail the same way, so the rest of the restore is dropped. */
+const LASTING_FAILURES: readonly ErrorCode[] = [
+  'invalid_record',
+  'record_limit',
+];
 
 /**
  * The changes were stamped when the restore began. Applying them again skips
@@ -16,15 +24,25 @@ export async function applyRestore(
   onProgress?: OnProgress,
 ): Promise<void> {
   const {records} = await wholeBook(db);
-  await db.saveEach(
-    pending.changes,
-    (edit, {collection, record}) => {
-      const current = records[collection].get(record.id);
-      if (!current || current.updatedAt < record.updatedAt)
-        edit.putStamped(collection, record);
-    },
-    onProgress,
-  );
+  try {
+    await db.saveEach(
+      pending.changes,
+      (edit, {collection, record}) => {
+        const current =
+          edit.find(collection, record.id) ??
+          records[collection].get(record.id);
+        const merged = current
+          ? mergeRecords(collection, current, record)
+          : record;
+        if (merged !== current) edit.putStamped(collection, merged);
+      },
+      onProgress,
+    );
+  } catch (error) {
+    if (LASTING_FAILURES.includes(codeOf(error)))
+      await removePending(db.storage, pending);
+    throw error;
+  }
   await removePending(db.storage, pending);
 }
 

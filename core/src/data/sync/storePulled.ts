@@ -1,16 +1,19 @@
+import {mergeRecords} from '../../domain/merge/mergeRecords';
 import type {Change} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {recordKey, storageEntry} from '../db/recordKeys';
 import {createYielder} from '../scheduling';
 
 interface Arrival {
+  /** The server's version, with this device's later edits. */
   change: Change;
   key: string;
   json: string;
   storedJson: string | null;
+  hasUnsentEdits: boolean;
 }
 
-/** Stores the server's records, except where this device has a later version. */
+/** Stores the server's records, keeping the fields that this device has written later. */
 export async function storePulled(
   db: LocalDatabase,
   changes: readonly Change[],
@@ -23,33 +26,35 @@ export async function storePulled(
 }
 
 async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
-  const winners = (await besideStored(db, changes)).filter(wins);
-  // This device's own edits come back too, and need no write or redraw.
-  const news = winners.filter(({json, storedJson}) => json !== storedJson);
+  const stored = await db.storage.getMany(changes.map(recordKey));
+  const arrivals = changes.map((change, index) =>
+    mergeWithStored(change, stored[index] ?? null),
+  );
+  // This device's own records come back too, and need no write or redraw.
+  const news = arrivals.filter(({json, storedJson}) => json !== storedJson);
   await db.storage.setMany(news.map(({key, json}) => [key, json]));
   news.forEach(({change}) => db.mirror(change));
 
   const {refused} = db.recordQueue.state.getState();
   if (refused.size === 0) return;
   await db.recordQueue.remove(
-    winners.map(({key}) => key).filter(key => refused.has(key)),
+    arrivals
+      .filter(({key, hasUnsentEdits}) => refused.has(key) && !hasUnsentEdits)
+      .map(({key}) => key),
   );
 }
 
-async function besideStored(
-  db: LocalDatabase,
-  changes: Change[],
-): Promise<Arrival[]> {
-  const stored = await db.storage.getMany(changes.map(recordKey));
-  return changes.map((change, index) => {
-    const [key, json] = storageEntry(change);
-    return {change, key, json, storedJson: stored[index] ?? null};
-  });
-}
-
-/** On a tie the server's version wins, so that all devices agree. */
-function wins({change, json, storedJson}: Arrival): boolean {
-  if (!storedJson || storedJson === json) return true;
-  const stored = JSON.parse(storedJson) as Change['record'];
-  return change.record.updatedAt >= stored.updatedAt;
+function mergeWithStored(pulled: Change, storedJson: string | null): Arrival {
+  const {collection} = pulled;
+  const record = storedJson
+    ? mergeRecords(
+        collection,
+        pulled.record,
+        JSON.parse(storedJson) as Change['record'],
+      )
+    : pulled.record;
+  const change = {collection, record} as Change;
+  const [key, json] = storageEntry(change);
+  const hasUnsentEdits = record !== pulled.record;
+  return {change, key, json, storedJson, hasUnsentEdits};
 }

@@ -26,6 +26,19 @@ function isInstant(text: string): boolean {
   return isDay(text.slice(0, 10)) && TIME.test(text.slice(10));
 }
 
+/** Stamps run a year past other times, so that a record stamped with the last of those can still be edited. */
+function isStamp(text: string): boolean {
+  return isInstant(text.replace(/^3000/, '2999'));
+}
+
+/** A field's name, alone or before a member of a set or the time of a deletion. */
+function isStampKey(key: string): boolean {
+  const deletedAt = /^(?:un)?deleted\/(.*)$/.exec(key)?.[1];
+  return deletedAt === undefined
+    ? /^\w{1,40}(\/[\w-]{1,64})?$/.test(key)
+    : isInstant(deletedAt);
+}
+
 /** PostgreSQL can hold neither NUL nor half of a surrogate pair. */
 export function isStorableText(text: string): boolean {
   return !text.includes('\0') && !HALF_AN_EMOJI.test(text);
@@ -34,6 +47,11 @@ export function isStorableText(text: string): boolean {
 export const idField = v.pipe(v.string(), v.uuid(), v.toLowerCase());
 export const dayField = v.pipe(v.string(), v.check(isDay));
 export const instantField = v.pipe(v.string(), v.check(isInstant));
+export const stampField = v.pipe(v.string(), v.check(isStamp));
+export const stampsField = v.pipe(
+  v.record(v.pipe(v.string(), v.check(isStampKey)), stampField),
+  v.maxEntries(LIMITS.stampsPerRecord),
+);
 /** Safe as a file name and as a part of an address. */
 export const photoKeyField = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 

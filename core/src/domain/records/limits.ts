@@ -28,5 +28,6 @@ export const LIMITS = {
   spreadsheetBytes: 10 * MB,
   spreadsheetRows: 50_000,
   backupBytes: 100 * MB,
+  stampsPerRecord: 500,
   accountRecords: 1_000_000,
 } as const;

@@ -7,6 +7,8 @@ import {
   integerField,
   moneyField,
   photoKeyField,
+  stampField,
+  stampsField,
   textField,
 } from './fields';
 import {LIMITS} from './limits';
@@ -46,8 +48,10 @@ const envelope = {
   id: idField,
   ownerId: v.fallback(v.string(), ''),
   createdAt: instantField,
-  updatedAt: instantField,
+  updatedAt: stampField,
   deletedAt: v.nullable(instantField),
+  // When each field was last written. Without them, all are as new as `updatedAt`.
+  stamps: v.fallback(v.optional(stampsField), undefined),
 };
 
 const customerSchema = v.object({

@@ -46,7 +46,7 @@ function liveContent({records}) {
     COLLECTIONS.flatMap(collection =>
       records[collection]
         .filter(record => record.deletedAt === null)
-        .map(({ownerId, updatedAt, ...content}) => [
+        .map(({ownerId, updatedAt, stamps, ...content}) => [
           `${collection}/${content.id}`,
           content,
         ]),

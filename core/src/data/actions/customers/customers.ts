@@ -1,8 +1,11 @@
+import {nameKey} from '../../../domain/customers/knownPeople';
+import {phoneKey} from '../../../domain/phones/phoneKey';
 import type {Id, Instant, Money} from '../../../domain/records/fields';
 import type {Customer, FieldsOf} from '../../../domain/records/records';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase, OnProgress} from '../../db/LocalDatabase';
 import {addOpeningBalance} from '../ledger/entries';
+import {importedIds} from './importedIds';
 
 export type CustomerFields = Partial<FieldsOf<'customers'>> & {name: string};
 
@@ -27,20 +30,26 @@ export function saveCustomer(
   openingBalance: Money = 0,
 ): Promise<void> {
   return db.save(edit => {
-    if (edit.find('customers', id)) changeCustomer(edit, id, fields);
-    else
-      addOpeningBalance(edit, addCustomer(edit, fields, id).id, openingBalance);
+    if (edit.find('customers', id)) return changeCustomer(edit, id, fields);
+    const customer = edit.create('customers', {...BLANK, ...fields}, id);
+    logCustomer(edit, 'added', customer);
+    addOpeningBalance(edit, id, openingBalance);
   });
 }
 
+/** From the phone's contacts. Two phones that add the same person make one customer. */
 export function addCustomers(
   db: LocalDatabase,
   customers: readonly CustomerFields[],
   onProgress?: OnProgress,
 ): Promise<void> {
+  const customerId = importedIds('customers');
   return db.saveEach(
     customers,
-    (edit, fields) => addCustomer(edit, fields),
+    (edit, fields) => {
+      const person = phoneKey(fields.phone ?? null) || nameKey(fields.name);
+      importCustomer(edit, fields, customerId(edit, [person]));
+    },
     onProgress,
   );
 }
@@ -68,14 +77,14 @@ export function noteReminderOpened(
   );
 }
 
-export function addCustomer(
+/** Another phone may have imported this customer too, and its corrections stay. */
+export function importCustomer(
   edit: Edit,
   fields: CustomerFields,
-  id?: Id,
-): Customer {
-  const customer = edit.create('customers', {...BLANK, ...fields}, id);
+  id: Id,
+): void {
+  const customer = edit.createDerived('customers', {...BLANK, ...fields}, id);
   logCustomer(edit, 'added', customer);
-  return customer;
 }
 
 export function logCustomer(

@@ -5,7 +5,6 @@ import {
   enterPayment,
   goOffline,
   namesOn,
-  rename,
   syncAll,
 } from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
@@ -27,6 +26,16 @@ async function deletedBehindTheVansBack() {
   await deleteRecord(office.account.db, 'customers', customerId);
   now += 500;
   return {office, van, customerId};
+}
+
+/** As a release without field stamps edits: the whole record is written anew. */
+function rewrite(phone, customerId) {
+  return phone.account.db.save(edit =>
+    edit.putStamped('customers', {
+      ...edit.get('customers', customerId),
+      updatedAt: edit.now,
+    }),
+  );
 }
 
 it('deletes a customer and their entries under one stamp', async () => {
@@ -85,18 +94,18 @@ it('counts the late entry too when the customer is brought back', async () => {
   expect(balanceOn(office, customerId)).toBe(30_000);
 });
 
-it('points out entries left deleted when a later edit revives their customer', async () => {
+it('points out entries left deleted when an older release revives their customer', async () => {
   const {office, van, customerId} = await deletedBehindTheVansBack();
 
-  await rename(van, customerId, 'Still a customer');
+  await rewrite(van, customerId);
   await syncAll(office, van);
 
   expect(van.shown.conflicts).toMatchObject([{kind: 'entriesStillDeleted'}]);
 });
 
-it('brings back the entries of a customer whom a later edit revived', async () => {
+it('brings back the entries of a customer whom an older release revived', async () => {
   const {office, van, customerId} = await deletedBehindTheVansBack();
-  await rename(van, customerId, 'Still a customer');
+  await rewrite(van, customerId);
   await syncAll(office, van);
 
   await restoreRecord(van.account.db, 'customers', customerId);
@@ -106,7 +115,7 @@ it('brings back the entries of a customer whom a later edit revived', async () =
 
 it.each([
   ['a late entry', (van, customerId) => enterPayment(van, {customerId})],
-  ['a late edit', (van, customerId) => rename(van, customerId, 'Renamed')],
+  ['a revived customer', rewrite],
 ])('stops pointing out %s once the deletion is confirmed', async (_, work) => {
   const {office, van, customerId} = await deletedBehindTheVansBack();
   await work(van, customerId);

@@ -5,6 +5,7 @@ import {
   type FieldsOf,
   type Job,
   type Payment,
+  type RecordOf,
 } from '../../../domain/records/records';
 import {dueDateByTerm} from '../../../domain/settings/paymentTerm';
 import {translatorFor} from '../../../i18n/i18n';
@@ -105,7 +106,7 @@ export function addOpeningBalance(
   edit: Edit,
   customerId: Id,
   balance: Money,
-  id?: Id,
+  importedId?: Id,
 ): void {
   if (balance === 0) return;
   const {today, settings} = edit.book;
@@ -115,38 +116,37 @@ export function addOpeningBalance(
     date: today,
     amount: Math.abs(balance),
   } as const;
+  // Another phone may have imported this balance too, and its correction or deletion stays.
+  const create = <C extends 'jobs' | 'payments'>(
+    collection: C,
+    fields: FieldsOf<C>,
+  ): RecordOf<C> =>
+    importedId
+      ? edit.createDefault(collection, fields, importedId)
+      : edit.create(collection, fields);
   const entry =
     balance > 0
-      ? edit.create(
-          'jobs',
-          {
-            ...opening,
-            description: translatorFor(settings.language)(
-              'terms.jobKind.opening',
-            ),
-            notes: null,
-            dueDate: dueDateByTerm(today, settings.paymentTermDays),
-            photoKeys: [],
-          },
-          id,
-        )
-      : edit.create(
-          'payments',
-          {
-            ...opening,
-            method: 'other',
-            jobId: null,
-            installmentId: null,
-            note: null,
-            receiptNo: null,
-            correctedAt: null,
-          },
-          id,
-        );
+      ? create('jobs', {
+          ...opening,
+          description: translatorFor(settings.language)(
+            'terms.jobKind.opening',
+          ),
+          notes: null,
+          dueDate: dueDateByTerm(today, settings.paymentTermDays),
+          photoKeys: [],
+        })
+      : create('payments', {
+          ...opening,
+          method: 'other',
+          jobId: null,
+          installmentId: null,
+          note: null,
+          receiptNo: null,
+          correctedAt: null,
+        });
   logEntry(edit, 'added', entry);
 }
 
-/** Saving brings back an entry that was deleted while its form was open. */
 function logSaved(
   edit: Edit,
   entry: Job | Payment,
@@ -154,7 +154,6 @@ function logSaved(
 ): void {
   if (!before) logEntry(edit, 'added', entry);
   else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
-  else logEntry(edit, 'restored', entry);
 }
 
 export function logEntry(

@@ -13,8 +13,8 @@ describe('a restore into a book with room for one more record', () => {
     book.activities.set(String(id), line);
 
   function plan(customers) {
-    const {records, exportedAt} = aBackup({customers});
-    return planRestore(records, book, 'merge', exportedAt);
+    const backup = aBackup({customers});
+    return planRestore(backup, book, 'merge', backup.exportedAt);
   }
 
   it('may add one', async () => {

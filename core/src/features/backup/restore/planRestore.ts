@@ -1,6 +1,7 @@
 import {AppError} from '../../../data/AppError';
-import {stampAfter} from '../../../data/db/Clock';
 import type {RecordsById} from '../../../domain/ledger/book';
+import {stampEdit} from '../../../domain/merge/stampEdit';
+import {changedFields} from '../../../domain/merge/stamps';
 import type {Instant} from '../../../domain/records/fields';
 import {LIMITS} from '../../../domain/records/limits';
 import {
@@ -10,8 +11,9 @@ import {
   type Collection,
   type RecordOf,
 } from '../../../domain/records/records';
-import {listRecords, type RecordLists} from '../file/format';
+import {listRecords, type Backup} from '../file/format';
 import {walkRecords} from '../file/walkRecords';
+import {mergedInto, replacing, withoutFutureStamps} from './restoredVersions';
 import {wantedRecords, type RestoreMode} from './wantedRecords';
 
 type AnyRecord = RecordOf<Collection>;
@@ -22,23 +24,9 @@ export type Outcome = (typeof OUTCOMES)[number];
 export type Tally = Record<Collection, Record<Outcome, number>>;
 
 export interface RestorePlan {
-  /** Each is stamped later than the version in the book. */
+  /** Each is stamped to win over the version in the book. */
   changes: Change[];
   tally: Tally;
-}
-
-const NOT_CONTENT = ['ownerId', 'updatedAt'];
-
-function isSameContent(
-  wanted: Record<string, unknown>,
-  current: Record<string, unknown>,
-): boolean {
-  return Object.keys(wanted).every(
-    field =>
-      wanted[field] === current[field] ||
-      NOT_CONTENT.includes(field) ||
-      JSON.stringify(wanted[field]) === JSON.stringify(current[field]),
-  );
 }
 
 function emptyPlan(): RestorePlan {
@@ -57,16 +45,6 @@ function outcomeOf(
   return isLive(wanted) ? 'added' : null;
 }
 
-/** A record that wins anyway keeps its stamp, so that a later merge can still tell which is newer. */
-function stampedToWin(
-  wanted: AnyRecord,
-  current: AnyRecord | undefined,
-  now: Instant,
-): AnyRecord {
-  if (!current || wanted.updatedAt > current.updatedAt) return wanted;
-  return {...wanted, updatedAt: stampAfter(current.updatedAt, now)};
-}
-
 function checkRoomFor(changes: readonly Change[], book: RecordsById): void {
   const held = COLLECTIONS.reduce(
     (sum, collection) => sum + book[collection].size,
@@ -81,7 +59,7 @@ function checkRoomFor(changes: readonly Change[], book: RecordsById): void {
 
 /** Works out what a restore would write, and changes nothing. */
 export async function planRestore(
-  file: RecordLists,
+  {records: file, exportedAt}: Backup,
   book: RecordsById,
   mode: RestoreMode,
   now: Instant,
@@ -98,24 +76,32 @@ export async function planRestore(
   ): void {
     const outcome = outcomeOf(wanted, current);
     if (outcome) plan.tally[collection][outcome] += 1;
-    plan.changes.push({
-      collection,
-      record: stampedToWin(wanted, current, now),
-    } as Change);
+    plan.changes.push({collection, record: wanted} as Change);
   }
 
-  function take(collection: Collection, wanted: AnyRecord): void {
-    inFile.add(collection + wanted.id);
+  function take(collection: Collection, record: AnyRecord): void {
+    inFile.add(collection + record.id);
+    const wanted = withoutFutureStamps(record, exportedAt, now);
     const current = book[collection].get(wanted.id);
-    if (current && isSameContent(wanted, current)) return;
-    const isOutdated = current && current.updatedAt > wanted.updatedAt;
-    if (mode === 'merge' && isOutdated) plan.tally[collection].kept += 1;
-    else write(collection, wanted, current);
+    // It keeps its stamps, so that a later merge can still tell which is newer.
+    if (!current) return write(collection, wanted);
+    if (changedFields(current, wanted).length === 0) return;
+
+    const restored =
+      mode === 'replace'
+        ? replacing(current, wanted, now)
+        : mergedInto(collection, current, wanted, now);
+    if (restored === current) plan.tally[collection].kept += 1;
+    else write(collection, restored, current);
   }
 
   function deleteIfLeftOver(collection: Collection, current: AnyRecord): void {
     if (isLive(current) && !inFile.has(collection + current.id))
-      write(collection, {...current, deletedAt: now}, current);
+      write(
+        collection,
+        stampEdit(collection, current, {...current, deletedAt: now}, now),
+        current,
+      );
   }
 
   await walkRecords(wantedRecords(file, book, mode), take);

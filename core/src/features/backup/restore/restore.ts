@@ -19,8 +19,7 @@ export async function previewRestore(
   await sync.syncNow();
   const {records} = await wholeBook(db);
   const tallyOf = async (mode: RestoreMode): Promise<Tally> =>
-    (await planRestore(backup.records, records, mode, db.clock.nextStamp()))
-      .tally;
+    (await planRestore(backup, records, mode, db.clock.nextStamp())).tally;
   return {merge: await tallyOf('merge'), replace: await tallyOf('replace')};
 }
 
@@ -31,11 +30,12 @@ export async function restoreBackup(
   mode: RestoreMode,
   onProgress?: OnProgress,
 ): Promise<void> {
-  await finishRestore(db);
+  // If an earlier restore cannot finish, this one takes its place.
+  await finishRestore(db).catch(() => undefined);
   await sync.syncNow();
   const {records} = await wholeBook(db);
   const startedAt = db.clock.nextStamp();
-  const {changes} = await planRestore(backup.records, records, mode, startedAt);
+  const {changes} = await planRestore(backup, records, mode, startedAt);
 
   const pending = {startedAt, changes};
   try {

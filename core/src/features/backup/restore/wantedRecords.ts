@@ -27,7 +27,6 @@ function wantedPayments(file: RecordLists, book: RecordsById): Payment[] {
 function wantedSettings(
   file: RecordLists,
   book: RecordsById,
-  mode: RestoreMode,
 ): RecordLists['settings'] {
   const [brought] = file.settings;
   const current = book.settings.get(SETTINGS_ID);
@@ -38,13 +37,8 @@ function wantedSettings(
     book.payments.values(),
     current.nextReceiptNo,
   );
-  if (brought.nextReceiptNo <= counter)
-    return [{...brought, nextReceiptNo: current.nextReceiptNo}];
-  const keepsCurrent =
-    mode === 'merge' && current.updatedAt > brought.updatedAt;
-  return [
-    keepsCurrent ? {...current, nextReceiptNo: brought.nextReceiptNo} : brought,
-  ];
+  const {nextReceiptNo} = brought.nextReceiptNo > counter ? brought : current;
+  return [{...brought, nextReceiptNo}];
 }
 
 /**
@@ -72,7 +66,7 @@ export function wantedRecords(
   return {
     ...file,
     payments: wantedPayments(file, book),
-    settings: wantedSettings(file, book, mode),
+    settings: wantedSettings(file, book),
     templates:
       mode === 'replace'
         ? file.templates.concat(resetTemplates(file, book))

@@ -1,4 +1,4 @@
-import {addCustomer} from '../../../data/actions/customers/customers';
+import {importCustomer} from '../../../data/actions/customers/customers';
 import {
   importedIds,
   openingBalanceId,
@@ -62,7 +62,7 @@ export function createImport({db, sync}: OpenAccount): ImportCustomers {
         groupId: group === null ? null : groupId(edit, group),
         tagIds: Array.from(new Set(tags.map(tag => tagId(edit, tag)))),
       };
-      addCustomer(edit, fields, id);
+      importCustomer(edit, fields, id);
       addOpeningBalance(edit, id, balance, openingBalanceId(id));
       addedIds.add(id);
     }
@@ -123,11 +123,11 @@ function labelFinder(
   };
 }
 
-/** A customer and their opening balance are written under one stamp. */
+/** Whatever was edited or entered after the import has a later stamp than the customer's creation. */
 function isAsImported(edit: Edit, customer: Customer): boolean {
   const {jobs, payments, installmentPlans} = edit.recordsOf(customer.id);
   const isUnchanged = (record: RecordOf<Collection>): boolean =>
-    record.updatedAt === customer.createdAt;
+    record.updatedAt <= customer.createdAt;
   return (
     isUnchanged(customer) &&
     !installmentPlans.some(isLive) &&
