@@ -28,13 +28,19 @@ const EVERY_KIND: Action[] = [
 
 const ROUTINES: Action[][] = [
   EVERY_KIND,
-  [customers.editsCustomer],
+  [customers.editsCustomer, customers.booksAppointment],
   [setup.savesTemplate, setup.changesSettings],
-  [entries.addsJobWithPhoto, entries.correctsJob, entries.opensPhoto],
+  [
+    entries.addsJobWithPhoto,
+    entries.correctsJob,
+    entries.changesJobsPhotos,
+    entries.opensPhoto,
+  ],
   [entries.addsPayment, entries.correctsPayment, entries.makesReceipt],
   [entries.addsPayment, plans.makesPlan, plans.changesPlanJobs],
   [
     entries.addsJob,
+    entries.correctsJob,
     deletion.deletesRecord,
     deletion.deletesCustomerAndUndoes,
     deletion.settlesConflict,

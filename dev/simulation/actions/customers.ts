@@ -28,16 +28,20 @@ export async function editsCustomer(user: User): Promise<void> {
   if (!customer) return;
   const tag = user.choose('tags');
   const fields = {
-    name: user.newText(),
-    groupId: user.choose('groups')?.id ?? null,
-    tagIds: tag ? [tag.id] : [],
+    name: user.random.pick([customer.name, user.newText()]),
+    ...user.random.pick([
+      {notes: user.newText()},
+      {groupId: user.choose('groups')?.id ?? null},
+      {tagIds: [...customer.tagIds, user.random.id()]},
+      {tagIds: tag ? [tag.id] : []},
+    ]),
   };
   await saveCustomer(user.db, customer.id, fields);
   user.wasToldSaved('customers', customer.id, fields);
 }
 
 export async function importsContacts(user: User): Promise<void> {
-  const contacts = [{name: user.newText()}, {name: user.newText()}];
+  const contacts = [{name: user.newText()}, {name: 'On every phone'}];
   await addCustomers(user.db, contacts);
   contacts.forEach(fields => user.wasToldSaved('customers', null, fields));
 }

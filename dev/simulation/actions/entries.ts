@@ -5,6 +5,7 @@ import {
   type PaymentFields,
 } from '@ustapad/core/data/actions/ledger/entries';
 import {withReceiptNo} from '@ustapad/core/data/actions/ledger/receipts';
+import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {
   JOB_KINDS,
   PAYMENT_KINDS,
@@ -50,6 +51,16 @@ export async function correctsJob(user: User): Promise<void> {
   const amount = user.newAmount();
   await saveJob(user.db, job.id, {...job, amount});
   user.wasToldSaved('jobs', job.id, {amount});
+}
+
+export async function changesJobsPhotos(user: User): Promise<void> {
+  const key = await user.account.photos.attach(user.world.photoUri);
+  const job = user.choose('jobs');
+  if (!job) return user.account.photos.discard(key);
+  const kept = job.photoKeys.slice(user.random.pick([0, 0, 1]));
+  const photoKeys = [...kept, key].slice(-LIMITS.photosPerJob);
+  await saveJob(user.db, job.id, {...job, photoKeys});
+  user.wasToldSaved('jobs', job.id, {photoKeys});
 }
 
 export async function addsPayment(user: User): Promise<void> {

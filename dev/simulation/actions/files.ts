@@ -2,6 +2,7 @@ import type {Backup} from '@ustapad/core/features/backup/file/format';
 import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
 import {makeBackup} from '@ustapad/core/features/backup/makeBackup';
 import {restoreBackup} from '@ustapad/core/features/backup/restore/restore';
+import type {RestoreMode} from '@ustapad/core/features/backup/restore/wantedRecords';
 import {
   createImport,
   undoLastImport,
@@ -16,14 +17,15 @@ export async function makesBackup(user: User): Promise<void> {
 
 export async function mergesBackup(user: User): Promise<void> {
   const backup = await openBackup(user);
-  if (backup) await restoreBackup(user.account, backup, 'merge');
+  if (backup) await restore(user, backup, 'merge');
 }
 
 export async function replacesWithBackup(user: User): Promise<void> {
   const backup = await openBackup(user);
   if (!backup) return;
   const before = user.world.holdingsOf(user.phone.business);
-  await restoreBackup(user.account, backup, 'replace');
+  user.phone.business.journal.noteReplaceBegun(user.phone.name);
+  await restore(user, backup, 'replace');
   const isSameServer =
     user.world.holdingsOf(user.phone.business).epoch === before.epoch;
   if (isSameServer) noteEntriesReplaced(user, before, backup);
@@ -51,6 +53,21 @@ export async function undoesImport(user: User): Promise<void> {
   await undoLastImport(user.db);
 }
 
+async function restore(
+  {phone, account}: User,
+  backup: Backup,
+  mode: RestoreMode,
+): Promise<void> {
+  // A first sync may write the account's settings, which are no part of the restore.
+  await account.sync.syncNow();
+  phone.isRestoring = true;
+  try {
+    await restoreBackup(account, backup, mode);
+  } finally {
+    phone.isRestoring = false;
+  }
+}
+
 async function openBackup({random, phone}: User): Promise<Backup | null> {
   const {backups} = phone.business;
   return backups.length > 0
@@ -64,12 +81,12 @@ function noteEntriesReplaced(
   server: Owner,
   backup: Backup,
 ): void {
-  for (const [name, {collection, record}] of server.records) {
+  for (const {collection, record} of server.records.values()) {
     if (collection !== 'jobs' && collection !== 'payments') continue;
     const inFile = backup.records[collection].find(({id}) => id === record.id);
     const wanted = inFile?.deletedAt === null ? inFile.amount : null;
     const held = record.deletedAt === null ? record.amount : null;
     if (held !== wanted)
-      phone.business.journal.noteReplaced(name, JSON.stringify(record));
+      phone.business.journal.noteReplaced(JSON.stringify(record));
   }
 }

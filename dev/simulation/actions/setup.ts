@@ -38,7 +38,7 @@ export async function deletesTemplate(user: User): Promise<void> {
 }
 
 export async function changesSettings(user: User): Promise<void> {
-  const change = {businessName: user.newText()};
+  const change = {[user.random.pick(['businessName', 'iban'])]: user.newText()};
   await updateSettings(user.db, change);
   user.wasToldSaved('settings', null, change);
 }

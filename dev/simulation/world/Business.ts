@@ -1,8 +1,9 @@
 import type {Login} from '@ustapad/core/data/api/AuthApi';
 import type {Id} from '@ustapad/core/domain/records/fields';
 
-import {Journal, type Author} from '../oracle/Journal';
+import {Journal} from '../oracle/Journal';
 import {ReceiptStubs} from '../oracle/ReceiptStubs';
+import type {Author} from '../oracle/RecordHistory';
 import {recordNameIn} from '../oracle/snapshots';
 import type {Timeline} from './Timeline';
 
@@ -28,16 +29,22 @@ export class Business {
     author: Author,
     entries: ReadonlyMap<string, string>,
     overwritten: (string | null)[],
+    isRestoring: boolean,
   ): void {
-    const isDownload = entries.has(`${this.accountId}/position`);
     [...entries].forEach(([key, json], index) => {
       const name = recordNameIn(key, this.accountId);
       if (!name) return;
-      if (isDownload) this.journal.noteDownload(author, name, json);
-      else
-        this.journal.noteEdit(author, name, json, overwritten[index] ?? null);
-      if (name.startsWith('payments/') && isDownload)
-        this.receipts.noteDownloaded(JSON.parse(json));
+      const isQueued = entries.has(key.replace('/', '/queue/'));
+      const before = overwritten[index] ?? null;
+      if (!isQueued) this.noteDownload(author, name, json);
+      else if (isRestoring) this.journal.noteRestored(author, name, json);
+      else this.journal.noteEdit(author, name, json, before);
     });
+  }
+
+  private noteDownload(author: Author, name: string, json: string): void {
+    this.journal.noteDownload(author, name, json);
+    if (name.startsWith('payments/'))
+      this.receipts.noteDownloaded(JSON.parse(json));
   }
 }

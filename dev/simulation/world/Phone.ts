@@ -23,6 +23,8 @@ export class Phone {
   readonly clock = new PhoneClock();
   device: StandInDevice;
   app: AppProcess;
+  /** True while the user's restore is under way. */
+  isRestoring = false;
   /** `beganAt` is null when the app could not have known the time. */
   private task: {beganAt: number | null} | null = null;
 
@@ -55,6 +57,12 @@ export class Phone {
     );
   }
 
+  private get hasPendingRestore(): boolean {
+    return this.device.disk.entries.has(
+      `${this.business.accountId}/restore/manifest`,
+    );
+  }
+
   async occupy(work: () => Promise<void>): Promise<void> {
     this.task = {beganAt: this.clock.isKnown ? Date.now() : null};
     await work();
@@ -71,11 +79,15 @@ export class Phone {
         const beganAt = this.clock.isKnown
           ? (this.task?.beganAt ?? null)
           : null;
+        // While the book opens, only an unfinished restore writes records.
+        const isRestoring =
+          this.isRestoring || (this.account === null && this.hasPendingRestore);
         for (const business of this.world.businesses)
           business.noteStored(
             {phone: this.name, beganAt},
             entries,
             overwritten,
+            isRestoring,
           );
       },
       onDeath: () => this.relaunch(),
@@ -91,6 +103,7 @@ export class Phone {
     this.device = this.device.restart();
     this.device.storage.isFull = isFull;
     this.task = null;
+    this.isRestoring = false;
     this.app = this.launch();
   }
 
