@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import type {FieldValues} from 'react-hook-form';
+import type {FieldValues, Path, PathValue} from 'react-hook-form';
 
 import type {SavingForm} from './useSavingForm';
 
@@ -13,15 +13,43 @@ export function useStoredValues<Values extends FieldValues>(
 ): void {
   const shown = useRef(stored);
   useEffect(() => {
-    const isEditing = stored && shown.current;
-    if (!isEditing || JSON.stringify(stored) === JSON.stringify(shown.current))
+    const before = shown.current;
+    if (!stored || !before || JSON.stringify(stored) === JSON.stringify(before))
       return;
     shown.current = stored;
+    const lists = listsAfter(before, stored, form.getValues());
     form.reset(stored, {
       keepDirtyValues: true,
       keepDirty: true,
       keepErrors: true,
       keepIsSubmitted: true,
     });
+    for (const [name, list] of lists) {
+      form.setValue(
+        name as Path<Values>,
+        list as PathValue<Values, Path<Values>>,
+        {shouldDirty: true},
+      );
+    }
   }, [form, stored]);
+}
+
+/** Each list of photos or tags as it is now stored, with the user's own additions and removals. */
+function listsAfter(
+  before: FieldValues,
+  stored: FieldValues,
+  typed: FieldValues,
+): [name: string, list: string[]][] {
+  return Object.keys(stored).flatMap(name => {
+    const [old, current, own] = [before[name], stored[name], typed[name]];
+    if (!isKeyList(old) || !isKeyList(current) || !isKeyList(own)) return [];
+    const removed = old.filter(key => !own.includes(key));
+    const added = own.filter(key => !old.includes(key));
+    const list = [...new Set([...current, ...added])];
+    return [[name, list.filter(key => !removed.includes(key))]];
+  });
+}
+
+function isKeyList(value: unknown): value is string[] {
+  return Array.isArray(value) && value.every(item => typeof item === 'string');
 }

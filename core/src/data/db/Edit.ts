@@ -171,7 +171,7 @@ export class Edit {
     // Checking drops the fields of a later release, and `previous` keeps them.
     const next = {
       ...previous,
-      ...this.check(collection, {...previous, ...changes}),
+      ...this.check(collection, {...previous, ...changes, id: previous.id}),
     };
     return changedFields(previous, next).length > 0
       ? stampEdit(collection, previous, next, this.now)

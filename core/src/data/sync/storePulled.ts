@@ -1,7 +1,9 @@
+import {crowdedOutPhotos} from '../../domain/merge/crowdedOutPhotos';
 import {mergeRecords} from '../../domain/merge/mergeRecords';
-import type {Change} from '../../domain/records/records';
+import type {Change, Job} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {recordKey, storageEntry} from '../db/recordKeys';
+import {addSparePhotos} from '../db/sparePhotos.repository';
 import {createYielder} from '../scheduling';
 
 interface Arrival {
@@ -32,6 +34,7 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
   );
   // This device's own records come back too, and need no write or redraw.
   const news = arrivals.filter(({json, storedJson}) => json !== storedJson);
+  await keepSparePhotos(db, news);
   await db.storage.setMany(news.map(({key, json}) => [key, json]));
   news.forEach(({change}) => db.mirror(change));
 
@@ -42,6 +45,18 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
       .filter(({key, hasUnsentEdits}) => refused.has(key) && !hasUnsentEdits)
       .map(({key}) => key),
   );
+}
+
+async function keepSparePhotos(
+  db: LocalDatabase,
+  arrivals: Arrival[],
+): Promise<void> {
+  for (const {change, storedJson} of arrivals) {
+    if (change.collection !== 'jobs' || !storedJson) continue;
+    const keys = crowdedOutPhotos(JSON.parse(storedJson) as Job, change.record);
+    if (keys.length > 0)
+      await addSparePhotos(db.storage, change.record.customerId, keys);
+  }
 }
 
 function mergeWithStored(pulled: Change, storedJson: string | null): Arrival {

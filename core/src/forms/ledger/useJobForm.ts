@@ -19,6 +19,7 @@ import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
 import {useDueDateFollowingDate} from './useDueDateFollowingDate';
 import {useJobSuggestions, type JobSuggestions} from './useJobSuggestions';
 import {usePaidNow, type PaidNow} from './usePaidNow';
+import {useSparePhotos, type SparePhotosOffer} from './useSparePhotos';
 
 export interface JobFormTarget {
   customerId: Id;
@@ -35,6 +36,7 @@ export interface JobForm extends SavingForm<JobValues> {
   /** A refund has none to choose: it is due on its own date. */
   hasDueDate: boolean;
   offer: JobOffer | undefined;
+  sparePhotos: SparePhotosOffer | undefined;
   suggestions: JobSuggestions;
   /** Only new work can be paid in its own form. */
   paidNow: PaidNow | undefined;
@@ -67,19 +69,21 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
         format,
         isPaidInPart: paidNow?.choice === 'part',
       }),
-    save: ({amount, description, date, dueDate, notes, photoKeys}) => {
-      const typed = {amount, description, date, dueDate, notes, photoKeys};
-      const fields = {...typed, customerId, kind};
-      return isRefund
-        ? saveRefund(db, jobId, fields, lowering.loweredBy)
-        : saveJob(db, jobId, fields, {
-            attachment: attaching.attachment,
-            payment,
-          });
-    },
+    save: ({amount, description, date, dueDate, notes, ...values}) =>
+      sparePhotos.saveFitting(values.photoKeys, photoKeys => {
+        const typed = {amount, description, date, dueDate, notes, photoKeys};
+        const fields = {...typed, customerId, kind};
+        return isRefund
+          ? saveRefund(db, jobId, fields, lowering.loweredBy)
+          : saveJob(db, jobId, fields, {
+              attachment: attaching.attachment,
+              payment,
+            });
+      }),
   });
   useStoredValues(savingForm, saved && valuesOf(saved, format));
   useDueDateFollowingDate(savingForm);
+  const sparePhotos = useSparePhotos(savingForm, customerId);
   const attaching = useAttachmentOffer(
     savingForm,
     saved || isRefund ? undefined : ledger,
@@ -109,6 +113,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     balanceAfter: balanceBefore + billed - paid - lowering.loweredBy,
     hasDueDate: !isRefund,
     offer: attaching.offer ?? lowering.offer,
+    sparePhotos: sparePhotos.offer,
     suggestions,
     paidNow,
   };

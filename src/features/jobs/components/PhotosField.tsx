@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {FieldFrame} from '@components/form';
-import {ActionPill} from '@components/ui';
+import {ActionPill, Banner} from '@components/ui';
 import type {PhotoAdding} from '../hooks/usePhotoAdding';
 import {PhotoGrid} from './PhotoGrid';
 
@@ -18,6 +18,7 @@ interface PhotosFieldProps {
 export function PhotosField({job, adding}: PhotosFieldProps): ReactNode {
   const {t} = useTranslation();
   const photoKeys = useWatch({control: job.form.control, name: 'photoKeys'});
+  const spare = job.sparePhotos;
   const room = LIMITS.photosPerJob - photoKeys.length;
 
   return (
@@ -27,6 +28,19 @@ export function PhotosField({job, adding}: PhotosFieldProps): ReactNode {
         room > 0 ? undefined : t('photos.tooMany', {max: LIMITS.photosPerJob})
       }>
       <PhotoGrid job={job} />
+      {spare && (
+        <Banner
+          kind="warning"
+          message={spare.message}
+          action={
+            spare.add && {label: t('photos.spare.add'), onPress: spare.add}
+          }
+          secondaryAction={{
+            label: t('photos.spare.discard'),
+            onPress: spare.discard,
+          }}
+        />
+      )}
       {room > 0 && (
         <View className="flex-row flex-wrap gap-2">
           <ActionPill

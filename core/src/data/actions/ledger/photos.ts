@@ -1,4 +1,5 @@
 import type {Id} from '../../../domain/records/fields';
+import {readSparePhotos} from '../../db/sparePhotos.repository';
 import type {OpenAccount} from '../../session/openAccount';
 
 /** When a job's form closes: removes the photos attached in it that the job was not saved with. */
@@ -9,6 +10,9 @@ export async function discardUnsavedPhotos(
 ): Promise<void> {
   // Read in turn with the book's writes, since Save may still be under way.
   const job = await db.save(edit => edit.find('jobs', jobId));
-  const unsaved = attachedKeys.filter(key => !job?.photoKeys.includes(key));
+  const spare = await readSparePhotos(db.storage);
+  const unsaved = attachedKeys.filter(
+    key => !job?.photoKeys.includes(key) && !(key in spare),
+  );
   await Promise.all(unsaved.map(key => photos.discard(key)));
 }

@@ -115,8 +115,9 @@ function labelFinder(
     const known = ids.get(foldText(name));
     if (known) return known;
     const id = newId(edit, [name]);
-    if (collection === 'tags') edit.create('tags', {name}, id);
-    else edit.create('groups', {name, color: colorForGroup(ids.size)}, id);
+    if (collection === 'tags') edit.createDerived('tags', {name}, id);
+    else
+      edit.createDerived('groups', {name, color: colorForGroup(ids.size)}, id);
     ids.set(foldText(name), id);
     addedIds.add(id);
     return id;

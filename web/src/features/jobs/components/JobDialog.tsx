@@ -20,6 +20,7 @@ import {JobChips} from './JobChips';
 import {JobDates} from './JobDates';
 import {PaidNowFields} from './PaidNowFields';
 import {PhotosField} from './PhotosField';
+import {SparePhotosNotice} from './SparePhotosNotice';
 
 export function JobDialog({
   justSaved,
@@ -99,6 +100,7 @@ export function JobDialog({
         placeholder={t('customers.field.notesHint')}
       />
       <PhotosField form={form} picking={picking} />
+      <SparePhotosNotice offer={saving.sparePhotos} />
     </FormDialog>
   );
 }
