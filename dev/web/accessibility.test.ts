@@ -15,6 +15,7 @@ const SECTIONS = [
   '/customers',
   '/jobs?period=all',
   '/payments?period=all',
+  '/payments/who-paid',
   '/upcoming',
   '/activity',
   '/reports',

@@ -10,6 +10,7 @@ import {JobDraftOpener} from '@features/jobs/components/JobDraftOpener';
 import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {PaymentEditScreen} from '@features/payments/screens/PaymentEditScreen';
+import {WhoPaidScreen} from '@features/payments/screens/WhoPaidScreen';
 import {ChangePasswordScreen} from '@features/account/screens/ChangePasswordScreen';
 import {DeleteAccountScreen} from '@features/account/screens/DeleteAccountScreen';
 import {DevicesScreen} from '@features/account/screens/DevicesScreen';
@@ -41,6 +42,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />
         <Stack.Screen name="CustomerEdit" component={CustomerEditScreen} />
         <Stack.Screen name="PaymentEdit" component={PaymentEditScreen} />
+        <Stack.Screen name="WhoPaid" component={WhoPaidScreen} />
         <Stack.Screen name="JobEdit" component={JobEditScreen} />
         <Stack.Screen
           name="PhotoViewer"

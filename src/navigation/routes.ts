@@ -46,6 +46,7 @@ export type AppRoutes = {
     installmentId?: Id;
     kind?: Payment['kind'];
   };
+  WhoPaid: undefined;
   InstallmentPlan: {customerId: Id; jobId?: Id};
   PlanJobs: {customerId: Id; planId: Id};
   Templates: undefined;

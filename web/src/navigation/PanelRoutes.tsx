@@ -33,6 +33,10 @@ const ActivityPage = lazyPart(
 const ReportsPage = lazyPart(
   async () => (await import('@features/reports/pages/ReportsPage')).ReportsPage,
 );
+const WhoPaidPage = lazyPart(
+  async () =>
+    (await import('@features/payments/pages/WhoPaidPage')).WhoPaidPage,
+);
 const SettingsRoutes = lazyPart(
   async () => (await import('./SettingsRoutes')).SettingsRoutes,
 );
@@ -99,6 +103,7 @@ export function PanelRoutes(): ReactNode {
             path="customers/:id"
             element={<CustomerPage tabs={CUSTOMER_TABS} />}
           />
+          <Route path="payments/who-paid" element={<WhoPaidPage />} />
         </Route>
         <Route path="*" element={<ToWantedPage />} />
       </Routes>

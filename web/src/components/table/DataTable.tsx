@@ -71,7 +71,7 @@ function Gap({rows}: {rows: number}): ReactNode {
 }
 
 function openRow({target, currentTarget: row}: MouseEvent<HTMLElement>): void {
-  const isOnControl = (target as Element).closest('a, button') !== null;
+  const isOnControl = (target as Element).closest('a, button, input') !== null;
   const isSelectingText = window.getSelection()?.type === 'Range';
   if (!isOnControl && !isSelectingText)
     row.querySelector<HTMLElement>(ROW_OPENER)?.click();

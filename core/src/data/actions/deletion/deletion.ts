@@ -27,6 +27,13 @@ export function deleteRecord(
   });
 }
 
+export function deletePayments(
+  db: LocalDatabase,
+  ids: readonly Id[],
+): Promise<void> {
+  return db.save(edit => ids.forEach(id => removeOne(edit, 'payments', id)));
+}
+
 /** Undoes `deleteRecord`. A customer comes back with exactly the records deleted with them. */
 export function restoreRecord(
   db: LocalDatabase,

@@ -10,8 +10,8 @@ import {CustomerFilters, TermOfferBanner} from '@components/customers';
 import {List, Text} from '@components/ui';
 import {ConflictBanner} from './ConflictBanner';
 import {CustomerCard} from './CustomerCard';
+import {DebtActions} from './DebtActions';
 import {NoMatch} from './NoMatch';
-import {RemindButton} from './RemindButton';
 import {TotalsCard} from './TotalsCard';
 
 interface CustomerListProps {
@@ -37,7 +37,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
           {search === '' && <TotalsCard query={query} onChange={onChange} />}
           {search === '' && <TermOfferBanner place="customers" />}
           <CustomerFilters query={query} onChange={onChange} />
-          {customers.length > 0 && <RemindButton query={query} />}
+          {customers.length > 0 && <DebtActions query={query} />}
         </>
       }
       empty={<NoMatch onClear={() => onChange({...DEFAULT_QUERY, sort})} />}

@@ -24,6 +24,11 @@ export function MoreButton({query}: {query: CustomerQuery}): ReactNode {
         onClose={sheet.close}
         actions={[
           {
+            icon: 'playlist-check',
+            label: t('payments.whoPaid.title'),
+            onPress: () => navigation.navigate('WhoPaid'),
+          },
+          {
             icon: 'whatsapp',
             label: t('messages.bulk.title'),
             onPress: () => navigation.navigate('BulkMessage', {query}),

@@ -1,16 +1,17 @@
 import {listPayments} from '@ustapad/core/domain/ledger/entries';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {Plus, Wallet} from 'lucide-react';
+import {ListChecks, Plus, Wallet} from 'lucide-react';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
 
 import {usePeriodParams} from '@/hooks/usePeriodParams';
 import {addEntryForAnyone} from '@/store/dialog.store';
 import {PeriodFilter} from '@components/filters/PeriodFilter';
 import {EntryTable} from '@components/table/EntryTable';
 import {TableCard, Toolbar} from '@components/table/TableCard';
-import {Button} from '@components/ui/Button';
+import {Button, buttonClass} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {SummaryCard, Tile} from '@components/ui/SummaryCard';
@@ -43,9 +44,15 @@ export function PaymentsPage(): ReactNode {
     <Page
       title={t('customers.tabs.payments')}
       actions={
-        <Button variant="primary" icon={Plus} onClick={add}>
-          {t('payments.add')}
-        </Button>
+        <>
+          <Link to="/payments/who-paid" className={buttonClass()}>
+            <ListChecks size={16} />
+            {t('payments.whoPaid.title')}
+          </Link>
+          <Button variant="primary" icon={Plus} onClick={add}>
+            {t('payments.add')}
+          </Button>
+        </>
       }>
       <SummaryCard>
         <Tile

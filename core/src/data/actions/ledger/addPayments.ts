@@ -1,0 +1,21 @@
+import type {Id} from '../../../domain/records/fields';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+import {logEntry, type PaymentFields} from './entries';
+
+/** Adds all of them or none, and gives their ids. */
+export function addPayments(
+  db: LocalDatabase,
+  payments: readonly PaymentFields[],
+): Promise<Id[]> {
+  return db.save(edit =>
+    payments.map(fields => {
+      const payment = edit.create('payments', {
+        ...fields,
+        receiptNo: null,
+        correctedAt: null,
+      });
+      logEntry(edit, 'added', payment);
+      return payment.id;
+    }),
+  );
+}

@@ -1,0 +1,38 @@
+import {expect, it} from 'vitest';
+
+import {PanelSuite} from './harness/PanelSuite';
+
+const panel = new PanelSuite();
+
+it('repeats a job and takes its payment with no typing', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.click('Add job');
+
+  await tab.front.getByRole('button', {name: /· \$500\.00/}).click();
+  await tab.click('In full');
+  await tab.click('Save');
+
+  await tab.waitFor('Job and payment saved');
+  expect(await tab.balance()).toBe('$500.00');
+});
+
+it('groups an amount, and keeps the caret where it was', async () => {
+  const {tab} = await panel.openDebtor();
+
+  await tab.type('p1250{ArrowLeft}{ArrowLeft}789{Backspace}');
+
+  expect(await tab.field('Amount').inputValue()).toBe('127,850');
+});
+
+it('ticks off who has paid', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.page.goto('/payments');
+  await tab.click('Who has paid?');
+
+  await tab.field('Oya Er').check();
+  await tab.click('Save 1 payment · $500.00');
+
+  await expect
+    .poll(tab.rows)
+    .toEqual([expect.stringMatching(/Oya Er .*Bank transfer.* \$500\.00/)]);
+});

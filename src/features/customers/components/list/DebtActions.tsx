@@ -1,0 +1,34 @@
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ActionPill} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+
+/** From seeing who owes to ticking off their payments, or reminding the late with the same filter. */
+export function DebtActions({query}: {query: CustomerQuery}): ReactNode {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const listsTheLate =
+    query.overdue || (query.aging !== null && query.aging !== 'notDue');
+  if (!listsTheLate && !query.hasBalance) return null;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {listsTheLate && (
+        <ActionPill
+          grow
+          icon="whatsapp"
+          label={t('customers.remindThese')}
+          onPress={() => navigation.navigate('BulkMessage', {query})}
+        />
+      )}
+      <ActionPill
+        grow
+        icon="playlist-check"
+        label={t('payments.whoPaid.title')}
+        onPress={() => navigation.navigate('WhoPaid')}
+      />
+    </View>
+  );
+}
