@@ -1,5 +1,5 @@
 import {DEFAULT_LIMITS} from '@ustapad/backend/services';
-import {addCustomer} from '@ustapad/core/data/actions/customers/customers';
+import {importCustomer} from '@ustapad/core/data/actions/customers/customers';
 import {addOpeningBalance} from '@ustapad/core/data/actions/ledger/entries';
 import {expect, it} from 'vitest';
 
@@ -45,10 +45,12 @@ const secondsToSync = phone =>
 
 const importRows = (phone, length) =>
   phone.account.db.saveEach([...Array(length).keys()], (edit, n) => {
-    const {id} = addCustomer(edit, {
+    const id = crypto.randomUUID();
+    const fields = {
       name: `Customer ${n}`,
       phone: `0532${1_000_000 + n * 997}`,
-    });
+    };
+    importCustomer(edit, fields, id);
     addOpeningBalance(edit, id, 100 + n * 37);
   });
 
