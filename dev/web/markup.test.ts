@@ -74,7 +74,7 @@ it('shows markup in a search as text', async () => {
   const {tab} = await panel.openDesk();
 
   await tab.click('New job');
-  await tab.fill(inEach('Search name, phone or notes'));
+  await tab.fill(inEach('Search name, phone, street or job'));
 
   await expect.poll(tab.text).toContain(`Add “${MARKUP}” as a new customer`);
 });

@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 
-import {browserLocale, browserName} from './browserInfo';
+import {browserLocale, browserName, mapsSystem} from './browserInfo';
 
 it('takes Turkey as the country of a browser that names only Turkish', () => {
   expect(browserLocale('tr')).toEqual({language: 'tr', country: 'TR'});
@@ -19,4 +19,12 @@ it('names Edge although it also calls itself Chrome and Safari', () => {
     'Mozilla/5.0 (Windows NT 10.0) Chrome/140.0 Safari/537.36 Edg/140.0';
 
   expect(browserName(userAgent)).toBe('Edge · Windows');
+});
+
+it.each([
+  ['Linux; Android 14', 'android'],
+  ['iPhone; CPU iPhone OS 18_0 like Mac OS X', 'apple'],
+  ['Windows NT 10.0; Win64; x64', null],
+])('knows the maps app of %s', (system, maps) => {
+  expect(mapsSystem(`Mozilla/5.0 (${system})`)).toBe(maps);
 });

@@ -1,4 +1,5 @@
 import type {DeviceLocale} from '@ustapad/core/data/platform';
+import type {MapsSystem} from '@ustapad/core/domain/customers/mapLink';
 
 // In the order to try them: Edge also says "Chrome", and Android also says "Linux".
 const BROWSERS = {
@@ -39,4 +40,12 @@ export function browserLocale(tag: string = navigator.language): DeviceLocale {
     // A region can also be a continent's number, as in "es-419".
     country: /^[A-Z]{2}$/.test(region) ? region : 'US',
   };
+}
+
+/** Null on a system that comes with no maps app. */
+export function mapsSystem(
+  userAgent: string = navigator.userAgent,
+): MapsSystem | null {
+  if (userAgent.includes('Android')) return 'android';
+  return userAgent.includes('Mac OS') ? 'apple' : null;
 }

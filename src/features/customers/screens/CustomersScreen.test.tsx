@@ -11,7 +11,7 @@ import {
 } from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 
-const SEARCH = 'Search name, phone or notes';
+const SEARCH = 'Search name, phone, street or job';
 const now = () => Date.parse(instantAt(TODAY, '12:00'));
 const shops = aGroup({name: 'Shops'});
 const boiler = aTag({name: 'Boiler'});

@@ -44,7 +44,7 @@ it('starts from the overdue customers that the list was showing', async () => {
 
 it('selects only those whom the filter shows', async () => {
   const app = await chooseTemplate();
-  await app.fill('Search name, phone or notes', 'bea');
+  await app.fill('Search name, phone, street or job', 'bea');
   await app.seeNo('Ali');
 
   await app.press(/Select all/);

@@ -8,6 +8,7 @@ import {Card, Icon} from '@components/ui';
 import {useComingAppointment} from '../../hooks/useComingAppointment';
 import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
+import {AddressRow} from './AddressRow';
 import {CallRow} from './CallRow';
 import {Fact} from './Fact';
 
@@ -24,12 +25,7 @@ export function ContactCard({ledger}: {ledger: Ledger}): ReactNode {
   return (
     <Card flush className="py-1.5">
       {phone ? <CallRow phone={phone} /> : null}
-      {address ? (
-        <Fact
-          mark={<Icon name="map-marker-outline" size={18} />}
-          text={address}
-        />
-      ) : null}
+      {address ? <AddressRow address={address} /> : null}
       {appointment && (
         <Fact
           mark={<Icon name="calendar-clock-outline" size={18} />}
