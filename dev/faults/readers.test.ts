@@ -4,7 +4,7 @@ import {moneyField} from '@ustapad/core/domain/records/fields';
 import {
   COLLECTIONS,
   LANGUAGES,
-  RECORD_SCHEMAS,
+  COLLECTION_TABLE,
 } from '@ustapad/core/domain/records/records';
 import {parseAmount} from '@ustapad/core/domain/values/money';
 import {BackupRefusal} from '@ustapad/core/features/backup/file/BackupRefusal';
@@ -64,7 +64,7 @@ it('refuses a malformed backup with a cause, or gives records that the server ta
     readBackup(file).then(
       ({records}) =>
         COLLECTIONS.forEach(name =>
-          expectValid(v.array(RECORD_SCHEMAS[name]), records[name]),
+          expectValid(v.array(COLLECTION_TABLE[name].schema), records[name]),
         ),
       error => void expect(error).toBeInstanceOf(BackupRefusal),
     ),
@@ -74,9 +74,15 @@ it('refuses a malformed backup with a cause, or gives records that the server ta
 });
 
 function expectSavable({name, phone, address, group, tags, balance}) {
-  expectValid(RECORD_SCHEMAS.customers, aCustomer({name, phone, address}));
-  if (group !== null) expectValid(RECORD_SCHEMAS.groups, aGroup({name: group}));
-  tags.forEach(tag => expectValid(RECORD_SCHEMAS.tags, aTag({name: tag})));
+  expectValid(
+    COLLECTION_TABLE.customers.schema,
+    aCustomer({name, phone, address}),
+  );
+  if (group !== null)
+    expectValid(COLLECTION_TABLE.groups.schema, aGroup({name: group}));
+  tags.forEach(tag =>
+    expectValid(COLLECTION_TABLE.tags.schema, aTag({name: tag})),
+  );
   expectValid(moneyField(0), Math.abs(balance));
 }
 

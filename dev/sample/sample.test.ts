@@ -1,5 +1,5 @@
 import {balanceStatusOf} from '@ustapad/core/domain/ledger/ledger';
-import {RECORD_SCHEMAS} from '@ustapad/core/domain/records/records';
+import {COLLECTION_TABLE} from '@ustapad/core/domain/records/records';
 import {
   agingReport,
   monthlyReports,
@@ -24,7 +24,8 @@ describe.each([
 ])('the %s book', (_name, changes) => {
   it('holds only records that the server accepts', () => {
     const refused = changes.filter(
-      ({collection, record}) => !v.is(RECORD_SCHEMAS[collection], record),
+      ({collection, record}) =>
+        !v.is(COLLECTION_TABLE[collection].schema, record),
     );
 
     expect(refused).toEqual([]);

@@ -1,8 +1,8 @@
 import {
   deleteRecord,
   restoreRecord,
-  type Deletable,
 } from '@ustapad/core/data/actions/deletion/deletion';
+import type {Restorable} from '@ustapad/core/domain/records/collections';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 
@@ -10,7 +10,7 @@ import {useAction} from './useAction';
 
 /** Shows `done` in the snackbar, with Undo. False if the record could not be deleted. */
 export function useDeleteWithUndo(): (
-  collection: Deletable,
+  collection: Restorable,
   id: Id,
   done: string,
   remove?: () => Promise<void>,

@@ -1,6 +1,6 @@
 import {isStorableText} from '@ustapad/core/domain/records/fields';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
-import {RECORD_SCHEMAS} from '@ustapad/core/domain/records/records';
+import {COLLECTION_TABLE} from '@ustapad/core/domain/records/records';
 import {oneOfEachRecord} from '@ustapad/dev/server/oneOfEachRecord';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import fc from 'fast-check';
@@ -38,7 +38,7 @@ const asJson = record => JSON.stringify(record);
 
 /** The record, with each field set to any value that its schema accepts. */
 function variantsOf({collection, record}) {
-  const {entries} = RECORD_SCHEMAS[collection];
+  const {entries} = COLLECTION_TABLE[collection].schema;
   const valuesFor = field =>
     fc
       .array(anyValue, {minLength: 10})
@@ -58,7 +58,7 @@ describeOnBothStores('a valid record', {}, server => {
     async change => {
       const phone = await server.register();
       const records = variantsOf(change).map((variant, index) =>
-        v.parse(RECORD_SCHEMAS[change.collection], {
+        v.parse(COLLECTION_TABLE[change.collection].schema, {
           ...variant,
           id: crypto.randomUUID(),
           ownerId: phone.session.account.id,

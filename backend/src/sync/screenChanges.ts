@@ -2,7 +2,7 @@ import type {Refusal} from '@ustapad/core/contract/sync';
 import {isStorableText} from '@ustapad/core/domain/records/fields';
 import {
   COLLECTIONS,
-  RECORD_SCHEMAS,
+  COLLECTION_TABLE,
   type Change,
   type Collection,
 } from '@ustapad/core/domain/records/records';
@@ -57,7 +57,7 @@ function screenChange(input: unknown): PushedChange | Refusal {
     return {id: idOf(input), code: 'invalid_record'};
   }
   const {collection, record} = input;
-  const schema = RECORD_SCHEMAS[collection];
+  const schema = COLLECTION_TABLE[collection].schema;
   const result = v.safeParse(schema, record, {abortEarly: true});
   if (result.success) {
     const change = {collection, record: result.output} as Change;

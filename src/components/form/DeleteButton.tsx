@@ -1,4 +1,4 @@
-import type {Deletable} from '@ustapad/core/data/actions/deletion/deletion';
+import type {Restorable} from '@ustapad/core/domain/records/collections';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +9,7 @@ import {useAppNavigation} from '@navigation/useAppNavigation';
 
 interface DeleteButtonProps {
   form: {reset: () => void};
-  collection: Deletable;
+  collection: Restorable;
   id: Id;
   /** Shown in the snackbar, beside Undo. */
   done: string;

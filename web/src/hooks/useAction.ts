@@ -1,8 +1,8 @@
 import {
   deleteRecord,
   restoreRecord,
-  type Deletable,
 } from '@ustapad/core/data/actions/deletion/deletion';
+import type {Restorable} from '@ustapad/core/domain/records/collections';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
@@ -20,7 +20,7 @@ export function useAction(): (action: () => Promise<unknown>) => void {
 
 /** Deletes a record, and offers to undo that. */
 export function useDelete(): (
-  collection: Deletable,
+  collection: Restorable,
   id: Id,
   message: string,
 ) => void {

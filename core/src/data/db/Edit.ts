@@ -12,7 +12,7 @@ import {
 } from '../../domain/merge/stamps';
 import type {Id, Instant} from '../../domain/records/fields';
 import {
-  RECORD_SCHEMAS,
+  COLLECTION_TABLE,
   type Activity,
   type ActivityType,
   type Change,
@@ -182,7 +182,7 @@ export class Edit {
     collection: C,
     record: object,
   ): RecordOf<C> {
-    const result = v.safeParse(RECORD_SCHEMAS[collection], {
+    const result = v.safeParse(COLLECTION_TABLE[collection].schema, {
       ...record,
       ownerId: this.author.ownerId,
     });

@@ -1,29 +1,28 @@
 import type {RecordsById} from '../../domain/ledger/book';
+import {
+  collectionsWith,
+  parentIdOf,
+  type Owned,
+} from '../../domain/records/collections';
 import type {Id} from '../../domain/records/fields';
 import {
+  COLLECTION_TABLE,
   COLLECTIONS,
-  type Activity,
   type Change,
   type Collection,
-  type Installment,
-  type InstallmentPlan,
-  type Job,
-  type Payment,
   type RecordOf,
 } from '../../domain/records/records';
 
-type AnyRecord = RecordOf<Collection>;
 type ById = {[C in Collection]: Map<Id, RecordOf<C>>};
 type ByParent = {[C in Collection]: Map<Id, Map<Id, RecordOf<C>>>};
 
 /** What belongs to one customer, deleted records included. */
-export interface CustomerRecords {
-  jobs: Job[];
-  payments: Payment[];
-  installmentPlans: InstallmentPlan[];
-  installments: Installment[];
-  activities: Activity[];
-}
+export type CustomerRecords = {[C in Owned | 'activities']: RecordOf<C>[]};
+
+const OF_A_CUSTOMER = [
+  ...collectionsWith('deletedWithCustomer'),
+  'activities',
+] as const;
 
 export interface Touched {
   records: RecordsById;
@@ -55,16 +54,10 @@ export class RecordIndex {
   }
 
   recordsOf(customerId: Id): CustomerRecords {
-    const installmentPlans = this.childrenOf('installmentPlans', customerId);
-    return {
-      jobs: this.childrenOf('jobs', customerId),
-      payments: this.childrenOf('payments', customerId),
-      installmentPlans,
-      installments: installmentPlans.flatMap(plan =>
-        this.childrenOf('installments', plan.id),
-      ),
-      activities: this.childrenOf('activities', customerId),
-    };
+    const records: Record<string, unknown[]> = {};
+    for (const collection of OF_A_CUSTOMER)
+      records[collection] = this.underCustomer(collection, customerId);
+    return records as CustomerRecords;
   }
 
   /** What has changed since the last call. */
@@ -72,6 +65,18 @@ export class RecordIndex {
     const touched = this.touched;
     this.touched = nothingTouched();
     return touched;
+  }
+
+  private underCustomer(
+    collection: Collection,
+    customerId: Id,
+  ): RecordOf<Collection>[] {
+    const {parent} = COLLECTION_TABLE[collection];
+    if (!parent || parent.collection === 'customers')
+      return this.childrenOf(collection, customerId);
+    return this.underCustomer(parent.collection, customerId).flatMap(({id}) =>
+      this.childrenOf(collection, id),
+    );
   }
 
   private childrenOf<C extends Collection>(
@@ -87,12 +92,13 @@ export class RecordIndex {
     collection: C,
     record: RecordOf<C>,
   ): Map<Id, RecordOf<C>> | undefined {
-    const parentId = parentOf(record);
-    if (parentId === undefined) return undefined;
+    const {parent} = COLLECTION_TABLE[collection];
+    const parentId = parentIdOf({collection, record} as Change);
+    if (!parent || !parentId) return undefined;
     const customerId =
-      collection === 'installments'
-        ? this.byId.installmentPlans.get(parentId)?.customerId
-        : parentId;
+      parent.collection === 'customers'
+        ? parentId
+        : this.byId[parent.collection].get(parentId)?.customerId;
     if (customerId !== undefined) this.touched.customerIds.add(customerId);
 
     const families = this.byParent[collection];
@@ -100,11 +106,6 @@ export class RecordIndex {
     if (family.size === 0) families.set(parentId, family);
     return family;
   }
-}
-
-function parentOf(record: AnyRecord): Id | undefined {
-  if ('customerId' in record) return record.customerId;
-  return 'planId' in record ? record.planId : undefined;
 }
 
 function mapForEachCollection(): Record<string, Map<Id, unknown>> {

@@ -1,19 +1,14 @@
 import type {DeletionConflict} from '../../domain/ledger/book';
 import {deletionsOf} from '../../domain/merge/deletions';
 import {
-  isLive,
-  type Change,
-  type Collection,
-  type Customer,
-  type Job,
-  type Payment,
-  type RecordOf,
-} from '../../domain/records/records';
+  collectionsWith,
+  isEntry,
+  type Owned,
+} from '../../domain/records/collections';
+import {isLive, type Change, type Customer} from '../../domain/records/records';
 import type {CustomerRecords} from './RecordIndex';
 
-const OWNED = ['jobs', 'payments', 'installmentPlans', 'installments'] as const;
-
-export type OwnedChange = Change<(typeof OWNED)[number]>;
+type OwnedChange = Change<Owned>;
 
 /** The records that go when their customer is deleted. */
 export function liveRecords(records: CustomerRecords): OwnedChange[] {
@@ -49,20 +44,15 @@ export function deletionConflict(
   const outOfStep = isLive(customer)
     ? deletedWith(customer, records)
     : liveRecords(records);
-  if (!outOfStep.some(({record}) => isEntry(record))) return null;
+  if (!outOfStep.some(isEntry)) return null;
   return {
     customer,
     kind: isLive(customer) ? 'entriesStillDeleted' : 'entryForDeletedCustomer',
   };
 }
 
-/** An entry is what moves a balance: a job or a payment. */
-export function isEntry(record: RecordOf<Collection>): record is Job | Payment {
-  return 'kind' in record;
-}
-
 function ownedRecords(records: CustomerRecords): OwnedChange[] {
-  return OWNED.flatMap(collection =>
+  return collectionsWith('deletedWithCustomer').flatMap(collection =>
     records[collection].map(record => ({collection, record}) as OwnedChange),
   );
 }

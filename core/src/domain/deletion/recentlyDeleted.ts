@@ -1,18 +1,14 @@
 import type {Book} from '../ledger/book';
+import {
+  collectionsWith,
+  parentIdOf,
+  type Restorable,
+} from '../records/collections';
 import type {Instant} from '../records/fields';
 import type {Change, Customer} from '../records/records';
 import {compareText} from '../values/order';
 
-const RESTORABLE = [
-  'customers',
-  'jobs',
-  'payments',
-  'templates',
-  'groups',
-  'tags',
-] as const;
-
-export type DeletedItem = Change<(typeof RESTORABLE)[number]> & {
+export type DeletedItem = Change<Restorable> & {
   deletedAt: Instant;
   /** Whose job or payment it is. */
   customer: Customer | null;
@@ -21,13 +17,13 @@ export type DeletedItem = Change<(typeof RESTORABLE)[number]> & {
 /** Newest first. A deleted customer's jobs and payments are listed only once the customer is back. */
 export function recentlyDeleted(book: Book): DeletedItem[] {
   const items: DeletedItem[] = [];
-  for (const collection of RESTORABLE) {
+  for (const collection of collectionsWith('restorable')) {
     for (const record of book.records[collection].values()) {
       const {deletedAt} = record;
       if (deletedAt === null) continue;
-      const isEntry = 'customerId' in record;
-      const ledger = isEntry ? book.ledgers.get(record.customerId) : undefined;
-      if (isEntry && !ledger) continue;
+      const customerId = parentIdOf({collection, record} as Change);
+      const ledger = customerId ? book.ledgers.get(customerId) : undefined;
+      if (customerId && !ledger) continue;
       const customer = ledger?.customer ?? null;
       items.push({collection, record, deletedAt, customer} as DeletedItem);
     }

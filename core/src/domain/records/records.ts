@@ -165,24 +165,87 @@ const settingsSchema = v.object({
   termAskedAt: v.nullish(instantField, null),
 });
 
-/** A collection comes before those that point at it, so records can be written in this order. */
-export const RECORD_SCHEMAS = {
-  settings: settingsSchema,
-  groups: groupSchema,
-  tags: tagSchema,
-  templates: templateSchema,
-  customers: customerSchema,
-  jobs: jobSchema,
-  installmentPlans: installmentPlanSchema,
-  installments: installmentSchema,
-  payments: paymentSchema,
-  activities: activitySchema,
+interface CollectionFacts {
+  schema: v.GenericSchema;
+  /** What each record belongs to, and the field that holds its id. */
+  parent: {collection: string; field: string} | null;
+  deletedWithCustomer: boolean;
+  /** The user can delete one by itself, and bring it back from Recently deleted. */
+  restorable: boolean;
+}
+
+const ITS_CUSTOMER = {collection: 'customers', field: 'customerId'} as const;
+
+/** Every collection, described once. Each comes after those that its records refer to. */
+export const COLLECTION_TABLE = {
+  settings: {
+    schema: settingsSchema,
+    parent: null,
+    deletedWithCustomer: false,
+    restorable: false,
+  },
+  groups: {
+    schema: groupSchema,
+    parent: null,
+    deletedWithCustomer: false,
+    restorable: true,
+  },
+  tags: {
+    schema: tagSchema,
+    parent: null,
+    deletedWithCustomer: false,
+    restorable: true,
+  },
+  templates: {
+    schema: templateSchema,
+    parent: null,
+    deletedWithCustomer: false,
+    restorable: true,
+  },
+  customers: {
+    schema: customerSchema,
+    parent: null,
+    deletedWithCustomer: false,
+    restorable: true,
+  },
+  jobs: {
+    schema: jobSchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: true,
+    restorable: true,
+  },
+  installmentPlans: {
+    schema: installmentPlanSchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: true,
+    restorable: false,
+  },
+  installments: {
+    schema: installmentSchema,
+    parent: {collection: 'installmentPlans', field: 'planId'},
+    deletedWithCustomer: true,
+    restorable: false,
+  },
+  payments: {
+    schema: paymentSchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: true,
+    restorable: true,
+  },
+  activities: {
+    schema: activitySchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: false,
+    restorable: false,
+  },
+} as const satisfies Record<string, CollectionFacts>;
+
+export type Collection = keyof typeof COLLECTION_TABLE;
+export const COLLECTIONS = Object.keys(COLLECTION_TABLE) as Collection[];
+
+type Records = {
+  [C in Collection]: v.InferOutput<(typeof COLLECTION_TABLE)[C]['schema']>;
 };
-
-export type Collection = keyof typeof RECORD_SCHEMAS;
-export const COLLECTIONS = Object.keys(RECORD_SCHEMAS) as Collection[];
-
-type Records = {[C in Collection]: v.InferOutput<(typeof RECORD_SCHEMAS)[C]>};
 export type RecordOf<C extends Collection> = Records[C];
 /** A record without the id, owner and timestamps that all records carry. */
 export type FieldsOf<C extends Collection> = Omit<

@@ -3,6 +3,7 @@ import {
   restoreRecord,
 } from '@ustapad/core/data/actions/deletion/deletion';
 import type {DeletedItem} from '@ustapad/core/domain/deletion/recentlyDeleted';
+import {isEntry} from '@ustapad/core/domain/records/collections';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useAccount} from '@ustapad/core/hooks/useSession';
@@ -32,8 +33,8 @@ export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
   const {title: kind, detail} = describeChange(item, {records}, t, format);
   const facts = [
     kind,
-    'amount' in record && format.money(record.amount),
-    'description' in record && record.kind === 'work' && record.description,
+    isEntry(item) && format.money(item.record.amount),
+    collection === 'jobs' && record.kind === 'work' && record.description,
   ];
 
   function bringBack(): void {

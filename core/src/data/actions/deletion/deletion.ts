@@ -1,24 +1,25 @@
 import {writeOffsFor} from '../../../domain/ledger/refunds';
+import {isEntry, type Restorable} from '../../../domain/records/collections';
 import type {Id} from '../../../domain/records/fields';
 import {
   isLive,
+  type Change,
   type Collection,
   type Payment,
 } from '../../../domain/records/records';
-import {deletedWith, isEntry, liveRecords} from '../../db/deletedTogether';
+import {deletedWith, liveRecords} from '../../db/deletedTogether';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {logCustomer} from '../customers/customers';
 import {logEntry} from '../ledger/entries';
 
-/** Customers keep the id of a deleted group or tag, so bringing it back restores its members. */
-export type Deletable =
-  'customers' | 'jobs' | 'payments' | 'groups' | 'tags' | 'templates';
-
-/** A customer goes with their jobs, payments and installments. */
+/**
+ * A customer goes with all their records. Customers keep the id of a deleted
+ * group or tag, so bringing it back restores its members.
+ */
 export function deleteRecord(
   db: LocalDatabase,
-  collection: Deletable,
+  collection: Restorable,
   id: Id,
 ): Promise<void> {
   return db.save(edit => {
@@ -37,7 +38,7 @@ export function deletePayments(
 /** Undoes `deleteRecord`. A customer comes back with exactly the records deleted with them. */
 export function restoreRecord(
   db: LocalDatabase,
-  collection: Deletable,
+  collection: Restorable,
   id: Id,
 ): Promise<void> {
   return db.save(edit => {
@@ -90,7 +91,8 @@ function removeOne(edit: Edit, collection: Collection, id: Id): void {
   const record = edit.get(collection, id);
   if (!isLive(record)) return;
   edit.remove(collection, record);
-  if (isEntry(record)) logEntry(edit, 'deleted', record, record.amount);
+  const change = {collection, record} as Change;
+  if (isEntry(change)) logEntry(edit, 'deleted', change, change.record.amount);
   for (const writeOff of writeOffsOfRefund(edit, id))
     removeOne(edit, 'payments', writeOff.id);
 }
@@ -99,7 +101,8 @@ function reviveOne(edit: Edit, collection: Collection, id: Id): void {
   const record = edit.get(collection, id);
   if (isLive(record)) return;
   edit.revive(collection, record);
-  if (isEntry(record)) logEntry(edit, 'restored', record);
+  const change = {collection, record} as Change;
+  if (isEntry(change)) logEntry(edit, 'restored', change);
   for (const writeOff of writeOffsOfRefund(edit, id)) {
     if (writeOff.deletedAt === record.deletedAt)
       reviveOne(edit, 'payments', writeOff.id);

@@ -14,7 +14,7 @@ export function addPayments(
         receiptNo: null,
         correctedAt: null,
       });
-      logEntry(edit, 'added', payment);
+      logEntry(edit, 'added', {collection: 'payments', record: payment});
       return payment.id;
     }),
   );

@@ -2,6 +2,7 @@ import type {Attachment} from '../../../domain/ledger/attachments';
 import type {Id, Money} from '../../../domain/records/fields';
 import {
   isLive,
+  type Change,
   type FieldsOf,
   type Job,
   type Payment,
@@ -61,7 +62,7 @@ function payJob(
 export function writeJob(edit: Edit, id: Id, fields: JobFields): void {
   const before = edit.find('jobs', id);
   const job = edit.save('jobs', id, fields);
-  if (job) logSaved(edit, job, before);
+  if (job) logSaved(edit, {collection: 'jobs', record: job}, before);
 }
 
 function attach(
@@ -98,7 +99,8 @@ export function writePayment(edit: Edit, id: Id, fields: PaymentFields): void {
     receiptNo: before?.receiptNo ?? null,
     correctedAt: isCorrected ? edit.now : (before?.correctedAt ?? null),
   });
-  if (payment) logSaved(edit, payment, before);
+  if (payment)
+    logSaved(edit, {collection: 'payments', record: payment}, before);
 }
 
 /** Carries a debt over from the notebook, or a credit if `balance` is negative. */
@@ -124,32 +126,32 @@ export function addOpeningBalance(
     importedId
       ? edit.createDefault(collection, fields, importedId)
       : edit.create(collection, fields);
-  const entry =
-    balance > 0
-      ? create('jobs', {
-          ...opening,
-          description: translatorFor(settings.language)(
-            'terms.jobKind.opening',
-          ),
-          notes: null,
-          dueDate: dueDateByTerm(today, settings.paymentTermDays),
-          photoKeys: [],
-        })
-      : create('payments', {
-          ...opening,
-          method: 'other',
-          jobId: null,
-          installmentId: null,
-          note: null,
-          receiptNo: null,
-          correctedAt: null,
-        });
-  logEntry(edit, 'added', entry);
+  if (balance > 0) {
+    const record = create('jobs', {
+      ...opening,
+      description: translatorFor(settings.language)('terms.jobKind.opening'),
+      notes: null,
+      dueDate: dueDateByTerm(today, settings.paymentTermDays),
+      photoKeys: [],
+    });
+    logEntry(edit, 'added', {collection: 'jobs', record});
+  } else {
+    const record = create('payments', {
+      ...opening,
+      method: 'other',
+      jobId: null,
+      installmentId: null,
+      note: null,
+      receiptNo: null,
+      correctedAt: null,
+    });
+    logEntry(edit, 'added', {collection: 'payments', record});
+  }
 }
 
 function logSaved(
   edit: Edit,
-  entry: Job | Payment,
+  entry: Change<'jobs' | 'payments'>,
   before?: Job | Payment,
 ): void {
   if (!before) logEntry(edit, 'added', entry);
@@ -159,10 +161,10 @@ function logSaved(
 export function logEntry(
   edit: Edit,
   event: 'added' | 'edited' | 'deleted' | 'restored',
-  entry: Job | Payment,
+  {collection, record: entry}: Change<'jobs' | 'payments'>,
   amountBefore: Money | null = null,
 ): void {
-  const isJob = 'description' in entry;
+  const isJob = collection === 'jobs';
   edit.log(isJob ? `job_${event}` : `payment_${event}`, {
     customerId: entry.customerId,
     refId: entry.id,

@@ -22,7 +22,12 @@ export function saveRefund(
     const kept = billLoweredBy > 0 ? writeOffs.shift() : undefined;
     for (const writeOff of writeOffs) {
       edit.remove('payments', writeOff);
-      logEntry(edit, 'deleted', writeOff, writeOff.amount);
+      logEntry(
+        edit,
+        'deleted',
+        {collection: 'payments', record: writeOff},
+        writeOff.amount,
+      );
     }
     if (billLoweredBy === 0) return;
 
@@ -39,6 +44,6 @@ export function saveRefund(
       receiptNo: null,
       correctedAt: null,
     });
-    logEntry(edit, 'added', added);
+    logEntry(edit, 'added', {collection: 'payments', record: added});
   });
 }

@@ -5,7 +5,7 @@ import {instantField, type Id} from '../../../domain/records/fields';
 import {
   COLLECTIONS,
   isLive,
-  RECORD_SCHEMAS,
+  COLLECTION_TABLE,
   SETTINGS_ID,
   type Collection,
   type RecordOf,
@@ -51,9 +51,13 @@ function checkRecord<C extends Collection>(
 ): void {
   const earlier = checked[collection];
   const place = {collection, position: earlier.size + 1};
-  const result = v.safeParse(RECORD_SCHEMAS[collection], withUtcTimes(input), {
-    abortEarly: true,
-  });
+  const result = v.safeParse(
+    COLLECTION_TABLE[collection].schema,
+    withUtcTimes(input),
+    {
+      abortEarly: true,
+    },
+  );
   if (!result.success) {
     const field = v.getDotPath(result.issues[0]) ?? 'id';
     throw new BackupRefusal({cause: 'badRecord', ...place, field});

@@ -1,4 +1,6 @@
+import {collectionsWith} from '../../../domain/records/collections';
 import {
+  COLLECTIONS,
   isLive,
   type Collection,
   type RecordOf,
@@ -7,19 +9,6 @@ import type {Formatter} from '../../../i18n/format';
 import type {Translate} from '../../../i18n/i18n';
 import type {Backup} from '../file/format';
 import {OUTCOMES, type Outcome, type Tally} from './planRestore';
-
-const ROW_ORDER: readonly Collection[] = [
-  'customers',
-  'jobs',
-  'payments',
-  'installmentPlans',
-  'installments',
-  'groups',
-  'tags',
-  'templates',
-  'settings',
-  'activities',
-];
 
 export interface PreviewRow {
   collection: Collection;
@@ -65,7 +54,13 @@ export function describeRestore(
     };
   }
 
-  const rows = ROW_ORDER.flatMap(collection => rowFor(collection) ?? []);
+  // Customers and their records come first, since the user looks for those.
+  const collections = new Set<Collection>([
+    'customers',
+    ...collectionsWith('deletedWithCustomer'),
+    ...COLLECTIONS,
+  ]);
+  const rows = [...collections].flatMap(collection => rowFor(collection) ?? []);
   return {
     title: t('backup.restore.madeAt', {
       date: format.dateTime(backup.exportedAt),

@@ -1,0 +1,35 @@
+import type {Id} from './fields';
+import {
+  COLLECTION_TABLE,
+  COLLECTIONS,
+  type Change,
+  type Collection,
+} from './records';
+
+type Trait = 'deletedWithCustomer' | 'restorable';
+
+type CollectionWith<T extends Trait> = {
+  [C in Collection]: (typeof COLLECTION_TABLE)[C][T] extends true ? C : never;
+}[Collection];
+
+export type Owned = CollectionWith<'deletedWithCustomer'>;
+export type Restorable = CollectionWith<'restorable'>;
+
+export function collectionsWith<T extends Trait>(
+  trait: T,
+): CollectionWith<T>[] {
+  return COLLECTIONS.filter(
+    (collection): collection is CollectionWith<T> =>
+      COLLECTION_TABLE[collection][trait],
+  );
+}
+
+export function parentIdOf({collection, record}: Change): Id | null {
+  const {parent} = COLLECTION_TABLE[collection];
+  return parent && (Reflect.get(record, parent.field) as Id);
+}
+
+/** An entry is what moves a balance: a job or a payment. */
+export function isEntry(change: Change): change is Change<'jobs' | 'payments'> {
+  return change.collection === 'jobs' || change.collection === 'payments';
+}
