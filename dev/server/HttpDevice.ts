@@ -2,7 +2,11 @@ import {randomUUID} from 'node:crypto';
 
 import type {SessionReply} from '@ustapad/core/contract/auth';
 import type {PullReply, PushReply} from '@ustapad/core/contract/sync';
-import type {Collection, RecordOf} from '@ustapad/core/domain/records/records';
+import {
+  COLLECTIONS,
+  type Collection,
+  type RecordOf,
+} from '@ustapad/core/domain/records/records';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -99,7 +103,7 @@ export class HttpDevice {
   }
 
   async pull(since = 0, wait = 0): Promise<PullReply> {
-    const route = `GET /sync?since=${since}&wait=${wait}`;
+    const route = `GET /sync?since=${since}&wait=${wait}&collections=${COLLECTIONS.join()}`;
     return successOf(await this.call<PullReply>(route));
   }
 

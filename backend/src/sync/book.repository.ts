@@ -1,4 +1,4 @@
-import type {Id} from '@ustapad/core/domain/records/fields';
+import type {PullQuery} from '@ustapad/core/contract/sync';
 import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {Caller} from '../auth/session.repository';
@@ -25,6 +25,8 @@ export interface LockedBook {
   write(write: BookWrite): Promise<void>;
 }
 
+export type PageQuery = Pick<PullQuery, 'since' | 'collections'>;
+
 export interface PageLimits {
   records: number;
   /** The record that reaches this size is the page's last. */
@@ -34,9 +36,8 @@ export interface PageLimits {
 export interface Page {
   /** A JSON array of changes in cursor order, sent on without being parsed. */
   changesJson: string;
-  recordCount: number;
-  /** Null when the page is empty. */
-  lastCursor: number | null;
+  /** The cursor of the last record, if a limit ended the page. */
+  cutAt: number | null;
   bookCursor: number;
   epoch: string;
 }
@@ -46,15 +47,9 @@ export interface BookRepository {
   /** Reads the session, the counters and the records from one snapshot. */
   readPage(
     caller: Caller,
-    since: number,
+    query: PageQuery,
     limits: PageLimits,
   ): Promise<Page | undefined>;
-  /** The cursor of the record that comes so many `places` after `since`. */
-  findCursor(
-    ownerId: Id,
-    since: number,
-    places: number,
-  ): Promise<number | undefined>;
   /** One transaction, during which no other writes to this book. */
   withLock<Result extends object>(
     caller: Caller,

@@ -65,18 +65,24 @@ describeOnBothStores(
       );
     });
 
-    it('says where the next page will end', async () => {
+    it('gives only the collections that it names', async () => {
       await phone.call('POST /sync', {changes: oneOfEachRecord()});
 
-      const {cursor, nextCursor} = await phone.pull();
+      const {body} = await phone.call('GET /sync?collections=tags,jobs');
 
-      expect(nextCursor).toBe((await phone.pull(cursor)).cursor);
+      expect(body.changes.map(change => change.collection).sort()).toEqual([
+        'jobs',
+        'tags',
+      ]);
+      expect(body.more).toBe(false);
     });
 
-    it('foresees no end for the last page', async () => {
-      await phone.push('tags', ...Array.from({length: 8}, () => aTag()));
+    it('passes over a collection that only a newer release knows', async () => {
+      await phone.push('tags', aTag());
 
-      expect(await phone.pull()).not.toHaveProperty('nextCursor');
+      const {body} = await phone.call('GET /sync?collections=tags,vans');
+
+      expect(body.changes).toHaveLength(1);
     });
 
     it('ends a page at the record that fills its bytes', async () => {

@@ -21,12 +21,12 @@ export async function syncRoutes(
   app.addHook('preClose', async () => waits.forEach(wait => wait.end()));
 
   app.get('/sync', async ({caller, query}, reply) => {
-    const {since, wait: seconds} = parseInput(pullQuerySchema, query);
+    const {wait: seconds, ...wanted} = parseInput(pullQuerySchema, query);
     const wait = new Wait(app.isClosing() ? 0 : seconds * SECOND);
     waits.add(wait);
     reply.raw.once('close', () => wait.end());
     try {
-      const json = await pulls.pull(caller, since, wait);
+      const json = await pulls.pull(caller, wanted, wait);
       reply.type('application/json; charset=utf-8');
       return json;
     } finally {

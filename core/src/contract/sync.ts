@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import {idField, type Instant} from '../domain/records/fields';
-import type {Change} from '../domain/records/records';
+import {COLLECTIONS, type Change} from '../domain/records/records';
+import {FIRST_COLLECTIONS} from '../domain/records/upgrade';
 
 export const MAX_PUSH_CHANGES = 2000;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
@@ -18,10 +19,20 @@ const wholeNumber = v.pipe(
   v.transform(Number),
 );
 
+/** Unknown names are passed over, since a device may be newer than its server. */
+const collectionNames = v.pipe(
+  v.string(),
+  v.transform(text => text.split(',')),
+  v.transform(names => COLLECTIONS.filter(name => names.includes(name))),
+);
+
 export const pullQuerySchema = v.object({
   since: v.optional(wholeNumber, '0'),
   wait: v.optional(v.pipe(wholeNumber, v.toMaxValue(MAX_WAIT_SECONDS)), '0'),
+  collections: v.optional(collectionNames, FIRST_COLLECTIONS.join()),
 });
+
+export type PullQuery = v.InferOutput<typeof pullQuerySchema>;
 
 export interface ServerStamp {
   serverTime: Instant;
@@ -33,8 +44,6 @@ export interface PullReply extends ServerStamp {
   changes: Change[];
   cursor: number;
   more: boolean;
-  /** Where the next page is likely to end, if yet another follows it. */
-  nextCursor?: number;
 }
 
 export type RefusalCode = 'invalid_record' | 'invalid_text' | 'record_limit';

@@ -6,6 +6,7 @@ import type {
   LockedBook,
   Page,
   PageLimits,
+  PageQuery,
 } from '@ustapad/backend/sync/book.repository';
 import {receiptNoOf} from '@ustapad/backend/sync/ReceiptNumbers';
 import {keyOf, nameOf} from '@ustapad/backend/sync/recordKey';
@@ -13,23 +14,28 @@ import type {Change} from '@ustapad/core/domain/records/records';
 
 import {withLock, type Owner, type Owners} from './state';
 
-function readPage(owner: Owner, since: number, limits: PageLimits): Page {
+function readPage(
+  owner: Owner,
+  {since, collections}: PageQuery,
+  limits: PageLimits,
+): Page {
   const changes: string[] = [];
   let bytes = 0;
-  let lastCursor = null;
+  let cutAt = null;
   for (const {collection, record, cursor} of owner.records.values()) {
-    if (cursor <= since) continue;
-    if (changes.length >= limits.records || bytes >= limits.bytes) break;
+    if (cursor <= since || !collections.includes(collection)) continue;
     const {ownerId} = owner.account;
     const json = JSON.stringify({collection, record: {...record, ownerId}});
     changes.push(json);
     bytes += Buffer.byteLength(json);
-    lastCursor = cursor;
+    if (changes.length >= limits.records || bytes >= limits.bytes) {
+      cutAt = cursor;
+      break;
+    }
   }
   return {
     changesJson: `[${changes.join()}]`,
-    recordCount: changes.length,
-    lastCursor,
+    cutAt,
     bookCursor: owner.counters.cursor,
     epoch: owner.epoch,
   };
@@ -69,13 +75,9 @@ export function memoryBooks(owners: Owners): BookRepository {
   }
 
   return {
-    async readPage(caller, since, limits) {
+    async readPage(caller, query, limits) {
       const owner = signedIn(caller);
-      return owner && readPage(owner, since, limits);
-    },
-    async findCursor(ownerId, since, places) {
-      const records = [...(owners.get(ownerId)?.records.values() ?? [])];
-      return records.filter(({cursor}) => cursor > since)[places - 1]?.cursor;
+      return owner && readPage(owner, query, limits);
     },
     async withLock(caller, work) {
       const owner = signedIn(caller);

@@ -4,7 +4,7 @@ import type {Caller} from '../../auth/session.repository';
 import type {Database} from '../../database/database';
 import type {BookRepository, LockedBook, Page} from '../book.repository';
 import {PostgresLockedBook} from './PostgresLockedBook';
-import {FIND_CURSOR, READ_PAGE} from './readStatements';
+import {READ_PAGE} from './readStatements';
 import {run} from './statement';
 
 async function lockBook(
@@ -30,15 +30,16 @@ async function lockBook(
 /** Pulls use pg directly, since Kysely does not prepare statements. */
 export function postgresBooks(db: Database, pool: pg.Pool): BookRepository {
   return {
-    async readPage({ownerId, sessionId}, since, limits) {
-      const values = [ownerId, sessionId, since, limits.records, limits.bytes];
+    async readPage({ownerId, sessionId}, {since, collections}, limits) {
+      const values = [
+        ownerId,
+        sessionId,
+        since,
+        limits.records,
+        limits.bytes,
+        collections,
+      ];
       return (await run<Page>(pool, READ_PAGE, values))[0];
-    },
-
-    async findCursor(ownerId, since, places) {
-      const values = [ownerId, since, places - 1];
-      const [row] = await run<{cursor: number}>(pool, FIND_CURSOR, values);
-      return row?.cursor;
     },
 
     withLock: (caller, work) =>

@@ -48,11 +48,12 @@ function changesIn(collection: Collection): string {
     select cursor, ${changeJson(collection)} as change
     from ${tableOf(collection)}
     where owner_id = $1 and cursor > $3 and cursor > 0
+      and '${collection}' = any($6)
     order by cursor limit $4
   )`;
 }
 
-/** $3 is the cursor to read from; $4 and $5 limit the records and the bytes. */
+/** $3 is the cursor to read from; $4 and $5 limit the records and the bytes; $6 names the collections. */
 export const READ_PAGE: Statement = {
   name: 'read page',
   text: `
@@ -64,26 +65,12 @@ export const READ_PAGE: Statement = {
         over (order by cursor rows unbounded preceding) as bytes_so_far
       from changes
     ), page as (
-      select string_agg(change, ',') as list, count(*) as size,
-        max(cursor) as last_cursor
+      select string_agg(change, ',') as list,
+        case when count(*) = $4 or max(bytes_so_far) >= $5
+          then max(cursor) end as cut_at
       from measured where bytes_so_far - octet_length(change) < $5
     )
-    select concat('[', list, ']') as "changesJson", last_cursor as "lastCursor",
-      size as "recordCount", cursor as "bookCursor", epoch
+    select concat('[', list, ']') as "changesJson", cut_at as "cutAt",
+      cursor as "bookCursor", epoch
     from page, ${CALLERS_BOOK}`,
-};
-
-function cursorsIn(collection: Collection): string {
-  return `(
-    select cursor from ${tableOf(collection)}
-    where owner_id = $1 and cursor > $2 and cursor > 0 order by cursor
-  )`;
-}
-
-/** $2 is the cursor to count from, and $3 the records to pass over. */
-export const FIND_CURSOR: Statement = {
-  name: 'find cursor',
-  text: `
-    ${COLLECTIONS.map(cursorsIn).join(' union all ')}
-    order by cursor offset $3 limit 1`,
 };

@@ -1,6 +1,7 @@
 import type {AccountReply, DevicesReply, OwnerProof} from '../../contract/auth';
 import type {
   MediaReply,
+  PullQuery,
   PullReply,
   PushReply,
   ReceiptReply,
@@ -34,13 +35,13 @@ export class AccountApi {
   ) {}
 
   pull(
-    since: number,
+    {since, collections}: Pick<PullQuery, 'since' | 'collections'>,
     waitSeconds: number,
     signal?: AbortSignal,
   ): Promise<PullReply> {
     return this.callSync({
       method: 'GET',
-      path: `/sync?since=${since}&wait=${waitSeconds}`,
+      path: `/sync?since=${since}&wait=${waitSeconds}&collections=${collections.join()}`,
       ...(waitSeconds > 0
         ? {timeoutMs: waitSeconds * 1000 + REPLY_MARGIN_MS}
         : this.transferTimeout()),

@@ -4,6 +4,7 @@ import type {Book} from '../../domain/ledger/book';
 import type {Day, Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Change, Settings} from '../../domain/records/records';
+import {upgradeRecord} from '../../domain/records/upgrade';
 import {dayOf} from '../../domain/values/days';
 import {AppError} from '../AppError';
 import type {Platform} from '../platform';
@@ -92,10 +93,7 @@ export class LocalDatabase {
         (key, record) => {
           if (record)
             this.mirror(
-              withAddedFields({
-                collection: collectionIn(key),
-                record,
-              } as Change),
+              upgradeRecord({collection: collectionIn(key), record} as Change),
             );
         },
       );
@@ -159,22 +157,6 @@ export class LocalDatabase {
     if (added > 0 && this.index.size + added > LIMITS.accountRecords)
       throw new AppError('record_limit');
   }
-}
-
-/** The records that release 1 stored lack these fields. */
-const ADDED_FIELDS: Partial<Record<Change['collection'], object>> = {
-  installmentPlans: {jobIds: []},
-  payments: {correctedAt: null},
-  settings: {termAskedAt: null},
-};
-
-function withAddedFields(change: Change): Change {
-  const added = ADDED_FIELDS[change.collection];
-  const lacksAny =
-    added && Object.keys(added).some(field => !(field in change.record));
-  return lacksAny
-    ? ({...change, record: {...added, ...change.record}} as Change)
-    : change;
 }
 
 function newPhotoKeys(edit: Edit): string[] {

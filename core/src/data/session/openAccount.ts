@@ -9,6 +9,7 @@ import {finishRestore} from '../restore/applyRestore';
 import {Photos} from '../sync/Photos';
 import {PositionStore} from '../sync/PositionStore';
 import {Sync} from '../sync/Sync';
+import {upgradeStorage} from './upgradeStorage';
 
 const DAY_CHECK_MS = 30_000;
 
@@ -51,6 +52,7 @@ export async function openAccount(
     keys => void db.load(keys).catch(events.onUnreadable),
   );
   try {
+    await upgradeStorage(db.storage);
     await db.load(await db.storage.keys('', FEED_PREFIX));
     db.clock.offset = (await position.read()).clockOffset;
   } catch (error) {

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import type {Instant} from '../../domain/records/fields';
+import type {Collection} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {isRecordKey} from '../db/recordKeys';
 import type {PhotoFiles} from '../platform';
@@ -10,7 +11,8 @@ export const POSITION_KEY = 'position';
 
 /** How far this device has read the server's changes. */
 export interface Position {
-  cursor: number;
+  /** A collection that has none is read from the start. */
+  cursors: Partial<Record<Collection, number>>;
   epoch: string | null;
   clockOffset: number;
   /** Null until the first download has finished. */
@@ -18,7 +20,7 @@ export interface Position {
 }
 
 const START: Position = {
-  cursor: 0,
+  cursors: {},
   epoch: null,
   clockOffset: 0,
   lastSyncedAt: null,
@@ -69,7 +71,7 @@ export class PositionStore {
     }
     // Also for the first epoch: an upload's reply does not say which one took the photo.
     await photoQueue.add((await this.photoFiles.keys()).map(toItem));
-    await this.move({epoch, cursor: 0});
+    await this.move({epoch, cursors: {}});
     return this.state.getState();
   }
 }

@@ -1,17 +1,16 @@
 import {Mutex} from 'async-mutex';
 
 import {MAX_WAIT_SECONDS, type PullReply} from '../../contract/sync';
+import {COLLECTIONS} from '../../domain/records/records';
 import type {AccountApi} from '../api/AccountApi';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {createYielder, letScreenRedraw} from '../scheduling';
+import {nextPull, positionAfter} from './nextPull';
 import type {Position, PositionStore} from './PositionStore';
-import {createReadAhead} from './readAhead';
 import {storePulled} from './storePulled';
 
-type Place = Pick<Position, 'cursor' | 'epoch'>;
-
 interface Page extends PullReply {
-  askedFrom: Place;
+  askedFrom: Position;
 }
 
 export interface PullEvents {
@@ -49,31 +48,29 @@ export class Puller {
     waitSeconds: number,
     signal: AbortSignal,
   ): Promise<Page> {
-    const {cursor, epoch} = this.position.state.getState();
-    if (cursor === 0 && epoch !== null)
+    const position = this.position.state.getState();
+    if (position.epoch !== null && position.cursors.payments === undefined)
       await this.events.beforeRereading(signal);
-    return this.fetch({cursor, epoch}, waitSeconds, signal);
+    return this.fetch(position, waitSeconds, signal);
   }
 
   private async fetch(
-    {cursor, epoch}: Place,
+    from: Position,
     waitSeconds: number,
     signal: AbortSignal,
   ): Promise<Page> {
     if (waitSeconds === 0) this.events.onDownloading(true);
-    const reply = await this.api.pull(cursor, waitSeconds, signal);
-    return {...reply, askedFrom: {cursor, epoch: epoch ?? reply.epoch}};
+    const reply = await this.api.pull(nextPull(from), waitSeconds, signal);
+    return {...reply, askedFrom: {...from, epoch: from.epoch ?? reply.epoch}};
   }
 
   /** Screens see the pages together, so that no balance is shown from half its entries. */
   private storeFrom(first: Page | null, signal: AbortSignal): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const yieldIfSlow = createYielder();
-      const fetchAfter = createReadAhead(from => this.fetch(from, 0, signal));
       try {
         let page: Page | null = first ?? (await this.fetchNext(0, signal));
-        while (page)
-          page = await this.storeAndFetchNext(page, fetchAfter, signal);
+        while (page) page = await this.storeAndFetchNext(page, signal);
       } finally {
         await yieldIfSlow();
         await this.db.publish();
@@ -84,11 +81,14 @@ export class Puller {
 
   private async storeAndFetchNext(
     page: Page,
-    fetchAfter: (page: Page) => Promise<Page>,
     signal: AbortSignal,
   ): Promise<Page | null> {
+    const {askedFrom} = page;
+    const hasNext = page.more || page.cursor > nextPull(askedFrom).until;
     // The next page travels while this one is stored.
-    const next = page.more ? fetchAfter(page) : null;
+    const next = hasNext
+      ? this.fetch(positionAfter(askedFrom, page), 0, signal)
+      : null;
     const wasStored = this.db.storage.exclusively(() => this.store(page));
     await Promise.allSettled([next, wasStored]);
     return (await wasStored) ? next : this.fetchNext(0, signal);
@@ -96,21 +96,22 @@ export class Puller {
 
   /** False when the position has moved since the page was asked for. */
   private async store(page: Page): Promise<boolean> {
-    const {cursor, epoch, lastSyncedAt} = await this.position.enterEpoch(
-      page.epoch,
-    );
-    const {askedFrom} = page;
-    if (cursor !== askedFrom.cursor || epoch !== askedFrom.epoch) return false;
+    const position = await this.position.enterEpoch(page.epoch);
+    if (!isSamePlace(position, page.askedFrom)) return false;
 
     // Parsing a full page has held up the screen, and the next request too.
     if (page.more) await letScreenRedraw();
     // The cursor goes last, so that it never gets ahead of its page.
     await storePulled(this.db, page.changes);
-    await this.position.move({
-      cursor: page.cursor,
-      lastSyncedAt: page.more ? lastSyncedAt : page.serverTime,
-    });
+    await this.position.move(positionAfter(position, page));
     this.events.onPage(page.changes.length);
     return true;
   }
+}
+
+function isSamePlace(a: Position, b: Position): boolean {
+  return (
+    a.epoch === b.epoch &&
+    COLLECTIONS.every(name => a.cursors[name] === b.cursors[name])
+  );
 }

@@ -125,8 +125,13 @@ export class Sync {
   }
 
   private async catchUp(signal: AbortSignal): Promise<void> {
+    const isFirst = this.position.state.getState().lastSyncedAt === null;
     await this.puller.catchUp(signal);
     await saveFirstSettings(this.db);
+    if (!isFirst) return;
+    // The balances are whole, so the screens open while the activity feed follows.
+    this.update({lastSyncedAt: this.position.state.getState().lastSyncedAt});
+    await this.puller.catchUp(signal);
   }
 
   /** In the background there is one try, which spares the battery. */

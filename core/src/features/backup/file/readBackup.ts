@@ -10,6 +10,7 @@ import {
   type Collection,
   type RecordOf,
 } from '../../../domain/records/records';
+import {FIRST_COLLECTIONS} from '../../../domain/records/upgrade';
 import {compareText} from '../../../domain/values/order';
 import {BackupRefusal} from './BackupRefusal';
 import {
@@ -36,12 +37,15 @@ function checkVersion(version: unknown): void {
 }
 
 function listsIn(file: Record<string, unknown>): UncheckedLists {
-  const missing = COLLECTIONS.find(
-    collection => !Array.isArray(file[collection]),
-  );
-  if (missing)
-    throw new BackupRefusal({cause: 'missingList', collection: missing});
-  return file as UncheckedLists;
+  const lists = COLLECTIONS.map(collection => {
+    // An earlier release's backup lacks the collections that were added since.
+    const list =
+      file[collection] ?? (FIRST_COLLECTIONS.includes(collection) ? null : []);
+    if (!Array.isArray(list))
+      throw new BackupRefusal({cause: 'missingList', collection});
+    return [collection, list];
+  });
+  return Object.fromEntries(lists) as UncheckedLists;
 }
 
 function checkRecord<C extends Collection>(

@@ -1,0 +1,31 @@
+import {expect, it} from 'vitest';
+
+import {COLLECTIONS} from '../../domain/records/records';
+import {nextPull, positionAfter} from './nextPull';
+
+const newPhone = {cursors: {}, lastSyncedAt: null};
+const lastPage = cursor => ({
+  cursor,
+  more: false,
+  serverTime: '2027-03-10T09:00:00.000Z',
+});
+
+it('leaves the activity feed out of the first download', () => {
+  expect(nextPull(newPhone).collections).not.toContain('activities');
+});
+
+it('then reads the feed alone, from the start', () => {
+  expect(nextPull(positionAfter(newPhone, lastPage(50)))).toMatchObject({
+    since: 0,
+    collections: ['activities'],
+  });
+});
+
+it('skips nothing that was written while one collection caught up', () => {
+  const withoutFeed = positionAfter(newPhone, lastPage(50));
+
+  expect(nextPull(positionAfter(withoutFeed, lastPage(60)))).toMatchObject({
+    since: 50,
+    collections: COLLECTIONS,
+  });
+});
