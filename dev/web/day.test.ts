@@ -60,6 +60,9 @@ it('does not save a half-typed due date as no due date', async () => {
   await tab.type('03{Enter}');
 
   await expect.poll(tab.text).toContain('Choose a date.');
+  await tab.type('{Escape}');
+  await tab.click('Discard');
+  await expect.poll(tab.balance).toBe('$500.00');
 });
 
 it('brings a deleted job back with Undo', async () => {

@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 
-import {newEmail} from '../server/HttpDevice';
+import {callApi, newEmail} from '../server/HttpDevice';
 import {localGoogle} from '../server/localGoogle';
 import {PanelSuite} from './harness/PanelSuite';
 
@@ -26,6 +26,16 @@ async function continueWithGoogle(email: string) {
   return tab;
 }
 
+/** Signing in with Google makes a new account if there is none. */
+async function googleAccountId(email: string) {
+  const idToken = await panel.server.signGoogleToken({email});
+  const {body} = await callApi(panel.server.url, 'POST /auth/google', {
+    idToken,
+    deviceName: 'Test',
+  });
+  return body.account.id;
+}
+
 it('opens a new account with Google', async () => {
   const tab = await continueWithGoogle(newEmail());
 
@@ -43,7 +53,9 @@ it('joins Google to a password account after asking for the password', async () 
 });
 
 it('deletes an account that has no password with Google as the proof', async () => {
-  const tab = await continueWithGoogle(newEmail());
+  const email = newEmail();
+  const id = await googleAccountId(email);
+  const tab = await continueWithGoogle(email);
   await tab.click('Settings');
   await tab.click('Account');
   await tab.waitFor(/You sign in with Google/);
@@ -52,4 +64,5 @@ it('deletes an account that has no password with Google as the proof', async () 
   await tab.click('Google');
 
   await expect.poll(() => tab.page.url()).toContain('/sign-in');
+  expect(await googleAccountId(email)).not.toBe(id);
 });
