@@ -57,8 +57,13 @@ export function PhotoViewerScreen({
           maxZoomScale={MAX_ZOOM}
           backdropStyle={{backgroundColor: colors.ink}}
           onDismiss={navigation.goBack}
-          renderItem={(photoKey, _index, {setItemDimensions}) => (
-            <PhotoPage photoKey={photoKey} onMeasured={setItemDimensions} />
+          renderItem={(photoKey, _index, {isActive, setItemDimensions}) => (
+            <View
+              aria-hidden={!isActive}
+              collapsable={false}
+              className="h-full w-full">
+              <PhotoPage photoKey={photoKey} onMeasured={setItemDimensions} />
+            </View>
           )}
         />
       </View>
