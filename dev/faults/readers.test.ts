@@ -20,10 +20,7 @@ import {damaged, malformedJson, oddText, SEED} from './malformed';
 
 const RUNS = {seed: SEED, numRuns: 500};
 const BACKUP = JSON.parse(
-  readFileSync(
-    new URL('../documents/fixtures/backup-v1.json', import.meta.url),
-    'utf8',
-  ),
+  readFileSync(new URL('../releases/1/backup.json', import.meta.url), 'utf8'),
 );
 const TITLES = ['Müşteri', 'Telefon', 'Adres', 'Grup', 'Etiketler', 'Bakiye'];
 const ROW = [

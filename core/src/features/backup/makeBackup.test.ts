@@ -135,10 +135,7 @@ describe('a backup', () => {
 
   it('of version 1 restores in this release', async () => {
     const bytes = readFileSync(
-      new URL(
-        '../../../../dev/documents/fixtures/backup-v1.json',
-        import.meta.url,
-      ),
+      new URL('../../../../dev/releases/1/backup.json', import.meta.url),
     );
 
     await restoreBackup(phone.account, await readBackup(bytes), 'replace');

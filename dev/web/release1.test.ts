@@ -1,0 +1,33 @@
+import {expect, it} from 'vitest';
+
+import {batches} from '../releases/1/browser.json';
+import {PanelSuite} from './harness/PanelSuite';
+
+const panel = new PanelSuite();
+
+/** Runs in the page. */
+function writeAsRelease1(rows) {
+  return new Promise(resolve => {
+    const request = indexedDB.open('ustapad', 1);
+    request.onupgradeneeded = () => {
+      const store = request.result.createObjectStore('batches');
+      rows.forEach(({key, value}) => store.put(value, key));
+      request.result.createObjectStore('photos');
+    };
+    request.onsuccess = () => resolve(request.result.close());
+  });
+}
+
+it('opens the book that release 1 left in the browser, with its unsent payment', async () => {
+  const tab = await panel.openTab();
+  await tab.page.route('/favicon.ico', route => route.fulfill());
+  await tab.page.goto('/health');
+  await tab.page.evaluate(writeAsRelease1, batches);
+  // This server never had that session, so it is kept from saying so.
+  await tab.page.route(/\/(auth|sync|account)/, () => undefined);
+
+  await tab.page.goto('/');
+  await tab.click('Ayşe Çelik');
+
+  await expect.poll(tab.text).toContain('₺550.00');
+});
