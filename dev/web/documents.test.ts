@@ -62,7 +62,7 @@ it("links to WhatsApp with the customer's number and a filled-in message", async
     .getByRole('link', {name: 'Open WhatsApp'})
     .getAttribute('href');
   expect(decodeURIComponent(link!)).toMatch(
-    /^https:\/\/wa\.me\/905012345678\?text=Hello Oya Er.*\$500\.00/,
+    /^https:\/\/wa\.me\/905012345678\?text=Hello Oya Er.*\$500\.00/s,
   );
 });
 

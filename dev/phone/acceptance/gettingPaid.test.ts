@@ -24,7 +24,8 @@ it('10. Bulk message: of three customers, one without a phone, WhatsApp opens tw
     aCustomer({name: 'Bea'}),
     aCustomer({name: 'Cem', phone: '202 555 0103'}),
   ];
-  const app = await launchApp({book: {customers}});
+  const payments = customers.map(({id}) => aPayment({customerId: id}));
+  const app = await launchApp({book: {customers, payments}});
   await app.press('More');
   await app.press('Bulk message');
   await app.press('Thank you');

@@ -6,6 +6,7 @@ const KEY = 'bulkMessage';
 
 const bulkMessageSchema = v.object({
   run: bulkRunSchema,
+  templateId: v.optional(v.string()),
   templateName: v.string(),
 });
 export type BulkMessage = v.InferOutput<typeof bulkMessageSchema>;

@@ -32,8 +32,8 @@ describe('a message to one customer', () => {
     const app = await openMessage(inDebt);
     await app.fill('Message', 'See you on Friday');
 
-    await app.press('Thank you');
-    await app.findByDisplayValue(/thank you for your payment/);
+    await app.press('Overdue payment');
+    await app.findByDisplayValue(/is overdue/);
     await app.press('Gentle reminder');
 
     await app.findByDisplayValue('See you on Friday');

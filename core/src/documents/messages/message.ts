@@ -1,11 +1,19 @@
 import type {Ledger} from '../../domain/ledger/ledger';
 import {
   fillTemplate,
+  placeholdersIn,
   unknownPlaceholders,
+} from '../../domain/messages/placeholders';
+import {hasEverPaid} from '../../domain/messages/suggestTemplate';
+import {
+  isReminder,
+  READY_TEMPLATE_IDS,
+  type MessageTemplate,
 } from '../../domain/messages/templates';
 import type {Settings} from '../../domain/records/records';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
+import {messageDetails, type MessageContext} from './messageDetails';
 
 export interface Message {
   text: string;
@@ -13,27 +21,46 @@ export interface Message {
   warnings: string[];
 }
 
-export function composeMessage(
-  body: string,
+/** Why the template does not suit this customer, however it is worded. */
+function describeMisfit(
+  template: MessageTemplate,
   ledger: Ledger,
   settings: Settings,
-): Message {
+): string | null {
   const t = translatorFor(settings.language);
   const format = formatterFor(settings.language, settings.currency);
-  const {text, holes, callsCreditADebt} = fillTemplate(body, {
-    ledger,
-    settings,
-    format,
-  });
-  const warnings: string[] = [
-    ...holes.map(hole => t(`messages.warnings.holes.${hole}`)),
-    ...unknownPlaceholders(body).map(typed =>
+  const {id, body} = template;
+  const {balance, dues} = ledger;
+  const namesBalance = placeholdersIn(body).includes('balance');
+  if (balance < 0 && (isReminder(template) || namesBalance))
+    return t('messages.warnings.credit', {amount: format.money(-balance)});
+  if (balance === 0 && isReminder(template))
+    return t('messages.warnings.nothingOwed');
+  if (id === READY_TEMPLATE_IDS.thanks && !hasEverPaid(ledger))
+    return t('messages.warnings.neverPaid');
+  const hasInstallment = dues.some(({source}) => source === 'installment');
+  if (id === READY_TEMPLATE_IDS.installment && !hasInstallment)
+    return t('messages.warnings.noInstallment');
+  return null;
+}
+
+export function composeMessage(
+  template: MessageTemplate,
+  ledger: Ledger,
+  context: MessageContext,
+): Message {
+  const t = translatorFor(context.settings.language);
+  const details = messageDetails(template, ledger, context);
+  const {text, holes} = fillTemplate(template.body, details);
+  const misfit = describeMisfit(template, ledger, context.settings);
+  const warnings = [
+    // A misfit is the reason for the holes, so it is said in their place.
+    ...(misfit
+      ? [misfit]
+      : holes.map(hole => t(`messages.warnings.holes.${hole}`))),
+    ...unknownPlaceholders(template.body).map(typed =>
       t('messages.warnings.unknownPlaceholder', {typed}),
     ),
   ];
-  if (callsCreditADebt)
-    warnings.push(
-      t('messages.warnings.credit', {amount: format.money(-ledger.balance)}),
-    );
   return {text, warnings};
 }

@@ -9,7 +9,7 @@ import type {Ledger} from '../../domain/ledger/ledger';
 import {
   unknownPlaceholders,
   type Placeholder,
-} from '../../domain/messages/templates';
+} from '../../domain/messages/placeholders';
 import type {Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {useTemplates} from '../../hooks/messages/useTemplates';
@@ -95,7 +95,11 @@ export function useTemplateForm(existingId?: Id): TemplateForm {
   const body = useWatch({control: form.control, name: 'body'});
   const preview = example
     ? {
-        ...composeMessage(body, example, book.settings),
+        ...composeMessage(
+          {...defaultValues, id: templateId, body},
+          example,
+          book,
+        ),
         customerName: example.customer.name,
       }
     : null;

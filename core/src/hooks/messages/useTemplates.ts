@@ -19,11 +19,15 @@ export function useTemplates(): MessageTemplate[] {
   );
 }
 
-/** Fills a template's body in for one customer. */
-export function useComposeMessage(): (body: string, ledger: Ledger) => Message {
+/** Fills a template in for one customer. */
+export function useComposeMessage(): (
+  template: MessageTemplate,
+  ledger: Ledger,
+) => Message {
   const settings = useBook(book => book.settings);
+  const today = useBook(book => book.today);
   return useCallback(
-    (body, ledger) => composeMessage(body, ledger, settings),
-    [settings],
+    (template, ledger) => composeMessage(template, ledger, {settings, today}),
+    [settings, today],
   );
 }

@@ -7,6 +7,7 @@ import {
   type BulkRun,
 } from '@ustapad/core/domain/messages/bulkSend';
 import type {Recipient} from '@ustapad/core/domain/messages/reach';
+import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
@@ -17,6 +18,7 @@ import {useMessenger, type Channel} from './useMessenger';
 
 export interface BulkRunner {
   run: BulkRun;
+  template: MessageTemplate;
   /** Null once the run has finished. */
   recipient: Recipient | null;
   channel: Channel;
@@ -28,11 +30,13 @@ export interface BulkRunner {
 
 export function useBulkRun({
   run: started,
+  templateId = '',
   templateName,
 }: BulkMessage): BulkRunner {
   const account = useAccount();
   const book = useBook(whole => whole);
-  const messenger = useMessenger(templateName);
+  const template = {id: templateId, name: templateName, body: started.body};
+  const messenger = useMessenger(template);
   const action = useAction();
   const [lastStep, setLastStep] = useState(started);
   // Another device may delete a customer, or their number, at any moment.
@@ -40,7 +44,7 @@ export function useBulkRun({
   const recipient = currentRecipient(run, book);
 
   function savePlace(place: BulkRun): Promise<void> {
-    return writeBulkMessage(account.db, {run: place, templateName});
+    return writeBulkMessage(account.db, {run: place, templateId, templateName});
   }
 
   function moveTo(next: BulkRun): Promise<void> {
@@ -59,6 +63,7 @@ export function useBulkRun({
 
   return {
     run,
+    template,
     recipient,
     channel: messenger.channel,
     isBusy: action.isRunning,

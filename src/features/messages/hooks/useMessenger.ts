@@ -1,5 +1,6 @@
-import {noteReminderOpened} from '@ustapad/core/data/actions/customers/customers';
+import {noteMessageOpened} from '@ustapad/core/data/actions/messages/noteMessageOpened';
 import type {Recipient} from '@ustapad/core/domain/messages/reach';
+import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
 import {smsLink, whatsAppLink} from '@ustapad/core/domain/phones/phone';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
@@ -20,7 +21,7 @@ interface Messenger {
   open: (recipient: Recipient, text: string) => Promise<boolean>;
 }
 
-export function useMessenger(templateName: string): Messenger {
+export function useMessenger(template: MessageTemplate): Messenger {
   const {t} = useTranslation();
   const {db} = useAccount();
   const {links} = useServices();
@@ -39,7 +40,7 @@ export function useMessenger(templateName: string): Messenger {
       return false;
     }
     // The message has opened even if the note of it cannot be saved.
-    await noteReminderOpened(db, ledger.customer.id, templateName).catch(
+    await noteMessageOpened(db, ledger.customer.id, template).catch(
       (error: unknown) => snackbar.show(errorText(error)),
     );
     return true;

@@ -28,9 +28,9 @@ export function BulkSetup({
   const count = selection.ids.size;
   usePreventRemove(template !== null, () => setTemplate(null));
 
-  function start({name, body}: MessageTemplate): void {
+  function start({id, name, body}: MessageTemplate): void {
     const run = startRun(body, selection.ids, db.state.getState());
-    onStart({run, templateName: name});
+    onStart({run, templateId: id, templateName: name});
   }
 
   if (!template)

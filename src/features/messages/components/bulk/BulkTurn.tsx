@@ -18,8 +18,8 @@ interface BulkTurnProps {
 
 export function BulkTurn({runner, ledger}: BulkTurnProps): ReactNode {
   const {t} = useTranslation();
-  const {body, place, recipients} = runner.run;
-  const draft = useDraft(body, ledger);
+  const {place, recipients} = runner.run;
+  const draft = useDraft(runner.template, ledger);
   const progress = t('messages.bulk.progress', {
     place: place + 1,
     total: recipients.length,

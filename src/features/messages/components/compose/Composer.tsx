@@ -1,14 +1,12 @@
 import type {Recipient} from '@ustapad/core/domain/messages/reach';
-import {suggestTemplate} from '@ustapad/core/domain/messages/templates';
-import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
-import {useRef, useState, type ReactNode} from 'react';
+import {useComposer} from '@ustapad/core/hooks/messages/useComposer';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {ChipRow, FilterChip} from '@components/filters';
 import {LeaveGuard, Screen} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
-import {useDraft} from '@ustapad/core/hooks/messages/useDraft';
 import {useMessenger} from '../../hooks/useMessenger';
 import {TemplatesButton} from '../templates/TemplatesButton';
 import {DraftField} from './DraftField';
@@ -21,13 +19,10 @@ const MOST_WRAPPED_CHIPS = 5;
 export function Composer({recipient}: {recipient: Recipient}): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const templates = useTemplates();
-  const [templateId, setTemplateId] = useState(
-    () => suggestTemplate(templates, recipient.ledger)?.id,
+  const {templates, template, chooseTemplate, draft} = useComposer(
+    recipient.ledger,
   );
-  const template = templates.find(({id}) => id === templateId);
-  const draft = useDraft(template?.body ?? '', recipient.ledger);
-  const messenger = useMessenger(template?.name ?? '');
+  const messenger = useMessenger(template);
   const {run, isRunning} = useAction();
   const wasOpened = useRef(false);
 
@@ -56,8 +51,8 @@ export function Composer({recipient}: {recipient: Recipient}): ReactNode {
             key={id}
             role="radio"
             label={name}
-            selected={id === templateId}
-            onPress={() => setTemplateId(id)}
+            selected={id === template.id}
+            onPress={() => chooseTemplate(id)}
           />
         ))}
       </ChipRow>

@@ -11,7 +11,7 @@ export function DraftField({draft}: {draft: Draft}): ReactNode {
   useAnnouncement(draft.warnings.join(' '));
   return (
     <>
-      <Warnings warnings={draft.warnings} />
+      <Warnings warnings={draft.warnings} onRefresh={draft.refresh} />
       <TextBox
         multiline
         tall

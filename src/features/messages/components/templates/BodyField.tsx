@@ -1,7 +1,7 @@
 import {
   PLACEHOLDERS,
   type Placeholder,
-} from '@ustapad/core/domain/messages/templates';
+} from '@ustapad/core/domain/messages/placeholders';
 import type {
   TemplateForm,
   TextSelection,

@@ -1,7 +1,5 @@
-import {
-  PLACEHOLDERS,
-  type MessageTemplate,
-} from '@ustapad/core/domain/messages/templates';
+import {PLACEHOLDERS} from '@ustapad/core/domain/messages/placeholders';
+import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -1,12 +1,10 @@
-import {noteReminderOpened} from '@ustapad/core/data/actions/customers/customers';
+import {noteMessageOpened} from '@ustapad/core/data/actions/messages/noteMessageOpened';
 import type {Recipient} from '@ustapad/core/domain/messages/reach';
-import {suggestTemplate} from '@ustapad/core/domain/messages/templates';
 import {waMeLink} from '@ustapad/core/domain/phones/phone';
-import {useDraft} from '@ustapad/core/hooks/messages/useDraft';
-import {useTemplates} from '@ustapad/core/hooks/messages/useTemplates';
+import {useComposer} from '@ustapad/core/hooks/messages/useComposer';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {ExternalLink} from 'lucide-react';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
@@ -21,18 +19,12 @@ export function MessageComposer({ledger, number}: Recipient): ReactNode {
   const {t} = useTranslation();
   const {db} = useAccount();
   const run = useAction();
-  const templates = useTemplates();
-  const [templateId, setTemplateId] = useState(
-    suggestTemplate(templates, ledger)?.id ?? '',
-  );
-  const template = templates.find(({id}) => id === templateId);
-  const {text, warnings, setText} = useDraft(template?.body ?? '', ledger);
+  const {templates, template, chooseTemplate, draft} = useComposer(ledger);
+  const {text, warnings, setText} = draft;
 
   function noteOpened(): void {
     run(() =>
-      noteReminderOpened(db, ledger.customer.id, template?.name ?? '').finally(
-        closeDialog,
-      ),
+      noteMessageOpened(db, ledger.customer.id, template).finally(closeDialog),
     );
   }
 
@@ -46,8 +38,8 @@ export function MessageComposer({ledger, number}: Recipient): ReactNode {
                 value: id,
                 label: name,
               }))}
-              value={templateId}
-              onChange={id => setTemplateId(id)}
+              value={template.id}
+              onChange={chooseTemplate}
             />
           </FieldGroup>
         )}

@@ -1,7 +1,7 @@
 import {
   PLACEHOLDERS,
   type Placeholder,
-} from '@ustapad/core/domain/messages/templates';
+} from '@ustapad/core/domain/messages/placeholders';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useTemplateForm} from '@ustapad/core/forms/messages/useTemplateForm';
 import type {MouseEvent, ReactNode} from 'react';
