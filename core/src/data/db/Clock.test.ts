@@ -22,6 +22,15 @@ it('follows the server when the device was put back during the request', () => {
   expect(clock.nextStamp()).toBe(NOON);
 });
 
+it('keeps the right time when a late reply was asked for before the device was put back', () => {
+  const clock = new Clock(() => NOON_MS - HOUR_MS);
+  clock.follow(NOON, NOON_MS - HOUR_MS);
+
+  clock.follow('2027-03-10T11:59:40.000Z', NOON_MS - 30_000);
+
+  expect(clock.nextStamp()).toBe(NOON);
+});
+
 it('stamps the right time again after the device was set ahead and back', () => {
   let now = NOON_MS + HOUR_MS;
   const clock = new Clock(() => now);

@@ -18,7 +18,8 @@ export class Clock {
   follow(serverTime: Instant, askedAt: number): void {
     const now = this.deviceNow();
     const least = Date.parse(serverTime) - now;
-    const most = Date.parse(serverTime) - askedAt;
+    // If the device was put back meanwhile, `askedAt` tells nothing.
+    const most = askedAt > now ? Infinity : Date.parse(serverTime) - askedAt;
     const nearest = Math.max(least, Math.min(this.offset, most));
     if (Math.abs(nearest - this.offset) > TOLERANCE_MS) this.offset = nearest;
     // A stamp made while the clock was ahead must not drag later ones after it.
