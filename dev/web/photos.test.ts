@@ -1,6 +1,8 @@
+import {saveJob} from '@ustapad/core/data/actions/ledger/entries';
 import sharp from 'sharp';
 import {expect, it} from 'vitest';
 
+import {aJpegUri} from '../client/testPhoto';
 import {PanelSuite} from './harness/PanelSuite';
 import type {Tab} from './harness/Tab';
 
@@ -13,6 +15,19 @@ async function aPng(width = 8, height = 8) {
     .png()
     .toBuffer();
   return {name: 'boiler.png', mimeType: 'image/png', buffer};
+}
+
+/** The photos are uploaded before the job names them, so the panel finds each. */
+async function fillWithPhotos({account, shown, device}) {
+  const [job] = shown.records.jobs.values();
+  const files = device.platform.photoFiles(account.id);
+  const photoKeys = [];
+  while (photoKeys.length < 10) {
+    const key = await account.photos.attach(await aJpegUri());
+    await account.api.uploadPhoto(key, await files.uploadForm(key));
+    photoKeys.push(key);
+  }
+  await saveJob(account.db, job.id, {...job, photoKeys});
 }
 
 function shownSize({page}: Tab) {
@@ -76,4 +91,22 @@ it('names the limit at the eleventh photo', async () => {
   await tab.field('Add photos').setInputFiles(Array(11).fill(await aPng()));
 
   await expect.poll(tab.text).toContain('A job can have 10 photos at most.');
+});
+
+it('keeps a chosen photo for another job when a phone fills this one meanwhile', async () => {
+  const {tab, phone} = await panel.openDebtor();
+  await tab.click('Boiler service');
+  await tab.field('Add photos').setInputFiles(await aPng());
+  await tab.page.getByLabel('Photo 1 of 1').waitFor();
+  await fillWithPhotos(phone);
+  await tab.page.getByLabel('Photo 11 of 11').waitFor();
+  await tab.click('Save');
+
+  await tab.click('Add job');
+  await tab.fill({Amount: '0', Description: 'More photos'});
+  await tab.click('Add to this job');
+  await Promise.all([tab.page.waitForResponse('/media'), tab.click('Save')]);
+  await tab.click('1 photo');
+
+  await expect.poll(() => shownSize(tab)).toEqual([8, 8]);
 });
