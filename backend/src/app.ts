@@ -18,8 +18,8 @@ import {securityHeaders} from './http/securityHeaders';
 import {apiRoutes} from './routes';
 import {createServices, type ServiceOptions} from './services';
 
-/** The largest real change is a customer: about 15 fields and up to 50 tag ids. */
-const MAX_VALUES_PER_CHANGE = 100;
+/** The largest usual change is a job: about 15 fields, 10 photos and 50 lines of three values. */
+const MAX_VALUES_PER_CHANGE = 300;
 
 export interface AppOptions extends ServiceOptions {
   logger?: FastifyBaseLogger;

@@ -55,6 +55,8 @@ export function aCustomer(fields: Partial<Customer> = {}): Customer {
     tagIds: [],
     nextAppointmentAt: null,
     contactSourceId: null,
+    email: null,
+    lastChannel: null,
     ...fields,
   };
 }
@@ -70,6 +72,7 @@ export function aJob(fields: Partial<Job> = {}): Job {
     notes: null,
     dueDate: null,
     photoKeys: [],
+    lines: [],
     ...fields,
   };
 }

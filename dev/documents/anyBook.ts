@@ -73,6 +73,14 @@ export const anyBook: fc.Arbitrary<Backup> = fc
           kind: fc.constantFrom(...JOB_KINDS),
           description: text,
           amount,
+          lines: fc.array(
+            fc.record({
+              description: text,
+              quantity: fc.constant(250),
+              price: amount,
+            }),
+            {maxLength: 2},
+          ),
         })
         .map(aJob),
     ),

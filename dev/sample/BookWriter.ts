@@ -64,6 +64,8 @@ export class BookWriter {
       tagIds: [],
       nextAppointmentAt: null,
       contactSourceId: null,
+      email: null,
+      lastChannel: null,
       ...fields,
     });
   }
@@ -76,6 +78,7 @@ export class BookWriter {
       notes: null,
       dueDate: null,
       photoKeys: [],
+      lines: [],
       ...fields,
     });
   }

@@ -9,7 +9,12 @@ export function oneOfEachRecord(): Change[] {
     {collection: 'tags', record: build.aTag()},
     {collection: 'templates', record: build.aTemplate()},
     {collection: 'customers', record: build.aCustomer()},
-    {collection: 'jobs', record: build.aJob()},
+    {
+      collection: 'jobs',
+      record: build.aJob({
+        lines: [{description: 'Valve', quantity: 200, price: 1250}],
+      }),
+    },
     {
       collection: 'installmentPlans',
       record: build.aPlan({jobIds: [build.aJob().id]}),

@@ -8,6 +8,7 @@ import {installation} from './004-installation';
 import {planJobs} from './005-plan-jobs';
 import {correctionsAndTerm} from './006-corrections-and-term';
 import {fieldStamps} from './007-field-stamps';
+import {gettingPaid} from './008-getting-paid';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -18,6 +19,7 @@ const MIGRATIONS = {
   '005-plan-jobs': planJobs,
   '006-corrections-and-term': correctionsAndTerm,
   '007-field-stamps': fieldStamps,
+  '008-getting-paid': gettingPaid,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

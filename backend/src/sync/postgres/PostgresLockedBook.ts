@@ -93,6 +93,8 @@ export class PostgresLockedBook implements LockedBook {
           ownerId,
           cursor,
           stamps: record.stamps ?? null,
+          // pg would send a list as a PostgreSQL array, and the column is JSON.
+          ...('lines' in record && {lines: JSON.stringify(record.lines)}),
         })),
       )
       .onConflict(conflict =>

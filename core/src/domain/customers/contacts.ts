@@ -64,6 +64,8 @@ export function customersFromContacts(
       tagIds: [],
       nextAppointmentAt: null,
       contactSourceId: cutText(sourceId, SOURCE_ID_LENGTH),
+      email: null,
+      lastChannel: null,
     });
   }
   return added;

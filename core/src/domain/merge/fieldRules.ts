@@ -5,6 +5,8 @@ type FieldName<C extends Collection> = keyof FieldsOf<C> & string;
 
 /** Fields that only make sense together. An edit to one stamps them all, so a merge never mixes them. */
 const CHANGE_TOGETHER: {[C in Collection]?: FieldName<C>[][]} = {
+  settings: [['sortCode', 'accountNumber']],
+  jobs: [['amount', 'lines']],
   payments: [['jobId', 'installmentId']],
   installmentPlans: [['jobIds', 'total', 'count', 'frequency', 'firstDue']],
 };

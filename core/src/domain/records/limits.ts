@@ -1,10 +1,11 @@
 const MB = 1024 * 1024;
 
-/** Text limits are in characters, amounts in minor units. */
+/** Text limits are in characters, amounts in minor units, quantities in hundredths. */
 export const LIMITS = {
   amount: 99_999_999_999,
   customerName: 120,
   phone: 40,
+  email: 254,
   address: 500,
   notes: 10_000,
   groupName: 40,
@@ -12,6 +13,8 @@ export const LIMITS = {
   tagsPerCustomer: 50,
   jobDescription: 200,
   photosPerJob: 10,
+  linesPerJob: 50,
+  lineQuantity: 99_999_999,
   jobsPerPlan: 1000,
   minInstallments: 2,
   maxInstallments: 60,
@@ -19,6 +22,10 @@ export const LIMITS = {
   templateBody: 1000,
   businessName: 120,
   iban: 50,
+  accountHolder: 70,
+  accountNumber: 20,
+  upiId: 100,
+  paymentNote: 300,
   currency: 8,
   paymentTermDays: 365,
   reminderLeadMinutes: 7 * 24 * 60,

@@ -23,6 +23,7 @@ export const PAYMENT_METHODS = [
   'other',
 ] as const;
 export const FREQUENCIES = ['weekly', 'biweekly', 'monthly'] as const;
+export const CHANNELS = ['whatsapp', 'sms', 'email'] as const;
 const ACTIVITY_TYPES = [
   'customer_added',
   'customer_edited',
@@ -64,6 +65,9 @@ const customerSchema = v.object({
   tagIds: v.pipe(v.array(idField), v.maxLength(LIMITS.tagsPerCustomer)),
   nextAppointmentAt: v.nullable(instantField),
   contactSourceId: v.nullable(textField(0, 200)),
+  email: v.nullish(textField(0, LIMITS.email), null),
+  // How the last message to them was sent.
+  lastChannel: v.nullish(v.picklist(CHANNELS), null),
 });
 
 const groupSchema = v.object({
@@ -73,6 +77,14 @@ const groupSchema = v.object({
 });
 
 const tagSchema = v.object({...envelope, name: textField(1, LIMITS.tagName)});
+
+const jobLineSchema = v.object({
+  description: textField(1, LIMITS.jobDescription),
+  // In hundredths, like an amount: 250 is two and a half.
+  quantity: integerField(1, LIMITS.lineQuantity),
+  // The price of one.
+  price: moneyField(0),
+});
 
 const jobSchema = v.object({
   ...envelope,
@@ -84,6 +96,11 @@ const jobSchema = v.object({
   notes: v.nullable(textField(0, LIMITS.notes)),
   dueDate: v.nullable(dayField),
   photoKeys: v.pipe(v.array(photoKeyField), v.maxLength(LIMITS.photosPerJob)),
+  // What a bill lists. Where they do not add up to `amount`, the amount rules.
+  lines: v.optional(
+    v.pipe(v.array(jobLineSchema), v.maxLength(LIMITS.linesPerJob)),
+    () => [],
+  ),
 });
 
 const paymentSchema = v.object({
@@ -163,6 +180,13 @@ const settingsSchema = v.object({
   paymentTermDays: v.nullish(integerField(0, LIMITS.paymentTermDays), null),
   // When the owner last answered whether they want a payment term.
   termAskedAt: v.nullish(instantField, null),
+  accountHolder: v.nullish(textField(0, LIMITS.accountHolder), null),
+  sortCode: v.nullish(textField(0, LIMITS.accountNumber), null),
+  accountNumber: v.nullish(textField(0, LIMITS.accountNumber), null),
+  upiId: v.nullish(textField(0, LIMITS.upiId), null),
+  // How to pay, in the owner's own words.
+  paymentNote: v.nullish(textField(0, LIMITS.paymentNote), null),
+  logoKey: v.nullish(photoKeyField, null),
 });
 
 interface CollectionFacts {
@@ -260,6 +284,7 @@ export type Customer = RecordOf<'customers'>;
 export type Group = RecordOf<'groups'>;
 export type Tag = RecordOf<'tags'>;
 export type Job = RecordOf<'jobs'>;
+export type JobLine = v.InferOutput<typeof jobLineSchema>;
 export type Payment = RecordOf<'payments'>;
 export type InstallmentPlan = RecordOf<'installmentPlans'>;
 export type Installment = RecordOf<'installments'>;
@@ -270,6 +295,7 @@ export type Settings = FieldsOf<'settings'>;
 export type Language = (typeof LANGUAGES)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type Frequency = (typeof FREQUENCIES)[number];
+export type Channel = (typeof CHANNELS)[number];
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 export function isLive(record: RecordOf<Collection>): boolean {

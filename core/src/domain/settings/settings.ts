@@ -48,5 +48,11 @@ export function defaultSettings({
     businessPhone: null,
     businessAddress: null,
     iban: null,
+    accountHolder: null,
+    sortCode: null,
+    accountNumber: null,
+    upiId: null,
+    paymentNote: null,
+    logoKey: null,
   };
 }

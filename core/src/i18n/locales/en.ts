@@ -10,6 +10,7 @@ import data from './en/data.json';
 import diagnostics from './en/diagnostics.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
+import howToPay from './en/howToPay.json';
 import installments from './en/installments.json';
 import jobs from './en/jobs.json';
 import labels from './en/labels.json';
@@ -41,6 +42,7 @@ export const en = {
   diagnostics,
   documents,
   errors,
+  howToPay,
   installments,
   jobs,
   labels,

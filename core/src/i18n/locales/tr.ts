@@ -10,6 +10,7 @@ import data from './tr/data.json';
 import diagnostics from './tr/diagnostics.json';
 import documents from './tr/documents.json';
 import errors from './tr/errors.json';
+import howToPay from './tr/howToPay.json';
 import installments from './tr/installments.json';
 import jobs from './tr/jobs.json';
 import labels from './tr/labels.json';
@@ -41,6 +42,7 @@ export const tr = {
   diagnostics,
   documents,
   errors,
+  howToPay,
   installments,
   jobs,
   labels,

@@ -17,6 +17,8 @@ const BLANK = {
   tagIds: [],
   nextAppointmentAt: null,
   contactSourceId: null,
+  email: null,
+  lastChannel: null,
 };
 
 /**

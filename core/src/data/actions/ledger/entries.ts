@@ -13,7 +13,9 @@ import {translatorFor} from '../../../i18n/i18n';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 
-export type JobFields = FieldsOf<'jobs'>;
+/** Without `lines`, a job keeps those that it has. */
+export type JobFields = Omit<FieldsOf<'jobs'>, 'lines'> &
+  Partial<Pick<Job, 'lines'>>;
 export type PaymentFields = Omit<
   FieldsOf<'payments'>,
   'receiptNo' | 'correctedAt'
@@ -61,7 +63,7 @@ function payJob(
 
 export function writeJob(edit: Edit, id: Id, fields: JobFields): void {
   const before = edit.find('jobs', id);
-  const job = edit.save('jobs', id, fields);
+  const job = edit.save('jobs', id, {lines: before?.lines ?? [], ...fields});
   if (job) logSaved(edit, {collection: 'jobs', record: job}, before);
 }
 
@@ -133,6 +135,7 @@ export function addOpeningBalance(
       notes: null,
       dueDate: dueDateByTerm(today, settings.paymentTermDays),
       photoKeys: [],
+      lines: [],
     });
     logEntry(edit, 'added', {collection: 'jobs', record});
   } else {
