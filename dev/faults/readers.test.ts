@@ -6,7 +6,7 @@ import {
   LANGUAGES,
   COLLECTION_TABLE,
 } from '@ustapad/core/domain/records/records';
-import {parseAmount} from '@ustapad/core/domain/values/money';
+import {NUMBER_MARKS, parseAmount} from '@ustapad/core/domain/values/money';
 import {BackupRefusal} from '@ustapad/core/features/backup/file/BackupRefusal';
 import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
 import {UnreadableFile} from '@ustapad/core/features/spreadsheet/file/UnreadableFile';
@@ -47,7 +47,7 @@ it.each(LANGUAGES)(
   'reads odd text in %s as a valid amount or as none',
   language => {
     const property = fc.property(oddText, text => {
-      const result = parseAmount(text, language);
+      const result = parseAmount(text, NUMBER_MARKS[language]);
 
       if (result.ok) expectValid(moneyField(0), result.amount);
     });

@@ -23,17 +23,21 @@ import {
 import {translatorFor} from '@ustapad/core/i18n/i18n';
 
 const USAGE =
-  'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|,] [--currency=SYMBOL]';
+  'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|,] [--currency=SYMBOL] [--country=CODE]';
 const HOW_TO_ANSWER = ' Answer with --decimal-mark=. or --decimal-mark=,';
 const t = translatorFor('en');
 
 async function previewFromArguments(): Promise<Preview> {
   const {positionals, values} = parseArgs({
     allowPositionals: true,
-    options: {'decimal-mark': {type: 'string'}, currency: {type: 'string'}},
+    options: {
+      'decimal-mark': {type: 'string'},
+      currency: {type: 'string'},
+      country: {type: 'string'},
+    },
   });
   const [file, ...extra] = positionals;
-  const {'decimal-mark': mark, currency = null} = values;
+  const {'decimal-mark': mark, currency = null, country = ''} = values;
   const amountsIn =
     LANGUAGES.find(language => NUMBER_MARKS[language].decimal === mark) ?? null;
   if (!file || extra.length > 0 || (mark && !amountsIn)) throw new Error(USAGE);
@@ -49,7 +53,7 @@ async function previewFromArguments(): Promise<Preview> {
   const result = await previewImport(
     sheet,
     {...guessLayout(sheet), amountsIn},
-    {customers: [], currency},
+    {customers: [], currency, country},
   );
   if (result.kind === 'ready') return result;
   throw new Error(

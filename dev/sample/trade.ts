@@ -4,7 +4,7 @@ import {labelColors} from '@ustapad/core/theme/tokens';
 export const BUSINESSES = {
   en: {
     minorUnits: 100,
-    phonePrefix: '07700 9001',
+    phonePrefix: '+44 7700 9001',
     streets: [
       'Mill Lane',
       'Albert Road',

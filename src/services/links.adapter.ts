@@ -1,10 +1,8 @@
-import {telLink} from '@ustapad/core/domain/phones/telLink';
 import {Linking} from 'react-native';
 
 import type {Links} from './links';
 
 export const links: Links = {
-  call: phone => links.open(telLink(phone)),
   // Not `canOpenURL`, which needs every scheme declared in both native projects.
   open: url =>
     Linking.openURL(url).then(

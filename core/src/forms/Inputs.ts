@@ -12,9 +12,12 @@ import {
   type Money,
 } from '../domain/records/fields';
 import {LIMITS} from '../domain/records/limits';
-import type {Language} from '../domain/records/records';
-import {parseAmount} from '../domain/values/money';
-import {formatterFor, type Formatter} from '../i18n/format';
+import {withWesternDigits} from '../domain/values/digits';
+import {
+  formatterFor,
+  type FormatSettings,
+  type Formatter,
+} from '../i18n/format';
 import {translatorFor, type Translate} from '../i18n/i18n';
 
 type Input<Value> = v.GenericSchema<string, Value>;
@@ -24,9 +27,9 @@ export class Inputs {
   readonly t: Translate;
   private readonly format: Formatter;
 
-  constructor(private readonly language: Language) {
-    this.t = translatorFor(language);
-    this.format = formatterFor(language, '');
+  constructor(settings: FormatSettings) {
+    this.t = translatorFor(settings.language);
+    this.format = formatterFor(settings);
   }
 
   /** An empty field gives null. */
@@ -69,7 +72,7 @@ export class Inputs {
     return v.pipe(
       v.string(),
       v.rawTransform(({dataset, addIssue, NEVER}) => {
-        const parsed = parseAmount(dataset.value, this.language);
+        const parsed = this.format.parseAmount(dataset.value);
         if (parsed.ok) return parsed.amount;
         addIssue({
           message: this.t(`validation.amount.${parsed.error}`, {
@@ -93,6 +96,7 @@ export class Inputs {
     return v.pipe(
       v.string(),
       v.trim(),
+      v.transform(withWesternDigits),
       v.digits(message),
       v.transform(Number),
       v.minValue(min, message),

@@ -12,8 +12,9 @@ import {useTranslation} from 'react-i18next';
 import type * as v from 'valibot';
 
 import {codeOf, type ErrorCode} from '../data/AppError';
+import type {Client} from '../data/client';
 import type {Id} from '../domain/records/fields';
-import {useClient, useLanguage} from '../hooks/useSession';
+import {useClient} from '../hooks/useSession';
 import {Inputs} from './Inputs';
 
 export interface SavingForm<Values extends FieldValues> {
@@ -34,6 +35,16 @@ interface Options<Values extends FieldValues, Parsed> {
   fieldFor?: Partial<Record<ErrorCode, Path<Values>>>;
 }
 
+/** The sign-in forms come before there is a book. */
+function inputsFor(client: Client): Inputs {
+  const session = client.session.getState();
+  const {country, currency} =
+    session.status === 'signedIn'
+      ? session.account.db.state.getState().settings
+      : {country: '', currency: ''};
+  return new Inputs({language: client.language.getState(), country, currency});
+}
+
 export function useSavingForm<
   Values extends FieldValues,
   Parsed extends FieldValues,
@@ -44,11 +55,11 @@ export function useSavingForm<
   fieldFor = {},
 }: Options<Values, Parsed>): SavingForm<Values> {
   const {t} = useTranslation();
-  const language = useLanguage();
+  const client = useClient();
   const form = useForm<Values, unknown, FieldValues>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: (...check) =>
-      valibotResolver(schema(new Inputs(language)))(...check),
+      valibotResolver(schema(inputsFor(client)))(...check),
   });
   const saving = useMutation({mutationFn: save});
   // A ref, since a double tap comes before the next render.

@@ -1,8 +1,7 @@
 import {useWatch, type FieldValues, type Path} from 'react-hook-form';
 
 import type {Money} from '../domain/records/fields';
-import {parseAmount} from '../domain/values/money';
-import {useLanguage} from '../hooks/useSession';
+import {useFormat} from '../hooks/useFormat';
 import type {SavingForm} from './useSavingForm';
 
 /** What an amount field holds just now, for live previews. Zero while it cannot be read. */
@@ -10,9 +9,8 @@ export function useTypedAmount<Values extends FieldValues>(
   {form}: SavingForm<Values>,
   name: Path<Values>,
 ): Money {
-  const parsed = parseAmount(
+  const parsed = useFormat().parseAmount(
     useWatch({control: form.control, name}),
-    useLanguage(),
   );
   return parsed.ok ? parsed.amount : 0;
 }

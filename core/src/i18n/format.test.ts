@@ -4,13 +4,15 @@ import {describe, expect, it} from 'vitest';
 import {LIMITS} from '../domain/records/limits';
 import {LANGUAGES} from '../domain/records/records';
 import {instantAt} from '../domain/values/days';
-import {parseAmount} from '../domain/values/money';
 import {type Formatter, formatterFor} from './format';
 
 /** The English text and then the Turkish, with ordinary spaces. */
 function inBoth(write: (format: Formatter) => string, currency = '₺') {
   return LANGUAGES.map(language =>
-    write(formatterFor(language, currency)).replaceAll('\u00a0', ' '),
+    write(formatterFor({language, country: 'TR', currency})).replaceAll(
+      '\u00a0',
+      ' ',
+    ),
   );
 }
 
@@ -51,16 +53,28 @@ describe('numbers', () => {
     expect(inBoth(format => format.percent(rate))).toEqual(texts);
   });
 
-  it.each(LANGUAGES)('read back unchanged from a field in %s', language => {
-    fc.assert(
-      fc.property(fc.integer({min: 0, max: LIMITS.amount}), amount => {
-        const shown = formatterFor(language, '₺').amount(amount);
-
-        expect(parseAmount(shown, language)).toEqual({ok: true, amount});
-      }),
-      {seed: 2027},
-    );
-  });
+  it.each([
+    ['tr', 'TR'],
+    ['en', 'US'],
+    ['en', 'IN'],
+    ['en', 'DE'],
+    ['en', 'ZA'],
+    ['en', 'CH'],
+  ] as const)(
+    'read back unchanged from a field in %s-%s',
+    (language, country) => {
+      const format = formatterFor({language, country, currency: 'Ft'});
+      fc.assert(
+        fc.property(fc.integer({min: 0, max: LIMITS.amount}), amount => {
+          expect(format.parseAmount(format.money(amount))).toEqual({
+            ok: true,
+            amount,
+          });
+        }),
+        {seed: 2027},
+      );
+    },
+  );
 });
 
 describe('dates', () => {
@@ -84,8 +98,44 @@ describe('dates', () => {
   });
 
   it('start the Turkish week on Monday', () => {
-    const {weekdayNames, firstWeekday} = formatterFor('tr', '₺');
+    const {weekdayNames, firstWeekday} = formatterFor({
+      language: 'tr',
+      country: 'US',
+      currency: '₺',
+    });
 
     expect(weekdayNames[firstWeekday]).toBe('Pazartesi');
+  });
+});
+
+describe('English', () => {
+  const spokenIn = (country: string) =>
+    formatterFor({language: 'en', country, currency: '₹'});
+
+  it.each([
+    ['IN', '₹1,25,000.00'],
+    ['US', '₹125,000.00'],
+    ['DE', '₹125.000,00'],
+  ])('in %s groups digits as %s', (country, text) => {
+    expect(spokenIn(country).money(12_500_000)).toBe(text);
+  });
+
+  it.each([
+    ['US', 'Feb 1, 2027, 2:30 PM'],
+    ['GB', '1 Feb 2027, 14:30'],
+    ['IN', '1 Feb 2027, 2:30 PM'],
+  ])('in %s writes %s', (country, text) => {
+    expect(spokenIn(country).dateTime(instantAt('2027-02-01', '14:30'))).toBe(
+      text,
+    );
+  });
+
+  it.each([
+    ['US', 0],
+    ['GB', 1],
+    ['TR', 1],
+    ['EG', 6],
+  ])('in %s starts the week on day %i', (country, weekday) => {
+    expect(spokenIn(country).firstWeekday).toBe(weekday);
   });
 });

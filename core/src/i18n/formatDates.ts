@@ -4,6 +4,7 @@ import {tr} from 'date-fns/locale/tr';
 import type {Day, Instant} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
 import {dayOf, partsOf, timeOf, weekdayOf} from '../domain/values/days';
+import {conventionsOf} from './conventions';
 
 interface DateNames {
   monthNames: string[];
@@ -11,12 +12,12 @@ interface DateNames {
   /** Starting with Sunday. */
   weekdayNames: string[];
   shortWeekdayNames: string[];
-  /** 0 is Sunday, 1 Monday. */
-  firstWeekday: number;
 }
 
 export interface DateFormatter extends DateNames {
-  /** 10 Mar 2027 */
+  /** 0 is Sunday, 1 Monday. */
+  firstWeekday: number;
+  /** 10 Mar 2027, or Mar 10, 2027 */
   day: (day: Day) => string;
   /** Wednesday, 10 March 2027 */
   longDay: (day: Day) => string;
@@ -24,7 +25,7 @@ export interface DateFormatter extends DateNames {
   month: (day: Day) => string;
   /** Such as "Mar". */
   shortMonth: (day: Day) => string;
-  /** 2:30 PM, or 14:30 in Turkish. */
+  /** 2:30 PM, or 14:30 */
   time: (instant: Instant) => string;
   dateTime: (instant: Instant) => string;
 }
@@ -34,7 +35,7 @@ const MONTHS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11] as const;
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 
 function dateNames(language: Language): DateNames {
-  const {localize, options} = LOCALES[language];
+  const {localize} = LOCALES[language];
   const wide = {width: 'wide'} as const;
   const short = {width: 'abbreviated'} as const;
   return {
@@ -42,7 +43,6 @@ function dateNames(language: Language): DateNames {
     shortMonthNames: MONTHS.map(month => localize.month(month, short)),
     weekdayNames: WEEKDAYS.map(weekday => localize.day(weekday, wide)),
     shortWeekdayNames: WEEKDAYS.map(weekday => localize.day(weekday, short)),
-    firstWeekday: options?.weekStartsOn ?? 0,
   };
 }
 
@@ -52,17 +52,27 @@ function twelveHourTime(instant: Instant): string {
   return `${hours % 12 || 12}${time.slice(2)} ${hours < 12 ? 'AM' : 'PM'}`;
 }
 
-export function dateFormatter(language: Language): DateFormatter {
+export function dateFormatter(
+  language: Language,
+  country: string,
+): DateFormatter {
   const names = dateNames(language);
-  const time = language === 'tr' ? timeOf : twelveHourTime;
+  const {isMonthFirst, hasTwelveHours, firstWeekday} = conventionsOf(
+    language,
+    country,
+  );
+  const time = hasTwelveHours ? twelveHourTime : timeOf;
 
   function spell(day: Day, monthNames: string[]): string {
     const {year, month, date} = partsOf(day);
-    return `${date} ${monthNames[month]} ${year}`;
+    return isMonthFirst
+      ? `${monthNames[month]} ${date}, ${year}`
+      : `${date} ${monthNames[month]} ${year}`;
   }
 
   return {
     ...names,
+    firstWeekday,
     day: day => spell(day, names.shortMonthNames),
     longDay: day => {
       const date = spell(day, names.monthNames);

@@ -1,7 +1,8 @@
 import type {Money} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
-import {NUMBER_MARKS} from '../domain/values/money';
 import {regroupAmount} from './regroupAmount';
+import {parseAmount, type ParsedAmount} from '../domain/values/money';
+import {conventionsOf} from './conventions';
 
 export interface NumberFormatter {
   /** ₺1,250.50 */
@@ -10,6 +11,8 @@ export interface NumberFormatter {
   amount: (amount: Money) => string;
   /** An amount field's text after a keystroke, with its thousands grouped. */
   typedAmount: (before: string, typed: string) => string;
+  /** Reads what was typed into a field. */
+  parseAmount: (text: string) => ParsedAmount;
   /** ₺1.3K, for a chart's axis. */
   compactMoney: (amount: Money) => string;
   count: (count: number) => string;
@@ -18,6 +21,8 @@ export interface NumberFormatter {
 }
 
 const NO_BREAK_SPACE = '\u00a0';
+const BEFORE_THOUSANDS = /\B(?=(\d{3})+$)/g;
+const BEFORE_LAKHS = /\B(?=(\d\d)*\d{3}$)/g;
 
 // Turkish "B" for a thousand reads as a billion, so the word is spelled out.
 const COMPACT_UNITS = [
@@ -29,13 +34,15 @@ const COMPACT_UNITS = [
 /** Works on digits: `Intl.NumberFormat` would need the amount as a float. */
 export function numberFormatter(
   language: Language,
+  country: string,
   currency: string,
 ): NumberFormatter {
-  const {decimal, thousands} = NUMBER_MARKS[language];
+  const conventions = conventionsOf(language, country);
+  const {decimal, thousands, groupsInLakhs} = conventions;
   const currencyIsWord = /[a-zà-ž]\.?$/i.test(currency);
 
   const grouped = (digits: string): string =>
-    digits.replace(/\B(?=(\d{3})+$)/g, thousands);
+    digits.replace(groupsInLakhs ? BEFORE_LAKHS : BEFORE_THOUSANDS, thousands);
   const signOf = (value: number): string => (value < 0 ? '-' : '');
 
   function unsigned(amount: Money): string {
@@ -62,6 +69,7 @@ export function numberFormatter(
     amount: amount => signOf(amount) + unsigned(amount),
     typedAmount: (before, typed) =>
       regroupAmount(before, typed, {decimal, thousands, grouped}),
+    parseAmount: text => parseAmount(text, conventions, currency),
     compactMoney: amount =>
       signOf(amount) + withCurrency(compact(Math.round(Math.abs(amount)))),
     count: count => grouped(String(count)),

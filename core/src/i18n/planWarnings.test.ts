@@ -18,7 +18,7 @@ describe('deleting a job of 300', () => {
       job.id,
       TODAY,
       translatorFor('en'),
-      formatterFor('en', '$'),
+      formatterFor({language: 'en', country: 'AU', currency: '$'}),
     );
 
   it('says nothing about a plan for another job', () => {

@@ -2,8 +2,8 @@ import {expect, it} from 'vitest';
 
 import {formatterFor} from './format';
 
-const english = formatterFor('en', '£');
-const turkish = formatterFor('tr', '₺');
+const english = formatterFor({language: 'en', country: 'GB', currency: '£'});
+const turkish = formatterFor({language: 'tr', country: 'TR', currency: '₺'});
 
 /** Presses each key at the end of the field. `<` is Backspace. */
 const afterKeys = (format, keys) =>

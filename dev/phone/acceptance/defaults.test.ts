@@ -40,7 +40,7 @@ it('shows a job billed on default settings as overdue five weeks later', async (
 it("leaves 4,000 on the receipt for a deposit of 1,000 on next week's job", async () => {
   const app = await typeJobForAli('5000');
   await app.press('Date');
-  await app.press('Wednesday, 17 March 2027');
+  await app.press('Wednesday, March 17, 2027');
   await app.press('Save');
   await app.press('Add payment');
   await app.fill('Amount', '1000');

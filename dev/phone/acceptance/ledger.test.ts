@@ -47,9 +47,9 @@ it('3. Overdue filter: only the customer whose job was due yesterday is listed',
   await app.press(/Ali Kaya/);
   await app.press(/^Boiler repair/);
   await app.press('Due date');
-  await app.press('Tuesday, 9 March 2027');
+  await app.press('Tuesday, March 9, 2027');
   await app.press('Save');
-  await app.see('$500.00 overdue since 9 Mar 2027');
+  await app.see('$500.00 overdue since Mar 9, 2027');
   await app.press('Back');
   await app.press('Overdue', 'checkbox');
 
@@ -81,11 +81,11 @@ it('5. Overpayment roll-over: 150 on the first of 3 × 100 pays it and half of t
   await app.press('Save');
 
   expect(
-    await app.findByLabelText('Installment 1, $100.00, Paid, 1 Apr 2027'),
+    await app.findByLabelText('Installment 1, $100.00, Paid, Apr 1, 2027'),
   ).toBeVisible();
   expect(
     app.getByLabelText(
-      'Installment 2, $100.00, Partial, 1 May 2027, $50.00 paid · $50.00 left',
+      'Installment 2, $100.00, Partial, May 1, 2027, $50.00 paid · $50.00 left',
     ),
   ).toBeVisible();
 });

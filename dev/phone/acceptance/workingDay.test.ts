@@ -16,12 +16,12 @@ it('4. Installment split: 1000.00 in 3 monthly parts from 31 January is 333.33, 
   await app.press('Monthly');
   await app.press('First due date');
   await app.press('Previous month');
-  await app.press('Sunday, 31 January 2027');
+  await app.press('Sunday, January 31, 2027');
   await app.press('Save');
 
-  await app.findByLabelText(/^Installment 1, \$333\.33, .*31 Jan 2027/);
-  await app.findByLabelText(/^Installment 2, \$333\.33, .*28 Feb 2027/);
-  await app.findByLabelText(/^Installment 3, \$333\.34, .*31 Mar 2027/);
+  await app.findByLabelText(/^Installment 1, \$333\.33, .*Jan 31, 2027/);
+  await app.findByLabelText(/^Installment 2, \$333\.33, .*Feb 28, 2027/);
+  await app.findByLabelText(/^Installment 3, \$333\.34, .*Mar 31, 2027/);
 });
 
 it('7. Denied contacts permission: Import explains how to allow it, and the app carries on', async () => {

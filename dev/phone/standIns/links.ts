@@ -1,4 +1,3 @@
-import {telLink} from '@ustapad/core/domain/phones/telLink';
 import type {Links} from '@services/links';
 
 export interface StandInLinks extends Links {
@@ -13,7 +12,6 @@ export function createStandInLinks(): StandInLinks {
     hasWhatsApp: true,
     opened: [],
     timesSettingsOpened: 0,
-    call: phone => standIn.open(telLink(phone)),
     async open(url) {
       if (url.startsWith('whatsapp:') && !standIn.hasWhatsApp) {
         return 'notInstalled';

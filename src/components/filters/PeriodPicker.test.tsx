@@ -9,11 +9,11 @@ it("takes a custom period's two ends in either order", async () => {
   const picker = await openScreen(() => (
     <PeriodPicker value={EARLY_MARCH} onChange={onChange} />
   ));
-  await picker.press('1 Mar 2027 – 5 Mar 2027');
+  await picker.press('Mar 1, 2027 – Mar 5, 2027');
 
-  await picker.press('Wednesday, 10 March 2027');
+  await picker.press('Wednesday, March 10, 2027');
   await picker.press('Previous month');
-  await picker.press('Sunday, 28 February 2027');
+  await picker.press('Sunday, February 28, 2027');
   await picker.press('Apply');
 
   expect(onChange).toHaveBeenCalledWith({from: '2027-02-28', to: '2027-03-10'});

@@ -20,9 +20,9 @@ it('takes the day that is tapped in the calendar', async () => {
   const form = await openScreen(DayForm);
 
   await form.press('Date');
-  await form.press('Wednesday, 31 March 2027');
+  await form.press('Wednesday, March 31, 2027');
 
-  await form.see('31 Mar 2027');
+  await form.see('Mar 31, 2027');
 });
 
 it('does not offer a day before the earliest', async () => {
@@ -30,7 +30,7 @@ it('does not offer a day before the earliest', async () => {
 
   await form.press('Date');
 
-  expect(await form.findByLabelText('Thursday, 4 March 2027')).toBeDisabled();
+  expect(await form.findByLabelText('Thursday, March 4, 2027')).toBeDisabled();
 });
 
 it('can be cleared when it is optional', async () => {

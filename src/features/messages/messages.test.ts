@@ -77,7 +77,7 @@ describe('a message to one customer', () => {
       customers: [{...ali, phone: '0501 234 56 78'}],
     });
 
-    await app.see(/“0501 234 56 78” is not a valid number.*United States/);
+    await app.see(/“0501 234 56 78” is not a number in.*United States/);
   });
 
   it('carries on to the message once a missing number is added', async () => {

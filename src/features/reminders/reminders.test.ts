@@ -44,7 +44,7 @@ describe('a reminder', () => {
       {
         at: Date.parse(`${FRIDAY}T14:00`),
         title: 'Appointment: Ali Demir',
-        body: '12 Mar 2027, 2:30 PM',
+        body: 'Mar 12, 2027, 2:30 PM',
       },
     ]);
   });
@@ -166,7 +166,7 @@ describe('a tap', () => {
       notifications.tap({day: FRIDAY}),
     );
 
-    expect(await app.findByLabelText(/12 March 2027/)).toBeSelected();
+    expect(await app.findByLabelText(/March 12, 2027/)).toBeSelected();
   });
 
   it('opens the day from whatever screen is in front', async () => {
@@ -175,6 +175,6 @@ describe('a tap', () => {
 
     app.services.notifications.tap({day: FRIDAY});
 
-    expect(await app.findByLabelText(/12 March 2027/)).toBeSelected();
+    expect(await app.findByLabelText(/March 12, 2027/)).toBeSelected();
   });
 });

@@ -15,10 +15,10 @@ function listNames(all: string[], t: Translate): string {
 
 export function wordReminder(
   reminder: Reminder,
-  {language, currency}: Settings,
+  settings: Settings,
 ): ScheduledNotification {
-  const t = translatorFor(language);
-  const format = formatterFor(language, currency);
+  const t = translatorFor(settings.language);
+  const format = formatterFor(settings);
   const words =
     reminder.kind === 'appointment'
       ? {

@@ -28,7 +28,7 @@ function describeMisfit(
   settings: Settings,
 ): string | null {
   const t = translatorFor(settings.language);
-  const format = formatterFor(settings.language, settings.currency);
+  const format = formatterFor(settings);
   const {id, body} = template;
   const {balance, dues} = ledger;
   const namesBalance = placeholdersIn(body).includes('balance');

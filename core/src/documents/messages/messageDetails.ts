@@ -58,7 +58,7 @@ export function messageDetails(
   {settings, today}: MessageContext,
 ): Details {
   const t = translatorFor(settings.language);
-  const format = formatterFor(settings.language, settings.currency);
+  const format = formatterFor(settings);
   const asked = duesAskedFor(template, ledger, today);
   const asksForPart = placeholdersIn(template.body).some(
     name => name === 'amountDue' || name === 'overdueAmount',

@@ -29,7 +29,7 @@ export function printContext({settings, today}: Issuer): PrintContext {
     settings,
     today,
     t: translatorFor(settings.language),
-    format: formatterFor(settings.language, settings.currency),
+    format: formatterFor(settings),
   };
 }
 

@@ -22,12 +22,14 @@ it.each([
     contact('Oya Kaya', '0501 111 11 11'),
   ],
 ])('marks a contact with %s as on file', (_what, known) => {
-  expect(markContacts([known], customers)).toMatchObject([{onFile: true}]);
+  expect(markContacts([known], customers, 'TR')).toMatchObject([
+    {onFile: true},
+  ]);
 });
 
 it('takes a namesake with another number for someone else', () => {
   expect(
-    markContacts([contact('İsmail Işık', '0501 111 11 11')], customers),
+    markContacts([contact('İsmail Işık', '0501 111 11 11')], customers, 'TR'),
   ).toMatchObject([{onFile: false}]);
 });
 
@@ -38,21 +40,25 @@ it('adds nobody who is on file, and nobody twice', () => {
     contact('Cem iş', '5011111111'),
   ];
 
-  expect(customersFromContacts(selected, customers)).toMatchObject([
+  expect(customersFromContacts(selected, customers, 'TR')).toMatchObject([
     {name: 'Cem', contactSourceId: '7'},
   ]);
 });
 
 it('names a contact by its number, and drops one that has neither', () => {
   expect(
-    customersFromContacts([contact(' ', '0501 111 11 11'), contact('')], []),
+    customersFromContacts(
+      [contact(' ', '0501 111 11 11'), contact('')],
+      [],
+      'TR',
+    ),
   ).toMatchObject([{name: '0501 111 11 11'}]);
 });
 
 it('cuts a long name without leaving half an emoji', () => {
   const start = 'a'.repeat(119);
 
-  expect(customersFromContacts([contact(`${start}🔧`)], [])).toMatchObject([
-    {name: start},
-  ]);
+  expect(
+    customersFromContacts([contact(`${start}🔧`)], [], 'TR'),
+  ).toMatchObject([{name: start}]);
 });

@@ -38,8 +38,9 @@ function usable(contacts: readonly DeviceContact[]): DeviceContact[] {
 export function markContacts(
   contacts: readonly DeviceContact[],
   customers: readonly Customer[],
+  country: string,
 ): MarkedContact[] {
-  const known = knownPeople(customers);
+  const known = knownPeople(customers, country);
   return usable(contacts).map(contact => ({
     ...contact,
     onFile: known.has(contact),
@@ -51,8 +52,9 @@ export function markContacts(
 export function customersFromContacts(
   contacts: readonly DeviceContact[],
   customers: readonly Customer[],
+  country: string,
 ): FieldsOf<'customers'>[] {
-  const known = knownPeople(customers);
+  const known = knownPeople(customers, country);
   const added: FieldsOf<'customers'>[] = [];
   for (const {sourceId, ...person} of usable(contacts)) {
     if (known.has(person)) continue;

@@ -1,7 +1,6 @@
 import {agingAsOf, type AgingBucket} from '../ledger/aging';
 import type {Book} from '../ledger/book';
 import type {Ledger} from '../ledger/ledger';
-import {digitsOf, phoneKey} from '../phones/phoneKey';
 import type {Day, Id} from '../records/fields';
 import {
   type Customer,
@@ -122,22 +121,4 @@ export function labelsOf(
     group: group && isLive(group) ? group : null,
     tags: tagIds.flatMap(id => records.tags.get(id) ?? []).filter(isLive),
   };
-}
-
-/** `exceptId` is the customer who is being edited. */
-export function findByPhone(
-  customers: readonly Customer[],
-  phone: string | null,
-  exceptId?: Id,
-): Customer | null {
-  const key = phoneKey(phone);
-  if (key === null) return null;
-  // Comparing digits is much cheaper than `phoneKey`, and rules out nearly every customer.
-  const isSame = (other: string): boolean =>
-    digitsOf(other).includes(key) && phoneKey(other) === key;
-  return (
-    customers.find(
-      customer => customer.id !== exceptId && isSame(customer.phone ?? ''),
-    ) ?? null
-  );
 }

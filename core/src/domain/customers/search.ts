@@ -1,5 +1,5 @@
-import {digitsOf, nationalDigits} from '../phones/phoneKey';
 import type {Language} from '../records/records';
+import {digitsOf} from '../values/digits';
 
 interface Searchable {
   name: string;
@@ -10,6 +10,9 @@ interface Searchable {
 const NOT_ASCII = /[\u0080-\uffff]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 const PHONE_LIKE = /^[\s()+.-]*\d[\d\s()+.-]*$/;
+const PREFIX = /^(\+|00)\d{1,3}\b|^\(?0/;
+const TELLING_DIGITS = 9;
+const SHORTEST_AREA_CODE = 3;
 
 /** Lower case with no accents: `İsmail IŞIK` becomes `ismail isik`. */
 export function foldText(text: string): string {
@@ -25,17 +28,15 @@ export function foldText(text: string): string {
 /** The text that a search looks in. It is made once for each record, not on each keystroke. */
 export function searchTextOf({name, phone, notes}: Searchable): string {
   const text = foldText(notes ? `${name}\n${notes}` : name);
-  return phone
-    ? `${text}\n${digitsOf(phone)}\n0${nationalDigits(phone)}`
-    : text;
+  return phone ? `${text}\n${digitsOf(phone)}` : text;
 }
 
+/** A number may be stored with another prefix than the one that is typed, or with none. */
 function numberMatcher(query: string): (searchText: string) => boolean {
   const digits = digitsOf(query);
-  const national = nationalDigits(query);
-  const local = national ? `0${national}` : digits;
-  return text =>
-    text.includes(digits) || text.includes(local) || text.includes(query);
+  const rest = digitsOf(query.replace(PREFIX, '')).slice(-TELLING_DIGITS);
+  const wanted = rest.length < SHORTEST_AREA_CODE ? digits : rest;
+  return text => text.includes(wanted) || text.includes(query);
 }
 
 /** Finds all the words in any order, or a number however it is spaced. */

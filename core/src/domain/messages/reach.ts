@@ -1,11 +1,13 @@
 import type {Book} from '../ledger/book';
 import type {Ledger} from '../ledger/ledger';
 import {whatsAppNumber} from '../phones/phone';
+import {numberOfAnyCountry} from '../phones/splitPhones';
 import type {Id} from '../records/fields';
 
 export const UNREACHABLE_REASONS = [
   'noPhone',
   'invalidPhone',
+  'otherCountry',
   'deleted',
 ] as const;
 export type UnreachableReason = (typeof UNREACHABLE_REASONS)[number];
@@ -23,7 +25,9 @@ export function reach(
 ): Recipient | {reason: UnreachableReason} {
   const ledger = book.ledgers.get(customerId);
   if (!ledger) return {reason: 'deleted'};
-  if (!ledger.customer.phone?.trim()) return {reason: 'noPhone'};
-  const number = whatsAppNumber(ledger.customer.phone, book.settings.country);
-  return number ? {ledger, number} : {reason: 'invalidPhone'};
+  const {phone} = ledger.customer;
+  if (!phone?.trim()) return {reason: 'noPhone'};
+  const number = whatsAppNumber(phone, book.settings.country);
+  if (number) return {ledger, number};
+  return {reason: numberOfAnyCountry(phone) ? 'otherCountry' : 'invalidPhone'};
 }

@@ -2,6 +2,7 @@ import {describe, expect, it} from 'vitest';
 
 import {smsLink, waMeLink, whatsAppLink, whatsAppNumber} from './phone';
 import {phoneKey} from './phoneKey';
+import {numberOfAnyCountry} from './splitPhones';
 import {telLink} from './telLink';
 
 describe.each([
@@ -14,6 +15,11 @@ describe.each([
   '+90 (0) 501 234 56 78',
   '\u202a+90 501 234\u201156\u201178\u202c',
   '0501 234 56 78 (daire 3)',
+  '0216 345 67 89 0501 234 56 78',
+  '0216 345 67 89\n0501 234 56 78',
+  '0501 234 56 78 0501 234 56 79',
+  '222 33 44 / 0501 234 56 78',
+  '٠٥٠١٢٣٤٥٦٧٨',
   '0501 234 56 78 / 0216 345 67 89',
   '0501 234 56 78 - 0216 345 67 89',
 ])('the spelling "%s"', phone => {
@@ -22,7 +28,7 @@ describe.each([
   });
 
   it('has the same key as the others', () => {
-    expect(phoneKey(phone)).toBe('5012345678');
+    expect(phoneKey(phone, 'TR')).toBe('905012345678');
   });
 });
 
@@ -32,11 +38,13 @@ it('keeps the country of a foreign number', () => {
 
 it.each([null, '', 'yok', '123'])('finds no number in %j', phone => {
   expect(whatsAppNumber(phone, 'TR')).toBeNull();
-  expect(phoneKey(phone)).toBeNull();
+  expect(phoneKey(phone, 'TR')).toBeNull();
 });
 
 it('tells apart numbers that differ only in their area code', () => {
-  expect(phoneKey('0212 345 67 89')).not.toBe(phoneKey('0312 345 67 89'));
+  expect(phoneKey('0212 345 67 89', 'TR')).not.toBe(
+    phoneKey('0312 345 67 89', 'TR'),
+  );
 });
 
 it.each([
@@ -52,5 +60,45 @@ it.each([
 });
 
 it('dials the number and nothing that follows it', () => {
-  expect(telLink('+90 (501) 234 56 78 daire 3')).toBe('tel:+905012345678');
+  expect(telLink('+90 (501) 234 56 78 daire 3', 'TR')).toBe(
+    'tel:+905012345678',
+  );
+});
+
+it.each(['0212 555 01 02 / 114', '0212 555 01 02 (114)'])(
+  'leaves the extension out of a call to %s',
+  phone => {
+    expect(telLink(phone, 'TR')).toBe('tel:02125550102');
+  },
+);
+
+it.each(['222 33 44', 'abc', '+90 501 234 56 7'])(
+  'neither calls nor messages the incomplete "%s"',
+  phone => {
+    expect([telLink(phone, 'TR'), whatsAppNumber(phone, 'TR')]).toEqual([
+      null,
+      null,
+    ]);
+  },
+);
+
+it('does not take a Brazilian area code for a country code', () => {
+  expect(phoneKey('(31) 91234-5678', 'BR')).not.toBe(
+    phoneKey('(41) 91234-5678', 'BR'),
+  );
+});
+
+it('knows a Brazilian number with and without its country code', () => {
+  expect(phoneKey('(11) 91234-5678', 'BR')).toBe(
+    phoneKey('+55 11 91234-5678', 'BR'),
+  );
+});
+
+it('uses a full international number that the library does not know as typed', () => {
+  expect(whatsAppNumber('+52 1 55 1234 5678', 'TR')).toBe('5215512345678');
+});
+
+it('tells a number that fails only for its country from an incomplete one', () => {
+  expect(whatsAppNumber('0501 234 56 78', 'US')).toBeNull();
+  expect(numberOfAnyCountry('0501 234 56 78')).toBe('05012345678');
 });

@@ -1,21 +1,11 @@
-import {
-  isSupportedCountry,
-  parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
-
-import {diallable} from './telLink';
+import {mainPhone} from './splitPhones';
 
 /** International digits with no plus; null when the text cannot be a number. */
 export function whatsAppNumber(
   phone: string | null,
   country: string,
 ): string | null {
-  if (!phone) return null;
-  const number = parsePhoneNumberFromString(
-    diallable(phone).replace(/^00/, '+'),
-    isSupportedCountry(country) ? country : undefined,
-  );
-  return number?.isPossible() ? number.number.slice(1) : null;
+  return mainPhone(phone, country)?.international ?? null;
 }
 
 /** For the phone: opening it fails when WhatsApp is not installed. */

@@ -9,7 +9,6 @@ import {
   type Language,
 } from '../../domain/records/records';
 import {NUMBER_MARKS} from '../../domain/values/money';
-import {formatterFor} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
 import {guardText, joinList} from './cellText';
 import type {Row} from './sheet';
@@ -64,7 +63,7 @@ export function exportCustomers(book: Book): CsvFile {
 }
 
 function rowOf(customer: Customer, book: Book): string[] {
-  const {language, currency} = book.settings;
+  const {decimal} = NUMBER_MARKS[book.settings.language];
   const {group, tags} = labelsOf(customer, book);
   const texts = [
     customer.name,
@@ -73,8 +72,9 @@ function rowOf(customer: Customer, book: Book): string[] {
     group?.name ?? '',
     joinList(tags.map(tag => tag.name)),
   ];
-  const balance = formatterFor(language, currency)
-    .amount(book.ledgers.get(customer.id)?.balance ?? 0)
-    .replaceAll(NUMBER_MARKS[language].thousands, '');
-  return [...texts.map(guardText), balance];
+  const balance = book.ledgers.get(customer.id)?.balance ?? 0;
+  return [
+    ...texts.map(guardText),
+    (balance / 100).toFixed(2).replace('.', decimal),
+  ];
 }

@@ -194,6 +194,7 @@ describe('a row', () => {
     const preview = await previewOf('Ad;Tel\nOya Er;5012345602', {
       customers,
       currency: '₺',
+      country: 'TR',
     });
 
     expect(preview).toMatchObject({

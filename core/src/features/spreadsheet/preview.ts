@@ -36,9 +36,10 @@ export interface Preview extends SortedRows {
 export interface Destination {
   customers: readonly Customer[];
   currency: string | null;
+  country: string;
 }
 
-const NO_BOOK: Destination = {customers: [], currency: null};
+const NO_BOOK: Destination = {customers: [], currency: null, country: ''};
 const NAME_ROLES = ['name', 'surname', 'company'] as const;
 /** Decimal marks, rows, the book's customers, who is on file, repeats and currencies. */
 const PASSES = 6;
@@ -83,7 +84,7 @@ async function compareRows(
 
   const repeated = isOwnExport(headerOf(rows, layout.headerRow))
     ? []
-    : await repeatedPeople(newcomers, walk);
+    : await repeatedPeople(newcomers, book.country, walk);
   const bookCurrency =
     book.currency && (currencyIn(book.currency) ?? book.currency);
   const currencies = await sortByCurrency(
@@ -113,7 +114,7 @@ async function alreadyOnFile(
   book: Destination,
   walk: Walk,
 ): Promise<SkippedRow<LeaveReason>[]> {
-  const known = knownPeople([]);
+  const known = knownPeople([], book.country);
   await walk(book.customers, known.add);
   const onFile: SkippedRow<LeaveReason>[] = [];
   await walk(read.customers, customer => {

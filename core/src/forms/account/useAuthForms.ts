@@ -2,7 +2,7 @@ import {useRef} from 'react';
 import * as v from 'valibot';
 
 import {RESET_CODE_DIGITS} from '../../contract/auth';
-import {digitsOf} from '../../domain/phones/phoneKey';
+import {digitsOf} from '../../domain/values/digits';
 import {useClient} from '../../hooks/useSession';
 import {useSavingForm, type SavingForm} from '../useSavingForm';
 

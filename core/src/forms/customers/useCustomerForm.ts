@@ -6,7 +6,7 @@ import {
   saveCustomer,
   type CustomerFields,
 } from '../../data/actions/customers/customers';
-import {findByPhone} from '../../domain/customers/customerList';
+import {findByPhone} from '../../domain/customers/knownPeople';
 import type {Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Customer} from '../../domain/records/records';
@@ -53,14 +53,16 @@ export function useCustomerForm(existingId?: Id, newName = ''): CustomerForm {
   useStoredValues(savingForm, saved && defaultValues);
 
   const customers = useBook(state => state.customers);
+  const country = useBook(state => state.settings.country);
   const phone = useWatch({control: savingForm.form.control, name: 'phone'});
   const sameNumber = useMemo(
     () =>
       findByPhone(
         customers.filter(customer => customer.id !== customerId),
         phone,
+        country,
       ),
-    [customerId, customers, phone],
+    [customerId, customers, phone, country],
   );
   return {...savingForm, customerId, sameNumber};
 }

@@ -17,7 +17,8 @@ import {
 import type {Id} from '../../domain/records/fields';
 import {sumOf} from '../../domain/values/money';
 import {useFormat} from '../../hooks/useFormat';
-import {useAccount, useLanguage} from '../../hooks/useSession';
+import {useBook} from '../../hooks/useBook';
+import {useAccount} from '../../hooks/useSession';
 import {newPlanWarnings} from '../../i18n/planWarnings';
 import {Inputs} from '../Inputs';
 import {amountText} from '../ledger/paymentValues';
@@ -63,7 +64,7 @@ export function usePlanForm(target: PlanFormTarget): PlanForm {
 
   const values = useWatch({control: savingForm.form.control});
   const typed = v.safeParse(
-    planSchema(new Inputs(useLanguage()), choices),
+    planSchema(new Inputs(useBook(book => book.settings)), choices),
     values,
   );
   const total = useTypedAmount(savingForm, 'total');

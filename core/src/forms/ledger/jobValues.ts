@@ -118,7 +118,7 @@ export function newValues(
   return {
     amount:
       kind === 'refund' && credit > 0
-        ? formatterFor(settings.language, settings.currency).amount(credit)
+        ? formatterFor(settings).amount(credit)
         : '',
     description:
       kind === 'work'

@@ -42,7 +42,7 @@ it('puts each line under its day, newest first', async () => {
   expect(texts.map(text => text.props.children)).toEqual([
     'Today',
     'Payment corrected',
-    'Monday, 15 February 2027',
+    'Monday, February 15, 2027',
     'Job added',
   ]);
 });

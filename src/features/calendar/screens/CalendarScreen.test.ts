@@ -42,16 +42,16 @@ async function openCalendar(notifications = {}) {
 it('marks each day with the kinds of thing that it holds', async () => {
   const app = await openCalendar();
 
-  await app.findByLabelText('Friday, 5 March 2027, Job due');
+  await app.findByLabelText('Friday, March 5, 2027, Job due');
   await app.findByLabelText(
-    'Friday, 12 March 2027, Appointment, Installment due',
+    'Friday, March 12, 2027, Appointment, Installment due',
   );
 });
 
 it('lists a day’s items with their times and amounts', async () => {
   const app = await openCalendar();
 
-  await app.press(/12 March 2027/);
+  await app.press(/March 12, 2027/);
 
   expect(await app.findByRole('button', {name: /Ali Demir/})).toHaveTextContent(
     /2:30 PM/,
@@ -64,14 +64,14 @@ it('lists a day’s items with their times and amounts', async () => {
 it('says in a word that a past due is overdue', async () => {
   const app = await openCalendar();
 
-  await app.press(/Friday, 5 March/);
+  await app.press(/Friday, March 5/);
 
   await app.see('Overdue');
 });
 
 it('opens an item’s customer', async () => {
   const app = await openCalendar();
-  await app.press(/12 March 2027/);
+  await app.press(/March 12, 2027/);
 
   await app.press(/Oya Koç/);
 
@@ -81,16 +81,16 @@ it('opens an item’s customer', async () => {
 it('comes back from another month with Today', async () => {
   const app = await openCalendar();
   await app.press('Next month');
-  await app.findByLabelText('Monday, 12 April 2027, Installment due');
+  await app.findByLabelText('Monday, April 12, 2027, Installment due');
 
   await app.press('Today');
 
-  expect(await app.findByLabelText('Wednesday, 10 March 2027')).toBeSelected();
+  expect(await app.findByLabelText('Wednesday, March 10, 2027')).toBeSelected();
 });
 
 it('sets an appointment on the chosen day', async () => {
   const app = await openCalendar();
-  await app.press(/18 March 2027/);
+  await app.press(/March 18, 2027/);
   await app.press('Set an appointment');
   await app.press(/Oya Koç/);
   await app.press('Time');
@@ -99,7 +99,7 @@ it('sets an appointment on the chosen day', async () => {
 
   await app.press('Save');
 
-  await app.findByLabelText('Thursday, 18 March 2027, Appointment');
+  await app.findByLabelText('Thursday, March 18, 2027, Appointment');
   await app.see('4:15 PM');
 });
 
@@ -109,7 +109,7 @@ it('says when an appointment will replace the one that the customer has', async 
 
   await app.press(/Ali Demir/);
 
-  await app.see('This replaces their appointment on 12 Mar 2027, 2:30 PM.');
+  await app.see('This replaces their appointment on Mar 12, 2027, 2:30 PM.');
 });
 
 it('shows a banner once the user has refused notifications', async () => {

@@ -6,6 +6,7 @@ import {
 import {sortByName} from '@ustapad/core/domain/customers/customerList';
 import {createMatcher} from '@ustapad/core/domain/customers/search';
 import type {Customer} from '@ustapad/core/domain/records/records';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {useMemo, useState} from 'react';
 
@@ -29,6 +30,7 @@ export function useContactChoice(
   customers: readonly Customer[],
 ): ContactChoice {
   const language = useLanguage();
+  const country = useBook(book => book.settings.country);
   const [search, setSearch] = useState('');
   const selection = useSelection();
 
@@ -37,8 +39,8 @@ export function useContactChoice(
     [addressBook, language],
   );
   const all = useMemo(
-    () => markContacts(byName, customers),
-    [byName, customers],
+    () => markContacts(byName, customers, country),
+    [byName, customers, country],
   );
   const shown = useMemo(() => {
     const matches = createMatcher(search);

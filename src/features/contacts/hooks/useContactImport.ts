@@ -33,6 +33,7 @@ export function useContactImport(): ContactImport {
   const [isDone, setIsDone] = useState(false);
   const [held, setHeld] = useState<readonly Customer[]>([]);
   const customers = useBook(state => (isRunning ? held : state.customers));
+  const country = useBook(state => state.settings.country);
 
   // A second import, begun while this one runs, could add the same people.
   usePreventRemove(isRunning, () => snackbar.show(t('contacts.adding')));
@@ -43,7 +44,7 @@ export function useContactImport(): ContactImport {
   async function importAll(contacts: DeviceContact[]): Promise<void> {
     setHeld(customers);
     setProgress(0);
-    const newcomers = customersFromContacts(contacts, customers);
+    const newcomers = customersFromContacts(contacts, customers, country);
     await addCustomers(db, newcomers, (done, total) =>
       setProgress(done / total),
     );

@@ -13,7 +13,7 @@ const oya = {
   phone: '0502 000 11 22',
   address: null,
 };
-const onFile = aCustomer({name: 'Ali Demir', phone: '0503 999 88 77'});
+const onFile = aCustomer({name: 'Ali Demir', phone: '(202) 555-0177'});
 
 async function openImport(contacts) {
   const app = await launchApp({book: {customers: [onFile]}});
@@ -55,7 +55,7 @@ it('keeps the choice from one search to the next', async () => {
 });
 
 it('marks someone whose number is on file, and leaves them out of Select all', async () => {
-  const ali = {...oya, name: 'Ali (boiler)', phone: '+90 503 999 8877'};
+  const ali = {...oya, name: 'Ali (boiler)', phone: '+1 202 555 0177'};
   const app = await openImport({addressBook: [ismail, ali]});
 
   await app.press('Select all');

@@ -75,7 +75,9 @@ it('says how much is overdue, and since when', async () => {
     ],
   });
 
-  expect(await app.findByText('$80.00 overdue since 9 Mar 2027')).toBeVisible();
+  expect(
+    await app.findByText('$80.00 overdue since Mar 9, 2027'),
+  ).toBeVisible();
 });
 
 it('says when the customer was last reminded', async () => {
@@ -84,7 +86,7 @@ it('says when the customer was last reminded', async () => {
     activities: [anActivity({type: 'reminder_opened', customerId, at})],
   });
 
-  expect(await app.findByText('Last reminded 8 Mar 2027')).toBeVisible();
+  expect(await app.findByText('Last reminded Mar 8, 2027')).toBeVisible();
 });
 
 it('leads back to the list when another phone deletes the customer', async () => {

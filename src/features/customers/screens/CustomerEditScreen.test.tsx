@@ -3,7 +3,7 @@ import {aCustomer, aJob, aTag, TODAY} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 
 const now = () => Date.parse(instantAt(TODAY, '12:00'));
-const ali = aCustomer({name: 'Ali Kaya', phone: '0501 234 56 78'});
+const ali = aCustomer({name: 'Ali Kaya', phone: '(202) 555-0178'});
 
 async function startAddingDeniz(book = {}) {
   const app = await launchApp({book, now});
@@ -39,7 +39,7 @@ it.each([
 it('says who already has the number being typed', async () => {
   const app = await startAddingDeniz({customers: [ali]});
 
-  await app.fill('Phone', '+90 501 234 5678');
+  await app.fill('Phone', '+1 202 555 0178');
 
   expect(
     await app.findByText('This number is already on file for Ali Kaya.'),
@@ -86,7 +86,7 @@ it('sets the next appointment', async () => {
   const app = await startAddingDeniz();
 
   await app.press('Next appointment');
-  await app.press('Thursday, 11 March 2027');
+  await app.press('Thursday, March 11, 2027');
   await app.press('Time');
   await app.fill('HH:mm', '14:30');
   await app.press('Done');

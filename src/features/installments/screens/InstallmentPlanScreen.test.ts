@@ -33,8 +33,8 @@ it('previews the dates of the chosen frequency', async () => {
 
   await app.press('Biweekly');
 
-  await app.see('24 Apr 2027');
-  await app.see('8 May 2027');
+  await app.see('Apr 24, 2027');
+  await app.see('May 8, 2027');
 });
 
 it('points out a total above what is left, and allows it', async () => {

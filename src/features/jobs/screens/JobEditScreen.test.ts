@@ -65,12 +65,12 @@ describe('a job', () => {
   it('counts a quick due date from its own date', async () => {
     const app = await fillNewJob();
     await app.press('Date');
-    await app.press('Monday, 1 March 2027');
+    await app.press('Monday, March 1, 2027');
 
     await app.press('15 days');
     await app.press('Save');
 
-    await app.see(/Due 16 Mar 2027/);
+    await app.see(/Due Mar 16, 2027/);
   });
 
   it('corrects the balance when its amount is corrected', async () => {

@@ -20,7 +20,7 @@ export function MessageScreen({route}: AppScreenProps<'Message'>): ReactNode {
   if ('number' in reached) return <Composer recipient={reached} />;
   return (
     <Screen title={t('messages.whatsApp')} subtitle={customer.name}>
-      <Unreachable customer={customer} />
+      <Unreachable customer={customer} reason={reached.reason} />
     </Screen>
   );
 }

@@ -49,7 +49,9 @@ export function addCustomers(
   return db.saveEach(
     customers,
     (edit, fields) => {
-      const person = phoneKey(fields.phone ?? null) || nameKey(fields.name);
+      const person =
+        phoneKey(fields.phone ?? null, edit.book.settings.country) ||
+        nameKey(fields.name);
       importCustomer(edit, fields, customerId(edit, [person]));
     },
     onProgress,

@@ -40,9 +40,10 @@ export function useListCheck(list: OpenList | null): ListCheck {
   const {t} = useTranslation();
   const customers = useBook(book => book.customers);
   const currency = useBook(book => book.settings.currency);
+  const country = useBook(book => book.settings.country);
   const request = useMemo(
-    (): Request | null => list && {list, book: {customers, currency}},
-    [list, customers, currency],
+    (): Request | null => list && {list, book: {customers, currency, country}},
+    [list, customers, currency, country],
   );
   const [answer, setAnswer] = useState<
     Request & {result: Preview | Question}

@@ -1,4 +1,4 @@
-import {digitsOf} from '../../../domain/phones/phoneKey';
+import {digitsOf} from '../../../domain/values/digits';
 import {sideOf, writtenAmount} from '../rows/writtenAmount';
 import {isFilled, type Cell, type Row} from '../sheet';
 

@@ -40,7 +40,7 @@ export function parseTypedFigures(
   figures: string,
   {language, isConfirmed}: Notation,
 ): ParsedAmount {
-  const parsed = parseAmount(figures, language ?? 'en');
+  const parsed = parseAmount(figures, NUMBER_MARKS[language ?? 'en']);
   if (parsed.ok || parsed.error !== 'tooManyDecimals' || !language)
     return parsed;
   const [, , mark, tail = ''] = PAST_THE_CENTS.exec(figures) ?? [];
@@ -54,13 +54,13 @@ export function parseTypedFigures(
 /** A stored 1.255 is not rounded: it may be 1255, typed into an English Excel. */
 export function parseStoredFigures(figures: string): ParsedAmount {
   return isAmbiguous(figures)
-    ? parseAmount(figures, 'en')
+    ? parseAmount(figures, NUMBER_MARKS.en)
     : roundToCents(figures, 'en');
 }
 
 function roundToCents(figures: string, language: Language): ParsedAmount {
   const [, cents = figures, , tail = '0'] = PAST_THE_CENTS.exec(figures) ?? [];
-  const parsed = parseAmount(cents, language);
+  const parsed = parseAmount(cents, NUMBER_MARKS[language]);
   return parsed.ok && tail >= '5'
     ? {ok: true, amount: parsed.amount + 1}
     : parsed;

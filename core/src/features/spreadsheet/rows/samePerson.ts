@@ -3,7 +3,7 @@ import {phoneKey} from '../../../domain/phones/phoneKey';
 import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
 import type {Walk} from './walk';
 
-/** A row with its name and phone as they are compared. */
+/** A row with its name as it is compared. */
 type Person = Pick<
   ListedCustomer,
   'row' | 'name' | 'phone' | 'address' | 'balance'
@@ -15,6 +15,7 @@ type Person = Pick<
  */
 export async function repeatedPeople(
   customers: readonly ListedCustomer[],
+  country: string,
   walk: Walk,
 ): Promise<SkippedRow<HoldReason>[]> {
   const people: Person[] = [];
@@ -22,14 +23,14 @@ export async function repeatedPeople(
     people.push({
       row,
       name: nameKey(name),
-      phone: phoneKey(phone),
+      phone,
       address,
       balance,
     }),
   );
   return groupBy(people, ({name}) => name)
     .filter(namesakes => namesakes.length > 1)
-    .flatMap(tellApart)
+    .flatMap(namesakes => tellApart(namesakes, country))
     .flatMap(rows => {
       const [first, second] = rows;
       if (!first || !second) return [];
@@ -43,9 +44,9 @@ export async function repeatedPeople(
 }
 
 /** Namesakes are different people when their numbers, or else their addresses, say so. */
-function tellApart(namesakes: Person[]): Person[][] {
-  if (namesakes.every(({phone}) => phone))
-    return groupBy(namesakes, ({phone}) => phone);
+function tellApart(namesakes: Person[], country: string): Person[][] {
+  const numberOf = ({phone}: Person): string | null => phoneKey(phone, country);
+  if (namesakes.every(numberOf)) return groupBy(namesakes, numberOf);
   if (namesakes.every(({address}) => address))
     return groupBy(namesakes, ({address}) => nameKey(address ?? ''));
   return [namesakes];

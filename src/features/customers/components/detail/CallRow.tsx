@@ -1,3 +1,5 @@
+import {telLink} from '@ustapad/core/domain/phones/telLink';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
@@ -10,10 +12,13 @@ export function CallRow({phone}: {phone: string}): ReactNode {
   const {t} = useTranslation();
   const {links} = useServices();
   const snackbar = useSnackbar();
+  const country = useBook(book => book.settings.country);
 
   async function call(): Promise<void> {
-    const result = await links.call(phone);
-    if (result === 'notInstalled') snackbar.show(t('customers.cannotCall'));
+    const link = telLink(phone, country);
+    if (!link) snackbar.show(t('messages.invalidPhone'));
+    else if ((await links.open(link)) === 'notInstalled')
+      snackbar.show(t('customers.cannotCall'));
   }
 
   return (

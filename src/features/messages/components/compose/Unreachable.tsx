@@ -1,3 +1,4 @@
+import type {UnreachableReason} from '@ustapad/core/domain/messages/reach';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
@@ -9,7 +10,13 @@ import {EmptyState} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 /** Why a customer cannot be messaged. A good number also fails when the account's country is wrong. */
-export function Unreachable({customer}: {customer: Customer}): ReactNode {
+export function Unreachable({
+  customer,
+  reason,
+}: {
+  customer: Customer;
+  reason: UnreachableReason;
+}): ReactNode {
   const {id: customerId, phone} = customer;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -20,7 +27,7 @@ export function Unreachable({customer}: {customer: Customer}): ReactNode {
     navigation.navigate('CustomerEdit', {customerId, focus: 'phone'});
   }
 
-  if (!phone)
+  if (reason === 'noPhone')
     return (
       <EmptyState
         icon="phone-off-outline"
@@ -29,10 +36,19 @@ export function Unreachable({customer}: {customer: Customer}): ReactNode {
         action={{label: t('messages.unreachable.addPhone'), onPress: editPhone}}
       />
     );
+  if (reason !== 'otherCountry')
+    return (
+      <EmptyState
+        icon="phone-off-outline"
+        title={t('messages.skipReasons.invalidPhone')}
+        message={t('messages.unreachable.incomplete', {phone})}
+        action={{label: t('messages.editPhone'), onPress: editPhone}}
+      />
+    );
   return (
     <EmptyState
       icon="phone-off-outline"
-      title={t('messages.skipReasons.invalidPhone')}
+      title={t('messages.skipReasons.otherCountry')}
       message={t('messages.unreachable.readAs', {
         phone,
         country: countryName(country, language),

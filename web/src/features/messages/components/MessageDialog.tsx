@@ -1,14 +1,12 @@
 import {reach} from '@ustapad/core/domain/messages/reach';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {PhoneOff} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
+import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {Dialog} from '@components/dialogs/Dialog';
-import {Button} from '@components/ui/Button';
-import {EmptyState} from '@components/ui/EmptyState';
 import {MessageComposer} from './MessageComposer';
+import {Unreachable} from './Unreachable';
 
 export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
   const {t} = useTranslation();
@@ -26,20 +24,7 @@ export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
       {isReachable ? (
         <MessageComposer {...reached} />
       ) : (
-        <EmptyState
-          icon={PhoneOff}
-          title={t(
-            reached.reason === 'noPhone'
-              ? 'messages.noPhone'
-              : 'messages.invalidPhone',
-          )}>
-          <Button
-            data-first
-            variant="primary"
-            onClick={() => openDialog({type: 'customer', customerId})}>
-            {t('messages.editPhone')}
-          </Button>
-        </EmptyState>
+        <Unreachable customerId={customerId} reason={reached.reason} />
       )}
     </Dialog>
   );

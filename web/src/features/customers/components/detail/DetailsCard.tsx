@@ -37,11 +37,7 @@ export function DetailsCard({
       )}
       <dl className="flex flex-wrap gap-x-8 gap-y-3 empty:hidden xl:*:w-full">
         <Fact label={t('customers.field.phone')}>
-          {phone && (
-            <a href={telLink(phone)} className="link">
-              {phone}
-            </a>
-          )}
+          {phone && <PhoneLink phone={phone} />}
         </Fact>
         <Fact label={t('customers.field.address')}>{address}</Fact>
         <Fact label={t('customers.field.appointment')}>
@@ -55,5 +51,25 @@ export function DetailsCard({
         </Fact>
       </dl>
     </SectionCard>
+  );
+}
+
+function PhoneLink({phone}: {phone: string}): ReactNode {
+  const {t} = useTranslation();
+  const link = telLink(
+    phone,
+    useBook(book => book.settings.country),
+  );
+  if (link)
+    return (
+      <a href={link} className="link">
+        {phone}
+      </a>
+    );
+  return (
+    <>
+      {phone}
+      <p className="text-muted">{t('messages.invalidPhone')}</p>
+    </>
   );
 }
