@@ -1,5 +1,7 @@
 import {expect, it} from 'vitest';
 
+import {changesOf} from '../builders/book';
+import {aCustomer} from '../builders/records';
 import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
@@ -22,6 +24,20 @@ it('groups an amount, and keeps the caret where it was', async () => {
   await tab.type('p1250{ArrowLeft}{ArrowLeft}789{Backspace}');
 
   expect(await tab.field('Amount').inputValue()).toBe('127,850');
+});
+
+it('pays the customer whose name was typed, not a newer one like it', async () => {
+  const customers = [
+    aCustomer({name: 'Ali Can'}),
+    aCustomer({name: 'Halil Özcan'}),
+  ];
+  const {tab} = await panel.openDesk('/payments', changesOf({customers}));
+
+  await tab.type('pAli Can{Enter}');
+  await tab.field('Amount').waitFor();
+  await tab.type('50{Enter}');
+
+  await expect.poll(tab.rows).toEqual([expect.stringContaining('Ali Can')]);
 });
 
 it('ticks off who has paid', async () => {

@@ -1,4 +1,4 @@
-import {foldText} from '@ustapad/core/domain/customers/search';
+import {createMatcher, wordsOf} from '@ustapad/core/domain/customers/matching';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -37,11 +37,11 @@ function Options<Value extends string | null>({
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
   const folded = useMemo(
-    () => options.map(({label}) => foldText(label)),
+    () => options.map(({label}) => wordsOf(label)),
     [options],
   );
-  const wanted = foldText(search.trim());
-  const found = options.filter((_, index) => folded[index]?.includes(wanted));
+  const matches = createMatcher(search);
+  const found = options.filter((_, index) => matches(folded[index] ?? ''));
 
   return (
     <>

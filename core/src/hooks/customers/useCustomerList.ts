@@ -3,10 +3,10 @@ import {useMemo} from 'react';
 import {
   dependsOnEntries,
   listLedgers,
-  searchCustomers,
   type CustomerQuery,
 } from '../../domain/customers/customerList';
 import {createNameSorter} from '../../domain/customers/nameOrder';
+import {searchCustomers} from '../../domain/customers/searchCustomers';
 import type {Customer} from '../../domain/records/records';
 import {useBook} from '../useBook';
 import {useAccount, useLanguage} from '../useSession';
@@ -17,6 +17,7 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
   const language = useLanguage();
   const customers = useBook(book => book.customers);
   const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
+  const searched = useBook(book => (query.search.trim() ? book.ledgers : null));
 
   const sortByName = useMemo(() => createNameSorter(language), [language]);
   const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
@@ -29,8 +30,18 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
     () => listLedgers(byName, watchedBook ?? state.getState(), choices),
     [byName, choices, state, watchedBook],
   );
+  // `listed` is not made again for a new job, which a search must still find.
+  const current = useMemo(
+    () =>
+      searched &&
+      listed.map(ledger => searched.get(ledger.customer.id) ?? ledger),
+    [listed, searched],
+  );
   return useMemo(
-    () => searchCustomers(listed, query.search),
-    [listed, query.search],
+    () =>
+      current
+        ? searchCustomers(current, query.search)
+        : listed.map(ledger => ledger.customer),
+    [current, listed, query.search],
   );
 }

@@ -19,6 +19,7 @@ const ali = aCustomer({name: 'Ali', phone: '0501 234 56 78'});
 const banu = aCustomer({name: 'Banu', groupId: shops.id, tagIds: [boiler.id]});
 const cem = aCustomer({
   name: 'Cem',
+  address: '12 Acacia Avenue',
   notes: 'Blue gate',
   groupId: shops.id,
   nextAppointmentAt: instantAt('2027-03-11', '09:00'),
@@ -67,6 +68,25 @@ describe('the list', () => {
     await app.fill(SEARCH, text);
 
     await expectListed(app, [found]);
+  });
+
+  it('says why a row matched', async () => {
+    const app = await launchApp({book, now});
+
+    await app.fill(SEARCH, 'acacia');
+
+    await app.see('Address: 12 Acacia Avenue');
+  });
+
+  it("leads to a customer's address on the map", async () => {
+    const app = await launchApp({book, now});
+    await app.press(/Cem/);
+
+    await app.press('Show on the map: 12 Acacia Avenue');
+
+    expect(app.services.links.opened).toEqual([
+      expect.stringContaining('?q=12%20Acacia%20Avenue'),
+    ]);
   });
 
   it('is filtered by a tap on the overdue total', async () => {

@@ -2,7 +2,9 @@ import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeMatch} from '@ustapad/core/i18n/matchText';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon, Text} from '@components/ui';
@@ -13,27 +15,32 @@ import {LabelMark} from '../LabelMark';
 interface CustomerCaptionProps {
   ledger: Ledger;
   sort: CustomerSort;
+  search: string;
 }
 
-/** Under the name: the labels or else the phone, and the date that the list is sorted by. */
+/** Under the name: why it matched, the labels or the phone, and the date that the list is sorted by. */
 export function CustomerCaption({
   ledger,
   sort,
+  search,
 }: CustomerCaptionProps): ReactNode {
   const {customer, lastActivityAt} = ledger;
+  const {t} = useTranslation();
   const format = useFormat();
+  const match = describeMatch(ledger, search, t);
   const labels = useLabelsOf(customer);
   const appointment = useComingAppointment(customer);
 
   return (
     <>
-      {labels && (
+      <Line mark={<Icon name="magnify" size={14} />} text={match} />
+      {!match && labels && (
         <Line
           mark={<LabelMark group={labels.group} size={14} />}
           text={labelNames(labels)}
         />
       )}
-      {!labels && <Line text={customer.phone} />}
+      {!match && !labels && <Line text={customer.phone} />}
       {sort === 'nextAppointment' && (
         <Line
           mark={<Icon name="calendar-clock-outline" size={14} />}

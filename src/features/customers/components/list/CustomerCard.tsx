@@ -11,12 +11,14 @@ import {CustomerCaption} from './CustomerCaption';
 interface CustomerCardProps {
   customer: Customer;
   sort: CustomerSort;
+  search: string;
 }
 
 /** Reads its own ledger, so a payment redraws this card and no other. */
 export const CustomerCard = memo(function CustomerCard({
   customer,
   sort,
+  search,
 }: CustomerCardProps): ReactNode {
   const navigation = useAppNavigation();
   const ledger = useLedger(customer.id);
@@ -34,7 +36,7 @@ export const CustomerCard = memo(function CustomerCard({
         <Text weight="semibold" numberOfLines={2}>
           {customer.name}
         </Text>
-        <CustomerCaption ledger={ledger} sort={sort} />
+        <CustomerCaption ledger={ledger} sort={sort} search={search} />
       </FigureRow>
     </Card>
   );

@@ -28,7 +28,9 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
     <List
       data={customers}
       keyExtractor={customer => customer.id}
-      renderItem={({item}) => <CustomerCard customer={item} sort={sort} />}
+      renderItem={({item}) => (
+        <CustomerCard customer={item} sort={sort} search={search} />
+      )}
       resetKey={query}
       header={
         <>

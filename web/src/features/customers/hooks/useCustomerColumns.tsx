@@ -4,6 +4,7 @@ import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {describeMatch} from '@ustapad/core/i18n/matchText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -41,11 +42,13 @@ export function useCustomerColumns(): Column<Ledger>[] {
   return [
     {
       ...sortedBy('name'),
-      cell: ({customer}) => (
+      cell: ledger => (
         <TwoLines
-          lead={<Avatar name={customer.name} />}
-          detail={customer.phone}>
-          <CustomerLink opensRow customer={customer} />
+          lead={<Avatar name={ledger.customer.name} />}
+          detail={
+            describeMatch(ledger, query.search, t) ?? ledger.customer.phone
+          }>
+          <CustomerLink opensRow customer={ledger.customer} />
         </TwoLines>
       ),
     },

@@ -5,6 +5,7 @@ import {
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import {useLedger} from '@ustapad/core/hooks/useBook';
+import {describeMatch} from '@ustapad/core/i18n/matchText';
 import {UserPlus} from 'lucide-react';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -56,6 +57,7 @@ export function ChooseCustomerDialog({
               <CustomerRow
                 key={id}
                 customerId={id}
+                search={search}
                 onClick={() => onChosen(id)}
               />
             ))}
@@ -85,11 +87,14 @@ export function ChooseCustomerDialog({
 
 function CustomerRow({
   customerId,
+  search,
   onClick,
 }: {
   customerId: Id;
+  search: string;
   onClick(): void;
 }): ReactNode {
+  const {t} = useTranslation();
   const ledger = useLedger(customerId);
   if (!ledger) return null;
   const {name, phone} = ledger.customer;
@@ -98,7 +103,9 @@ function CustomerRow({
       <Avatar name={name} />
       <span className="min-w-0 flex-1">
         <span className="block truncate font-medium">{name}</span>
-        <span className="block truncate text-caption text-muted">{phone}</span>
+        <span className="block truncate text-caption text-muted">
+          {describeMatch(ledger, search, t) ?? phone}
+        </span>
       </span>
       <span className="flex flex-col items-end gap-x-3 sm:flex-row-reverse sm:items-center">
         <Balance ledger={ledger} />
