@@ -11,6 +11,7 @@ import {openDialog} from '@/store/dialog.store';
 import {Button} from '@components/ui/Button';
 import {Fact} from '@components/ui/Fact';
 import {SectionCard} from '@components/ui/SectionCard';
+import {Address} from './Address';
 
 export function DetailsCard({
   ledger: {customer, lastRemindedAt},
@@ -39,7 +40,9 @@ export function DetailsCard({
         <Fact label={t('customers.field.phone')}>
           {phone && <PhoneLink phone={phone} />}
         </Fact>
-        <Fact label={t('customers.field.address')}>{address}</Fact>
+        <Fact label={t('customers.field.address')}>
+          {address && <Address address={address} />}
+        </Fact>
         <Fact label={t('customers.field.appointment')}>
           {appointment && format.dateTime(appointment)}
         </Fact>
