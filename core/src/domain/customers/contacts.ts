@@ -2,7 +2,7 @@ import {LIMITS} from '../records/limits';
 import type {Customer, FieldsOf} from '../records/records';
 import {cutText} from '../values/text';
 import {knownPeople} from './knownPeople';
-import {searchTextOf} from './search';
+import {searchTextOf} from './matching';
 
 const SOURCE_ID_LENGTH = 200;
 
@@ -44,7 +44,7 @@ export function markContacts(
   return usable(contacts).map(contact => ({
     ...contact,
     onFile: known.has(contact),
-    searchText: searchTextOf(contact),
+    searchText: searchTextOf({name: contact.name, phone: contact.phone}),
   }));
 }
 

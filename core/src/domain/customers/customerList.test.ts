@@ -14,9 +14,9 @@ import {
   dependsOnEntries,
   labelsOf,
   listLedgers,
-  searchCustomers,
   sortByName,
 } from './customerList';
+import {searchCustomers} from './searchCustomers';
 import {findByPhone} from './knownPeople';
 
 const shops = aGroup();

@@ -10,7 +10,7 @@ import {
   type Tag,
 } from '../records/records';
 import {CUSTOMER_SORTS, type CustomerSort, sortLedgers} from './customerSort';
-import {collatorFor, createMatcher} from './search';
+import {collatorFor} from './search';
 
 export {CUSTOMER_SORTS, type CustomerSort};
 
@@ -81,18 +81,6 @@ export function listLedgers(
     if (ledger && isListed(ledger)) listed.push(ledger);
   }
   return sortLedgers(listed, today, choices);
-}
-
-/** Keeps the order of `listed`, so that typing in the search box needs no new sort. */
-export function searchCustomers(
-  listed: readonly Ledger[],
-  search: string,
-): Customer[] {
-  const matches = createMatcher(search);
-  const found = search
-    ? listed.filter(ledger => matches(ledger.searchText))
-    : listed;
-  return found.map(ledger => ledger.customer);
 }
 
 /** False when no job or payment can change who is listed, or in what order. */

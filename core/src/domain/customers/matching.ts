@@ -1,3 +1,4 @@
+import {digitsOf} from '../values/digits';
 import {foldText} from './search';
 
 interface Searchable {
@@ -24,8 +25,6 @@ const SHORTEST_AREA_CODE = 3;
 const CALLING_CODE_LENGTHS = [1, 2, 3];
 /** Fewer digits are more likely to be a number's ending. */
 const MAY_HAVE_CALLING_CODE = /^[1-9]\d{4}/;
-
-const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
 /** Folded words, each between spaces: `Şule O’Neil-Kaya` becomes ` sule oneil kaya `. */
 export function wordsOf(text: string): string {

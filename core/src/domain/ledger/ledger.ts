@@ -1,4 +1,3 @@
-import {searchTextOf} from '../customers/search';
 import type {Day, Instant, Money} from '../records/fields';
 import type {
   Customer,
@@ -33,7 +32,6 @@ export interface Ledger extends LedgerRecords {
   overdueSince: Day | null;
   /** When the customer, or their latest job, payment or plan, was entered. */
   lastActivityAt: Instant;
-  searchText: string;
 }
 
 export type BalanceStatus = 'overdue' | 'owes' | 'settled' | 'credit';
@@ -72,7 +70,6 @@ export function buildLedger(records: LedgerRecords, today: Day): Ledger {
     overdue: sumOf(late),
     overdueSince: late[0]?.dueDate ?? null,
     lastActivityAt: lastEntryAt(records),
-    searchText: searchTextOf(customer),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   type MarkedContact,
 } from '@ustapad/core/domain/customers/contacts';
 import {sortByName} from '@ustapad/core/domain/customers/customerList';
-import {createMatcher} from '@ustapad/core/domain/customers/search';
+import {createMatcher} from '@ustapad/core/domain/customers/matching';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
