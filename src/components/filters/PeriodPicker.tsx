@@ -1,18 +1,22 @@
 import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
-import {PERIOD_PRESETS} from '@ustapad/core/domain/values/periods';
+import {
+  PERIOD_PRESETS,
+  type PeriodPreset,
+} from '@ustapad/core/domain/values/periods';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describePeriod} from '@ustapad/core/i18n/describePeriod';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
 import {ChipRow} from './ChipRow';
-import {describePeriod} from './describePeriod';
 import {FilterChip} from './FilterChip';
 import {PeriodSheet} from './PeriodSheet';
 
 interface PeriodPickerProps {
   value: PeriodChoice;
   onChange: (choice: PeriodChoice) => void;
+  presets?: readonly PeriodPreset[];
   offersAllTime?: boolean;
   wrap?: boolean;
 }
@@ -20,21 +24,20 @@ interface PeriodPickerProps {
 export function PeriodPicker({
   value,
   onChange,
+  presets = PERIOD_PRESETS,
   offersAllTime = false,
   wrap,
 }: PeriodPickerProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const sheet = useToggle();
-  const presets = offersAllTime
-    ? (['all', ...PERIOD_PRESETS] as const)
-    : PERIOD_PRESETS;
+  const offered = offersAllTime ? (['all', ...presets] as const) : presets;
   const custom = typeof value === 'string' ? null : value;
 
   return (
     <>
       <ChipRow wrap={wrap}>
-        {presets.map(preset => (
+        {offered.map(preset => (
           <FilterChip
             key={preset}
             role="radio"

@@ -2,11 +2,11 @@ import type {Day} from '@ustapad/core/domain/records/fields';
 import type {Period} from '@ustapad/core/domain/values/periods';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describePeriod} from '@ustapad/core/i18n/describePeriod';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {BottomSheet, Button, MonthCalendar, Text} from '@components/ui';
-import {describePeriod} from './describePeriod';
 
 interface PeriodSheetProps {
   value: Period | null;

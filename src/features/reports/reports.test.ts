@@ -80,6 +80,28 @@ it('leaves its figures alone while out of sight, and catches up on return', asyn
   await app.findByLabelText('Collected: $300.00');
 });
 
+it('shows the change since the period before', async () => {
+  const app = await openReports();
+
+  await app.press('This week');
+
+  await app.see('Billed: $80.00 less (100%)');
+});
+
+it("shares the period's jobs and payments as a CSV file", async () => {
+  const app = await openReports();
+  await app.press('Last month');
+
+  await app.press('Export jobs and payments CSV');
+
+  expect(app.services.files.shared).toMatchObject([
+    {
+      name: 'jobs-and-payments-2027-02-01-2027-02-28.csv',
+      text: expect.stringContaining('2027-02-28,Ali,Payment,,Card,,,200.00,'),
+    },
+  ]);
+});
+
 it('shares the customers as a CSV file', async () => {
   const app = await openReports();
 

@@ -1,10 +1,7 @@
 import {isDay} from '@ustapad/core/domain/records/fields';
-import {
-  periodOf,
-  type PeriodChoice,
-} from '@ustapad/core/domain/values/periodChoice';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import {PERIOD_PRESETS, type Period} from '@ustapad/core/domain/values/periods';
-import {useBook} from '@ustapad/core/hooks/useBook';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {useMemo} from 'react';
 
 import {oneOf, useQueryParams} from './useQueryParams';
@@ -20,7 +17,6 @@ interface PeriodInAddress {
 export function usePeriodParams(
   usual: (typeof NAMED_PERIODS)[number],
 ): PeriodInAddress {
-  const today = useBook(book => book.today);
   const [params, update] = useQueryParams();
 
   const choice = useMemo(() => {
@@ -38,7 +34,7 @@ export function usePeriodParams(
 
   return {
     choice,
-    period: useMemo(() => periodOf(choice, today), [choice, today]),
+    period: usePeriod(choice),
     choose,
   };
 }

@@ -5,7 +5,13 @@ import {presetPeriod, type Period, type PeriodPreset} from './periods';
 export type PeriodChoice = 'all' | PeriodPreset | Period;
 
 /** Null stands for all time. */
-export function periodOf(choice: PeriodChoice, today: Day): Period | null {
+export function periodOf(
+  choice: PeriodChoice,
+  today: Day,
+  firstWeekday: number,
+): Period | null {
   if (choice === 'all') return null;
-  return typeof choice === 'string' ? presetPeriod(choice, today) : choice;
+  return typeof choice === 'string'
+    ? presetPeriod(choice, today, firstWeekday)
+    : choice;
 }

@@ -1,5 +1,5 @@
 import type {Day, Instant} from '../records/fields';
-import {addDays, addMonths, instantAt} from './days';
+import {addDays, addMonths, instantAt, weekdayOf} from './days';
 
 /** Both ends are included. */
 export interface Period {
@@ -7,7 +7,14 @@ export interface Period {
   to: Day;
 }
 
-export const PERIOD_PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
+export const PERIOD_PRESETS = [
+  'today',
+  'thisWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+  'lastYear',
+] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 /** A null period means all time. */
@@ -25,14 +32,30 @@ function yearOf(day: Day): Period {
   return {from: `${year}-01-01`, to: `${year}-12-31`};
 }
 
-export function presetPeriod(preset: PeriodPreset, today: Day): Period {
+function weekOf(day: Day, firstWeekday: number): Period {
+  const from = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+  return {from, to: addDays(from, 6)};
+}
+
+/** `firstWeekday` is 0 where the week starts on Sunday. */
+export function presetPeriod(
+  preset: PeriodPreset,
+  today: Day,
+  firstWeekday: number,
+): Period {
   switch (preset) {
+    case 'today':
+      return {from: today, to: today};
+    case 'thisWeek':
+      return weekOf(today, firstWeekday);
     case 'thisMonth':
       return monthOf(today);
     case 'lastMonth':
       return monthOf(addMonths(today, -1));
     case 'thisYear':
       return yearOf(today);
+    case 'lastYear':
+      return yearOf(addMonths(today, -12));
   }
 }
 

@@ -1,6 +1,3 @@
-import Papa from 'papaparse';
-
-import {fileNameOf} from '../../documents/fileName';
 import {labelsOf, sortByName} from '../../domain/customers/customerList';
 import type {Book} from '../../domain/ledger/book';
 import {
@@ -8,13 +5,11 @@ import {
   type Customer,
   type Language,
 } from '../../domain/records/records';
-import {NUMBER_MARKS} from '../../domain/values/money';
 import {translatorFor} from '../../i18n/i18n';
 import {guardText, joinList} from './cellText';
 import type {Row} from './sheet';
+import {amountCell, writeCsv, type CsvFile} from './writeCsv';
 
-const BOM = '\ufeff';
-const SEPARATORS = {en: ',', tr: ';'};
 const COLUMNS = [
   'name',
   'phone',
@@ -23,13 +18,6 @@ const COLUMNS = [
   'tags',
   'balance',
 ] as const;
-
-export interface CsvFile {
-  name: string;
-  mimeType: string;
-  /** To be written as UTF-8. It starts with the BOM. */
-  text: string;
-}
 
 function exportTitles(language: Language): string[] {
   const t = translatorFor(language);
@@ -49,21 +37,15 @@ export function exportCustomers(book: Book): CsvFile {
   const rows = sortByName(book.customers, language).map(customer =>
     rowOf(customer, book),
   );
-  const csv = Papa.unparse([exportTitles(language), ...rows], {
-    delimiter: SEPARATORS[language],
-    // The program that opens the file may split at another separator.
-    quotes: (cell: string) => /[;\t]|,\D/.test(cell),
-  });
   const title = translatorFor(language)('spreadsheet.export.fileName');
-  return {
-    name: fileNameOf([title, book.today], 'csv'),
-    mimeType: 'text/csv',
-    text: `${BOM}${csv}\r\n`,
-  };
+  return writeCsv(
+    [title, book.today],
+    [exportTitles(language), ...rows],
+    language,
+  );
 }
 
 function rowOf(customer: Customer, book: Book): string[] {
-  const {decimal} = NUMBER_MARKS[book.settings.language];
   const {group, tags} = labelsOf(customer, book);
   const texts = [
     customer.name,
@@ -73,8 +55,5 @@ function rowOf(customer: Customer, book: Book): string[] {
     joinList(tags.map(tag => tag.name)),
   ];
   const balance = book.ledgers.get(customer.id)?.balance ?? 0;
-  return [
-    ...texts.map(guardText),
-    (balance / 100).toFixed(2).replace('.', decimal),
-  ];
+  return [...texts.map(guardText), amountCell(balance, book.settings.language)];
 }

@@ -3,6 +3,10 @@ import {useMemo} from 'react';
 import type {Book} from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
 import {
+  periodChange,
+  type PeriodChange,
+} from '../../domain/reports/periodChange';
+import {
   agingReport,
   largestDebts,
   monthlyReports,
@@ -15,6 +19,8 @@ import type {Period} from '../../domain/values/periods';
 
 export interface Reports {
   report: PeriodReport;
+  /** Since the period before. Null when there is nothing to compare. */
+  change: PeriodChange | null;
   /** These three are as of today, whatever the period. */
   months: MonthReport[];
   aging: AgingRow[];
@@ -23,10 +29,12 @@ export interface Reports {
 
 /** Walks every record each time it is given a new book. */
 export function useReports(book: Book, period: Period | null): Reports {
-  const {from, to} = period ?? {};
-  const report = useMemo(
-    () => periodReport(book, from && to ? {from, to} : null),
-    [book, from, to],
+  const ofPeriod = useMemo(
+    () => ({
+      report: periodReport(book, period),
+      change: period && periodChange(book, period),
+    }),
+    [book, period],
   );
   const asOfToday = useMemo(
     () => ({
@@ -36,5 +44,5 @@ export function useReports(book: Book, period: Period | null): Reports {
     }),
     [book],
   );
-  return {report, ...asOfToday};
+  return {...ofPeriod, ...asOfToday};
 }

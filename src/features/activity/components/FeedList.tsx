@@ -4,8 +4,8 @@ import {
 } from '@ustapad/core/domain/activity/activityFeed';
 import type {Day} from '@ustapad/core/domain/records/fields';
 import type {Activity} from '@ustapad/core/domain/records/records';
-import {periodOf} from '@ustapad/core/domain/values/periodChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -28,6 +28,7 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
   const today = useBook(book => book.today);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [pages, setPages] = useState(1);
+  const period = usePeriod(filters.period);
 
   const matches = useMemo(
     () =>
@@ -35,11 +36,11 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
         feed,
         {
           kind: filters.kind,
-          period: periodOf(filters.period, today),
+          period,
         },
         pages * PAGE_SIZE,
       ),
-    [feed, filters, pages, today],
+    [feed, filters, pages, period],
   );
   const rows = useMemo(
     () => groupByDay(matches).flatMap(({day, lines}): Row[] => [day, ...lines]),

@@ -1,5 +1,4 @@
-import type {Book} from '@ustapad/core/domain/ledger/book';
-import {exportCustomers} from '@ustapad/core/features/spreadsheet/exportCustomers';
+import type {CsvFile} from '@ustapad/core/features/spreadsheet/writeCsv';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -7,7 +6,12 @@ import {useAction} from '@/hooks/useAction';
 import {useServices} from '@/providers/ServicesProvider';
 import {Button} from '@components/ui';
 
-export function ExportButton({book}: {book: Book}): ReactNode {
+interface ExportButtonProps {
+  label: string;
+  makeFile: () => CsvFile;
+}
+
+export function ExportButton({label, makeFile}: ExportButtonProps): ReactNode {
   const {t} = useTranslation();
   const {files} = useServices();
   const {run, isRunning} = useAction();
@@ -15,12 +19,10 @@ export function ExportButton({book}: {book: Book}): ReactNode {
     <Button
       variant="secondary"
       icon="tray-arrow-up"
-      label={t('spreadsheet.export.action')}
+      label={label}
       busy={isRunning}
       onPress={() =>
-        run(() => files.share(exportCustomers(book)), {
-          failed: t('reports.exportFailed'),
-        })
+        run(() => files.share(makeFile()), {failed: t('reports.exportFailed')})
       }
     />
   );

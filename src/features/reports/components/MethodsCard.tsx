@@ -2,10 +2,10 @@ import {PAYMENT_METHODS} from '@ustapad/core/domain/records/records';
 import type {PeriodReport} from '@ustapad/core/domain/reports/reports';
 import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describePeriod} from '@ustapad/core/i18n/describePeriod';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {describePeriod} from '@components/filters';
 import {Amount, ListRow} from '@components/ui';
 import {ReportCard} from './ReportCard';
 import {ShareRow} from './ShareRow';

@@ -1,11 +1,20 @@
+import type {PeriodChange} from '@ustapad/core/domain/reports/periodChange';
 import type {PeriodReport} from '@ustapad/core/domain/reports/reports';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeFigureChange} from '@ustapad/core/i18n/describeFigureChange';
+import {describePeriod} from '@ustapad/core/i18n/describePeriod';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
-import {SummaryCard} from '@components/ui';
+import {SummaryCard, Text} from '@components/ui';
 
-export function PeriodCard({report}: {report: PeriodReport}): ReactNode {
+interface PeriodCardProps {
+  report: PeriodReport;
+  change: PeriodChange | null;
+}
+
+export function PeriodCard({report, change}: PeriodCardProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   return (
@@ -18,7 +27,22 @@ export function PeriodCard({report}: {report: PeriodReport}): ReactNode {
       tiles={[
         {label: t('reports.billed'), value: format.money(report.billed)},
         {label: t('reports.rate'), value: format.percent(report.rate)},
-      ]}
-    />
+      ]}>
+      {change && (
+        <View accessible className="gap-0.5">
+          <Text variant="caption" tone="mutedOnDark">
+            {t('reports.change.since', {
+              period: describePeriod(change.before, format),
+            })}
+          </Text>
+          {(['collected', 'billed'] as const).map(figure => (
+            <Text
+              key={figure}
+              variant="secondary"
+              tone="white">{`${t(`reports.${figure}`)}: ${describeFigureChange(change[figure], t, format)}`}</Text>
+          ))}
+        </View>
+      )}
+    </SummaryCard>
   );
 }

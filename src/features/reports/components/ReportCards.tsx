@@ -1,9 +1,10 @@
-import {
-  periodOf,
-  type PeriodChoice,
-} from '@ustapad/core/domain/values/periodChoice';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
+import {exportCustomers} from '@ustapad/core/features/spreadsheet/exportCustomers';
+import {exportEntries} from '@ustapad/core/features/spreadsheet/exportEntries';
 import {useReports} from '@ustapad/core/hooks/reports/useReports';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {useBookWhileFocused} from '@/hooks/useBookWhileFocused';
 import {PeriodPicker} from '@components/filters';
@@ -15,21 +16,30 @@ import {MonthsCard} from './MonthsCard';
 import {PeriodCard} from './PeriodCard';
 
 export function ReportCards(): ReactNode {
+  const {t} = useTranslation();
   const book = useBookWhileFocused();
   const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
-  const {report, months, aging, largestDebts} = useReports(
+  const period = usePeriod(choice);
+  const {report, change, months, aging, largestDebts} = useReports(
     book,
-    periodOf(choice, book.today),
+    period,
   );
   return (
     <>
       <PeriodPicker value={choice} onChange={setChoice} />
-      <PeriodCard report={report} />
+      <PeriodCard report={report} change={change} />
       <MonthsCard months={months} />
       <MethodsCard report={report} choice={choice} />
+      <ExportButton
+        label={t('reports.entries.export')}
+        makeFile={() => exportEntries(book, period)}
+      />
       <AgingCard aging={aging} />
       <LargestDebtsCard ledgers={largestDebts} />
-      <ExportButton book={book} />
+      <ExportButton
+        label={t('spreadsheet.export.action')}
+        makeFile={() => exportCustomers(book)}
+      />
     </>
   );
 }

@@ -1,10 +1,8 @@
 import {isDay} from '@ustapad/core/domain/records/fields';
-import {
-  periodOf,
-  type PeriodChoice,
-} from '@ustapad/core/domain/values/periodChoice';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import {monthOf, type Period} from '@ustapad/core/domain/values/periods';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -20,6 +18,7 @@ interface PeriodFilterProps {
 export function PeriodFilter({choice, onChoose}: PeriodFilterProps): ReactNode {
   const {t} = useTranslation();
   const today = useBook(book => book.today);
+  const period = usePeriod(choice);
   const isCustom = typeof choice !== 'string';
   return (
     <div
@@ -31,9 +30,7 @@ export function PeriodFilter({choice, onChoose}: PeriodFilterProps): ReactNode {
           {t(`terms.period.${name}`)}
         </Chip>
       ))}
-      <Chip
-        isOn={isCustom}
-        onClick={() => onChoose(periodOf(choice, today) ?? monthOf(today))}>
+      <Chip isOn={isCustom} onClick={() => onChoose(period ?? monthOf(today))}>
         {t('terms.period.custom')}
       </Chip>
       {isCustom && <CustomPeriod initial={choice} onChoose={onChoose} />}

@@ -1,11 +1,8 @@
 import {historyOf} from '@ustapad/core/domain/ledger/history';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {Money} from '@ustapad/core/domain/records/fields';
-import {
-  periodOf,
-  type PeriodChoice,
-} from '@ustapad/core/domain/values/periodChoice';
-import {useBook} from '@ustapad/core/hooks/useBook';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {balanceParts} from '@ustapad/core/i18n/balanceParts';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +11,8 @@ import {View} from 'react-native';
 import {PeriodPicker} from '@components/filters';
 import {Amount, BottomSheet, Button, Card, Text} from '@components/ui';
 import {useShareStatement} from '../../hooks/useShareStatement';
+
+const PRESETS = ['thisMonth', 'lastMonth', 'thisYear'] as const;
 
 interface StatementSheetProps {
   ledger: Ledger;
@@ -25,10 +24,9 @@ export function StatementSheet({
   onClose,
 }: StatementSheetProps): ReactNode {
   const {t} = useTranslation();
-  const today = useBook(book => book.today);
   const statement = useShareStatement(ledger.customer.id);
   const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
-  const period = useMemo(() => periodOf(choice, today), [choice, today]);
+  const period = usePeriod(choice);
   const {broughtForward, totals, closingBalance} = useMemo(
     () => historyOf(ledger, period),
     [ledger, period],
@@ -51,7 +49,12 @@ export function StatementSheet({
           onPress={share}
         />
       }>
-      <PeriodPicker wrap value={choice} onChange={setChoice} />
+      <PeriodPicker
+        wrap
+        presets={PRESETS}
+        value={choice}
+        onChange={setChoice}
+      />
       <Card className="gap-2">
         <Line label={t('statement.broughtForward')} amount={broughtForward} />
         {balanceParts(totals, t).map(({name, label, amount}) => (

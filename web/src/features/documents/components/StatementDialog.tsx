@@ -1,9 +1,7 @@
-import {
-  periodOf,
-  type PeriodChoice,
-} from '@ustapad/core/domain/values/periodChoice';
+import type {PeriodChoice} from '@ustapad/core/domain/values/periodChoice';
 import {useStatement} from '@ustapad/core/hooks/ledger/useDocuments';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {usePeriod} from '@ustapad/core/hooks/usePeriod';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -15,12 +13,12 @@ import {DocumentPreview} from './DocumentPreview';
 export function StatementDialog({customerId}: Dialogs['statement']): ReactNode {
   const {t} = useTranslation();
   const ledger = useLedger(customerId);
-  const today = useBook(book => book.today);
   const makeStatement = useStatement();
   const [choice, setChoice] = useState<PeriodChoice>('all');
+  const period = usePeriod(choice);
   const statement = useMemo(
-    () => ledger && makeStatement(ledger.customer.id, periodOf(choice, today)),
-    [choice, ledger, makeStatement, today],
+    () => ledger && makeStatement(ledger.customer.id, period),
+    [ledger, makeStatement, period],
   );
 
   if (!statement) return null;

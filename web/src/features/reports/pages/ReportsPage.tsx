@@ -1,7 +1,10 @@
 import {exportCustomers} from '@ustapad/core/features/spreadsheet/exportCustomers';
+import {exportEntries} from '@ustapad/core/features/spreadsheet/exportEntries';
 import {useReports} from '@ustapad/core/hooks/reports/useReports';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeFigureChange} from '@ustapad/core/i18n/describeFigureChange';
+import {describePeriod} from '@ustapad/core/i18n/describePeriod';
 import {Download} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,31 +27,57 @@ export function ReportsPage(): ReactNode {
   const format = useFormat();
   const book = useBook(state => state);
   const {choice, period, choose} = usePeriodParams('thisMonth');
-  const {report, months, aging, largestDebts} = useReports(book, period);
-  const exportCsv = (): void => downloadFile(exportCustomers(book));
+  const {report, change, months, aging, largestDebts} = useReports(
+    book,
+    period,
+  );
 
   return (
     <Page
       title={t('common.tabs.reports')}
       actions={
-        <Button icon={Download} onClick={exportCsv}>
-          {t('spreadsheet.export.action')}
-        </Button>
+        <>
+          <Button
+            icon={Download}
+            onClick={() => downloadFile(exportEntries(book, period))}>
+            {t('reports.entries.export')}
+          </Button>
+          <Button
+            icon={Download}
+            onClick={() => downloadFile(exportCustomers(book))}>
+            {t('spreadsheet.export.action')}
+          </Button>
+        </>
       }>
       <PeriodFilter choice={choice} onChoose={choose} />
       <SummaryCard>
         <Tile
           label={t('reports.billed')}
           value={format.money(report.billed)}
+          note={
+            change ? describeFigureChange(change.billed, t, format) : undefined
+          }
           tone="owed"
         />
         <Tile
           label={t('reports.collected')}
           value={format.money(report.collected)}
+          note={
+            change
+              ? describeFigureChange(change.collected, t, format)
+              : undefined
+          }
           tone="paid"
         />
         <Tile label={t('reports.rate')} value={format.percent(report.rate)} />
       </SummaryCard>
+      {change && (
+        <p className="-mt-2 text-caption text-muted">
+          {t('reports.change.since', {
+            period: describePeriod(change.before, format),
+          })}
+        </p>
+      )}
       <MonthlyChartCard months={months} />
       <div className="grid grid-cols-1 gap-4 md:grid-cols-2 xl:grid-cols-3 md:max-xl:last:*:col-span-2">
         <AgingCard aging={aging} />

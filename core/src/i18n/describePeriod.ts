@@ -1,5 +1,5 @@
-import type {Period} from '@ustapad/core/domain/values/periods';
-import type {Formatter} from '@ustapad/core/i18n/format';
+import type {Period} from '../domain/values/periods';
+import type {Formatter} from './format';
 
 export function describePeriod({from, to}: Period, format: Formatter): string {
   return from === to
