@@ -12,6 +12,7 @@ import {dayOf} from '../../domain/values/days';
 import {sumOf} from '../../domain/values/money';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor, type Translate} from '../../i18n/i18n';
+import {howToPayLines} from '../howToPay/howToPayLines';
 
 export type MessageContext = Pick<Book, 'settings' | 'today'>;
 
@@ -68,7 +69,7 @@ export function messageDetails(
   const lastJob = lastJobOf(ledger, today);
   const isPaidJob =
     template.id === READY_TEMPLATE_IDS.jobDone && ledger.balance <= 0;
-  const iban = settings.iban?.trim() ?? '';
+  const waysToPay = isPaidJob ? [] : howToPayLines(settings);
   return {
     name: ledger.customer.name,
     amountDue: asked.length > 0 ? format.money(sumOf(asked)) : '',
@@ -77,7 +78,10 @@ export function messageDetails(
     balance: format.money(ledger.balance),
     dueDate: dueDate ? format.day(dueDate) : '',
     overdueAmount: ledger.overdue > 0 ? format.money(ledger.overdue) : '',
-    howToPay: isPaidJob ? '' : iban,
+    howToPay:
+      waysToPay.length > 0
+        ? [`${t('howToPay.title')}:`, ...waysToPay].join('\n')
+        : '',
     businessName: settings.businessName?.trim() ?? '',
     appointment: appointment
       ? `${format.longDay(dayOf(appointment))}, ${format.time(appointment)}`
@@ -85,6 +89,6 @@ export function messageDetails(
     lastJob: lastJob
       ? `${lastJob.description} (${format.money(lastJob.amount)})`
       : '',
-    iban,
+    iban: settings.iban?.trim() ?? '',
   };
 }
