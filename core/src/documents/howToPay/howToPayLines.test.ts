@@ -29,3 +29,9 @@ it("gives the owner's own words line by line", () => {
 it('gives nothing for a holder without an account', () => {
   expect(howToPayLines(someSettings({accountHolder: 'J Carter'}))).toEqual([]);
 });
+
+it('keeps other text that was stored as an IBAN, without calling it one', () => {
+  const settings = someSettings({language: 'en', iban: '12-34-56 98765432'});
+
+  expect(howToPayLines(settings)).toEqual(['Bank details: 12-34-56 98765432']);
+});

@@ -1,8 +1,10 @@
+import {amountToPay} from '../../domain/howToPay/amountToPay';
 import {historyOf} from '../../domain/ledger/history';
 import {balanceStatusOf, type Ledger} from '../../domain/ledger/ledger';
 import type {Money} from '../../domain/records/fields';
 import type {Period} from '../../domain/values/periods';
 import {fileNameOf} from '../fileName';
+import {howToPayBlock} from '../howToPay/howToPayBlock';
 import {balanceText} from '../print/balanceText';
 import {html} from '../print/html';
 import {paginate, unframed, type Block} from '../print/paginate';
@@ -19,7 +21,6 @@ import {entriesTable} from './entriesTable';
 import {installmentsTable} from './installmentsTable';
 
 const BALANCE_BOX_HEIGHT = 104;
-const IBAN_BOX_HEIGHT = 64;
 
 function heading(period: Period | null, context: PrintContext): Block {
   const {t, format, today} = context;
@@ -65,18 +66,6 @@ function summary(
   };
 }
 
-function bankDetails(iban: string, {t}: PrintContext): Block {
-  return {
-    markup: html`<section>
-      <div class="box">
-        <p class="muted">${t('statement.payByTransfer')}</p>
-        <p class="name">${iban}</p>
-      </div>
-    </section>`,
-    height: SECTION_SPACING + IBAN_BOX_HEIGHT,
-  };
-}
-
 /** With no period it covers the whole history. Notes are private, and never appear. */
 export function buildStatement(
   ledger: Ledger,
@@ -84,7 +73,7 @@ export function buildStatement(
   issuer: Issuer,
 ): Printable {
   const context = printContext(issuer);
-  const {t, settings, today} = context;
+  const {t, today} = context;
   const history = historyOf(ledger, period);
   const sections = [
     unframed(
@@ -94,8 +83,11 @@ export function buildStatement(
     entriesTable(history, period, context),
     installmentsTable(ledger, context),
   ];
-  if (settings.iban)
-    sections.push(unframed(bankDetails(settings.iban, context)));
+  const howToPay = howToPayBlock(
+    {amount: amountToPay(ledger, today), reference: ledger.customer.name},
+    context,
+  );
+  if (howToPay) sections.push(unframed(howToPay));
 
   const title = `${t('statement.title')} · ${ledger.customer.name}`;
   return {
