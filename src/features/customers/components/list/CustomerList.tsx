@@ -10,7 +10,7 @@ import {CustomerFilters, TermOfferBanner} from '@components/customers';
 import {List, Text} from '@components/ui';
 import {ConflictBanner} from './ConflictBanner';
 import {CustomerCard} from './CustomerCard';
-import {DebtActions} from './DebtActions';
+import {DebtAction} from './DebtAction';
 import {NoMatch} from './NoMatch';
 import {TotalsCard} from './TotalsCard';
 
@@ -39,7 +39,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
           {search === '' && <TotalsCard query={query} onChange={onChange} />}
           {search === '' && <TermOfferBanner place="customers" />}
           <CustomerFilters query={query} onChange={onChange} />
-          {customers.length > 0 && <DebtActions query={query} />}
+          {customers.length > 0 && <DebtAction query={query} />}
         </>
       }
       empty={<NoMatch onClear={() => onChange({...DEFAULT_QUERY, sort})} />}
