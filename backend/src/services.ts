@@ -10,16 +10,18 @@ import {Secret} from './auth/Secret';
 import {SessionService} from './auth/session.service';
 import {SignInService} from './auth/signIn.service';
 import type {Clock} from './clock';
+import {CONNECTIONS} from './database/connections';
+import {FairQueue} from './FairQueue';
 import type {Mailer} from './mail/mailer';
 import {GB, PHOTO_QUOTA_GB, PhotoService} from './media/photo.service';
 import type {Store} from './store';
 import type {PageLimits} from './sync/book.repository';
+import type {BookLimits} from './sync/planPush';
 import {PAGE_LIMITS, PullService} from './sync/pull.service';
 import {PushService} from './sync/push.service';
 import {ReceiptService} from './sync/receipt.service';
 
-export interface Limits extends RateLimits {
-  accountRecords: number;
+export interface Limits extends RateLimits, BookLimits {
   accountPhotoBytes: number;
   page: PageLimits;
 }
@@ -27,6 +29,7 @@ export interface Limits extends RateLimits {
 export const DEFAULT_LIMITS: Limits = {
   ...RATE_LIMITS,
   accountRecords: LIMITS.accountRecords,
+  accountRecordBytes: GB / 2,
   accountPhotoBytes: PHOTO_QUOTA_GB * GB,
   page: PAGE_LIMITS,
 };
@@ -49,6 +52,8 @@ export interface Services {
   signIn: SignInService;
   reset: ResetService;
   account: AccountService;
+  /** For writes and photo reads. Pulls have a queue of their own. */
+  queue: FairQueue;
   pulls: PullService;
   pushes: PushService;
   receipts: ReceiptService;
@@ -69,8 +74,10 @@ export function createServices(options: ServiceOptions): Services {
     signIn: new SignInService(store.accounts, passwords, google, limiter, now),
     reset: new ResetService(store, mailer, passwords, limiter, secret, now),
     account: new AccountService(store, passwords, google, limiter),
+    // The other connections stay free for signing in and the health check.
+    queue: new FairQueue(CONNECTIONS - 4),
     pulls: new PullService(store, limits.page, now),
-    pushes: new PushService(store, limits.accountRecords, now),
+    pushes: new PushService(store, limits, now),
     receipts: new ReceiptService(store, now),
     photos: new PhotoService(store.photos, limits.accountPhotoBytes, now),
   };

@@ -2,14 +2,16 @@ import {Semaphore} from 'async-mutex';
 
 import {ApiError} from './ApiError';
 
-type WorkQueue = <Result>(work: () => Promise<Result>) => Promise<Result>;
+export type WorkQueue = <Result>(
+  work: () => Promise<Result>,
+) => Promise<Result>;
 
 /** Limits how much heavy work runs at once, so that it leaves memory and threads for sync. */
 export function workQueue(limits: {
   running: number;
   waiting: number;
 }): WorkQueue {
-  const turns = new Semaphore(limits.running);
+  const semaphore = new Semaphore(limits.running);
   let accepted = 0;
   return async work => {
     if (accepted >= limits.running + limits.waiting) {
@@ -17,7 +19,7 @@ export function workQueue(limits: {
     }
     accepted += 1;
     try {
-      return await turns.runExclusive(work);
+      return await semaphore.runExclusive(work);
     } finally {
       accepted -= 1;
     }

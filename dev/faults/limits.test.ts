@@ -102,6 +102,44 @@ describe.skipIf(!hasPostgres)('a server with 512 MB of heap', () => {
     expect(refused).toEqual([{id: oneMore.id, code: 'record_limit'}]);
   });
 
+  it('refuses a record once the account holds 512 MB of them', async () => {
+    await database.query('update books set record_bytes = 512 * 1024 ^ 2');
+    const tag = aTag();
+
+    const {refused} = await phone.push('tags', tag);
+
+    expect(refused).toEqual([{id: tag.id, code: 'record_limit'}]);
+  });
+
+  it('takes a shortened note from an account that is full', async () => {
+    const [customer] = wordyCustomers(1);
+    await phone.push('customers', customer);
+    await database.query('update books set record_bytes = 512 * 1024 ^ 2');
+
+    const {refused} = await phone.push('customers', {
+      ...customer,
+      notes: null,
+      updatedAt: '2030-01-01T00:00:00.000Z',
+    });
+
+    expect(refused).toEqual([]);
+  });
+
+  it("answers 1,000 simultaneous first pulls of long notes, and takes another account's save meanwhile", async () => {
+    await phone.push('customers', ...wordyCustomers(300));
+    const other = await HttpDevice.register(server.url);
+
+    const pulls = times(1000, () =>
+      phone.call('GET /sync?since=0').then(({status}) => status),
+    );
+    const saved = other.push('tags', aTag()).then(() => 'the save');
+
+    expect(await Promise.race([saved, Promise.all(pulls)])).toBe('the save');
+    expect([200, 429, 503]).toEqual(
+      expect.arrayContaining(await Promise.all(pulls)),
+    );
+  });
+
   it('refuses a photo once the account holds 5 GB of them', async () => {
     await database.query('update books set photo_bytes = 5 * 1024 ^ 3');
 

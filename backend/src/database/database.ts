@@ -15,6 +15,7 @@ interface Tables {
     epoch: Generated<string>;
     cursor: Generated<number>;
     recordCount: Generated<number>;
+    recordBytes: Generated<number>;
     nextReceiptNo: Generated<number>;
     photoBytes: Generated<number>;
   };

@@ -14,6 +14,16 @@ const FINGERPRINT = sql<string>`concat_ws('/',
   'books'::regclass::oid
 )`;
 
+/**
+ * Cursors follow the clock, so this is how long ago the restored data ends.
+ * Skipping a receipt number for each of those seconds keeps a second restore of
+ * one dump clear of the numbers that were given out after the first.
+ */
+const SECONDS_LOST = sql<number>`(
+  select greatest(0, ceil(extract(epoch from now()) - max(cursor) / 1000.0))::integer
+  from books where record_count > 0
+)`;
+
 /** Makes every device send all it has. Returns the number of accounts. */
 export async function startNewEpoch(db: Database): Promise<number> {
   const {numUpdatedRows} = await db
@@ -23,7 +33,7 @@ export async function startNewEpoch(db: Database): Promise<number> {
       // Raising the cursor ends the waiting pull of a device that is up to
       // date, so it sees the new epoch.
       cursor: book('cursor', '+', 1),
-      nextReceiptNo: book('nextReceiptNo', '+', RECEIPT_GAP_AFTER_RESTORE),
+      nextReceiptNo: sql`next_receipt_no + ${RECEIPT_GAP_AFTER_RESTORE} + ${SECONDS_LOST}`,
     }))
     .executeTakeFirstOrThrow();
   await sql`select pg_notify(${WAKEUP_CHANNEL}, ${EVERYONE})`.execute(db);

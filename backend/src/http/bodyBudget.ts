@@ -1,3 +1,6 @@
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
+
 import {MAX_PUSH_BYTES} from '@ustapad/core/contract/sync';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {Semaphore} from 'async-mutex';
@@ -7,6 +10,9 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 const SMALL_BODY_BYTES = 32 * 1024;
 const BYTES_PER_ACCOUNT = 2 * MAX_PUSH_BYTES;
 const BYTES_PER_PROCESS = 6 * MAX_PUSH_BYTES;
+
+/** A compressed body up to this size is received before it counts, since that is slow on a weak signal. */
+const SMALL_GZIP_BYTES = 128 * 1024;
 
 /** Calling it again does nothing. */
 type Release = () => void;
@@ -37,6 +43,13 @@ function expectedBytes({headers}: FastifyRequest): number {
   return isUnknown ? MAX_PUSH_BYTES : Math.min(declared, MAX_PUSH_BYTES);
 }
 
+function isSmallGzip({headers}: FastifyRequest): boolean {
+  return (
+    headers['content-encoding'] === 'gzip' &&
+    Number(headers['content-length']) <= SMALL_GZIP_BYTES
+  );
+}
+
 interface Hold {
   release: Release;
   ignoreHangUp(): void;
@@ -47,10 +60,13 @@ export function queueLargeBodies(app: FastifyInstance): void {
   const budget = new BodyBudget();
   const holds = new WeakMap<FastifyRequest, Hold>();
 
-  app.addHook('onRequest', async request => {
+  app.addHook('preParsing', async (request, _reply, payload) => {
     const {caller, socket} = request;
     const bytes = expectedBytes(request);
-    if (bytes <= SMALL_BODY_BYTES) return;
+    if (bytes <= SMALL_BODY_BYTES) return payload;
+    const body = isSmallGzip(request)
+      ? Readable.from(await buffer(payload))
+      : payload;
     const release = await budget.take(caller.ownerId, bytes);
     if (socket.destroyed) release();
     socket.once('close', release);
@@ -58,6 +74,7 @@ export function queueLargeBodies(app: FastifyInstance): void {
       release,
       ignoreHangUp: () => socket.off('close', release),
     });
+    return body;
   });
 
   // A handler keeps the body until it replies, even if the caller has gone.

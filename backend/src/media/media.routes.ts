@@ -10,6 +10,7 @@ import * as v from 'valibot';
 import {ApiError} from '../ApiError';
 import {requireSignedIn} from '../auth/guards';
 import {parseInput} from '../http/parseInput';
+import {limitLargeReplies} from '../http/replyBudget';
 import type {Services} from '../services';
 
 const photoParamsSchema = v.object({key: photoKeyField});
@@ -36,9 +37,10 @@ async function readForm(request: FastifyRequest): Promise<unknown> {
 
 export async function mediaRoutes(
   app: FastifyInstance,
-  {photos, sessions}: Services,
+  {photos, sessions, queue}: Services,
 ): Promise<void> {
   app.addHook('onRequest', requireSignedIn(sessions));
+  limitLargeReplies(app);
   await app.register(multipart, {
     limits: {fileSize: LIMITS.photoBytes, files: 1, fieldSize: 256, parts: 4},
   });
@@ -51,7 +53,9 @@ export async function mediaRoutes(
 
   app.get('/media/:key', async ({caller, params}, reply) => {
     const {key} = parseInput(photoParamsSchema, params);
-    const jpeg = await photos.read(caller.ownerId, key);
+    const jpeg = await queue.run(caller.ownerId, () =>
+      photos.read(caller.ownerId, key),
+    );
     return reply.type('image/jpeg').send(jpeg);
   });
 }

@@ -9,6 +9,7 @@ import {planJobs} from './005-plan-jobs';
 import {correctionsAndTerm} from './006-corrections-and-term';
 import {fieldStamps} from './007-field-stamps';
 import {gettingPaid} from './008-getting-paid';
+import {recordBytes} from './009-record-bytes';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -20,6 +21,7 @@ const MIGRATIONS = {
   '006-corrections-and-term': correctionsAndTerm,
   '007-field-stamps': fieldStamps,
   '008-getting-paid': gettingPaid,
+  '009-record-bytes': recordBytes,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

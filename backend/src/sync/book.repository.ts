@@ -7,6 +7,8 @@ import type {RecordKey} from './recordKey';
 export interface Counters {
   cursor: number;
   recordCount: number;
+  /** Of the records as JSON. */
+  recordBytes: number;
   nextReceiptNo: number;
 }
 

@@ -8,13 +8,24 @@ import {receiptNoOf, ReceiptNumbers} from './ReceiptNumbers';
 import {keyOf, nameOf} from './recordKey';
 import type {PushedChange} from './screenChanges';
 
-/** What the server holds after this change. It is `stored` itself when the change adds nothing. */
-function applyChange(
+export interface BookLimits {
+  accountRecords: number;
+  accountRecordBytes: number;
+}
+
+function bytesOf(change: Change | undefined): number {
+  return change
+    ? Buffer.byteLength(JSON.stringify({...change.record, ownerId: ''}))
+    : 0;
+}
+
+/** Receipt numbers are settled outside the merge. The result is `stored` itself when nothing changes. */
+function withReceiptNo(
+  merged: Change,
   pushed: PushedChange,
   stored: Change | undefined,
   numbers: ReceiptNumbers,
 ): Change {
-  const merged = stored ? mergeChange(stored, pushed) : pushed.change;
   if (merged !== stored && pushed.change.collection === 'settings')
     numbers.raiseTo(pushed.change.record.nextReceiptNo);
   if (merged.collection !== 'payments') return merged;
@@ -42,7 +53,7 @@ function mergeChange(stored: Change, {change, leftOut}: PushedChange): Change {
 export async function planPush(
   book: LockedBook,
   pushed: PushedChange[],
-  recordLimit: number,
+  limits: BookLimits,
 ): Promise<Edits & {refused: Refusal[]}> {
   const brought = pushed.flatMap(({change}) => receiptNoOf(change) ?? []);
   const taken = brought.length ? await book.findTakenReceiptNos(brought) : [];
@@ -52,22 +63,33 @@ export async function planPush(
 
   const written = new Map<string, Change>();
   const refused = new Map<string, Refusal>();
-  let {recordCount} = book.counters;
+  let {recordCount, recordBytes} = book.counters;
   for (const item of pushed) {
     const name = nameOf(keyOf(item.change));
     const stored = written.get(name) ?? before.get(name);
-    if (!stored && recordCount >= recordLimit) {
+    const merged = stored ? mergeChange(stored, item) : item.change;
+    const growth = merged === stored ? 0 : bytesOf(merged) - bytesOf(stored);
+    if (
+      (!stored && recordCount >= limits.accountRecords) ||
+      (growth > 0 && recordBytes + growth > limits.accountRecordBytes)
+    ) {
       refused.set(name, {id: item.change.record.id, code: 'record_limit'});
       continue;
     }
-    const change = applyChange(item, stored, numbers);
+    const change = withReceiptNo(merged, item, stored, numbers);
     if (change !== stored) written.set(name, change);
     if (!stored) recordCount += 1;
+    recordBytes += growth;
   }
 
   return {
     changes: [...written.values()],
-    counters: {...book.counters, recordCount, nextReceiptNo: numbers.next},
+    counters: {
+      ...book.counters,
+      recordCount,
+      recordBytes,
+      nextReceiptNo: numbers.next,
+    },
     refused: [...refused.values()],
   };
 }

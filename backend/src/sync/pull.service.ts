@@ -3,6 +3,8 @@ import type {PullReply} from '@ustapad/core/contract/sync';
 import {unauthorized} from '../ApiError';
 import type {Caller} from '../auth/session.repository';
 import type {Clock} from '../clock';
+import {PULL_CONNECTIONS} from '../database/connections';
+import {FairQueue} from '../FairQueue';
 import type {Store} from '../store';
 import type {Page, PageLimits, PageQuery} from './book.repository';
 import type {Wait} from './Wait';
@@ -10,6 +12,8 @@ import type {Wait} from './Wait';
 export const PAGE_LIMITS: PageLimits = {records: 2000, bytes: 2 * 1024 * 1024};
 
 export class PullService {
+  private readonly reads = new FairQueue(PULL_CONNECTIONS);
+
   constructor(
     private readonly store: Store,
     private readonly pageLimits: PageLimits,
@@ -24,7 +28,9 @@ export class PullService {
       for (;;) {
         // Asked for first, so that a push during the read is not missed.
         const wakeup = wait.nextWakeup();
-        const page = await books.readPage(caller, query, this.pageLimits);
+        const page = await this.reads.run(caller.ownerId, () =>
+          books.readPage(caller, query, this.pageLimits),
+        );
         if (!page) throw unauthorized();
         if (page.bookCursor !== query.since || wait.isOver)
           return this.toJson(page);

@@ -5,20 +5,20 @@ import type {Caller} from '../auth/session.repository';
 import type {Clock} from '../clock';
 import type {Store} from '../store';
 import {assignCursors} from './bookWrite';
-import {planPush} from './planPush';
+import {planPush, type BookLimits} from './planPush';
 import type {Screened} from './screenChanges';
 
 export class PushService {
   constructor(
     private readonly store: Store,
-    private readonly recordLimit: number,
+    private readonly limits: BookLimits,
     private readonly now: Clock,
   ) {}
 
   /** The lock makes an account's pushes commit in the order of their cursors. */
   async push(caller: Caller, {valid, refused}: Screened): Promise<PushReply> {
     const outcome = await this.store.books.withLock(caller, async book => {
-      const plan = await planPush(book, valid, this.recordLimit);
+      const plan = await planPush(book, valid, this.limits);
       const isNews = plan.changes.length > 0;
       if (isNews) await book.write(assignCursors(plan, this.now()));
       return {isNews, refused: plan.refused, epoch: book.epoch};

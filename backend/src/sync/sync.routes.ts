@@ -8,6 +8,7 @@ import type {FastifyInstance} from 'fastify';
 
 import {SECOND} from '../clock';
 import {parseInput} from '../http/parseInput';
+import {limitLargeReplies} from '../http/replyBudget';
 import type {Services} from '../services';
 import {screenChanges} from './screenChanges';
 import {Wait} from './Wait';
@@ -15,8 +16,9 @@ import {Wait} from './Wait';
 /** These need no `requireSignedIn`: the book repository checks the session. */
 export async function syncRoutes(
   app: FastifyInstance,
-  {pulls, pushes, receipts}: Services,
+  {pulls, pushes, receipts, queue}: Services,
 ): Promise<void> {
+  limitLargeReplies(app);
   const waits = new Set<Wait>();
   app.addHook('preClose', async () => waits.forEach(wait => wait.end()));
 
@@ -36,14 +38,19 @@ export async function syncRoutes(
   });
 
   app.post('/sync', {bodyLimit: MAX_PUSH_BYTES}, request => {
-    const {changes} = parseInput(pushRequestSchema, request.body);
+    const {caller} = request;
+    const changes = screenChanges(
+      parseInput(pushRequestSchema, request.body).changes,
+    );
     // Only what is valid stays in memory while the push waits for its turn.
     request.body = undefined;
-    return pushes.push(request.caller, screenChanges(changes));
+    return queue.run(caller.ownerId, () => pushes.push(caller, changes));
   });
 
   app.post('/receipts', ({caller, body}) => {
     const {paymentId} = parseInput(receiptRequestSchema, body);
-    return receipts.numberFor(caller, paymentId);
+    return queue.run(caller.ownerId, () =>
+      receipts.numberFor(caller, paymentId),
+    );
   });
 }

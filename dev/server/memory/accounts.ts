@@ -16,7 +16,7 @@ function newOwner(account: NewAccount): Owner {
   return {
     account: {...account, ...NO_RESET_CODE},
     sessions: new Map(),
-    counters: {cursor: 0, recordCount: 0, nextReceiptNo: 1},
+    counters: {cursor: 0, recordCount: 0, recordBytes: 0, nextReceiptNo: 1},
     epoch: randomUUID(),
     records: new Map(),
     photos: new Map(),

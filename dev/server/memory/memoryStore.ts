@@ -28,13 +28,13 @@ function copyOf(owner: Owner): Owner {
 }
 
 function inNewEpoch(owner: Owner): Owner {
-  const {cursor, recordCount, nextReceiptNo} = owner.counters;
+  const {cursor, nextReceiptNo} = owner.counters;
   return {
     ...copyOf(owner),
     epoch: randomUUID(),
     counters: {
+      ...owner.counters,
       cursor: cursor + 1,
-      recordCount,
       nextReceiptNo: nextReceiptNo + RECEIPT_GAP_AFTER_RESTORE,
     },
   };

@@ -17,7 +17,7 @@ async function lockBook(
     .where(row => row.and({ownerId, sessionId}));
   const book = await db
     .selectFrom('books')
-    .select(['epoch', 'cursor', 'recordCount', 'nextReceiptNo'])
+    .select(['epoch', 'cursor', 'recordCount', 'recordBytes', 'nextReceiptNo'])
     .where('ownerId', '=', ownerId)
     .where(row => row.exists(session))
     .forUpdate()

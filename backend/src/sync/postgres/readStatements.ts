@@ -29,7 +29,11 @@ function asJson({name, type}: Column): string {
   }
 }
 
-/** Fields keep the order of their schema, so a device knows its own edits by their text. */
+/**
+ * PostgreSQL writes the JSON, because building a full page from rows costs Node
+ * six times the CPU. Fields keep the order of their schema, so a device knows
+ * its own edits by their text.
+ */
 export function changeJson(collection: Collection): string {
   const fields = columnsOf(collection)
     .filter(({field}) => field !== 'id' && field !== 'stamps')

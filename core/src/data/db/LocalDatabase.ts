@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {Book} from '../../domain/ledger/book';
+import {photosToSend} from '../../domain/ledger/photosToSend';
 import type {Day, Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Change, Settings} from '../../domain/records/records';
@@ -162,7 +163,6 @@ export class LocalDatabase {
 function newPhotoKeys(edit: Edit): string[] {
   return edit.changes.flatMap(({collection, record}) => {
     if (collection !== 'jobs') return [];
-    const known = edit.find('jobs', record.id)?.photoKeys ?? [];
-    return record.photoKeys.filter(key => !known.includes(key));
+    return photosToSend(edit.find('jobs', record.id), record);
   });
 }

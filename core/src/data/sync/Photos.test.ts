@@ -3,10 +3,13 @@ import {
   enterCustomer,
   enterJob,
   goOffline,
+  syncAll,
 } from '@ustapad/dev/client/testEntries';
 import {aJpegUri} from '@ustapad/dev/client/testPhoto';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
+
+import {deleteRecord, restoreRecord} from '../actions/deletion/deletion';
 
 async function enterJobWithPhoto(phone, uri) {
   const customerId = await enterCustomer(phone);
@@ -67,4 +70,19 @@ it('sets aside a photo that the server refuses, with the reason', async () => {
 
   const {refused} = phone.account.db.photoQueue.state.getState();
   await expect.poll(() => refused.get(key)?.refusal).toBe('not_an_image');
+});
+
+it('sends an evicted photo again when another phone brings its job back', async () => {
+  const {addPhone, store} = await startTeam();
+  const [van, office] = [await addPhone(), await addPhone()];
+  const {customerId, key} = await enterJobWithPhoto(van, await aJpegUri());
+  const onServer = () => store.photos.find(van.account.id, key);
+  await expect.poll(onServer).toBeDefined();
+  await deleteRecord(van.account.db, 'customers', customerId);
+  await syncAll(van, office);
+  await store.photos.withLock(van.account.id, album => album.remove([key]));
+
+  await restoreRecord(office.account.db, 'customers', customerId);
+
+  await expect.poll(onServer).toBeDefined();
 });

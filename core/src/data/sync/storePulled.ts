@@ -1,6 +1,7 @@
+import {photosToSend} from '../../domain/ledger/photosToSend';
 import {crowdedOutPhotos} from '../../domain/merge/crowdedOutPhotos';
 import {mergeRecords} from '../../domain/merge/mergeRecords';
-import type {Change, Job} from '../../domain/records/records';
+import {isLive, type Change, type Job} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {recordKey, storageEntry} from '../db/recordKeys';
 import {addSparePhotos} from '../db/sparePhotos.repository';
@@ -34,7 +35,7 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
   );
   // This device's own records come back too, and need no write or redraw.
   const news = arrivals.filter(({json, storedJson}) => json !== storedJson);
-  await keepSparePhotos(db, news);
+  await lookAfterPhotos(db, news);
   await db.storage.setMany(news.map(({key, json}) => [key, json]));
   news.forEach(({change}) => db.mirror(change));
 
@@ -47,13 +48,20 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
   );
 }
 
-async function keepSparePhotos(
+async function lookAfterPhotos(
   db: LocalDatabase,
   arrivals: Arrival[],
 ): Promise<void> {
   for (const {change, storedJson} of arrivals) {
     if (change.collection !== 'jobs' || !storedJson) continue;
-    const keys = crowdedOutPhotos(JSON.parse(storedJson) as Job, change.record);
+    const stored = JSON.parse(storedJson) as Job;
+    if (!isLive(stored)) {
+      const entry = {version: change.record.updatedAt};
+      await db.photoQueue.add(
+        photosToSend(stored, change.record).map(key => [key, entry]),
+      );
+    }
+    const keys = crowdedOutPhotos(stored, change.record);
     if (keys.length > 0)
       await addSparePhotos(db.storage, change.record.customerId, keys);
   }
