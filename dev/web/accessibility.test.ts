@@ -94,7 +94,7 @@ it.each([
       'Set an appointment',
       'Statement PDF',
       'Receipt',
-      'WhatsApp message',
+      'Send a message',
     ],
   ],
   [

@@ -1,5 +1,4 @@
 import {readFile} from 'node:fs/promises';
-
 import {expect, it} from 'vitest';
 
 import {PanelSuite} from './harness/PanelSuite';
@@ -56,19 +55,19 @@ it('offers a numbered receipt after a payment', async () => {
 it("links to WhatsApp with the customer's number and a filled-in message", async () => {
   const {tab} = await panel.openDebtor();
 
-  await tab.click('WhatsApp message');
+  await tab.click('Send a message');
 
   const link = await tab.page
     .getByRole('link', {name: 'Open WhatsApp'})
     .getAttribute('href');
   expect(decodeURIComponent(link!)).toMatch(
-    /^https:\/\/wa\.me\/905012345678\?text=Hello Oya Er.*\$500\.00/s,
+    /^https:\/\/api\.whatsapp\.com\/send\?phone=905012345678&text=Hello Oya Er.*\$500\.00/s,
   );
 });
 
 it('points out a hole in a message before it goes', async () => {
   const {tab} = await panel.openDebtor();
-  await tab.click('WhatsApp message');
+  await tab.click('Send a message');
 
   await tab.click('Overdue payment');
 

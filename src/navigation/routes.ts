@@ -55,8 +55,10 @@ export type AppRoutes = {
   BulkMessage: {
     /** The filter that the choice of recipients starts with. */
     query?: CustomerQuery;
+    /** Starts with those of them ticked who are due for a reminder. */
+    isReminding?: boolean;
     /** What was under way when the app was killed. */
-    unfinished?: {run: BulkRun; templateName: string};
+    unfinished?: {run: BulkRun; templateId?: Id; templateName: string};
   };
   BusinessDetails: undefined;
   Labels: undefined;

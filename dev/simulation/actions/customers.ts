@@ -1,10 +1,11 @@
 import {
   addCustomers,
-  noteReminderOpened,
   saveCustomer,
   setAppointment,
 } from '@ustapad/core/data/actions/customers/customers';
+import {noteMessageOpened} from '@ustapad/core/data/actions/messages/noteMessageOpened';
 
+import {aReminder} from '../../builders/aReminder';
 import type {User} from './User';
 
 export async function addsCustomer(user: User): Promise<void> {
@@ -58,7 +59,7 @@ export async function opensReminder(user: User): Promise<void> {
   const customer = user.choose('customers');
   if (!customer) return;
   const summary = user.newText();
-  await noteReminderOpened(user.db, customer.id, summary);
+  await noteMessageOpened(user.db, customer.id, aReminder(summary), 'whatsapp');
   user.wasToldSaved('activities', null, {customerId: customer.id, summary});
 }
 

@@ -1,4 +1,5 @@
 export {AppointmentSheet} from './AppointmentSheet';
+export {CHANNEL_ICONS} from './channelIcons';
 export {CustomerBalance} from './CustomerBalance';
 export {CustomerFilters} from './CustomerFilters';
 export {CustomerGone} from './CustomerGone';

@@ -72,6 +72,41 @@ describe('a message to one customer', () => {
     ]);
   });
 
+  it('shows the full international number before it goes', async () => {
+    const app = await openMessage(inDebt);
+
+    await app.see('+1 202 555 0101');
+  });
+
+  it('starts from the channel that was used last', async () => {
+    const customers = [{...ali, email: 'ali@example.com'}];
+    const app = await openMessage({...inDebt, customers});
+    await app.press('Email', 'radio');
+    await app.press('Send as email');
+
+    await app.press('Email', 'button');
+
+    await app.see('Send as email');
+    expect(app.services.links.opened).toEqual([
+      expect.stringContaining(
+        'mailto:ali@example.com?subject=Payment%20reminder&body=Hello%20Ali',
+      ),
+    ]);
+  });
+
+  it('reaches a customer who has only an email address', async () => {
+    const app = await openMessage({
+      ...inDebt,
+      customers: [{...ali, phone: null}],
+    });
+    await app.press('Add a phone number');
+
+    await app.fill('Email', 'ali@example.com');
+    await app.press('Save');
+
+    await app.see('Send as email');
+  });
+
   it('names the country that a refused number was read for', async () => {
     const app = await openMessage({
       customers: [{...ali, phone: '0501 234 56 78'}],

@@ -1,3 +1,4 @@
+import {aReminder} from '@ustapad/dev/builders/aReminder';
 import {
   enterCustomer,
   enterJob,
@@ -7,7 +8,7 @@ import {
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
-import {noteReminderOpened} from '../actions/customers/customers';
+import {noteMessageOpened} from '../actions/messages/noteMessageOpened';
 
 const summariesOn = async phone =>
   (await phone.account.db.feed.newestFirst()).map(line => line.summary);
@@ -17,7 +18,12 @@ it('reads the stored lines newest first after a restart', async () => {
   const phone = await addPhone();
   goOffline(phone);
   const customerId = await enterCustomer(phone, {name: 'Cem'});
-  await noteReminderOpened(phone.account.db, customerId, 'Gentle reminder');
+  await noteMessageOpened(
+    phone.account.db,
+    customerId,
+    aReminder(),
+    'whatsapp',
+  );
   await enterJob(phone, {customerId, description: 'Tap'});
 
   expect(await summariesOn(await restart(phone))).toEqual([
@@ -49,7 +55,12 @@ it('knows when a customer was last reminded without the feed being opened', asyn
   const {addPhone, restart} = await startTeam();
   const van = await addPhone();
   const customerId = await enterCustomer(van);
-  await noteReminderOpened(van.account.db, customerId, 'Overdue');
+  await noteMessageOpened(
+    van.account.db,
+    customerId,
+    aReminder('Overdue'),
+    'whatsapp',
+  );
   await van.sync();
   const lines = await van.account.db.feed.newestFirst();
 

@@ -1,4 +1,5 @@
 import type {Ledger} from '../../domain/ledger/ledger';
+import type {Letter} from '../../domain/messages/messageLinks';
 import {
   fillTemplate,
   placeholdersIn,
@@ -13,13 +14,17 @@ import {
 import type {Settings} from '../../domain/records/records';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
+import {emailSubject} from './emailSubject';
 import {messageDetails, type MessageContext} from './messageDetails';
 
-export interface Message {
-  text: string;
+export interface Message extends Letter {
   /** In the user's language. If there are any, show them before the message goes out. */
   warnings: string[];
+  /** Names a business detail that was left out because the owner has not given it. */
+  advice: string | null;
 }
+
+const BUSINESS_DETAILS = ['businessName', 'howToPay'] as const;
 
 /** Why the template does not suit this customer, however it is worded. */
 function describeMisfit(
@@ -51,7 +56,7 @@ export function composeMessage(
 ): Message {
   const t = translatorFor(context.settings.language);
   const details = messageDetails(template, ledger, context);
-  const {text, holes} = fillTemplate(template.body, details);
+  const {text, holes, leftOut} = fillTemplate(template.body, details);
   const misfit = describeMisfit(template, ledger, context.settings);
   const warnings = [
     // A misfit is the reason for the holes, so it is said in their place.
@@ -62,5 +67,15 @@ export function composeMessage(
       t('messages.warnings.unknownPlaceholder', {typed}),
     ),
   ];
-  return {text, warnings};
+  const asksForPayment = isReminder(template);
+  const topic = t(
+    asksForPayment ? 'messages.subjects.reminder' : 'messages.subjects.other',
+  );
+  const wanted = BUSINESS_DETAILS.find(name => leftOut.includes(name));
+  return {
+    subject: emailSubject(topic, context.settings),
+    text,
+    warnings,
+    advice: asksForPayment && wanted ? t(`messages.advice.${wanted}`) : null,
+  };
 }

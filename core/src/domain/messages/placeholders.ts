@@ -28,6 +28,8 @@ export interface FilledTemplate {
   text: string;
   /** Missing details that left a blank in the text. */
   holes: Placeholder[];
+  /** Missing details that took their line with them. */
+  leftOut: Placeholder[];
 }
 
 const IN_BRACES = /\{([^{}]*)\}/g;
@@ -76,10 +78,12 @@ function withoutEmptyLines(body: string, details: Details): string {
 /** A line whose optional detail is missing is left out, unless it is the whole message. */
 export function fillTemplate(body: string, details: Details): FilledTemplate {
   const kept = withoutEmptyLines(body, details);
+  const used = placeholdersIn(kept);
   return {
     text: kept.replace(IN_BRACES, (typed, name: string) =>
       isPlaceholder(name) ? details[name] : typed,
     ),
-    holes: placeholdersIn(kept).filter(name => details[name] === ''),
+    holes: used.filter(name => details[name] === ''),
+    leftOut: placeholdersIn(body).filter(name => !used.includes(name)),
   };
 }

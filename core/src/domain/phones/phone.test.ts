@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
-import {smsLink, waMeLink, whatsAppLink, whatsAppNumber} from './phone';
+import {whatsAppNumber} from './phone';
 import {phoneKey} from './phoneKey';
 import {numberOfAnyCountry} from './splitPhones';
 import {telLink} from './telLink';
@@ -45,18 +45,6 @@ it('tells apart numbers that differ only in their area code', () => {
   expect(phoneKey('0212 345 67 89', 'TR')).not.toBe(
     phoneKey('0312 345 67 89', 'TR'),
   );
-});
-
-it.each([
-  ['WhatsApp', whatsAppLink, 'text'],
-  ['wa.me', waMeLink, 'text'],
-  ['SMS', smsLink, 'body'],
-])('carries a message whole in a %s link', (_name, linkTo, parameter) => {
-  const text = 'Borç: ₺5 & %10 + #3?\nİyi günler';
-
-  expect(
-    new URL(linkTo('905012345678', text)).searchParams.get(parameter),
-  ).toBe(text);
 });
 
 it('dials the number and nothing that follows it', () => {

@@ -1,3 +1,5 @@
+import {formatIncompletePhoneNumber} from 'libphonenumber-js/max';
+
 import {mainPhone} from './splitPhones';
 
 /** International digits with no plus; null when the text cannot be a number. */
@@ -8,17 +10,7 @@ export function whatsAppNumber(
   return mainPhone(phone, country)?.international ?? null;
 }
 
-/** For the phone: opening it fails when WhatsApp is not installed. */
-export function whatsAppLink(number: string, text: string): string {
-  return `whatsapp://send?phone=${number}&text=${encodeURIComponent(text)}`;
-}
-
-/** For the web panel. */
-export function waMeLink(number: string, text: string): string {
-  return `https://wa.me/${number}?text=${encodeURIComponent(text)}`;
-}
-
-/** Android reads the body after `?`, and iOS after `&`. */
-export function smsLink(number: string, text: string): string {
-  return `sms:+${number}?&body=${encodeURIComponent(text)}`;
+/** "+90 501 234 56 78", from international digits. */
+export function formatInternational(digits: string): string {
+  return formatIncompletePhoneNumber(`+${digits}`);
 }

@@ -21,6 +21,7 @@ import {useStoredValues} from '../useStoredValues';
 export type CustomerValues = {
   name: string;
   phone: string;
+  email: string;
   address: string;
   notes: string;
   groupId: Id | null;
@@ -75,6 +76,7 @@ function valuesOf(
   return {
     name: customer?.name ?? newName,
     phone: customer?.phone ?? '',
+    email: customer?.email ?? '',
     address: customer?.address ?? '',
     notes: customer?.notes ?? '',
     groupId: customer?.groupId ?? null,
@@ -98,6 +100,7 @@ function customerSchema(
     v.object({
       name: input.text(LIMITS.customerName),
       phone: input.optional(input.text(LIMITS.phone)),
+      email: input.optional(input.email()),
       address: input.optional(input.text(LIMITS.address)),
       notes: input.optional(input.text(LIMITS.notes)),
       groupId: v.nullable(v.string()),

@@ -47,8 +47,9 @@ export function useDraft(template: MessageTemplate, ledger: Ledger): Draft {
     .filter(typed => !ledger.customer.name.includes(typed))
     .map(typed => t('messages.warnings.unfilled', {typed}));
   if (compose(template, rewording.ledger).text === filled.text)
-    return {text, warnings: unfilled, ...editing};
+    return {...filled, text, warnings: unfilled, ...editing};
   return {
+    ...filled,
     text,
     warnings: [t('messages.warnings.outOfDate'), ...unfilled],
     refresh: () => setText(filled.text),

@@ -37,7 +37,8 @@ async function openActivity() {
 it('puts each line under its day, newest first', async () => {
   const app = await openActivity();
 
-  const texts = await app.see(/Today|February|added|corrected/);
+  // The first is the period's chip.
+  const [, ...texts] = await app.see(/Today|February|added|corrected/);
 
   expect(texts.map(text => text.props.children)).toEqual([
     'Today',

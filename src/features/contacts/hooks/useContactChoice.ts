@@ -7,10 +7,9 @@ import {sortByName} from '@ustapad/core/domain/customers/customerList';
 import {createMatcher} from '@ustapad/core/domain/customers/matching';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {useSelection} from '@ustapad/core/hooks/useSelection';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {useMemo, useState} from 'react';
-
-import {useSelection} from '@/hooks/useSelection';
 
 export interface ContactChoice {
   search: string;

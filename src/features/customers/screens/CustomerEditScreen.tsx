@@ -62,6 +62,14 @@ export function CustomerEditScreen({
         name="address"
         label={t('customers.field.address')}
       />
+      <TextField
+        control={control}
+        name="email"
+        label={t('customers.field.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <LabelFields control={control} />
       <AppointmentFields control={control} />
       <TextField

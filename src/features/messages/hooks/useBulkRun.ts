@@ -6,24 +6,26 @@ import {
   stopRun,
   type BulkRun,
 } from '@ustapad/core/domain/messages/bulkSend';
+import type {Letter} from '@ustapad/core/domain/messages/messageLinks';
 import type {Recipient} from '@ustapad/core/domain/messages/reach';
 import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
+import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
 
 import {useAction} from '@/hooks/useAction';
 import {writeBulkMessage, type BulkMessage} from '../bulkMessage.repository';
-import {useMessenger, type Channel} from './useMessenger';
+import {useMessenger} from './useMessenger';
 
 export interface BulkRunner {
   run: BulkRun;
   template: MessageTemplate;
   /** Null once the run has finished. */
   recipient: Recipient | null;
-  channel: Channel;
+  isWhatsAppMissing: boolean;
   isBusy: boolean;
-  open: (text: string) => void;
+  open: (choice: ChannelChoice, letter: Letter) => void;
   skip: () => void;
   stop: () => void;
 }
@@ -52,12 +54,13 @@ export function useBulkRun({
     return savePlace(next);
   }
 
-  async function open(text: string): Promise<void> {
+  async function open(choice: ChannelChoice, letter: Letter): Promise<void> {
     if (!recipient) return;
     const next = markOpened(run, book);
     // Saved first: Android may kill the app once WhatsApp is in front.
     await savePlace(next);
-    if (await messenger.open(recipient, text)) setLastStep(next);
+    if (await messenger.open(recipient.ledger.customer.id, choice, letter))
+      setLastStep(next);
     else await savePlace(run);
   }
 
@@ -65,9 +68,9 @@ export function useBulkRun({
     run,
     template,
     recipient,
-    channel: messenger.channel,
+    isWhatsAppMissing: messenger.isWhatsAppMissing,
     isBusy: action.isRunning,
-    open: text => void action.run(() => open(text)),
+    open: (choice, letter) => void action.run(() => open(choice, letter)),
     skip: () => void action.run(() => moveTo(skipCurrent(run, book))),
     stop: () => void action.run(() => moveTo(stopRun(run))),
   };

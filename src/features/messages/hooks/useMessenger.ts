@@ -1,7 +1,8 @@
 import {noteMessageOpened} from '@ustapad/core/data/actions/messages/noteMessageOpened';
-import type {Recipient} from '@ustapad/core/domain/messages/reach';
+import {appLink, type Letter} from '@ustapad/core/domain/messages/messageLinks';
 import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
-import {smsLink, whatsAppLink} from '@ustapad/core/domain/phones/phone';
+import type {Id} from '@ustapad/core/domain/records/fields';
+import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
@@ -10,15 +11,14 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '@/providers/ServicesProvider';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 
-const LINKS = {whatsApp: whatsAppLink, sms: smsLink};
-
-export type Channel = keyof typeof LINKS;
-
 interface Messenger {
-  /** WhatsApp, until it turns out to be missing. */
-  channel: Channel;
+  isWhatsAppMissing: boolean;
   /** True if the other app opened. Whether the user then sent it cannot be known. */
-  open: (recipient: Recipient, text: string) => Promise<boolean>;
+  open: (
+    customerId: Id,
+    choice: ChannelChoice,
+    letter: Letter,
+  ) => Promise<boolean>;
 }
 
 export function useMessenger(template: MessageTemplate): Messenger {
@@ -27,24 +27,27 @@ export function useMessenger(template: MessageTemplate): Messenger {
   const {links} = useServices();
   const snackbar = useSnackbar();
   const errorText = useErrorText();
-  const [channel, setChannel] = useState<Channel>('whatsApp');
+  const [isWhatsAppMissing, setIsWhatsAppMissing] = useState(false);
 
   async function open(
-    {ledger, number}: Recipient,
-    text: string,
+    customerId: Id,
+    {destination, choose}: ChannelChoice,
+    letter: Letter,
   ): Promise<boolean> {
-    const result = await links.open(LINKS[channel](number, text));
-    if (result === 'notInstalled') {
-      if (channel === 'sms') snackbar.show(t('messages.smsFailed'));
-      setChannel('sms');
-      return false;
+    const {channel} = destination;
+    if ((await links.open(appLink(destination, letter))) === 'opened') {
+      // The message has opened even if the note of it cannot be saved.
+      await noteMessageOpened(db, customerId, template, channel).catch(
+        (error: unknown) => snackbar.show(errorText(error)),
+      );
+      return true;
     }
-    // The message has opened even if the note of it cannot be saved.
-    await noteMessageOpened(db, ledger.customer.id, template).catch(
-      (error: unknown) => snackbar.show(errorText(error)),
-    );
-    return true;
+    if (channel === 'whatsapp') {
+      setIsWhatsAppMissing(true);
+      choose('sms');
+    } else snackbar.show(t(`messages.cannotOpen.${channel}`));
+    return false;
   }
 
-  return {channel, open};
+  return {isWhatsAppMissing, open};
 }

@@ -1,3 +1,4 @@
+import {fireEvent} from '@testing-library/react-native';
 import {deleteRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {aCustomer, aJob} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
@@ -6,7 +7,10 @@ const ali = aCustomer({name: 'Ali', phone: '202 555 0101'});
 const bea = aCustomer({name: 'Bea', phone: '202 555 0102'});
 const book = {
   customers: [ali, bea],
-  jobs: [aJob({customerId: ali.id, date: '2020-01-01', dueDate: '2020-01-01'})],
+  jobs: [
+    aJob({customerId: ali.id, date: '2020-01-01', dueDate: '2020-01-01'}),
+    aJob({customerId: bea.id}),
+  ],
 };
 
 async function chooseTemplate(name = 'Gentle reminder') {
@@ -31,13 +35,12 @@ async function openBoth(app) {
   await app.see('2 opened');
 }
 
-it('starts from the overdue customers that the list was showing', async () => {
+it('starts with the overdue customers that the list was showing ticked', async () => {
   const app = await launchApp({book});
   await app.press('Overdue', 'checkbox');
   await app.press('Remind them on WhatsApp');
-  await app.press('Overdue payment');
 
-  await app.press(/Select all/);
+  await app.press('Overdue payment');
 
   await app.see('Start with 1 customer');
 });
@@ -59,6 +62,17 @@ it('warns of a hole when that customer has their turn', async () => {
 
   await app.see(/Nothing is overdue/);
   await app.see('Open anyway');
+});
+
+it('passes over nobody when Open WhatsApp is tapped twice', async () => {
+  const app = await startWithEveryone();
+  await app.press('Open WhatsApp');
+  await app.see('Customer 2 of 2');
+
+  fireEvent.press(app.getByLabelText('Open WhatsApp'));
+
+  await app.press('Skip');
+  await app.see('1 opened');
 });
 
 it('gives the reason for each customer who was skipped', async () => {

@@ -1,4 +1,5 @@
 import {reach} from '@ustapad/core/domain/messages/reach';
+import {useChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,14 +14,18 @@ export function MessageScreen({route}: AppScreenProps<'Message'>): ReactNode {
   const {t} = useTranslation();
   const {customerId} = route.params;
   const book = useBook(whole => whole);
-  const customer = book.ledgers.get(customerId)?.customer;
-  if (!customer) return <CustomerGone />;
+  const ledger = book.ledgers.get(customerId);
+  const choice = useChannelChoice(ledger?.customer);
+  if (!ledger) return <CustomerGone />;
+  if (choice) return <Composer ledger={ledger} choice={choice} />;
 
+  const {customer} = ledger;
   const reached = reach(customerId, book);
-  if ('number' in reached) return <Composer recipient={reached} />;
   return (
-    <Screen title={t('messages.whatsApp')} subtitle={customer.name}>
-      <Unreachable customer={customer} reason={reached.reason} />
+    <Screen title={t('messages.title')} subtitle={customer.name}>
+      {'reason' in reached && (
+        <Unreachable customer={customer} reason={reached.reason} />
+      )}
     </Screen>
   );
 }

@@ -66,21 +66,6 @@ export function setAppointment(
   return db.save(edit => changeCustomer(edit, id, {nextAppointmentAt}));
 }
 
-/** We cannot know that a message was sent, only that it was opened for sending. */
-export function noteReminderOpened(
-  db: LocalDatabase,
-  customerId: Id,
-  templateName: string,
-): Promise<void> {
-  return db.save(edit =>
-    edit.log('reminder_opened', {
-      customerId,
-      refId: customerId,
-      summary: templateName,
-    }),
-  );
-}
-
 /** Another phone may have imported this customer too, and its corrections stay. */
 export function importCustomer(
   edit: Edit,

@@ -3,15 +3,28 @@ import {
   type MessageTemplate,
 } from '../../../domain/messages/templates';
 import type {Id} from '../../../domain/records/fields';
+import type {Channel} from '../../../domain/records/records';
 import type {LocalDatabase} from '../../db/LocalDatabase';
-import {noteReminderOpened} from '../customers/customers';
 
-/** Only a message that asks for payment counts as a reminder. */
-export async function noteMessageOpened(
+/**
+ * Keeps the channel for next time, and notes a reminder. We cannot know that a
+ * message was sent, only that it was opened for sending.
+ */
+export function noteMessageOpened(
   db: LocalDatabase,
   customerId: Id,
   template: MessageTemplate,
+  channel: Channel,
 ): Promise<void> {
-  if (isReminder(template))
-    await noteReminderOpened(db, customerId, template.name);
+  return db.save(edit => {
+    const customer = edit.get('customers', customerId);
+    if (channel !== (customer.lastChannel ?? 'whatsapp'))
+      edit.save('customers', customerId, {...customer, lastChannel: channel});
+    if (isReminder(template))
+      edit.log('reminder_opened', {
+        customerId,
+        refId: customerId,
+        summary: template.name,
+      });
+  });
 }

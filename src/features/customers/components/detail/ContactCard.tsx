@@ -10,21 +10,31 @@ import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
 import {AddressRow} from './AddressRow';
 import {CallRow} from './CallRow';
+import {EmailRow} from './EmailRow';
 import {Fact} from './Fact';
 
 export function ContactCard({ledger}: {ledger: Ledger}): ReactNode {
   const {customer, lastRemindedAt} = ledger;
-  const {phone, address, notes} = customer;
+  const {phone, email, address, notes} = customer;
   const {t} = useTranslation();
   const format = useFormat();
   const labels = useLabelsOf(customer);
   const appointment = useComingAppointment(customer);
 
-  const facts = [phone, address, appointment, lastRemindedAt, labels, notes];
+  const facts = [
+    phone,
+    email,
+    address,
+    appointment,
+    lastRemindedAt,
+    labels,
+    notes,
+  ];
   if (!facts.some(Boolean)) return null;
   return (
     <Card flush className="py-1.5">
       {phone ? <CallRow phone={phone} /> : null}
+      {email ? <EmailRow email={email} /> : null}
       {address ? <AddressRow address={address} /> : null}
       {appointment && (
         <Fact

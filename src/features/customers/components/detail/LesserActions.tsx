@@ -1,9 +1,11 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {overpaid} from '@ustapad/core/domain/ledger/refunds';
+import {useChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {CHANNEL_ICONS} from '@components/customers';
 import {ActionPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import type {EntryTab} from '../../hooks/useEntryRows';
@@ -23,6 +25,8 @@ export function LesserActions({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const statement = useShareStatement(customerId);
+  const channel =
+    useChannelChoice(ledger.customer)?.destination.channel ?? 'whatsapp';
 
   function split(): void {
     navigation.navigate('InstallmentPlan', {customerId});
@@ -43,8 +47,8 @@ export function LesserActions({
     <View className="flex-row flex-wrap gap-2">
       <ActionPill
         grow
-        icon="whatsapp"
-        label={t('customers.whatsApp')}
+        icon={CHANNEL_ICONS[channel]}
+        label={t(`messages.channels.${channel}`)}
         onPress={() => navigation.navigate('Message', {customerId})}
       />
       <ActionPill

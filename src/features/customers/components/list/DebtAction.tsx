@@ -16,7 +16,9 @@ export function DebtAction({query}: {query: CustomerQuery}): ReactNode {
       <ActionPill
         icon="whatsapp"
         label={t('customers.remindThese')}
-        onPress={() => navigation.navigate('BulkMessage', {query})}
+        onPress={() =>
+          navigation.navigate('BulkMessage', {query, isReminding: true})
+        }
       />
     );
   return (

@@ -1,3 +1,4 @@
+import {useChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import type {ReactNode} from 'react';
 
 import type {BulkMessage} from '../../bulkMessage.repository';
@@ -7,12 +8,15 @@ import {BulkTurn} from './BulkTurn';
 
 export function BulkProgress({bulk}: {bulk: BulkMessage}): ReactNode {
   const runner = useBulkRun(bulk);
-  return runner.recipient ? (
+  const ledger = runner.recipient?.ledger;
+  const choice = useChannelChoice(ledger?.customer, 'whatsapp');
+  return ledger && choice ? (
     <BulkTurn
       // A new key for each recipient resets the draft and scrolls back to the top.
       key={runner.run.place}
       runner={runner}
-      ledger={runner.recipient.ledger}
+      ledger={ledger}
+      choice={choice}
     />
   ) : (
     <BulkSummary run={runner.run} />

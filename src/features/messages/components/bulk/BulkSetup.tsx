@@ -1,12 +1,14 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import {startRun} from '@ustapad/core/domain/messages/bulkSend';
+import {dueForReminder} from '@ustapad/core/domain/messages/dueForReminder';
 import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
+import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
+import {useSelection} from '@ustapad/core/hooks/useSelection';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useSelection} from '@/hooks/useSelection';
 import {Banner, Button, Screen} from '@components/ui';
 import type {BulkMessage} from '../../bulkMessage.repository';
 import {TemplateList} from '../templates/TemplateList';
@@ -16,15 +18,20 @@ import {RecipientChooser} from './RecipientChooser';
 /** First the template and then the recipients. Back goes one step. */
 export function BulkSetup({
   firstQuery,
+  isReminding,
   onStart,
 }: {
   firstQuery: CustomerQuery;
+  isReminding: boolean;
   onStart: (bulk: BulkMessage) => void;
 }): ReactNode {
   const {t} = useTranslation();
   const {db} = useAccount();
   const [template, setTemplate] = useState<MessageTemplate | null>(null);
-  const selection = useSelection();
+  const filtered = useCustomerList(firstQuery);
+  const selection = useSelection(() =>
+    isReminding ? dueForReminder(filtered, db.state.getState()) : [],
+  );
   const count = selection.ids.size;
   usePreventRemove(template !== null, () => setTemplate(null));
 

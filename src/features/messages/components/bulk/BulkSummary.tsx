@@ -10,6 +10,7 @@ import {useAction} from '@/hooks/useAction';
 import {Button, IconBadge, ListRow, ListSection, Screen} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {removeBulkMessage} from '../../bulkMessage.repository';
+import {useJustAppeared} from '../../hooks/useJustAppeared';
 import {SkippedRow} from './SkippedRow';
 
 export function BulkSummary({run}: {run: BulkRun}): ReactNode {
@@ -17,6 +18,7 @@ export function BulkSummary({run}: {run: BulkRun}): ReactNode {
   const {db} = useAccount();
   const navigation = useAppNavigation();
   const action = useAction();
+  const justAppeared = useJustAppeared();
 
   // Kept until the user leaves: the last message may still be open in WhatsApp.
   useEffect(
@@ -31,7 +33,13 @@ export function BulkSummary({run}: {run: BulkRun}): ReactNode {
   return (
     <Screen
       title={t('messages.bulk.finished')}
-      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+      footer={
+        <Button
+          label={t('common.done')}
+          disabled={justAppeared}
+          onPress={navigation.goBack}
+        />
+      }>
       <ListSection>
         <ListRow
           leading={<IconBadge icon="check" tone="paid" />}

@@ -3,11 +3,11 @@ import {
   type CustomerQuery,
 } from '@ustapad/core/domain/customers/customerList';
 import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
+import type {Selection} from '@ustapad/core/hooks/useSelection';
 import {useDeferredValue, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {Selection} from '@/hooks/useSelection';
 import {CustomerFilters} from '@components/customers';
 import {ChoiceRow, List, Text} from '@components/ui';
 import {NoRecipients} from './NoRecipients';

@@ -1,13 +1,13 @@
 import {reach} from '@ustapad/core/domain/messages/reach';
 import type {Id} from '@ustapad/core/domain/records/fields';
+import {useLastReminded} from '@ustapad/core/hooks/messages/useLastReminded';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import type {Selection} from '@ustapad/core/hooks/useSelection';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {Selection} from '@/hooks/useSelection';
 import {CustomerBalance} from '@components/customers';
 import {ChoiceRow} from '@components/ui';
-import {useLastReminded} from '../../hooks/useLastReminded';
 
 interface RecipientRowProps {
   customerId: Id;

@@ -1,4 +1,5 @@
-import type {Recipient} from '@ustapad/core/domain/messages/reach';
+import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useComposer} from '@ustapad/core/hooks/messages/useComposer';
 import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,39 +14,40 @@ import {DraftField} from './DraftField';
 import {OpenButton} from './OpenButton';
 import {RecipientCard} from './RecipientCard';
 
-/** More would push the message and its warnings out of sight. */
-const MOST_WRAPPED_CHIPS = 5;
+interface ComposerProps {
+  ledger: Ledger;
+  choice: ChannelChoice;
+}
 
-export function Composer({recipient}: {recipient: Recipient}): ReactNode {
+export function Composer({ledger, choice}: ComposerProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {templates, template, chooseTemplate, draft} = useComposer(
-    recipient.ledger,
-  );
+  const {templates, template, chooseTemplate, draft} = useComposer(ledger);
   const messenger = useMessenger(template);
   const {run, isRunning} = useAction();
   const wasOpened = useRef(false);
 
   async function open(): Promise<void> {
     if (wasOpened.current) return;
-    wasOpened.current = await messenger.open(recipient, draft.text);
+    wasOpened.current = await messenger.open(ledger.customer.id, choice, draft);
     if (wasOpened.current && navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <Screen
-      title={t('messages.whatsApp')}
+      title={t('messages.title')}
       actions={<TemplatesButton />}
       footer={
         <OpenButton
           draft={draft}
-          channel={messenger.channel}
+          channel={choice.destination.channel}
+          isWhatsAppMissing={messenger.isWhatsAppMissing}
           busy={isRunning}
           onPress={() => run(open)}
         />
       }>
-      <RecipientCard ledger={recipient.ledger} />
-      <ChipRow wrap={templates.length <= MOST_WRAPPED_CHIPS}>
+      <RecipientCard ledger={ledger} choice={choice} />
+      <ChipRow>
         {templates.map(({id, name}) => (
           <FilterChip
             key={id}

@@ -1,13 +1,16 @@
+import type {Draft} from '@ustapad/core/hooks/messages/useDraft';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {TextBox} from '@components/form';
-import type {Draft} from '@ustapad/core/hooks/messages/useDraft';
+import {Banner} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Warnings} from './Warnings';
 
 export function DraftField({draft}: {draft: Draft}): ReactNode {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   useAnnouncement(draft.warnings.join(' '));
   return (
     <>
@@ -19,6 +22,15 @@ export function DraftField({draft}: {draft: Draft}): ReactNode {
         value={draft.text}
         onChangeText={draft.setText}
       />
+      {draft.advice && (
+        <Banner
+          message={draft.advice}
+          action={{
+            label: t('messages.advice.add'),
+            onPress: () => navigation.navigate('BusinessDetails'),
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,30 +1,50 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {describeDestination} from '@ustapad/core/domain/messages/destinations';
+import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
+import {useLastReminded} from '@ustapad/core/hooks/messages/useLastReminded';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CustomerBalance} from '@components/customers';
-import {Avatar, Card, FigureRow, Text} from '@components/ui';
-import {useLastReminded} from '../../hooks/useLastReminded';
+import {ChipRow, FilterChip} from '@components/filters';
+import {Card, FigureRow, Text} from '@components/ui';
 
-export function RecipientCard({ledger}: {ledger: Ledger}): ReactNode {
-  const {name, phone} = ledger.customer;
+interface RecipientCardProps {
+  ledger: Ledger;
+  choice: ChannelChoice;
+}
+
+export function RecipientCard({
+  ledger,
+  choice: {channels, destination, choose},
+}: RecipientCardProps): ReactNode {
+  const {t} = useTranslation();
   const lastReminded = useLastReminded(ledger.lastRemindedAt);
   return (
-    <Card className="gap-gap">
-      <View className="flex-row items-center gap-gap">
-        <Avatar name={name} />
-        <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="secondary">{phone}</Text>
-        </View>
-      </View>
-      <View className="flex-row border-t border-border pt-gap">
+    <Card className="gap-1 pb-2">
+      <View className="flex-row">
         <FigureRow figure={<CustomerBalance ledger={ledger} />}>
-          <Text variant="secondary">{lastReminded}</Text>
+          <Text weight="semibold" numberOfLines={2}>
+            {ledger.customer.name}
+          </Text>
+          <Text variant="caption">{lastReminded}</Text>
         </FigureRow>
       </View>
+      <Text variant="secondary" tone="ink">
+        {describeDestination(destination)}
+      </Text>
+      <ChipRow wrap>
+        {channels.map(channel => (
+          <FilterChip
+            key={channel}
+            role="radio"
+            label={t(`messages.channels.${channel}`)}
+            selected={channel === destination.channel}
+            onPress={() => choose(channel)}
+          />
+        ))}
+      </ChipRow>
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import {reach} from '@ustapad/core/domain/messages/reach';
+import {useChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,19 +12,18 @@ import {Unreachable} from './Unreachable';
 export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
   const {t} = useTranslation();
   const book = useBook(whole => whole);
-  const name = book.ledgers.get(customerId)?.customer.name;
-  if (!name) return null;
+  const ledger = book.ledgers.get(customerId);
+  const choice = useChannelChoice(ledger?.customer);
+  if (!ledger) return null;
 
   const reached = reach(customerId, book);
-  const isReachable = 'number' in reached;
   return (
     <Dialog
-      title={t('messages.whatsApp')}
-      subtitle={isReachable ? `${name} · +${reached.number}` : name}
+      title={t('messages.title')}
+      subtitle={ledger.customer.name}
       onClose={closeDialog}>
-      {isReachable ? (
-        <MessageComposer {...reached} />
-      ) : (
+      {choice && <MessageComposer ledger={ledger} choice={choice} />}
+      {!choice && 'reason' in reached && (
         <Unreachable customerId={customerId} reason={reached.reason} />
       )}
     </Dialog>

@@ -27,7 +27,7 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
       />
       <Action
         icon={MessageCircle}
-        label={t('messages.whatsApp')}
+        label={t('messages.title')}
         opens={{type: 'message', customerId}}
       />
       <Action

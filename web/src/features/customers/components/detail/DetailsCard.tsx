@@ -1,5 +1,6 @@
 import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {mailtoLink} from '@ustapad/core/domain/messages/messageLinks';
 import {telLink} from '@ustapad/core/domain/phones/telLink';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -21,7 +22,7 @@ export function DetailsCard({
   const {t} = useTranslation();
   const format = useFormat();
   const appointment = useBook(book => comingAppointment(customer, book.today));
-  const {id, phone, address, notes} = customer;
+  const {id, phone, email, address, notes} = customer;
   const edit = (
     <Button
       isSmall
@@ -33,12 +34,19 @@ export function DetailsCard({
 
   return (
     <SectionCard title={t('customers.details')} action={edit}>
-      {!phone && !address && !notes && (
+      {!phone && !email && !address && !notes && (
         <p className="text-muted">{t('customers.noDetails')}</p>
       )}
       <dl className="flex flex-wrap gap-x-8 gap-y-3 empty:hidden xl:*:w-full">
         <Fact label={t('customers.field.phone')}>
           {phone && <PhoneLink phone={phone} />}
+        </Fact>
+        <Fact label={t('customers.field.email')}>
+          {email && (
+            <a href={mailtoLink(email)} className="link break-all">
+              {email}
+            </a>
+          )}
         </Fact>
         <Fact label={t('customers.field.address')}>
           {address && <Address address={address} />}

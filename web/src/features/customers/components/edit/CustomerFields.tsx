@@ -71,6 +71,12 @@ export function CustomerFields({
           placeholder={t('customers.field.notesHint')}
         />
       </FieldPair>
+      <TextField
+        form={form}
+        name="email"
+        inputMode="email"
+        label={t('customers.field.email')}
+      />
       <LabelFields form={form} />
       <FieldPair>
         <DayField

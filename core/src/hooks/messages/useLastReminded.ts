@@ -1,7 +1,8 @@
-import type {Instant} from '@ustapad/core/domain/records/fields';
-import {dayOf} from '@ustapad/core/domain/values/days';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {useTranslation} from 'react-i18next';
+
+import type {Instant} from '../../domain/records/fields';
+import {dayOf} from '../../domain/values/days';
+import {useFormat} from '../useFormat';
 
 export function useLastReminded(at: Instant | null | undefined): string {
   const {t} = useTranslation();

@@ -8,8 +8,12 @@ export interface Selection {
 }
 
 /** The ticked rows of a list. */
-export function useSelection(): Selection {
-  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
+export function useSelection(
+  tickedAtFirst: () => readonly string[] = () => [],
+): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>(
+    () => new Set(tickedAtFirst()),
+  );
 
   function set(changed: readonly string[], areChosen: boolean): void {
     setIds(before => {
