@@ -91,6 +91,21 @@ export class Inputs {
     );
   }
 
+  /** In hundredths. It is typed as an amount is. */
+  quantity(): Input<number> {
+    const message = this.t('validation.quantity', {
+      min: this.format.quantity(1),
+      max: this.format.quantity(LIMITS.lineQuantity),
+    });
+    return v.pipe(
+      v.string(),
+      v.transform(typed => this.format.parseAmount(typed)),
+      v.transform(parsed => (parsed.ok ? parsed.amount : 0)),
+      v.minValue(1, message),
+      v.maxValue(LIMITS.lineQuantity, message),
+    );
+  }
+
   wholeNumber(min: number, max: number): Input<number> {
     const message = this.t('validation.wholeNumber', {min, max});
     return v.pipe(

@@ -16,6 +16,8 @@ export interface NumberFormatter {
   /** ₺1.3K, for a chart's axis. */
   compactMoney: (amount: Money) => string;
   count: (count: number) => string;
+  /** 250 is 2.5, and 300 is 3. */
+  quantity: (hundredths: number) => string;
   /** 0.75 is 75%, and null a dash. */
   percent: (ratio: number | null) => string;
 }
@@ -73,6 +75,7 @@ export function numberFormatter(
     compactMoney: amount =>
       signOf(amount) + withCurrency(compact(Math.round(Math.abs(amount)))),
     count: count => grouped(String(count)),
+    quantity: hundredths => unsigned(hundredths).replace(/[.,]00$|0$/, ''),
     percent: ratio => {
       if (ratio === null) return '—';
       const percent = Math.round(ratio * 100);

@@ -1,5 +1,5 @@
 import {foldText} from '../customers/search';
-import type {Job, Payment, PaymentMethod} from '../records/records';
+import type {Job, JobLine, Payment, PaymentMethod} from '../records/records';
 import {newestFirst} from '../values/order';
 import type {Ledger} from './ledger';
 
@@ -29,22 +29,36 @@ export function latestJobs(ledgers: Iterable<Ledger>): Job[] {
   return [...latest.values()].sort(newestFirst);
 }
 
-const foldedDescriptions = new WeakMap<Job, string>();
+/** The latest line of each description, newest first. */
+export function latestLines(ledgers: Iterable<Ledger>): JobLine[] {
+  const itemised = [...ledgers]
+    .flatMap(({jobs}) => jobs.filter(job => job.lines.length > 0))
+    .sort(newestFirst);
+  const latest = new Map<string, JobLine>();
+  for (const line of itemised.flatMap(job => job.lines))
+    if (!latest.has(line.description)) latest.set(line.description, line);
+  return [...latest.values()];
+}
 
-function foldedDescriptionOf(job: Job): string {
-  const folded = foldedDescriptions.get(job) ?? foldText(job.description);
-  foldedDescriptions.set(job, folded);
+const foldedDescriptions = new WeakMap<Job | JobLine, string>();
+
+function foldedDescriptionOf(item: Job | JobLine): string {
+  const folded = foldedDescriptions.get(item) ?? foldText(item.description);
+  foldedDescriptions.set(item, folded);
   return folded;
 }
 
-/** The first few of `jobs` that hold every typed word, each description once. */
-export function jobsLike(typed: string, jobs: readonly Job[]): Job[] {
+/** The first few of `items` that hold every typed word, each description once. */
+export function describedLike<Item extends Job | JobLine>(
+  typed: string,
+  items: readonly Item[],
+): Item[] {
   const words = foldText(typed).split(/\s+/);
-  const found = new Map<string, Job>();
-  for (const job of jobs) {
-    const text = foldedDescriptionOf(job);
+  const found = new Map<string, Item>();
+  for (const item of items) {
+    const text = foldedDescriptionOf(item);
     if (!found.has(text) && words.every(word => text.includes(word)))
-      found.set(text, job);
+      found.set(text, item);
     if (found.size === MAX_OFFERED) break;
   }
   return [...found.values()];

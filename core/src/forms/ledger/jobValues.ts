@@ -16,6 +16,7 @@ import {dueDateByTerm} from '../../domain/settings/paymentTerm';
 import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
 import type {Inputs} from '../Inputs';
+import {lineSchema, valuesOfLines, type LineValues} from './lineValues';
 
 /** The due date's quick choices, in days from the job's date. */
 export const QUICK_TERMS = [0, 7, 15, 30] as const;
@@ -25,6 +26,7 @@ export const PAID_NOW_CHOICES = ['no', 'full', 'part'] as const;
 export type JobValues = {
   amount: string;
   description: string;
+  lines: LineValues[];
   date: string;
   /** Empty for no due date. */
   dueDate: string;
@@ -73,6 +75,7 @@ export function jobSchema(
     v.object({
       amount: kind === 'refund' ? refundAmount(input, context) : amount,
       description: input.text(LIMITS.jobDescription),
+      lines: v.array(lineSchema(input, context.format)),
       date: kind === 'refund' ? input.pastDay(today, saved?.date) : input.day(),
       dueDate: input.optional(input.day()),
       notes: input.optional(input.text(LIMITS.notes)),
@@ -97,6 +100,7 @@ export function valuesOf(job: Job, format: Formatter): JobValues {
   return {
     amount: format.amount(job.amount),
     description: job.description,
+    lines: valuesOfLines(job.lines, format),
     date: job.date,
     dueDate: job.dueDate ?? '',
     notes: job.notes ?? '',
@@ -124,6 +128,7 @@ export function newValues(
       kind === 'work'
         ? ''
         : translatorFor(settings.language)(`terms.jobKind.${kind}`),
+    lines: [],
     date: today,
     dueDate: dueDateByTerm(today, termDays) ?? '',
     notes: '',

@@ -72,7 +72,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     save: ({amount, description, date, dueDate, notes, ...values}) =>
       sparePhotos.saveFitting(values.photoKeys, photoKeys => {
         const typed = {amount, description, date, dueDate, notes, photoKeys};
-        const fields = {...typed, customerId, kind};
+        const fields = {...typed, lines: values.lines, customerId, kind};
         return isRefund
           ? saveRefund(db, jobId, fields, lowering.loweredBy)
           : saveJob(db, jobId, fields, {

@@ -1,18 +1,18 @@
 import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 
-import {jobsLike, latestJobs} from '../../domain/ledger/habits';
+import {describedLike, latestJobs} from '../../domain/ledger/habits';
 import type {Ledger} from '../../domain/ledger/ledger';
-import type {Id} from '../../domain/records/fields';
 import type {Job} from '../../domain/records/records';
 import {useFormat} from '../../hooks/useFormat';
 import {useAccount} from '../../hooks/useSession';
 import type {SavingForm} from '../useSavingForm';
 import type {JobValues} from './jobValues';
+import {valuesOfLines} from './lineValues';
 
-/** An earlier job that fills in the form. */
+/** An earlier job, or a line of one, that fills in the form. */
 export interface JobSuggestion {
-  id: Id;
+  id: string;
   description: string;
   /** Null once the user has typed an amount, which then stays. */
   price: string | null;
@@ -56,6 +56,11 @@ export function useJobSuggestions(
     [db, isTyping, own],
   );
 
+  function hasOwnLines(): boolean {
+    const filled = valuesOfLines(chosen?.lines ?? [], format);
+    return JSON.stringify(form.getValues('lines')) !== JSON.stringify(filled);
+  }
+
   function choose(job: Job): void {
     const options = {shouldDirty: true, shouldValidate: true};
     setChosen(job);
@@ -63,6 +68,8 @@ export function useJobSuggestions(
     if (hasOwnAmount) return;
     setFilledAmount(format.amount(job.amount));
     form.setValue('amount', format.amount(job.amount), options);
+    if (!hasOwnLines())
+      form.setValue('lines', valuesOfLines(job.lines, format), options);
   }
 
   const suggestionOf = (job: Job): JobSuggestion => ({
@@ -73,7 +80,7 @@ export function useJobSuggestions(
     choose: () => choose(job),
   });
   return {
-    recent: jobsLike('', own).map(suggestionOf),
-    matching: jobsLike(description, all).map(suggestionOf),
+    recent: describedLike('', own).map(suggestionOf),
+    matching: describedLike(description, all).map(suggestionOf),
   };
 }

@@ -15,6 +15,7 @@ import {DeleteJobButton} from '../components/DeleteJobButton';
 import {JobChips} from '../components/JobChips';
 import {JobDates} from '../components/JobDates';
 import {JobOfferCard} from '../components/JobOfferCard';
+import {LinesField} from '../components/LinesField';
 import {PaidNowFields} from '../components/PaidNowFields';
 import {PhotosField} from '../components/PhotosField';
 import {useJobDraft} from '../hooks/useJobDraft';
@@ -79,6 +80,7 @@ export function JobEditScreen({
         />
         <JobChips jobs={job.suggestions.matching} />
       </View>
+      {kind === 'work' && <LinesField job={job} />}
       <JobOfferCard offer={job.offer} />
       <PaidNowFields form={form} paidNow={job.paidNow} />
       <JobDates form={form} hasDueDate={job.hasDueDate} />

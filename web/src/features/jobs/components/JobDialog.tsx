@@ -18,6 +18,7 @@ import {Notice} from '@components/ui/Notice';
 import {usePhotoPicking} from '../hooks/usePhotoPicking';
 import {JobChips} from './JobChips';
 import {JobDates} from './JobDates';
+import {LinesField} from './LinesField';
 import {PaidNowFields} from './PaidNowFields';
 import {PhotosField} from './PhotosField';
 import {SparePhotosNotice} from './SparePhotosNotice';
@@ -83,6 +84,7 @@ export function JobDialog({
         jobs={suggestions.matching}
         onChosen={focusDescription}
       />
+      {kind === 'work' && <LinesField job={saving} />}
       {offer && (
         <CheckRow isChecked={offer.isTicked} onChange={offer.toggle}>
           <span className="min-w-0 break-words">

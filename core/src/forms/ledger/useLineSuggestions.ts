@@ -1,0 +1,43 @@
+import {useMemo} from 'react';
+
+import {describedLike, latestLines} from '../../domain/ledger/habits';
+import type {JobLine} from '../../domain/records/records';
+import {useFormat} from '../../hooks/useFormat';
+import {useAccount} from '../../hooks/useSession';
+import type {SavingForm} from '../useSavingForm';
+import type {JobValues} from './jobValues';
+import type {LineValues} from './lineValues';
+import type {JobSuggestion} from './useJobSuggestions';
+
+/** Gives the earlier lines that fit the one at an index, until that has a price. */
+export function useLineSuggestions(
+  {form}: SavingForm<JobValues>,
+  lines: readonly LineValues[],
+): (index: number) => JobSuggestion[] {
+  const {db} = useAccount();
+  const format = useFormat();
+  const hasLines = lines.length > 0;
+  // The whole book is read only for a job that has lines.
+  const earlier = useMemo(
+    () => (hasLines ? latestLines(db.state.getState().ledgers.values()) : []),
+    [db, hasLines],
+  );
+
+  function fill(index: number, {description, price}: JobLine): void {
+    const options = {shouldDirty: true, shouldValidate: true};
+    form.setValue(`lines.${index}.description`, description, options);
+    form.setValue(`lines.${index}.price`, format.amount(price), options);
+  }
+
+  return index => {
+    const typed = lines[index];
+    if (typed?.price !== '') return [];
+    return describedLike(typed.description, earlier).map(line => ({
+      id: line.description,
+      description: line.description,
+      price: format.money(line.price),
+      isChosen: false,
+      choose: () => fill(index, line),
+    }));
+  };
+}
