@@ -1,6 +1,7 @@
 // Only these ship code that Node cannot run as it is. Each name here slows a
 // cold start, because Babel then reads the whole package.
 const NEED_BABEL = [
+  '@exodus/bytes',
   '@react-native',
   '@react-native-community',
   '@react-native-documents',
@@ -21,6 +22,7 @@ const NEED_BABEL = [
   'react-native-safe-area-context/jest',
   'react-native-swipe-gestures',
   'react-native-worklets',
+  'saxen',
   'uuid',
 ];
 

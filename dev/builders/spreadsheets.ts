@@ -33,9 +33,10 @@ export function inWindows1254(text: string): Uint8Array {
   );
 }
 
-/** An .xlsx file with these sheets. Text goes into its XML unescaped. */
+/** An .xlsx file with these sheets and a chart tab. Text goes into its XML unescaped. Style 1 has the number format. */
 export function aWorkbook(
   sheets: Record<string, WorkbookCell[][]>,
+  numberFormat = 'General',
 ): Uint8Array {
   const names = Object.keys(sheets);
   const list = names.map(
@@ -51,10 +52,13 @@ export function aWorkbook(
   ]);
   return zipSync({
     'xl/workbook.xml': strToU8(
-      `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${list.join('')}</sheets></workbook>`,
+      `<workbook xmlns:r="${RELATIONSHIPS}"><sheets>${list.join('')}<sheet name="Chart" r:id="c"/></sheets></workbook>`,
     ),
     'xl/_rels/workbook.xml.rels': strToU8(
-      `<Relationships>${links.join('')}</Relationships>`,
+      `<Relationships>${links.join('')}<Relationship Id="f" Type="${RELATIONSHIPS}/styles" Target="styles.xml"/><Relationship Id="c" Type="${RELATIONSHIPS}/chartsheet" Target="chart.xml"/></Relationships>`,
+    ),
+    'xl/Styles.xml': strToU8(
+      `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${numberFormat.replaceAll('"', '&quot;')}"/></numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="164"/></cellXfs></styleSheet>`,
     ),
     ...Object.fromEntries(parts),
   });

@@ -4,6 +4,7 @@ import {parseArgs} from 'node:util';
 
 import {LANGUAGES} from '@ustapad/core/domain/records/records';
 import {NUMBER_MARKS} from '@ustapad/core/domain/values/money';
+import {summariseColumns} from '@ustapad/core/features/spreadsheet/choices';
 import {readFileSheets} from '@ustapad/core/features/spreadsheet/file/readSheets';
 import {checkFileSize} from '@ustapad/core/features/spreadsheet/file/sizeLimits';
 import {UnreadableFile} from '@ustapad/core/features/spreadsheet/file/UnreadableFile';
@@ -15,6 +16,7 @@ import {
   previewImport,
   type Preview,
 } from '@ustapad/core/features/spreadsheet/preview';
+import type {DateOrder} from '@ustapad/core/features/spreadsheet/rows/writtenDay';
 import {
   questionText,
   reasonText,
@@ -23,8 +25,15 @@ import {
 import {translatorFor} from '@ustapad/core/i18n/i18n';
 
 const USAGE =
-  'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|,] [--currency=SYMBOL] [--country=CODE]';
-const HOW_TO_ANSWER = ' Answer with --decimal-mark=. or --decimal-mark=,';
+  'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|,] [--currency=SYMBOL] [--country=CODE] [--date-order=dmy|mdy]';
+const HOW_TO_ANSWER: Record<string, string> = {
+  decimalMark: ' Answer with --decimal-mark=. or --decimal-mark=,',
+  dateOrder: ' Answer with --date-order=dmy or --date-order=mdy',
+};
+const DATE_ORDERS: Record<string, DateOrder> = {
+  dmy: 'dayFirst',
+  mdy: 'monthFirst',
+};
 const t = translatorFor('en');
 
 async function previewFromArguments(): Promise<Preview> {
@@ -34,12 +43,15 @@ async function previewFromArguments(): Promise<Preview> {
       'decimal-mark': {type: 'string'},
       currency: {type: 'string'},
       country: {type: 'string'},
+      'date-order': {type: 'string'},
     },
   });
   const [file, ...extra] = positionals;
   const {'decimal-mark': mark, currency = null, country = ''} = values;
   const amountsIn =
     LANGUAGES.find(language => NUMBER_MARKS[language].decimal === mark) ?? null;
+  const dateOrder = DATE_ORDERS[values['date-order'] ?? ''] ?? null;
+  if (values['date-order'] && !dateOrder) throw new Error(USAGE);
   if (!file || extra.length > 0 || (mark && !amountsIn)) throw new Error(USAGE);
 
   // npm runs scripts in the project's root, and notes where it was called.
@@ -50,16 +62,18 @@ async function previewFromArguments(): Promise<Preview> {
   if (sheets.length > 1)
     console.error(t('spreadsheet.notices.otherSheets', {name: sheet.name}));
 
+  const layout = guessLayout(sheet);
+  for (const {label, value} of summariseColumns(sheet, layout, t)) {
+    if (value) console.error(`${label}: ${t(`spreadsheet.roles.${value}`)}`);
+  }
+
   const result = await previewImport(
     sheet,
-    {...guessLayout(sheet), amountsIn},
+    {...layout, amountsIn, dateOrder},
     {customers: [], currency, country},
   );
   if (result.kind === 'ready') return result;
-  throw new Error(
-    questionText(result, t) +
-      (result.kind === 'decimalMark' ? HOW_TO_ANSWER : ''),
-  );
+  throw new Error(questionText(result, t) + (HOW_TO_ANSWER[result.kind] ?? ''));
 }
 
 function print({customers, heldBack, leftOut, foreignCurrency}: Preview): void {

@@ -1,7 +1,13 @@
-/** Arabic, Persian, Devanagari, Bengali and full-width digits, and the Arabic marks. */
-const OTHER_FIGURES = /[٠-٩۰-۹०-९০-৯０-９٫٬]/g;
+/** Arabic, Persian, Devanagari, Bengali and full-width digits, and their marks. */
+const OTHER_FIGURES = /[٠-٩۰-۹०-९০-৯０-９٫٬．，－]/g;
 const ZEROS = Array.from('０০०۰٠', zero => zero.charCodeAt(0));
-const MARKS: Record<string, string> = {'٫': '.', '٬': ','};
+const MARKS: Record<string, string> = {
+  '٫': '.',
+  '٬': ',',
+  '．': '.',
+  '，': ',',
+  '－': '-',
+};
 
 /** `١٢٥٠٫٥` gives `1250.5`. */
 export function withWesternDigits(text: string): string {

@@ -10,7 +10,7 @@ import {guardText, joinList} from './cellText';
 import type {Row} from './sheet';
 import {amountCell, writeCsv, type CsvFile} from './writeCsv';
 
-const COLUMNS = [
+export const EXPORT_COLUMNS = [
   'name',
   'phone',
   'address',
@@ -21,7 +21,9 @@ const COLUMNS = [
 
 function exportTitles(language: Language): string[] {
   const t = translatorFor(language);
-  return COLUMNS.map(column => t(`spreadsheet.export.columns.${column}`));
+  return EXPORT_COLUMNS.map(column =>
+    t(`spreadsheet.export.columns.${column}`),
+  );
 }
 
 /** Under this header each row is a customer of its own, whatever its name. */

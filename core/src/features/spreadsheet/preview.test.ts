@@ -72,7 +72,7 @@ describe('columns', () => {
     [
       'a second name and phone',
       lines('Customer,Contact,Phone,Mobile', 'Hale Ltd,Ivy,555 0101,555 0102'),
-      {name: 'Hale Ltd', phone: '555 0101', notes: '555 0102\nIvy'},
+      {name: 'Hale Ltd', phone: '555 0102', notes: 'Ivy\n555 0101'},
     ],
     [
       'a header in two rows',
@@ -126,6 +126,7 @@ describe('a row', () => {
     [',,30', 'total'],
     ['NAME,PHONE,BALANCE', 'header'],
     ['Page 1 of 2', 'remark'],
+    ['"Friday, May 07, 2027 04:10 PM GMTZ",,', 'remark'],
     ['Not: fiyatlara KDV dahil,,', 'remark'],
   ])('"%s" is left out as a %s', async (row, reason) => {
     expect((await endingIn(row)).leftOut).toEqual([{row: 4, reason}]);
@@ -142,7 +143,7 @@ describe('a row', () => {
     expect((await endingIn(row)).heldBack).toMatchObject([{row: 4, reason}]);
   });
 
-  it.each(['Total Oil', 'Toplam Yapı Ltd'])(
+  it.each(['Total Oil', 'Petrol Total', 'Toplam Yapı Ltd'])(
     'for %s is a customer',
     async name => {
       expect((await endingIn(`${name},,5`)).customers[2]?.name).toBe(name);

@@ -6,12 +6,12 @@ import type {Customer} from '../../domain/records/records';
 import {isOwnExport} from './exportCustomers';
 import {headerOf} from './layout/headerRow';
 import type {Layout} from './layout/layout';
-import {currencyIn} from './rows/currency';
 import {sortByCurrency} from './rows/mixedCurrencies';
 import type {LeaveReason, SkippedRow} from './rows/outcome';
 import {readRows, type SortedRows} from './rows/readRows';
 import {repeatedPeople} from './rows/samePerson';
 import {surveyMarks, type AmbiguousAmount} from './rows/survey';
+import {surveyDates, type AmbiguousDate} from './rows/surveyDates';
 import {createWalk, type Walk} from './rows/walk';
 import type {Row, Sheet} from './sheet';
 
@@ -20,7 +20,12 @@ export type Question =
   | {kind: 'nameColumn'}
   | {kind: 'columnRole'; column: number}
   | {kind: 'tooManyRows'}
-  | {kind: 'decimalMark'; unsettled: AmbiguousAmount};
+  | {kind: 'decimalMark'; unsettled: AmbiguousAmount}
+  | {
+      kind: 'dateOrder';
+      unsettledDate: AmbiguousDate;
+      unsettled: AmbiguousAmount | null;
+    };
 
 export interface Preview extends SortedRows {
   kind: 'ready';
@@ -29,8 +34,9 @@ export interface Preview extends SortedRows {
   credit: Money;
   /** The list's currency, where it is not the book's. */
   foreignCurrency: string | null;
-  /** The amount that the user was asked about. */
+  /** The amount and the date that the user was asked about. */
   unsettled: AmbiguousAmount | null;
+  unsettledDate: AmbiguousDate | null;
 }
 
 export interface Destination {
@@ -40,9 +46,9 @@ export interface Destination {
 }
 
 const NO_BOOK: Destination = {customers: [], currency: null, country: ''};
-const NAME_ROLES = ['name', 'surname', 'company'] as const;
-/** Decimal marks, rows, the book's customers, who is on file, repeats and currencies. */
-const PASSES = 6;
+const NAME_ROLES = ['name', 'surname', 'company', 'contact'] as const;
+/** Decimal marks, dates, rows, the book's customers, who is on file, repeats and currencies. */
+const PASSES = 7;
 
 /** What importing the sheet would do. It changes nothing. */
 export async function previewImport(
@@ -57,18 +63,28 @@ export async function previewImport(
     return {kind: 'columnRole', column: layout.roles.indexOf(null)};
 
   const walk = createWalk(PASSES, onProgress);
-  const {language, unsettled} = await surveyMarks(rows, layout, walk);
+  const {language, unsettled} = await surveyMarks(
+    rows,
+    layout,
+    book.currency,
+    walk,
+  );
   if (unsettled && !layout.amountsIn) return {kind: 'decimalMark', unsettled};
+  const {order, unsettledDate} = await surveyDates(rows, layout, walk);
+  if (unsettledDate && !layout.dateOrder)
+    return {kind: 'dateOrder', unsettledDate, unsettled};
 
   const notation = {
     language: layout.amountsIn ?? language,
     isConfirmed: layout.amountsIn !== null,
+    currency: book.currency,
+    dateOrder: order ?? layout.dateOrder ?? 'dayFirst',
   };
-  const read = await readRows(rows, layout, notation, walk);
+  const read = await readRows(rows, layout, notation, book.country, walk);
   if (read.customers.length + read.heldBack.length > LIMITS.spreadsheetRows)
     return {kind: 'tooManyRows'};
   const compared = await compareRows(read, rows, layout, book, walk);
-  return {kind: 'ready', unsettled, ...compared};
+  return {kind: 'ready', unsettled, unsettledDate, ...compared};
 }
 
 /** Sets aside the rows that read well alone, but clash with other rows or with the book. */
@@ -78,20 +94,18 @@ async function compareRows(
   layout: Layout,
   book: Destination,
   walk: Walk,
-): Promise<Omit<Preview, 'kind' | 'unsettled'>> {
+): Promise<Omit<Preview, 'kind' | 'unsettled' | 'unsettledDate'>> {
   const onFile = await alreadyOnFile(read, book, walk);
   const newcomers = without(read.customers, onFile);
 
   const repeated = isOwnExport(headerOf(rows, layout.headerRow))
     ? []
     : await repeatedPeople(newcomers, book.country, walk);
-  const bookCurrency =
-    book.currency && (currencyIn(book.currency) ?? book.currency);
   const currencies = await sortByCurrency(
     read.customers,
     rows,
     layout,
-    bookCurrency,
+    book.currency,
     walk,
   );
   const clashes = repeated.concat(
@@ -105,7 +119,7 @@ async function compareRows(
     leftOut: read.leftOut.concat(onFile).sort(byRow),
     owed: customers.reduce((sum, {balance}) => sum + Math.max(balance, 0), 0),
     credit: customers.reduce((sum, {balance}) => sum - Math.min(balance, 0), 0),
-    foreignCurrency: currencies.main === bookCurrency ? null : currencies.main,
+    foreignCurrency: currencies.foreign,
   };
 }
 

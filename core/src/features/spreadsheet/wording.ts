@@ -1,8 +1,9 @@
 import {cutText} from '../../domain/values/text';
+import type {Formatter} from '../../i18n/format';
 import type {Translate} from '../../i18n/i18n';
 import type {UnreadableFile} from './file/UnreadableFile';
 import type {Question} from './preview';
-import type {SkippedRow} from './rows/outcome';
+import type {Schedule, SkippedRow} from './rows/outcome';
 import type {SortedRows} from './rows/readRows';
 import {columnLetter, isFilled, type Row} from './sheet';
 
@@ -45,12 +46,34 @@ export function questionText(question: Question, t: Translate): string {
       });
     case 'tooManyRows':
       return t('spreadsheet.unreadable.tooManyRows');
+    case 'dateOrder':
+      return t('spreadsheet.questions.dateOrder', {
+        row: question.unsettledDate.row,
+        value: question.unsettledDate.written,
+      });
     case 'decimalMark':
       return t('spreadsheet.questions.decimalMark', {
         row: question.unsettled.row,
         value: question.unsettled.figures,
       });
   }
+}
+
+/** Such as "£15.00 a visit · Every 4 weeks". Empty when the row has no schedule. */
+export function scheduleText(
+  {dueDate, price, frequency, nextVisit}: Schedule,
+  format: Formatter,
+  t: Translate,
+): string {
+  return [
+    dueDate && t('spreadsheet.schedule.due', {date: format.day(dueDate)}),
+    price && t('spreadsheet.schedule.price', {amount: format.money(price)}),
+    frequency &&
+      t(`spreadsheet.schedule.${frequency.unit}`, {count: frequency.count}),
+    nextVisit && t('spreadsheet.schedule.next', {date: format.day(nextVisit)}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function importedText(

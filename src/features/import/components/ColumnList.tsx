@@ -20,7 +20,7 @@ import {ColumnCard} from './ColumnCard';
 /** How the list was read, with every guess open to correction. */
 export function ColumnList({review}: {review: SheetReview}): ReactNode {
   const {t} = useTranslation();
-  const {obstacle, decimalMark, sheet, headerRow, columns} = review;
+  const {obstacle, decimalMark, dateOrder, sheet, headerRow, columns} = review;
   return (
     <List
       data={columns}
@@ -29,7 +29,8 @@ export function ColumnList({review}: {review: SheetReview}): ReactNode {
       header={
         <>
           {obstacle ? <Banner kind="warning" message={obstacle} /> : null}
-          {decimalMark && <DecimalMarkQuestion question={decimalMark} />}
+          {decimalMark && <Question question={decimalMark} />}
+          {dateOrder && <Question question={dateOrder} />}
           <ListSection>
             {sheet && (
               <SelectionRow icon="file-table-outline" selection={sheet} />
@@ -43,10 +44,10 @@ export function ColumnList({review}: {review: SheetReview}): ReactNode {
   );
 }
 
-function DecimalMarkQuestion({
+function Question<Answer extends string>({
   question,
 }: {
-  question: NonNullable<SheetReview['decimalMark']>;
+  question: Selection<Answer | null, Answer>;
 }): ReactNode {
   return (
     <ListSection>

@@ -13,6 +13,7 @@ import {
   SegmentedTabs,
   Text,
 } from '@components/ui';
+import {ColumnGuesses} from './ColumnGuesses';
 import {ColumnList} from './ColumnList';
 import {PreviewList} from './PreviewList';
 
@@ -25,7 +26,7 @@ interface ImportReviewProps {
 
 export function ImportReview({flow, review}: ImportReviewProps): ReactNode {
   const {t} = useTranslation();
-  const {preview, notices, obstacle, decimalMark, progress} = review;
+  const {preview, notices, obstacle, decimalMark, dateOrder, progress} = review;
   const [tab, setTab] = useState<(typeof TABS)[number]>(
     preview ? 'preview' : 'columns',
   );
@@ -74,13 +75,22 @@ export function ImportReview({flow, review}: ImportReviewProps): ReactNode {
       </View>
       {tab === 'columns' && <ColumnList review={review} />}
       {tab === 'preview' && preview && (
-        <PreviewList preview={preview} notices={notices} />
+        <PreviewList
+          preview={preview}
+          notices={notices}
+          columns={
+            <ColumnGuesses
+              columns={review.columns}
+              onPress={() => setTab('columns')}
+            />
+          }
+        />
       )}
       {tab === 'preview' && !preview && !progress && (
         <EmptyState
           icon="help-circle-outline"
           title={t('data.import.questionFirst')}
-          message={obstacle ?? decimalMark?.label}
+          message={obstacle ?? dateOrder?.label ?? decimalMark?.label}
           action={{
             label: t('data.import.answer'),
             onPress: () => setTab('columns'),

@@ -1,5 +1,8 @@
 import type {ListedCustomer} from '@ustapad/core/features/spreadsheet/rows/outcome';
+import {scheduleText} from '@ustapad/core/features/spreadsheet/wording';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {CustomerBalance} from '@components/customers';
 import {Card, FigureRow, Text} from '@components/ui';
@@ -9,8 +12,12 @@ export function ListedCustomerCard({
 }: {
   customer: ListedCustomer;
 }): ReactNode {
-  const {name, phone, address, group, tags, balance} = customer;
-  const details = [phone, address, group, ...tags].filter(Boolean).join(' · ');
+  const {t} = useTranslation();
+  const schedule = scheduleText(customer, useFormat(), t);
+  const {name, phone, email, address, group, tags, balance} = customer;
+  const details = [phone, email, address, group, ...tags]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card className="flex-row">
       <FigureRow figure={<CustomerBalance ledger={{balance, overdue: 0}} />}>
@@ -22,6 +29,7 @@ export function ListedCustomerCard({
             {details}
           </Text>
         ) : null}
+        {schedule ? <Text variant="secondary">{schedule}</Text> : null}
       </FigureRow>
     </Card>
   );

@@ -17,10 +17,16 @@ const PARTS = ['customers', 'heldBack', 'leftOut'] as const;
 interface PreviewListProps {
   preview: ShownPreview;
   notices: string[];
+  /** Says which column became what. */
+  columns: ReactNode;
 }
 
 /** Where each row of the list will end up. */
-export function PreviewList({preview, notices}: PreviewListProps): ReactNode {
+export function PreviewList({
+  preview,
+  notices,
+  columns,
+}: PreviewListProps): ReactNode {
   const {t} = useTranslation();
   const parts = PARTS.filter(part => preview[part].length > 0);
   const [shown, setShown] = useState(parts[0] ?? 'customers');
@@ -59,6 +65,7 @@ export function PreviewList({preview, notices}: PreviewListProps): ReactNode {
               />
             ))}
           </ChipRow>
+          {shown === parts[0] && columns}
           {shown === 'heldBack' && (
             <Text variant="secondary">
               {t('spreadsheet.review.heldBackHint')}

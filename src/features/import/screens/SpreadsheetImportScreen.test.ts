@@ -102,3 +102,18 @@ it('asks before Back throws a typed list away', async () => {
 
   await app.see('Leave without importing?');
 });
+
+it('asks once whether a due date begins with its day or its month', async () => {
+  const app = await paste('Name;Balance;Due date\nAda;40;03/04/2027');
+
+  await app.press(/^The day/);
+  await app.press('See the preview');
+
+  await app.see('Due Apr 3, 2027');
+});
+
+it('shows in the preview what each column became', async () => {
+  const app = await paste('Name;Contact\nAda;202 555 0101');
+
+  await app.see('B · Contact → Phone');
+});

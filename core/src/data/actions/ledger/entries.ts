@@ -1,5 +1,5 @@
 import type {Attachment} from '../../../domain/ledger/attachments';
-import type {Id, Money} from '../../../domain/records/fields';
+import type {Day, Id, Money} from '../../../domain/records/fields';
 import {
   isLive,
   type Change,
@@ -111,6 +111,7 @@ export function addOpeningBalance(
   customerId: Id,
   balance: Money,
   importedId?: Id,
+  dueDate: Day | null = null,
 ): void {
   if (balance === 0) return;
   const {today, settings} = edit.book;
@@ -133,7 +134,7 @@ export function addOpeningBalance(
       ...opening,
       description: translatorFor(settings.language)('terms.jobKind.opening'),
       notes: null,
-      dueDate: dueDateByTerm(today, settings.paymentTermDays),
+      dueDate: dueDate ?? dueDateByTerm(today, settings.paymentTermDays),
       photoKeys: [],
       lines: [],
     });

@@ -20,6 +20,7 @@ async function importList(phone: TestPhone, list = LIST) {
   const {customers} = await previewOf(list, {
     customers: phone.shown.customers,
     currency: '₺',
+    country: 'TR',
   });
   await createImport(phone.account)(customers);
 }
@@ -39,6 +40,16 @@ describe('an import', () => {
     expect([...phone.shown.ledgers.values()]).toMatchObject([
       {balance: 45_000, jobs: [{kind: 'opening'}]},
       {balance: -2000, payments: [{kind: 'opening'}]},
+    ]);
+  });
+
+  it('keeps the due date that the list gives', async () => {
+    const phone = await (await startTeam()).addPhone();
+
+    await importList(phone, 'Ad;Bakiye;Vade\nOya;450;15.01.2026');
+
+    expect([...phone.shown.ledgers.values()]).toMatchObject([
+      {overdue: 45_000, jobs: [{dueDate: '2026-01-15'}]},
     ]);
   });
 

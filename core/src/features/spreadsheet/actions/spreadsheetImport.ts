@@ -49,21 +49,28 @@ export function createImport({db, sync}: OpenAccount): ImportCustomers {
 
     function add(
       edit: Edit,
-      {row, group, tags, balance, ...details}: ListedCustomer,
-    ): void {
-      const id = customerId(edit, [
-        details.name,
-        details.phone,
-        details.address,
+      {
+        name,
+        phone,
+        address,
+        notes,
+        group,
+        tags,
         balance,
-      ]);
+        dueDate,
+      }: ListedCustomer,
+    ): void {
+      const id = customerId(edit, [name, phone, address, balance]);
       const fields = {
-        ...details,
+        name,
+        phone,
+        address,
+        notes,
         groupId: group === null ? null : groupId(edit, group),
         tagIds: Array.from(new Set(tags.map(tag => tagId(edit, tag)))),
       };
       importCustomer(edit, fields, id);
-      addOpeningBalance(edit, id, balance, openingBalanceId(id));
+      addOpeningBalance(edit, id, balance, openingBalanceId(id), dueDate);
       addedIds.add(id);
     }
 

@@ -10,6 +10,7 @@ export type FileProblem =
   | 'markup'
   | 'otherArchive'
   | 'notText'
+  | 'unsureEncoding'
   | 'damaged'
   | 'brokenQuotes';
 

@@ -18,6 +18,7 @@ describe('a text file', () => {
     ['in windows-1254', inWindows1254(LIST)],
     ['as Unicode text', utf16(LIST.replaceAll(';', '\t'))],
     ['with 200,000 empty rows after it', LIST + ';\n'.repeat(200_000)],
+    ['as big-endian UTF-16', utf16(LIST).swap16()],
     ['with a sep= line', `sep=;\r\n${LIST}`],
     ['with old Mac line ends', LIST.replaceAll('\n', '\r')],
     ['with commas and quotes', 'Müşteri,Bakiye\nİlkay Yağız,"1.480,25"'],
@@ -27,6 +28,30 @@ describe('a text file', () => {
     expect(customers).toMatchObject([
       {row: 2, name: 'İlkay Yağız', balance: 148_025},
     ]);
+  });
+
+  it.each([
+    [
+      'Cyrillic Windows',
+      '\xc0\xed\xed\xe0 \xcf\xe5\xf2\xf0\xee\xe2\xe0',
+      'Анна Петрова',
+    ],
+    ['Arabic Windows', '\xe3\xcd\xe3\xcf \xda\xe1\xed', 'محمد علي'],
+  ])('reads a name saved in %s', async (_, bytes, name) => {
+    const {customers} = await previewOf(
+      Buffer.from(`Name;Owes\n${bytes};5`, 'latin1'),
+    );
+
+    expect(customers).toMatchObject([{name}]);
+  });
+
+  it.each([
+    ['MS-DOS', 'M\x81\x9fteri;Bakiye\n\x98lkay Ya\xa7\x8dz;5'],
+    ['Macintosh', 'M\x9f\xdfteri;Bakiye\n\xdclkay Ya\xdb\xddz;5'],
+  ])('asks for UTF-8 in place of Turkish %s CSV', async (_, bytes) => {
+    await expect(
+      firstReading(Buffer.from(bytes, 'latin1')),
+    ).rejects.toMatchObject({problem: 'unsureEncoding'});
   });
 
   it('reads Western letters in windows-1252', async () => {
@@ -80,6 +105,7 @@ describe('a workbook', () => {
     [-1.1e-13, 0],
     [1.25, 125],
     [-75, -7500],
+    [{xml: ' t="inlineStr"><is><t><![CDATA[12.50]]></t></is>'}, 1250],
     [{xml: '><f>500-120</f><v>380</v>'}, 38_000],
   ])('reads the stored value %j as %i', async (stored, balance) => {
     expect(balancesIn(await previewOf(withBalance(stored)))).toEqual([balance]);
@@ -94,6 +120,27 @@ describe('a workbook', () => {
       customers: [],
       heldBack: [{row: 2}],
     });
+  });
+
+  it.each([
+    ['Balance', '0.00" Cr"', 310, {balance: -31_000}],
+    ['Balance', '#,##0.00', 125.375, {balance: 12_538}],
+    ['Balance', '"$"#,##0', 1250, {balance: 125_000}],
+    ['Balance', '#,##0;(#,##0)', -1250.4, {balance: -125_040}],
+    ['Phone', '00000000000', 5012345671, {phone: '05012345671'}],
+    ['Due date', 'm/d/yy', 46_419, {dueDate: '2027-02-01'}],
+  ])('reads a %s in the format %s', async (title, format, stored, customer) => {
+    const file = aWorkbook(
+      {
+        List: [
+          ['Name', title],
+          ['Ivy Hale', {xml: ` s="1"><v>${stored}</v>`}],
+        ],
+      },
+      format,
+    );
+
+    expect((await previewOf(file)).customers).toMatchObject([customer]);
   });
 
   it('opens at the sheet that has a header', async () => {

@@ -1,25 +1,13 @@
-import {strToU8, zipSync} from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
-
-import type {Cell, Sheet} from '../sheet';
-import {checkCellPlace, checkRowNumber} from './sizeLimits';
+import type {Sheet} from '../sheet';
+import {readFormats} from './cellFormats';
+import {readSharedStrings, readWorksheet} from './readWorksheet';
+import {readXml, type Attributes} from './readXml';
 import {unpackWorkbook} from './unpackWorkbook';
 import {UnreadableFile} from './UnreadableFile';
 
-const ROW_NUMBER = /[<:]row\s[^<>]{0,500}?\br=["']([^"']*)/g;
-const FILLED_CELL =
-  /[<:]c\s[^<>]{0,200}?\br=["']([A-Z]+)(\d+)["'][^<>/]{0,200}>(?!<\/)/g;
-const ERROR_TYPE = /([<:]c\s[^<>]{0,200}?\bt=)["']e["']/g;
-const FORMULA_WITH_NO_RESULT =
-  /<c (r="\w+")(?![^<>]*t="str")[^<>]*><f\b[^<>]*>(?:([^<]*)<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
-
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(repack(await unpackWorkbook(bytes)));
-    return sheets.map(({sheet, data}) => ({
-      name: sheet,
-      rows: data.map(row => row.map(cellOf)),
-    }));
+    return await sheetsOf(await unpackWorkbook(bytes));
   } catch (error) {
     throw error instanceof UnreadableFile
       ? error
@@ -27,44 +15,64 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-/** Uncompressed, because the library unpacks large parts in a Worker, which phones lack. */
-function repack(parts: ReadonlyMap<string, string>): Uint8Array {
+async function sheetsOf(parts: ReadonlyMap<string, string>): Promise<Sheet[]> {
   if (!Array.from(parts.keys()).some(path => path.startsWith('xl/')))
     throw new UnreadableFile('otherArchive');
 
-  const files = Array.from(parts, ([path, xml]) => {
-    if (!xml.includes('sheetData')) return [path, strToU8(xml)] as const;
-    checkExtent(xml);
-    return [path, strToU8(showFailedFormulas(xml))] as const;
+  function partAt(target = ''): string {
+    const path = target.startsWith('/') ? target.slice(1) : `xl/${target}`;
+    const xml = parts.get(path.toLowerCase());
+    if (xml === undefined) throw new UnreadableFile('damaged');
+    return xml.trim();
+  }
+
+  const links = await readLinks(partAt('_rels/workbook.xml.rels'));
+  function partOfType(type: string): string {
+    const link = links.find(({Type}) => Type?.endsWith(type));
+    return link ? partAt(link.Target) : '';
+  }
+
+  const {tabs, countsFrom1904} = await readTabs(partAt('workbook.xml'));
+  const strings = await readSharedStrings(partOfType('/sharedStrings'));
+  const formats = await readFormats(partOfType('/styles'), countsFrom1904);
+  const sheets: Sheet[] = [];
+  for (const {name, id} of tabs) {
+    const link = links.find(({Id}) => Id === id);
+    if (!link?.Type?.endsWith('/worksheet')) continue;
+    sheets.push({
+      name,
+      rows: await readWorksheet(partAt(link.Target), strings, formats),
+    });
+  }
+  return sheets;
+}
+
+async function readLinks(xml: string): Promise<Attributes[]> {
+  const links: Attributes[] = [];
+  await readXml(xml, {
+    open(element, attributes) {
+      if (element === 'Relationship') links.push(attributes());
+    },
   });
-  return zipSync(Object.fromEntries(files), {level: 0});
+  return links;
 }
 
-/** The library fills in every cell up to the farthest one. */
-function checkExtent(xml: string): void {
-  for (const [, row] of xml.matchAll(ROW_NUMBER)) {
-    checkRowNumber(Number(row));
-  }
-  for (const [, letters = '', row] of xml.matchAll(FILLED_CELL)) {
-    checkCellPlace(Number(row), columnNumber(letters));
-  }
+interface Tabs {
+  tabs: {name: string; id?: string}[];
+  /** Workbooks from old Macs count their days from 1904. */
+  countsFrom1904: boolean;
 }
 
-function columnNumber(letters: string): number {
-  let number = 0;
-  for (const letter of letters)
-    number = number * 26 + letter.charCodeAt(0) - 64;
-  return number;
-}
-
-/** The library reads `#REF!` or an uncalculated formula as empty, which would mean no debt. */
-function showFailedFormulas(xml: string): string {
-  return xml
-    .replace(ERROR_TYPE, '$1"str"')
-    .replace(FORMULA_WITH_NO_RESULT, '<c $1 t="str"><v>=$2</v></c>');
-}
-
-function cellOf(value: unknown): Cell {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  return typeof value === 'number' ? value : String(value ?? '');
+async function readTabs(xml: string): Promise<Tabs> {
+  const found: Tabs = {tabs: [], countsFrom1904: false};
+  await readXml(xml, {
+    open(element, attributes, decode) {
+      const {name = '', date1904, ...others} = attributes();
+      if (date1904 === '1' || date1904 === 'true') found.countsFrom1904 = true;
+      if (element !== 'sheet') return;
+      const id = Object.entries(others).find(([key]) => key.endsWith(':id'));
+      found.tabs.push({name: decode(name), id: id?.[1]});
+    },
+  });
+  return found;
 }

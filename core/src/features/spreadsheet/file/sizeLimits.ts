@@ -7,15 +7,9 @@ export const MAX_COLUMNS = 200;
 export const MAX_FILLED_ROWS = LIMITS.spreadsheetRows + TOP_ROWS;
 /** Some lists have an empty row after each customer. */
 export const MAX_ROWS = 2 * MAX_FILLED_ROWS;
-const LAST_EXCEL_ROW = 1_048_576;
 
 export function checkFileSize(bytes: number): void {
   if (bytes > LIMITS.spreadsheetBytes) throw new UnreadableFile('tooLarge');
-}
-
-/** Excel may save empty rows right down to its last. */
-export function checkRowNumber(row: number): void {
-  if (row > LAST_EXCEL_ROW + 1) throw new UnreadableFile('tooManyRows');
 }
 
 /** Refuses a filled cell that lies too far down or across. Both count from 1. */

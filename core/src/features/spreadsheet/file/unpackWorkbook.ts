@@ -5,9 +5,9 @@ import {UnreadableFile} from './UnreadableFile';
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024;
 const STEP_BYTES = 16 * 1024;
-const XML_PART = /\.(xml|rels)$/;
+const XML_PART = /\.(xml|rels)$/i;
 
-/** The XML parts by path. It counts as it unpacks, since a zip can lie about its sizes. */
+/** The XML parts by lower-case path. It counts as it unpacks, since a zip can lie about its sizes. */
 export async function unpackWorkbook(
   bytes: Uint8Array,
 ): Promise<Map<string, string>> {
@@ -19,7 +19,7 @@ export async function unpackWorkbook(
     const pieces: string[] = [];
     const decoder = new DecodeUTF8((piece, isLast) => {
       pieces.push(piece);
-      if (isLast) parts.set(file.name, pieces.join(''));
+      if (isLast) parts.set(file.name.toLowerCase(), pieces.join(''));
     });
     file.ondata = (error, chunk, isLast) => {
       if (error) throw error;

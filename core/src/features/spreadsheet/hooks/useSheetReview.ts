@@ -17,6 +17,7 @@ import {describePreview, type ShownPreview} from '../describePreview';
 import {guessLayout} from '../layout/guessLayout';
 import {moneyColumns, type ColumnRole} from '../layout/layout';
 import type {Preview} from '../preview';
+import {DATE_ORDERS, type DateOrder} from '../rows/writtenDay';
 import {questionText} from '../wording';
 import type {ListCheck, OpenList} from './useListCheck';
 
@@ -34,6 +35,8 @@ export interface SheetReview {
   columns: (ColumnSummary & Selection<ColumnRole | null, ColumnRole>)[];
   /** Null when the amounts settle it. It stays once answered, so that it can be changed. */
   decimalMark: Selection<Language | null, Language> | null;
+  /** The same for dates such as 03/04/2027. */
+  dateOrder: Selection<DateOrder | null, DateOrder> | null;
   /** What else must be put right before there is a preview. */
   obstacle: string | null;
   preview: ShownPreview | null;
@@ -60,6 +63,7 @@ export function useSheetReview(
   const isReady = result.kind === 'ready';
   const isShown = isReady && !progress;
   const unsettled = 'unsettled' in result ? result.unsettled : null;
+  const unsettledDate = 'unsettledDate' in result ? result.unsettledDate : null;
   return {
     ...selections,
     decimalMark: unsettled && {
@@ -69,7 +73,20 @@ export function useSheetReview(
       choose: amountsIn =>
         onChange({...list, layout: {...list.layout, amountsIn}}),
     },
-    obstacle: isReady || unsettled || progress ? null : questionText(result, t),
+    dateOrder: unsettledDate && {
+      label: questionText({kind: 'dateOrder', unsettledDate, unsettled}, t),
+      value: list.layout.dateOrder,
+      choices: DATE_ORDERS.map(value => ({
+        value,
+        label: t(`spreadsheet.questions.${value}`),
+      })),
+      choose: dateOrder =>
+        onChange({...list, layout: {...list.layout, dateOrder}}),
+    },
+    obstacle:
+      isReady || unsettled || unsettledDate || progress
+        ? null
+        : questionText(result, t),
     preview: isShown ? describePreview(result, checked.sheet, t) : null,
     notices: isShown ? noticesOn(checked, result, currency, t) : [],
     progress,

@@ -1,5 +1,6 @@
+import {EXPORT_COLUMNS, isOwnExport} from '../exportCustomers';
 import {TOP_ROWS, type Sheet} from '../sheet';
-import {contentsOf, sampleOf, type Contents} from './contents';
+import {contentsOf, isText, sampleOf, type Contents} from './contents';
 import {findHeaderRow, firstDataRow, headerOf, headerScore} from './headerRow';
 import type {Layout, Roles} from './layout';
 import {rolesByTitles} from './rolesByTitles';
@@ -29,16 +30,23 @@ export function guessLayout(
     headerRow === null
       ? rolesByContents(contents)
       : rolesByTitles(header, contents);
-  return {headerRow, roles, amountsIn: null};
+  return {
+    headerRow,
+    roles: isOwnExport(header) ? EXPORT_COLUMNS : roles,
+    amountsIn: null,
+    dateOrder: null,
+  };
 }
 
 function rolesByContents(contents: readonly Contents[]): Roles {
   const hasOneAmount = contents.filter(kind => kind === 'amounts').length === 1;
   return contents.map((kind, column) => {
-    if (kind === 'text')
-      return column === contents.indexOf('text') ? 'name' : 'notes';
+    if (isText(kind))
+      return column === contents.findIndex(isText) ? 'name' : 'notes';
     if (kind === 'amounts') return hasOneAmount ? 'balance' : null;
     if (kind === 'sides') return null;
-    return kind === 'phones' ? 'phone' : 'ignored';
+    if (kind === 'phones') return 'phone';
+    if (kind === 'emails') return 'email';
+    return kind === 'nothing' || kind === 'rowNumbers' ? 'ignored' : 'notes';
   });
 }

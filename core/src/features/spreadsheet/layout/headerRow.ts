@@ -1,23 +1,38 @@
 import {isFilled, TOP_ROWS, type Cell, type Row} from '../sheet';
 import {looksLikeAmount, looksLikePhone} from './contents';
-import {titleOf} from './titles';
+import {isNameTitle, titleOf} from './titles';
 
 /** How many column titles a row has; 0 if it is not a header. */
 export function headerScore(row: Row): number {
   const titles = row.map(titleOf).filter(title => title !== null);
   const hasNumbers = row.some(isNumber);
-  const isHeader =
-    titles.includes('name') || titles.includes('company')
-      ? titles.length > 1 || !hasNumbers
-      : titles.length > 1 && !hasNumbers;
+  const isHeader = titles.some(isNameTitle)
+    ? titles.length > 1 || !hasNumbers
+    : titles.length > 1 && !hasNumbers;
   return isHeader ? titles.length : 0;
 }
 
 export function findHeaderRow(rows: readonly Row[]): number | null {
   const scores = rows.slice(0, TOP_ROWS).map(headerScore);
+  const firstTable = scores.findIndex(
+    (score, index) => score > 1 && startsAList(rows, index),
+  );
+  if (firstTable >= 0) return firstTable;
   const best = Math.max(0, ...scores);
   const index = scores.indexOf(best);
   return best > 1 || (best === 1 && !isHeading(rows, index)) ? index : null;
+}
+
+/** Titles with customers right under them count, even if a wider table follows. */
+function startsAList(rows: readonly Row[], index: number): boolean {
+  const [header = [], below = []] = rows.slice(index, index + 2);
+  const nameColumn = header.map(titleOf).findIndex(isNameTitle);
+  return (
+    isFilled(below[nameColumn]) &&
+    below.some(isNumber) &&
+    !header.some(isNumber) &&
+    headerScore(below) === 0
+  );
 }
 
 /** "Müşteriler" alone above wider rows names the list, not a column. */

@@ -1,4 +1,5 @@
 import type {Language} from '../../../domain/records/records';
+import type {DateOrder} from '../rows/writtenDay';
 import {isFilled, type Cell, type Row} from '../sheet';
 
 /** What a column can hold, in the order that users choose from. */
@@ -6,7 +7,10 @@ export const COLUMN_ROLES = [
   'name',
   'surname',
   'company',
+  'contact',
+  'mobile',
   'phone',
+  'email',
   'address',
   'balance',
   'debt',
@@ -14,10 +18,16 @@ export const COLUMN_ROLES = [
   'credit',
   'side',
   'status',
+  'isPaid',
+  'dueDate',
+  'price',
+  'frequency',
+  'nextVisit',
   'currency',
   'group',
   'tags',
   'notes',
+  'extra',
   'ignored',
 ] as const;
 
@@ -35,6 +45,8 @@ export interface Layout {
   roles: Roles;
   /** Whose marks `1.250` is written with, once the user has said. */
   amountsIn: Language | null;
+  /** How to read `03/04/2027`, once the user has said. */
+  dateOrder: DateOrder | null;
 }
 
 export type Columns = Record<ColumnRole, number[]>;

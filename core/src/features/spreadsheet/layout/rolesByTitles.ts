@@ -1,83 +1,125 @@
-import {isFilled, type Row} from '../sheet';
-import type {Contents} from './contents';
+import {isFilled, type Cell, type Row} from '../sheet';
+import {isText, type Contents} from './contents';
+import {judgeColumn} from './judgeColumn';
 import {MONEY_ROLES, type ColumnRole, type Roles} from './layout';
-import {roleOfTitle} from './roleOfTitle';
-import {titleOf, type Title} from './titles';
+import {moneyRole} from './moneyRole';
+import {
+  isMoneyTitle,
+  isNameTitle,
+  titleWords,
+  type NameTitle,
+  type Titles,
+} from './titles';
+
+const KIND_OF_ADDRESS =
+  /\b(bill|ship|delivery|service|home|business|other|fatura|sevk|teslimat|(po|sa|ev|is)\b)/;
+const FOR_DELIVERIES = ['ship', 'delivery', 'sevk', 'teslimat'];
+/** As in Google's "Address 2 - City". */
+const NUMBERED_ADDRESS = /\d - /;
+const SOUNDS_OWED = /overdue|past due|^days$|current|gecik|vadesi/;
 
 export function rolesByTitles(
   header: Row,
   contents: readonly Contents[],
 ): Roles {
-  const titles = withoutCustomerNumbers(
-    header.map((cell, column) => checkedTitle(titleOf(cell), contents[column])),
-    contents,
+  const judged = contents.map((held, column) =>
+    judgeColumn(header[column] ?? '', held),
   );
-  const nameColumn =
-    titles.includes('name') || titles.includes('company')
-      ? -1
-      : titles.findIndex(
-          (title, column) => !title && contents[column] === 'text',
-        );
-
+  const titles = withOneAddress(withNames(judged, contents), header);
   const roles = titles.map((title, column) => {
-    if (title) return roleOfTitle(title, column, titles);
-    if (column === nameColumn) return 'name';
-    return roleOfUnknown(contents[column], isFilled(header[column]), titles);
+    if (isNameTitle(title)) return nameRole(title, column, titles);
+    if (isMoneyTitle(title)) return moneyRole(column, titles);
+    return title ?? roleOfUnknown(contents[column], header[column], titles);
   });
-  if (MONEY_ROLES.some(role => roles.includes(role))) return roles;
 
-  // With no other amounts, even "Overdue" may be the balance.
-  const firstText = contents.indexOf('text');
-  return roles.map((role, column) =>
-    role === 'ignored' && contents[column] === 'amounts' && column > firstText
-      ? null
-      : role,
+  const hasAmounts = MONEY_ROLES.some(role => roles.includes(role));
+  return roles.map((role, column) => {
+    if (contents[column] === 'nothing')
+      return role === null || role === 'extra' ? 'ignored' : role;
+    // With no other amounts, even "Overdue" may be the balance.
+    const mayBeBalance =
+      !hasAmounts &&
+      contents[column] === 'amounts' &&
+      SOUNDS_OWED.test(titleWords(header[column] ?? ''));
+    return role === 'extra' && mayBeBalance ? null : role;
+  });
+}
+
+/** The customer is the first of these that the list has: a full name, a first and last name, a company, a contact. */
+function nameRole(
+  title: NameTitle,
+  column: number,
+  titles: Titles,
+): ColumnRole {
+  if (title === 'name')
+    return column === titles.indexOf('name') ? 'name' : 'extra';
+  if (title === 'firstName')
+    return titles.includes('name') ? 'contact' : 'name';
+  if (title !== 'surname') return title;
+  const names = titles.filter(
+    other => other === 'name' || other === 'firstName',
   );
+  return titles.includes('name') && names.length > 1 ? 'contact' : 'surname';
 }
 
 function roleOfUnknown(
   contents: Contents | undefined,
-  hasTitle: boolean,
-  titles: readonly (Title | null)[],
+  heading: Cell | undefined,
+  titles: Titles,
 ): ColumnRole | null {
-  switch (contents) {
-    case 'amounts':
-      return hasTitle && titles.includes('remaining') ? 'ignored' : null;
-    case 'sides':
-      return null;
-    case 'phones':
-      return titles.includes('phone') ? 'notes' : 'phone';
-    case 'text':
-      return 'notes';
-    default:
-      return 'ignored';
+  if (contents === 'sides') return null;
+  if (contents === 'phones')
+    return titles.includes('phone') || titles.includes('mobile')
+      ? 'extra'
+      : 'phone';
+  if (contents !== 'amounts') return 'extra';
+  const isAgingBand = /\d ?[-–+]|[<>] ?\d/.test(String(heading));
+  const isCovered = isAgingBand
+    ? titles.some(isMoneyTitle)
+    : titles.some(
+        title =>
+          title === 'netBalance' ||
+          title === 'remaining' ||
+          title === 'receivable',
+      );
+  return isFilled(heading) && isCovered ? 'extra' : null;
+}
+
+/** "Customer" may head account numbers, and the names may be under "Contact" or an unknown title. */
+function withNames(titles: Titles, contents: readonly Contents[]): Titles {
+  const holdsNames = (column: number): boolean => isText(contents[column]);
+  if (!titles.includes('name') && !titles.includes('company')) {
+    const column =
+      titles.includes('contact') || titles.includes('firstName')
+        ? titles.findIndex(
+            title => title === 'contact' || title === 'firstName',
+          )
+        : titles.findIndex((title, index) => !title && holdsNames(index));
+    return titles.map((title, index) =>
+      index === column && title !== 'firstName' ? 'name' : title,
+    );
   }
-}
-
-/** "Due" may head dates, "Borç/Alacak" the letters B and A, and "Durum" amounts. */
-function checkedTitle(
-  title: Title | null,
-  contents: Contents | undefined,
-): Title | null {
-  if (title === 'owed' && contents === 'dates') return 'ignored';
-  if (title === 'phone' && contents === 'rowNumbers') return 'ignored';
-  if (title === 'remaining' && contents === 'sides') return 'side';
-  if ((title === 'status' || title === 'side') && contents === 'amounts')
-    return null;
-  return title;
-}
-
-/** In "Customer, Name", the first may hold account numbers. */
-function withoutCustomerNumbers(
-  titles: (Title | null)[],
-  contents: readonly Contents[],
-): (Title | null)[] {
   const hasNames = titles.some(
-    (title, column) => title === 'name' && contents[column] === 'text',
+    (title, column) => isNameTitle(title) && holdsNames(column),
   );
   return titles.map((title, column) =>
-    hasNames && title === 'name' && contents[column] !== 'text'
-      ? 'ignored'
-      : title,
+    hasNames && title === 'name' && !holdsNames(column) ? 'extra' : title,
+  );
+}
+
+/** Billing and shipping addresses must not be joined into one. */
+function withOneAddress(titles: Titles, header: Row): Titles {
+  const kinds = header.map((cell, column) =>
+    titles[column] === 'address'
+      ? ((KIND_OF_ADDRESS.exec(titleWords(cell)) ??
+          NUMBERED_ADDRESS.exec(String(cell)))?.[0] ?? '')
+      : null,
+  );
+  const usable = kinds.filter(
+    kind => kind !== null && !FOR_DELIVERIES.includes(kind),
+  );
+  const main = usable[0] ?? kinds.find(Boolean);
+  return titles.map((title, column) =>
+    kinds[column] && kinds[column] !== main ? 'extra' : title,
   );
 }

@@ -1,32 +1,27 @@
-import {foldText} from '../../../domain/customers/search';
+import {currencyCode, isSameCurrency} from '../../../domain/values/currency';
 import type {Cell} from '../sheet';
 
-const CODES: Record<string, string> = {
-  '₺': 'TRY',
-  tl: 'TRY',
-  try: 'TRY',
-  lira: 'TRY',
-  $: 'USD',
-  usd: 'USD',
-  dolar: 'USD',
-  dollar: 'USD',
-  '€': 'EUR',
-  eur: 'EUR',
-  euro: 'EUR',
-  avro: 'EUR',
-  '£': 'GBP',
-  gbp: 'GBP',
-  sterlin: 'GBP',
-  pound: 'GBP',
-};
+/** Letters or signs, with the points of an abbreviation such as "Rs.". */
+const WORD = /[^\d\s().,:+\-−–—]+(\.[^\d\s().,]+)*((?<=[a-z])\.)?/gi;
 
-/** Finds a currency in folded text. */
-export const CURRENCY =
-  /([₺$€£¥₼₽₹₾₴₸])|(?<![a-z])(tl|try|lira|usd|doll?ar|euro?|avro|gbp|sterlin|pound|chf)s?(?![a-z])\.?/;
+/** The currency in a cell, as it is spelled there. */
+export function currencyWordIn(
+  cell: Cell,
+  bookCurrency: string | null,
+): string | null {
+  const isCurrency = (word: string): boolean =>
+    currencyCode(word) !== null || isSameCurrency(word, bookCurrency ?? '');
+  return String(cell).match(WORD)?.find(isCurrency) ?? null;
+}
 
-/** One code for all spellings of the currency that a cell names. */
-export function currencyIn(cell: Cell): string | null {
-  const [, symbol, word] = CURRENCY.exec(foldText(String(cell))) ?? [];
-  const spelling = symbol ?? word;
-  return spelling ? (CODES[spelling] ?? spelling.toUpperCase()) : null;
+/** One name for all spellings of the currency in a cell. */
+export function currencyIn(
+  cell: Cell,
+  bookCurrency: string | null,
+): string | null {
+  const word = currencyWordIn(cell, bookCurrency);
+  if (!word) return null;
+  const spelling =
+    bookCurrency && isSameCurrency(word, bookCurrency) ? bookCurrency : word;
+  return currencyCode(spelling) ?? spelling;
 }

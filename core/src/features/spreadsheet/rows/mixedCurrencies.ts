@@ -1,3 +1,4 @@
+import {currencyCode} from '../../../domain/values/currency';
 import type {Layout} from '../layout/layout';
 import type {Row} from '../sheet';
 import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
@@ -5,8 +6,8 @@ import {currencyReader} from './survey';
 import type {Walk} from './walk';
 
 interface Currencies {
-  /** What most of the list is in; null when nothing says. */
-  main: string | null;
+  /** What most of the list is in, where that is not the book's. */
+  foreign: string | null;
   others: SkippedRow<HoldReason>[];
 }
 
@@ -18,13 +19,14 @@ export async function sortByCurrency(
   bookCurrency: string | null,
   walk: Walk,
 ): Promise<Currencies> {
-  const currenciesOf = currencyReader(rows, layout);
+  const currenciesOf = currencyReader(rows, layout, bookCurrency);
+  const ofBook = bookCurrency && (currencyCode(bookCurrency) ?? bookCurrency);
   const counts = new Map<string, number>();
   const naming: {row: number; named: string[]}[] = [];
   await walk(customers, ({row, balance}) => {
     if (balance === 0) return;
     const named = currenciesOf(rows[row - 1] ?? []);
-    const currency = named[0] ?? bookCurrency;
+    const currency = named[0] ?? ofBook;
     if (currency !== null)
       counts.set(currency, (counts.get(currency) ?? 0) + 1);
     if (named.length > 0) naming.push({row, named});
@@ -35,7 +37,7 @@ export async function sortByCurrency(
     const value = named.find(currency => currency !== main);
     return value ? {row, reason: 'otherCurrency' as const, value} : [];
   });
-  return {main, others};
+  return {foreign: main === ofBook ? null : main, others};
 }
 
 function commonest(counts: ReadonlyMap<string, number>): string | null {

@@ -4,12 +4,16 @@ import {
   parseAmount,
   type ParsedAmount,
 } from '../../../domain/values/money';
+import type {DateOrder} from './writtenDay';
 
-/** Whose decimal mark a sheet's amounts are written with. */
+/** How a sheet's amounts and dates are written. */
 export interface Notation {
-  /** Null when the amounts do not show it, or disagree. */
+  /** Whose decimal mark it has. Null when the amounts do not show it, or disagree. */
   language: Language | null;
   isConfirmed: boolean;
+  /** The book's, which an amount may carry. */
+  currency: string | null;
+  dateOrder: DateOrder;
 }
 
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -38,7 +42,7 @@ export function languageOf(figures: string): Language | null {
 
 export function parseTypedFigures(
   figures: string,
-  {language, isConfirmed}: Notation,
+  {language, isConfirmed}: Pick<Notation, 'language' | 'isConfirmed'>,
 ): ParsedAmount {
   const parsed = parseAmount(figures, NUMBER_MARKS[language ?? 'en']);
   if (parsed.ok || parsed.error !== 'tooManyDecimals' || !language)

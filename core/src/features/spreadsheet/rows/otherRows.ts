@@ -8,15 +8,15 @@ const TOTAL =
 const OF_WHAT =
   '(alacak|borc|bakiye|tutar|kalan|musteri|kayit|tl|due|owed|owing|outstanding|balance|amount|customers|rows|records|for .*)';
 const TOTAL_LABEL = new RegExp(
-  `(^| )${TOTAL}( ${OF_WHAT})*$|^(sum|average|ortalama)$`,
+  `^((net|page|overall|report) )?${TOTAL}( ${OF_WHAT})*$| toplami?$|^(sum|average|ortalama)$`,
 );
 const MENTIONS_A_TOTAL = new RegExp(`\\b${TOTAL}\\b`);
 const TOTAL_WORD = new RegExp(`^${TOTAL}$`);
 const REMARK =
-  /^[#*]|^[-=_`~. ]+$|: \D|:$|^(page|sayfa) \d|^(exported|generated|printed) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
+  /^[#*]|^[-=_`~. ]+$|: \D|:$|\d:\d\d|\d[./-]\d\d?[./-]20\d\d|\d, 20\d\d|^(accrual|cash) basis|^(page|sayfa) \d|^(exported|generated|printed|as (of|at|on)) |\b(list|liste(si)?|defteri?|raporu?|report|customers|musteriler)\b/;
 
 /**
- * "Ocak toplamı" is a total, but "Total Oil" is a customer, unless its amount
+ * "Ocak toplamı" is a total, but "Petrol Total" is a customer, unless its amount
  * is the sum of the rows above. A total has no phone or address.
  */
 export function isTotalRow(
@@ -66,6 +66,6 @@ export function startsAnotherTable(row: Row): boolean {
   return (
     cells.length > 1 &&
     !cells.some(cell => /\d/.test(String(cell))) &&
-    headerScore(cells) === cells.length
+    headerScore(cells) >= Math.ceil(cells.length * 0.75)
   );
 }

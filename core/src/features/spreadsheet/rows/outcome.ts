@@ -1,10 +1,26 @@
-import type {Money} from '../../../domain/records/fields';
+import type {Day, Money} from '../../../domain/records/fields';
 
-export interface ListedCustomer {
+/** Every `count` days, weeks or months. */
+export interface Frequency {
+  count: number;
+  unit: 'day' | 'week' | 'month';
+}
+
+/** When the balance is due, and the customer's place on a round. */
+export interface Schedule {
+  dueDate: Day | null;
+  /** For each visit. */
+  price: Money | null;
+  frequency: Frequency | null;
+  nextVisit: Day | null;
+}
+
+export interface ListedCustomer extends Schedule {
   /** As the spreadsheet numbers it, from 1. */
   row: number;
   name: string;
   phone: string | null;
+  email: string | null;
   address: string | null;
   notes: string | null;
   group: string | null;

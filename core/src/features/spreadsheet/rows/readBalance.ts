@@ -11,13 +11,12 @@ import {
 import {wordsOf, type Cell, type Row} from '../sheet';
 import {parseStoredFigures, parseTypedFigures, type Notation} from './notation';
 import {isProblem, type HoldReason, type Problem} from './outcome';
+import {paidRemark} from './paidRemark';
 import {sideOf, writtenAmount} from './writtenAmount';
 
 /** A role is missing when its cells are empty. */
 type Sums = Partial<Record<MoneyRole, Money>>;
 
-const PAID =
-  /^((kismen|kismi|tamami|hepsi|nakit|elden|kartla) )?(odendi|odedi|odenmis|alindi|tahsil edildi)$|^(kapandi|iptal|settled|cancell?ed)$|^((partly|partially|fully) )?paid( in full| (in |by )?(cash|card))?$/;
 const REASONS: Record<AmountError, HoldReason> = {
   empty: 'unreadableAmount',
   invalid: 'unreadableAmount',
@@ -27,6 +26,7 @@ const REASONS: Record<AmountError, HoldReason> = {
 
 export function readBalance(
   row: Row,
+  header: Row,
   columns: Columns,
   notation: Notation,
 ): Money | Problem {
@@ -41,11 +41,14 @@ export function readBalance(
   const balance = balanceOf(sums, columns);
   if (isProblem(balance) || balance === 0) return balance;
   if (Math.abs(balance) > LIMITS.amount) return {reason: 'amountTooLarge'};
-  return withRemarks(balance, row, columns);
+  const paid = balance > 0 && paidRemark(row, header, columns);
+  return paid
+    ? {reason: 'markedPaid', value: paid}
+    : withSide(balance, row, columns);
 }
 
-function readAmount(cell: Cell, notation: Notation): Money | Problem {
-  const written = writtenAmount(cell);
+export function readAmount(cell: Cell, notation: Notation): Money | Problem {
+  const written = writtenAmount(cell, notation.currency);
   if (!written) return {reason: 'unreadableAmount', value: cell};
   const parsed =
     typeof cell === 'number'
@@ -82,16 +85,15 @@ function checked(
   return hasSideColumn ? debt - paid : {reason: 'unclearSign'};
 }
 
-/** Other cells may say that the amount is a credit, or is no longer owed. */
-function withRemarks(
-  balance: Money,
-  row: Row,
-  columns: Columns,
-): Money | Problem {
+/** Other cells may say that the amount is a credit. */
+function withSide(balance: Money, row: Row, columns: Columns): Money | Problem {
   const remarks = filledCells(row, [...columns.status, ...columns.notes]);
-  const paidRemark = remarks.find(cell => PAID.test(wordsOf(cell)));
-  if (paidRemark && balance > 0)
-    return {reason: 'markedPaid', value: paidRemark};
+  // Elsewhere, a bare "Credit" may be a way to pay.
+  remarks.push(
+    ...filledCells(row, columns.extra).filter(cell =>
+      /^(alacakli|in credit)$/.test(wordsOf(cell)),
+    ),
+  );
 
   const [marker] = filledCells(row, columns.side);
   // A lone "A" among the remarks may as well mean "aktif".

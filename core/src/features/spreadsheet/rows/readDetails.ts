@@ -1,33 +1,110 @@
+import {mainPhone} from '../../../domain/phones/splitPhones';
 import {LIMITS} from '../../../domain/records/limits';
 import {cutText} from '../../../domain/values/text';
 import {splitList, unguardText} from '../cellText';
 import {filledCells, type ColumnRole, type Columns} from '../layout/layout';
-import type {Cell, Row} from '../sheet';
-import type {ListedCustomer, Problem} from './outcome';
+import {isFilled, type Cell, type Row} from '../sheet';
+import type {ListedCustomer, Problem, Schedule} from './outcome';
 
-export type Details = Omit<ListedCustomer, 'row' | 'balance'>;
+export type Details = Omit<ListedCustomer, 'row' | 'balance' | keyof Schedule>;
 
 /** Excel shortens a long number to 9.05012E+11, and saves it so. */
 const SHORTENED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
+const LABELLED_MOBILE = /(?:mobile|cell|cep|gsm)\W*?([+(\d][\d ().-]{7,}\d)/i;
+const ANY_PHONE = /([+(\d][\d ().-]{7,}\d)/;
+/** A customer has no field for these, so the notes keep them under their titles. */
+const KEPT_IN_NOTES = [
+  'email',
+  'price',
+  'frequency',
+  'nextVisit',
+  'status',
+  'extra',
+] as const;
 
-export function readDetails(row: Row, columns: Columns): Details {
+/** `alsoNoted` are further columns for the notes, whose cells found no use in this row. */
+export function readDetails(
+  row: Row,
+  header: Row,
+  columns: Columns,
+  country: string,
+  alsoNoted: readonly number[],
+): Details {
   const texts = (role: ColumnRole): string[] =>
-    filledCells(row, columns[role]).map(textOf);
+    columns[role].length === 0
+      ? []
+      : filledCells(row, columns[role]).map(textOf);
 
-  const person = [...texts('name'), ...texts('surname')].join(' ').trim();
-  const [name = '', ...otherNames] = [person, ...texts('company')].filter(
-    Boolean,
+  const [name = '', ...otherNames] = new Set(
+    [
+      [...texts('name'), ...texts('surname')].join(' ').trim(),
+      ...texts('company'),
+      texts('contact').join(' '),
+    ].filter(Boolean),
   );
-  const [phone = null, ...otherPhones] = texts('phone');
+  const phones = [...texts('mobile'), ...texts('phone')];
+  const phone = choosePhone(phones, country);
+  const noted = KEPT_IN_NOTES.flatMap(role => columns[role]).concat(alsoNoted);
+  const notes = [
+    ...otherNames,
+    ...phones.filter(other => other !== phone),
+    ...texts('notes'),
+    ...noted.flatMap(column => titledNote(header[column], row[column])),
+  ];
   return {
     name: name.replace(/\s+/g, ' '),
     phone,
-    address: texts('address').join(', ') || null,
-    notes:
-      [...otherNames, ...otherPhones, ...texts('notes')].join('\n') || null,
+    email:
+      texts('email')
+        .find(text => text.includes('@'))
+        ?.split(/[\s,;]/)[0] ?? null,
+    address: joinAddress(texts('address')),
+    notes: notes.join('\n') || null,
     group: texts('group').join(' / ') || null,
-    tags: texts('tags').flatMap(splitList),
+    tags: texts('tags').flatMap(tagsIn),
   };
+}
+
+/** The first mobile, or else the first. A cell too long for the phone field gives one of its numbers. */
+function choosePhone(
+  phones: readonly string[],
+  country: string,
+): string | null {
+  const mobile =
+    phones.length > 1
+      ? phones.find(
+          text => mainPhone(text.slice(0, LIMITS.phone), country)?.isMobile,
+        )
+      : null;
+  const phone = mobile ?? phones[0] ?? null;
+  if (!phone || phone.length <= LIMITS.phone) return phone;
+  return (LABELLED_MOBILE.exec(phone) ?? ANY_PHONE.exec(phone))?.[1] ?? phone;
+}
+
+/** Some programs give the whole address, and its parts beside it. */
+function joinAddress(parts: readonly string[]): string | null {
+  const whole = parts.find(
+    part =>
+      /[\n,]/.test(part) &&
+      parts.filter(other => part.includes(other)).length > 2,
+  );
+  return (
+    parts.filter(part => part === whole || !whole?.includes(part)).join(', ') ||
+    null
+  );
+}
+
+/** Google parts labels with `:::`, and stars those of its own, such as `* myContacts`. */
+function tagsIn(text: string): string[] {
+  return text
+    .split(' ::: ')
+    .filter(label => !/^\* (my ?contacts|starred)$/i.test(label))
+    .flatMap(splitList);
+}
+
+function titledNote(title: Cell | undefined, cell: Cell | undefined): string[] {
+  if (!isFilled(cell)) return [];
+  return [isFilled(title) ? `${textOf(title)}: ${textOf(cell)}` : textOf(cell)];
 }
 
 export function problemWith(details: Details): Problem | null {

@@ -19,6 +19,7 @@ import {
 } from './outcome';
 import {readBalance} from './readBalance';
 import {problemWith, readDetails} from './readDetails';
+import {readSchedule} from './readSchedule';
 import {shiftFinder} from './shiftedCells';
 import type {Walk} from './walk';
 
@@ -33,6 +34,7 @@ export async function readRows(
   rows: readonly Row[],
   layout: Layout,
   notation: Notation,
+  country: string,
   walk: Walk,
 ): Promise<SortedRows> {
   const sorted: SortedRows = {customers: [], heldBack: [], leftOut: []};
@@ -44,24 +46,38 @@ export async function readRows(
   const repeatsHeader = headerMatcher(header);
   const fromUs = isOwnExport(header);
   let sum = 0;
+  let sumAtLastTotal = 0;
   let otherTableRow: number | null = null;
 
   function readCustomer(cells: Row, row: number): void {
-    const details = readDetails(cells, columns);
-    const balance = readBalance(cells, columns, notation);
-    const equalsTheSum = customers.length > 1 && sum !== 0 && balance === sum;
+    const balance = readBalance(cells, header, columns, notation);
+    const schedule = readSchedule(cells, header, columns, notation);
+    const isDue =
+      schedule.dueDate !== null && !isProblem(balance) && balance > 0;
+    const details = readDetails(
+      cells,
+      header,
+      columns,
+      country,
+      isDue ? [] : columns.dueDate,
+    );
+    const equalsTheSum =
+      customers.length > 1 &&
+      balance !== 0 &&
+      (balance === sum || balance === sum - sumAtLastTotal);
     const problem = shiftIn(cells) ?? problemWith(details);
 
     // Our export has no totals, unless someone has plainly added one.
     const mayBeTotal = !fromUs || equalsTheSum || isTotalWord(details.name);
 
-    if (mayBeTotal && isTotalRow(cells, details, equalsTheSum))
+    if (mayBeTotal && isTotalRow(cells, details, equalsTheSum)) {
       leftOut.push({row, reason: 'total'});
-    else if (isRemark(cells)) leftOut.push({row, reason: 'remark'});
+      sumAtLastTotal = sum;
+    } else if (isRemark(cells)) leftOut.push({row, reason: 'remark'});
     else if (problem) heldBack.push({row, ...problem});
     else if (isProblem(balance)) heldBack.push({row, ...balance});
     else {
-      customers.push({row, ...details, balance});
+      customers.push({row, ...details, ...schedule, balance});
       sum += balance;
     }
   }

@@ -28,9 +28,10 @@ interface Marks {
 export async function surveyMarks(
   rows: readonly Row[],
   layout: Layout,
+  bookCurrency: string | null,
   walk: Walk,
 ): Promise<Marks> {
-  const columns = moneyColumns(layout);
+  const columns = [...moneyColumns(layout), ...columnsByRole(layout).price];
   const start = firstDataRow(rows, layout.headerRow);
   const languages = new Set<Language>();
   let firstAmbiguous: AmbiguousAmount | null = null;
@@ -38,7 +39,8 @@ export async function surveyMarks(
   await walk(rows, (row, index) => {
     if (index < start) return;
     for (const cell of filledCells(row, columns)) {
-      const figures = typeof cell === 'string' && writtenAmount(cell)?.figures;
+      const figures =
+        typeof cell === 'string' && writtenAmount(cell, bookCurrency)?.figures;
       if (!figures) continue;
       const language = languageOf(figures);
       if (language) languages.add(language);
@@ -53,20 +55,23 @@ export async function surveyMarks(
 export function currencyReader(
   rows: readonly Row[],
   layout: Layout,
+  bookCurrency: string | null,
 ): (row: Row) => string[] {
   const columns = moneyColumns(layout);
   const currencyColumns = columnsByRole(layout).currency;
-  const inTitles = headerOf(rows, layout.headerRow).map(currencyIn);
+  const inTitles = headerOf(rows, layout.headerRow).map(title =>
+    currencyIn(title, bookCurrency),
+  );
   return row => {
     const [cell] = filledCells(row, currencyColumns);
     const ofRow =
       cell === undefined
         ? null
-        : (currencyIn(cell) ?? String(cell).toUpperCase());
+        : (currencyIn(cell, bookCurrency) ?? String(cell).toUpperCase());
     return columns.flatMap(column => {
       const amount = row[column];
       return isFilled(amount)
-        ? (currencyIn(amount) ?? ofRow ?? inTitles[column] ?? [])
+        ? (currencyIn(amount, bookCurrency) ?? ofRow ?? inTitles[column] ?? [])
         : [];
     });
   };

@@ -1,7 +1,8 @@
 import {foldText} from '../../../domain/customers/search';
+import {withWesternDigits} from '../../../domain/values/digits';
 import {unguardText} from '../cellText';
 import {wordsOf, type Cell} from '../sheet';
-import {CURRENCY} from './currency';
+import {currencyWordIn} from './currency';
 
 export type Side = 'debt' | 'credit';
 
@@ -16,13 +17,17 @@ export interface WrittenAmount {
 const LONGEST_AMOUNT = 60;
 const NOTHING = /^(-*|yok|nil|none)$/;
 const PLAIN = /^\d+([.,]\d+)*$/;
+/** Excel's CSV has `?` for a sign that its encoding lacks, such as ₺. A bare `50?` is a doubt. */
+const LOST_CURRENCY_SIGN = /\?(?=[ (-]*\d| *-$)|(?<=[.,]\d\d ?|- +)\?/;
 const PARTS = /^([^\d.,]*)([.,]?\d(?:[\d., ]*\d)?)(\D*)$/;
 /** What stands around the figures, which `#` stands for. */
 const NEGATIVE = /^(-#|#-|\(-?#\)|\(-\)#|#\(-\))$/;
-const UNSIGNED = /^\+?#([.,]-*)?$/;
+const UNSIGNED = /^\+?#([.,]-*|\/-)?$/;
 const WITH_A_WORD = /^(#\(?[a-z]+\.?\)?|[a-z]{2,}:?#|\([a-z]+\)#)$/;
-const CREDIT = /^(a|alacak|alacakli|c|cr|credit|in ?credit)$/;
-const DEBT = /^(b|borc|borclu|d|dr|debit|owes)$/;
+const CREDIT =
+  /^(a|alacak|alacakli|c|cr|credit|in ?credit|payable|(to|you will|you ll) (pay|give))$/;
+const DEBT =
+  /^(b|borc|borclu|d|dr|debit|owes|receivable|(to|you will|you ll) (get|receive|collect))$/;
 
 export function sideOf(cell: Cell): Side | null {
   if (/\d/.test(String(cell))) return null;
@@ -32,20 +37,29 @@ export function sideOf(cell: Cell): Side | null {
 }
 
 /** Null when the cell holds anything besides figures, a sign and a currency. */
-export function writtenAmount(cell: Cell): WrittenAmount | null {
+export function writtenAmount(
+  cell: Cell,
+  bookCurrency: string | null = null,
+): WrittenAmount | null {
   if (typeof cell === 'number') return storedNumber(cell);
   if (cell.length > LONGEST_AMOUNT) return null;
   if (PLAIN.test(cell)) return {figures: cell, side: null};
 
-  const text = foldText(unguardText(cell))
+  const typed = withWesternDigits(unguardText(cell));
+  const text = foldText(
+    typed.replace(
+      currencyWordIn(typed, bookCurrency) ?? LOST_CURRENCY_SIGN,
+      '¤',
+    ),
+  )
     .replace(/[−–—]/g, '-')
     .replace(/[\s']+/g, ' ');
-  if (NOTHING.test(text.replace(CURRENCY, '').trim()))
+  if (NOTHING.test(text.replace('¤', '').trim()))
     return {figures: '0', side: null};
 
   const [, before, figures, after] = PARTS.exec(text) ?? [];
   if (!figures) return null;
-  const around = `${before}#${after}`.replace(CURRENCY, '').replace(/ /g, '');
+  const around = `${before}#${after}`.replace('¤', '').replace(/ /g, '');
   if (UNSIGNED.test(around)) return {figures, side: null};
   if (NEGATIVE.test(around)) return {figures, side: 'credit'};
   const side = WITH_A_WORD.test(around) ? sideOf(around) : null;

@@ -1,4 +1,5 @@
 import type {ShownPreview} from '@ustapad/core/features/spreadsheet/describePreview';
+import {scheduleText} from '@ustapad/core/features/spreadsheet/wording';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {UserCheck} from 'lucide-react';
 import type {ReactNode} from 'react';
@@ -18,8 +19,8 @@ export function ImportPreview({preview}: {preview: ShownPreview}): ReactNode {
   const columns: Column<ShownPreview['customers'][number]>[] = [
     {
       title: t('customers.field.name'),
-      cell: ({name, phone}) => (
-        <TwoLines detail={phone}>
+      cell: ({name, phone, email}) => (
+        <TwoLines detail={[phone, email].filter(Boolean).join(' · ')}>
           <p className="truncate font-medium">{name}</p>
         </TwoLines>
       ),
@@ -27,8 +28,11 @@ export function ImportPreview({preview}: {preview: ShownPreview}): ReactNode {
     {
       title: t('customers.details'),
       className: 'max-md:hidden',
-      cell: ({address, group, tags}) => (
-        <TwoLines detail={[group, ...tags].filter(Boolean).join(' · ')}>
+      cell: ({address, group, tags, ...schedule}) => (
+        <TwoLines
+          detail={[scheduleText(schedule, format, t), group, ...tags]
+            .filter(Boolean)
+            .join(' · ')}>
           <p className="truncate">{address}</p>
         </TwoLines>
       ),

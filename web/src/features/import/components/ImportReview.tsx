@@ -22,8 +22,16 @@ export function ImportReview({
   review: SheetReview;
 }): ReactNode {
   const {t} = useTranslation();
-  const {sheet, headerRow, columns, decimalMark, obstacle, notices, preview} =
-    review;
+  const {
+    sheet,
+    headerRow,
+    columns,
+    decimalMark,
+    dateOrder,
+    obstacle,
+    notices,
+    preview,
+  } = review;
   return (
     <>
       <SectionCard
@@ -43,6 +51,7 @@ export function ImportReview({
           ))}
         </div>
         {decimalMark && <SelectionField selection={decimalMark} />}
+        {dateOrder && <SelectionField selection={dateOrder} />}
         <Notice kind="warning">{obstacle}</Notice>
         {notices.map(notice => (
           <Notice key={notice} kind="info">

@@ -1,0 +1,31 @@
+import {filledCells, type Columns} from '../layout/layout';
+import {wordsOf, type Cell, type Row} from '../sheet';
+
+const YES = /^(yes|y|true|evet|e|x|[✓✔])$/i;
+const NO = /^(no|n|false|hay[ıi]r|h)$/i;
+const SAYS_PAID =
+  /^(\w+ ){0,2}(odendi|odedi|odenmis|tahsil edildi)\b|^((odeme(si)?|para(si)?|ucreti?|tamami|hepsi|nakit|elden|kartla) )?alindi\b|^(kapandi|iptal|settled|cancell?ed)$|^((all|already|part|partly|partially|fully) )?paid\b|^payment received\b/;
+/** A word about a deposit or the rest explains a balance, and does not deny it. */
+const SAYS_OWED =
+  /\b(not|no|unpaid|due|overdue|owes|owing|pending|deposit|rest|until|to|late|odenmedi|odemedi|bekliyor|kapora|pesinat|kalani?)\b/;
+
+export function isYesOrNo(cell: Cell): boolean {
+  return YES.test(String(cell)) || NO.test(String(cell));
+}
+
+/** The cell that says a row's amount has been paid, if there is one. */
+export function paidRemark(
+  row: Row,
+  header: Row,
+  columns: Columns,
+): Cell | undefined {
+  const deniesDebt = (cell: Cell): boolean =>
+    !NO.test(String(cell)) && !SAYS_OWED.test(wordsOf(cell));
+  const answer = filledCells(row, columns.isPaid).find(deniesDebt);
+  if (answer) return [...filledCells(header, columns.isPaid), answer].join(' ');
+  return filledCells(row, [
+    ...columns.status,
+    ...columns.notes,
+    ...columns.extra,
+  ]).find(cell => SAYS_PAID.test(wordsOf(cell)) && deniesDebt(cell));
+}
