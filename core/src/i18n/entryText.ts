@@ -3,6 +3,7 @@ import type {Money} from '../domain/records/fields';
 import {isLive, type Payment} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
+import {jobTitle} from './jobTitle';
 
 /** The line under an amount that is being typed. */
 export function describeBalanceAfter(
@@ -38,7 +39,7 @@ export function paymentPurpose(
   t: Translate,
 ): string | null {
   const job = records.jobs.get(jobId ?? '');
-  if (job && isLive(job)) return job.description;
+  if (job && isLive(job)) return jobTitle(job, t);
 
   const installment = records.installments.get(installmentId ?? '');
   const plan = records.installmentPlans.get(installment?.planId ?? '');

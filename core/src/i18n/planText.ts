@@ -3,6 +3,7 @@ import type {PlanProgress} from '../domain/installments/planProgress';
 import type {Job} from '../domain/records/records';
 import type {Formatter} from './format';
 import type {Translate} from './i18n';
+import {jobTitle} from './jobTitle';
 
 const JOBS_IN_TITLE = 3;
 const REDUCTIONS = ['writtenOff', 'rescheduled', 'unneeded'] as const;
@@ -10,7 +11,7 @@ const REDUCTIONS = ['writtenOff', 'rescheduled', 'unneeded'] as const;
 export function listJobNames(jobs: readonly Job[], t: Translate): string {
   const named = jobs
     .slice(0, JOBS_IN_TITLE)
-    .map(job => job.description)
+    .map(job => jobTitle(job, t))
     .join(', ');
   const count = jobs.length - JOBS_IN_TITLE;
   return count > 0 ? t('installments.forMore', {jobs: named, count}) : named;

@@ -2,6 +2,7 @@ import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
 import type {Book} from '@ustapad/core/domain/ledger/book';
 import {paymentPurpose} from '@ustapad/core/i18n/entryText';
 import type {Translate} from '@ustapad/core/i18n/i18n';
+import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 
 /** "Installment 2 of 6", "Job due · Boiler service" or "Appointment · 4 Mill Lane". */
 export function describeItem(
@@ -13,7 +14,7 @@ export function describeItem(
   if (kind === 'installment')
     return paymentPurpose({jobId: null, installmentId: id}, book, t) ?? label;
 
-  const detail =
-    kind === 'job' ? book.records.jobs.get(id)?.description : customer.address;
+  const job = book.records.jobs.get(id);
+  const detail = kind === 'job' ? job && jobTitle(job, t) : customer.address;
   return detail ? `${label} · ${detail}` : label;
 }

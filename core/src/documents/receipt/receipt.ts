@@ -1,6 +1,7 @@
 import type {Ledger} from '../../domain/ledger/ledger';
 import {paymentReference, remainingBalance} from '../../domain/ledger/receipts';
 import type {Payment} from '../../domain/records/records';
+import {jobTitle} from '../../i18n/jobTitle';
 import {fileNameOf} from '../fileName';
 import {balanceText} from '../print/balanceText';
 import {html, type Html} from '../print/html';
@@ -29,7 +30,8 @@ function paidFor(
   const plan = ledger.plans.find(({id}) => id === installment?.planId);
   if (installment && plan)
     return t('terms.installmentOf', {seq: installment.seq, total: plan.count});
-  return ledger.jobs.find(({id}) => id === payment.jobId)?.description ?? null;
+  const job = ledger.jobs.find(({id}) => id === payment.jobId);
+  return job ? jobTitle(job, t) : null;
 }
 
 function fact(label: string, value: string | null): Html | null {

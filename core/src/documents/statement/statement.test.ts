@@ -265,4 +265,14 @@ describe('a statement’s file', () => {
       statementOf({customer: aCustomer({name})}, {language: 'tr'}).fileName,
     ).toBe(fileName);
   });
+
+  it('has its period in its name', () => {
+    const {fileName} = buildStatement(
+      aLedger({customer: aCustomer({name: 'Oya'})}),
+      {from: '2027-02-01', to: '2027-02-28'},
+      {settings: someSettings(), today: TODAY},
+    );
+
+    expect(fileName).toBe('account-statement-oya-2027-02-01-2027-02-28.pdf');
+  });
 });

@@ -89,11 +89,12 @@ export function buildStatement(
   );
   if (howToPay) sections.push(unframed(howToPay));
 
+  const days = period ? [period.from, period.to] : [today];
   const title = `${t('statement.title')} · ${ledger.customer.name}`;
   return {
     title,
     fileName: fileNameOf(
-      [t('statement.title'), ledger.customer.name, today],
+      [t('statement.title'), ledger.customer.name, ...days],
       'pdf',
     ),
     html: documentHtml(title, paginate(sections), context),

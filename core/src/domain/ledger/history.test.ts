@@ -51,3 +51,11 @@ describe('with an opening balance entered today, and a payment of last week', ()
     expect(historyOf(entries, lastWeek).closingBalance).toBe(800);
   });
 });
+
+it('brings an opening balance forward into a period before every entry', () => {
+  const opening = aJob({kind: 'opening', date: '2027-03-10', amount: 500});
+
+  expect(
+    historyOf({jobs: [opening], payments: []}, monthOf('2027-02-01')),
+  ).toMatchObject({broughtForward: 500, lines: [], closingBalance: 500});
+});

@@ -1,5 +1,6 @@
 import type {Day, Money} from '../records/fields';
 import type {Job, Payment} from '../records/records';
+import {addDays} from '../values/days';
 import {compareText, newestFirst, oldestFirst} from '../values/order';
 import {isWithin, type Period} from '../values/periods';
 import {
@@ -38,12 +39,21 @@ function inLedgerOrder(a: HistoryLine, b: HistoryLine): number {
     : oldestFirst(a.record, b.record);
 }
 
+/** The day of the earliest entry. A period that ends before that has it brought forward. */
+function openingDay({jobs, payments}: Entries, period: Period | null): Day {
+  const {date} = [...jobs, ...payments].reduce((a, b) =>
+    b.date < a.date ? b : a,
+  );
+  return period && period.to < date ? addDays(period.from, -1) : date;
+}
+
 /** An opening balance is dated the day it was typed in, but it stood before every other entry. */
-function withOpeningFirst({jobs, payments}: Entries): Entries {
-  const firstDay = (): Day =>
-    [...jobs, ...payments].reduce((a, b) => (b.date < a.date ? b : a)).date;
+function withOpeningFirst(entries: Entries, period: Period | null): Entries {
+  const {jobs, payments} = entries;
   const redated = <Entry extends Job | Payment>(entry: Entry): Entry =>
-    entry.kind === 'opening' ? {...entry, date: firstDay()} : entry;
+    entry.kind === 'opening'
+      ? {...entry, date: openingDay(entries, period)}
+      : entry;
   return {jobs: jobs.map(redated), payments: payments.map(redated)};
 }
 
@@ -77,7 +87,7 @@ export function historyOf(
   entries: Entries,
   period: Period | null = null,
 ): History {
-  const dated = withOpeningFirst(entries);
+  const dated = withOpeningFirst(entries, period);
   const all = allLines(dated);
   const earlier = period
     ? all.filter(line => line.record.date < period.from)

@@ -6,6 +6,7 @@ import {oldestFirst} from '../../domain/values/order';
 import type {Period} from '../../domain/values/periods';
 import {paymentPurpose} from '../../i18n/entryText';
 import {translatorFor} from '../../i18n/i18n';
+import {jobTitle} from '../../i18n/jobTitle';
 import {guardText} from './cellText';
 import {amountCell, writeCsv, type CsvFile} from './writeCsv';
 
@@ -38,7 +39,7 @@ export function exportEntries(book: Book, period: Period | null): CsvFile {
 
   function describe(entry: Job | Payment): string[] {
     if (!('method' in entry))
-      return [terms.jobKind[entry.kind], guardText(entry.description), '', ''];
+      return [terms.jobKind[entry.kind], guardText(jobTitle(entry, t)), '', ''];
     return [
       terms.paymentKind[entry.kind],
       guardText(paymentPurpose(entry, book, t) ?? ''),

@@ -6,6 +6,7 @@ import type {JobChoice} from '../../domain/installments/jobChoices';
 import type {Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {useFormat} from '../../hooks/useFormat';
+import {jobTitle} from '../../i18n/jobTitle';
 import type {Inputs} from '../Inputs';
 
 const SHOWN_AT_FIRST = 5;
@@ -51,7 +52,7 @@ export function useJobTicks(
       const day = format.day(job.date);
       return {
         id: job.id,
-        title: job.description,
+        title: jobTitle(job, t),
         details: onPlans > 0 ? `${day} · ${t('terms.jobStatus.inPlan')}` : day,
         amount,
         isTicked: value.includes(job.id),

@@ -14,7 +14,8 @@ import {
 } from '../../domain/records/records';
 import {dueDateByTerm} from '../../domain/settings/paymentTerm';
 import {formatterFor, type Formatter} from '../../i18n/format';
-import {translatorFor} from '../../i18n/i18n';
+import {translatorFor, type Translate} from '../../i18n/i18n';
+import {jobTitle} from '../../i18n/jobTitle';
 import type {Inputs} from '../Inputs';
 import {lineSchema, valuesOfLines, type LineValues} from './lineValues';
 
@@ -96,10 +97,10 @@ export function jobSchema(
   );
 }
 
-export function valuesOf(job: Job, format: Formatter): JobValues {
+export function valuesOf(job: Job, t: Translate, format: Formatter): JobValues {
   return {
     amount: format.amount(job.amount),
-    description: job.description,
+    description: jobTitle(job, t),
     lines: valuesOfLines(job.lines, format),
     date: job.date,
     dueDate: job.dueDate ?? '',

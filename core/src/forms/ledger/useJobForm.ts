@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {saveJob} from '../../data/actions/ledger/entries';
 import {saveRefund} from '../../data/actions/ledger/refunds';
@@ -43,6 +44,7 @@ export interface JobForm extends SavingForm<JobValues> {
 }
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
+  const {t} = useTranslation();
   const {db} = useAccount();
   const format = useFormat();
   const jobId = useRecordId(target.jobId);
@@ -54,7 +56,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const [isNewWork] = useState(!saved && kind === 'work');
   const [defaultValues] = useState(() =>
     saved
-      ? valuesOf(saved, format)
+      ? valuesOf(saved, t, format)
       : newValues(customerId, kind, db.state.getState()),
   );
 
@@ -81,7 +83,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
             });
       }),
   });
-  useStoredValues(savingForm, saved && valuesOf(saved, format));
+  useStoredValues(savingForm, saved && valuesOf(saved, t, format));
   useDueDateFollowingDate(savingForm);
   const sparePhotos = useSparePhotos(savingForm, customerId);
   const attaching = useAttachmentOffer(

@@ -2,6 +2,7 @@ import {dueDateOf} from '@ustapad/core/domain/ledger/debts';
 import type {JobProgress} from '@ustapad/core/domain/ledger/jobProgress';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 import {JOB_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -32,6 +33,7 @@ export function JobCard({
   const format = useFormat();
   const navigation = useAppNavigation();
   const target = {customerId: job.customerId, jobId: job.id};
+  const title = jobTitle(job, t);
   const dueDate = dueDateOf(job);
   const photos = job.photoKeys.length;
   const figure = (
@@ -52,7 +54,7 @@ export function JobCard({
         className="flex-row gap-gap px-card py-gap active:bg-brand-tint">
         <FigureRow align="top" figure={figure}>
           <Text weight="medium" numberOfLines={3} className="mb-0.5">
-            {job.description}
+            {title}
           </Text>
           <Details
             parts={[
@@ -76,10 +78,10 @@ export function JobCard({
             <IconButton
               icon="calendar-sync-outline"
               tone="brand"
-              label={`${t('installments.split')}: ${job.description}`}
+              label={`${t('installments.split')}: ${title}`}
               onPress={() => navigation.navigate('InstallmentPlan', target)}
             />
-            <PayButton what={job.description} target={target} />
+            <PayButton what={title} target={target} />
           </View>
         </View>
       )}

@@ -3,6 +3,7 @@ import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 import {JOB_TONES} from '@ustapad/core/theme/tones';
 import {CalendarRange, ImageIcon, Trash2, Wallet} from 'lucide-react';
 import type {ReactNode} from 'react';
@@ -56,7 +57,7 @@ function Description({job}: {job: Job}): ReactNode {
           open > 0 && dueDate && t('jobs.due', {day: format.day(dueDate)})
         }>
         <RowButton onClick={() => openDialog({type: 'job', customerId, jobId})}>
-          {job.description}
+          {jobTitle(job, t)}
         </RowButton>
       </TwoLines>
       {photoKeys.length > 0 && (
@@ -107,7 +108,7 @@ function Actions({job}: {job: Job}): ReactNode {
       {open > 0 && (
         <IconButton
           icon={CalendarRange}
-          label={`${t('installments.split')}: ${job.description}`}
+          label={`${t('installments.split')}: ${jobTitle(job, t)}`}
           onClick={() => openDialog({type: 'plan', customerId, jobId})}
         />
       )}
