@@ -50,9 +50,9 @@ module.exports = {
       {dependencyTypes: ['core']},
     ),
     forbid(
-      'backend-takes-only-domain-and-contract',
+      'backend-takes-no-client-code',
       {path: '^backend/', pathNot: TEST},
-      {path: '^(core|src|web)/', pathNot: '^core/src/(domain|contract)/'},
+      {path: '^(core|src|web)/', pathNot: '^core/src/(domain|contract|documents/statementPage)/'},
     ),
     forbid(
       'clients-meet-only-in-core',

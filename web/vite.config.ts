@@ -7,6 +7,8 @@ import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 
+const API_URL = process.env.API_URL ?? 'http://127.0.0.1:3000';
+
 /** The panel uses `fetch` only to call the API, and a browser marks such requests. */
 function isApiCall({headers}: IncomingMessage): boolean {
   return (
@@ -24,8 +26,8 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg}', '**/*-latin-*.woff2'],
-        // The one API address that people open in a browser.
-        navigateFallbackDenylist: [/^\/health$/],
+        // The server's own addresses that people open in a browser.
+        navigateFallbackDenylist: [/^\/health$/, /^\/s\//],
         skipWaiting: true,
         clientsClaim: true,
       },
@@ -50,8 +52,9 @@ export default defineConfig({
     port: 5173,
     strictPort: true,
     proxy: {
+      '/s/': API_URL,
       '/': {
-        target: process.env.API_URL ?? 'http://127.0.0.1:3000',
+        target: API_URL,
         bypass: request => (isApiCall(request) ? undefined : request.url),
       },
     },

@@ -7,6 +7,8 @@ import {resetRoutes} from './auth/reset.routes';
 import {queueLargeBodies} from './http/bodyBudget';
 import {mediaRoutes} from './media/media.routes';
 import type {Services} from './services';
+import {linkRoutes} from './statementLinks/link.routes';
+import {pageRoutes} from './statementLinks/page.routes';
 import type {Store} from './store';
 import {syncRoutes} from './sync/sync.routes';
 
@@ -20,6 +22,7 @@ async function ownerRoutes(
   app.register(accountRoutes, services);
   app.register(syncRoutes, services);
   app.register(mediaRoutes, services);
+  app.register(linkRoutes, services);
 }
 
 export async function apiRoutes(
@@ -36,5 +39,6 @@ export async function apiRoutes(
   });
   app.register(authRoutes, services);
   app.register(resetRoutes, services);
+  app.register(pageRoutes, services);
   app.register(ownerRoutes, services);
 }

@@ -14,6 +14,7 @@ import {CONNECTIONS} from './database/connections';
 import {FairQueue} from './FairQueue';
 import type {Mailer} from './mail/mailer';
 import {GB, PHOTO_QUOTA_GB, PhotoService} from './media/photo.service';
+import {LinkService} from './statementLinks/link.service';
 import type {Store} from './store';
 import type {PageLimits} from './sync/book.repository';
 import type {BookLimits} from './sync/planPush';
@@ -58,6 +59,7 @@ export interface Services {
   pushes: PushService;
   receipts: ReceiptService;
   photos: PhotoService;
+  links: LinkService;
 }
 
 export function createServices(options: ServiceOptions): Services {
@@ -79,6 +81,7 @@ export function createServices(options: ServiceOptions): Services {
     pulls: new PullService(store, limits.page, now),
     pushes: new PushService(store, limits, now),
     receipts: new ReceiptService(store, now),
+    links: new LinkService(store.links, limiter, secret, now),
     photos: new PhotoService(store.photos, limits.accountPhotoBytes, now),
   };
 }

@@ -2,6 +2,7 @@ import type {AccountRepository} from './account/account.repository';
 import type {CreateCounter} from './auth/RateLimiter';
 import type {SessionRepository} from './auth/session.repository';
 import type {PhotoRepository} from './media/photo.repository';
+import type {LinkRepository} from './statementLinks/link.repository';
 import type {BookRepository} from './sync/book.repository';
 import type {Wakeups} from './sync/Wakeups';
 
@@ -11,6 +12,7 @@ export interface Store {
   sessions: SessionRepository;
   books: BookRepository;
   photos: PhotoRepository;
+  links: LinkRepository;
   wakeups: Wakeups;
   createAttemptCounter: CreateCounter;
   /** Rejects while the store cannot be reached. */

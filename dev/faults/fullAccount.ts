@@ -14,6 +14,7 @@ export interface FullAccount {
   device: HttpDevice;
   deviceId: Id | undefined;
   changes: Change[];
+  customerId: Id;
   paymentId: Id;
   photoKey: string;
 }
@@ -36,6 +37,7 @@ export async function aFullAccount(url: string): Promise<FullAccount> {
     device,
     deviceId: body.devices[0]?.id,
     changes,
+    customerId: payment.customerId,
     paymentId: payment.id,
     photoKey,
   };

@@ -32,7 +32,7 @@ export async function callsNaming(
   account: FullAccount,
   {signGoogleToken}: StandInApp,
 ): Promise<Record<string, Call>> {
-  const {deviceId, paymentId, photoKey} = account;
+  const {customerId, deviceId, paymentId, photoKey} = account;
   const {email, id: ownerId} = account.device.session.account;
   const password = TEST_PASSWORD;
   const refreshToken = `${ownerId}.${deviceId}.guess`;
@@ -64,6 +64,10 @@ export async function callsNaming(
     'POST /receipts': {json: {ownerId, paymentId}},
     'POST /media': {form: {ownerId, key: photoKey, file: await aJpeg(9, 9)}},
     'GET /media/:key': {param: photoKey, query: {ownerId}},
+    'GET /statement-links/:customerId': {param: customerId, query: {ownerId}},
+    'POST /statement-links/:customerId': {param: customerId, json: {ownerId, utcOffsetMinutes: 180}},
+    'DELETE /statement-links/:customerId': {param: customerId},
+    'GET /s/:token': {param: customerId},
   };
 }
 

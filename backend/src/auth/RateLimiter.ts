@@ -18,6 +18,8 @@ export const RATE_LIMITS = {
   resetMailsPerEmail: {points: 5, duration: 60 * 60},
   codeGuessesPerEmail: {points: 5, duration: 60 * 60},
   proofsPerAccount: {points: 10, duration: 15 * 60},
+  linkViewsPerAddress: {points: 120, duration: 60},
+  viewsPerLink: {points: 30, duration: 60},
 } satisfies Record<string, RateLimit>;
 
 export type RateLimits = typeof RATE_LIMITS;

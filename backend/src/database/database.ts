@@ -5,6 +5,7 @@ import type pg from 'pg';
 import type {StoredAccount} from '../account/account.repository';
 import type {StoredSession} from '../auth/session.repository';
 import type {Photo} from '../media/photo.repository';
+import type {StoredLink} from '../statementLinks/link.repository';
 
 /** What Kysely reaches. The synced records have their own SQL, in sync/. */
 interface Tables {
@@ -21,6 +22,7 @@ interface Tables {
   };
   jobs: {ownerId: Id; deletedAt: Date | null; photoKeys: string[]};
   photos: Photo & {ownerId: Id};
+  statementLinks: StoredLink;
   installation: {fingerprint: string};
 }
 

@@ -4,6 +4,7 @@ import {RateLimiterPostgres} from 'rate-limiter-flexible';
 import {postgresAccounts} from '../account/account.postgres';
 import {postgresSessions} from '../auth/session.postgres';
 import {postgresPhotos} from '../media/photo.postgres';
+import {postgresLinks} from '../statementLinks/link.postgres';
 import type {Store} from '../store';
 import {postgresBooks} from '../sync/postgres/book.postgres';
 import {createDatabase} from './database';
@@ -33,6 +34,7 @@ export async function openPostgresStore(
     sessions: postgresSessions(db),
     books: postgresBooks(db, pool),
     photos: postgresPhotos(db),
+    links: postgresLinks(db, pool),
     wakeups: relay.wakeups,
     createAttemptCounter: limit =>
       new RateLimiterPostgres({

@@ -10,6 +10,7 @@ import {correctionsAndTerm} from './006-corrections-and-term';
 import {fieldStamps} from './007-field-stamps';
 import {gettingPaid} from './008-getting-paid';
 import {recordBytes} from './009-record-bytes';
+import {statementLinks} from './010-statement-links';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '007-field-stamps': fieldStamps,
   '008-getting-paid': gettingPaid,
   '009-record-bytes': recordBytes,
+  '010-statement-links': statementLinks,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

@@ -1,4 +1,5 @@
 import type {PushReply} from '@ustapad/core/contract/sync';
+import {isLive, type Change} from '@ustapad/core/domain/records/records';
 
 import {unauthorized} from '../ApiError';
 import type {Caller} from '../auth/session.repository';
@@ -21,15 +22,24 @@ export class PushService {
       const plan = await planPush(book, valid, this.limits);
       const isNews = plan.changes.length > 0;
       if (isNews) await book.write(assignCursors(plan, this.now()));
-      return {isNews, refused: plan.refused, epoch: book.epoch};
+      return {...plan, isNews, epoch: book.epoch};
     });
     if (!outcome) throw unauthorized();
 
     if (outcome.isNews) this.store.wakeups.announce(caller.ownerId);
+    await this.endStatementLinks(caller, outcome.changes);
     return {
       refused: refused.concat(outcome.refused),
       serverTime: new Date(this.now()).toISOString(),
       epoch: outcome.epoch,
     };
+  }
+
+  /** A deleted customer's link must not work again if they are brought back. */
+  private async endStatementLinks({ownerId}: Caller, changes: Change[]): Promise<void> {
+    const deletedIds = changes
+      .filter(({collection, record}) => collection === 'customers' && !isLive(record))
+      .map(({record}) => record.id);
+    if (deletedIds.length > 0) await this.store.links.remove(ownerId, deletedIds);
   }
 }

@@ -7,6 +7,7 @@ import {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import {memoryAccounts} from './accounts';
 import {memoryBooks} from './books';
+import {memoryLinks} from './links';
 import {memoryPhotos} from './photos';
 import {memorySessions} from './sessions';
 import type {Owner, Owners} from './state';
@@ -24,6 +25,7 @@ function copyOf(owner: Owner): Owner {
     sessions: new Map(owner.sessions),
     records: new Map(owner.records),
     photos: new Map(owner.photos),
+links: new Map(owner.links),
   };
 }
 
@@ -48,6 +50,7 @@ export function createMemoryStore(): MemoryStore {
     sessions: memorySessions(owners),
     books: memoryBooks(owners),
     photos: memoryPhotos(owners),
+links: memoryLinks(owners),
     wakeups,
     createAttemptCounter: limit => new RateLimiterMemory(limit),
     ping: () => Promise.resolve(),

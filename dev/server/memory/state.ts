@@ -1,6 +1,7 @@
 import type {StoredAccount} from '@ustapad/backend/account/account.repository';
 import type {StoredSession} from '@ustapad/backend/auth/session.repository';
 import type {Photo} from '@ustapad/backend/media/photo.repository';
+import type {StoredLink} from '@ustapad/backend/statementLinks/link.repository';
 import type {AtCursor, Counters} from '@ustapad/backend/sync/book.repository';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Change} from '@ustapad/core/domain/records/records';
@@ -15,6 +16,8 @@ export interface Owner {
   records: Map<string, AtCursor<Change>>;
   photos: Map<string, Photo>;
   photoBytes: number;
+  /** By customer. */
+  links: Map<Id, StoredLink>;
 }
 
 export type Owners = Map<Id, Owner>;

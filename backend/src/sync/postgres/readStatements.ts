@@ -34,7 +34,7 @@ function asJson({name, type}: Column): string {
  * six times the CPU. Fields keep the order of their schema, so a device knows
  * its own edits by their text.
  */
-export function changeJson(collection: Collection): string {
+export function recordJson(collection: Collection): string {
   const fields = columnsOf(collection)
     .filter(({field}) => field !== 'id' && field !== 'stamps')
     .map(
@@ -42,9 +42,13 @@ export function changeJson(collection: Collection): string {
     );
   // `concat` skips a null, so a record without stamps has no such key.
   return `concat(
-    '{"collection":"${collection}","record":{"id":"', id,
-    '","ownerId":"', owner_id, '"', ${fields}, ',"stamps":' || stamps::text, '}}'
+    '{"id":"', id,
+    '","ownerId":"', owner_id, '"', ${fields}, ',"stamps":' || stamps::text, '}'
   )`;
+}
+
+export function changeJson(collection: Collection): string {
+  return `concat('{"collection":"${collection}","record":', ${recordJson(collection)}, '}')`;
 }
 
 function changesIn(collection: Collection): string {

@@ -24,6 +24,7 @@ import reports from './en/reports.json';
 import settings from './en/settings.json';
 import spreadsheet from './en/spreadsheet.json';
 import statement from './en/statement.json';
+import statementLink from './en/statementLink.json';
 import sync from './en/sync.json';
 import terms from './en/terms.json';
 import validation from './en/validation.json';
@@ -56,6 +57,7 @@ export const en = {
   settings,
   spreadsheet,
   statement,
+  statementLink,
   sync,
   terms,
   validation,

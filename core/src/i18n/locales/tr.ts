@@ -24,6 +24,7 @@ import reports from './tr/reports.json';
 import settings from './tr/settings.json';
 import spreadsheet from './tr/spreadsheet.json';
 import statement from './tr/statement.json';
+import statementLink from './tr/statementLink.json';
 import sync from './tr/sync.json';
 import terms from './tr/terms.json';
 import validation from './tr/validation.json';
@@ -56,6 +57,7 @@ export const tr = {
   settings,
   spreadsheet,
   statement,
+  statementLink,
   sync,
   terms,
   validation,
