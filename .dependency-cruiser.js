@@ -4,6 +4,7 @@ const ADAPTER = '\\.adapter\\.tsx?$';
 const DEVICE_LIBRARIES = [
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
@@ -52,7 +53,10 @@ module.exports = {
     forbid(
       'backend-takes-no-client-code',
       {path: '^backend/', pathNot: TEST},
-      {path: '^(core|src|web)/', pathNot: '^core/src/(domain|contract|documents/statementPage)/'},
+      {
+        path: '^(core|src|web)/',
+        pathNot: '^core/src/(domain|contract|documents/statementPage)/',
+      },
     ),
     forbid(
       'clients-meet-only-in-core',

@@ -6,6 +6,7 @@ import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
 import {readEnv} from './src/config/env';
+import {clipboard} from './src/services/clipboard.adapter';
 import {contacts} from './src/services/contacts.adapter';
 import {envValues} from './src/services/env.adapter';
 import {createFiles} from './src/services/files.adapter';
@@ -42,6 +43,7 @@ const services = {
   files: createFiles(shareFolder),
   pdf: createPdf(shareFolder),
   links,
+  clipboard,
   googleSignIn: createGoogleSignIn(env.google),
   TimePicker,
 };

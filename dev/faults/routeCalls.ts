@@ -65,7 +65,10 @@ export async function callsNaming(
     'POST /media': {form: {ownerId, key: photoKey, file: await aJpeg(9, 9)}},
     'GET /media/:key': {param: photoKey, query: {ownerId}},
     'GET /statement-links/:customerId': {param: customerId, query: {ownerId}},
-    'POST /statement-links/:customerId': {param: customerId, json: {ownerId, utcOffsetMinutes: 180}},
+    'POST /statement-links/:customerId': {
+      param: customerId,
+      json: {ownerId, utcOffsetMinutes: 180},
+    },
     'DELETE /statement-links/:customerId': {param: customerId},
     'GET /s/:token': {param: customerId},
   };

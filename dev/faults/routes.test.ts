@@ -15,7 +15,9 @@ import {malformedCalls, oddHeaders} from './malformedCalls';
 import {callsNaming, listRoutes, requestFor} from './routeCalls';
 
 const ROUTES = await listRoutes();
-const OWNER_ROUTES = ROUTES.filter(route => !/ \/(auth\/|s\/|health$)/.test(route));
+const OWNER_ROUTES = ROUTES.filter(
+  route => !/ \/(auth\/|s\/|health$)/.test(route),
+);
 
 const log = [];
 const options = {

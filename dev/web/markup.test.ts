@@ -14,9 +14,10 @@ const inEach = (...labels: string[]) =>
 async function typeMarkupEverywhere() {
   const {tab} = await panel.openDesk('/settings');
   await tab.enter('Edit', {
-    ...inEach('Business name', 'Phone', 'Address', 'IBAN'),
+    ...inEach('Business name', 'Phone', 'Address'),
     'Currency symbol': '<q>',
   });
+  await tab.enter('Add payment details', inEach('Your own words or link'));
   await tab.click('Templates');
   await tab.enter('New template', {Name: MARKUP, Message: '<q>{name}'});
   await tab.click('New customer');

@@ -16,6 +16,8 @@ import {DeleteAccountScreen} from '@features/account/screens/DeleteAccountScreen
 import {DevicesScreen} from '@features/account/screens/DevicesScreen';
 import {BackupScreen} from '@features/backup/screens/BackupScreen';
 import {RestoreScreen} from '@features/backup/screens/RestoreScreen';
+import {HowToPayScreen} from '@features/howToPay/screens/HowToPayScreen';
+import {PaymentDetailsScreen} from '@features/howToPay/screens/PaymentDetailsScreen';
 import {SpreadsheetImportScreen} from '@features/import/screens/SpreadsheetImportScreen';
 import {LabelsScreen} from '@features/labels/screens/LabelsScreen';
 import {BulkMessageOpener} from '@features/messages/components/bulk/BulkMessageOpener';
@@ -58,6 +60,8 @@ export function AppNavigator(): ReactNode {
           name="BusinessDetails"
           component={BusinessDetailsScreen}
         />
+        <Stack.Screen name="PaymentDetails" component={PaymentDetailsScreen} />
+        <Stack.Screen name="HowToPay" component={HowToPayScreen} />
         <Stack.Screen name="Labels" component={LabelsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

@@ -61,6 +61,8 @@ export type AppRoutes = {
     unfinished?: {run: BulkRun; templateId?: Id; templateName: string};
   };
   BusinessDetails: undefined;
+  PaymentDetails: undefined;
+  HowToPay: {customerId: Id};
   Labels: undefined;
   Backup: undefined;
   Restore: undefined;

@@ -1,6 +1,7 @@
 import type {Platform} from '@ustapad/core/data/platform';
 import type {ComponentType} from 'react';
 
+import type {Clipboard} from './clipboard';
 import type {Contacts} from './contacts';
 import type {Files} from './files';
 import type {GoogleSignIn} from './googleSignIn';
@@ -22,6 +23,7 @@ export interface DeviceServices {
   files: Files;
   pdf: Pdf;
   links: Links;
+  clipboard: Clipboard;
   googleSignIn: GoogleSignIn;
   TimePicker: ComponentType<TimePickerProps>;
 }

@@ -1,6 +1,12 @@
 import {createHmac} from 'node:crypto';
 
-type Purpose = 'access key' | 'next refresh token' | 'reset code' | 'attempt' | 'link token' | 'link hash';
+type Purpose =
+  | 'access key'
+  | 'next refresh token'
+  | 'reset code'
+  | 'attempt'
+  | 'link token'
+  | 'link hash';
 
 /**
  * Keyed hashes from `SESSION_SECRET`. Each names its purpose, so that one

@@ -1,4 +1,7 @@
-import {SETTINGS_ID, type Collection} from '@ustapad/core/domain/records/records';
+import {
+  SETTINGS_ID,
+  type Collection,
+} from '@ustapad/core/domain/records/records';
 import {sql} from 'kysely';
 import type pg from 'pg';
 
@@ -38,16 +41,22 @@ const READ_ENTRIES: Statement = {
 export function postgresLinks(db: Database, pool: pg.Pool): LinkRepository {
   const links = db.selectFrom('statementLinks').selectAll();
   return {
-    find: ({ownerId, customerId}) => links.where(row => row.and({ownerId, customerId})).executeTakeFirst(),
+    find: ({ownerId, customerId}) =>
+      links.where(row => row.and({ownerId, customerId})).executeTakeFirst(),
 
-    findByTokenHash: tokenHash => links.where('tokenHash', '=', tokenHash).executeTakeFirst(),
+    findByTokenHash: tokenHash =>
+      links.where('tokenHash', '=', tokenHash).executeTakeFirst(),
 
     addOrExtend(link) {
       const {expiresAt, utcOffsetMinutes} = link;
       return db
         .insertInto('statementLinks')
         .values(link)
-        .onConflict(conflict => conflict.columns(['ownerId', 'customerId']).doUpdateSet({expiresAt, utcOffsetMinutes}))
+        .onConflict(conflict =>
+          conflict
+            .columns(['ownerId', 'customerId'])
+            .doUpdateSet({expiresAt, utcOffsetMinutes}),
+        )
         .returningAll()
         .executeTakeFirstOrThrow();
     },
@@ -61,13 +70,19 @@ export function postgresLinks(db: Database, pool: pg.Pool): LinkRepository {
     },
 
     async readParties({ownerId, customerId}) {
-      const [found] = await run<Partial<Parties>>(pool, READ_PARTIES, [ownerId, customerId]);
+      const [found] = await run<Partial<Parties>>(pool, READ_PARTIES, [
+        ownerId,
+        customerId,
+      ]);
       const {settings, customer} = found ?? {};
       return settings && customer ? {settings, customer} : undefined;
     },
 
     async readEntries({ownerId, customerId}) {
-      const [entries] = await run<Entries>(pool, READ_ENTRIES, [ownerId, customerId]);
+      const [entries] = await run<Entries>(pool, READ_ENTRIES, [
+        ownerId,
+        customerId,
+      ]);
       return entries as Entries;
     },
   };

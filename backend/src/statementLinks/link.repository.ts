@@ -21,7 +21,10 @@ export interface Parties {
   customer: Customer;
 }
 
-export type Entries = Pick<LedgerRecords, 'jobs' | 'payments' | 'plans' | 'installments'>;
+export type Entries = Pick<
+  LedgerRecords,
+  'jobs' | 'payments' | 'plans' | 'installments'
+>;
 
 export interface LinkRepository {
   find(key: LinkKey): Promise<StoredLink | undefined>;

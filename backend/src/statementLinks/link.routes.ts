@@ -16,12 +16,17 @@ function keyOf({caller, params}: FastifyRequest): LinkKey {
 }
 
 /** The owner's side of statement links. */
-export async function linkRoutes(app: FastifyInstance, {links, sessions}: Services): Promise<void> {
+export async function linkRoutes(
+  app: FastifyInstance,
+  {links, sessions}: Services,
+): Promise<void> {
   app.addHook('onRequest', requireSignedIn(sessions));
 
   app.get(ROUTE, async request => links.status(keyOf(request)));
 
-  app.post(ROUTE, async request => links.share(keyOf(request), parseInput(linkRequestSchema, request.body)));
+  app.post(ROUTE, async request =>
+    links.share(keyOf(request), parseInput(linkRequestSchema, request.body)),
+  );
 
   app.delete(ROUTE, async (request, reply) => {
     await links.stop(keyOf(request));

@@ -1,6 +1,11 @@
 import {randomBytes} from 'node:crypto';
 
-import {LINK_LIFE_DAYS, type LinkReply, type LinkRequest, type LinkStatusReply} from '@ustapad/core/contract/statementLinks';
+import {
+  LINK_LIFE_DAYS,
+  type LinkReply,
+  type LinkRequest,
+  type LinkStatusReply,
+} from '@ustapad/core/contract/statementLinks';
 import {statementPage} from '@ustapad/core/documents/statementPage/statementPage';
 import {buildLedger} from '@ustapad/core/domain/ledger/ledger';
 
@@ -23,7 +28,10 @@ export class LinkService {
   ) {}
 
   /** Extends the customer's link, or makes a new one if they have none that works. */
-  async share(key: LinkKey, {utcOffsetMinutes}: LinkRequest): Promise<LinkReply> {
+  async share(
+    key: LinkKey,
+    {utcOffsetMinutes}: LinkRequest,
+  ): Promise<LinkReply> {
     if (!(await this.links.readParties(key)))
       throw new ApiError('not_found', 'There is no such customer.');
     const earlier = await this.links.find(key);
@@ -37,12 +45,17 @@ export class LinkService {
       expiresAt: new Date(this.now() + LINK_LIFE_DAYS * DAY),
       utcOffsetMinutes,
     });
-    return {path: `/s/${this.tokenOf(seed)}`, expiresAt: expiresAt.toISOString()};
+    return {
+      path: `/s/${this.tokenOf(seed)}`,
+      expiresAt: expiresAt.toISOString(),
+    };
   }
 
   async status(key: LinkKey): Promise<LinkStatusReply> {
     const link = await this.links.find(key);
-    return {expiresAt: link && this.works(link) ? link.expiresAt.toISOString() : null};
+    return {
+      expiresAt: link && this.works(link) ? link.expiresAt.toISOString() : null,
+    };
   }
 
   stop({ownerId, customerId}: LinkKey): Promise<void> {
@@ -52,7 +65,8 @@ export class LinkService {
   /** A link that has ended, for whatever reason, is refused like one that never existed. */
   async page(token: string): Promise<string> {
     const link = await this.links.findByTokenHash(this.hashOf(token));
-    const parties = link && this.works(link) && (await this.links.readParties(link));
+    const parties =
+      link && this.works(link) && (await this.links.readParties(link));
     if (!parties) throw new ApiError('not_found', 'There is no such link.');
     await this.limiter.count('viewsPerLink', link.tokenHash);
 
@@ -60,13 +74,19 @@ export class LinkService {
     const entries = await this.links.readEntries(link);
     const ownersTime = new Date(this.now() + link.utcOffsetMinutes * MINUTE);
     const today = ownersTime.toISOString().slice(0, 10);
-    const ledger = buildLedger({...entries, customer, lastRemindedAt: null}, today);
+    const ledger = buildLedger(
+      {...entries, customer, lastRemindedAt: null},
+      today,
+    );
     return statementPage(ledger, {settings, today});
   }
 
   /** A new server secret ends every link, since its seed then gives another token. */
   private works({seed, tokenHash, expiresAt}: StoredLink): boolean {
-    return expiresAt.getTime() > this.now() && this.hashOf(this.tokenOf(seed)) === tokenHash;
+    return (
+      expiresAt.getTime() > this.now() &&
+      this.hashOf(this.tokenOf(seed)) === tokenHash
+    );
   }
 
   private tokenOf(seed: string): string {

@@ -1,4 +1,12 @@
-import {aCustomer, aJob, aPayment, aPlan, aTag, installmentsFor, someSettings} from '@ustapad/dev/builders/records';
+import {
+  aCustomer,
+  aJob,
+  aPayment,
+  aPlan,
+  aTag,
+  installmentsFor,
+  someSettings,
+} from '@ustapad/dev/builders/records';
 import {TEST_PASSWORD} from '@ustapad/dev/server/HttpDevice';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {beforeEach, expect, it} from 'vitest';
@@ -19,20 +27,32 @@ const options = {
 describeOnBothStores('a statement link', options, server => {
   const customer = aCustomer({name: 'Ada Byron'});
   const customerId = customer.id;
-  const settings = someSettings({language: 'en', country: 'GB', currency: '£', businessName: 'Carter Plumbing'});
+  const settings = someSettings({
+    language: 'en',
+    country: 'GB',
+    currency: '£',
+    businessName: 'Carter Plumbing',
+  });
   const route = `/statement-links/${customerId}`;
   let phone;
   beforeEach(async () => {
     phone = await server.register();
     await phone.push('settings', settings);
     await phone.push('customers', customer);
-    await phone.push('jobs', aJob({customerId, description: 'Boiler', amount: 45_000}));
+    await phone.push(
+      'jobs',
+      aJob({customerId, description: 'Boiler', amount: 45_000}),
+    );
   });
 
-  const share = async (utcOffsetMinutes = 0) => (await phone.call(`POST ${route}`, {utcOffsetMinutes})).body.path;
-  const change = (collection, record, fields) => phone.push(collection, {...record, updatedAt: LATER, ...fields});
+  const share = async (utcOffsetMinutes = 0) =>
+    (await phone.call(`POST ${route}`, {utcOffsetMinutes})).body.path;
+  const change = (collection, record, fields) =>
+    phone.push(collection, {...record, updatedAt: LATER, ...fields});
   async function open(path) {
-    const {status, body} = await server.call(`GET ${path}`, undefined, {accept: 'text/html'});
+    const {status, body} = await server.call(`GET ${path}`, undefined, {
+      accept: 'text/html',
+    });
     return {status, text: body.toString()};
   }
   const pageText = async () => (await open(await share())).text;
@@ -55,7 +75,10 @@ describeOnBothStores('a statement link', options, server => {
   });
 
   it('leaves a deleted payment out', async () => {
-    await phone.push('payments', aPayment({customerId, amount: 12_500, deletedAt: LATER}));
+    await phone.push(
+      'payments',
+      aPayment({customerId, amount: 12_500, deletedAt: LATER}),
+    );
 
     expect(await pageText()).not.toContain('125.00');
   });
@@ -82,7 +105,9 @@ describeOnBothStores('a statement link', options, server => {
   });
 
   it("lets the customer tap the owner's payment link", async () => {
-    await change('settings', settings, {paymentNote: 'By card: https://pay.example/carter.'});
+    await change('settings', settings, {
+      paymentNote: 'By card: https://pay.example/carter.',
+    });
 
     expect(await pageText()).toContain('href="https://pay.example/carter"');
   });
@@ -93,14 +118,21 @@ describeOnBothStores('a statement link', options, server => {
     await phone.push('tags', tag);
     await phone.push('customers', other);
     await change('customers', customer, {notes: 'secret', tagIds: [tag.id]});
-    await phone.push('jobs', aJob({customerId, notes: 'secret', photoKeys: ['secret']}), aJob({customerId: other.id, description: 'secret'}));
+    await phone.push(
+      'jobs',
+      aJob({customerId, notes: 'secret', photoKeys: ['secret']}),
+      aJob({customerId: other.id, description: 'secret'}),
+    );
     await phone.push('payments', aPayment({customerId, note: 'secret'}));
 
     expect(await pageText()).not.toContain('secret');
   });
 
   it("keeps users' text as text", async () => {
-    await change('settings', settings, {businessName: `">${MARKUP}`, paymentNote: `https://a.example/">${MARKUP}`});
+    await change('settings', settings, {
+      businessName: `">${MARKUP}`,
+      paymentNote: `https://a.example/">${MARKUP}`,
+    });
     await change('customers', customer, {name: MARKUP});
     await phone.push('jobs', aJob({customerId, description: MARKUP}));
 
@@ -184,7 +216,9 @@ describeOnBothStores('a statement link', options, server => {
     const path = await share();
 
     await change('customers', customer, {deletedAt: LATER});
-    await change('customers', customer, {updatedAt: '2901-01-01T00:00:00.000Z'});
+    await change('customers', customer, {
+      updatedAt: '2901-01-01T00:00:00.000Z',
+    });
 
     expect(await open(path)).toEqual(await neverMade());
   });
@@ -198,7 +232,10 @@ describeOnBothStores('a statement link', options, server => {
   });
 
   it('tells a browser in words that it does not work', async () => {
-    expect(await neverMade()).toEqual({status: 404, text: expect.stringContaining('This link does not work')});
+    expect(await neverMade()).toEqual({
+      status: 404,
+      text: expect.stringContaining('This link does not work'),
+    });
   });
 
   it('is refused when it is opened too often', async () => {

@@ -17,7 +17,10 @@ const PRIVATE_PAGE_HEADERS = {
 };
 
 /** The customer's side of a statement link. */
-export async function pageRoutes(app: FastifyInstance, {links, limiter}: Services): Promise<void> {
+export async function pageRoutes(
+  app: FastifyInstance,
+  {links, limiter}: Services,
+): Promise<void> {
   app.addHook('onRequest', limitByAddress(limiter, 'linkViewsPerAddress'));
 
   app.addHook('onSend', async (request, reply, payload) => {

@@ -36,10 +36,16 @@ export class PushService {
   }
 
   /** A deleted customer's link must not work again if they are brought back. */
-  private async endStatementLinks({ownerId}: Caller, changes: Change[]): Promise<void> {
+  private async endStatementLinks(
+    {ownerId}: Caller,
+    changes: Change[],
+  ): Promise<void> {
     const deletedIds = changes
-      .filter(({collection, record}) => collection === 'customers' && !isLive(record))
+      .filter(
+        ({collection, record}) => collection === 'customers' && !isLive(record),
+      )
       .map(({record}) => record.id);
-    if (deletedIds.length > 0) await this.store.links.remove(ownerId, deletedIds);
+    if (deletedIds.length > 0)
+      await this.store.links.remove(ownerId, deletedIds);
   }
 }

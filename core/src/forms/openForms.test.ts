@@ -80,17 +80,19 @@ describe('a form left open while another phone changes its record', () => {
     });
   });
 
-  it("keeps the other phone's new IBAN", async () => {
+  it("keeps the other phone's new address", async () => {
     const {phone, onOtherPhone} = await twoPhones();
     const editor = await renderHook(phone, useBusinessForm);
     await type(editor, 'businessName', 'Demir Tesisat');
 
-    await onOtherPhone(book => updateSettings(book, {iban: 'TR00 1234'}));
+    await onOtherPhone(book =>
+      updateSettings(book, {businessAddress: 'Konak'}),
+    );
     await save(editor);
 
     expect(phone.shown.settings).toMatchObject({
       businessName: 'Demir Tesisat',
-      iban: 'TR00 1234',
+      businessAddress: 'Konak',
     });
   });
 

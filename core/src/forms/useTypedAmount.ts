@@ -6,7 +6,7 @@ import type {SavingForm} from './useSavingForm';
 
 /** What an amount field holds just now, for live previews. Zero while it cannot be read. */
 export function useTypedAmount<Values extends FieldValues>(
-  {form}: SavingForm<Values>,
+  {form}: Pick<SavingForm<Values>, 'form'>,
   name: Path<Values>,
 ): Money {
   const parsed = useFormat().parseAmount(

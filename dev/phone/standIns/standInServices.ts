@@ -2,6 +2,7 @@ import type {DeviceContact} from '@services/contacts';
 import type {DeviceServices} from '@services/deviceServices';
 import type {Platform} from '@ustapad/core/data/platform';
 
+import {createStandInClipboard, type StandInClipboard} from './clipboard';
 import {createStandInContacts, type StandInContacts} from './contacts';
 import {createStandInFiles, type StandInFiles} from './files';
 import {
@@ -25,6 +26,7 @@ export interface StandInServices extends DeviceServices {
   files: StandInFiles;
   pdf: StandInPdf;
   links: StandInLinks;
+  clipboard: StandInClipboard;
   googleSignIn: StandInGoogleSignIn;
 }
 
@@ -45,6 +47,7 @@ export function createStandInServices({
     files: createStandInFiles(),
     pdf: createStandInPdf(),
     links: createStandInLinks(),
+    clipboard: createStandInClipboard(),
     googleSignIn: createStandInGoogleSignIn(),
     TimePicker: StandInTimePicker,
   };

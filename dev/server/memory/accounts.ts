@@ -20,7 +20,7 @@ function newOwner(account: NewAccount): Owner {
     epoch: randomUUID(),
     records: new Map(),
     photos: new Map(),
-links: new Map(),
+    links: new Map(),
     photoBytes: 0,
   };
 }

@@ -25,7 +25,7 @@ function copyOf(owner: Owner): Owner {
     sessions: new Map(owner.sessions),
     records: new Map(owner.records),
     photos: new Map(owner.photos),
-links: new Map(owner.links),
+    links: new Map(owner.links),
   };
 }
 
@@ -50,7 +50,7 @@ export function createMemoryStore(): MemoryStore {
     sessions: memorySessions(owners),
     books: memoryBooks(owners),
     photos: memoryPhotos(owners),
-links: memoryLinks(owners),
+    links: memoryLinks(owners),
     wakeups,
     createAttemptCounter: limit => new RateLimiterMemory(limit),
     ping: () => Promise.resolve(),

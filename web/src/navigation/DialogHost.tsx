@@ -22,6 +22,21 @@ const StatementDialog = lazyPart(
     (await import('@features/documents/components/StatementDialog'))
       .StatementDialog,
 );
+const StatementLinkDialog = lazyPart(
+  async () =>
+    (await import('@features/documents/components/StatementLinkDialog'))
+      .StatementLinkDialog,
+);
+const HowToPayDialog = lazyPart(
+  async () =>
+    (await import('@features/howToPay/components/HowToPayDialog'))
+      .HowToPayDialog,
+);
+const PaymentDetailsDialog = lazyPart(
+  async () =>
+    (await import('@features/howToPay/components/PaymentDetailsDialog'))
+      .PaymentDetailsDialog,
+);
 const ReceiptDialog = lazyPart(
   async () =>
     (await import('@features/documents/components/ReceiptDialog'))
@@ -61,6 +76,12 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <PlanJobsDialog {...request} />;
     case 'statement':
       return <StatementDialog {...request} />;
+    case 'statementLink':
+      return <StatementLinkDialog {...request} />;
+    case 'howToPay':
+      return <HowToPayDialog {...request} />;
+    case 'paymentDetails':
+      return <PaymentDetailsDialog onClose={closeDialog} />;
     case 'receipt':
       return <ReceiptDialog {...request} />;
     case 'message':

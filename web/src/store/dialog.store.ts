@@ -30,6 +30,9 @@ export interface Dialogs {
   appointment: {customerId: Id};
   photos: {photoKeys: string[]};
   statement: {customerId: Id};
+  statementLink: {customerId: Id};
+  howToPay: {customerId: Id};
+  paymentDetails: object;
   receipt: {paymentId: Id};
   message: {customerId: Id};
 }

@@ -1,5 +1,10 @@
 import type {AccountReply, DevicesReply, OwnerProof} from '../../contract/auth';
 import type {
+  LinkReply,
+  LinkRequest,
+  LinkStatusReply,
+} from '../../contract/statementLinks';
+import type {
   MediaReply,
   PullQuery,
   PullReply,
@@ -102,6 +107,32 @@ export class AccountApi {
       if (status === 401) throw new AppError('unauthorized');
       if (status === 404) throw new AppError('not_found');
       if (status !== 200) throw new AppError('unavailable');
+    });
+  }
+
+  statementLinkStatus(customerId: Id): Promise<LinkStatusReply> {
+    return this.call({method: 'GET', path: `/statement-links/${customerId}`});
+  }
+
+  /** Gives the page's whole address. */
+  async shareStatementLink(
+    customerId: Id,
+    signal?: AbortSignal,
+  ): Promise<string> {
+    const utcOffsetMinutes = -new Date(this.platform.now()).getTimezoneOffset();
+    const {path} = await this.call<LinkReply>({
+      method: 'POST',
+      path: `/statement-links/${customerId}`,
+      body: JSON.stringify({utcOffsetMinutes} satisfies LinkRequest),
+      signal,
+    });
+    return this.platform.apiUrl + path;
+  }
+
+  stopStatementLink(customerId: Id): Promise<void> {
+    return this.call({
+      method: 'DELETE',
+      path: `/statement-links/${customerId}`,
     });
   }
 

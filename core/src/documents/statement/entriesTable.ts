@@ -6,7 +6,10 @@ import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';
 
-export function describeJob({kind, description}: Job, {t}: PrintContext): string {
+export function describeJob(
+  {kind, description}: Job,
+  {t}: PrintContext,
+): string {
   if (kind === 'work') return description;
   const label = t(`terms.jobKind.${kind}`);
   return description === label ? label : `${label} · ${description}`;

@@ -11,7 +11,12 @@ interface Page {
 }
 
 /** A whole web page that loads nothing and runs nothing. */
-export function pageHtml({language, title, description, content}: Page): string {
+export function pageHtml({
+  language,
+  title,
+  description,
+  content,
+}: Page): string {
   return [
     `<!doctype html><html lang="${language}"><head><meta charset="utf-8">`,
     html`<meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -21,7 +26,9 @@ export function pageHtml({language, title, description, content}: Page): string 
       <meta property="og:title" content="${title}" />
       <meta property="og:description" content="${description}" />`,
     `<style>${PAGE_CSS}</style></head>`,
-    html`<body><main>${content}</main></body>`,
+    html`<body>
+      <main>${content}</main>
+    </body>`,
     '</html>',
   ].join('');
 }

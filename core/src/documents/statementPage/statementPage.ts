@@ -1,7 +1,11 @@
 import {amountToPay} from '../../domain/howToPay/amountToPay';
 import {isLate} from '../../domain/ledger/dues';
 import {historyOf} from '../../domain/ledger/history';
-import {balanceStatusOf, type Due, type Ledger} from '../../domain/ledger/ledger';
+import {
+  balanceStatusOf,
+  type Due,
+  type Ledger,
+} from '../../domain/ledger/ledger';
 import {balanceText} from '../print/balanceText';
 import {html, type Content} from '../print/html';
 import type {Section} from '../print/paginate';
@@ -22,21 +26,36 @@ function header({t, settings}: PrintContext): Content {
 function balanceSection(ledger: Ledger, context: PrintContext): Content {
   const {t, format, today} = context;
   const {customer, balance, overdue} = ledger;
-  const overdueText = t('statement.overdueToday', {amount: format.money(overdue)});
+  const overdueText = t('statement.overdueToday', {
+    amount: format.money(overdue),
+  });
   return html`<section>
     <h2>${customer.name}</h2>
-    <p class="muted">${t('statementLink.page.balanceOn', {date: format.day(today)})}</p>
-    <p class="figure ${balanceStatusOf({balance, overdue: 0})}">${balanceText(balance, context)}</p>
+    <p class="muted">
+      ${t('statementLink.page.balanceOn', {date: format.day(today)})}
+    </p>
+    <p class="figure ${balanceStatusOf({balance, overdue: 0})}">
+      ${balanceText(balance, context)}
+    </p>
     ${overdue > 0 && html`<p class="overdue">${overdueText}</p>`}
     ${balance <= 0 && html`<p>${t('statementLink.page.nothingToPay')}</p>`}
   </section>`;
 }
 
-function dueRow(due: Due, name: string, {t, format, today}: PrintContext): Content {
+function dueRow(
+  due: Due,
+  name: string,
+  {t, format, today}: PrintContext,
+): Content {
   const look = isLate(due, today) ? 'overdue' : 'coming';
-  const when = due.dueDate && t(`statementLink.page.due.${look}`, {date: format.day(due.dueDate)});
+  const when =
+    due.dueDate &&
+    t(`statementLink.page.due.${look}`, {date: format.day(due.dueDate)});
   return html`<div class="due">
-    <div><p>${name}</p><p class="muted ${look}">${when}</p></div>
+    <div>
+      <p>${name}</p>
+      <p class="muted ${look}">${when}</p>
+    </div>
     <p class="amount total">${format.money(due.amount)}</p>
   </div>`;
 }
@@ -49,7 +68,10 @@ function duesSection({jobs, dues}: Ledger, context: PrintContext): Content {
     return job ? [dueRow(due, describeJob(job, context), context)] : [];
   });
   if (rows.length === 0) return null;
-  return html`<section><h2>${context.t('statementLink.page.dues')}</h2>${rows}</section>`;
+  return html`<section>
+    <h2>${context.t('statementLink.page.dues')}</h2>
+    ${rows}
+  </section>`;
 }
 
 function onOnePage({blocks, frame}: Section): Content {
@@ -60,10 +82,15 @@ function onOnePage({blocks, frame}: Section): Content {
 export function statementPage(ledger: Ledger, issuer: Issuer): string {
   const context = printContext(issuer);
   const {t, settings, today} = context;
-  const request = {amount: amountToPay(ledger, today), reference: ledger.customer.name};
+  const request = {
+    amount: amountToPay(ledger, today),
+    reference: ledger.customer.name,
+  };
   return pageHtml({
     language: settings.language,
-    title: [t('statement.title'), settings.businessName].filter(Boolean).join(' · '),
+    title: [t('statement.title'), settings.businessName]
+      .filter(Boolean)
+      .join(' · '),
     description: t('statementLink.page.description'),
     content: [
       header(context),

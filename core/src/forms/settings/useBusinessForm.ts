@@ -11,7 +11,6 @@ export type BusinessValues = {
   businessName: string;
   businessPhone: string;
   businessAddress: string;
-  iban: string;
   country: string;
   currency: string;
   /** Empty for no default due date. */
@@ -25,7 +24,6 @@ export function useBusinessForm(): SavingForm<BusinessValues> {
     businessName: settings.businessName ?? '',
     businessPhone: settings.businessPhone ?? '',
     businessAddress: settings.businessAddress ?? '',
-    iban: settings.iban ?? '',
     country: settings.country,
     currency: settings.currency,
     paymentTermDays: String(settings.paymentTermDays ?? ''),
@@ -37,7 +35,6 @@ export function useBusinessForm(): SavingForm<BusinessValues> {
         businessName: input.optional(input.text(LIMITS.businessName)),
         businessPhone: input.optional(input.text(LIMITS.phone)),
         businessAddress: input.optional(input.text(LIMITS.address)),
-        iban: input.optional(input.text(LIMITS.iban)),
         country: v.string(),
         currency: input.text(LIMITS.currency),
         paymentTermDays: input.optional(

@@ -47,13 +47,6 @@ export function BusinessForm(): ReactNode {
         autoCapitalize="words"
         multiline
       />
-      <TextField
-        control={control}
-        name="iban"
-        label={t('settings.business.iban')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
       <CurrencyField form={saving.form} />
       <CountryField control={control} />
       <TextField

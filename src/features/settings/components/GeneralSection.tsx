@@ -27,6 +27,11 @@ export function GeneralSection(): ReactNode {
 
   return (
     <ListSection title={t('settings.general')}>
+      <ListRow
+        icon="bank-outline"
+        title={t('howToPay.settings.title')}
+        onPress={() => navigation.navigate('PaymentDetails')}
+      />
       <OptionRow
         icon="web"
         title={t('common.language')}

@@ -7,6 +7,8 @@ import {useTranslation} from 'react-i18next';
 import {useToggle} from '@/hooks/useToggle';
 import {AppointmentSheet} from '@components/customers';
 import {ActionPill, ActionSheet, type SheetAction} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {StatementLinkSheet} from './StatementLinkSheet';
 import {StatementSheet} from './StatementSheet';
 
 interface MoreActionsProps {
@@ -21,12 +23,25 @@ export function MoreActions({
   onRefund,
 }: MoreActionsProps): ReactNode {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const today = useBook(book => book.today);
   const menu = useToggle();
   const appointmentSheet = useToggle();
   const periodSheet = useToggle();
+  const linkSheet = useToggle();
 
   const actions: (SheetAction | false)[] = [
+    {
+      icon: 'bank-outline',
+      label: t('howToPay.show'),
+      onPress: () =>
+        navigation.navigate('HowToPay', {customerId: ledger.customer.id}),
+    },
+    {
+      icon: 'link-variant',
+      label: t('statementLink.title'),
+      onPress: linkSheet.open,
+    },
     {
       icon: 'calendar-clock-outline',
       label: t('calendar.setAppointment'),
@@ -70,6 +85,12 @@ export function MoreActions({
           day={today}
           customerId={ledger.customer.id}
           onClose={appointmentSheet.close}
+        />
+      )}
+      {linkSheet.isOpen && (
+        <StatementLinkSheet
+          customerId={ledger.customer.id}
+          onClose={linkSheet.close}
         />
       )}
       {periodSheet.isOpen && (

@@ -46,12 +46,6 @@ export function BusinessDialog({onClose}: {onClose(): void}): ReactNode {
         name="businessAddress"
         label={t('settings.business.address')}
       />
-      <TextField
-        form={form}
-        name="iban"
-        spellCheck={false}
-        label={t('settings.business.iban')}
-      />
       <FieldPair>
         <SelectField
           {...country}

@@ -12,6 +12,7 @@ import {Button} from '@components/ui/Button';
 import {Fact} from '@components/ui/Fact';
 import {SectionCard} from '@components/ui/SectionCard';
 import {BusinessDialog} from '../components/BusinessDialog';
+import {PaymentDetailsCard} from '../components/PaymentDetailsCard';
 
 export function GeneralPage(): ReactNode {
   const {t} = useTranslation();
@@ -33,6 +34,7 @@ export function GeneralPage(): ReactNode {
         }>
         <BusinessFacts />
       </SectionCard>
+      <PaymentDetailsCard />
       <TermOfferNotice place="settings" />
       <SectionCard
         title={t('diagnostics.title')}
@@ -62,7 +64,6 @@ function BusinessFacts(): ReactNode {
       <Fact label={t('settings.business.address')}>
         {settings.businessAddress ?? notSet}
       </Fact>
-      <Fact label={t('settings.business.iban')}>{settings.iban ?? notSet}</Fact>
       <Fact label={t('settings.business.country')}>
         {country?.name ?? settings.country}
       </Fact>

@@ -5,6 +5,8 @@ import {
   CalendarRange,
   Eraser,
   FileText,
+  Landmark,
+  Link2,
   MessageCircle,
   Undo2,
   type LucideIcon,
@@ -26,6 +28,11 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
         opens={{type: 'statement', customerId}}
       />
       <Action
+        icon={Link2}
+        label={t('statementLink.title')}
+        opens={{type: 'statementLink', customerId}}
+      />
+      <Action
         icon={MessageCircle}
         label={t('messages.title')}
         opens={{type: 'message', customerId}}
@@ -34,6 +41,11 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
         icon={CalendarClock}
         label={t('calendar.setAppointment')}
         opens={{type: 'appointment', customerId}}
+      />
+      <Action
+        icon={Landmark}
+        label={t('howToPay.show')}
+        opens={{type: 'howToPay', customerId}}
       />
       {ledger.balance > 0 && (
         <>

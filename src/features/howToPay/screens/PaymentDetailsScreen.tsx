@@ -1,0 +1,19 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {LoadingState, Screen} from '@components/ui';
+import {PaymentDetailsForm} from '../components/PaymentDetailsForm';
+
+export function PaymentDetailsScreen(): ReactNode {
+  const {t} = useTranslation();
+  const isBookHere = useSyncState(state => state.firstDownload === null);
+
+  // Opened any earlier, the form would save this phone's defaults over the real details.
+  if (isBookHere) return <PaymentDetailsForm />;
+  return (
+    <Screen title={t('howToPay.settings.title')}>
+      <LoadingState message={t('sync.firstDownload.title')} />
+    </Screen>
+  );
+}
