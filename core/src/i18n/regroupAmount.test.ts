@@ -57,3 +57,24 @@ it.each(['125,50', '1.250,50', '£1,300', 'abc'])(
     expect(english.typedAmount('1,250.00', pasted)).toBe(pasted);
   },
 );
+
+it.each(['GB', 'IN', 'DE', 'ZA', 'CH'])(
+  'never changes what the typed keys mean in %s',
+  country => {
+    const format = formatterFor({language: 'en', country, currency: '$'});
+    const readable = [
+      '1250000',
+      '1250.5',
+      '1250,5',
+      '12,50',
+      '1,250,000',
+      '12,50,000',
+      '1.250,50',
+      '1 250 000',
+    ].filter(keys => format.parseAmount(keys).ok);
+
+    expect(
+      readable.map(keys => [keys, format.parseAmount(afterKeys(format, keys))]),
+    ).toEqual(readable.map(keys => [keys, format.parseAmount(keys)]));
+  },
+);
