@@ -1,5 +1,6 @@
 import {printer} from '@ustapad/dev/phone/fakes/htmlToPdf';
 import {shareSheet} from '@ustapad/dev/phone/fakes/share';
+import {Platform} from 'react-native';
 
 import {createPdf} from './pdf.adapter';
 import {createShareFolder} from './shareFolder.adapter';
@@ -19,7 +20,7 @@ const pdf = createPdf(createShareFolder());
 
 beforeEach(() => {
   Object.assign(printer, {hangs: false, printed: []});
-  shareSheet.shared = [];
+  Object.assign(shareSheet, {hasAppleMail: true, shared: []});
 });
 
 afterEach(() => jest.useRealTimers());
@@ -38,6 +39,41 @@ it("shares the PDF under the document's name", async () => {
   expect(shareSheet.shared).toMatchObject([
     {name: 'receipt-12.pdf', type: 'application/pdf'},
   ]);
+});
+
+describe('by email', () => {
+  const cover = {to: 'oya@example.com', subject: 'Receipt', text: 'Attached.'};
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each(['android', 'ios'] as const)(
+    'has its recipient, subject and covering line on %s',
+    async system => {
+      jest.replaceProperty(Platform, 'OS', system);
+
+      await pdf.email({...receipt, cover});
+
+      expect(shareSheet.shared).toMatchObject([
+        {
+          name: 'receipt-12.pdf',
+          email: 'oya@example.com',
+          subject: 'Receipt',
+          message: 'Attached.',
+        },
+      ]);
+    },
+  );
+
+  it('offers other apps when Apple’s Mail has no account', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    shareSheet.hasAppleMail = false;
+
+    await pdf.email({...receipt, cover});
+
+    expect(shareSheet.shared).toMatchObject([
+      {name: 'receipt-12.pdf', subject: 'Receipt'},
+    ]);
+  });
 });
 
 it('prints two documents one after the other', async () => {

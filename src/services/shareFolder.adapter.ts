@@ -1,5 +1,7 @@
+import type {Cover} from '@ustapad/core/documents/messages/statementCover';
+import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
-import Share from 'react-native-share';
+import Share, {Social, type ShareOptions} from 'react-native-share';
 import uuid from 'react-native-uuid';
 
 import {removeIfThere, uriOf} from './disk.adapter';
@@ -15,6 +17,8 @@ export function createShareFolder(): ShareFolder {
 
   return {
     clear,
+    share,
+    email,
 
     async pathFor(name) {
       await cleared;
@@ -22,9 +26,47 @@ export function createShareFolder(): ShareFolder {
       await RNFS.mkdir(folder);
       return `${folder}/${name}`;
     },
-
-    async share(path, mimeType) {
-      await Share.open({url: uriOf(path), type: mimeType, failOnCancel: false});
-    },
   };
+}
+
+/** The iOS sheet takes no recipient, and some apps there drop a file that comes with text. */
+function sheetOptions({to, subject, text}: Cover): ShareOptions {
+  return Platform.OS === 'ios'
+    ? {subject}
+    : {subject, message: text, email: to ?? undefined};
+}
+
+async function share(
+  path: string,
+  mimeType: string,
+  cover?: Cover,
+): Promise<void> {
+  await Share.open({
+    url: uriOf(path),
+    type: mimeType,
+    failOnCancel: false,
+    ...(cover && sheetOptions(cover)),
+  });
+}
+
+/** On Android the library's own email call opens only Gmail, while the sheet serves any mail app. */
+async function email(
+  path: string,
+  mimeType: string,
+  cover: Cover,
+): Promise<void> {
+  if (Platform.OS !== 'ios') return share(path, mimeType, cover);
+  try {
+    await Share.shareSingle({
+      social: Social.Email,
+      url: uriOf(path),
+      type: mimeType,
+      email: cover.to ?? undefined,
+      subject: cover.subject,
+      message: cover.text,
+    });
+  } catch {
+    // Apple's Mail has no account, so the user picks another app.
+    await share(path, mimeType, cover);
+  }
 }

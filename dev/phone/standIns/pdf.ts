@@ -10,6 +10,7 @@ export function createStandInPdf(): StandInPdf {
   const standIn: StandInPdf = {
     failure: null,
     shared: [],
+    email: document => standIn.share(document),
     async share(document) {
       if (standIn.failure) throw standIn.failure;
       standIn.shared.push(document);

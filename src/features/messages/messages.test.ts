@@ -1,6 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 import {aCustomer, aJob, aPayment} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
+import {sharedPdfText} from '@ustapad/dev/phone/harness/sharedPdfText';
 
 const ali = aCustomer({name: 'Ali', phone: '202 555 0101'});
 const inDebt = {
@@ -132,6 +133,20 @@ describe('a message to one customer', () => {
 
     await app.findByDisplayValue('555');
   });
+});
+
+it('addresses a statement that is emailed', async () => {
+  const customers = [{...ali, email: 'ali@example.com'}];
+  const app = await launchApp({book: {...inDebt, customers}});
+  await app.press(/Ali/);
+  await app.press('More');
+
+  await app.press('Email the statement');
+
+  await sharedPdfText(app);
+  expect(app.services.pdf.shared).toMatchObject([
+    {cover: {to: 'ali@example.com', subject: 'Account statement'}},
+  ]);
 });
 
 describe('templates', () => {

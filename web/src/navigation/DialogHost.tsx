@@ -46,6 +46,11 @@ const MessageDialog = lazyPart(
   async () =>
     (await import('@features/messages/components/MessageDialog')).MessageDialog,
 );
+const RemindDialog = lazyPart(
+  async () =>
+    (await import('@features/messages/components/remind/RemindDialog'))
+      .RemindDialog,
+);
 
 export function DialogHost(): ReactNode {
   const {request, serial} = useDialogStore();
@@ -86,5 +91,7 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <ReceiptDialog {...request} />;
     case 'message':
       return <MessageDialog {...request} />;
+    case 'remind':
+      return <RemindDialog {...request} />;
   }
 }

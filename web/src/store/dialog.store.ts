@@ -1,3 +1,4 @@
+import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {PaymentFormTarget} from '@ustapad/core/forms/ledger/paymentValues';
 import type {JobFormTarget} from '@ustapad/core/forms/ledger/useJobForm';
@@ -35,6 +36,7 @@ export interface Dialogs {
   paymentDetails: object;
   receipt: {paymentId: Id};
   message: {customerId: Id};
+  remind: {query: CustomerQuery};
 }
 
 export type DialogRequest = {

@@ -24,7 +24,7 @@ export function LesserActions({
   const customerId = ledger.customer.id;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const statement = useShareStatement(customerId);
+  const statement = useShareStatement(ledger);
   const channel =
     useChannelChoice(ledger.customer)?.destination.channel ?? 'whatsapp';
 
@@ -73,7 +73,12 @@ export function LesserActions({
           onPress={split}
         />
       )}
-      <MoreActions ledger={ledger} onWriteOff={writeOff} onRefund={refund} />
+      <MoreActions
+        ledger={ledger}
+        onEmailStatement={() => statement.email(null)}
+        onWriteOff={writeOff}
+        onRefund={refund}
+      />
     </View>
   );
 }

@@ -13,12 +13,14 @@ import {StatementSheet} from './StatementSheet';
 
 interface MoreActionsProps {
   ledger: Ledger;
+  onEmailStatement: () => void;
   onWriteOff: () => void;
   onRefund: () => void;
 }
 
 export function MoreActions({
   ledger,
+  onEmailStatement,
   onWriteOff,
   onRefund,
 }: MoreActionsProps): ReactNode {
@@ -51,6 +53,11 @@ export function MoreActions({
       icon: 'file-clock-outline',
       label: t('statement.forPeriod'),
       onPress: periodSheet.open,
+    },
+    Boolean(ledger.customer.email) && {
+      icon: 'email-outline',
+      label: t('messages.statement.email'),
+      onPress: onEmailStatement,
     },
     ledger.balance > 0 && {
       icon: 'eraser',

@@ -24,7 +24,7 @@ export function StatementSheet({
   onClose,
 }: StatementSheetProps): ReactNode {
   const {t} = useTranslation();
-  const statement = useShareStatement(ledger.customer.id);
+  const statement = useShareStatement(ledger);
   const [choice, setChoice] = useState<PeriodChoice>('thisMonth');
   const period = usePeriod(choice);
   const {broughtForward, totals, closingBalance} = useMemo(
@@ -32,8 +32,8 @@ export function StatementSheet({
     [ledger, period],
   );
 
-  async function share(): Promise<void> {
-    if (await statement.share(period)) onClose();
+  async function send(way: 'share' | 'email'): Promise<void> {
+    if (await statement[way](period)) onClose();
   }
 
   return (
@@ -42,12 +42,22 @@ export function StatementSheet({
       title={t('statement.forPeriod')}
       onClose={onClose}
       footer={
-        <Button
-          icon="share-variant-outline"
-          label={t('statement.share')}
-          busy={statement.isSharing}
-          onPress={share}
-        />
+        <>
+          <Button
+            icon="share-variant-outline"
+            label={t('statement.share')}
+            busy={statement.isSharing}
+            onPress={() => send('share')}
+          />
+          {ledger.customer.email ? (
+            <Button
+              variant="text"
+              label={t('messages.statement.email')}
+              disabled={statement.isSharing}
+              onPress={() => send('email')}
+            />
+          ) : null}
+        </>
       }>
       <PeriodPicker
         wrap

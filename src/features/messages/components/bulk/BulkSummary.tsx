@@ -1,7 +1,5 @@
-import {
-  skippedByReason,
-  type BulkRun,
-} from '@ustapad/core/domain/messages/bulkSend';
+import type {BulkRun} from '@ustapad/core/domain/messages/bulkSend';
+import {useSkippedGroups} from '@ustapad/core/hooks/messages/useSkippedGroups';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,13 +9,13 @@ import {Button, IconBadge, ListRow, ListSection, Screen} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {removeBulkMessage} from '../../bulkMessage.repository';
 import {useJustAppeared} from '../../hooks/useJustAppeared';
-import {SkippedRow} from './SkippedRow';
 
 export function BulkSummary({run}: {run: BulkRun}): ReactNode {
   const {t} = useTranslation();
   const {db} = useAccount();
   const navigation = useAppNavigation();
   const action = useAction();
+  const skipped = useSkippedGroups(run);
   const justAppeared = useJustAppeared();
 
   // Kept until the user leaves: the last message may still be open in WhatsApp.
@@ -53,8 +51,13 @@ export function BulkSummary({run}: {run: BulkRun}): ReactNode {
             leading={<IconBadge icon="debug-step-over" tone="owed" />}
             title={t('messages.bulk.skipped', {count: run.skipped.length})}
           />
-          {skippedByReason(run).map(group => (
-            <SkippedRow key={group.reason} {...group} />
+          {skipped.map(({reason, names, count}) => (
+            <ListRow
+              key={reason}
+              title={reason}
+              subtitle={names}
+              value={count}
+            />
           ))}
         </ListSection>
       )}

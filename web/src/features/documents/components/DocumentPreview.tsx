@@ -13,8 +13,11 @@ const BOTTOM_MARGIN = 44;
 /** The document as it will be printed. Nothing in it can run. */
 export function DocumentPreview({
   printable: {html, title, fileName},
+  actions,
 }: {
   printable: Printable;
+  /** Drawn before the print button. */
+  actions?: ReactNode;
 }): ReactNode {
   const {t} = useTranslation();
   const frame = useRef<HTMLIFrameElement>(null);
@@ -58,6 +61,7 @@ export function DocumentPreview({
         />
       </div>
       <DialogFooter>
+        {actions}
         <Button
           data-first
           autoFocus

@@ -9,6 +9,7 @@ import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {Dialog} from '@components/dialogs/Dialog';
 import {PeriodFilter} from '@components/filters/PeriodFilter';
 import {DocumentPreview} from './DocumentPreview';
+import {StatementEmailLink} from './StatementEmailLink';
 
 export function StatementDialog({customerId}: Dialogs['statement']): ReactNode {
   const {t} = useTranslation();
@@ -21,13 +22,16 @@ export function StatementDialog({customerId}: Dialogs['statement']): ReactNode {
     [ledger, makeStatement, period],
   );
 
-  if (!statement) return null;
+  if (!ledger || !statement) return null;
   return (
     <Dialog width="wide" title={t('statement.title')} onClose={closeDialog}>
       <div className="px-page pb-3 sm:px-6">
         <PeriodFilter choice={choice} onChoose={setChoice} />
       </div>
-      <DocumentPreview printable={statement} />
+      <DocumentPreview
+        printable={statement}
+        actions={<StatementEmailLink ledger={ledger} period={period} />}
+      />
     </Dialog>
   );
 }

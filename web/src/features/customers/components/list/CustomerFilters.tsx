@@ -1,19 +1,22 @@
 import {useLabels} from '@ustapad/core/hooks/customers/useLabels';
-import {X} from 'lucide-react';
+import {MessageCircle, X} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {openDialog} from '@/store/dialog.store';
 import {Chip, SelectChip} from '@components/filters/Chip';
 import {SearchBox} from '@components/filters/SearchBox';
 import {Toolbar} from '@components/table/TableCard';
+import {Button} from '@components/ui/Button';
 import {useCustomerQuery} from '../../hooks/useCustomerQuery';
 
 export function CustomerFilters(): ReactNode {
   const {t} = useTranslation();
   const groups = useLabels('groups');
   const tags = useLabels('tags');
-  const [{search, overdue, hasBalance, groupId, tagId, aging}, change] =
-    useCustomerQuery();
+  const [query, change] = useCustomerQuery();
+  const {search, overdue, hasBalance, groupId, tagId, aging} = query;
+  const isFiltered = [overdue, hasBalance, groupId, tagId, aging].some(Boolean);
   return (
     <Toolbar>
       <SearchBox
@@ -47,6 +50,15 @@ export function CustomerFilters(): ReactNode {
           {t(`terms.aging.${aging}`)}
           <X size={14} />
         </Chip>
+      )}
+      {isFiltered && (
+        <Button
+          isSmall
+          icon={MessageCircle}
+          className="ml-auto"
+          onClick={() => openDialog({type: 'remind', query})}>
+          {t('messages.bulk.remindThem')}
+        </Button>
       )}
     </Toolbar>
   );
