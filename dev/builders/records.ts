@@ -7,6 +7,7 @@ import {
 import type {Day, Id, Instant} from '@ustapad/core/domain/records/fields';
 import type {
   Activity,
+  ClosedVisit,
   Customer,
   Group,
   Installment,
@@ -14,6 +15,7 @@ import type {
   Job,
   Payment,
   RecordOf,
+  RegularJob,
   Tag,
   Template,
 } from '@ustapad/core/domain/records/records';
@@ -54,6 +56,8 @@ export function aCustomer(fields: Partial<Customer> = {}): Customer {
     groupId: null,
     tagIds: [],
     nextAppointmentAt: null,
+    appointmentPurpose: null,
+    stopOrder: null,
     contactSourceId: null,
     email: null,
     lastChannel: null,
@@ -129,6 +133,43 @@ export function aGroup(fields: Partial<Group> = {}): Group {
   return {...envelope(), name: 'Shops', color: '#1D4ED8', ...fields};
 }
 
+export function aRegularJob(fields: Partial<RegularJob> = {}): RegularJob {
+  const plannedDay = fields.plannedDay ?? TODAY;
+  return {
+    ...envelope(),
+    customerId: SOME_ID,
+    description: 'Windows',
+    price: 1500,
+    every: 4,
+    unit: 'weeks',
+    time: null,
+    note: null,
+    status: 'active',
+    firstDay: plannedDay,
+    visitNo: 1,
+    plannedDay,
+    movedTo: null,
+    ...fields,
+  };
+}
+
+export function aClosedVisit(fields: Partial<ClosedVisit> = {}): ClosedVisit {
+  return {
+    ...envelope(),
+    customerId: SOME_ID,
+    regularJobId: SOME_ID,
+    visitNo: 1,
+    plannedDay: TODAY,
+    day: TODAY,
+    time: null,
+    work: 'Windows',
+    listedOn: TODAY,
+    jobId: SOME_ID,
+    nextDay: TODAY,
+    ...fields,
+  };
+}
+
 export function aTag(fields: Partial<Tag> = {}): Tag {
   return {...envelope(), name: 'Boiler', ...fields};
 }
@@ -174,6 +215,8 @@ export function aLedger(
       payments: [],
       plans: [],
       installments: [],
+      regularJobs: [],
+      closedVisits: [],
       lastRemindedAt: null,
       ...records,
     },

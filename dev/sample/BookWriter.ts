@@ -63,6 +63,8 @@ export class BookWriter {
       groupId: null,
       tagIds: [],
       nextAppointmentAt: null,
+      appointmentPurpose: null,
+      stopOrder: null,
       contactSourceId: null,
       email: null,
       lastChannel: null,

@@ -21,6 +21,8 @@ export function oneOfEachRecord(): Change[] {
     },
     {collection: 'installments', record: build.anInstallment()},
     {collection: 'payments', record: build.aPayment()},
+    {collection: 'regularJobs', record: build.aRegularJob()},
+    {collection: 'closedVisits', record: build.aClosedVisit()},
     {collection: 'activities', record: build.anActivity()},
   ];
 }

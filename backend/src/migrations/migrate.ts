@@ -11,6 +11,7 @@ import {fieldStamps} from './007-field-stamps';
 import {gettingPaid} from './008-getting-paid';
 import {recordBytes} from './009-record-bytes';
 import {statementLinks} from './010-statement-links';
+import {regularJobs} from './011-regular-jobs';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '008-getting-paid': gettingPaid,
   '009-record-bytes': recordBytes,
   '010-statement-links': statementLinks,
+  '011-regular-jobs': regularJobs,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

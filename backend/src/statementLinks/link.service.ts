@@ -75,7 +75,13 @@ export class LinkService {
     const ownersTime = new Date(this.now() + link.utcOffsetMinutes * MINUTE);
     const today = ownersTime.toISOString().slice(0, 10);
     const ledger = buildLedger(
-      {...entries, customer, lastRemindedAt: null},
+      {
+        ...entries,
+        customer,
+        regularJobs: [],
+        closedVisits: [],
+        lastRemindedAt: null,
+      },
       today,
     );
     return statementPage(ledger, {settings, today});

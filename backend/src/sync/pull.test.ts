@@ -1,4 +1,9 @@
-import {aCustomer, aPayment, aTag} from '@ustapad/dev/builders/records';
+import {
+  aCustomer,
+  aPayment,
+  aRegularJob,
+  aTag,
+} from '@ustapad/dev/builders/records';
 import {oneOfEachRecord} from '@ustapad/dev/server/oneOfEachRecord';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {beforeEach, expect, it} from 'vitest';
@@ -75,6 +80,12 @@ describeOnBothStores(
         'tags',
       ]);
       expect(body.more).toBe(false);
+    });
+
+    it('gives a release-1 phone no collection that was added since', async () => {
+      await phone.push('regularJobs', aRegularJob());
+
+      expect((await phone.call('GET /sync')).body.changes).toEqual([]);
     });
 
     it('passes over a collection that only a newer release knows', async () => {

@@ -16,7 +16,9 @@ export function describeChange(
   {
     collection,
     record,
-  }: Change<Exclude<Collection, 'activities' | 'installments'>>,
+  }: Change<
+    Exclude<Collection, 'activities' | 'installments' | 'closedVisits'>
+  >,
   {records}: Pick<Book, 'records'>,
   t: Translate,
   format: Formatter,
@@ -39,6 +41,11 @@ export function describeChange(
       return {
         title: t('sync.record.installmentPlans'),
         detail: whose(record.customerId, record.total),
+      };
+    case 'regularJobs':
+      return {
+        title: t('sync.record.regularJobs'),
+        detail: whose(record.customerId, record.price),
       };
     case 'settings':
       return {title: t('sync.record.settings'), detail: ''};

@@ -32,6 +32,8 @@ export function reviewCustomer(
       payments: records.payments.filter(isLive),
       plans: records.installmentPlans.filter(isLive),
       installments: records.installments.filter(isLive),
+      regularJobs: records.regularJobs.filter(isLive),
+      closedVisits: records.closedVisits.filter(isLive),
       lastRemindedAt: lastReminder(records.activities),
     },
     today,

@@ -5,7 +5,8 @@ import {collectionIn, idIn} from '../db/recordKeys';
 import type {QueueState} from './Queue';
 
 /** These go along with an edit; nobody thinks of them as edits of their own. */
-type Companion = 'activities' | 'installments';
+const COMPANIONS = ['activities', 'installments', 'closedVisits'] as const;
+type Companion = (typeof COMPANIONS)[number];
 
 export type UnsentChange = Change<Exclude<Collection, Companion>>;
 
@@ -45,7 +46,7 @@ export function listUnsent(
 
 function changeAt(book: Book, key: string): UnsentChange | null {
   const collection = collectionIn(key);
-  if (collection === 'activities' || collection === 'installments') return null;
+  if (COMPANIONS.some(companion => companion === collection)) return null;
   const record = book.records[collection].get(idIn(key));
   return record ? ({collection, record} as UnsentChange) : null;
 }

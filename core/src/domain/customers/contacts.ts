@@ -65,6 +65,8 @@ export function customersFromContacts(
       groupId: null,
       tagIds: [],
       nextAppointmentAt: null,
+      appointmentPurpose: null,
+      stopOrder: null,
       contactSourceId: cutText(sourceId, SOURCE_ID_LENGTH),
       email: null,
       lastChannel: null,

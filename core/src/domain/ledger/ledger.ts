@@ -1,12 +1,15 @@
 import type {Day, Instant, Money} from '../records/fields';
 import type {
+  ClosedVisit,
   Customer,
   Installment,
   InstallmentPlan,
   Job,
   Payment,
+  RegularJob,
 } from '../records/records';
 import {sumOf} from '../values/money';
+import {openVisits, type Visit} from '../visits/openVisits';
 import type {Due} from './debts';
 import {isLate, openDues} from './dues';
 
@@ -19,6 +22,8 @@ export interface LedgerRecords {
   payments: readonly Payment[];
   plans: readonly InstallmentPlan[];
   installments: readonly Installment[];
+  regularJobs: readonly RegularJob[];
+  closedVisits: readonly ClosedVisit[];
   lastRemindedAt: Instant | null;
 }
 
@@ -30,6 +35,8 @@ export interface Ledger extends LedgerRecords {
   dues: readonly Due[];
   overdue: Money;
   overdueSince: Day | null;
+  /** Those still to be done, missed ones too. Soonest first. */
+  visits: readonly Visit[];
   /** When the customer, or their latest job, payment or plan, was entered. */
   lastActivityAt: Instant;
 }
@@ -64,11 +71,14 @@ export function buildLedger(records: LedgerRecords, today: Day): Ledger {
     payments,
     plans,
     installments,
+    regularJobs: records.regularJobs,
+    closedVisits: records.closedVisits,
     lastRemindedAt,
     balance,
     dues,
     overdue: sumOf(late),
     overdueSince: late[0]?.dueDate ?? null,
+    visits: openVisits(records, today),
     lastActivityAt: lastEntryAt(records),
   };
 }

@@ -7,6 +7,11 @@ type FieldName<C extends Collection> = keyof FieldsOf<C> & string;
 const CHANGE_TOGETHER: {[C in Collection]?: FieldName<C>[][]} = {
   settings: [['sortCode', 'accountNumber']],
   jobs: [['amount', 'lines']],
+  customers: [['nextAppointmentAt', 'appointmentPurpose']],
+  regularJobs: [
+    ['every', 'unit'],
+    ['firstDay', 'visitNo', 'plannedDay', 'movedTo'],
+  ],
   payments: [['jobId', 'installmentId']],
   installmentPlans: [['jobIds', 'total', 'count', 'frequency', 'firstDue']],
 };

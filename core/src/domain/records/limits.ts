@@ -16,6 +16,7 @@ export const LIMITS = {
   linesPerJob: 50,
   lineQuantity: 99_999_999,
   jobsPerPlan: 1000,
+  repeatEvery: 99,
   minInstallments: 2,
   maxInstallments: 60,
   templateName: 60,

@@ -24,6 +24,7 @@ export const PAYMENT_METHODS = [
 ] as const;
 export const FREQUENCIES = ['weekly', 'biweekly', 'monthly'] as const;
 export const CHANNELS = ['whatsapp', 'sms', 'email'] as const;
+export const REPEAT_UNITS = ['weeks', 'months'] as const;
 const ACTIVITY_TYPES = [
   'customer_added',
   'customer_edited',
@@ -55,6 +56,9 @@ const envelope = {
   stamps: v.fallback(v.optional(stampsField), undefined),
 };
 
+const counterField = integerField(1, 999_999_999);
+const timeField = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+
 const customerSchema = v.object({
   ...envelope,
   name: textField(1, LIMITS.customerName),
@@ -64,6 +68,9 @@ const customerSchema = v.object({
   groupId: v.nullable(idField),
   tagIds: v.pipe(v.array(idField), v.maxLength(LIMITS.tagsPerCustomer)),
   nextAppointmentAt: v.nullable(instantField),
+  appointmentPurpose: v.nullish(textField(0, LIMITS.jobDescription), null),
+  // Their place among the stops of a day's list.
+  stopOrder: v.nullish(counterField, null),
   contactSourceId: v.nullable(textField(0, 200)),
   email: v.nullish(textField(0, LIMITS.email), null),
   // How the last message to them was sent.
@@ -144,6 +151,39 @@ const installmentSchema = v.object({
   seq: integerField(0, LIMITS.maxInstallments),
   dueDate: dayField,
   amount: moneyField(0),
+});
+
+const regularJobSchema = v.object({
+  ...envelope,
+  customerId: idField,
+  description: textField(1, LIMITS.jobDescription),
+  price: moneyField(0),
+  every: integerField(1, LIMITS.repeatEvery),
+  unit: v.picklist(REPEAT_UNITS),
+  time: v.nullable(timeField),
+  note: v.nullable(textField(0, LIMITS.notes)),
+  status: v.picklist(['active', 'paused']),
+  // Months are counted from this day.
+  firstDay: dayField,
+  // These three describe the coming visit.
+  visitNo: counterField,
+  plannedDay: dayField,
+  movedTo: v.nullable(dayField),
+});
+
+// A visit that was done or skipped. It was done if the job `jobId` exists.
+const closedVisitSchema = v.object({
+  ...envelope,
+  customerId: idField,
+  regularJobId: v.nullable(idField),
+  visitNo: counterField,
+  plannedDay: dayField,
+  day: dayField,
+  time: v.nullable(timeField),
+  work: textField(0, LIMITS.jobDescription),
+  listedOn: dayField,
+  jobId: idField,
+  nextDay: dayField,
 });
 
 const templateSchema = v.object({
@@ -256,6 +296,18 @@ export const COLLECTION_TABLE = {
     deletedWithCustomer: true,
     restorable: true,
   },
+  regularJobs: {
+    schema: regularJobSchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: true,
+    restorable: true,
+  },
+  closedVisits: {
+    schema: closedVisitSchema,
+    parent: ITS_CUSTOMER,
+    deletedWithCustomer: true,
+    restorable: false,
+  },
   activities: {
     schema: activitySchema,
     parent: ITS_CUSTOMER,
@@ -288,6 +340,8 @@ export type JobLine = v.InferOutput<typeof jobLineSchema>;
 export type Payment = RecordOf<'payments'>;
 export type InstallmentPlan = RecordOf<'installmentPlans'>;
 export type Installment = RecordOf<'installments'>;
+export type RegularJob = RecordOf<'regularJobs'>;
+export type ClosedVisit = RecordOf<'closedVisits'>;
 export type Template = RecordOf<'templates'>;
 export type Activity = RecordOf<'activities'>;
 export type Settings = FieldsOf<'settings'>;

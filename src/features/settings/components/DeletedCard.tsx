@@ -18,6 +18,7 @@ const ICONS = {
   customers: 'account-outline',
   jobs: 'wrench-outline',
   payments: 'cash',
+  regularJobs: 'repeat',
   templates: 'message-text-outline',
   groups: 'account-multiple-outline',
   tags: 'tag-outline',

@@ -16,6 +16,8 @@ const BLANK = {
   groupId: null,
   tagIds: [],
   nextAppointmentAt: null,
+  appointmentPurpose: null,
+  stopOrder: null,
   contactSourceId: null,
   email: null,
   lastChannel: null,

@@ -87,7 +87,7 @@ function reviveCustomer(edit: Edit, id: Id): void {
   deleted.forEach(({collection, record}) => edit.revive(collection, record));
 }
 
-function removeOne(edit: Edit, collection: Collection, id: Id): void {
+export function removeOne(edit: Edit, collection: Collection, id: Id): void {
   const record = edit.get(collection, id);
   if (!isLive(record)) return;
   edit.remove(collection, record);

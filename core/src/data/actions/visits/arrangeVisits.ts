@@ -1,0 +1,52 @@
+import type {Id} from '../../../domain/records/fields';
+import {instantAt} from '../../../domain/values/days';
+import type {Visit} from '../../../domain/visits/openVisits';
+import type {LocalDatabase} from '../../db/LocalDatabase';
+
+/** Puts each visit on its `day`. Later visits keep their rhythm. Passing the visits as they were undoes it. */
+export function moveVisits(
+  db: LocalDatabase,
+  visits: readonly Visit[],
+): Promise<void> {
+  return db.save(edit => {
+    for (const visit of visits) {
+      const {customerId, regularJobId, visitNo, plannedDay, day, time} = visit;
+      if (regularJobId !== null) {
+        const movedTo = day === plannedDay ? null : day;
+        edit.put('regularJobs', {
+          ...edit.get('regularJobs', regularJobId),
+          visitNo,
+          plannedDay,
+          movedTo,
+        });
+      } else if (time !== null) {
+        edit.put('customers', {
+          ...edit.get('customers', customerId),
+          nextAppointmentAt: instantAt(day, time),
+        });
+      }
+    }
+  });
+}
+
+/** The customers trade the places that they hold, so the order of other days' rounds stays. */
+export function orderStops(
+  db: LocalDatabase,
+  customerIds: readonly Id[],
+): Promise<void> {
+  return db.save(edit => {
+    const customers = [...new Set(customerIds)].map(id =>
+      edit.get('customers', id),
+    );
+    let last = edit.book.customers.reduce(
+      (highest, {stopOrder}) => Math.max(highest, stopOrder ?? 0),
+      0,
+    );
+    const places = [
+      ...new Set(customers.flatMap(({stopOrder}) => stopOrder ?? [])),
+    ].sort((a, b) => a - b);
+    customers.forEach((customer, index) =>
+      edit.put('customers', {...customer, stopOrder: places[index] ?? ++last}),
+    );
+  });
+}

@@ -1,0 +1,106 @@
+import type {Book} from '../ledger/book';
+import type {Ledger} from '../ledger/ledger';
+import type {Day, Money} from '../records/fields';
+import type {ClosedVisit} from '../records/records';
+import {sumOf} from '../values/money';
+import {compareText, firstEnteredFirst} from '../values/order';
+import type {Visit} from './openVisits';
+
+export type VisitOutcome = 'done' | 'paid' | 'skipped';
+
+/** One row of a day's list. */
+export interface Stop {
+  /** The same before and after the visit is closed. */
+  key: string;
+  ledger: Ledger;
+  visit: Visit;
+  /** It was due on an earlier day than the list's. */
+  isMissed: boolean;
+  closed: {
+    record: ClosedVisit;
+    outcome: VisitOutcome;
+    billed: Money;
+    collected: Money;
+  } | null;
+}
+
+export interface DayTotals {
+  visits: number;
+  missed: number;
+  done: number;
+  billed: Money;
+  collected: Money;
+}
+
+function openStop(ledger: Ledger, visit: Visit, day: Day): Stop {
+  const key = `${visit.regularJobId ?? visit.customerId}/${visit.visitNo}`;
+  return {key, ledger, visit, isMissed: visit.day < day, closed: null};
+}
+
+/** The outcome is read from the entries, so it cannot disagree with the balance. */
+function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
+  const job = ledger.jobs.find(({id}) => id === record.jobId);
+  const billed = job?.amount ?? 0;
+  const collected = sumOf(
+    ledger.payments.filter(
+      ({jobId, kind}) => jobId === record.jobId && kind === 'payment',
+    ),
+  );
+  const isPaid = collected > 0 && collected >= billed;
+  const visit = {
+    ...record,
+    work: job?.description ?? record.work,
+    price: job?.amount ?? null,
+    note: null,
+  };
+  return {
+    ...openStop(ledger, visit, record.listedOn),
+    closed: {
+      record,
+      outcome: !job ? 'skipped' : isPaid ? 'paid' : 'done',
+      billed,
+      collected,
+    },
+  };
+}
+
+function inRoundOrder(a: Stop, b: Stop): number {
+  const placeOf = ({ledger}: Stop): number =>
+    ledger.customer.stopOrder ?? Number.MAX_SAFE_INTEGER;
+  return (
+    Number(b.isMissed) - Number(a.isMissed) ||
+    placeOf(a) - placeOf(b) ||
+    compareText(a.visit.time ?? '24:00', b.visit.time ?? '24:00') ||
+    firstEnteredFirst(a.ledger.customer, b.ledger.customer) ||
+    compareText(a.key, b.key)
+  );
+}
+
+/** Today's list begins with the missed visits. Closing a visit leaves its row where it was. */
+export function dayList(
+  {ledgers, today}: Pick<Book, 'ledgers' | 'today'>,
+  day: Day,
+): Stop[] {
+  const stops: Stop[] = [];
+  for (const ledger of ledgers.values()) {
+    for (const visit of ledger.visits) {
+      if (visit.day === day || (day === today && visit.day < today))
+        stops.push(openStop(ledger, visit, day));
+    }
+    for (const record of ledger.closedVisits) {
+      if (record.listedOn === day) stops.push(closedStop(ledger, record));
+    }
+  }
+  return stops.sort(inRoundOrder);
+}
+
+export function dayTotals(stops: readonly Stop[]): DayTotals {
+  const closed = stops.flatMap(stop => stop.closed ?? []);
+  return {
+    visits: stops.length,
+    missed: stops.filter(stop => stop.isMissed && !stop.closed).length,
+    done: closed.filter(({outcome}) => outcome !== 'skipped').length,
+    billed: closed.reduce((sum, {billed}) => sum + billed, 0),
+    collected: closed.reduce((sum, {collected}) => sum + collected, 0),
+  };
+}
