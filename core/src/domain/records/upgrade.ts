@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {OLDEST_STAMP, stampsOf} from '../merge/stamps';
 import {
   COLLECTION_TABLE,
   COLLECTIONS,
@@ -37,9 +38,16 @@ const DEFAULTS = new Map(
  * the same schema defaults that fill a backup. Unknown fields stay.
  */
 export function upgradeRecord(change: Change): Change {
-  let {record} = change;
-  for (const {field, value} of DEFAULTS.get(change.collection) ?? []) {
-    if (!(field in record)) record = {...record, [field]: value};
+  const missing = DEFAULTS.get(change.collection)?.filter(
+    ({field}) => !(field in change.record),
+  );
+  if (!missing?.length) return change;
+
+  const record = {...change.record, stamps: {...stampsOf(change.record)}};
+  for (const {field, value} of missing) {
+    Reflect.set(record, field, value);
+    // Nobody chose this value, so it must lose to one that another device wrote.
+    record.stamps[field] = OLDEST_STAMP;
   }
-  return record === change.record ? change : ({...change, record} as Change);
+  return {...change, record} as Change;
 }
