@@ -1,7 +1,7 @@
 import type {Book} from '../../domain/ledger/book';
 import {listJobs, listPayments} from '../../domain/ledger/entries';
 import type {Money} from '../../domain/records/fields';
-import type {Job, Payment} from '../../domain/records/records';
+import type {Change} from '../../domain/records/records';
 import {oldestFirst} from '../../domain/values/order';
 import type {Period} from '../../domain/values/periods';
 import {paymentPurpose} from '../../i18n/entryText';
@@ -20,15 +20,16 @@ const TEXT_COLUMNS = [
 ] as const;
 const AMOUNT_COLUMNS = ['billed', 'collected', 'other'] as const;
 
+type Entry = Change<'jobs' | 'payments'>;
 type Amounts = Partial<Record<(typeof AMOUNT_COLUMNS)[number], Money>>;
 
 /** Billed and collected add up to the report's figures. What else moves a balance is kept apart. */
-function amountsOf(entry: Job | Payment): Amounts {
-  const {kind, amount} = entry;
+function amountsOf({collection, record}: Entry): Amounts {
+  const {kind, amount} = record;
   if (kind === 'work') return {billed: amount};
   if (kind === 'payment') return {collected: amount};
   if (kind === 'refund') return {collected: -amount};
-  return {other: 'method' in entry ? -amount : amount};
+  return {other: collection === 'payments' ? -amount : amount};
 }
 
 /** A period's jobs and payments, oldest first, for the accountant. A null period means all time. */
@@ -37,14 +38,19 @@ export function exportEntries(book: Book, period: Period | null): CsvFile {
   const t = translatorFor(language);
   const terms = t('terms', {returnObjects: true});
 
-  function describe(entry: Job | Payment): string[] {
-    if (!('method' in entry))
-      return [terms.jobKind[entry.kind], guardText(jobTitle(entry, t)), '', ''];
+  function describe({collection, record}: Entry): string[] {
+    if (collection === 'jobs')
+      return [
+        terms.jobKind[record.kind],
+        guardText(jobTitle(record, t)),
+        '',
+        '',
+      ];
     return [
-      terms.paymentKind[entry.kind],
-      guardText(paymentPurpose(entry, book, t) ?? ''),
-      entry.kind === 'payment' ? terms.method[entry.method] : '',
-      String(entry.receiptNo ?? ''),
+      terms.paymentKind[record.kind],
+      guardText(paymentPurpose(record, book, t) ?? ''),
+      record.kind === 'payment' ? terms.method[record.method] : '',
+      String(record.receiptNo ?? ''),
     ];
   }
 
@@ -59,15 +65,21 @@ export function exportEntries(book: Book, period: Period | null): CsvFile {
     t(`reports.entries.columns.${column}`),
   );
   const rows = [
-    ...listJobs(book, period).rows,
-    ...listPayments(book, period).rows,
+    ...listJobs(book, period).rows.map(row => ({
+      ...row,
+      collection: 'jobs' as const,
+    })),
+    ...listPayments(book, period).rows.map(row => ({
+      ...row,
+      collection: 'payments' as const,
+    })),
   ]
     .sort((a, b) => oldestFirst(a.record, b.record))
-    .map(({record, customer}) => [
-      record.date,
-      guardText(customer.name),
-      ...describe(record),
-      ...amountCells(amountsOf(record)),
+    .map(entry => [
+      entry.record.date,
+      guardText(entry.customer.name),
+      ...describe(entry),
+      ...amountCells(amountsOf(entry)),
     ]);
   const days = period ? [period.from, period.to] : [book.today];
   return writeCsv(
