@@ -82,6 +82,8 @@ export function messageDetails(
       waysToPay.length > 0
         ? [`${t('howToPay.title')}:`, ...waysToPay].join('\n')
         : '',
+    // The address takes its place when the message is sent.
+    link: t('statementLink.pending'),
     businessName: settings.businessName?.trim() ?? '',
     appointment: appointment
       ? `${format.longDay(dayOf(appointment))}, ${format.time(appointment)}`

@@ -7,6 +7,7 @@ export function placeLink(
   marker: string,
   address: string | null,
 ): string {
+  if (!text.includes(marker)) return text;
   if (address) return text.split(marker).join(address);
   const kept = text
     .split('\n')

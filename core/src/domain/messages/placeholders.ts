@@ -6,6 +6,7 @@ export const PLACEHOLDERS = [
   'dueDate',
   'overdueAmount',
   'howToPay',
+  'link',
   'businessName',
   'appointment',
   'lastJob',

@@ -3,6 +3,7 @@ import {appLink, type Letter} from '@ustapad/core/domain/messages/messageLinks';
 import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
+import {useLinkedText} from '@ustapad/core/hooks/statementLinks/useLinkedText';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {useState} from 'react';
@@ -27,6 +28,7 @@ export function useMessenger(template: MessageTemplate): Messenger {
   const {links} = useServices();
   const snackbar = useSnackbar();
   const errorText = useErrorText();
+  const withLink = useLinkedText();
   const [isWhatsAppMissing, setIsWhatsAppMissing] = useState(false);
 
   async function open(
@@ -35,7 +37,10 @@ export function useMessenger(template: MessageTemplate): Messenger {
     letter: Letter,
   ): Promise<boolean> {
     const {channel} = destination;
-    if ((await links.open(appLink(destination, letter))) === 'opened') {
+    const {text, lacksLink} = await withLink(customerId, letter.text);
+    const address = appLink(destination, {...letter, text});
+    if ((await links.open(address)) === 'opened') {
+      if (lacksLink) snackbar.show(t('statementLink.leftOut'));
       // The message has opened even if the note of it cannot be saved.
       await noteMessageOpened(db, customerId, template, channel).catch(
         (error: unknown) => snackbar.show(errorText(error)),
