@@ -33,6 +33,8 @@ async function main(command = 'serve'): Promise<void> {
 
 try {
   await main(process.argv[2]);
+  // A connection to a hanging SMTP server would keep the process alive.
+  process.exit(0);
 } catch (error) {
   console.error(`Ustapad cannot run.\n${reasonOf(error)}`);
   process.exit(1);

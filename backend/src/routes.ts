@@ -5,6 +5,7 @@ import {authRoutes} from './auth/auth.routes';
 import {identifyCaller} from './auth/guards';
 import {resetRoutes} from './auth/reset.routes';
 import {queueLargeBodies} from './http/bodyBudget';
+import {healthRoutes} from './http/health.routes';
 import {mediaRoutes} from './media/media.routes';
 import type {Services} from './services';
 import {linkRoutes} from './statementLinks/link.routes';
@@ -33,10 +34,7 @@ export async function apiRoutes(
     reply.header('cache-control', 'no-store');
   });
 
-  app.get('/health', async () => {
-    await store.ping();
-    return {status: 'ok'};
-  });
+  app.register(healthRoutes, {store});
   app.register(authRoutes, services);
   app.register(resetRoutes, services);
   app.register(pageRoutes, services);

@@ -1,3 +1,4 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 
 import {createRemoteJWKSet} from 'jose';
@@ -14,7 +15,8 @@ import {GB} from './media/photo.service';
 import {DEFAULT_LIMITS} from './services';
 import type {Store} from './store';
 
-const TIME_TO_FINISH_REQUESTS = 8 * SECOND;
+/** Leaves time to close the database and exit within 8 seconds. */
+const TIME_TO_FINISH = 7.5 * SECOND;
 
 function stopSignal(): Promise<unknown> {
   return new Promise(resolve => {
@@ -22,7 +24,7 @@ function stopSignal(): Promise<unknown> {
   });
 }
 
-/** Serves until SIGTERM or SIGINT, then finishes the requests under way. */
+/** Serves until SIGTERM or SIGINT, then finishes the requests and mails under way. */
 export async function serve(
   config: Config,
   store: Store,
@@ -48,9 +50,6 @@ export async function serve(
   const stopped = stopSignal();
   await app.listen({port: config.PORT, host: config.HOST, backlog: 4096});
   await stopped;
-  setTimeout(
-    () => app.server.closeAllConnections(),
-    TIME_TO_FINISH_REQUESTS,
-  ).unref();
-  await app.close();
+  await Promise.race([app.close(), sleep(TIME_TO_FINISH)]);
+  app.server.closeAllConnections();
 }

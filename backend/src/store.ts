@@ -15,6 +15,6 @@ export interface Store {
   links: LinkRepository;
   wakeups: Wakeups;
   createAttemptCounter: CreateCounter;
-  /** Rejects while the store cannot be reached. */
+  /** Rejects while the store cannot be reached or written to. */
   ping(): Promise<void>;
 }

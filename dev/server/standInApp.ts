@@ -49,6 +49,7 @@ export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
       // Every test's devices call from the one loopback address.
       signInsPerAddress: UNLIMITED,
       refreshesPerAddress: UNLIMITED,
+      registrationsPerAddress: UNLIMITED,
       ...limits,
     },
     mailer: {

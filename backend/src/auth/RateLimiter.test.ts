@@ -23,7 +23,7 @@ const logInFrom = (server, forwardedFor) =>
 
 describeOnBothStores(
   'limits by email',
-  {limits: {passwordGuessesPerEmail: ONCE}},
+  {limits: {passwordGuessesPerClaimant: ONCE}},
   server => {
     const logIn = (email, password = TEST_PASSWORD) =>
       server.call('POST /auth/login', {email, password});

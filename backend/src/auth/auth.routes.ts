@@ -9,7 +9,7 @@ import type {FastifyInstance} from 'fastify';
 
 import {parseInput} from '../http/parseInput';
 import type {Services} from '../services';
-import {limitByAddress} from './guards';
+import {claimantOf, limitByAddress, networkOf} from './guards';
 import {
   clearSessionCookie,
   handOver,
@@ -30,19 +30,25 @@ export async function authRoutes(
 
   app.post('/auth/register', signIns, async (request, reply) => {
     const body = parseInput(registerRequestSchema, request.body);
-    const account = await signIn.register(body.email, body.password);
+    const claimant = claimantOf(request, body.email);
+    const account = await signIn.register(claimant, body.password);
     return handOver(reply, await sessions.start(account, body.deviceName));
   });
 
   app.post('/auth/login', signIns, async (request, reply) => {
     const body = parseInput(loginRequestSchema, request.body);
-    const account = await signIn.withPassword(body.email, body.password);
+    const claimant = claimantOf(request, body.email);
+    const account = await signIn.withPassword(claimant, body.password);
     return handOver(reply, await sessions.start(account, body.deviceName));
   });
 
   app.post('/auth/google', signIns, async (request, reply) => {
     const body = parseInput(googleRequestSchema, request.body);
-    const account = await signIn.withGoogle(body.idToken, body.password);
+    const account = await signIn.withGoogle(
+      body.idToken,
+      networkOf(request.ip),
+      body.password,
+    );
     return handOver(reply, await sessions.start(account, body.deviceName));
   });
 

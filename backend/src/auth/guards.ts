@@ -2,7 +2,7 @@ import type {FastifyRequest} from 'fastify';
 import ipaddr from 'ipaddr.js';
 
 import type {AccessTokens} from './AccessTokens';
-import type {RateLimiter, RateLimitName} from './RateLimiter';
+import type {Claimant, RateLimiter, RateLimitName} from './RateLimiter';
 import type {Caller} from './session.repository';
 import type {SessionService} from './session.service';
 
@@ -30,11 +30,17 @@ export function limitByAddress(
   limiter: RateLimiter,
   name: RateLimitName,
 ): Guard {
-  return request => limiter.count(name, networkOf(request.ip));
+  return async request => {
+    await limiter.count(name, networkOf(request.ip));
+  };
+}
+
+export function claimantOf(request: FastifyRequest, email: string): Claimant {
+  return {email, network: networkOf(request.ip)};
 }
 
 /** An IPv6 subscriber has a whole /64 of addresses, so those count as one. */
-function networkOf(ip: string): string {
+export function networkOf(ip: string): string {
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

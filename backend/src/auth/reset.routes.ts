@@ -8,7 +8,7 @@ import type {FastifyInstance, FastifyRequest} from 'fastify';
 import {backgroundWork} from '../http/backgroundWork';
 import {parseInput} from '../http/parseInput';
 import type {Services} from '../services';
-import {limitByAddress} from './guards';
+import {claimantOf, limitByAddress} from './guards';
 
 function preferredLanguage({headers}: FastifyRequest): Language {
   const preferred = headers['accept-language']?.slice(0, 2).toLowerCase();
@@ -24,7 +24,7 @@ export async function resetRoutes(
 
   app.post('/auth/reset', async (request, reply) => {
     const {email, language} = parseInput(resetRequestSchema, request.body);
-    await reset.admit(email);
+    await reset.admit(claimantOf(request, email));
     // Waiting for the mail would show which addresses have an account.
     inBackground('Sending a reset code', () =>
       reset.mailCode(email, language ?? preferredLanguage(request)),
@@ -34,7 +34,8 @@ export async function resetRoutes(
 
   app.post('/auth/reset/confirm', async (request, reply) => {
     const body = parseInput(resetConfirmRequestSchema, request.body);
-    await reset.confirm(body.email, body.code, body.password);
+    const claimant = claimantOf(request, body.email);
+    await reset.confirm(claimant, body.code, body.password);
     return reply.code(204).send();
   });
 }

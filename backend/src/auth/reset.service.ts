@@ -9,7 +9,7 @@ import type {Mailer} from '../mail/mailer';
 import {resetMail} from '../mail/resetMail';
 import type {Store} from '../store';
 import type {PasswordHasher} from './passwords';
-import type {RateLimiter} from './RateLimiter';
+import type {Claimant, RateLimiter} from './RateLimiter';
 import type {Secret} from './Secret';
 
 export const RESET_CODE_MINUTES = 30;
@@ -34,9 +34,9 @@ export class ResetService {
   ) {}
 
   /** Counts the request against the limits, whether or not the address has an account. */
-  async admit(email: string): Promise<void> {
-    await this.limiter.count('resetMailsPerEmail', email);
-    await this.limiter.forget('codeGuessesPerEmail', email);
+  async admit(claimant: Claimant): Promise<void> {
+    await this.limiter.countClaim('resetMails', claimant);
+    await this.limiter.forgetClaim('codeGuesses', claimant);
   }
 
   async mailCode(email: string, language: Language): Promise<void> {
@@ -53,9 +53,14 @@ export class ResetService {
     await this.mailer.send({to: email, ...mail});
   }
 
-  async confirm(email: string, code: string, password: string): Promise<void> {
+  async confirm(
+    claimant: Claimant,
+    code: string,
+    password: string,
+  ): Promise<void> {
     const {accounts, wakeups} = this.store;
-    await this.limiter.count('codeGuessesPerEmail', email);
+    const {email} = claimant;
+    await this.limiter.countClaim('codeGuesses', claimant);
     const account = await accounts.findBy('email', email);
     const codeHash = this.hashCode(email, code);
     if (account?.resetCodeHash !== codeHash) throw invalidCode();
@@ -66,7 +71,7 @@ export class ResetService {
     if (!(await accounts.takeResetCode(ownerId, codeHash))) throw invalidCode();
     await accounts.setPassword(ownerId, passwordHash, null);
     wakeups.announce(ownerId);
-    await this.limiter.forget('passwordGuessesPerEmail', email);
+    await this.limiter.forgetClaim('passwordGuesses', claimant);
   }
 
   // Keyed, since a plain hash of eight digits is quickly reversed.

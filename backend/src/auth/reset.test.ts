@@ -114,7 +114,7 @@ describeOnBothStores('resetting a password', {}, server => {
 
     for (
       let guess = 0;
-      guess < RATE_LIMITS.codeGuessesPerEmail.points;
+      guess < RATE_LIMITS.codeGuessesPerClaimant.points;
       guess++
     ) {
       await confirm(email, 'wrong');
@@ -126,7 +126,11 @@ describeOnBothStores('resetting a password', {}, server => {
   it('limits the mails to one address', async () => {
     const {email} = await server.register();
 
-    for (let sent = 0; sent < RATE_LIMITS.resetMailsPerEmail.points; sent++) {
+    for (
+      let sent = 0;
+      sent < RATE_LIMITS.resetMailsPerClaimant.points;
+      sent++
+    ) {
       await askForCode(email);
     }
 

@@ -8,7 +8,7 @@ import {ApiError, wrongCredentials} from '../ApiError';
 import type {Clock} from '../clock';
 import type {GoogleIdentity, GoogleVerifier} from './GoogleVerifier';
 import type {PasswordHasher} from './passwords';
-import type {RateLimiter} from './RateLimiter';
+import type {Claimant, RateLimiter} from './RateLimiter';
 
 /** Each way of signing in gives the account that it proves, or refuses. */
 export class SignInService {
@@ -20,33 +20,41 @@ export class SignInService {
     private readonly now: Clock,
   ) {}
 
-  async register(email: string, password: string): Promise<NewAccount> {
+  async register(claimant: Claimant, password: string): Promise<NewAccount> {
+    await this.limiter.count('registrationsPerAddress', claimant.network);
     const passwordHash = await this.passwords.hash(password);
-    const account = {...this.blankAccount(email), passwordHash};
+    const account = {...this.blankAccount(claimant.email), passwordHash};
     if (!(await this.accounts.add(account))) {
       throw new ApiError('email_taken', 'This email has an account.');
     }
-    await this.limiter.forget('passwordGuessesPerEmail', email);
+    await this.limiter.forgetClaim('passwordGuesses', claimant);
     return account;
   }
 
-  async withPassword(email: string, password: string): Promise<NewAccount> {
-    await this.limiter.count('passwordGuessesPerEmail', email);
-    const account = await this.accounts.findBy('email', email);
+  async withPassword(
+    claimant: Claimant,
+    password: string,
+  ): Promise<NewAccount> {
+    await this.limiter.countClaim('passwordGuesses', claimant);
+    const account = await this.accounts.findBy('email', claimant.email);
     const hash = account?.passwordHash ?? null;
     const isRight = await this.passwords.verify(hash, password);
     if (!account || !isRight) throw wrongCredentials();
-    await this.limiter.forget('passwordGuessesPerEmail', email);
+    await this.limiter.forgetClaim('passwordGuesses', claimant);
     return account;
   }
 
-  async withGoogle(idToken: string, password?: string): Promise<NewAccount> {
+  async withGoogle(
+    idToken: string,
+    network: string,
+    password?: string,
+  ): Promise<NewAccount> {
     const identity = await this.google.verify(idToken);
     const {email, sub: googleSubject} = identity;
     // Adds nothing if the subject or the email already has an account.
     await this.accounts.add({...this.blankAccount(email), googleSubject});
     const account = await this.accounts.findBy('googleSubject', googleSubject);
-    return account ?? this.linkGoogle(identity, password);
+    return account ?? this.linkGoogle(identity, network, password);
   }
 
   /**
@@ -55,6 +63,7 @@ export class SignInService {
    */
   private async linkGoogle(
     {email, sub}: GoogleIdentity,
+    network: string,
     password?: string,
   ): Promise<NewAccount> {
     if (password === undefined) {
@@ -63,7 +72,7 @@ export class SignInService {
         'This email has an account. Send its password with the token.',
       );
     }
-    const account = await this.withPassword(email, password);
+    const account = await this.withPassword({email, network}, password);
     await this.accounts.linkGoogle(account.ownerId, sub);
     return account;
   }

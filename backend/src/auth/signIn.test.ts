@@ -43,8 +43,14 @@ describeOnBothStores('signing in with a password', {}, server => {
     );
   });
 
-  it('refuses what is not an email', async () => {
-    expect((await register('ismail')).body.code).toBe('invalid_email');
+  it.each([
+    'ismail',
+    'ali@gmail',
+    'ali@gmail.c',
+    'ali.@gmail.com',
+    'a..li@gmail.com',
+  ])('refuses to register %s', async email => {
+    expect((await register(email)).body.code).toBe('invalid_email');
   });
 
   it('answers a wrong password and an unknown email alike', async () => {

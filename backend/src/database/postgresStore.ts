@@ -44,7 +44,8 @@ export async function openPostgresStore(
         tableCreated: true,
       }),
     async ping() {
-      await pool.query('select');
+      // A read-only database refuses this, although it matches no row.
+      await pool.query('delete from attempts where false');
     },
     startNewEpoch: () => startNewEpoch(db),
     async close() {

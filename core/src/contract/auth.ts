@@ -23,6 +23,13 @@ export const emailField = v.pipe(
   v.rfcEmail('invalid_email'),
 );
 
+/** Stricter than `emailField`, which must let in accounts such as `ali@gmail`. */
+export const newEmailField = v.pipe(
+  emailField,
+  v.regex(/\.[a-z][a-z\d-]+$/, 'invalid_email'),
+  v.check(email => !/^\.|\.[.@]/.test(email), 'invalid_email'),
+);
+
 export const newPasswordField = v.pipe(
   v.string(),
   v.minLength(MIN_PASSWORD_LENGTH, 'weak_password'),
@@ -34,7 +41,7 @@ const idToken = textField(1, 8192);
 const deviceName = v.optional(textField(0, 100), '');
 
 export const registerRequestSchema = v.object({
-  email: emailField,
+  email: newEmailField,
   password: newPasswordField,
   deviceName,
 });
