@@ -9,6 +9,7 @@ export function createMemoryPhotoFiles(
     keys: async () => [...photos.keys()],
     keep: async (key, sourceUri) => void photos.set(key, sourceUri),
     uri: async key => photos.get(key) ?? null,
+    dataUri: async key => photos.get(key) ?? null,
     async uploadForm(key) {
       const uri = photos.get(key);
       if (!uri) return null;

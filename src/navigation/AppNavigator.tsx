@@ -7,6 +7,7 @@ import {CustomerEditScreen} from '@features/customers/screens/CustomerEditScreen
 import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentPlanScreen';
 import {PlanJobsScreen} from '@features/installments/screens/PlanJobsScreen';
 import {JobDraftOpener} from '@features/jobs/components/JobDraftOpener';
+import {BillScreen} from '@features/jobs/screens/BillScreen';
 import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {PaymentEditScreen} from '@features/payments/screens/PaymentEditScreen';
@@ -46,6 +47,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="PaymentEdit" component={PaymentEditScreen} />
         <Stack.Screen name="WhoPaid" component={WhoPaidScreen} />
         <Stack.Screen name="JobEdit" component={JobEditScreen} />
+        <Stack.Screen name="Bill" component={BillScreen} />
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}

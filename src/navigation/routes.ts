@@ -38,6 +38,7 @@ export type AppRoutes = {
     /** What the form held when the app was killed. */
     unsaved?: {values: JobValues; attachedKeys: string[]};
   };
+  Bill: {customerId: Id; jobId: Id};
   PhotoViewer: {photoKeys: string[]; index: number};
   PaymentEdit: {
     customerId: Id;

@@ -20,6 +20,7 @@ interface Tables {
     nextReceiptNo: Generated<number>;
     photoBytes: Generated<number>;
   };
+  settings: {ownerId: Id; logoKey: string | null};
   jobs: {ownerId: Id; deletedAt: Date | null; photoKeys: string[]};
   photos: Photo & {ownerId: Id};
   statementLinks: StoredLink;

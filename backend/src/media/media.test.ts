@@ -1,5 +1,5 @@
 import {LIMITS} from '@ustapad/core/domain/records/limits';
-import {aJob} from '@ustapad/dev/builders/records';
+import {aJob, someSettings} from '@ustapad/dev/builders/records';
 import {describeOnBothStores} from '@ustapad/dev/server/serverSuite';
 import {aJpeg} from '@ustapad/dev/server/testPhotos';
 import {beforeEach, expect, it} from 'vitest';
@@ -110,6 +110,15 @@ describeOnBothStores('photos', {limits: roomForTwo}, server => {
     await phone.upload(photo, 'new');
 
     expect(await storedOf('live', 'deleted', 'new')).toEqual(['live', 'new']);
+  });
+
+  it('evict a former logo and never the present one', async () => {
+    await uploadLongAgo('logo', 'former');
+    await phone.push('settings', someSettings({logoKey: 'logo'}));
+
+    await phone.upload(photo, 'new');
+
+    expect(await storedOf('logo', 'former', 'new')).toEqual(['logo', 'new']);
   });
 
   it('do not evict one whose job may still be on its way', async () => {

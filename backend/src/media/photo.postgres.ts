@@ -21,12 +21,19 @@ function lockedAlbum(
 
     list: () => photos.select(['key', 'uploadedAt', bytes]).execute(),
 
-    async keysOfLiveJobs() {
+    async keysInUse() {
+      const logo = db
+        .selectFrom('settings')
+        .select('logoKey as key')
+        .where('ownerId', '=', ownerId)
+        .where('logoKey', 'is not', null)
+        .$narrowType<{key: string}>();
       const rows = await db
         .selectFrom('jobs')
         .select(sql<string>`unnest(photo_keys)`.as('key'))
         .where('ownerId', '=', ownerId)
         .where('deletedAt', 'is', null)
+        .unionAll(logo)
         .execute();
       return rows.map(row => row.key);
     },

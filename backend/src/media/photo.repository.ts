@@ -16,7 +16,8 @@ export interface LockedAlbum {
   usedBytes: number;
   has(key: string): Promise<boolean>;
   list(): Promise<PhotoEntry[]>;
-  keysOfLiveJobs(): Promise<string[]>;
+  /** The logo, and the photos of jobs that are not deleted. */
+  keysInUse(): Promise<string[]>;
   remove(keys: string[]): Promise<void>;
   add(photo: Photo, usedBytesAfter: number): Promise<void>;
 }

@@ -40,7 +40,7 @@ export class PhotoService {
 
   /** Removes the oldest unused photos, or none if that would not be enough. */
   private async evict(album: LockedAlbum, bytes: number): Promise<number> {
-    const inUse = new Set(await album.keysOfLiveJobs());
+    const inUse = new Set(await album.keysInUse());
     const graceBegan = new Date(this.now() - NEW_PHOTO_GRACE);
     const candidates = (await album.list())
       .filter(photo => !inUse.has(photo.key) && photo.uploadedAt <= graceBegan)

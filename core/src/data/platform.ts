@@ -46,6 +46,8 @@ export interface PhotoFiles {
   keep(key: string, sourceUri: string): Promise<void>;
   /** An address that an image view can show, or null if the photo is not here. */
   uri(key: string): Promise<string | null>;
+  /** The photo itself as a `data:` address, for a document to hold. Null if it is not here. */
+  dataUri(key: string): Promise<string | null>;
   /** The body for `POST /media` (`key`, then `file`), or null if the photo is not here. */
   uploadForm(key: string): Promise<FormData | null>;
   /** Resolves to the HTTP status, and keeps the photo only on a 200. Rejects if that is no JPEG. */

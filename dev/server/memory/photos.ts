@@ -2,9 +2,14 @@ import type {
   LockedAlbum,
   PhotoRepository,
 } from '@ustapad/backend/media/photo.repository';
-import {isLive} from '@ustapad/core/domain/records/records';
+import {isLive, type Change} from '@ustapad/core/domain/records/records';
 
 import {withLock, type Owner, type Owners} from './state';
+
+function keysUsedBy({collection, record}: Change): string[] {
+  if (collection === 'settings' && record.logoKey) return [record.logoKey];
+  return collection === 'jobs' && isLive(record) ? record.photoKeys : [];
+}
 
 function lockedAlbum(owner: Owner): LockedAlbum {
   return {
@@ -15,10 +20,7 @@ function lockedAlbum(owner: Owner): LockedAlbum {
         ...entry,
         bytes: jpeg.length,
       })),
-    keysOfLiveJobs: async () =>
-      [...owner.records.values()].flatMap(({collection, record}) =>
-        collection === 'jobs' && isLive(record) ? record.photoKeys : [],
-      ),
+    keysInUse: async () => [...owner.records.values()].flatMap(keysUsedBy),
     remove: async keys => keys.forEach(key => owner.photos.delete(key)),
     async add(photo, usedBytesAfter) {
       owner.photos.set(photo.key, photo);

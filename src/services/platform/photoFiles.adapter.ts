@@ -44,6 +44,12 @@ export function createPhotoFiles(
       await RNFS.moveFile(pathOf(sourceUri), fileOf(key));
     },
 
+    async dataUri(key) {
+      if (!(await RNFS.exists(fileOf(key)))) return null;
+      const content = await RNFS.readFile(fileOf(key), 'base64');
+      return `data:image/jpeg;base64,${content}`;
+    },
+
     async uploadForm(key) {
       const photoUri = await uri(key);
       if (!photoUri) return null;

@@ -37,6 +37,10 @@ const PaymentDetailsDialog = lazyPart(
     (await import('@features/howToPay/components/PaymentDetailsDialog'))
       .PaymentDetailsDialog,
 );
+const BillDialog = lazyPart(
+  async () =>
+    (await import('@features/documents/components/BillDialog')).BillDialog,
+);
 const ReceiptDialog = lazyPart(
   async () =>
     (await import('@features/documents/components/ReceiptDialog'))
@@ -87,6 +91,8 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <HowToPayDialog {...request} />;
     case 'paymentDetails':
       return <PaymentDetailsDialog onClose={closeDialog} />;
+    case 'bill':
+      return <BillDialog {...request} />;
     case 'receipt':
       return <ReceiptDialog {...request} />;
     case 'message':

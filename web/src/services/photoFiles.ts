@@ -21,6 +21,10 @@ export function createPhotoFiles(accountId: Id): PhotoFiles {
     keys: async () => (await storedKeys()).map(key => key.slice(prefix.length)),
     keep: (key, sourceUri) => write(prefix + key, takePickedPhoto(sourceUri)),
     uri: key => objectUrlOf(prefix + key),
+    async dataUri(key) {
+      const photo = await read(prefix + key);
+      return photo ? dataUriOf(photo) : null;
+    },
     async uploadForm(key) {
       const photo = await read(prefix + key);
       if (!photo) return null;
@@ -71,6 +75,15 @@ async function objectUrlOf(key: string): Promise<string | null> {
   if (photo && !objectUrls.has(key))
     objectUrls.set(key, URL.createObjectURL(photo));
   return objectUrls.get(key) ?? null;
+}
+
+function dataUriOf(photo: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result as string);
+    reader.onerror = () => reject(new AppError('storage_failed', reader.error));
+    reader.readAsDataURL(photo);
+  });
 }
 
 async function remove(key: string): Promise<void> {

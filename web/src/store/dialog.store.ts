@@ -34,6 +34,7 @@ export interface Dialogs {
   statementLink: {customerId: Id};
   howToPay: {customerId: Id};
   paymentDetails: object;
+  bill: {customerId: Id; jobId: Id};
   receipt: {paymentId: Id};
   message: {customerId: Id};
   remind: {query: CustomerQuery};

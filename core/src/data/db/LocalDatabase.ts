@@ -1,7 +1,7 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {Book} from '../../domain/ledger/book';
-import {photosToSend} from '../../domain/ledger/photosToSend';
+import {logoToSend, photosToSend} from '../../domain/ledger/photosToSend';
 import type {Day, Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Change, Settings} from '../../domain/records/records';
@@ -162,6 +162,8 @@ export class LocalDatabase {
 
 function newPhotoKeys(edit: Edit): string[] {
   return edit.changes.flatMap(({collection, record}) => {
+    if (collection === 'settings')
+      return logoToSend(edit.find('settings', record.id), record);
     if (collection !== 'jobs') return [];
     return photosToSend(edit.find('jobs', record.id), record);
   });

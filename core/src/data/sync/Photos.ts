@@ -12,7 +12,7 @@ const REFUSALS: readonly ErrorCode[] = [
   'too_large',
 ];
 
-/** Job photos. They travel apart from the records, and never hold those up. */
+/** Job photos and the logo. They travel apart from the records, and never hold those up. */
 export class Photos {
   constructor(
     private readonly db: LocalDatabase,
@@ -21,7 +21,7 @@ export class Photos {
     private readonly newKey: () => string,
   ) {}
 
-  /** Keeps a picked photo and names it. It is queued when a job is saved with that key. */
+  /** Keeps a picked photo and names it. It is queued when a record is saved with that key. */
   async attach(sourceUri: string): Promise<string> {
     const key = this.newKey();
     await this.files.keep(key, sourceUri);
@@ -39,6 +39,23 @@ export class Photos {
     if (local) return local;
     await this.api.downloadPhoto(this.files, key);
     return this.files.uri(key);
+  }
+
+  /** For a document to hold. Null if the photo is not on this device. */
+  dataUri(key: string): Promise<string | null> {
+    return this.files.dataUri(key);
+  }
+
+  /** The same for the business's logo. A document never waits for it to download. */
+  async logo(): Promise<string | null> {
+    const {logoKey} = this.db.state.getState().settings;
+    return logoKey && this.dataUri(logoKey);
+  }
+
+  /** Never fails: the device that chose the logo may not have uploaded it yet. */
+  async fetchLogo(): Promise<void> {
+    const {logoKey} = this.db.state.getState().settings;
+    if (logoKey) await this.uri(logoKey).catch(() => null);
   }
 
   async uploadAll(signal?: AbortSignal): Promise<void> {

@@ -147,6 +147,7 @@ export class Sync {
       this.connection.pullFailure !== null && pullFailure === null;
     const {lastSyncedAt} = this.position.state.getState();
     this.update({pullFailure, lastSyncedAt, isCaughtUp: pullFailure === null});
+    if (pullFailure === null) void this.photos.fetchLogo();
     if (hasRecovered) this.runners.forEach(runner => runner.wake());
   }
 

@@ -4,7 +4,7 @@ import {countLines} from './countLines';
 import {html} from './html';
 import type {Block} from './paginate';
 import type {PrintContext} from './printable';
-import {HEADING_LINE_HEIGHT, LINE_HEIGHT} from './styles';
+import {HEADING_LINE_HEIGHT, LINE_HEIGHT, LOGO} from './styles';
 
 const PARTY_WIDTH = 340;
 const HEADER_SPACING = 16;
@@ -31,18 +31,22 @@ function smallPrint(texts: readonly (string | null)[]): Block {
 export function letterhead(
   heading: string,
   facts: readonly string[],
-  {settings}: PrintContext,
+  {settings, logo}: PrintContext,
 ): Block {
   const contact = smallPrint([
     settings.businessAddress,
     settings.businessPhone,
   ]);
   const about = smallPrint(facts);
+  const logoHeight = logo ? LOGO.height + LOGO.spacing : 0;
   const leftHeight =
-    nameHeight(settings.businessName, fontSize.section) + contact.height;
+    logoHeight +
+    nameHeight(settings.businessName, fontSize.section) +
+    contact.height;
   return {
     markup: html`<header class="sides">
       <div class="wide">
+        ${logo ? html`<img class="logo" src="${logo}" alt="" />` : null}
         <p class="business">${settings.businessName}</p>
         ${contact.markup}
       </div>

@@ -17,6 +17,8 @@ export interface Printable {
 export interface Issuer {
   settings: Settings;
   today: Day;
+  /** A `data:` address. */
+  logo?: string | null;
 }
 
 export interface PrintContext extends Issuer {
@@ -24,10 +26,11 @@ export interface PrintContext extends Issuer {
   format: Formatter;
 }
 
-export function printContext({settings, today}: Issuer): PrintContext {
+export function printContext({settings, today, logo}: Issuer): PrintContext {
   return {
     settings,
     today,
+    logo,
     t: translatorFor(settings.language),
     format: formatterFor(settings),
   };

@@ -7,6 +7,8 @@ export const HEADING_LINE_HEIGHT = 24;
 /** A table row's padding and rule. */
 export const ROW_SPACING = 9;
 export const SECTION_SPACING = 20;
+export const LOGO = {width: 200, height: 56, spacing: 8};
+export const PHOTO = {height: 230, spacing: 12};
 export const DATE_WIDTH = 84;
 export const AMOUNT_WIDTH = 108;
 
@@ -30,6 +32,7 @@ h1, .business { font-size: ${fontSize.section}px; line-height: ${HEADING_LINE_HE
 h1 { color: ${colors.brand.DEFAULT}; }
 h2, .name { font-size: ${fontSize.secondary}px; line-height: ${HEADING_LINE_HEIGHT}px; font-weight: 700; }
 header { padding-bottom: 14px; border-bottom: 2px solid ${colors.brand.DEFAULT}; }
+.logo { display: block; max-width: ${LOGO.width}px; max-height: ${LOGO.height}px; margin-bottom: ${LOGO.spacing}px; }
 section { padding-top: ${SECTION_SPACING}px; }
 .sides { display: flex; gap: 20px; align-items: flex-start; }
 .wide { flex: 1; min-width: 0; }
@@ -39,6 +42,8 @@ section { padding-top: ${SECTION_SPACING}px; }
 .box.narrow { width: auto; min-width: 240px; }
 .sum { padding: 24px; border: 2px solid ${colors.paid.DEFAULT}; border-radius: ${radius.card}px; text-align: center; }
 .sum .figure { font-size: ${fontSize.balance}px; line-height: 48px; }
+.photos { display: flex; gap: 2%; padding-top: ${PHOTO.spacing}px; }
+.photos img { width: 49%; height: ${PHOTO.height}px; object-fit: contain; border: 1px solid ${colors.border}; }
 .signature { margin-top: 64px; padding-top: 6px; border-top: 1px solid ${colors.muted}; text-align: center; }
 
 table { width: 100%; border-spacing: 0; table-layout: fixed; }
@@ -48,6 +53,8 @@ th { color: ${colors.muted}; }
 thead th, .total td { border-bottom-color: ${colors.ink}; font-weight: 700; }
 .date { width: ${DATE_WIDTH}px; }
 .amount { width: ${AMOUNT_WIDTH}px; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.totals { width: 240px; }
+.totals tr:last-child td { border-bottom-color: ${colors.ink}; font-weight: 700; }
 .facts th, .facts td { padding: 10px 0; font-size: ${fontSize.secondary}px; line-height: 20px; }
 .facts th { font-weight: 400; }
 .facts td { text-align: right; font-weight: 700; }

@@ -2,17 +2,16 @@ import {sumOfJobs, sumOfPayments} from '../../domain/ledger/entryTotals';
 import type {History, HistoryLine} from '../../domain/ledger/history';
 import type {Job, Payment, PaymentMethod} from '../../domain/records/records';
 import type {Period} from '../../domain/values/periods';
+import {jobTitle} from '../../i18n/jobTitle';
 import type {Section} from '../print/paginate';
 import type {PrintContext} from '../print/printable';
 import {table, type Row} from './table';
 
-export function describeJob(
-  {kind, description}: Job,
-  {t}: PrintContext,
-): string {
-  if (kind === 'work') return description;
-  const label = t(`terms.jobKind.${kind}`);
-  return description === label ? label : `${label} · ${description}`;
+export function describeJob(job: Job, {t}: PrintContext): string {
+  const title = jobTitle(job, t);
+  if (job.kind === 'work') return title;
+  const label = t(`terms.jobKind.${job.kind}`);
+  return title === label ? label : `${label} · ${title}`;
 }
 
 type DescribePayment = (payment: Payment) => string;

@@ -10,6 +10,7 @@ import type {Id} from '../../domain/records/fields';
 import {isLive} from '../../domain/records/records';
 import type {Period} from '../../domain/values/periods';
 import {useAccount} from '../useSession';
+import {useLogo} from './usePhoto';
 
 /** Makes a statement from the book as it is when called. No period means the whole history. */
 export function useStatement(): (
@@ -17,14 +18,15 @@ export function useStatement(): (
   period?: Period | null,
 ) => Printable {
   const {state} = useAccount().db;
+  const logo = useLogo();
   return useCallback(
     (customerId, period = null) => {
       const book = state.getState();
       const ledger = book.ledgers.get(customerId);
       if (!ledger) throw new AppError('not_found');
-      return buildStatement(ledger, period, book);
+      return buildStatement(ledger, period, {...book, logo});
     },
-    [state],
+    [logo, state],
   );
 }
 
@@ -38,7 +40,9 @@ export function useReceipt(): (paymentId: Id) => Promise<Receipt> {
       const ledger = payment && book.ledgers.get(payment.customerId);
       if (!ledger || !isLive(payment) || !hasReceipt(payment))
         throw new AppError('not_found');
-      return buildReceipt(ledger, await withReceiptNo(account, payment), book);
+      const numbered = await withReceiptNo(account, payment);
+      const logo = await account.photos.logo();
+      return buildReceipt(ledger, numbered, {...book, logo});
     },
     [account],
   );

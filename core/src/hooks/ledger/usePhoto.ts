@@ -1,6 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useStore} from 'zustand';
 
+import {useBook} from '../useBook';
 import {useAccount} from '../useSession';
 
 /** The other phone may not have uploaded it yet, or this one may be offline. */
@@ -15,6 +16,20 @@ export function usePhotoUri(key: string): UseQueryResult<string | null> {
     staleTime: Infinity,
     refetchInterval: query => (query.state.data ? false : LOOK_AGAIN_MS),
   });
+}
+
+/** The business's logo as a `data:` address. Null if it has none, and until it is on this device. */
+export function useLogo(): string | null {
+  const {photos} = useAccount();
+  const logoKey = useBook(book => book.settings.logoKey);
+  const logo = useQuery({
+    queryKey: ['logo', logoKey],
+    queryFn: () => photos.fetchLogo().then(() => photos.logo()),
+    enabled: logoKey !== null,
+    staleTime: Infinity,
+    refetchInterval: query => (query.state.data ? false : LOOK_AGAIN_MS),
+  });
+  return logo.data ?? null;
 }
 
 export function useIsPhotoPending(key: string): boolean {

@@ -2,6 +2,7 @@ import account from './en/account.json';
 import activity from './en/activity.json';
 import auth from './en/auth.json';
 import backup from './en/backup.json';
+import bill from './en/bill.json';
 import calendar from './en/calendar.json';
 import common from './en/common.json';
 import contacts from './en/contacts.json';
@@ -35,6 +36,7 @@ export const en = {
   activity,
   auth,
   backup,
+  bill,
   calendar,
   common,
   contacts,

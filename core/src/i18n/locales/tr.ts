@@ -2,6 +2,7 @@ import account from './tr/account.json';
 import activity from './tr/activity.json';
 import auth from './tr/auth.json';
 import backup from './tr/backup.json';
+import bill from './tr/bill.json';
 import calendar from './tr/calendar.json';
 import common from './tr/common.json';
 import contacts from './tr/contacts.json';
@@ -35,6 +36,7 @@ export const tr = {
   activity,
   auth,
   backup,
+  bill,
   calendar,
   common,
   contacts,

@@ -1,3 +1,4 @@
+import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -37,6 +38,19 @@ export function JobEditScreen({
   const isInBook = useBook(book => book.records.jobs.has(job.jobId));
   const [isNew] = useState(!isInBook);
 
+  function leave(): void {
+    const target = {customerId: params.customerId, jobId: job.jobId};
+    const bill = {
+      label: t('bill.share'),
+      onPress: () => navigation.navigate('Bill', target),
+    };
+    snackbar.show(
+      t(job.paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`),
+      isNew && hasBill(job) ? bill : undefined,
+    );
+    navigation.goBack();
+  }
+
   return (
     <FormScreen
       title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
@@ -46,12 +60,7 @@ export function JobEditScreen({
       }
       // Save waits, so that a photo still being shrunk is not left out.
       saving={{...job, isSaving: job.isSaving || adding.isBusy}}
-      onSaved={() => {
-        snackbar.show(
-          t(job.paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`),
-        );
-        navigation.goBack();
-      }}>
+      onSaved={leave}>
       <DeletedCustomerBanner customerId={params.customerId} />
       {params.unsaved && (
         <Banner icon="history" message={t('jobs.draftBack')} />

@@ -11,6 +11,7 @@ import {useServices} from '@/providers/ServicesProvider';
 import {IconBadge, ListRow, ListSection, OptionRow} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {reminderLeadOptions} from '../reminderLeads';
+import {LogoRow} from './LogoRow';
 
 export function GeneralSection(): ReactNode {
   const {t} = useTranslation();
@@ -57,6 +58,7 @@ export function GeneralSection(): ReactNode {
           onPress={() => run(links.openSettings)}
         />
       )}
+      <LogoRow />
       <ListRow
         icon="tag-multiple-outline"
         title={t('labels.title')}

@@ -1,3 +1,4 @@
+import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {dueDateOf} from '@ustapad/core/domain/ledger/debts';
 import type {JobProgress} from '@ustapad/core/domain/ledger/jobProgress';
 import type {Job} from '@ustapad/core/domain/records/records';
@@ -18,6 +19,7 @@ import {
 } from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
+import {DocumentButton} from './DocumentButton';
 import {PayButton} from './PayButton';
 
 interface JobCardProps {
@@ -48,24 +50,36 @@ export function JobCard({
 
   return (
     <Card flush>
-      <Pressable
-        role="button"
-        onPress={() => navigation.navigate('JobEdit', target)}
-        className="flex-row gap-gap px-card py-gap active:bg-brand-tint">
-        <FigureRow align="top" figure={figure}>
-          <Text weight="medium" numberOfLines={3} className="mb-0.5">
-            {title}
-          </Text>
-          <Details
-            parts={[
-              format.day(job.date),
-              onPlans > 0 &&
-                t('installments.leftOnPlans', {amount: format.money(onPlans)}),
-              photos > 0 && t('photos.count', {count: photos}),
-            ]}
+      <View className="flex-row">
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('JobEdit', target)}
+          className="flex-1 flex-row gap-gap px-card py-gap active:bg-brand-tint">
+          <FigureRow align="top" figure={figure}>
+            <Text weight="medium" numberOfLines={3} className="mb-0.5">
+              {title}
+            </Text>
+            <Details
+              parts={[
+                format.day(job.date),
+                onPlans > 0 &&
+                  t('installments.leftOnPlans', {
+                    amount: format.money(onPlans),
+                  }),
+                photos > 0 && t('photos.count', {count: photos}),
+              ]}
+            />
+          </FigureRow>
+        </Pressable>
+        {hasBill(job) && (
+          <DocumentButton
+            icon="file-document-outline"
+            label={t('bill.short')}
+            about={title}
+            onPress={() => navigation.navigate('Bill', target)}
           />
-        </FigureRow>
-      </Pressable>
+        )}
+      </View>
       {open > 0 && (
         <View className="flex-row items-center justify-between gap-gap border-t border-border py-0.5 pl-card pr-gap">
           <Details

@@ -8,9 +8,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Amount, Card, Icon, Text} from '@components/ui';
+import {Amount, Card, Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
+import {DocumentButton} from './DocumentButton';
 
 interface PaymentCardProps {
   payment: Payment;
@@ -48,20 +49,12 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
         <Details parts={[purpose, payment.note]} />
       </Pressable>
       {hasReceipt(payment) && (
-        <Pressable
-          role="button"
-          aria-label={`${t('payments.receipt')}: ${format.money(payment.amount)}`}
+        <DocumentButton
+          icon="receipt-text-outline"
+          label={t('payments.receipt')}
+          about={format.money(payment.amount)}
           onPress={() => onReceipt(paymentId)}
-          className="min-w-16 items-center justify-center gap-0.5 border-l border-border px-2 active:bg-brand-tint">
-          <Icon name="receipt-text-outline" size={20} tone="brand" />
-          <Text
-            variant="caption"
-            tone="brand"
-            weight="semibold"
-            maxFontSizeMultiplier={1.3}>
-            {t('payments.receipt')}
-          </Text>
-        </Pressable>
+        />
       )}
     </Card>
   );

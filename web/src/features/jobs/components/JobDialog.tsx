@@ -1,3 +1,4 @@
+import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
@@ -8,7 +9,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDelete} from '@/hooks/useAction';
-import {closeDialog, type Dialogs} from '@/store/dialog.store';
+import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {AmountField} from '@components/form/AmountField';
@@ -44,6 +45,11 @@ export function JobDialog({
   const saved = t(
     paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`,
   );
+  const bill = {
+    label: t('bill.share'),
+    run: () => openDialog({type: 'bill', customerId: target.customerId, jobId}),
+  };
+  const action = !target.jobId && hasBill(saving) ? bill : undefined;
   // From a field, Enter saves.
   const focusDescription = (): void => form.setFocus('description');
 
@@ -53,7 +59,7 @@ export function JobDialog({
       subtitle={name}
       saving={{...saving, submit: () => picking.finished().then(saving.submit)}}
       onClose={closeDialog}
-      onSaved={() => showToast({message: saved})}
+      onSaved={() => showToast({message: saved, action})}
       onSavedForAnother={
         addAnother &&
         (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))

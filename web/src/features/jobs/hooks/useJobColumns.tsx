@@ -1,3 +1,4 @@
+import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {dueDateOf} from '@ustapad/core/domain/ledger/debts';
 import type {EntryRow} from '@ustapad/core/domain/ledger/entries';
 import type {Job} from '@ustapad/core/domain/records/records';
@@ -5,7 +6,7 @@ import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedT
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 import {JOB_TONES} from '@ustapad/core/theme/tones';
-import {CalendarRange, ImageIcon, Trash2, Wallet} from 'lucide-react';
+import {CalendarRange, FileText, ImageIcon, Trash2, Wallet} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -60,13 +61,22 @@ function Description({job}: {job: Job}): ReactNode {
           {jobTitle(job, t)}
         </RowButton>
       </TwoLines>
-      {photoKeys.length > 0 && (
-        <IconButton
-          icon={ImageIcon}
-          label={t('photos.count', {count: photoKeys.length})}
-          onClick={() => openDialog({type: 'photos', photoKeys})}
-        />
-      )}
+      <div className="flex">
+        {photoKeys.length > 0 && (
+          <IconButton
+            icon={ImageIcon}
+            label={t('photos.count', {count: photoKeys.length})}
+            onClick={() => openDialog({type: 'photos', photoKeys})}
+          />
+        )}
+        {hasBill(job) && (
+          <IconButton
+            icon={FileText}
+            label={`${t('bill.short')}: ${job.description}`}
+            onClick={() => openDialog({type: 'bill', customerId, jobId})}
+          />
+        )}
+      </div>
     </div>
   );
 }

@@ -12,6 +12,7 @@ import {Button} from '@components/ui/Button';
 import {Fact} from '@components/ui/Fact';
 import {SectionCard} from '@components/ui/SectionCard';
 import {BusinessDialog} from '../components/BusinessDialog';
+import {LogoCard} from '../components/LogoCard';
 import {PaymentDetailsCard} from '../components/PaymentDetailsCard';
 
 export function GeneralPage(): ReactNode {
@@ -36,6 +37,7 @@ export function GeneralPage(): ReactNode {
       </SectionCard>
       <PaymentDetailsCard />
       <TermOfferNotice place="settings" />
+      <LogoCard />
       <SectionCard
         title={t('diagnostics.title')}
         about={t('diagnostics.about')}
