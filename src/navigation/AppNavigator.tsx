@@ -4,6 +4,8 @@ import type {ReactNode} from 'react';
 import {ContactImportScreen} from '@features/contacts/screens/ContactImportScreen';
 import {CustomerDetailScreen} from '@features/customers/screens/CustomerDetailScreen';
 import {CustomerEditScreen} from '@features/customers/screens/CustomerEditScreen';
+import {DayListScreen} from '@features/dayList/screens/DayListScreen';
+import {StopOrderScreen} from '@features/dayList/screens/StopOrderScreen';
 import {InstallmentPlanScreen} from '@features/installments/screens/InstallmentPlanScreen';
 import {PlanJobsScreen} from '@features/installments/screens/PlanJobsScreen';
 import {JobDraftOpener} from '@features/jobs/components/JobDraftOpener';
@@ -57,6 +59,8 @@ export function AppNavigator(): ReactNode {
           name="InstallmentPlan"
           component={InstallmentPlanScreen}
         />
+        <Stack.Screen name="DayList" component={DayListScreen} />
+        <Stack.Screen name="StopOrder" component={StopOrderScreen} />
         <Stack.Screen name="PlanJobs" component={PlanJobsScreen} />
         <Stack.Screen
           name="BusinessDetails"

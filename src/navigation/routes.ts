@@ -9,6 +9,7 @@ import type {AgingBucket} from '@ustapad/core/domain/ledger/aging';
 import type {BulkRun} from '@ustapad/core/domain/messages/bulkSend';
 import type {Day, Id} from '@ustapad/core/domain/records/fields';
 import type {Job, Payment} from '@ustapad/core/domain/records/records';
+import type {ListedVisit} from '@ustapad/core/domain/visits/dayList';
 import type {JobValues} from '@ustapad/core/forms/ledger/jobValues';
 
 export type AuthRoutes = {
@@ -35,6 +36,7 @@ export type AppRoutes = {
     customerId: Id;
     jobId?: Id;
     kind?: Job['kind'];
+    forVisit?: ListedVisit;
     /** What the form held when the app was killed. */
     unsaved?: {values: JobValues; attachedKeys: string[]};
   };
@@ -48,6 +50,9 @@ export type AppRoutes = {
     kind?: Payment['kind'];
   };
   WhoPaid: undefined;
+  /** Without a day it follows today past midnight. */
+  DayList: {day?: Day};
+  StopOrder: {day: Day};
   InstallmentPlan: {customerId: Id; jobId?: Id};
   PlanJobs: {customerId: Id; planId: Id};
   Templates: undefined;
@@ -58,6 +63,8 @@ export type AppRoutes = {
     query?: CustomerQuery;
     /** Starts with those of them ticked who are due for a reminder. */
     isReminding?: boolean;
+    /** Offers only these customers, in this order and all ticked. */
+    customerIds?: Id[];
     /** What was under way when the app was killed. */
     unfinished?: {run: BulkRun; templateId?: Id; templateName: string};
   };

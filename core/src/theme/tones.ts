@@ -43,6 +43,9 @@ export const INSTALLMENT_TONES = {
   writtenOff: 'muted',
 } satisfies Tones;
 
+export const VISIT_TONES = {
+ done: 'brand', paid: 'paid', skipped: 'muted'} satisfies Tones;
+
 export const ACTIVITY_TONES = {
   jobs: 'owed',
   payments: 'paid',

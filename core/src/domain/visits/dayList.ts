@@ -1,12 +1,16 @@
 import type {Book} from '../ledger/book';
 import type {Ledger} from '../ledger/ledger';
 import type {Day, Money} from '../records/fields';
-import type {ClosedVisit} from '../records/records';
+import type {ClosedVisit, Customer} from '../records/records';
 import {sumOf} from '../values/money';
 import {compareText, firstEnteredFirst} from '../values/order';
 import type {Visit} from './openVisits';
 
 export type VisitOutcome = 'done' | 'paid' | 'skipped';
+
+/** A visit, and the day on whose list it is being closed. */
+export interface ListedVisit {
+ visit: Visit; listedOn: Day}
 
 /** One row of a day's list. */
 export interface Stop {
@@ -51,7 +55,7 @@ function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
     ...record,
     work: job?.description ?? record.work,
     price: job?.amount ?? null,
-    note: null,
+    note: ledger.regularJobs.find(({id}) => id === record.regularJobId)?.note ?? null,
   };
   return {
     ...openStop(ledger, visit, record.listedOn),
@@ -64,12 +68,14 @@ function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
   };
 }
 
+function placeOf({stopOrder}: Customer): number {
+  return stopOrder ?? Number.MAX_SAFE_INTEGER;
+}
+
 function inRoundOrder(a: Stop, b: Stop): number {
-  const placeOf = ({ledger}: Stop): number =>
-    ledger.customer.stopOrder ?? Number.MAX_SAFE_INTEGER;
   return (
     Number(b.isMissed) - Number(a.isMissed) ||
-    placeOf(a) - placeOf(b) ||
+    placeOf(a.ledger.customer) - placeOf(b.ledger.customer) ||
     compareText(a.visit.time ?? '24:00', b.visit.time ?? '24:00') ||
     firstEnteredFirst(a.ledger.customer, b.ledger.customer) ||
     compareText(a.key, b.key)
@@ -92,6 +98,11 @@ export function dayList(
     }
   }
   return stops.sort(inRoundOrder);
+}
+
+/** The order that the user sets. Being missed lifts a visit only for the day, so it does not count here. */
+export function customersInOrder(stops: readonly Stop[]): Customer[] {
+  return [...new Set(stops.map(({ledger}) => ledger.customer))].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 export function dayTotals(stops: readonly Stop[]): DayTotals {

@@ -8,6 +8,7 @@ import common from './en/common.json';
 import contacts from './en/contacts.json';
 import customers from './en/customers.json';
 import data from './en/data.json';
+import dayList from './en/dayList.json';
 import diagnostics from './en/diagnostics.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
@@ -42,6 +43,7 @@ export const en = {
   contacts,
   customers,
   data,
+  dayList,
   diagnostics,
   documents,
   errors,

@@ -8,6 +8,7 @@ import common from './tr/common.json';
 import contacts from './tr/contacts.json';
 import customers from './tr/customers.json';
 import data from './tr/data.json';
+import dayList from './tr/dayList.json';
 import diagnostics from './tr/diagnostics.json';
 import documents from './tr/documents.json';
 import errors from './tr/errors.json';
@@ -42,6 +43,7 @@ export const tr = {
   contacts,
   customers,
   data,
+  dayList,
   diagnostics,
   documents,
   errors,

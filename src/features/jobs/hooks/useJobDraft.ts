@@ -19,7 +19,7 @@ export interface JobDraftKeeper {
  */
 export function useJobDraft(
   {form, jobId, kind}: JobForm,
-  {customerId, unsaved}: AppRoutes['JobEdit'],
+  {customerId, forVisit, unsaved}: AppRoutes['JobEdit'],
 ): JobDraftKeeper {
   const account = useAccount();
   const {db, photos} = account;
@@ -33,6 +33,7 @@ export function useJobDraft(
       customerId,
       jobId,
       kind,
+      forVisit,
       unsaved: {values: form.getValues(), attachedKeys: attachedKeys.current},
     });
   }

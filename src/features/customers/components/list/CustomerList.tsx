@@ -6,7 +6,7 @@ import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CustomerFilters, TermOfferBanner} from '@components/customers';
+import {CustomerFilters, DayLine, TermOfferBanner} from '@components/customers';
 import {List, Text} from '@components/ui';
 import {ConflictBanner} from './ConflictBanner';
 import {CustomerCard} from './CustomerCard';
@@ -37,6 +37,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
           <ConflictBanner />
           {/* These give way to the results, which have little room above the keyboard. */}
           {search === '' && <TotalsCard query={query} onChange={onChange} />}
+          {search === '' && <DayLine />}
           {search === '' && <TermOfferBanner place="customers" />}
           <CustomerFilters query={query} onChange={onChange} />
           {customers.length > 0 && <DebtAction query={query} />}

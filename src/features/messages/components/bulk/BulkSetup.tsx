@@ -3,6 +3,7 @@ import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import {startRun} from '@ustapad/core/domain/messages/bulkSend';
 import {dueForReminder} from '@ustapad/core/domain/messages/dueForReminder';
 import type {MessageTemplate} from '@ustapad/core/domain/messages/templates';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import {useSelection} from '@ustapad/core/hooks/useSelection';
 import {useAccount} from '@ustapad/core/hooks/useSession';
@@ -19,10 +20,12 @@ import {RecipientChooser} from './RecipientChooser';
 export function BulkSetup({
   firstQuery,
   isReminding,
+  customerIds,
   onStart,
 }: {
   firstQuery: CustomerQuery;
   isReminding: boolean;
+  customerIds?: Id[];
   onStart: (bulk: BulkMessage) => void;
 }): ReactNode {
   const {t} = useTranslation();
@@ -30,7 +33,7 @@ export function BulkSetup({
   const [template, setTemplate] = useState<MessageTemplate | null>(null);
   const filtered = useCustomerList(firstQuery);
   const selection = useSelection(() =>
-    isReminding ? dueForReminder(filtered, db.state.getState()) : [],
+    isReminding ? dueForReminder(filtered, db.state.getState()) : (customerIds ?? []),
   );
   const count = selection.ids.size;
   usePreventRemove(template !== null, () => setTemplate(null));
@@ -69,7 +72,7 @@ export function BulkSetup({
           onPress={() => start(template)}
         />
       }>
-      <RecipientChooser firstQuery={firstQuery} selection={selection} />
+      <RecipientChooser firstQuery={firstQuery} customerIds={customerIds} selection={selection} />
     </Screen>
   );
 }

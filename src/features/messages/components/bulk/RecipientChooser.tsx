@@ -2,6 +2,7 @@ import {
   DEFAULT_QUERY,
   type CustomerQuery,
 } from '@ustapad/core/domain/customers/customerList';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
 import type {Selection} from '@ustapad/core/hooks/useSelection';
 import {useDeferredValue, useState, type ReactNode} from 'react';
@@ -17,22 +18,26 @@ const EDGE_TO_EDGE = {paddingHorizontal: 4};
 
 export function RecipientChooser({
   firstQuery,
+  customerIds,
   selection,
 }: {
   firstQuery: CustomerQuery;
+  /** A fixed list to choose from, in place of the filters. */
+  customerIds?: Id[];
   selection: Selection;
 }): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useState(firstQuery);
   const listedQuery = useDeferredValue(query);
-  const shownIds = useCustomerList(listedQuery).map(({id}) => id);
+  const filtered = useCustomerList(listedQuery);
+  const shownIds = customerIds ?? filtered.map(({id}) => id);
   const areAllChosen = shownIds.every(id => selection.has(id));
 
   return (
     <>
-      <View className="px-page pb-2 pt-1">
+      {!customerIds && <View className="px-page pb-2 pt-1">
         <CustomerFilters query={query} onChange={setQuery} />
-      </View>
+      </View>}
       <View className="flex-1 border-t border-border bg-card">
         <List
           data={shownIds}
