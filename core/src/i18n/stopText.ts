@@ -24,7 +24,13 @@ export interface StopText {
 }
 
 /** Such as "Today: 15 visits, 2 missed". */
-export function describeDay({visits, missed, done}: DayTotals, day: Day, today: Day, t: Translate, format: Formatter): string {
+export function describeDay(
+  {visits, missed, done}: DayTotals,
+  day: Day,
+  today: Day,
+  t: Translate,
+  format: Formatter,
+): string {
   const counts = [
     t('dayList.visits', {count: visits}),
     missed > 0 && t('dayList.missedCount', {missed}),
@@ -36,7 +42,11 @@ export function describeDay({visits, missed, done}: DayTotals, day: Day, today: 
   });
 }
 
-export function describeStop(stop: Stop, t: Translate, format: Formatter): StopText {
+export function describeStop(
+  stop: Stop,
+  t: Translate,
+  format: Formatter,
+): StopText {
   const {ledger, visit, isMissed, closed} = stop;
   const time = visit.time && format.time(instantAt(visit.day, visit.time));
   return {
@@ -53,12 +63,19 @@ export function describeStop(stop: Stop, t: Translate, format: Formatter): StopT
   };
 }
 
-function balanceOf({ledger: {balance, overdue}}: Stop, t: Translate, format: Formatter): Status | null {
+function balanceOf(
+  {ledger: {balance, overdue}}: Stop,
+  t: Translate,
+  format: Formatter,
+): Status | null {
   if (balance === 0) return null;
   const amount = format.money(Math.abs(balance));
   return balance < 0
     ? {label: t('dayList.inCredit', {amount}), tone: 'paid'}
-    : {label: t('dayList.owes', {amount}), tone: overdue > 0 ? 'overdue' : 'owed'};
+    : {
+        label: t('dayList.owes', {amount}),
+        tone: overdue > 0 ? 'overdue' : 'owed',
+      };
 }
 
 /** A payment names its method, since "Done and paid" chooses it without asking. */
@@ -66,9 +83,15 @@ function outcomeOf({ledger, closed}: Stop, t: Translate): Status | null {
   if (!closed) return null;
   const {outcome, record} = closed;
   const label = t(`dayList.outcome.${outcome}`);
-  const payment = outcome === 'paid' && ledger.payments.find(({jobId, kind}) => jobId === record.jobId && kind === 'payment');
+  const payment =
+    outcome === 'paid' &&
+    ledger.payments.find(
+      ({jobId, kind}) => jobId === record.jobId && kind === 'payment',
+    );
   return {
-    label: payment ? `${label} · ${t(`terms.method.${payment.method}`)}` : label,
+    label: payment
+      ? `${label} · ${t(`terms.method.${payment.method}`)}`
+      : label,
     tone: VISIT_TONES[outcome],
   };
 }

@@ -44,7 +44,10 @@ export const INSTALLMENT_TONES = {
 } satisfies Tones;
 
 export const VISIT_TONES = {
- done: 'brand', paid: 'paid', skipped: 'muted'} satisfies Tones;
+  done: 'brand',
+  paid: 'paid',
+  skipped: 'muted',
+} satisfies Tones;
 
 export const ACTIVITY_TONES = {
   jobs: 'owed',

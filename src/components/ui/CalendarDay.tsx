@@ -2,7 +2,7 @@ import type {Day} from '@ustapad/core/domain/records/fields';
 import {partsOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {toneColors} from '@theme/tones';
@@ -50,13 +50,24 @@ export function CalendarDay({
           {partsOf(day).date}
         </Text>
         {dots && (
-          <View className="h-2 flex-row gap-0.5">
+          <View className="h-3 flex-row items-center gap-0.5">
             {dots.map(dot => (
-              <CalendarDot
-                key={dot.label}
-                {...dot}
-                color={isSelected ? toneColors.white : dot.color}
-              />
+              <Fragment key={dot.label}>
+                <CalendarDot
+                  {...dot}
+                  color={isSelected ? toneColors.white : dot.color}
+                />
+                {dot.count !== undefined && (
+                  <Text
+                    variant="caption"
+                    tone={isSelected ? 'white' : 'brand'}
+                    weight="semibold"
+                    maxFontSizeMultiplier={1}
+                    style={{lineHeight: 12}}>
+                    {dot.count}
+                  </Text>
+                )}
+              </Fragment>
             ))}
           </View>
         )}

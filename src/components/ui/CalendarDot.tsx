@@ -6,6 +6,8 @@ export interface DayDot {
   shape: 'round' | 'ring' | 'square';
   /** What the dot means, for screen readers. */
   label: string;
+  /** Written beside the dot. */
+  count?: number;
 }
 
 export function CalendarDot({color, shape}: DayDot): ReactNode {

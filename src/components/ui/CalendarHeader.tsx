@@ -1,5 +1,5 @@
 import type {Day} from '@ustapad/core/domain/records/fields';
-import {addMonths} from '@ustapad/core/domain/values/days';
+import {addDays, addMonths} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,18 +8,35 @@ import {View} from 'react-native';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
-export interface CalendarHeaderProps {
-  /** Any day of the month to show. */
-  month: Day;
-  onMonthChange: (month: Day) => void;
+const STEPS = {
+  month: {
+    previous: 'common.previousMonth',
+    next: 'common.nextMonth',
+    add: addMonths,
+  },
+  week: {
+    previous: 'calendar.previousWeek',
+    next: 'calendar.nextWeek',
+    add: (day: Day, weeks: number) => addDays(day, 7 * weeks),
+  },
+} as const;
+
+interface CalendarHeaderProps {
+  /** Any day of the month to name. */
+  day: Day;
+  /** How far an arrow goes. */
+  step: keyof typeof STEPS;
+  onStep: (day: Day) => void;
 }
 
 export function CalendarHeader({
-  month,
-  onMonthChange,
+  day,
+  step,
+  onStep,
 }: CalendarHeaderProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const {previous, next, add} = STEPS[step];
   const {shortWeekdayNames: names, firstWeekday} = format;
   const weekdays = [
     ...names.slice(firstWeekday),
@@ -31,16 +48,16 @@ export function CalendarHeader({
       <View className="flex-row items-center">
         <IconButton
           icon="chevron-left"
-          label={t('common.previousMonth')}
-          onPress={() => onMonthChange(addMonths(month, -1))}
+          label={t(previous)}
+          onPress={() => onStep(add(day, -1))}
         />
         <Text role="heading" weight="semibold" className="flex-1 text-center">
           {format.month(month)}
         </Text>
         <IconButton
           icon="chevron-right"
-          label={t('common.nextMonth')}
-          onPress={() => onMonthChange(addMonths(month, 1))}
+          label={t(next)}
+          onPress={() => onStep(add(day, 1))}
         />
       </View>
       <View aria-hidden className="flex-row pb-1.5">

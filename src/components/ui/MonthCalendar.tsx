@@ -7,9 +7,12 @@ import {Calendar, LocaleConfig, type DateData} from 'react-native-calendars';
 
 import {CalendarDay} from './CalendarDay';
 import type {DayDot} from './CalendarDot';
-import {CalendarHeader, type CalendarHeaderProps} from './CalendarHeader';
+import {CalendarHeader} from './CalendarHeader';
 
-export interface MonthCalendarProps extends CalendarHeaderProps {
+export interface MonthCalendarProps {
+  /** Any day of the month to show. */
+  month: Day;
+  onMonthChange: (month: Day) => void;
   selected: Day | null;
   onSelect: (day: Day) => void;
   period?: Period | null;
@@ -55,7 +58,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
   return (
     <CalendarPropsContext value={props}>
       <View className={fixedHeight ? 'min-h-[332px]' : ''}>
-        <CalendarHeader month={month} onMonthChange={onMonthChange} />
+        <CalendarHeader day={month} step="month" onStep={onMonthChange} />
         <Calendar
           initialDate={month}
           onMonthChange={({dateString}) => {

@@ -37,3 +37,4 @@ export {SegmentedTabs} from './SegmentedTabs';
 export {StatusPill} from './StatusPill';
 export {SummaryCard, type Figure, type Tile} from './SummaryCard';
 export {Text} from './Text';
+export {WeekCalendar} from './WeekCalendar';

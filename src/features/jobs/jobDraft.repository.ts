@@ -5,7 +5,8 @@ import type {AppRoutes} from '@navigation/routes';
 const KEY = 'jobDraft';
 
 /** All that is needed to open Job Edit again as it was left. */
-export type JobDraft = AppRoutes['JobEdit'] & Required<Omit<AppRoutes['JobEdit'], 'forVisit'>>;
+export type JobDraft = AppRoutes['JobEdit'] &
+  Required<Omit<AppRoutes['JobEdit'], 'forVisit'>>;
 
 export function readJobDraft(db: LocalDatabase): Promise<JobDraft | null> {
   return db.storage.read<JobDraft>(KEY);

@@ -37,7 +37,8 @@ export interface Dialogs {
   bill: {customerId: Id; jobId: Id};
   receipt: {paymentId: Id};
   message: {customerId: Id};
-  remind: {query: CustomerQuery};
+  /** `customerIds` offers only those customers, in that order and all ticked. */
+  remind: {query: CustomerQuery; customerIds?: Id[]};
 }
 
 export type DialogRequest = {

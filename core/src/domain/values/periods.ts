@@ -1,5 +1,5 @@
 import type {Day, Instant} from '../records/fields';
-import {addDays, addMonths, instantAt, weekdayOf} from './days';
+import {addDays, addMonths, daysBetween, instantAt, weekdayOf} from './days';
 
 /** Both ends are included. */
 export interface Period {
@@ -32,9 +32,15 @@ function yearOf(day: Day): Period {
   return {from: `${year}-01-01`, to: `${year}-12-31`};
 }
 
-function weekOf(day: Day, firstWeekday: number): Period {
+export function weekOf(day: Day, firstWeekday: number): Period {
   const from = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
   return {from, to: addDays(from, 6)};
+}
+
+export function daysIn({from, to}: Period): Day[] {
+  return Array.from({length: daysBetween(from, to) + 1}, (_, index) =>
+    addDays(from, index),
+  );
 }
 
 /** `firstWeekday` is 0 where the week starts on Sunday. */

@@ -10,7 +10,9 @@ export type VisitOutcome = 'done' | 'paid' | 'skipped';
 
 /** A visit, and the day on whose list it is being closed. */
 export interface ListedVisit {
- visit: Visit; listedOn: Day}
+  visit: Visit;
+  listedOn: Day;
+}
 
 /** One row of a day's list. */
 export interface Stop {
@@ -55,7 +57,9 @@ function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
     ...record,
     work: job?.description ?? record.work,
     price: job?.amount ?? null,
-    note: ledger.regularJobs.find(({id}) => id === record.regularJobId)?.note ?? null,
+    note:
+      ledger.regularJobs.find(({id}) => id === record.regularJobId)?.note ??
+      null,
   };
   return {
     ...openStop(ledger, visit, record.listedOn),
@@ -102,7 +106,9 @@ export function dayList(
 
 /** The order that the user sets. Being missed lifts a visit only for the day, so it does not count here. */
 export function customersInOrder(stops: readonly Stop[]): Customer[] {
-  return [...new Set(stops.map(({ledger}) => ledger.customer))].sort((a, b) => placeOf(a) - placeOf(b));
+  return [...new Set(stops.map(({ledger}) => ledger.customer))].sort(
+    (a, b) => placeOf(a) - placeOf(b),
+  );
 }
 
 export function dayTotals(stops: readonly Stop[]): DayTotals {

@@ -21,7 +21,10 @@ interface VisitBilling extends Start {
 }
 
 /** The ids come from the visit, so two offline phones bill it once. A deleted record's id cannot be used again. */
-function startFrom({visit, listedOn}: ListedVisit, {records, settings, today}: Book): Start {
+function startFrom(
+  {visit, listedOn}: ListedVisit,
+  {records, settings, today}: Book,
+): Start {
   const jobId = idForVisit(visit, 'jobs');
   const paymentId = idForVisit(visit, 'payments');
   const job = records.jobs.get(jobId);
@@ -40,7 +43,9 @@ function startFrom({visit, listedOn}: ListedVisit, {records, settings, today}: B
 /** What the job form does differently when Done on a one-off visit has opened it. */
 export function useVisitBilling(listed: ListedVisit | undefined): VisitBilling {
   const {db} = useAccount();
-  const [start] = useState(() => listed && startFrom(listed, db.state.getState()));
+  const [start] = useState(
+    () => listed && startFrom(listed, db.state.getState()),
+  );
   return {
     ...start,
     close: async jobId => {

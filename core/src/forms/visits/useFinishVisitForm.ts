@@ -18,15 +18,22 @@ interface FinishVisitForm extends SavingForm<FinishValues> {
 }
 
 /** Marks a regular job's visit done, at a price or by a method that holds for this once. */
-export function useFinishVisitForm({visit, listedOn}: ListedVisit): FinishVisitForm {
+export function useFinishVisitForm({
+  visit,
+  listedOn,
+}: ListedVisit): FinishVisitForm {
   const {t} = useTranslation();
   const {db} = useAccount();
   const format = useFormat();
   const usualPrice = visit.price ?? 0;
-  const defaultValues: FinishValues = {price: format.amount(usualPrice), payment: 'unpaid'};
+  const defaultValues: FinishValues = {
+    price: format.amount(usualPrice),
+    payment: 'unpaid',
+  };
   const savingForm = useSavingForm({
     defaultValues,
-    schema: input => v.object({price: input.amountOrZero(), payment: v.picklist(PAYMENTS)}),
+    schema: input =>
+      v.object({price: input.amountOrZero(), payment: v.picklist(PAYMENTS)}),
     save: ({price, payment}) =>
       finishVisit(db, visit, listedOn, {
         price: price === usualPrice ? undefined : price,
@@ -38,7 +45,10 @@ export function useFinishVisitForm({visit, listedOn}: ListedVisit): FinishVisitF
     priceHint: t('dayList.once.hint', {price: format.money(usualPrice)}),
     paymentOptions: PAYMENTS.map(value => ({
       value,
-      label: value === 'unpaid' ? t('dayList.once.unpaid') : t(`terms.method.${value}`),
+      label:
+        value === 'unpaid'
+          ? t('dayList.once.unpaid')
+          : t(`terms.method.${value}`),
     })),
   };
 }

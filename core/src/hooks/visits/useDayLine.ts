@@ -12,5 +12,7 @@ export function useDayLine(book: Book, day: Day): string | null {
   const {t} = useTranslation();
   const format = useFormat();
   const totals = useMemo(() => dayTotals(dayList(book, day)), [book, day]);
-  return totals.visits > 0 ? describeDay(totals, day, book.today, t, format) : null;
+  return totals.visits > 0
+    ? describeDay(totals, day, book.today, t, format)
+    : null;
 }

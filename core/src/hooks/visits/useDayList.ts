@@ -2,10 +2,21 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {moveVisits} from '../../data/actions/visits/arrangeVisits';
-import {closeVisit, finishVisit, reopenVisit} from '../../data/actions/visits/closeVisit';
+import {
+  closeVisit,
+  finishVisit,
+  reopenVisit,
+} from '../../data/actions/visits/closeVisit';
 import {lastMethodOf} from '../../domain/ledger/habits';
 import type {Day, Id} from '../../domain/records/fields';
-import {dayList, dayTotals, type DayTotals, type ListedVisit, type Stop, type VisitOutcome} from '../../domain/visits/dayList';
+import {
+  dayList,
+  dayTotals,
+  type DayTotals,
+  type ListedVisit,
+  type Stop,
+  type VisitOutcome,
+} from '../../domain/visits/dayList';
 import {describeStop, type StopText} from '../../i18n/stopText';
 import {useBook} from '../useBook';
 import {useFormat} from '../useFormat';
@@ -42,7 +53,10 @@ export interface DayList {
 }
 
 /** A one-off visit has no price, so its Done calls `openJobForm`. */
-export function useDayList(day: Day, openJobForm: (listed: ListedVisit) => void): DayList {
+export function useDayList(
+  day: Day,
+  openJobForm: (listed: ListedVisit) => void,
+): DayList {
   const {t} = useTranslation();
   const {db} = useAccount();
   const format = useFormat();
@@ -50,13 +64,21 @@ export function useDayList(day: Day, openJobForm: (listed: ListedVisit) => void)
   const stops = useMemo(() => dayList(book, day), [book, day]);
 
   function actionsOf({visit, ledger}: Stop): StopAction[] {
-    const action = (outcome: VisitOutcome, run: StopAction['run']): StopAction => ({outcome, label: t(`dayList.action.${outcome}`), run});
+    const action = (
+      outcome: VisitOutcome,
+      run: StopAction['run'],
+    ): StopAction => ({outcome, label: t(`dayList.action.${outcome}`), run});
     const skip = action('skipped', () => closeVisit(db, visit, day));
     if (visit.regularJobId === null)
-      return [action('done', async () => openJobForm({visit, listedOn: day})), skip];
+      return [
+        action('done', async () => openJobForm({visit, listedOn: day})),
+        skip,
+      ];
     return [
       action('done', () => finishVisit(db, visit, day)),
-      action('paid', () => finishVisit(db, visit, day, {method: lastMethodOf(ledger)})),
+      action('paid', () =>
+        finishVisit(db, visit, day, {method: lastMethodOf(ledger)}),
+      ),
       skip,
     ];
   }
@@ -64,9 +86,16 @@ export function useDayList(day: Day, openJobForm: (listed: ListedVisit) => void)
   function move(moved: readonly Stop[], to: Day): Move {
     const visits = moved.map(({visit}) => visit);
     return {
-      run: () => moveVisits(db, visits.map(visit => ({...visit, day: to}))),
+      run: () =>
+        moveVisits(
+          db,
+          visits.map(visit => ({...visit, day: to})),
+        ),
       undo: () => moveVisits(db, visits),
-      doneText: t('dayList.move.moved', {count: visits.length, day: format.day(to)}),
+      doneText: t('dayList.move.moved', {
+        count: visits.length,
+        day: format.day(to),
+      }),
     };
   }
 

@@ -1,13 +1,22 @@
 import {calendarMarks} from '@ustapad/core/domain/calendar/calendar';
 import type {Book} from '@ustapad/core/domain/ledger/book';
 import type {Day} from '@ustapad/core/domain/records/fields';
-import {isWithin, monthOf} from '@ustapad/core/domain/values/periods';
-import {useMemo, type ReactNode} from 'react';
+import {isWithin, monthOf, weekOf} from '@ustapad/core/domain/values/periods';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {CalendarDot, Card, MonthCalendar, Text} from '@components/ui';
-import {dotFor, ITEM_KINDS} from '../itemKinds';
+import {
+  CalendarDot,
+  Card,
+  IconButton,
+  MonthCalendar,
+  Text,
+  WeekCalendar,
+  type DayDot,
+} from '@components/ui';
+import {dotFor, dotsFor, ITEM_KINDS} from '../itemKinds';
 
 interface MonthCardProps {
   book: Book;
@@ -21,11 +30,16 @@ export function MonthCard({
   onSelect,
 }: MonthCardProps): ReactNode {
   const {t} = useTranslation();
-  const firstDay = monthOf(selected).from;
+  const {firstWeekday} = useFormat();
+  const [isFolded, setIsFolded] = useState(false);
+  const {from, to} = isFolded
+    ? weekOf(selected, firstWeekday)
+    : monthOf(selected);
   const marks = useMemo(
-    () => calendarMarks(book, monthOf(firstDay)),
-    [book, firstDay],
+    () => calendarMarks(book, {from, to}),
+    [book, from, to],
   );
+  const dotsOn = (day: Day): DayDot[] => dotsFor(marks[day], t);
 
   /** The selection moves along, so that the list below is always of a day in sight. */
   function showMonth(day: Day): void {
@@ -36,27 +50,37 @@ export function MonthCard({
   return (
     <Card flush>
       <View className="px-1 pb-1.5">
-        <MonthCalendar
-          month={firstDay}
-          onMonthChange={showMonth}
-          selected={selected}
-          onSelect={onSelect}
-          dotsOn={day =>
-            ITEM_KINDS.filter(kind => marks[day]?.[kind]).map(kind =>
-              dotFor(kind, t),
-            )
-          }
-        />
+        {isFolded ? (
+          <WeekCalendar
+            selected={selected}
+            onSelect={onSelect}
+            dotsOn={dotsOn}
+          />
+        ) : (
+          <MonthCalendar
+            month={from}
+            onMonthChange={showMonth}
+            selected={selected}
+            onSelect={onSelect}
+            dotsOn={dotsOn}
+          />
+        )}
       </View>
-      <View
-        aria-hidden
-        className="flex-row flex-wrap justify-center gap-x-card border-t border-border px-2 py-2">
-        {ITEM_KINDS.map(kind => dotFor(kind, t)).map(dot => (
-          <View key={dot.label} className="flex-row items-center gap-1.5">
-            <CalendarDot {...dot} />
-            <Text variant="caption">{dot.label}</Text>
-          </View>
-        ))}
+      <View className="flex-row items-center border-t border-border pl-3">
+        <View aria-hidden className="flex-1 flex-row flex-wrap gap-x-2.5 py-1">
+          {ITEM_KINDS.map(kind => dotFor(kind, t)).map(dot => (
+            <View key={dot.label} className="flex-row items-center gap-1">
+              <CalendarDot {...dot} />
+              <Text variant="caption">{dot.label}</Text>
+            </View>
+          ))}
+        </View>
+        <IconButton
+          tone="brand"
+          icon={isFolded ? 'chevron-down' : 'chevron-up'}
+          label={t(isFolded ? 'calendar.showMonth' : 'calendar.showWeek')}
+          onPress={() => setIsFolded(!isFolded)}
+        />
       </View>
     </Card>
   );

@@ -4,6 +4,7 @@ import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useBookWhileFocused} from '@/hooks/useBookWhileFocused';
+import {DayLine} from '@components/customers';
 import {FirstDownloadGate} from '@components/sync';
 import {Button, Card, List, Screen, Text} from '@components/ui';
 import type {TabScreenProps} from '@navigation/routes';
@@ -55,6 +56,7 @@ export function CalendarScreen({
                 day={day}
                 action={<SetAppointmentButton day={day} onSaved={select} />}
               />
+              <DayLine day={day} />
             </>
           }
           empty={

@@ -13,7 +13,11 @@ export function DayHead({totals}: {totals: DayTotals}): ReactNode {
     <SummaryCard
       tiles={[
         {label: t('dayList.head.billed'), value: format.money(billed)},
-        {label: t('dayList.head.collected'), value: format.money(collected), tone: 'paid'},
+        {
+          label: t('dayList.head.collected'),
+          value: format.money(collected),
+          tone: 'paid',
+        },
       ]}>
       <Text tone="white" weight="semibold" className="px-3 pt-1">
         {`${t('dayList.head.done')}: ${t('dayList.head.progress', {done, visits})}`}

@@ -13,7 +13,11 @@ interface DayMenuProps {
   onMoveRest: () => void;
 }
 
-export function DayMenu({day, list: {customerIds, openStops}, onMoveRest}: DayMenuProps): ReactNode {
+export function DayMenu({
+  day,
+  list: {customerIds, openStops},
+  onMoveRest,
+}: DayMenuProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const menu = useToggle();
@@ -25,14 +29,31 @@ export function DayMenu({day, list: {customerIds, openStops}, onMoveRest}: DayMe
     },
   ];
   if (openStops.length > 0)
-    actions.push({icon: 'weather-pouring', label: t('dayList.move.rest'), onPress: onMoveRest});
+    actions.push({
+      icon: 'weather-pouring',
+      label: t('dayList.move.rest'),
+      onPress: onMoveRest,
+    });
   if (customerIds.length > 1)
-    actions.push({icon: 'swap-vertical', label: t('dayList.order.title'), onPress: () => navigation.navigate('StopOrder', {day})});
+    actions.push({
+      icon: 'swap-vertical',
+      label: t('dayList.order.title'),
+      onPress: () => navigation.navigate('StopOrder', {day}),
+    });
 
   return (
     <>
-      <IconButton icon="dots-vertical" label={t('common.more')} onPress={menu.open} />
-      <ActionSheet visible={menu.isOpen} title={t('dayList.title')} actions={actions} onClose={menu.close} />
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.more')}
+        onPress={menu.open}
+      />
+      <ActionSheet
+        visible={menu.isOpen}
+        title={t('dayList.title')}
+        actions={actions}
+        onClose={menu.close}
+      />
     </>
   );
 }

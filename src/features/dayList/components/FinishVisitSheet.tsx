@@ -13,7 +13,11 @@ interface FinishVisitSheetProps {
   onClose: () => void;
 }
 
-export function FinishVisitSheet({stop, day, onClose}: FinishVisitSheetProps): ReactNode {
+export function FinishVisitSheet({
+  stop,
+  day,
+  onClose,
+}: FinishVisitSheetProps): ReactNode {
   const {t} = useTranslation();
   const saving = useFinishVisitForm({visit: stop.visit, listedOn: day});
   const {control} = saving.form;
@@ -27,9 +31,25 @@ export function FinishVisitSheet({stop, day, onClose}: FinishVisitSheetProps): R
       visible
       title={stop.ledger.customer.name}
       onClose={onClose}
-      footer={<SaveButton saving={saving} label={t('dayList.action.done')} onPress={finish} />}>
-      <AmountField control={control} name="price" label={t('dayList.once.price')} hint={saving.priceHint} />
-      <ChipSelect control={control} name="payment" label={t('dayList.once.payment')} options={saving.paymentOptions} />
+      footer={
+        <SaveButton
+          saving={saving}
+          label={t('dayList.action.done')}
+          onPress={finish}
+        />
+      }>
+      <AmountField
+        control={control}
+        name="price"
+        label={t('dayList.once.price')}
+        hint={saving.priceHint}
+      />
+      <ChipSelect
+        control={control}
+        name="payment"
+        label={t('dayList.once.payment')}
+        options={saving.paymentOptions}
+      />
     </BottomSheet>
   );
 }

@@ -11,7 +11,12 @@ interface PlaceCardProps {
   onPress: () => void;
 }
 
-export function PlaceCard({customer, place, isPicked, onPress}: PlaceCardProps): ReactNode {
+export function PlaceCard({
+  customer,
+  place,
+  isPicked,
+  onPress,
+}: PlaceCardProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -23,8 +28,14 @@ export function PlaceCard({customer, place, isPicked, onPress}: PlaceCardProps):
         {place}
       </Text>
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={1}>{customer.name}</Text>
-        {customer.address ? <Text variant="secondary" numberOfLines={1}>{customer.address}</Text> : null}
+        <Text weight="semibold" numberOfLines={1}>
+          {customer.name}
+        </Text>
+        {customer.address ? (
+          <Text variant="secondary" numberOfLines={1}>
+            {customer.address}
+          </Text>
+        ) : null}
       </View>
       <Icon name="swap-vertical" tone={isPicked ? 'brand' : 'muted'} />
     </Pressable>

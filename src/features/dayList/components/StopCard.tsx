@@ -23,9 +23,18 @@ export function StopCard({row, onMore}: StopCardProps): ReactNode {
       <View className="flex-row items-start">
         <StopDetails row={row} />
         {outcome ? (
-          <IconButton icon="undo" tone="brand" label={`${t('common.undo')}: ${name}`} onPress={() => run(row.reopen)} />
+          <IconButton
+            icon="undo"
+            tone="brand"
+            label={`${t('common.undo')}: ${name}`}
+            onPress={() => run(row.reopen)}
+          />
         ) : (
-          <IconButton icon="dots-vertical" label={`${t('common.more')}: ${name}`} onPress={onMore} />
+          <IconButton
+            icon="dots-vertical"
+            label={`${t('common.more')}: ${name}`}
+            onPress={onMore}
+          />
         )}
       </View>
       <View className="border-t border-border">
@@ -43,7 +52,11 @@ export function StopCard({row, onMore}: StopCardProps): ReactNode {
                 aria-label={`${action.label}: ${name}`}
                 onPress={() => run(action.run)}
                 className="min-h-touch shrink grow justify-center bg-card px-2 active:bg-brand-tint">
-                <Text tone={action.outcome === 'skipped' ? 'muted' : 'brand'} weight="semibold" maxFontSizeMultiplier={1.3} className="text-center">
+                <Text
+                  tone={action.outcome === 'skipped' ? 'muted' : 'brand'}
+                  weight="semibold"
+                  maxFontSizeMultiplier={1.3}
+                  className="text-center">
                   {action.label}
                 </Text>
               </Pressable>

@@ -16,17 +16,38 @@ export function StopDetails({row}: {row: StopRow}): ReactNode {
       onPress={() => navigation.navigate('CustomerDetail', {customerId})}
       className="flex-1 py-2.5 pl-card active:opacity-60">
       <View className="flex-row">
-        <FigureRow align="top" figure={price !== null && <Amount value={price} />}>
-          <Text weight="semibold" numberOfLines={2}>{name}</Text>
+        <FigureRow
+          align="top"
+          figure={price !== null && <Amount value={price} />}>
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
+          </Text>
         </FigureRow>
       </View>
-      {street ? <Text variant="secondary" tone="ink" numberOfLines={1}>{street}</Text> : null}
+      {street ? (
+        <Text variant="secondary" tone="ink" numberOfLines={1}>
+          {street}
+        </Text>
+      ) : null}
       <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Text variant="secondary" numberOfLines={2} className="shrink">{work}</Text>
-        {balance && <Text variant="secondary" tone={balance.tone} weight="medium">{balance.label}</Text>}
+        <Text variant="secondary" numberOfLines={2} className="shrink">
+          {work}
+        </Text>
+        {balance && (
+          <Text variant="secondary" tone={balance.tone} weight="medium">
+            {balance.label}
+          </Text>
+        )}
       </View>
       {note ? <Text variant="secondary">{note}</Text> : null}
-      {missed ? <Text variant="secondary" tone={row.closed ? 'muted' : 'overdue'} weight="medium">{missed}</Text> : null}
+      {missed ? (
+        <Text
+          variant="secondary"
+          tone={row.closed ? 'muted' : 'overdue'}
+          weight="medium">
+          {missed}
+        </Text>
+      ) : null}
     </Pressable>
   );
 }

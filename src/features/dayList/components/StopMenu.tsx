@@ -17,10 +17,25 @@ export function StopMenu({stop, onChoose, onClose}: StopMenuProps): ReactNode {
   const {name, address} = stop.ledger.customer;
   const actions: SheetAction[] = [];
   if (stop.visit.regularJobId !== null)
-    actions.push({icon: 'pencil-outline', label: t('dayList.once.title'), onPress: () => onChoose('finish')});
-  actions.push({icon: 'calendar-arrow-right', label: t('dayList.move.one'), onPress: () => onChoose('move')});
+    actions.push({
+      icon: 'pencil-outline',
+      label: t('dayList.once.title'),
+      onPress: () => onChoose('finish'),
+    });
+  actions.push({
+    icon: 'calendar-arrow-right',
+    label: t('dayList.move.one'),
+    onPress: () => onChoose('move'),
+  });
   if (address)
-    actions.push({icon: 'map-marker-outline', label: t('dayList.showMap'), description: address, onPress: () => openMap(address)});
+    actions.push({
+      icon: 'map-marker-outline',
+      label: t('dayList.showMap'),
+      description: address,
+      onPress: () => openMap(address),
+    });
 
-  return <ActionSheet visible title={name} actions={actions} onClose={onClose} />;
+  return (
+    <ActionSheet visible title={name} actions={actions} onClose={onClose} />
+  );
 }

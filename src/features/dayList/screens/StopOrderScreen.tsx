@@ -9,7 +9,10 @@ import {Button, List, Screen, Text} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {PlaceCard} from '../components/PlaceCard';
 
-export function StopOrderScreen({navigation, route: {params}}: AppScreenProps<'StopOrder'>): ReactNode {
+export function StopOrderScreen({
+  navigation,
+  route: {params},
+}: AppScreenProps<'StopOrder'>): ReactNode {
   const {t} = useTranslation();
   const {run} = useAction();
   const book = useBook(state => state);
@@ -25,7 +28,12 @@ export function StopOrderScreen({navigation, route: {params}}: AppScreenProps<'S
         data={customers}
         keyExtractor={({id}) => id}
         renderItem={({item, index}) => (
-          <PlaceCard customer={item} place={index + 1} isPicked={item.id === pickedId} onPress={() => run(() => choose(item.id))} />
+          <PlaceCard
+            customer={item}
+            place={index + 1}
+            isPicked={item.id === pickedId}
+            onPress={() => run(() => choose(item.id))}
+          />
         )}
         header={<Text variant="secondary">{t('dayList.order.pick')}</Text>}
       />

@@ -8,11 +8,21 @@ import {BulkSetup} from '../components/bulk/BulkSetup';
 export function BulkMessageScreen({
   route,
 }: AppScreenProps<'BulkMessage'>): ReactNode {
-  const {query = DEFAULT_QUERY, isReminding = false, customerIds, unfinished} = route.params;
+  const {
+    query = DEFAULT_QUERY,
+    isReminding = false,
+    customerIds,
+    unfinished,
+  } = route.params;
   const [bulk, setBulk] = useState(unfinished);
   return bulk ? (
     <BulkProgress bulk={bulk} />
   ) : (
-    <BulkSetup firstQuery={query} isReminding={isReminding} customerIds={customerIds} onStart={setBulk} />
+    <BulkSetup
+      firstQuery={query}
+      isReminding={isReminding}
+      customerIds={customerIds}
+      onStart={setBulk}
+    />
   );
 }

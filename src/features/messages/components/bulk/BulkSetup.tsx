@@ -33,7 +33,9 @@ export function BulkSetup({
   const [template, setTemplate] = useState<MessageTemplate | null>(null);
   const filtered = useCustomerList(firstQuery);
   const selection = useSelection(() =>
-    isReminding ? dueForReminder(filtered, db.state.getState()) : (customerIds ?? []),
+    isReminding
+      ? dueForReminder(filtered, db.state.getState())
+      : (customerIds ?? []),
   );
   const count = selection.ids.size;
   usePreventRemove(template !== null, () => setTemplate(null));
@@ -72,7 +74,11 @@ export function BulkSetup({
           onPress={() => start(template)}
         />
       }>
-      <RecipientChooser firstQuery={firstQuery} customerIds={customerIds} selection={selection} />
+      <RecipientChooser
+        firstQuery={firstQuery}
+        customerIds={customerIds}
+        selection={selection}
+      />
     </Screen>
   );
 }

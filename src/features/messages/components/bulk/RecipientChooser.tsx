@@ -35,9 +35,11 @@ export function RecipientChooser({
 
   return (
     <>
-      {!customerIds && <View className="px-page pb-2 pt-1">
-        <CustomerFilters query={query} onChange={setQuery} />
-      </View>}
+      {!customerIds && (
+        <View className="px-page pb-2 pt-1">
+          <CustomerFilters query={query} onChange={setQuery} />
+        </View>
+      )}
       <View className="flex-1 border-t border-border bg-card">
         <List
           data={shownIds}

@@ -13,6 +13,7 @@ import {Page} from '@components/ui/Page';
 import {ConflictNotices} from '../components/list/ConflictNotices';
 import {CustomerFilters} from '../components/list/CustomerFilters';
 import {CustomerTable} from '../components/list/CustomerTable';
+import {TodayLine} from '../components/list/TodayLine';
 import {TotalsCard} from '../components/list/TotalsCard';
 
 export function CustomersPage(): ReactNode {
@@ -37,6 +38,7 @@ export function CustomersPage(): ReactNode {
       {hasCustomers ? (
         <>
           <TotalsCard />
+          <TodayLine />
           <TableCard>
             <CustomerFilters />
             <CustomerTable />

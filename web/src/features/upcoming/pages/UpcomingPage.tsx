@@ -1,4 +1,5 @@
 import {agenda} from '@ustapad/core/domain/calendar/calendar';
+import {isDay} from '@ustapad/core/domain/records/fields';
 import {sumOf} from '@ustapad/core/domain/values/money';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -16,6 +17,8 @@ import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {SummaryCard, Tile} from '@components/ui/SummaryCard';
+import {DayListCard} from '../components/DayListCard';
+import {MonthCard} from '../components/MonthCard';
 import {useAgendaColumns} from '../hooks/useAgendaColumns';
 
 const SPANS = ['7', '30', '90', '365'] as const;
@@ -27,6 +30,8 @@ export function UpcomingPage(): ReactNode {
   const columns = useAgendaColumns();
   const [params, update] = useQueryParams();
   const days = oneOf(SPANS, params.get('days')) ?? '30';
+  const askedDay = params.get('day') ?? '';
+  const listedDay = isDay(askedDay) ? askedDay : book.today;
   const items = useMemo(
     () => agenda(book, book.today, Number(days)).flatMap(day => day.items),
     [book, days],
@@ -58,6 +63,13 @@ export function UpcomingPage(): ReactNode {
           {t('calendar.setAppointment')}
         </Button>
       }>
+      <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[minmax(0,1fr)_20.5rem]">
+        <DayListCard day={listedDay} />
+        <MonthCard
+          selected={listedDay}
+          onSelect={day => update({day}, {replace: true})}
+        />
+      </div>
       <SummaryCard>
         <Tile
           label={t('web.upcoming.fallingDue')}

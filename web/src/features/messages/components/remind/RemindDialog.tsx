@@ -23,14 +23,14 @@ interface Round {
   customerIds: Id[];
 }
 
-/** Reminds the customers that a filter lists, one after another. */
-export function RemindDialog({query}: Dialogs['remind']): ReactNode {
+/** Messages the customers of a filter or a day's list, one after another. */
+export function RemindDialog(recipients: Dialogs['remind']): ReactNode {
   const [round, setRound] = useState<Round>();
   return round ? (
     <Turns {...round} />
   ) : (
     <RemindSetup
-      query={query}
+      {...recipients}
       onStart={(template, customerIds) => setRound({template, customerIds})}
     />
   );

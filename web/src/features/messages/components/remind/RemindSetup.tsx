@@ -21,30 +21,42 @@ import {RecipientRow} from './RecipientRow';
 
 interface RemindSetupProps {
   query: CustomerQuery;
+  /** Those on a day's list, in place of the filter's. */
+  customerIds?: Id[];
   onStart(template: MessageTemplate, customerIds: Id[]): void;
 }
 
-export function RemindSetup({query, onStart}: RemindSetupProps): ReactNode {
+export function RemindSetup({
+  query,
+  customerIds,
+  onStart,
+}: RemindSetupProps): ReactNode {
   const {t} = useTranslation();
   const {state} = useAccount().db;
   const templates = useTemplates();
+  const reminder = query.overdue ? 'overdue' : 'gentle';
   const [templateId, setTemplateId] = useState(
-    READY_TEMPLATE_IDS[query.overdue ? 'overdue' : 'gentle'],
+    READY_TEMPLATE_IDS[customerIds ? 'comingTomorrow' : reminder],
   );
   const template = templates.find(({id}) => id === templateId) ?? templates[0];
   const customers = useCustomerList(query);
-  const selection = useSelection(() =>
-    dueForReminder(customers, state.getState()),
+  const selection = useSelection(
+    () => customerIds ?? dueForReminder(customers, state.getState()),
   );
-  const listedIds = customers.map(({id}) => id);
+  const listedIds = customerIds ?? customers.map(({id}) => id);
   const tickedIds = listedIds.filter(selection.has);
   const count = tickedIds.length;
 
   return (
-    <Dialog title={t('messages.bulk.remindThem')} onClose={closeDialog}>
+    <Dialog
+      title={t(
+        customerIds ? 'dayList.messageEveryone' : 'messages.bulk.remindThem',
+      )}
+      onClose={closeDialog}>
       <DialogBody>
         <p className="text-muted">
-          {t('messages.bulk.hint')} {t('messages.bulk.notTicked')}
+          {t('messages.bulk.hint')}{' '}
+          {!customerIds && t('messages.bulk.notTicked')}
         </p>
         <TemplateChoices
           templates={templates}
