@@ -1,6 +1,7 @@
 import type {Day} from '../domain/records/fields';
 import {instantAt} from '../domain/values/days';
 import type {DayTotals, Stop} from '../domain/visits/dayList';
+import type {Visit} from '../domain/visits/openVisits';
 import {VISIT_TONES, type StatusTone} from '../theme/tones';
 import {nearDayName} from './dayText';
 import type {Formatter} from './format';
@@ -21,6 +22,13 @@ export interface StopText {
   missed: string | null;
   outcome: Status | null;
   nextVisit: string | null;
+}
+
+export function timeOfVisit(
+  {day, time}: Visit,
+  format: Formatter,
+): string | null {
+  return time && format.time(instantAt(day, time));
 }
 
 /** Such as "Today: 15 visits, 2 missed". */
@@ -48,7 +56,7 @@ export function describeStop(
   format: Formatter,
 ): StopText {
   const {ledger, visit, isMissed, closed} = stop;
-  const time = visit.time && format.time(instantAt(visit.day, visit.time));
+  const time = timeOfVisit(visit, format);
   return {
     name: ledger.customer.name,
     street: ledger.customer.address?.split('\n')[0] || null,

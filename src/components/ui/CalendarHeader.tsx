@@ -52,7 +52,7 @@ export function CalendarHeader({
           onPress={() => onStep(add(day, -1))}
         />
         <Text role="heading" weight="semibold" className="flex-1 text-center">
-          {format.month(month)}
+          {format.month(day)}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -4,13 +4,15 @@ import {paymentPurpose} from '@ustapad/core/i18n/entryText';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 
-/** "Installment 2 of 6", "Job due · Boiler service" or "Appointment · 4 Mill Lane". */
+/** "Installment 2 of 6", "Job due · Boiler service" or "Windows · 4 Mill Lane". */
 export function describeItem(
-  {id, kind, customer}: CalendarItem,
+  item: CalendarItem,
   book: Book,
   t: Translate,
 ): string {
-  const label = t(`calendar.kind.${kind}`);
+  const {id, kind, customer} = item;
+  const work = kind === 'appointment' && item.visit.work;
+  const label = work || t(`calendar.kind.${kind}`);
   if (kind === 'installment')
     return paymentPurpose({jobId: null, installmentId: id}, book, t) ?? label;
 

@@ -4,6 +4,7 @@ import {
   aJob,
   aPayment,
   aPlan,
+  aRegularJob,
   installmentsFor,
   TODAY,
 } from '@ustapad/dev/builders/records';
@@ -49,4 +50,18 @@ it('leaves empty days out of the agenda', () => {
     '2027-03-10',
     '2027-03-12',
   ]);
+});
+
+it('counts the next visit of each regular job that is not paused', async () => {
+  const customer = aCustomer();
+  const regularJobs = ['active', 'active', 'paused'].map(status =>
+    aRegularJob({customerId: customer.id, status}),
+  );
+
+  const marks = calendarMarks(
+    await aBook({customers: [customer], regularJobs}),
+    monthOf(TODAY),
+  );
+
+  expect(marks[TODAY].appointment).toBe(2);
 });

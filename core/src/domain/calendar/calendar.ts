@@ -1,14 +1,15 @@
 import type {Book} from '../ledger/book';
 import type {Due} from '../ledger/debts';
 import {isLate} from '../ledger/dues';
-import type {Day, Id, Instant, Money} from '../records/fields';
+import type {Day, Id, Money} from '../records/fields';
 import type {Customer} from '../records/records';
-import {addDays, dayOf} from '../values/days';
+import {addDays} from '../values/days';
 import {compareText} from '../values/order';
-import {boundsOf, type Period} from '../values/periods';
+import {isWithin, type Period} from '../values/periods';
+import {byTimeOfDay, type Visit} from '../visits/openVisits';
 
 interface ItemOfDay {
-  /** The id of the customer, job or installment that the item is about. */
+  /** The id of the customer, regular job, job or installment that the item is about. */
   id: Id;
   day: Day;
   customer: Customer;
@@ -16,7 +17,7 @@ interface ItemOfDay {
 
 export interface AppointmentItem extends ItemOfDay {
   kind: 'appointment';
-  at: Instant;
+  visit: Visit;
 }
 
 export interface DueItem extends ItemOfDay {
@@ -35,12 +36,13 @@ export interface AgendaDay {
 }
 
 export function appointmentsIn(book: Book, period: Period): AppointmentItem[] {
-  const {start, end} = boundsOf(period);
   const items: AppointmentItem[] = [];
-  for (const customer of book.customers) {
-    const {id, nextAppointmentAt: at} = customer;
-    if (at === null || at < start || at >= end) continue;
-    items.push({kind: 'appointment', id, day: dayOf(at), customer, at});
+  for (const {customer, visits} of book.ledgers.values()) {
+    for (const visit of visits) {
+      if (!isWithin(visit.day, period)) continue;
+      const id = visit.regularJobId ?? customer.id;
+      items.push({kind: 'appointment', id, day: visit.day, customer, visit});
+    }
   }
   return items;
 }
@@ -85,7 +87,9 @@ export function calendarMarks(
 /** Appointments by their time, then dues from the largest. */
 function itemsIn(book: Book, period: Period): CalendarItem[] {
   return [
-    ...appointmentsIn(book, period).sort((a, b) => compareText(a.at, b.at)),
+    ...appointmentsIn(book, period).sort((a, b) =>
+      byTimeOfDay(a.visit, b.visit),
+    ),
     ...duesIn(book, period).sort((a, b) => b.amount - a.amount),
   ];
 }

@@ -39,14 +39,20 @@ export type Reminder = AppointmentReminder | DueReminder;
 
 function appointmentReminders(book: Book, period: Period): Reminder[] {
   const lead = book.settings.reminderLeadMinutes * MINUTE_MS;
-  return appointmentsIn(book, period).map(({customer, at}) => ({
-    kind: 'appointment',
-    id: `appointment-${customer.id}`,
-    fireAt: Date.parse(at) - lead,
-    target: {customerId: customer.id},
-    customerName: customer.name,
-    appointmentAt: at,
-  }));
+  return appointmentsIn(book, period).flatMap(
+    ({id, customer, visit: {day, time}}) => {
+      if (time === null) return [];
+      const at = instantAt(day, time);
+      return {
+        kind: 'appointment',
+        id: `appointment-${id}`,
+        fireAt: Date.parse(at) - lead,
+        target: {customerId: customer.id},
+        customerName: customer.name,
+        appointmentAt: at,
+      };
+    },
+  );
 }
 
 function dueReminders(book: Book, period: Period): Reminder[] {

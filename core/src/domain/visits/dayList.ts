@@ -4,7 +4,7 @@ import type {Day, Money} from '../records/fields';
 import type {ClosedVisit, Customer} from '../records/records';
 import {sumOf} from '../values/money';
 import {compareText, firstEnteredFirst} from '../values/order';
-import type {Visit} from './openVisits';
+import {byTimeOfDay, type Visit} from './openVisits';
 
 export type VisitOutcome = 'done' | 'paid' | 'skipped';
 
@@ -80,7 +80,7 @@ function inRoundOrder(a: Stop, b: Stop): number {
   return (
     Number(b.isMissed) - Number(a.isMissed) ||
     placeOf(a.ledger.customer) - placeOf(b.ledger.customer) ||
-    compareText(a.visit.time ?? '24:00', b.visit.time ?? '24:00') ||
+    byTimeOfDay(a.visit, b.visit) ||
     firstEnteredFirst(a.ledger.customer, b.ledger.customer) ||
     compareText(a.key, b.key)
   );

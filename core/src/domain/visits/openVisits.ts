@@ -100,6 +100,11 @@ export function soonestFirst(a: Visit, b: Visit): number {
   return compareText(a.day, b.day) || compareText(a.time ?? '', b.time ?? '');
 }
 
+/** Visits without a time come last. */
+export function byTimeOfDay(a: Visit, b: Visit): number {
+  return compareText(a.time ?? '24:00', b.time ?? '24:00');
+}
+
 /** The customer's "next appointment": their soonest visit of either kind, until its day is over. */
 export function nextVisit(
   {visits}: {visits: readonly Visit[]},

@@ -5,6 +5,7 @@ import {saveJob} from '../../data/actions/ledger/entries';
 import {saveRefund} from '../../data/actions/ledger/refunds';
 import type {Id, Money} from '../../domain/records/fields';
 import {isLive, type Job} from '../../domain/records/records';
+import type {ListedVisit} from '../../domain/visits/dayList';
 import {useBook, useLedger} from '../../hooks/useBook';
 import {useFormat} from '../../hooks/useFormat';
 import {useAccount} from '../../hooks/useSession';
@@ -21,12 +22,15 @@ import {useDueDateFollowingDate} from './useDueDateFollowingDate';
 import {useJobSuggestions, type JobSuggestions} from './useJobSuggestions';
 import {usePaidNow, type PaidNow} from './usePaidNow';
 import {useSparePhotos, type SparePhotosOffer} from './useSparePhotos';
+import {useVisitBilling} from './useVisitBilling';
 
 export interface JobFormTarget {
   customerId: Id;
   jobId?: Id;
   /** For a new job. */
   kind?: Job['kind'];
+  /** The one-off visit that saving marks as done. */
+  forVisit?: ListedVisit;
 }
 
 export interface JobForm extends SavingForm<JobValues> {
@@ -47,7 +51,8 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const {t} = useTranslation();
   const {db} = useAccount();
   const format = useFormat();
-  const jobId = useRecordId(target.jobId);
+  const visit = useVisitBilling(target.forVisit);
+  const jobId = useRecordId(target.jobId ?? visit.jobId);
   const saved = useBook(state => state.records.jobs.get(jobId));
   const kind = saved?.kind ?? target.kind ?? 'work';
   const ledger = useLedger(customerId);
@@ -57,7 +62,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const [defaultValues] = useState(() =>
     saved
       ? valuesOf(saved, t, format)
-      : newValues(customerId, kind, db.state.getState()),
+      : {...newValues(customerId, kind, db.state.getState()), ...visit.values},
   );
 
   const savingForm: SavingForm<JobValues> = useSavingForm({
@@ -72,16 +77,18 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
         isPaidInPart: paidNow?.choice === 'part',
       }),
     save: ({amount, description, date, dueDate, notes, ...values}) =>
-      sparePhotos.saveFitting(values.photoKeys, photoKeys => {
-        const typed = {amount, description, date, dueDate, notes, photoKeys};
-        const fields = {...typed, lines: values.lines, customerId, kind};
-        return isRefund
-          ? saveRefund(db, jobId, fields, lowering.loweredBy)
-          : saveJob(db, jobId, fields, {
-              attachment: attaching.attachment,
-              payment,
-            });
-      }),
+      sparePhotos
+        .saveFitting(values.photoKeys, photoKeys => {
+          const typed = {amount, description, date, dueDate, notes, photoKeys};
+          const fields = {...typed, lines: values.lines, customerId, kind};
+          return isRefund
+            ? saveRefund(db, jobId, fields, lowering.loweredBy)
+            : saveJob(db, jobId, fields, {
+                attachment: attaching.attachment,
+                payment,
+              });
+        })
+        .then(() => visit.close(jobId)),
   });
   useStoredValues(savingForm, saved && valuesOf(saved, t, format));
   useDueDateFollowingDate(savingForm);
@@ -95,7 +102,12 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     isRefund ? ledger : undefined,
     saved,
   );
-  const paying = usePaidNow(savingForm, ledger, attaching.attachment);
+  const paying = usePaidNow(
+    savingForm,
+    ledger,
+    attaching.attachment,
+    visit.paymentId,
+  );
   const paidNow = isNewWork ? paying : undefined;
   const payment = saved ? undefined : paidNow?.payment;
   const suggestions = useJobSuggestions(

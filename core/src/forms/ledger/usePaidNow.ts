@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {PaymentWithJob} from '../../data/actions/ledger/entries';
 import type {Attachment} from '../../domain/ledger/attachments';
 import type {Ledger} from '../../domain/ledger/ledger';
-import {isDay, type Money} from '../../domain/records/fields';
+import {isDay, type Id, type Money} from '../../domain/records/fields';
 import {sumOf} from '../../domain/values/money';
 import {useBook} from '../../hooks/useBook';
 import {useFormat} from '../../hooks/useFormat';
@@ -33,10 +33,11 @@ export function usePaidNow(
   savingForm: SavingForm<JobValues>,
   ledger: Ledger | undefined,
   attachment: Attachment | undefined,
+  paymentId: Id | undefined,
 ): PaidNow {
   const {t} = useTranslation();
   const format = useFormat();
-  const id = useRecordId(undefined);
+  const id = useRecordId(paymentId);
   const today = useBook(book => book.today);
   const price = useTypedAmount(savingForm, 'amount');
   const part = useTypedAmount(savingForm, 'paidAmount');

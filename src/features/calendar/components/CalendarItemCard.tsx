@@ -1,6 +1,7 @@
 import type {CalendarItem} from '@ustapad/core/domain/calendar/calendar';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {timeOfVisit} from '@ustapad/core/i18n/stopText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -30,7 +31,7 @@ export function CalendarItemCard({item}: {item: CalendarItem}): ReactNode {
         </Text>
         {item.kind === 'appointment' ? (
           <Text tone="brand" weight="semibold" maxFontSizeMultiplier={1.3}>
-            {format.time(item.at)}
+            {timeOfVisit(item.visit, format)}
           </Text>
         ) : (
           <Amount

@@ -88,6 +88,25 @@ it('comes back from another month with Today', async () => {
   expect(await app.findByLabelText('Wednesday, March 10, 2027')).toBeSelected();
 });
 
+it('folds to a week, and goes on a week at a time', async () => {
+  const app = await openCalendar();
+  await app.press('Show only the week');
+
+  await app.press('Next week');
+
+  expect(await app.findByLabelText('Wednesday, March 17, 2027')).toBeSelected();
+  expect(app.queryByLabelText(/March 12, 2027/)).toBeNull();
+});
+
+it('opens the chosen day’s list', async () => {
+  const app = await openCalendar();
+  await app.press(/March 12, 2027/);
+
+  await app.press('Mar 12, 2027: 1 visit');
+
+  await app.findByLabelText('Done: Ali Demir');
+});
+
 it('sets an appointment on the chosen day', async () => {
   const app = await openCalendar();
   await app.press(/March 18, 2027/);

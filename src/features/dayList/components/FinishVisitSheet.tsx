@@ -34,7 +34,7 @@ export function FinishVisitSheet({
       footer={
         <SaveButton
           saving={saving}
-          label={t('dayList.action.done')}
+          label={t('dayList.once.submit')}
           onPress={finish}
         />
       }>

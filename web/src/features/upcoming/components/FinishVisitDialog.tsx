@@ -26,7 +26,7 @@ export function FinishVisitDialog({
       title={t('dayList.once.title')}
       subtitle={stop.ledger.customer.name}
       saving={saving}
-      submitLabel={t('dayList.action.done')}
+      submitLabel={t('dayList.once.submit')}
       onClose={onClose}>
       <AmountField
         form={saving.form}

@@ -3,6 +3,7 @@ import {weekdayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {paymentPurpose} from '@ustapad/core/i18n/entryText';
+import {timeOfVisit} from '@ustapad/core/i18n/stopText';
 import {CalendarClock, CalendarRange, Wrench} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -49,7 +50,9 @@ export function useAgendaColumns(): Column<CalendarItem>[] {
       cell: item => (
         <div className="flex justify-end font-semibold">
           {item.kind === 'appointment' ? (
-            <span className="text-brand">{format.time(item.at)}</span>
+            <span className="text-brand">
+              {timeOfVisit(item.visit, format)}
+            </span>
           ) : (
             <Amount value={item.amount} />
           )}
@@ -59,12 +62,10 @@ export function useAgendaColumns(): Column<CalendarItem>[] {
   ];
 }
 
-function Subject({
-  item: {id, kind, customer},
-}: {
-  item: CalendarItem;
-}): ReactNode {
+function Subject({item}: {item: CalendarItem}): ReactNode {
   const {t} = useTranslation();
+  const {id, kind, customer} = item;
+  const work = kind === 'appointment' && item.visit.work;
   const purpose = useBook(book =>
     paymentPurpose({jobId: id, installmentId: id}, book, t),
   );
@@ -72,7 +73,7 @@ function Subject({
     <TwoLines
       lead={<IconBadge {...BADGES[kind]} />}
       detail={kind === 'appointment' ? customer.address : purpose}>
-      {t(`calendar.kind.${kind}`)}
+      {work || t(`calendar.kind.${kind}`)}
     </TwoLines>
   );
 }
