@@ -14,7 +14,7 @@ export const RATE_LIMITS = {
   // Thousands of phones can share one carrier address.
   signInsPerAddress: {points: 120, duration: 60},
   refreshesPerAddress: {points: 1200, duration: 60},
-  registrationsPerAddress: {points: 30, duration: 60 * 60},
+  registrationsPerAddress: {points: 60, duration: 60 * 60},
   passwordGuessesPerClaimant: {points: 10, duration: 15 * 60},
   passwordGuessesPerEmail: {points: 30, duration: 15 * 60},
   resetMailsPerClaimant: {points: 5, duration: 60 * 60},
