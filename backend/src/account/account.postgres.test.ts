@@ -12,7 +12,10 @@ describe.skipIf(!hasPostgres)('a deleted account, in PostgreSQL', () => {
 
   async function fullAccount({url}) {
     const phone = await HttpDevice.register(url);
-    await phone.call('POST /sync', {changes: oneOfEachRecord()});
+    const changes = oneOfEachRecord();
+    const {id} = changes.find(each => each.collection === 'customers').record;
+    await phone.call('POST /sync', {changes});
+    await phone.call(`POST /statement-links/${id}`, {utcOffsetMinutes: 0});
     await phone.upload(await aJpeg());
     return phone;
   }
@@ -40,7 +43,7 @@ describe.skipIf(!hasPostgres)('a deleted account, in PostgreSQL', () => {
 
     const owners = await ownersInEachTable(database);
     expect(owners).toEqual(
-      Array(14).fill([{owner_id: staying.session.account.id}]),
+      Array(17).fill([{owner_id: staying.session.account.id}]),
     );
   });
 
