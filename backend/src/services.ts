@@ -10,7 +10,7 @@ import {Secret} from './auth/Secret';
 import {SessionService} from './auth/session.service';
 import {SignInService} from './auth/signIn.service';
 import type {Clock} from './clock';
-import {CONNECTIONS} from './database/connections';
+import {WRITE_CONNECTIONS} from './database/connections';
 import {FairQueue} from './FairQueue';
 import type {Mailer} from './mail/mailer';
 import {GB, PHOTO_QUOTA_GB, PhotoService} from './media/photo.service';
@@ -76,8 +76,7 @@ export function createServices(options: ServiceOptions): Services {
     signIn: new SignInService(store.accounts, passwords, google, limiter, now),
     reset: new ResetService(store, mailer, passwords, limiter, secret, now),
     account: new AccountService(store, passwords, google, limiter),
-    // The other connections stay free for signing in and the health check.
-    queue: new FairQueue(CONNECTIONS - 4),
+    queue: new FairQueue(WRITE_CONNECTIONS),
     pulls: new PullService(store, limits.page, now),
     pushes: new PushService(store, limits, now),
     receipts: new ReceiptService(store, now),

@@ -1,3 +1,4 @@
+import {newRegularJob} from '@ustapad/core/data/actions/visits/regularJobs';
 import type {Day} from '@ustapad/core/domain/records/fields';
 import {
   type Change,
@@ -6,13 +7,13 @@ import {
   SETTINGS_ID,
 } from '@ustapad/core/domain/records/records';
 import {defaultSettings} from '@ustapad/core/domain/settings/settings';
-import {addDays, instantAt} from '@ustapad/core/domain/values/days';
+import {addDays, addMonths, instantAt} from '@ustapad/core/domain/values/days';
 
 import {activityLinesFor} from './activityLines';
 import {BookWriter} from './BookWriter';
 import {STORIES, type Story} from './stories';
 import {PAYMENT_TERM_DAYS, type Sample, writeEntries} from './storyEntries';
-import {BUSINESSES, GROUPS, TAGS} from './trade';
+import {BUSINESSES, GROUPS, TAGS, WORK} from './trade';
 
 const ENTRY_GAP_MS = 50 * 60_000;
 
@@ -54,6 +55,32 @@ function writeCustomer(
   });
 }
 
+/** Whoever has had their boiler serviced has it done every year. */
+function writeYearlyService(
+  {writer, language, today}: Sample,
+  customer: Customer,
+  story: Story,
+): void {
+  const [, daysAgo] = story.jobs.find(([work]) => work === 'service') ?? [];
+  if (daysAgo === undefined) return;
+  const lastDay = addDays(today, -daysAgo);
+  writer.add(
+    'regularJobs',
+    lastDay,
+    newRegularJob({
+      customerId: customer.id,
+      description: WORK.service[language],
+      price: WORK.service.price * BUSINESSES[language].minorUnits,
+      every: 12,
+      unit: 'months',
+      time: null,
+      note: null,
+      status: 'active',
+      nextDay: addMonths(lastDay, 12),
+    }),
+  );
+}
+
 /** A plumber's last twelve months, with appointments around today. */
 export function sampleBook(language: Language, today: Day): Change[] {
   const sample = startSample(language, today);
@@ -72,6 +99,7 @@ export function sampleBook(language: Language, today: Day): Change[] {
       const tagIds = (story.tags ?? []).flatMap(tag => tags.get(tag) ?? []);
       const customer = writeCustomer(sample, story, place++, {groupId, tagIds});
       writeEntries(sample, customer.id, story);
+      writeYearlyService(sample, customer, story);
     }
   }
   return [...writer.changes, ...activityLinesFor(writer.changes)];

@@ -28,6 +28,7 @@ import {BulkMessageScreen} from '@features/messages/screens/BulkMessageScreen';
 import {MessageScreen} from '@features/messages/screens/MessageScreen';
 import {TemplateEditScreen} from '@features/messages/screens/TemplateEditScreen';
 import {TemplatesScreen} from '@features/messages/screens/TemplatesScreen';
+import {RegularJobScreen} from '@features/regularJobs/screens/RegularJobScreen';
 import {ReminderOpener} from '@features/reminders/components/ReminderOpener';
 import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
@@ -61,6 +62,7 @@ export function AppNavigator(): ReactNode {
         />
         <Stack.Screen name="DayList" component={DayListScreen} />
         <Stack.Screen name="StopOrder" component={StopOrderScreen} />
+        <Stack.Screen name="RegularJob" component={RegularJobScreen} />
         <Stack.Screen name="PlanJobs" component={PlanJobsScreen} />
         <Stack.Screen
           name="BusinessDetails"

@@ -49,6 +49,7 @@ export type AppRoutes = {
     installmentId?: Id;
     kind?: Payment['kind'];
   };
+  RegularJob: {customerId: Id; regularJobId?: Id};
   WhoPaid: undefined;
   /** Without a day it follows today past midnight. */
   DayList: {day?: Day};

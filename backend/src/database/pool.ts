@@ -2,6 +2,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 
 import {MINUTE, SECOND} from '../clock';
+import {CONNECTIONS} from './connections';
 
 /**
  * Every frequent query has one right plan, an index scan. Statistics go stale
@@ -45,7 +46,7 @@ export function createPool(url: string, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     ...connectionTo(url),
     types,
-    max: 16,
+    max: CONNECTIONS,
     idleTimeoutMillis: 5 * MINUTE,
     // Frees a connection whose network went silent in the middle of a query.
     query_timeout: 2 * MINUTE,

@@ -10,6 +10,7 @@ import * as plans from './plans';
 import * as sessions from './sessions';
 import * as setup from './setup';
 import {User, type Action} from './User';
+import * as visits from './visits';
 
 const {signsIn, lendsPhone, takesPhoneBack, ...whileSignedIn} = sessions;
 
@@ -20,6 +21,7 @@ const EVERY_KIND: Action[] = [
   plans,
   setup,
   files,
+  visits,
   whileSignedIn,
 ]
   .flatMap(module => Object.values<Action>(module))
@@ -29,6 +31,12 @@ const EVERY_KIND: Action[] = [
 const ROUTINES: Action[][] = [
   EVERY_KIND,
   [customers.editsCustomer, customers.booksAppointment],
+  [
+    visits.addsRegularJob,
+    visits.finishesVisit,
+    visits.movesVisit,
+    visits.reopensVisit,
+  ],
   [setup.savesTemplate, setup.changesSettings],
   [
     entries.addsJobWithPhoto,

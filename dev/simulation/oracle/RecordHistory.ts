@@ -18,8 +18,13 @@ function fieldsOf(json: string): Map<string, string> {
     nextReceiptNo,
     ...content
   } = JSON.parse(json);
-  const {jobId, installmentId, photoKeys = [], tagIds = [], ...plain} = content;
-  const fields = {...plain, link: [jobId, installmentId]};
+  const {jobId, installmentId, photoKeys = [], tagIds = [], ...rest} = content;
+  const {firstDay, visitNo, plannedDay, movedTo, ...plain} = rest;
+  const fields = {
+    ...plain,
+    link: [jobId, installmentId],
+    visit: [firstDay, visitNo, plannedDay, movedTo],
+  };
   for (const member of [...photoKeys, ...tagIds]) fields[member] = 'held';
   return new Map(
     Object.entries(fields).map(([name, value]) => [
@@ -48,8 +53,11 @@ export class RecordHistory {
   /** Where two phones create one record, either's values may stay, and any edit beats both. */
   noteCreated(author: Author, json: string): void {
     if (this.fields.size > 0) this.deletions.noteWrittenAnew();
-    this.timeOf(author, json, null);
+    const occasion = this.timeOf(author, json, null);
     this.noteAll(json, beforeAllElse(author.phone));
+    // A price typed for one visit is an edit, although it comes with the record.
+    if (JSON.parse(json).stamps?.amount)
+      this.field('amount').noteWrite(fieldsOf(json).get('amount'), occasion);
   }
 
   /** A ready-made template gets its record from its first edit or its deletion. */

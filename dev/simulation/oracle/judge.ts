@@ -32,7 +32,8 @@ function judgeServer(world: World, business: Business): string[] {
     .filter(key => !holdings.photos.has(key));
   return [
     ...business.journal.judge(book),
-    ...doubledEntries(book),
+    ...doubledEntries(recordsIn(book, 'jobs')),
+    ...doubledEntries(recordsIn(book, 'payments')),
     ...business.receipts.judge(
       recordsIn(book, 'payments'),
       world.hasRestoredDump,
@@ -42,8 +43,8 @@ function judgeServer(world: World, business: Business): string[] {
 }
 
 /** No amount is typed twice in a run. */
-function doubledEntries(book: Snapshot): string[] {
-  return [...recordsIn(book, 'jobs'), ...recordsIn(book, 'payments')]
+function doubledEntries(entries: {amount: number}[]): string[] {
+  return entries
     .map(entry => entry.amount)
     .filter((amount, index, amounts) => amounts.indexOf(amount) < index)
     .map(amount => `The entry of ${amount} is in the book twice`);

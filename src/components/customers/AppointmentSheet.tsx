@@ -1,18 +1,18 @@
-import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {Day, Id} from '@ustapad/core/domain/records/fields';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {useState, type ReactNode} from 'react';
+import {useQuickDays} from '@ustapad/core/forms/visits/useQuickDays';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {useAction} from '@/hooks/useAction';
 import {useSnackbar} from '@/providers/SnackbarProvider';
-import {DayField, FieldPair, SaveButton, TimeField} from '@components/form';
-import {Avatar, Banner, BottomSheet, Text} from '@components/ui';
+import {DayField, SaveButton, TextField, TimeField} from '@components/form';
+import {Avatar, Banner, BottomSheet, Button, Text} from '@components/ui';
 
 interface AppointmentSheetProps {
-  day: Day;
+  day?: Day;
   customerId: Id;
   onSaved?: (day: Day) => void;
   onClose: () => void;
@@ -25,12 +25,12 @@ export function AppointmentSheet({
   onClose,
 }: AppointmentSheetProps): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
   const snackbar = useSnackbar();
-  const today = useBook(book => book.today);
-  // The customer as the sheet found them, or saving would warn of replacing the new appointment.
-  const [customer] = useState(useLedger(customerId)?.customer);
+  const {run} = useAction();
+  const quickDays = useQuickDays();
+  const customer = useLedger(customerId)?.customer;
   const saving = useAppointmentForm(day, customerId);
+  const {warning, cancelling} = saving;
   const {control} = saving.form;
 
   async function save(): Promise<void> {
@@ -41,7 +41,6 @@ export function AppointmentSheet({
   }
 
   if (!customer) return null;
-  const current = comingAppointment(customer, today);
   return (
     <BottomSheet
       visible
@@ -54,24 +53,35 @@ export function AppointmentSheet({
           {customer.name}
         </Text>
       </View>
-      <FieldPair>
-        <DayField
-          control={control}
-          name="day"
-          label={t('calendar.field.day')}
-        />
-        <TimeField
-          control={control}
-          name="time"
-          label={t('calendar.field.time')}
-        />
-      </FieldPair>
-      {current !== null && (
-        <Banner
-          kind="warning"
-          message={t('calendar.replacesAppointment', {
-            when: format.dateTime(current),
-          })}
+      <DayField
+        control={control}
+        name="day"
+        label={t('calendar.field.day')}
+        quickChoices={quickDays}
+      />
+      {warning && <Banner kind="warning" message={warning} />}
+      <TimeField
+        control={control}
+        name="time"
+        label={t('calendar.field.time')}
+      />
+      <TextField
+        control={control}
+        name="purpose"
+        label={t('visits.purpose')}
+        placeholder={t('visits.purposeExample')}
+      />
+      {cancelling && (
+        <Button
+          variant="dangerText"
+          label={t('visits.cancel')}
+          onPress={() => {
+            void run(cancelling.cancel, {
+              done: t('visits.cancelled'),
+              undo: cancelling.undo,
+            });
+            onClose();
+          }}
         />
       )}
     </BottomSheet>

@@ -16,13 +16,14 @@ import {PickerBox} from './PickerBox';
 /** No country changes its clocks on this day, so every time of day exists on it. */
 const PLAIN_DAY = '2024-01-10';
 
-/** Holds a 24-hour `HH:mm`. */
+/** Holds a 24-hour `HH:mm`. An optional one can be cleared, to an empty string. */
 export function TimeField<Values extends FieldValues>({
   control,
   name,
   label,
   hint,
-}: FieldProps<Values>): ReactNode {
+  optional,
+}: FieldProps<Values> & {optional?: boolean}): ReactNode {
   const {t} = useTranslation();
   const {TimePicker} = useServices();
   const format = useFormat();
@@ -40,6 +41,7 @@ export function TimeField<Values extends FieldValues>({
         }
         placeholder={t('common.chooseTime')}
         hasError={fieldState.invalid}
+        onClear={optional ? () => field.onChange('') : undefined}
         onPress={() => {
           Keyboard.dismiss();
           picker.open();

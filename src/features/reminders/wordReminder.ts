@@ -13,26 +13,35 @@ function listNames(all: string[], t: Translate): string {
   return count > 0 ? t('reminders.andOthers', {names, count}) : names;
 }
 
+function wordsFor(
+  reminder: Reminder,
+  settings: Settings,
+): {title: string; body: string} {
+  const t = translatorFor(settings.language);
+  const format = formatterFor(settings);
+  switch (reminder.kind) {
+    case 'appointment':
+      return {
+        title: t('reminders.appointment', {name: reminder.customerName}),
+        body: format.dateTime(reminder.appointmentAt),
+      };
+    case 'morning':
+      return {
+        title: t('visits.morning', {count: reminder.customerNames.length}),
+        body: listNames(reminder.customerNames, t),
+      };
+    case 'due':
+      return {
+        title: t('reminders.due', {amount: format.money(reminder.amount)}),
+        body: listNames(reminder.customerNames, t),
+      };
+  }
+}
+
 export function wordReminder(
   reminder: Reminder,
   settings: Settings,
 ): ScheduledNotification {
-  const t = translatorFor(settings.language);
-  const format = formatterFor(settings);
-  const words =
-    reminder.kind === 'appointment'
-      ? {
-          title: t('reminders.appointment', {name: reminder.customerName}),
-          body: format.dateTime(reminder.appointmentAt),
-        }
-      : {
-          title: t('reminders.due', {amount: format.money(reminder.amount)}),
-          body: listNames(reminder.customerNames, t),
-        };
-  return {
-    id: reminder.id,
-    at: reminder.fireAt,
-    target: reminder.target,
-    ...words,
-  };
+  const {id, fireAt: at, target} = reminder;
+  return {id, at, target, ...wordsFor(reminder, settings)};
 }

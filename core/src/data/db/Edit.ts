@@ -9,6 +9,7 @@ import {
   stampAfter,
   stampsOf,
   withStamps,
+  type Stamps,
 } from '../../domain/merge/stamps';
 import type {Id, Instant} from '../../domain/records/fields';
 import {
@@ -97,7 +98,12 @@ export class Edit {
       : this.build(collection, fields, id, OLDEST_STAMP);
 
     const stamp = stampAfter(record.updatedAt, this.now);
-    const stamps = {...stampsOf(record)};
+    // Writing `deletedAt` overrules every earlier deletion, so the notes of their undoing go.
+    const stamps = Object.fromEntries(
+      Object.entries(stampsOf(record)).filter(
+        ([key]) => !key.startsWith('undeleted/'),
+      ),
+    ) as Stamps;
     const done = ['createdAt', 'deletedAt', ...typed];
     for (const field of withCompanions(collection, done)) stamps[field] = stamp;
     return this.add(collection, withStamps(record, stamps));

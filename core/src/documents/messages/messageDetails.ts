@@ -1,4 +1,3 @@
-import {comingAppointment} from '../../domain/calendar/comingAppointment';
 import type {Book} from '../../domain/ledger/book';
 import type {Due, Ledger} from '../../domain/ledger/ledger';
 import {duesAskedFor} from '../../domain/messages/duesAskedFor';
@@ -8,10 +7,11 @@ import {
   READY_TEMPLATE_IDS,
   type MessageTemplate,
 } from '../../domain/messages/templates';
-import {dayOf} from '../../domain/values/days';
 import {sumOf} from '../../domain/values/money';
+import {nextVisit} from '../../domain/visits/openVisits';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor, type Translate} from '../../i18n/i18n';
+import {withVisitTime} from '../../i18n/visitText';
 import {howToPayLines} from '../howToPay/howToPayLines';
 
 export type MessageContext = Pick<Book, 'settings' | 'today'>;
@@ -65,7 +65,7 @@ export function messageDetails(
     name => name === 'amountDue' || name === 'overdueAmount',
   );
   const dueDate = asked[0]?.dueDate;
-  const appointment = comingAppointment(ledger.customer, today);
+  const visit = nextVisit(ledger, today);
   const lastJob = lastJobOf(ledger, today);
   const isPaidJob =
     template.id === READY_TEMPLATE_IDS.jobDone && ledger.balance <= 0;
@@ -85,8 +85,8 @@ export function messageDetails(
     // The address takes its place when the message is sent.
     link: t('statementLink.pending'),
     businessName: settings.businessName?.trim() ?? '',
-    appointment: appointment
-      ? `${format.longDay(dayOf(appointment))}, ${format.time(appointment)}`
+    appointment: visit
+      ? withVisitTime(format.longDay(visit.day), visit, format)
       : '',
     lastJob: lastJob
       ? `${lastJob.description} (${format.money(lastJob.amount)})`

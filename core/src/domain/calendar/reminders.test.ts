@@ -3,6 +3,7 @@ import {
   aCustomer,
   aJob,
   aPayment,
+  aRegularJob,
   someSettings,
   TODAY,
 } from '@ustapad/dev/builders/records';
@@ -28,6 +29,31 @@ it('reminds of an appointment by the lead time', async () => {
 
   expect(planReminders(book, noon)).toMatchObject([
     {fireAt: todayAt('14:30'), target: {customerId: customer.id}},
+  ]);
+});
+
+it('reminds halfway to a visit that was booked inside the lead time', async () => {
+  const book = await aBook({
+    customers: [
+      aCustomer({
+        nextAppointmentAt: instantAt(TODAY, '12:40'),
+        updatedAt: instantAt(TODAY, '12:00'),
+      }),
+    ],
+    settings: [someSettings({reminderLeadMinutes: 60})],
+  });
+
+  expect(planReminders(book, noon)).toMatchObject([{fireAt: todayAt('12:20')}]);
+});
+
+it('gives visits without a time one reminder in the morning', async () => {
+  const book = await aBook({
+    customers,
+    regularJobs: customers.map(({id}) => aRegularJob({customerId: id})),
+  });
+
+  expect(planReminders(book, todayAt('06:00'))).toMatchObject([
+    {fireAt: todayAt('07:30'), customerNames: ['Ali', 'Oya']},
   ]);
 });
 

@@ -1,12 +1,16 @@
 import type {Book} from '../ledger/book';
+import type {Ledger} from '../ledger/ledger';
+import {fieldStamp, latest, stampsOf} from '../merge/stamps';
 import type {Day, Id, Instant, Money} from '../records/fields';
 import {addMonths, dayOf, instantAt} from '../values/days';
 import {compareText} from '../values/order';
-import type {Period} from '../values/periods';
-import {appointmentsIn, duesIn} from './calendar';
+import {isWithin, type Period} from '../values/periods';
+import type {Visit} from '../visits/openVisits';
+import {duesIn} from './calendar';
 
 /** Android lets an app keep no more notifications than this waiting. */
 export const MAX_REMINDERS = 50;
+const MORNING_TIME = '07:30';
 const DUE_TIME = '09:00';
 const MINUTE_MS = 60_000;
 const NEAR_MONTHS = 2;
@@ -35,23 +39,69 @@ export interface DueReminder extends Planned {
   amount: Money;
 }
 
-export type Reminder = AppointmentReminder | DueReminder;
+/** One for all of a day's visits that have no time. */
+export interface MorningReminder extends Planned {
+  kind: 'morning';
+  customerNames: string[];
+}
 
-function appointmentReminders(book: Book, period: Period): Reminder[] {
-  const lead = book.settings.reminderLeadMinutes * MINUTE_MS;
-  return appointmentsIn(book, period).flatMap(
-    ({id, customer, visit: {day, time}}) => {
-      if (time === null) return [];
-      const at = instantAt(day, time);
-      return {
+export type Reminder = AppointmentReminder | MorningReminder | DueReminder;
+
+function bookedAt({customer, regularJobs}: Ledger, visit: Visit): Instant {
+  const job = regularJobs.find(({id}) => id === visit.regularJobId);
+  if (!job) return fieldStamp(stampsOf(customer), 'nextAppointmentAt');
+  return latest(
+    ['plannedDay', 'time'].map(field => fieldStamp(stampsOf(job), field)),
+  );
+}
+
+/** A visit that was booked inside the lead time is reminded of halfway to it. */
+function fireTimeFor(
+  at: Instant,
+  booked: Instant,
+  leadMinutes: number,
+): number {
+  const [visitTime, bookingTime] = [Date.parse(at), Date.parse(booked)];
+  const usual = visitTime - leadMinutes * MINUTE_MS;
+  return bookingTime < usual || bookingTime >= visitTime
+    ? usual
+    : Math.round((bookingTime + visitTime) / 2);
+}
+
+function visitReminders(book: Book, period: Period): Reminder[] {
+  const timed: Reminder[] = [];
+  const namesByDay: Record<Day, string[]> = {};
+  for (const ledger of book.ledgers.values()) {
+    const {id: customerId, name} = ledger.customer;
+    for (const visit of ledger.visits) {
+      if (!isWithin(visit.day, period)) continue;
+      if (visit.time === null) {
+        (namesByDay[visit.day] ??= []).push(name);
+        continue;
+      }
+      const at = instantAt(visit.day, visit.time);
+      timed.push({
         kind: 'appointment',
-        id: `appointment-${id}`,
-        fireAt: Date.parse(at) - lead,
-        target: {customerId: customer.id},
-        customerName: customer.name,
+        id: `appointment-${visit.regularJobId ?? customerId}`,
+        fireAt: fireTimeFor(
+          at,
+          bookedAt(ledger, visit),
+          book.settings.reminderLeadMinutes,
+        ),
+        target: {customerId},
+        customerName: name,
         appointmentAt: at,
-      };
-    },
+      });
+    }
+  }
+  return timed.concat(
+    Object.entries(namesByDay).map(([day, customerNames]) => ({
+      kind: 'morning',
+      id: `visits-${day}`,
+      fireAt: Date.parse(instantAt(day, MORNING_TIME)),
+      target: {day},
+      customerNames,
+    })),
   );
 }
 
@@ -82,12 +132,12 @@ function firingWithin(months: number, book: Book, now: number): Reminder[] {
   const last = Date.parse(instantAt(to, DUE_TIME));
   const lastAppointment = last + book.settings.reminderLeadMinutes * MINUTE_MS;
   return [
-    ...appointmentReminders(book, {from, to: dayOf(lastAppointment)}),
+    ...visitReminders(book, {from, to: dayOf(lastAppointment)}),
     ...dueReminders(book, {from, to}),
   ].filter(({fireAt}) => fireAt > now && fireAt <= last);
 }
 
-/** The soonest reminders: one for each appointment, and one for each due day. */
+/** The soonest reminders: one for each timed visit, and for each day one for its other visits and one for its dues. */
 export function planReminders(book: Book, now: number): Reminder[] {
   // If the coming weeks already fill the list, later dates need not be searched.
   const near = firingWithin(NEAR_MONTHS, book, now);

@@ -1,7 +1,7 @@
 import type {Ledger} from '../ledger/ledger';
 import type {Day} from '../records/fields';
-import {instantAt} from '../values/days';
 import {compareText} from '../values/order';
+import {nextVisit, soonestFirst} from '../visits/openVisits';
 
 export const CUSTOMER_SORTS = [
   'name',
@@ -17,12 +17,14 @@ function byNextAppointment(
   today: Day,
   direction: number,
 ): Ledger[] {
-  const midnight = instantAt(today, '00:00');
-  const at = ({customer}: Ledger): string => customer.nextAppointmentAt ?? '';
   return byName
-    .filter(ledger => at(ledger) >= midnight)
-    .sort((a, b) => direction * compareText(at(a), at(b)))
-    .concat(byName.filter(ledger => at(ledger) < midnight));
+    .flatMap(ledger => {
+      const visit = nextVisit(ledger, today);
+      return visit ? {ledger, visit} : [];
+    })
+    .sort((a, b) => direction * soonestFirst(a.visit, b.visit))
+    .map(({ledger}) => ledger)
+    .concat(byName.filter(ledger => !nextVisit(ledger, today)));
 }
 
 /**

@@ -1,9 +1,9 @@
-import {comingAppointment} from '../calendar/comingAppointment';
 import type {Ledger} from '../ledger/ledger';
 import type {Day} from '../records/fields';
 import type {Job} from '../records/records';
-import {addDays, dayOf} from '../values/days';
+import {addDays} from '../values/days';
 import {newestFirst} from '../values/order';
+import {nextVisit} from '../visits/openVisits';
 import {
   isReminder,
   READY_TEMPLATE_IDS,
@@ -38,8 +38,7 @@ export function suggestTemplate(
   ledger: Ledger,
   today: Day,
 ): MessageTemplate | undefined {
-  const appointment = comingAppointment(ledger.customer, today);
-  const isTomorrow = appointment && dayOf(appointment) === addDays(today, 1);
+  const isTomorrow = nextVisit(ledger, today)?.day === addDays(today, 1);
   const owes = ledger.balance > 0;
   const bestFirst = [
     ledger.overdue > 0 && READY_TEMPLATE_IDS.overdue,

@@ -24,6 +24,7 @@ export const PAYMENT_METHODS = [
 ] as const;
 export const FREQUENCIES = ['weekly', 'biweekly', 'monthly'] as const;
 export const CHANNELS = ['whatsapp', 'sms', 'email'] as const;
+export const REGULAR_JOB_STATUSES = ['active', 'paused'] as const;
 export const REPEAT_UNITS = ['weeks', 'months'] as const;
 const ACTIVITY_TYPES = [
   'customer_added',
@@ -162,7 +163,7 @@ const regularJobSchema = v.object({
   unit: v.picklist(REPEAT_UNITS),
   time: v.nullable(timeField),
   note: v.nullable(textField(0, LIMITS.notes)),
-  status: v.picklist(['active', 'paused']),
+  status: v.picklist(REGULAR_JOB_STATUSES),
   // Months are counted from this day.
   firstDay: dayField,
   // These three describe the coming visit.

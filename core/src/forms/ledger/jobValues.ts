@@ -37,6 +37,8 @@ export type JobValues = {
   paidNow: (typeof PAID_NOW_CHOICES)[number];
   paidAmount: string;
   method: PaymentMethod;
+  /** Empty unless a new job is to become a regular one. */
+  repeat: string;
 };
 
 interface JobContext {
@@ -84,6 +86,7 @@ export function jobSchema(
       paidNow: v.picklist(PAID_NOW_CHOICES),
       paidAmount: isPaidInPart ? input.amount() : v.string(),
       method: v.picklist(PAYMENT_METHODS),
+      repeat: v.string(),
     }),
     // An old debt may be entered under today's date, but work to come cannot be due before it is done.
     v.forward(
@@ -106,6 +109,7 @@ export function valuesOf(job: Job, t: Translate, format: Formatter): JobValues {
     dueDate: job.dueDate ?? '',
     notes: job.notes ?? '',
     photoKeys: job.photoKeys,
+    repeat: '',
     paidNow: 'no',
     paidAmount: '',
     method: 'cash',
@@ -134,6 +138,7 @@ export function newValues(
     dueDate: dueDateByTerm(today, termDays) ?? '',
     notes: '',
     photoKeys: [],
+    repeat: '',
     paidNow: 'no',
     paidAmount: '',
     method: lastMethodOf(ledger),

@@ -21,6 +21,7 @@ import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
 import {useDueDateFollowingDate} from './useDueDateFollowingDate';
 import {useJobSuggestions, type JobSuggestions} from './useJobSuggestions';
 import {usePaidNow, type PaidNow} from './usePaidNow';
+import {useRepeat, type Repeat} from './useRepeat';
 import {useSparePhotos, type SparePhotosOffer} from './useSparePhotos';
 import {useVisitBilling} from './useVisitBilling';
 
@@ -43,8 +44,9 @@ export interface JobForm extends SavingForm<JobValues> {
   offer: JobOffer | undefined;
   sparePhotos: SparePhotosOffer | undefined;
   suggestions: JobSuggestions;
-  /** Only new work can be paid in its own form. */
+  /** Only new work can be paid, or repeated, in its own form. */
   paidNow: PaidNow | undefined;
+  repeat: Repeat | undefined;
 }
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
@@ -86,6 +88,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
             : saveJob(db, jobId, fields, {
                 attachment: attaching.attachment,
                 payment,
+                repetition: repeat.repetition,
               });
         })
         .then(() => visit.close(jobId)),
@@ -110,6 +113,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   );
   const paidNow = isNewWork ? paying : undefined;
   const payment = saved ? undefined : paidNow?.payment;
+  const repeat = useRepeat(savingForm);
   const suggestions = useJobSuggestions(
     savingForm,
     isNewWork ? ledger : undefined,
@@ -130,5 +134,6 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     sparePhotos: sparePhotos.offer,
     suggestions,
     paidNow,
+    repeat: isNewWork ? repeat : undefined,
   };
 }

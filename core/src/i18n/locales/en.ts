@@ -30,6 +30,7 @@ import statementLink from './en/statementLink.json';
 import sync from './en/sync.json';
 import terms from './en/terms.json';
 import validation from './en/validation.json';
+import visits from './en/visits.json';
 import web from './en/web.json';
 
 export const en = {
@@ -65,5 +66,6 @@ export const en = {
   sync,
   terms,
   validation,
+  visits,
   web,
 };

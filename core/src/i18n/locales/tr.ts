@@ -30,6 +30,7 @@ import statementLink from './tr/statementLink.json';
 import sync from './tr/sync.json';
 import terms from './tr/terms.json';
 import validation from './tr/validation.json';
+import visits from './tr/visits.json';
 import web from './tr/web.json';
 
 export const tr = {
@@ -65,5 +66,6 @@ export const tr = {
   sync,
   terms,
   validation,
+  visits,
   web,
 };

@@ -10,6 +10,7 @@ import {BalanceCard} from '../components/detail/BalanceCard';
 import {ContactCard} from '../components/detail/ContactCard';
 import {LesserActions} from '../components/detail/LesserActions';
 import {MainActions} from '../components/detail/MainActions';
+import {Visits} from '../components/detail/Visits';
 import {EntryList} from '../components/entries/EntryList';
 import type {EntryTab} from '../hooks/useEntryRows';
 
@@ -46,6 +47,7 @@ export function CustomerDetailScreen({
               <BalanceCard ledger={ledger} />
               <MainActions customerId={customerId} showTab={setTab} />
               <LesserActions ledger={ledger} showTab={setTab} />
+              <Visits ledger={ledger} />
               <ContactCard ledger={ledger} />
             </>
           }

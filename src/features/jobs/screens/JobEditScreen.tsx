@@ -9,7 +9,7 @@ import {View} from 'react-native';
 
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {DeletedCustomerBanner} from '@components/customers';
-import {AmountField, FormScreen, TextField} from '@components/form';
+import {AmountField, ChipSelect, FormScreen, TextField} from '@components/form';
 import {Banner} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {DeleteJobButton} from '../components/DeleteJobButton';
@@ -93,6 +93,15 @@ export function JobEditScreen({
       <JobOfferCard offer={job.offer} />
       <PaidNowFields form={form} paidNow={job.paidNow} />
       <JobDates form={form} hasDueDate={job.hasDueDate} />
+      {job.repeat && (
+        <ChipSelect
+          control={form.control}
+          name="repeat"
+          label={t('visits.repeat.title')}
+          options={job.repeat.options}
+          hint={job.repeat.hint}
+        />
+      )}
       <PhotosField job={job} adding={adding} />
       <TextField
         multiline

@@ -64,8 +64,11 @@ export function setAppointment(
   db: LocalDatabase,
   id: Id,
   nextAppointmentAt: Instant | null,
+  appointmentPurpose: string | null = null,
 ): Promise<void> {
-  return db.save(edit => changeCustomer(edit, id, {nextAppointmentAt}));
+  return db.save(edit =>
+    changeCustomer(edit, id, {nextAppointmentAt, appointmentPurpose}),
+  );
 }
 
 /** Another phone may have imported this customer too, and its corrections stay. */

@@ -12,6 +12,7 @@ import {dueDateByTerm} from '../../../domain/settings/paymentTerm';
 import {translatorFor} from '../../../i18n/i18n';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
+import {repeatJob, type Repetition} from '../visits/regularJobs';
 
 /** Without `lines`, a job keeps those that it has. */
 export type JobFields = Omit<FieldsOf<'jobs'>, 'lines'> &
@@ -27,6 +28,7 @@ export type PaymentWithJob = Pick<Payment, 'id' | 'date' | 'amount' | 'method'>;
 interface JobExtras {
   attachment?: Attachment;
   payment?: PaymentWithJob;
+  repetition?: Repetition;
 }
 
 const SHOWN_ON_RECEIPT = ['amount', 'date', 'method'] as const;
@@ -36,12 +38,13 @@ export function saveJob(
   db: LocalDatabase,
   id: Id,
   fields: JobFields,
-  {attachment, payment}: JobExtras = {},
+  {attachment, payment, repetition}: JobExtras = {},
 ): Promise<void> {
   return db.save(edit => {
     writeJob(edit, id, fields);
     if (attachment) attach(edit, attachment, id);
     if (payment) payJob(edit, payment, fields.customerId, id);
+    if (repetition) repeatJob(edit, fields, repetition);
   });
 }
 

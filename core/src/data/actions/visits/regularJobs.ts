@@ -2,33 +2,37 @@ import type {Day, Id} from '../../../domain/records/fields';
 import {
   isLive,
   type FieldsOf,
+  type Job,
   type RegularJob,
 } from '../../../domain/records/records';
 import {addDays} from '../../../domain/values/days';
-import {openVisitOf, type Visit} from '../../../domain/visits/openVisits';
+import {openVisitOf} from '../../../domain/visits/openVisits';
 import {plannedDayAfter} from '../../../domain/visits/plannedDayAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 
-export type RegularJobTerms = Pick<
+type Schedule = Pick<
   RegularJob,
-  'customerId' | 'description' | 'price' | 'every' | 'unit' | 'time' | 'note'
-> & {
+  'firstDay' | 'visitNo' | 'plannedDay' | 'movedTo'
+>;
+
+export type RegularJobTerms = Omit<FieldsOf<'regularJobs'>, keyof Schedule> & {
   nextDay: Day;
-  /** What months are counted from, if that is earlier than `nextDay`. */
-  firstDay?: Day;
 };
+
+export type Repetition = Pick<
+  RegularJob,
+  'id' | 'every' | 'unit' | 'firstDay'
+> & {nextDay: Day};
 
 export function newRegularJob({
   nextDay,
-  firstDay = nextDay,
   ...terms
 }: RegularJobTerms): FieldsOf<'regularJobs'> {
   return {
     ...terms,
-    status: 'active',
+    firstDay: nextDay,
     visitNo: 1,
-    firstDay,
     plannedDay: nextDay,
     movedTo: null,
   };
@@ -40,57 +44,59 @@ export function saveRegularJob(
   id: Id,
   terms: RegularJobTerms,
 ): Promise<void> {
-  return db.save(edit => writeRegularJob(edit, id, terms));
-}
-
-/** A new next day, or a new unit, starts the rhythm again from that day. */
-export function writeRegularJob(
-  edit: Edit,
-  id: Id,
-  terms: RegularJobTerms,
-): void {
-  const job = edit.find('regularJobs', id);
-  if (!job) {
-    edit.create('regularJobs', newRegularJob(terms), id);
-    return;
-  }
-  const {day, visitNo} = visitOf(edit, job);
-  const {status, firstDay} = job;
-  edit.put(
-    'regularJobs',
-    terms.nextDay === day && terms.unit === job.unit
-      ? {...job, ...terms, firstDay}
-      : {...job, ...newRegularJob(terms), status, visitNo},
-  );
-}
-
-/** A job that resumes does so on its first day from today, so the pause leaves no missed visit. */
-export function setRegularJobStatus(
-  db: LocalDatabase,
-  id: Id,
-  status: RegularJob['status'],
-): Promise<void> {
   return db.save(edit => {
-    const job = {...edit.get('regularJobs', id), status};
-    const {today} = edit.book;
-    const {day, plannedDay, visitNo} = visitOf(edit, job);
-    edit.put(
-      'regularJobs',
-      status === 'active' && day < today
-        ? {
-            ...job,
-            visitNo,
-            plannedDay: plannedDayAfter(job, plannedDay, addDays(today, -1)),
-            movedTo: null,
-          }
-        : job,
-    );
+    const job = edit.find('regularJobs', id);
+    if (job)
+      edit.put('regularJobs', {
+        ...job,
+        ...terms,
+        ...rescheduled(edit, job, terms),
+      });
+    else edit.create('regularJobs', newRegularJob(terms), id);
   });
 }
 
-function visitOf(edit: Edit, job: RegularJob): Visit {
-  return openVisitOf(
-    job,
-    edit.recordsOf(job.customerId).closedVisits.filter(isLive),
+export function repeatJob(
+  edit: Edit,
+  {
+    customerId,
+    description,
+    amount,
+  }: Pick<Job, 'customerId' | 'description' | 'amount'>,
+  {id, firstDay, ...rhythm}: Repetition,
+): void {
+  const fields = newRegularJob({
+    ...rhythm,
+    customerId,
+    description,
+    price: amount,
+    time: null,
+    note: null,
+    status: 'active',
+  });
+  edit.save('regularJobs', id, {...fields, firstDay});
+}
+
+function rescheduled(
+  edit: Edit,
+  job: RegularJob,
+  terms: RegularJobTerms,
+): Partial<Schedule> {
+  const {today} = edit.book;
+  const {nextDay} = terms;
+  const closed = edit.recordsOf(job.customerId).closedVisits.filter(isLive);
+  const {day, plannedDay, visitNo} = openVisitOf(job, closed);
+  // A new day or unit starts the rhythm again.
+  if (nextDay !== day || terms.unit !== job.unit)
+    return {firstDay: nextDay, visitNo, plannedDay: nextDay, movedTo: null};
+
+  const isResumed = job.status === 'paused' && terms.status === 'active';
+  if (!isResumed || day >= today) return {};
+  // The days that passed during a pause are not missed visits.
+  const firstFromToday = plannedDayAfter(
+    {...job, ...terms},
+    plannedDay,
+    addDays(today, -1),
   );
+  return {visitNo, plannedDay: firstFromToday, movedTo: null};
 }

@@ -1,11 +1,11 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useNextVisitText} from '@ustapad/core/hooks/visits/useNextVisitText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card, Icon} from '@components/ui';
-import {useComingAppointment} from '../../hooks/useComingAppointment';
 import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
 import {AddressRow} from './AddressRow';
@@ -19,7 +19,7 @@ export function ContactCard({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const labels = useLabelsOf(customer);
-  const appointment = useComingAppointment(customer);
+  const appointment = useNextVisitText(ledger);
 
   const facts = [
     phone,

@@ -1,11 +1,9 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {refundable} from '@ustapad/core/domain/ledger/refunds';
-import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
-import {AppointmentSheet} from '@components/customers';
 import {ActionPill, ActionSheet, type SheetAction} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {StatementLinkSheet} from './StatementLinkSheet';
@@ -26,9 +24,7 @@ export function MoreActions({
 }: MoreActionsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const today = useBook(book => book.today);
   const menu = useToggle();
-  const appointmentSheet = useToggle();
   const periodSheet = useToggle();
   const linkSheet = useToggle();
 
@@ -43,11 +39,6 @@ export function MoreActions({
       icon: 'link-variant',
       label: t('statementLink.title'),
       onPress: linkSheet.open,
-    },
-    {
-      icon: 'calendar-clock-outline',
-      label: t('calendar.setAppointment'),
-      onPress: appointmentSheet.open,
     },
     {
       icon: 'file-clock-outline',
@@ -87,13 +78,6 @@ export function MoreActions({
         onClose={menu.close}
         actions={actions.filter(action => action !== false)}
       />
-      {appointmentSheet.isOpen && (
-        <AppointmentSheet
-          day={today}
-          customerId={ledger.customer.id}
-          onClose={appointmentSheet.close}
-        />
-      )}
       {linkSheet.isOpen && (
         <StatementLinkSheet
           customerId={ledger.customer.id}

@@ -3,12 +3,12 @@ import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeMatch} from '@ustapad/core/i18n/matchText';
+import {useNextVisitText} from '@ustapad/core/hooks/visits/useNextVisitText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon, Text} from '@components/ui';
-import {useComingAppointment} from '../../hooks/useComingAppointment';
 import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
 
@@ -29,7 +29,7 @@ export function CustomerCaption({
   const format = useFormat();
   const match = describeMatch(ledger, search, t);
   const labels = useLabelsOf(customer);
-  const appointment = useComingAppointment(customer);
+  const appointment = useNextVisitText(ledger);
 
   return (
     <>

@@ -1,8 +1,7 @@
-import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import type {Customer} from '@ustapad/core/domain/records/records';
-import {dayOf} from '@ustapad/core/domain/values/days';
+import {dayOf, instantAt} from '@ustapad/core/domain/values/days';
+import {nextVisit} from '@ustapad/core/domain/visits/openVisits';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {describeMatch} from '@ustapad/core/i18n/matchText';
 import type {ReactNode} from 'react';
@@ -64,7 +63,7 @@ export function useCustomerColumns(): Column<Ledger>[] {
     {
       ...sortedBy('nextAppointment'),
       className: 'w-40 max-md:hidden',
-      cell: ({customer}) => <ComingAppointment customer={customer} />,
+      cell: ledger => <NextVisit ledger={ledger} />,
     },
     {
       ...sortedBy('lastActivity'),
@@ -91,7 +90,12 @@ export function useCustomerColumns(): Column<Ledger>[] {
   ];
 }
 
-function ComingAppointment({customer}: {customer: Customer}): ReactNode {
-  const at = useBook(book => comingAppointment(customer, book.today));
-  return at && <Moment at={at} />;
+function NextVisit({ledger}: {ledger: Ledger}): ReactNode {
+  const visit = useBook(book => nextVisit(ledger, book.today));
+  if (!visit) return null;
+  return visit.time ? (
+    <Moment at={instantAt(visit.day, visit.time)} />
+  ) : (
+    <DayName day={visit.day} />
+  );
 }

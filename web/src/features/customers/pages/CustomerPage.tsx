@@ -15,6 +15,7 @@ import {BalanceCard} from '../components/detail/BalanceCard';
 import {CustomerActions} from '../components/detail/CustomerActions';
 import {CustomerHeader} from '../components/detail/CustomerHeader';
 import {DetailsCard} from '../components/detail/DetailsCard';
+import {VisitsCard} from '../components/detail/VisitsCard';
 
 const TABS = ['jobs', 'payments', 'installments'] as const;
 
@@ -41,6 +42,7 @@ export function CustomerPage({tabs}: CustomerPageProps): ReactNode {
         <div className="grid grid-cols-1 gap-4 md:grid-cols-2 xl:grid-cols-1">
           <BalanceCard ledger={ledger} />
           <DetailsCard ledger={ledger} />
+          <VisitsCard ledger={ledger} />
         </div>
         <TableCard>
           <nav

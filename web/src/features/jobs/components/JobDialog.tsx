@@ -14,6 +14,7 @@ import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {AmountField} from '@components/form/AmountField';
 import {CheckRow} from '@components/form/CheckRow';
+import {ChoiceField} from '@components/form/ChoiceField';
 import {TextArea, TextField} from '@components/form/TextField';
 import {Notice} from '@components/ui/Notice';
 import {usePhotoPicking} from '../hooks/usePhotoPicking';
@@ -101,6 +102,15 @@ export function JobDialog({
       )}
       <PaidNowFields form={form} paidNow={paidNow} />
       <JobDates form={form} hasDueDate={saving.hasDueDate} />
+      {saving.repeat && (
+        <ChoiceField
+          form={form}
+          name="repeat"
+          label={t('visits.repeat.title')}
+          choices={saving.repeat.options}
+        />
+      )}
+      <Notice kind="info">{saving.repeat?.hint}</Notice>
       <TextArea
         form={form}
         name="notes"

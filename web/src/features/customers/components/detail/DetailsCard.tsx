@@ -1,9 +1,9 @@
-import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {mailtoLink} from '@ustapad/core/domain/messages/messageLinks';
 import {telLink} from '@ustapad/core/domain/phones/telLink';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useNextVisitText} from '@ustapad/core/hooks/visits/useNextVisitText';
 import {Pencil} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,14 +14,11 @@ import {Fact} from '@components/ui/Fact';
 import {SectionCard} from '@components/ui/SectionCard';
 import {Address} from './Address';
 
-export function DetailsCard({
-  ledger: {customer, lastRemindedAt},
-}: {
-  ledger: Ledger;
-}): ReactNode {
+export function DetailsCard({ledger}: {ledger: Ledger}): ReactNode {
+  const {customer, lastRemindedAt} = ledger;
   const {t} = useTranslation();
   const format = useFormat();
-  const appointment = useBook(book => comingAppointment(customer, book.today));
+  const appointment = useNextVisitText(ledger);
   const {id, phone, email, address, notes} = customer;
   const edit = (
     <Button
@@ -51,9 +48,7 @@ export function DetailsCard({
         <Fact label={t('customers.field.address')}>
           {address && <Address address={address} />}
         </Fact>
-        <Fact label={t('customers.field.appointment')}>
-          {appointment && format.dateTime(appointment)}
-        </Fact>
+        <Fact label={t('customers.field.appointment')}>{appointment}</Fact>
         <Fact label={t('customers.lastReminded')}>
           {lastRemindedAt && format.dateTime(lastRemindedAt)}
         </Fact>

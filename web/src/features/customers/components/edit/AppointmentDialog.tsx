@@ -1,55 +1,72 @@
-import {comingAppointment} from '@ustapad/core/domain/calendar/comingAppointment';
-import {addDays} from '@ustapad/core/domain/values/days';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useQuickDays} from '@ustapad/core/forms/visits/useQuickDays';
+import {useLedger} from '@ustapad/core/hooks/useBook';
+import {CalendarX} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useAction} from '@/hooks/useAction';
 import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
+import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
 import {TextField} from '@components/form/TextField';
+import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 
 export function AppointmentDialog({
   customerId,
 }: Dialogs['appointment']): ReactNode {
   const {t} = useTranslation();
-  const format = useFormat();
-  const today = useBook(book => book.today);
+  const run = useAction();
+  const quickDays = useQuickDays();
   const customer = useLedger(customerId)?.customer;
-  const saving = useAppointmentForm(addDays(today, 1), customerId);
-  const current = customer && comingAppointment(customer, today);
+  const saving = useAppointmentForm(undefined, customerId);
+  const {form, warning, cancelling} = saving;
+
+  async function cancelVisit(): Promise<void> {
+    await cancelling?.cancel();
+    closeDialog();
+    showToast({message: t('visits.cancelled'), undo: cancelling?.undo});
+  }
 
   return (
     <FormDialog
-      width="narrow"
       title={t('calendar.setAppointment')}
       subtitle={customer?.name}
       saving={saving}
       onClose={closeDialog}
       onSaved={() => showToast({message: t('calendar.appointmentSaved')})}>
+      <TextField
+        data-first
+        form={form}
+        name="purpose"
+        label={t('visits.purpose')}
+        placeholder={t('visits.purposeExample')}
+      />
+      <ChoiceField
+        form={form}
+        name="day"
+        label={t('visits.when')}
+        choices={quickDays}
+      />
       <FieldPair>
-        <DayField
-          data-first
-          form={saving.form}
-          name="day"
-          label={t('calendar.field.day')}
-        />
+        <DayField form={form} name="day" label={t('calendar.field.day')} />
         <TextField
-          form={saving.form}
+          form={form}
           name="time"
           type="time"
           label={t('calendar.field.time')}
         />
       </FieldPair>
-      <Notice kind="warning">
-        {current &&
-          t('calendar.replacesAppointment', {when: format.dateTime(current)})}
-      </Notice>
+      <Notice kind="warning">{warning}</Notice>
+      {cancelling && (
+        <Button icon={CalendarX} onClick={() => run(cancelVisit)}>
+          {t('visits.cancel')}
+        </Button>
+      )}
     </FormDialog>
   );
 }
