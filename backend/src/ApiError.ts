@@ -1,4 +1,4 @@
-import type {ApiErrorCode} from '@ustapad/core/contract/errors';
+import type {ApiErrorCode, EndReason} from '@ustapad/core/contract/errors';
 
 /** A refusal that the client is told about. The message never holds input. */
 export class ApiError extends Error {
@@ -8,6 +8,12 @@ export class ApiError extends Error {
     readonly retryAfterSeconds?: number,
   ) {
     super(message);
+  }
+}
+
+export class SessionEnded extends ApiError {
+  constructor(readonly reason: EndReason | undefined) {
+    super('session_ended', 'Sign in again.');
   }
 }
 

@@ -68,14 +68,15 @@ export function createServices(options: ServiceOptions): Services {
   const accessTokens = new AccessTokens(secret, now);
   const google = new GoogleVerifier(options.google, now);
   const limiter = new RateLimiter(store.createAttemptCounter, limits, secret);
+  const sessions = new SessionService(store, accessTokens, secret, now);
   return {
     accessTokens,
     google,
     limiter,
-    sessions: new SessionService(store, accessTokens, secret, now),
+    sessions,
     signIn: new SignInService(store.accounts, passwords, google, limiter, now),
     reset: new ResetService(store, mailer, passwords, limiter, secret, now),
-    account: new AccountService(store, passwords, google, limiter),
+    account: new AccountService(store, passwords, google, limiter, sessions),
     queue: new FairQueue(WRITE_CONNECTIONS),
     pulls: new PullService(store, limits.page, now),
     pushes: new PushService(store, limits, now),

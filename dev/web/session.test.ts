@@ -100,7 +100,7 @@ it('goes to Sign-in when the phone signs this browser out', async () => {
   );
   await tab.page.reload();
 
-  await expect.poll(tab.text).toContain('Your session has ended.');
+  await expect.poll(tab.text).toContain('This device was signed out');
 });
 
 it('asks for HTTPS where the browser gives no secure context', async () => {

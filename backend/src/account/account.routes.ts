@@ -42,7 +42,10 @@ export async function accountRoutes(
 
   app.delete('/account/devices/:id', async ({caller, params}, reply) => {
     const {id} = parseInput(deviceParamsSchema, params);
-    const ended = await sessions.end({ownerId: caller.ownerId, sessionId: id});
+    const ended = await sessions.removeDevice({
+      ownerId: caller.ownerId,
+      sessionId: id,
+    });
     if (!ended) throw new ApiError('not_found', 'There is no such device.');
     return reply.code(204).send();
   });

@@ -9,6 +9,7 @@ import {invalidGoogleToken, type GoogleVerifier} from '../auth/GoogleVerifier';
 import type {PasswordHasher} from '../auth/passwords';
 import type {RateLimiter} from '../auth/RateLimiter';
 import type {Caller} from '../auth/session.repository';
+import type {SessionService} from '../auth/session.service';
 import type {Store} from '../store';
 import type {StoredAccount} from './account.repository';
 
@@ -18,6 +19,7 @@ export class AccountService {
     private readonly passwords: PasswordHasher,
     private readonly google: GoogleVerifier,
     private readonly limiter: RateLimiter,
+    private readonly sessions: SessionService,
   ) {}
 
   async describe(caller: Caller): Promise<AccountReply> {
@@ -57,6 +59,7 @@ export class AccountService {
 
   async remove(caller: Caller, proof: OwnerProof): Promise<void> {
     const {ownerId} = await this.prove(caller, proof);
+    await this.sessions.rememberAccountDeletion(ownerId);
     await this.store.accounts.remove(ownerId);
     this.store.wakeups.announce(ownerId);
   }

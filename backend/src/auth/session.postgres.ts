@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 import type {Database} from '../database/database';
-import type {SessionRepository} from './session.repository';
+import type {EndedSession, SessionRepository} from './session.repository';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -12,6 +12,7 @@ function ignoreMissingAccount(error: unknown): void {
 
 export function postgresSessions(db: Database): SessionRepository {
   const sessions = db.selectFrom('sessions').selectAll();
+  const endedDb = db.withTables<{endedSessions: EndedSession}>();
   return {
     async add(session) {
       await db
@@ -45,6 +46,34 @@ export function postgresSessions(db: Database): SessionRepository {
 
     async removeUnseenSince(time) {
       await db.deleteFrom('sessions').where('lastSeenAt', '<', time).execute();
+    },
+
+    async rememberEnded(ended) {
+      if (ended.length === 0) return;
+      await endedDb
+        .insertInto('endedSessions')
+        .values(ended)
+        .onConflict(conflict =>
+          conflict.column('tokenHash').doUpdateSet(({ref}) => ({
+            reason: ref('excluded.reason'),
+            endedAt: ref('excluded.endedAt'),
+          })),
+        )
+        .execute();
+    },
+
+    findEnded: tokenHash =>
+      endedDb
+        .selectFrom('endedSessions')
+        .selectAll()
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst(),
+
+    async forgetEndedBefore(time) {
+      await endedDb
+        .deleteFrom('endedSessions')
+        .where('endedAt', '<', time)
+        .execute();
     },
   };
 }

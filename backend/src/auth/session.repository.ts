@@ -1,3 +1,4 @@
+import type {EndReason} from '@ustapad/core/contract/errors';
 import type {Id} from '@ustapad/core/domain/records/fields';
 
 /** One signed-in device of one account. */
@@ -20,6 +21,13 @@ export interface StoredSession extends Caller {
   lastSeenAt: Date;
 }
 
+/** Names no account, so it can outlive a deleted one. */
+export interface EndedSession {
+  tokenHash: string;
+  reason: EndReason;
+  endedAt: Date;
+}
+
 export interface SessionRepository {
   /** Does nothing if the account is gone. */
   add(session: StoredSession): Promise<void>;
@@ -30,4 +38,8 @@ export interface SessionRepository {
   /** False if there was no such session. */
   remove(caller: Caller): Promise<boolean>;
   removeUnseenSince(time: Date): Promise<void>;
+  /** Replaces what was remembered of the same tokens. */
+  rememberEnded(ended: EndedSession[]): Promise<void>;
+  findEnded(tokenHash: string): Promise<EndedSession | undefined>;
+  forgetEndedBefore(time: Date): Promise<void>;
 }

@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
 import type {SessionReply} from '@ustapad/core/contract/auth';
+import type {EndReason} from '@ustapad/core/contract/errors';
+import type {Id} from '@ustapad/core/domain/records/fields';
 
 import type {NewAccount} from '../account/account.repository';
-import {ApiError, unauthorized, wrongCredentials} from '../ApiError';
+import {SessionEnded, unauthorized, wrongCredentials} from '../ApiError';
 import {DAY, type Clock} from '../clock';
 import type {Store} from '../store';
 import type {AccessTokens} from './AccessTokens';
@@ -17,6 +19,8 @@ import type {Secret} from './Secret';
 import type {Caller, StoredSession} from './session.repository';
 
 export const SESSION_IDLE_LIFE = 180 * DAY;
+/** Long enough for a phone that was left in a drawer. */
+const END_REASON_LIFE = 730 * DAY;
 
 export type OpenSession = Required<SessionReply>;
 
@@ -56,7 +60,7 @@ export class SessionService {
     const account =
       session && (await this.store.accounts.findBy('ownerId', session.ownerId));
     if (!account || session.lastSeenAt < this.idleLimit()) {
-      throw new ApiError('session_ended', 'Sign in again.');
+      throw new SessionEnded(await this.endReasonOf(token));
     }
 
     const successor = nextRefreshToken(session, token, this.secret);
@@ -84,8 +88,47 @@ export class SessionService {
     return ended;
   }
 
-  sweep(): Promise<void> {
-    return this.store.sessions.removeUnseenSince(this.idleLimit());
+  /** Ends the session so that its device erases the book. False if there was no such session. */
+  async removeDevice(device: Caller): Promise<boolean> {
+    const session = await this.store.sessions.find(device);
+    if (session) await this.rememberEnd([session], 'device_removed');
+    return this.end(device);
+  }
+
+  /** Call it before the deletion, which takes the sessions' token hashes with it. */
+  async rememberAccountDeletion(ownerId: Id): Promise<void> {
+    const sessions = await this.store.sessions.list(ownerId);
+    await this.rememberEnd(sessions, 'account_deleted');
+  }
+
+  async sweep(): Promise<void> {
+    const {sessions} = this.store;
+    await sessions.removeUnseenSince(this.idleLimit());
+    await sessions.forgetEndedBefore(new Date(this.now() - END_REASON_LIFE));
+  }
+
+  /** A device that missed the reply to its last refresh still holds the previous token. */
+  private rememberEnd(
+    sessions: StoredSession[],
+    reason: EndReason,
+  ): Promise<void> {
+    const endedAt = new Date(this.now());
+    return this.store.sessions.rememberEnded(
+      sessions
+        .flatMap(session => [session.tokenHash, session.previousTokenHash])
+        .filter(tokenHash => tokenHash !== null)
+        .map(tokenHash => ({tokenHash, reason, endedAt})),
+    );
+  }
+
+  private async endReasonOf(token: string): Promise<EndReason | undefined> {
+    const caller = claimedCaller(token);
+    const ended = await this.store.sessions.findEnded(hashRefreshToken(token));
+    if (!caller || !ended) return undefined;
+    const account = await this.store.accounts.findBy('ownerId', caller.ownerId);
+    if (!account) return 'account_deleted';
+    // A deletion that failed after it was remembered must erase nothing.
+    return ended.reason === 'device_removed' ? ended.reason : undefined;
   }
 
   private idleLimit(): Date {

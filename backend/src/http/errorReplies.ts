@@ -1,7 +1,7 @@
 import {ERROR_STATUS, type ErrorReply} from '@ustapad/core/contract/errors';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
-import {ApiError} from '../ApiError';
+import {ApiError, SessionEnded} from '../ApiError';
 import {isOutage} from '../database/outage';
 
 type Failure = Error & Partial<Pick<FastifyError, 'statusCode'>>;
@@ -26,6 +26,7 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const {code, message, retryAfterSeconds} = asApiError(error);
+  const reason = error instanceof SessionEnded ? error.reason : undefined;
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({err: error}, message);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
@@ -36,7 +37,7 @@ export function replyWithError(
   reply
     .code(status)
     .header('cache-control', 'no-store')
-    .send({code, message} satisfies ErrorReply);
+    .send({code, message, reason} satisfies ErrorReply);
 }
 
 export function refuseUnknownRoute(): never {

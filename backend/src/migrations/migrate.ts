@@ -12,6 +12,7 @@ import {gettingPaid} from './008-getting-paid';
 import {recordBytes} from './009-record-bytes';
 import {statementLinks} from './010-statement-links';
 import {regularJobs} from './011-regular-jobs';
+import {endedSessions} from './012-ended-sessions';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '009-record-bytes': recordBytes,
   '010-statement-links': statementLinks,
   '011-regular-jobs': regularJobs,
+  '012-ended-sessions': endedSessions,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

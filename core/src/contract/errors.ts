@@ -25,8 +25,14 @@ export const ERROR_STATUS = {
 
 export type ApiErrorCode = keyof typeof ERROR_STATUS;
 
+/** What the owner did to end a session. Each tells the device to erase the book. */
+export const END_REASONS = ['account_deleted', 'device_removed'] as const;
+export type EndReason = (typeof END_REASONS)[number];
+
 /** Clients show their own translation of `code`. `message` is for whoever reads the raw reply. */
 export interface ErrorReply {
   code: ApiErrorCode;
   message: string;
+  /** Only with `session_ended`. */
+  reason?: EndReason;
 }

@@ -1,4 +1,4 @@
-import type {ApiErrorCode} from '../contract/errors';
+import type {ApiErrorCode, EndReason} from '../contract/errors';
 import type {RefusalCode} from '../contract/sync';
 
 /** Each code has a sentence under `errors` in the translations. */
@@ -16,6 +16,13 @@ export class AppError extends Error {
   constructor(code: ErrorCode, cause?: unknown) {
     super(code, {cause});
     this.code = code;
+  }
+}
+
+/** The server refused the session because of something that the owner did. */
+export class SessionRevoked extends AppError {
+  constructor(readonly reason: EndReason) {
+    super('session_ended');
   }
 }
 

@@ -55,6 +55,7 @@ export function createClient(platform: Platform): Client {
   function begin({account, ...tokens}: SessionReply): Promise<void> {
     return sessions.update(async repository => {
       await platform.vault.write(tokens);
+      await repository.removeDeletionNote();
       await repository.write(account, 'open');
     });
   }

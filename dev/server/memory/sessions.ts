@@ -1,8 +1,12 @@
-import type {SessionRepository} from '@ustapad/backend/auth/session.repository';
+import type {
+  EndedSession,
+  SessionRepository,
+} from '@ustapad/backend/auth/session.repository';
 
 import type {Owners} from './state';
 
 export function memorySessions(owners: Owners): SessionRepository {
+  const endedByHash = new Map<string, EndedSession>();
   return {
     async add(session) {
       owners.get(session.ownerId)?.sessions.set(session.sessionId, session);
@@ -24,6 +28,15 @@ export function memorySessions(owners: Owners): SessionRepository {
         for (const {sessionId, lastSeenAt} of sessions.values()) {
           if (lastSeenAt < time) sessions.delete(sessionId);
         }
+      }
+    },
+    async rememberEnded(ended) {
+      for (const session of ended) endedByHash.set(session.tokenHash, session);
+    },
+    findEnded: async tokenHash => endedByHash.get(tokenHash),
+    async forgetEndedBefore(time) {
+      for (const {tokenHash, endedAt} of endedByHash.values()) {
+        if (endedAt < time) endedByHash.delete(tokenHash);
       }
     },
   };

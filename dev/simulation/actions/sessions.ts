@@ -28,11 +28,24 @@ export async function signsOut({world, phone, account}: User): Promise<void> {
   await phone.app.client.signOut();
 }
 
-export async function endsSession({
+/** Ends the other phones' sessions, and leaves them their books. */
+export async function changesPassword({account, phone}: User): Promise<void> {
+  const {password} = phone.business.login;
+  await account.api.changePassword({
+    currentPassword: password,
+    newPassword: password,
+  });
+}
+
+/** A removed phone erases what it has sent, so the server must have that for good. */
+export async function removesDevice({
   account: {api},
   random,
+  world,
 }: User): Promise<void> {
   const {devices} = await api.devices();
+  if (world.hasRestoredDump) return;
+  world.dump = null;
   await api.signOutDevice(random.pick(devices).id);
 }
 

@@ -1,6 +1,7 @@
 import type {Tokens} from '../../contract/auth';
+import type {EndReason} from '../../contract/errors';
 import type {Id} from '../../domain/records/fields';
-import {AppError, codeOf} from '../AppError';
+import {AppError, codeOf, SessionRevoked} from '../AppError';
 import type {Platform} from '../platform';
 import {withTabLock} from '../withTabLock';
 import {AuthApi} from './AuthApi';
@@ -14,7 +15,7 @@ export class Credentials {
   constructor(
     private readonly platform: Platform,
     private readonly accountId: Id,
-    private readonly onSessionEnded: () => void,
+    private readonly onSessionEnded: (reason?: EndReason) => void,
   ) {}
 
   async use<T>(call: (accessToken: string) => Promise<T>): Promise<T> {
@@ -44,7 +45,9 @@ export class Credentials {
     this.renewal ??= withTabLock(this.platform, 'refresh', () => this.renew())
       .catch((error: unknown) => {
         if (codeOf(error) === 'session_ended' && !this.isClosed)
-          this.onSessionEnded();
+          this.onSessionEnded(
+            error instanceof SessionRevoked ? error.reason : undefined,
+          );
         throw error;
       })
       .finally(() => (this.renewal = null));

@@ -1,8 +1,12 @@
 import * as v from 'valibot';
 
 import {COOKIE_SESSION_HEADER} from '../../contract/auth';
-import {ERROR_STATUS, type ApiErrorCode} from '../../contract/errors';
-import {AppError, type ErrorCode} from '../AppError';
+import {
+  END_REASONS,
+  ERROR_STATUS,
+  type ApiErrorCode,
+} from '../../contract/errors';
+import {AppError, SessionRevoked, type ErrorCode} from '../AppError';
 import type {Platform} from '../platform';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -30,6 +34,11 @@ const errorReplySchema = v.object({
   code: v.picklist(Object.keys(ERROR_STATUS) as ApiErrorCode[]),
 });
 
+const revokedReplySchema = v.object({
+  code: v.literal('session_ended'),
+  reason: v.picklist(END_REASONS),
+});
+
 /** The one way to the server. It rejects only with an `AppError`. */
 export async function send<Reply = void>(
   platform: Platform,
@@ -37,6 +46,7 @@ export async function send<Reply = void>(
 ): Promise<Reply> {
   const {status, reply} = await exchange(platform, request);
   if (status < 300) return reply as Reply;
+  if (v.is(revokedReplySchema, reply)) throw new SessionRevoked(reply.reason);
   if (v.is(errorReplySchema, reply)) throw new AppError(reply.code);
   throw new AppError(PROXY_FAILURES[status] ?? 'unavailable');
 }

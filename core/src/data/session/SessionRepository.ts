@@ -1,4 +1,5 @@
 import type {Account} from '../../contract/auth';
+import type {EndReason} from '../../contract/errors';
 import type {Id} from '../../domain/records/fields';
 import type {Language} from '../../domain/records/records';
 import {AppError} from '../AppError';
@@ -7,6 +8,7 @@ import type {Platform} from '../platform';
 
 export const SESSION_KEY = 'session';
 const LANGUAGE_KEY = 'language';
+const DELETION_KEY = 'accountWasDeleted';
 
 export interface StoredSession {
   account: Account;
@@ -15,6 +17,8 @@ export interface StoredSession {
    * `leaving`: the user signed out, and erasing the book has yet to finish.
    */
   state: 'open' | 'ended' | 'leaving';
+  /** Why the server ended it, if the owner meant the book to leave this device. */
+  reason?: EndReason;
 }
 
 /** What the device remembers outside any account's book. */
@@ -32,8 +36,15 @@ export class SessionRepository {
     };
   }
 
-  write({id, email}: Account, state: StoredSession['state']): Promise<void> {
-    return this.set(SESSION_KEY, JSON.stringify({account: {id, email}, state}));
+  write(
+    {id, email}: Account,
+    state: StoredSession['state'],
+    reason?: EndReason,
+  ): Promise<void> {
+    return this.set(
+      SESSION_KEY,
+      JSON.stringify({account: {id, email}, state, reason}),
+    );
   }
 
   writeLanguage(language: Language): Promise<void> {
@@ -46,7 +57,21 @@ export class SessionRepository {
   }
 
   forget(): Promise<void> {
-    return this.platform.storage.removeMany([SESSION_KEY]);
+    return this.platform.storage.removeMany([SESSION_KEY, DELETION_KEY]);
+  }
+
+  /** Outlives the erased session, so that Sign-in can say why the book is gone. */
+  noteDeletion(): Promise<void> {
+    return this.set(DELETION_KEY, 'true');
+  }
+
+  async hasDeletionNote(): Promise<boolean> {
+    const [note] = await this.platform.storage.getMany([DELETION_KEY]);
+    return note === 'true';
+  }
+
+  removeDeletionNote(): Promise<void> {
+    return this.platform.storage.removeMany([DELETION_KEY]);
   }
 
   private async set(key: string, value: string): Promise<void> {

@@ -2,11 +2,13 @@ import {Mutex} from 'async-mutex';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Account} from '../../contract/auth';
+import type {EndReason} from '../../contract/errors';
 import type {Language} from '../../domain/records/records';
 import {defaultSettings} from '../../domain/settings/settings';
 import type {ErrorLog} from '../diagnostics/ErrorLog';
 import type {Platform} from '../platform';
 import {withTabLock} from '../withTabLock';
+import {keepOnlyUnsent} from './keepOnlyUnsent';
 import {openAccount, type OpenAccount} from './openAccount';
 import {SessionRepository, type StoredSession} from './SessionRepository';
 
@@ -15,7 +17,7 @@ export type Session =
   /** Storage could not be read. Nothing has been changed: try `client.start()` again. */
   | {status: 'unreadable'}
   /** `endedFor` is the account whose session the server refused, and whose book waits here. */
-  | {status: 'signedOut'; endedFor: Account | null}
+  | {status: 'signedOut'; endedFor: Account | null; reason?: EndReason}
   | {status: 'signedIn'; account: OpenAccount};
 
 /** Makes the running app match the stored session, whichever tab changed it. */
@@ -95,7 +97,8 @@ export class SessionStore {
     });
     const account = await openAccount(this.platform, stored, defaults, {
       // If this cannot be stored, the next refused request brings us here again.
-      onSessionEnded: () => void this.end(account).catch(() => undefined),
+      onSessionEnded: reason =>
+        void this.end(account, reason).catch(() => undefined),
       onUnreadable: error => {
         this.errorLog.record('opening', error);
         void this.mutex.runExclusive(() => this.giveUp(stored));
@@ -110,27 +113,38 @@ export class SessionStore {
   }
 
   private async leave(session: StoredSession | null): Promise<Session> {
-    if (session?.state === 'leaving') {
+    const isDeleted = session?.reason === 'account_deleted';
+    const isErased = isDeleted || session?.state === 'leaving';
+    if (isErased) {
       await this.repository.eraseBook(session.account.id);
       await this.errorLog.clear();
       await this.repository.forget();
     }
+    if (isDeleted) await this.repository.noteDeletion();
+    if (session?.reason === 'device_removed')
+      await keepOnlyUnsent(this.platform, session.account.id);
     // Also at a first launch, since the iOS keychain outlives an uninstall.
     // A locked keychain must not bar the way to Sign-in; the next start clears it.
     await this.platform.vault.clear().catch(() => undefined);
-    return {
-      status: 'signedOut',
-      endedFor: session?.state === 'ended' ? session.account : null,
-    };
+
+    if (session && !isErased)
+      return {
+        status: 'signedOut',
+        endedFor: session.account,
+        reason: session.reason,
+      };
+    return (await this.repository.hasDeletionNote())
+      ? {status: 'signedOut', endedFor: null, reason: 'account_deleted'}
+      : {status: 'signedOut', endedFor: null};
   }
 
-  private end(account: OpenAccount): Promise<void> {
+  private end(account: OpenAccount, reason?: EndReason): Promise<void> {
     return this.update(async repository => {
       const {session} = await repository.read();
       const isStillOpen =
         session?.state === 'open' && session.account.id === account.id;
       if (isStillOpen && this.account === account)
-        await repository.write(account, 'ended');
+        await repository.write(account, 'ended', reason);
     });
   }
 

@@ -1,4 +1,5 @@
 import type {Account} from '../../contract/auth';
+import type {EndReason} from '../../contract/errors';
 import type {Settings} from '../../domain/records/records';
 import {AccountApi} from '../api/AccountApi';
 import {Credentials} from '../api/Credentials';
@@ -23,7 +24,7 @@ export interface OpenAccount extends Account {
 }
 
 export interface AccountEvents {
-  onSessionEnded(): void;
+  onSessionEnded(reason?: EndReason): void;
   /** Another tab's writes could not be read, so the book in memory is out of date. */
   onUnreadable(error: unknown): void;
   onSyncError(error: unknown): void;

@@ -2,7 +2,7 @@ import {FIRST_COLLECTIONS} from '../../domain/records/upgrade';
 import type {AccountStorage} from '../db/AccountStorage';
 import {POSITION_KEY} from '../sync/PositionStore';
 
-const VERSION_KEY = 'version';
+export const VERSION_KEY = 'version';
 
 /** Version 1 has one cursor for all its collections. */
 async function keepACursorForEachCollection(

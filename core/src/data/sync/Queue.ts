@@ -3,6 +3,9 @@ import {createStore} from 'zustand/vanilla';
 import type {ErrorCode} from '../AppError';
 import type {AccountStorage} from '../db/AccountStorage';
 
+export const RECORD_QUEUE_PREFIX = 'queue/';
+export const PHOTO_QUEUE_PREFIX = 'photoQueue/';
+
 export interface QueueEntry {
   /** Differs each time the item is queued, so that a reply can be matched to what was sent. */
   version: string;

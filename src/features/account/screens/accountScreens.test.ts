@@ -62,7 +62,7 @@ describe('signed-in devices', () => {
     await app.press('Sign out: Stand-in phone');
 
     await app.see('Device signed out');
-    await lost.see(/Your session has ended/);
+    await lost.see(/This device was signed out/);
   });
 
   it('can be asked for again once the server is back', async () => {

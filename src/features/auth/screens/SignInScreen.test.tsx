@@ -61,11 +61,11 @@ it('is skipped when a session exists, also offline', async () => {
   await reopened.see('Maria Lopez');
 });
 
-it('says that the book is waiting when the session has ended', async () => {
+it('says why the book is gone when another phone has signed this one out', async () => {
   const app = await launchApp({book});
 
   await signOutFromAnotherPhone(app);
 
-  await app.see(/Your book and unsent changes are waiting/);
+  await app.see(/This device was signed out from your list of devices/);
   expect(app.getByLabelText('Email')).toHaveDisplayValue(app.login.email);
 });

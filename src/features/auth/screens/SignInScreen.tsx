@@ -1,4 +1,5 @@
 import {useSignInForm} from '@ustapad/core/forms/account/useAuthForms';
+import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice';
 import {useSession} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,6 +19,7 @@ export function SignInScreen({
   const {t} = useTranslation();
   const session = useSession();
   const endedFor = session.status === 'signedOut' ? session.endedFor : null;
+  const notice = useSignedOutNotice();
   const signIn = useSignInForm(endedFor?.email);
   const {control, getValues, setFocus} = signIn.form;
 
@@ -28,9 +30,7 @@ export function SignInScreen({
   return (
     <Screen actions={<LanguageSwitch />}>
       <Welcome />
-      {endedFor && (
-        <Banner message={t('auth.sessionEnded', {email: endedFor.email})} />
-      )}
+      {notice && <Banner message={notice} />}
       <EmailField
         control={control}
         name="email"

@@ -1,6 +1,6 @@
 import type {Account} from '@ustapad/core/contract/auth';
+import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice';
 import {useState, type ChangeEvent, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
 import {Notice} from '@components/ui/Notice';
@@ -15,7 +15,7 @@ export interface SignInState {
 }
 
 export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
-  const {t} = useTranslation();
+  const notice = useSignedOutNotice();
   const {pathname, search} = useLocation();
   const state: SignInState = {wanted: pathname + search};
   // An address typed on one page is there on the next.
@@ -29,9 +29,7 @@ export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
   return (
     <AuthLayout>
       <div onChange={noteEmail} className="space-y-5">
-        <Notice kind="info">
-          {endedFor && t('auth.sessionEnded', {email: endedFor.email})}
-        </Notice>
+        <Notice kind="info">{notice}</Notice>
         <Routes>
           <Route path="sign-in" element={<SignInPage email={email} />} />
           <Route path="register" element={<RegisterPage email={email} />} />
