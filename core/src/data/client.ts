@@ -54,6 +54,9 @@ export function createClient(platform: Platform): Client {
 
   function begin({account, ...tokens}: SessionReply): Promise<void> {
     return sessions.update(async repository => {
+      // The new tokens replace any that an offline sign-out left in the vault.
+      await sessions.pendingSignOut.tryNow();
+      sessions.pendingSignOut.stop();
       await platform.vault.write(tokens);
       await repository.removeDeletionNote();
       await repository.write(account, 'open');
@@ -62,13 +65,13 @@ export function createClient(platform: Platform): Client {
 
   async function signOut(account = sessions.account): Promise<void> {
     if (!account) return;
-    const tokens = await platform.vault.read().catch(() => null);
     await sessions.update(async repository => {
       await repository.write(account, 'leaving');
       platform.sessionCookie?.clearWhenOnline();
     });
-    // An offline phone stays on the list of devices until it is signed out there.
-    await authApi.logout(tokens?.refreshToken).catch(() => undefined);
+    // Either kind of device tries again by itself if this fails.
+    if (platform.sessionCookie) await authApi.logout().catch(() => undefined);
+    else await sessions.pendingSignOut.tryNow();
   }
 
   async function deleteAccount(proof: OwnerProof): Promise<void> {

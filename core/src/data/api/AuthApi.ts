@@ -38,7 +38,7 @@ export class AuthApi {
     return this.post('/auth/refresh', {refreshToken});
   }
 
-  logout(refreshToken: string | undefined): Promise<void> {
+  logout(refreshToken?: string): Promise<void> {
     return this.changeSession('/auth/logout', {refreshToken});
   }
 

@@ -10,6 +10,7 @@ import type {Platform} from '../platform';
 import {withTabLock} from '../withTabLock';
 import {keepOnlyUnsent} from './keepOnlyUnsent';
 import {openAccount, type OpenAccount} from './openAccount';
+import {PendingSignOut} from './PendingSignOut';
 import {SessionRepository, type StoredSession} from './SessionRepository';
 
 export type Session =
@@ -25,6 +26,7 @@ export class SessionStore {
   readonly state = createStore<Session>(() => ({status: 'starting'}));
   /** The account's language when signed in, and the last one used when not. */
   readonly language: StoreApi<Language>;
+  readonly pendingSignOut: PendingSignOut;
   private readonly repository: SessionRepository;
   private readonly mutex = new Mutex();
 
@@ -32,6 +34,7 @@ export class SessionStore {
     private readonly platform: Platform,
     private readonly errorLog: ErrorLog,
   ) {
+    this.pendingSignOut = new PendingSignOut(platform);
     this.repository = new SessionRepository(platform);
     this.language = createStore<Language>(() => platform.locale.language);
   }
@@ -57,6 +60,7 @@ export class SessionStore {
   }
 
   close(): Promise<void> {
+    this.pendingSignOut.stop();
     return this.mutex.runExclusive(() =>
       this.closeAndShow({status: 'starting'}),
     );
@@ -123,9 +127,9 @@ export class SessionStore {
     if (isDeleted) await this.repository.noteDeletion();
     if (session?.reason === 'device_removed')
       await keepOnlyUnsent(this.platform, session.account.id);
+    if (this.platform.sessionCookie) await this.platform.vault.clear();
     // Also at a first launch, since the iOS keychain outlives an uninstall.
-    // A locked keychain must not bar the way to Sign-in; the next start clears it.
-    await this.platform.vault.clear().catch(() => undefined);
+    else this.pendingSignOut.start();
 
     if (session && !isErased)
       return {
