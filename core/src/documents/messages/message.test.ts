@@ -110,6 +110,23 @@ describe('the amount due', () => {
   });
 });
 
+it('explains a whole balance by its jobs, and names a plan once', () => {
+  expect(compose(own('{balance} for {owedFor}'), debtor).text).toBe(
+    '₺350.00 for Tap, Boiler',
+  );
+});
+
+it('names tomorrow’s visit in "Coming tomorrow" when there is one today too', () => {
+  const visits = [
+    {day: TODAY, time: '09:00'},
+    {day: '2027-03-11', time: '14:30'},
+  ];
+
+  const {text} = compose(ready('comingTomorrow'), {...aLedger(), visits});
+
+  expect(text).toContain('Thursday, 11 March 2027');
+});
+
 it('gives an email a subject that names the business', () => {
   expect(compose(ready('gentle'), debtor, business).subject).toBe(
     'Payment reminder – Güneş Tesisat',
