@@ -65,6 +65,8 @@ export function createStandInDevice(
     },
     watchOnline: online.watch,
     watchForeground: inFront.watch,
+    // The test runner and the browser's console report them.
+    watchUncaughtErrors: () => () => undefined,
   };
 
   function restart(): StandInDevice {

@@ -1,3 +1,4 @@
+import {useDiagnostics} from '@ustapad/core/hooks/diagnostics/useDiagnostics';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +27,7 @@ export function useAction(): ActionRunner {
   const {t} = useTranslation();
   const snackbar = useSnackbar();
   const errorText = useErrorText();
+  const {recordFailure} = useDiagnostics();
   const [isRunning, setIsRunning] = useState(false);
   // A ref, since a double tap comes before the next render.
   const isLocked = useRef(false);
@@ -44,6 +46,7 @@ export function useAction(): ActionRunner {
       if (done) snackbar.show(done, undoAction);
       return true;
     } catch (error) {
+      recordFailure(error);
       snackbar.show(failed ?? errorText(error));
       return false;
     }

@@ -90,4 +90,6 @@ export interface Platform {
   watchOnline(listener: (isOnline: boolean) => void): Unsubscribe;
   /** The app counts as in front until the listener is told otherwise. */
   watchForeground(listener: (isInFront: boolean) => void): Unsubscribe;
+  /** An error that ends the app waits briefly for the listener. */
+  watchUncaughtErrors(listener: (error: unknown) => Promise<void>): Unsubscribe;
 }

@@ -1,4 +1,4 @@
-import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {MutationCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {
   createContext,
   createElement,
@@ -15,10 +15,11 @@ import {createI18n} from '../i18n/i18n';
 export const ClientContext = createContext<Client | null>(null);
 
 /** A call fails at once when offline, so that its screen can offer to try again. */
-function createQueryClient(): QueryClient {
+function createQueryClient({errorLog}: Client): QueryClient {
   const options = {networkMode: 'always', retry: false, gcTime: 0} as const;
   return new QueryClient({
     defaultOptions: {queries: options, mutations: options},
+    mutationCache: new MutationCache({onError: error => void errorLog.record('action', error)}),
   });
 }
 
@@ -30,7 +31,7 @@ export function ClientProvider({
   client: Client;
   children: ReactNode;
 }): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(client));
   const [i18n] = useState(() => createI18n(client.language.getState()));
 
   useEffect(() => {
@@ -38,6 +39,7 @@ export function ClientProvider({
       client.language.subscribe(language => void i18n.changeLanguage(language)),
       // One account's replies must never be shown to the next.
       client.session.subscribe(() => queryClient.removeQueries()),
+      client.platform.watchUncaughtErrors(error => client.errorLog.record('uncaught', error)),
     ];
     void client.start();
     return () => {

@@ -62,3 +62,19 @@ it('reports leaving and returning, but not a system dialog', () => {
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
+
+it('has a fatal error recorded before React Native ends the app', async () => {
+  const recorded = [];
+  const recordedAtEnd = new Promise(resolve =>
+    ErrorUtils.setGlobalHandler(() => resolve([...recorded])),
+  );
+  const fault = new TypeError();
+  describeDevice().watchUncaughtErrors(async error => {
+    await new Promise(resolve => setTimeout(resolve, 10));
+    recorded.push(error);
+  });
+
+  ErrorUtils.getGlobalHandler()(fault, true);
+
+  expect(await recordedAtEnd).toEqual([fault]);
+});

@@ -7,6 +7,9 @@ import uuid from 'react-native-uuid';
 
 type Device = Omit<Platform, 'apiUrl' | 'storage' | 'vault' | 'photoFiles'>;
 
+/** Storage that hangs must not keep a crashed app on screen. */
+const MOST_CRASH_DELAY_MS = 1000;
+
 export function describeDevice(): Device {
   // Left to itself, NetInfo keeps calling a Google address on iOS.
   NetInfo.configure({reachabilityShouldRun: () => false});
@@ -33,6 +36,18 @@ export function describeDevice(): Device {
       });
       if (AppState.currentState === 'background') listener(false);
       return () => subscription.remove();
+    },
+
+    watchUncaughtErrors(listener) {
+      // React Native's own handler ends the app on a fatal error, so it goes last.
+      const ownHandler = ErrorUtils.getGlobalHandler();
+      ErrorUtils.setGlobalHandler((error, isFatal) => {
+        void Promise.race([
+          listener(error),
+          new Promise<void>(resolve => setTimeout(resolve, MOST_CRASH_DELAY_MS)),
+        ]).then(() => ownHandler(error, isFatal));
+      });
+      return () => ErrorUtils.setGlobalHandler(ownHandler);
     },
   };
 }

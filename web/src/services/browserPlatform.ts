@@ -32,7 +32,16 @@ export function createBrowserPlatform(): Platform {
       watch(window, ['online', 'offline'], () => listener(navigator.onLine)),
     watchForeground: listener =>
       watch(document, ['visibilitychange'], () => listener(!document.hidden)),
+    watchUncaughtErrors,
   };
+}
+
+function watchUncaughtErrors(listener: (error: unknown) => unknown): Unsubscribe {
+  const watching = new AbortController();
+  const options = {signal: watching.signal};
+  window.addEventListener('error', event => listener(event.error), options);
+  window.addEventListener('unhandledrejection', event => listener(event.reason), options);
+  return () => watching.abort();
 }
 
 /** The access token is never stored. After a reload, the cookie gets a new one. */

@@ -9,11 +9,17 @@ const ERROR_LOG_KEY = 'errorLog';
 const MOST_ENTRIES = 30;
 /** These are part of ordinary life, and would crowd out real faults. */
 const NOT_FAULTS: readonly ErrorCode[] = ['offline', 'session_ended'];
+/** Any other failure of an action is an answer to the user, such as a wrong password. */
+const ACTION_FAULTS: readonly ErrorCode[] = [
+  'unexpected',
+  'storage_failed',
+  'invalid_record',
+];
 
 const entriesSchema = v.array(v.object({at: v.string(), text: v.string()}));
 type Entries = v.InferOutput<typeof entriesSchema>;
 
-export type ErrorSource = 'sync' | 'screen' | 'opening';
+export type ErrorSource = 'sync' | 'screen' | 'opening' | 'action' | 'uncaught';
 
 /** The device's latest faults. They leave it only if the user shares them. */
 export class ErrorLog {
@@ -23,11 +29,12 @@ export class ErrorLog {
 
   constructor(private readonly platform: Platform) {}
 
-  record(source: ErrorSource, error: unknown): void {
-    if (NOT_FAULTS.includes(codeOf(error))) return;
+  /** Never rejects. */
+  async record(source: ErrorSource, error: unknown): Promise<void> {
+    if (!isFault(source, codeOf(error))) return;
     const at = new Date(this.platform.now()).toISOString();
     const text = `${source}: ${describeError(error)}`;
-    this.mutex
+    await this.mutex
       .runExclusive(async () => {
         this.unsaved = latest([...this.unsaved, {at, text}]);
         const json = JSON.stringify(await this.entries());
@@ -61,6 +68,12 @@ export class ErrorLog {
       return this.unsaved;
     }
   }
+}
+
+function isFault(source: ErrorSource, code: ErrorCode): boolean {
+  return source === 'action'
+    ? ACTION_FAULTS.includes(code)
+    : !NOT_FAULTS.includes(code);
 }
 
 /** A fault that repeats is kept once, with its last time. */

@@ -5,6 +5,8 @@ type MakeFile = () => Promise<{name: string; mimeType: string; text: string}>;
 
 interface Diagnostics {
   recordCrash(error: unknown): void;
+  /** For an action that runs outside React Query, whose mutations are recorded already. */
+  recordFailure(error: unknown): void;
   makeLogFile: MakeFile;
   makeStoredBookFile: MakeFile;
 }
@@ -13,7 +15,8 @@ interface Diagnostics {
 export function useDiagnostics(): Diagnostics {
   const {errorLog, platform} = useClient();
   return {
-    recordCrash: error => errorLog.record('screen', error),
+    recordCrash: error => void errorLog.record('screen', error),
+    recordFailure: error => void errorLog.record('action', error),
     makeLogFile: async () => ({
       name: 'ustapad-error-log.txt',
       mimeType: 'text/plain',
