@@ -210,7 +210,7 @@ describe('sync', () => {
     await app.fill('Password', app.login.password);
     await app.press('Sign in');
 
-    await app.see(/has not finished downloading/);
+    await app.see(/The server is not available just now/);
     expect(app.queryByText(/No customers yet|Total owed/)).toBeNull();
 
     await app.server.setConditions({});
