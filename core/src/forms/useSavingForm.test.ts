@@ -21,9 +21,13 @@ async function logAfterSaveFailsWith(error) {
 }
 
 it('records an unexpected failure of a save in the error log', async () => {
-  expect(await logAfterSaveFailsWith(new TypeError())).toContain('action: TypeError');
+  expect(await logAfterSaveFailsWith(new TypeError())).toContain(
+    'action: TypeError',
+  );
 });
 
 it('keeps an ordinary refusal out of the error log', async () => {
-  expect(await logAfterSaveFailsWith(new AppError('record_limit'))).toContain('Errors recorded: 0');
+  expect(await logAfterSaveFailsWith(new AppError('record_limit'))).toContain(
+    'Errors recorded: 0',
+  );
 });

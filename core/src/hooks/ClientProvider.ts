@@ -1,4 +1,8 @@
-import {MutationCache, QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {
   createContext,
   createElement,
@@ -19,7 +23,9 @@ function createQueryClient({errorLog}: Client): QueryClient {
   const options = {networkMode: 'always', retry: false, gcTime: 0} as const;
   return new QueryClient({
     defaultOptions: {queries: options, mutations: options},
-    mutationCache: new MutationCache({onError: error => void errorLog.record('action', error)}),
+    mutationCache: new MutationCache({
+      onError: error => void errorLog.record('action', error),
+    }),
   });
 }
 
@@ -39,7 +45,9 @@ export function ClientProvider({
       client.language.subscribe(language => void i18n.changeLanguage(language)),
       // One account's replies must never be shown to the next.
       client.session.subscribe(() => queryClient.removeQueries()),
-      client.platform.watchUncaughtErrors(error => client.errorLog.record('uncaught', error)),
+      client.platform.watchUncaughtErrors(error =>
+        client.errorLog.record('uncaught', error),
+      ),
     ];
     void client.start();
     return () => {

@@ -44,7 +44,9 @@ export function describeDevice(): Device {
       ErrorUtils.setGlobalHandler((error, isFatal) => {
         void Promise.race([
           listener(error),
-          new Promise<void>(resolve => setTimeout(resolve, MOST_CRASH_DELAY_MS)),
+          new Promise<void>(resolve =>
+            setTimeout(resolve, MOST_CRASH_DELAY_MS),
+          ),
         ]).then(() => ownHandler(error, isFatal));
       });
       return () => ErrorUtils.setGlobalHandler(ownHandler);

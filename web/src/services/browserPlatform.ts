@@ -36,11 +36,17 @@ export function createBrowserPlatform(): Platform {
   };
 }
 
-function watchUncaughtErrors(listener: (error: unknown) => unknown): Unsubscribe {
+function watchUncaughtErrors(
+  listener: (error: unknown) => unknown,
+): Unsubscribe {
   const watching = new AbortController();
   const options = {signal: watching.signal};
   window.addEventListener('error', event => listener(event.error), options);
-  window.addEventListener('unhandledrejection', event => listener(event.reason), options);
+  window.addEventListener(
+    'unhandledrejection',
+    event => listener(event.reason),
+    options,
+  );
   return () => watching.abort();
 }
 

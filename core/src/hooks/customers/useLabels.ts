@@ -16,6 +16,12 @@ export function useLabels<C extends LabelCollection>(
   return useMemo(() => sortByName(labels, language), [labels, language]);
 }
 
+/** Gives a group's colour by its id. A tag has none. */
+export function useLabelColor(): (id: Id) => string | undefined {
+  const groups = useBook(book => book.records.groups);
+  return id => groups.get(id)?.color;
+}
+
 /** How many customers each group and tag has, by its id. */
 export function useLabelCounts(): ReadonlyMap<Id, number> {
   const customers = useBook(book => book.customers);

@@ -1,6 +1,7 @@
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {
+  useLabelColor,
   useLabelCounts,
   useLabels,
 } from '@ustapad/core/hooks/customers/useLabels';
@@ -31,6 +32,7 @@ interface LabelListProps {
 export function LabelList({collection, onOpen}: LabelListProps): ReactNode {
   const {t} = useTranslation();
   const labels = useLabels(collection);
+  const colorOf = useLabelColor();
   const counts = useLabelCounts();
   const about = t(`labels.${collection}.about`);
 
@@ -51,13 +53,7 @@ export function LabelList({collection, onOpen}: LabelListProps): ReactNode {
       renderItem={({item: label}) => (
         <Card flush>
           <ListRow
-            leading={
-              'color' in label ? (
-                <GroupBadge color={label.color} />
-              ) : (
-                <IconBadge icon={ICONS.tags} />
-              )
-            }
+            leading={<LabelBadge color={colorOf(label.id)} />}
             title={label.name}
             subtitle={t('customers.count', {count: counts.get(label.id) ?? 0})}
             onPress={() => onOpen(label.id)}
@@ -68,7 +64,8 @@ export function LabelList({collection, onOpen}: LabelListProps): ReactNode {
   );
 }
 
-function GroupBadge({color}: {color: string}): ReactNode {
+function LabelBadge({color}: {color?: string}): ReactNode {
+  if (!color) return <IconBadge icon={ICONS.tags} />;
   return (
     <View
       className="h-9 w-9 items-center justify-center rounded-control"

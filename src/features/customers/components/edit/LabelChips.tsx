@@ -1,6 +1,9 @@
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
 import type {Id} from '@ustapad/core/domain/records/fields';
-import {useLabels} from '@ustapad/core/hooks/customers/useLabels';
+import {
+  useLabelColor,
+  useLabels,
+} from '@ustapad/core/hooks/customers/useLabels';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -27,6 +30,7 @@ export function LabelChips({
   const newSheet = useToggle();
   const moreSheet = useToggle();
   const labels = useLabels(collection);
+  const colorOf = useLabelColor();
   const isChosen = (id: Id): boolean => chosenIds.includes(id);
   const shown = labels.filter(
     ({id}, index) => index < MOST_OFFERED || isChosen(id),
@@ -41,7 +45,7 @@ export function LabelChips({
             key={label.id}
             role="checkbox"
             label={label.name}
-            dotColor={'color' in label ? label.color : undefined}
+            dotColor={colorOf(label.id)}
             selected={isChosen(label.id)}
             onPress={() =>
               isChosen(label.id) ? onRemove(label.id) : onAdd(label.id)

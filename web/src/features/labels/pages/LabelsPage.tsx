@@ -1,6 +1,7 @@
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {
+  useLabelColor,
   useLabelCounts,
   useLabels,
 } from '@ustapad/core/hooks/customers/useLabels';
@@ -31,6 +32,7 @@ function LabelsCard({collection}: {collection: LabelCollection}): ReactNode {
   const {t} = useTranslation();
   const remove = useDelete();
   const labels = useLabels(collection);
+  const colorOf = useLabelColor();
   const counts = useLabelCounts();
   const [editing, setEditing] = useState<{labelId?: Id} | null>(null);
 
@@ -47,17 +49,11 @@ function LabelsCard({collection}: {collection: LabelCollection}): ReactNode {
         {labels.length === 0 && (
           <ListRow detail={t(`labels.${collection}.empty`)} />
         )}
-        {labels.map(({id, name, ...label}) => (
+        {labels.map(({id, name}) => (
           <ListRow
             key={id}
             title={name}
-            lead={
-              'color' in label ? (
-                <ColorDot color={label.color} />
-              ) : (
-                <Tag size={15} className="text-muted" />
-              )
-            }>
+            lead={<LabelMark color={colorOf(id)} />}>
             <Link
               to={`/customers?${FILTER_NAMES[collection]}=${id}`}
               className="link mr-3">
@@ -81,5 +77,13 @@ function LabelsCard({collection}: {collection: LabelCollection}): ReactNode {
         />
       )}
     </SectionCard>
+  );
+}
+
+function LabelMark({color}: {color?: string}): ReactNode {
+  return color ? (
+    <ColorDot color={color} />
+  ) : (
+    <Tag size={15} className="text-muted" />
   );
 }
