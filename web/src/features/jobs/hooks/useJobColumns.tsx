@@ -27,11 +27,6 @@ export function useJobColumns(): Column<EntryRow<Job>>[] {
       cell: ({record}) => <Description job={record} />,
     },
     {
-      title: t('web.status'),
-      className: 'w-36 max-md:hidden',
-      cell: ({record}) => <Status job={record} />,
-    },
-    {
       title: t('jobs.field.amount'),
       className: 'w-32 text-right max-md:pr-card',
       cell: ({record}) => <JobAmount job={record} />,
@@ -55,7 +50,16 @@ function Description({job}: {job: Job}): ReactNode {
     <div className="flex items-center justify-between gap-1">
       <TwoLines
         detail={
-          open > 0 && dueDate && t('jobs.due', {day: format.day(dueDate)})
+          <span className="flex items-center gap-2">
+            {open > 0 && dueDate && (
+              <span className="truncate">
+                {t('jobs.due', {day: format.day(dueDate)})}
+              </span>
+            )}
+            <span className="max-md:hidden">
+              <Status job={job} />
+            </span>
+          </span>
         }>
         <RowButton onClick={() => openDialog({type: 'job', customerId, jobId})}>
           {jobTitle(job, t)}
