@@ -57,6 +57,14 @@ it('uploads the key first and then the file by its address', async () => {
   ]);
 });
 
+it('reads a photo whole for a document to hold', async () => {
+  await keepTap();
+
+  expect(await photos.dataUri('tap')).toMatch(
+    /^data:image\/jpeg;base64,[\w+/]+=*$/,
+  );
+});
+
 it('has nothing to upload for a photo that is not here', async () => {
   expect(await photos.uploadForm('tap')).toBeNull();
 });

@@ -9,7 +9,9 @@ import {
   someSettings,
   TODAY,
 } from '@ustapad/dev/builders/records';
+import {dataUri} from '@ustapad/dev/client/memoryPhotoFiles';
 import {printedPages} from '@ustapad/dev/documents/printPdf';
+import {aJpeg} from '@ustapad/dev/server/testPhotos';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 
 import {instantAt} from '../../domain/values/days';
@@ -21,11 +23,12 @@ beforeAll(async () => {
 });
 afterAll(() => browser.close());
 
-function print(payment, records = {}, settings = {}) {
+function print(payment, records = {}, settings = {}, logo = null) {
   const ledger = aLedger({payments: [payment], ...records});
   const {html} = buildReceipt(ledger, payment, {
     settings: someSettings(settings),
     today: TODAY,
+    logo,
   });
   return printedPages(browser, html);
 }
@@ -135,6 +138,7 @@ describe('a printed receipt', () => {
       aPayment({jobId: job.id}),
       {customer, jobs: [job]},
       {businessName: fill(120), businessAddress: fill(500)},
+      dataUri(await aJpeg(400, 400)),
     );
 
     expect(pages).toHaveLength(1);

@@ -59,3 +59,9 @@ it('brings an opening balance forward into a period before every entry', () => {
     historyOf({jobs: [opening], payments: []}, monthOf('2027-02-01')),
   ).toMatchObject({broughtForward: 500, lines: [], closingBalance: 500});
 });
+
+it('lists an opening balance first, though it was typed last', () => {
+  const jobs = [aJob(), aJob({kind: 'opening'})];
+
+  expect(historyOf({jobs, payments: []}).lines[0]?.record.kind).toBe('opening');
+});

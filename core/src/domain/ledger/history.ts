@@ -29,8 +29,10 @@ export interface History {
   closingBalance: Money;
 }
 
-/** A job saved together with its payment comes before it. */
+/** An opening balance comes first, and a job before the payment that was saved with it. */
 function inLedgerOrder(a: HistoryLine, b: HistoryLine): number {
+  const isOpening = a.record.kind === 'opening';
+  if (isOpening !== (b.record.kind === 'opening')) return isOpening ? -1 : 1;
   const together =
     a.record.createdAt === b.record.createdAt &&
     a.record.date === b.record.date;

@@ -17,7 +17,7 @@ import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor, type Translate} from '../../i18n/i18n';
 import {jobTitle} from '../../i18n/jobTitle';
 import type {Inputs} from '../Inputs';
-import {lineSchema, valuesOfLines, type LineValues} from './lineValues';
+import {linesSchema, valuesOfLines, type LineValues} from './lineValues';
 
 /** The due date's quick choices, in days from the job's date. */
 export const QUICK_TERMS = [0, 7, 15, 30] as const;
@@ -78,7 +78,7 @@ export function jobSchema(
     v.object({
       amount: kind === 'refund' ? refundAmount(input, context) : amount,
       description: input.text(LIMITS.jobDescription),
-      lines: v.array(lineSchema(input, context.format)),
+      lines: linesSchema(input, context.format),
       date: kind === 'refund' ? input.pastDay(today, saved?.date) : input.day(),
       dueDate: input.optional(input.day()),
       notes: input.optional(input.text(LIMITS.notes)),

@@ -10,7 +10,7 @@ import type {Inputs} from '../Inputs';
 /** One of a job's lines, as it is typed. */
 export type LineValues = Record<keyof JobLine, string>;
 
-export function lineSchema(
+function lineSchema(
   input: Inputs,
   format: Formatter,
 ): v.GenericSchema<LineValues, JobLine> {
@@ -28,6 +28,26 @@ export function lineSchema(
       ),
       ['price'],
     ),
+  );
+}
+
+function isBlank({description, price}: LineValues): boolean {
+  return `${description}${price}`.trim() === '';
+}
+
+/** A line that was added and never filled in is left out. */
+export function linesSchema(
+  input: Inputs,
+  format: Formatter,
+): v.GenericSchema<LineValues[], JobLine[]> {
+  const filled = lineSchema(input, format);
+  const blank = v.pipe(
+    v.custom<LineValues>(() => true),
+    v.transform(() => null),
+  );
+  return v.pipe(
+    v.array(v.lazy(line => (isBlank(line as LineValues) ? blank : filled))),
+    v.transform(lines => lines.filter(line => line !== null)),
   );
 }
 

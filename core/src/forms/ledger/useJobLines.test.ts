@@ -125,6 +125,15 @@ it.each(['0', '', 'two', '1000000'])(
   },
 );
 
+it('leaves out a line that was never filled in', async () => {
+  await openForm();
+  await type('amount', '100');
+
+  await addLine({});
+
+  expect(await save()).toMatchObject({amount: 10_000, lines: []});
+});
+
 describe('suggestions', () => {
   it('fill in an earlier line at its latest price', async () => {
     await enterItemised({date: '2020-01-01', lines: [{...VALVE, price: 900}]});
