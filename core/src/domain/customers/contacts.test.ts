@@ -62,3 +62,31 @@ it('cuts a long name without leaving half an emoji', () => {
     customersFromContacts([contact(`${start}🔧`)], [], 'TR'),
   ).toMatchObject([{name: start}]);
 });
+
+it.each([
+  ['a digit was corrected', {phone: '0212 555 01 03', contactSourceId: '99'}],
+  ['the number was changed', {phone: '0501 111 11 11'}],
+  ['the customer was renamed', {name: 'Kaya Market'}],
+])('still marks a contact as on file after %s', (_what, changes) => {
+  const ali = contact('Ali Kaya', '0212 555 01 02');
+  const customer = aCustomer({...ali, contactSourceId: '7', ...changes});
+
+  expect(markContacts([ali], [customer], 'TR')).toMatchObject([{onFile: true}]);
+});
+
+it('is not misled by the id of a contact on another phone', () => {
+  const customer = aCustomer({name: 'Oya', contactSourceId: '7'});
+
+  expect(markContacts([contact('Cem')], [customer], 'TR')).toMatchObject([
+    {onFile: false},
+  ]);
+});
+
+it('adds both people who share a landline', () => {
+  const couple = [
+    contact('Ali Kaya', '0212 555 01 02'),
+    contact('Ece Kaya', '0212 555 01 02'),
+  ];
+
+  expect(customersFromContacts(couple, [], 'TR')).toHaveLength(2);
+});

@@ -1,7 +1,9 @@
+import {mainPhone} from '../phones/splitPhones';
 import {LIMITS} from '../records/limits';
 import type {Customer, FieldsOf} from '../records/records';
 import {cutText} from '../values/text';
-import {knownPeople} from './knownPeople';
+import {knownPeople, type KnownPeople, type Person} from './knownPeople';
+import {areNamesAlike, areNumbersAlike} from './likeness';
 import {searchTextOf} from './matching';
 
 const SOURCE_ID_LENGTH = 200;
@@ -35,15 +37,51 @@ function usable(contacts: readonly DeviceContact[]): DeviceContact[] {
   return contacts.map(fitted).filter(contact => contact.name !== '');
 }
 
+/** A mobile is one person's under any name, while people share a landline. */
+function findContact<Known extends Person>(
+  known: KnownPeople<Known>,
+  contact: Person,
+  country: string,
+): Known | undefined {
+  return (
+    known.find(contact) ??
+    known
+      .withNumber(contact)
+      .find(
+        ({name}) =>
+          areNamesAlike(name, contact.name) ||
+          mainPhone(contact.phone, country)?.isMobile,
+      )
+  );
+}
+
 export function markContacts(
   contacts: readonly DeviceContact[],
   customers: readonly Customer[],
   country: string,
 ): MarkedContact[] {
   const known = knownPeople(customers, country);
-  return usable(contacts).map(contact => ({
+  const people = usable(contacts);
+  const found = people.map(contact => findContact(known, contact, country));
+  const matched = new Set(found);
+
+  /** Another phone may give the same id to someone else, so the name or the number must agree too. */
+  function wasCorrected(contact: DeviceContact): boolean {
+    const cameFromIt = (customer: Customer): boolean =>
+      customer.contactSourceId === contact.sourceId;
+    const hadASlip = (customer: Customer): boolean =>
+      !matched.has(customer) &&
+      areNumbersAlike(customer.phone, contact.phone, country);
+    const namesakes = known.withName(contact);
+    return (
+      [...namesakes, ...known.withNumber(contact)].some(cameFromIt) ||
+      namesakes.some(hadASlip)
+    );
+  }
+
+  return people.map((contact, index) => ({
     ...contact,
-    onFile: known.has(contact),
+    onFile: found[index] !== undefined || wasCorrected(contact),
     searchText: searchTextOf({name: contact.name, phone: contact.phone}),
   }));
 }
@@ -54,10 +92,10 @@ export function customersFromContacts(
   customers: readonly Customer[],
   country: string,
 ): FieldsOf<'customers'>[] {
-  const known = knownPeople(customers, country);
+  const known = knownPeople<Person>(customers, country);
   const added: FieldsOf<'customers'>[] = [];
   for (const {sourceId, ...person} of usable(contacts)) {
-    if (known.has(person)) continue;
+    if (findContact(known, person, country)) continue;
     known.add(person);
     added.push({
       ...person,

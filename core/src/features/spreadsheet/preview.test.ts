@@ -166,11 +166,12 @@ describe('a row', () => {
     expect(heldBack).toEqual([{row: 5, reason: 'otherTable', value: 4}]);
   });
 
-  it('that repeats a person with the same balance adds them once', async () => {
+  it('that repeats a person with the same debt holds back both', async () => {
     const preview = await endingIn('TOM REED,,20');
 
-    expect(balancesIn(preview)).toEqual([1000, 2000]);
+    expect(balancesIn(preview)).toEqual([1000]);
     expect(preview.heldBack).toEqual([
+      {row: 3, reason: 'samePerson', value: 4},
       {row: 4, reason: 'samePerson', value: 3},
     ]);
   });

@@ -1,13 +1,12 @@
 import type {OnProgress} from '../../data/db/LocalDatabase';
-import {knownPeople} from '../../domain/customers/knownPeople';
 import type {Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
-import type {Customer} from '../../domain/records/records';
 import {isOwnExport} from './exportCustomers';
 import {headerOf} from './layout/headerRow';
 import type {Layout} from './layout/layout';
+import {alreadyOnFile, type CustomersOnFile} from './rows/alreadyOnFile';
 import {sortByCurrency} from './rows/mixedCurrencies';
-import type {LeaveReason, SkippedRow} from './rows/outcome';
+import type {SkippedRow} from './rows/outcome';
 import {readRows, type SortedRows} from './rows/readRows';
 import {repeatedPeople} from './rows/samePerson';
 import {surveyMarks, type AmbiguousAmount} from './rows/survey';
@@ -39,16 +38,14 @@ export interface Preview extends SortedRows {
   unsettledDate: AmbiguousDate | null;
 }
 
-export interface Destination {
-  customers: readonly Customer[];
+export interface Destination extends CustomersOnFile {
   currency: string | null;
-  country: string;
 }
 
 const NO_BOOK: Destination = {customers: [], currency: null, country: ''};
 const NAME_ROLES = ['name', 'surname', 'company', 'contact'] as const;
-/** Decimal marks, dates, rows, the book's customers, who is on file, repeats and currencies. */
-const PASSES = 7;
+/** Decimal marks, dates, rows, the book's customers, three for who is on file, repeats and currencies. */
+const PASSES = 9;
 
 /** What importing the sheet would do. It changes nothing. */
 export async function previewImport(
@@ -95,7 +92,8 @@ async function compareRows(
   book: Destination,
   walk: Walk,
 ): Promise<Omit<Preview, 'kind' | 'unsettled' | 'unsettledDate'>> {
-  const onFile = await alreadyOnFile(read, book, walk);
+  const known = await alreadyOnFile(read.customers, book, walk);
+  const onFile = [...known.leftOut, ...known.heldBack];
   const newcomers = without(read.customers, onFile);
 
   const repeated = isOwnExport(headerOf(rows, layout.headerRow))
@@ -115,26 +113,12 @@ async function compareRows(
   const customers = without(newcomers, clashes);
   return {
     customers,
-    heldBack: read.heldBack.concat(clashes).sort(byRow),
-    leftOut: read.leftOut.concat(onFile).sort(byRow),
+    heldBack: read.heldBack.concat(known.heldBack, clashes).sort(byRow),
+    leftOut: read.leftOut.concat(known.leftOut).sort(byRow),
     owed: customers.reduce((sum, {balance}) => sum + Math.max(balance, 0), 0),
     credit: customers.reduce((sum, {balance}) => sum - Math.min(balance, 0), 0),
     foreignCurrency: currencies.foreign,
   };
-}
-
-async function alreadyOnFile(
-  read: SortedRows,
-  book: Destination,
-  walk: Walk,
-): Promise<SkippedRow<LeaveReason>[]> {
-  const known = knownPeople([], book.country);
-  await walk(book.customers, known.add);
-  const onFile: SkippedRow<LeaveReason>[] = [];
-  await walk(read.customers, customer => {
-    if (known.has(customer)) onFile.push({row: customer.row, reason: 'onFile'});
-  });
-  return onFile;
 }
 
 function without<T extends {row: number}>(

@@ -5,6 +5,7 @@ import type {UnreadableFile} from './file/UnreadableFile';
 import type {Question} from './preview';
 import type {Schedule, SkippedRow} from './rows/outcome';
 import type {SortedRows} from './rows/readRows';
+import {repeatOf} from './rows/readSchedule';
 import {columnLetter, isFilled, type Row} from './sheet';
 
 const LONGEST_QUOTE = 80;
@@ -71,6 +72,7 @@ export function scheduleText(
     frequency &&
       t(`spreadsheet.schedule.${frequency.unit}`, {count: frequency.count}),
     nextVisit && t('spreadsheet.schedule.next', {date: format.day(nextVisit)}),
+    !nextVisit && repeatOf(frequency) && t('spreadsheet.schedule.fromToday'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,5 +1,6 @@
 import {nameKey} from '../../../domain/customers/knownPeople';
 import {phoneKey} from '../../../domain/phones/phoneKey';
+import {mainPhone} from '../../../domain/phones/splitPhones';
 import type {Id, Instant, Money} from '../../../domain/records/fields';
 import type {Customer, FieldsOf} from '../../../domain/records/records';
 import type {Edit} from '../../db/Edit';
@@ -41,23 +42,39 @@ export function saveCustomer(
   });
 }
 
-/** From the phone's contacts. Two phones that add the same person make one customer. */
-export function addCustomers(
+/** From the phone's contacts, giving their ids. Two phones that add the same person make one customer. */
+export async function addCustomers(
   db: LocalDatabase,
   customers: readonly CustomerFields[],
   onProgress?: OnProgress,
-): Promise<void> {
+): Promise<Id[]> {
   const customerId = importedIds('customers');
-  return db.saveEach(
+  const ids: Id[] = [];
+  await db.saveEach(
     customers,
     (edit, fields) => {
-      const person =
-        phoneKey(fields.phone ?? null, edit.book.settings.country) ||
-        nameKey(fields.name);
-      importCustomer(edit, fields, customerId(edit, [person]));
+      const id = customerId(
+        edit,
+        identityOf(fields, edit.book.settings.country),
+      );
+      importCustomer(edit, fields, id);
+      ids.push(id);
     },
     onProgress,
   );
+  return ids;
+}
+
+/** People share a landline, so only a mobile stands for someone without their name. */
+function identityOf(
+  {name, phone = null}: CustomerFields,
+  country: string,
+): unknown[] {
+  const number = phoneKey(phone, country);
+  if (!number) return [nameKey(name)];
+  return mainPhone(phone, country)?.isMobile
+    ? [number]
+    : [number, nameKey(name)];
 }
 
 export function setAppointment(

@@ -22,7 +22,9 @@ import {
   type RecordOf,
 } from '../../../domain/records/records';
 import type {ListedCustomer} from '../rows/outcome';
+import {rowContent} from '../rows/alreadyOnFile';
 import {readLastImport, writeLastImport} from './lastImport.repository';
+import {addRegularJob, oneOffVisitAt} from './listedVisits';
 
 export type ImportCustomers = (
   customers: readonly ListedCustomer[],
@@ -47,30 +49,32 @@ export function createImport({db, sync}: OpenAccount): ImportCustomers {
     const groupId = labelFinder(db, 'groups', addedIds);
     const tagId = labelFinder(db, 'tags', addedIds);
 
-    function add(
-      edit: Edit,
-      {
+    function add(edit: Edit, listed: ListedCustomer): void {
+      const {
         name,
         phone,
+        email,
         address,
         notes,
         group,
         tags,
         balance,
         dueDate,
-      }: ListedCustomer,
-    ): void {
-      const id = customerId(edit, [name, phone, address, balance]);
+      } = listed;
+      const id = customerId(edit, rowContent(listed));
       const fields = {
         name,
         phone,
         address,
+        email,
         notes,
+        nextAppointmentAt: oneOffVisitAt(listed),
         groupId: group === null ? null : groupId(edit, group),
         tagIds: Array.from(new Set(tags.map(tag => tagId(edit, tag)))),
       };
       importCustomer(edit, fields, id);
       addOpeningBalance(edit, id, balance, openingBalanceId(id), dueDate);
+      addRegularJob(edit, id, listed);
       addedIds.add(id);
     }
 
@@ -133,12 +137,15 @@ function labelFinder(
 
 /** Whatever was edited or entered after the import has a later stamp than the customer's creation. */
 function isAsImported(edit: Edit, customer: Customer): boolean {
-  const {jobs, payments, installmentPlans} = edit.recordsOf(customer.id);
+  const {jobs, payments, installmentPlans, regularJobs} = edit.recordsOf(
+    customer.id,
+  );
   const isUnchanged = (record: RecordOf<Collection>): boolean =>
     record.updatedAt <= customer.createdAt;
   return (
     isUnchanged(customer) &&
     !installmentPlans.some(isLive) &&
+    regularJobs.filter(isLive).every(isUnchanged) &&
     [...jobs, ...payments]
       .filter(isLive)
       .every(entry => entry.kind === 'opening' && isUnchanged(entry))

@@ -39,11 +39,13 @@ class Superseded extends Error {}
 export function useListCheck(list: OpenList | null): ListCheck {
   const {t} = useTranslation();
   const customers = useBook(book => book.customers);
+  const records = useBook(book => book.records);
   const currency = useBook(book => book.settings.currency);
   const country = useBook(book => book.settings.country);
   const request = useMemo(
-    (): Request | null => list && {list, book: {customers, currency, country}},
-    [list, customers, currency, country],
+    (): Request | null =>
+      list && {list, book: {customers, records, currency, country}},
+    [list, customers, records, currency, country],
   );
   const [answer, setAnswer] = useState<
     Request & {result: Preview | Question}

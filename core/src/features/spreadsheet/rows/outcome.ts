@@ -46,7 +46,8 @@ export type HoldReason =
   | 'doesNotAddUp'
   | 'markedPaid'
   | 'otherCurrency'
-  | 'samePerson';
+  | 'samePerson'
+  | 'sameMobile';
 
 /** The row needs no importing. */
 export type LeaveReason = 'title' | 'remark' | 'header' | 'total' | 'onFile';

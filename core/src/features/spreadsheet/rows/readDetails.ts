@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+
+import {emailField} from '../../../contract/auth';
 import {mainPhone} from '../../../domain/phones/splitPhones';
 import {LIMITS} from '../../../domain/records/limits';
 import {cutText} from '../../../domain/values/text';
@@ -13,14 +16,7 @@ const SHORTENED_NUMBER = /^\d([.,]\d+)?e\+?\d+$/i;
 const LABELLED_MOBILE = /(?:mobile|cell|cep|gsm)\W*?([+(\d][\d ().-]{7,}\d)/i;
 const ANY_PHONE = /([+(\d][\d ().-]{7,}\d)/;
 /** A customer has no field for these, so the notes keep them under their titles. */
-const KEPT_IN_NOTES = [
-  'email',
-  'price',
-  'frequency',
-  'nextVisit',
-  'status',
-  'extra',
-] as const;
+const KEPT_IN_NOTES = ['status', 'extra'] as const;
 
 /** `alsoNoted` are further columns for the notes, whose cells found no use in this row. */
 export function readDetails(
@@ -44,7 +40,12 @@ export function readDetails(
   );
   const phones = [...texts('mobile'), ...texts('phone')];
   const phone = choosePhone(phones, country);
-  const noted = KEPT_IN_NOTES.flatMap(role => columns[role]).concat(alsoNoted);
+  const email = firstEmail(texts('email'));
+  const noted = [
+    ...columns.email.filter(column => textOf(row[column] ?? '') !== email),
+    ...KEPT_IN_NOTES.flatMap(role => columns[role]),
+    ...alsoNoted,
+  ];
   const notes = [
     ...otherNames,
     ...phones.filter(other => other !== phone),
@@ -54,10 +55,7 @@ export function readDetails(
   return {
     name: name.replace(/\s+/g, ' '),
     phone,
-    email:
-      texts('email')
-        .find(text => text.includes('@'))
-        ?.split(/[\s,;]/)[0] ?? null,
+    email,
     address: joinAddress(texts('address')),
     notes: notes.join('\n') || null,
     group: texts('group').join(' / ') || null,
@@ -79,6 +77,11 @@ function choosePhone(
   const phone = mobile ?? phones[0] ?? null;
   if (!phone || phone.length <= LIMITS.phone) return phone;
   return (LABELLED_MOBILE.exec(phone) ?? ANY_PHONE.exec(phone))?.[1] ?? phone;
+}
+
+function firstEmail(texts: readonly string[]): string | null {
+  const words = texts.flatMap(text => text.split(/[\s,;:<>]+/));
+  return words.find(word => v.is(emailField, word)) ?? null;
 }
 
 /** Some programs give the whole address, and its parts beside it. */

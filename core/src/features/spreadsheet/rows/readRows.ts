@@ -19,7 +19,7 @@ import {
 } from './outcome';
 import {readBalance} from './readBalance';
 import {problemWith, readDetails} from './readDetails';
-import {readSchedule} from './readSchedule';
+import {readSchedule, unusedColumns} from './readSchedule';
 import {shiftFinder} from './shiftedCells';
 import type {Walk} from './walk';
 
@@ -52,14 +52,13 @@ export async function readRows(
   function readCustomer(cells: Row, row: number): void {
     const balance = readBalance(cells, header, columns, notation);
     const schedule = readSchedule(cells, header, columns, notation);
-    const isDue =
-      schedule.dueDate !== null && !isProblem(balance) && balance > 0;
+    const isOwed = !isProblem(balance) && balance > 0;
     const details = readDetails(
       cells,
       header,
       columns,
       country,
-      isDue ? [] : columns.dueDate,
+      unusedColumns(cells, columns, schedule, isOwed),
     );
     const equalsTheSum =
       customers.length > 1 &&

@@ -1,6 +1,8 @@
 import {foldText} from '../../../domain/customers/search';
+import {LIMITS} from '../../../domain/records/limits';
+import type {RegularJob} from '../../../domain/records/records';
 import {filledCells, type ColumnRole, type Columns} from '../layout/layout';
-import type {Cell, Row} from '../sheet';
+import {isFilled, type Cell, type Row} from '../sheet';
 import type {Notation} from './notation';
 import {isProblem, type Frequency, type Schedule} from './outcome';
 import {readAmount} from './readBalance';
@@ -42,6 +44,37 @@ export function readSchedule(
       return isProblem(amount) || amount < 0 ? null : amount;
     }),
   };
+}
+
+/** Null where a regular job cannot repeat that way, such as every 10 days. */
+export function repeatOf(
+  frequency: Frequency | null,
+): Pick<RegularJob, 'every' | 'unit'> | null {
+  if (!frequency) return null;
+  const {count, unit} = frequency;
+  const every = unit === 'day' ? count / 7 : count;
+  if (!Number.isInteger(every) || every > LIMITS.repeatEvery) return null;
+  return {every, unit: unit === 'month' ? 'months' : 'weeks'};
+}
+
+/** The schedule's columns whose cells could not be read, or will not be saved. */
+export function unusedColumns(
+  row: Row,
+  columns: Columns,
+  {dueDate, price, frequency, nextVisit}: Schedule,
+  isOwed: boolean,
+): number[] {
+  const isRegular = repeatOf(frequency) !== null;
+  const unused = (role: ColumnRole, isFirstSaved: boolean): number[] =>
+    columns[role]
+      .filter(column => isFilled(row[column]))
+      .slice(isFirstSaved ? 1 : 0);
+  return [
+    ...unused('price', isRegular && price !== null),
+    ...unused('frequency', isRegular),
+    ...unused('nextVisit', nextVisit !== null),
+    ...unused('dueDate', isOwed && dueDate !== null),
+  ];
 }
 
 /** A bare number counts what its title names, or else weeks, as rounds do. */

@@ -11,7 +11,7 @@ type Person = Pick<
 
 /**
  * One person's rows may be separate debts, or an old balance and a new one, so
- * none is picked. Only where they all agree is the first one kept.
+ * none is picked. Only where none has a balance is the first one kept.
  */
 export async function repeatedPeople(
   customers: readonly ListedCustomer[],
@@ -34,8 +34,8 @@ export async function repeatedPeople(
     .flatMap(rows => {
       const [first, second] = rows;
       if (!first || !second) return [];
-      const agree = rows.every(({balance}) => balance === first.balance);
-      return rows.slice(agree ? 1 : 0).map(({row}) => ({
+      const isSettled = rows.every(({balance}) => balance === 0);
+      return rows.slice(isSettled ? 1 : 0).map(({row}) => ({
         row,
         reason: 'samePerson' as const,
         value: row === first.row ? second.row : first.row,
