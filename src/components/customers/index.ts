@@ -4,5 +4,6 @@ export {CustomerBalance} from './CustomerBalance';
 export {CustomerFilters} from './CustomerFilters';
 export {CustomerGone} from './CustomerGone';
 export {DayLine} from './DayLine';
+export {CustomerSheet} from './CustomerSheet';
 export {DeletedCustomerBanner} from './DeletedCustomerBanner';
 export {TermOfferBanner} from './TermOfferBanner';

@@ -8,6 +8,8 @@ interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** Puts the label beside the control, for a list of short fields. */
+  inline?: boolean;
   children: ReactNode;
 }
 
@@ -16,16 +18,23 @@ export function FieldFrame({
   label,
   hint,
   error,
+  inline = false,
   children,
 }: FieldFrameProps): ReactNode {
   const note = error ?? hint;
   useAnnouncement(error);
   return (
     <View className="gap-1.5">
-      <Text variant="secondary" tone="ink" weight="semibold">
-        {label}
-      </Text>
-      {children}
+      <View className={inline ? 'flex-row items-center gap-gap' : 'gap-1.5'}>
+        <Text
+          variant="secondary"
+          tone="ink"
+          weight="semibold"
+          className={inline ? 'flex-1' : ''}>
+          {label}
+        </Text>
+        {inline ? <View className="w-1/2">{children}</View> : children}
+      </View>
       {note ? (
         <Text variant="secondary" tone={error ? 'overdue' : 'muted'}>
           {note}

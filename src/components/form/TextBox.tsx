@@ -21,6 +21,7 @@ export interface TextBoxProps extends Omit<
   label: string;
   hint?: string;
   error?: string;
+  inline?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** For the amount that a form is about. */
@@ -35,6 +36,7 @@ export function TextBox({
   label,
   hint,
   error,
+  inline,
   leading,
   trailing,
   large = false,
@@ -52,7 +54,7 @@ export function TextBox({
   const height = input.multiline ? `max-h-48 py-card ${lines}` : 'py-0';
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} inline={inline}>
       <FieldBox hasError={error !== undefined} isFocused={isFocused}>
         {leading}
         <TextInput

@@ -17,6 +17,11 @@ import {PaymentDialog} from '@features/payments/components/PaymentDialog';
 import {lazyPart} from './lazyPart';
 
 // The forms are not lazy: keys typed right after a shortcut must land in them.
+const MergeDialog = lazyPart(
+  async () =>
+    (await import('@features/customers/components/edit/MergeDialog'))
+      .MergeDialog,
+);
 const StatementDialog = lazyPart(
   async () =>
     (await import('@features/documents/components/StatementDialog'))
@@ -69,6 +74,8 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <ChooseCustomerDialog {...request} />;
     case 'customer':
       return <CustomerDialog {...request} />;
+    case 'merge':
+      return <MergeDialog {...request} />;
     case 'deleteCustomer':
       return <DeleteCustomerDialog {...request} />;
     case 'appointment':

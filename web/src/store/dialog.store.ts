@@ -16,6 +16,8 @@ export interface Dialogs {
   chooseCustomer: {
     title: string;
     justSaved?: string;
+    /** Offers only the other customers who are already in the book. */
+    otherThanId?: Id;
     onChosen(customerId: Id): void;
   };
   customer: Repeatable & {
@@ -24,6 +26,7 @@ export interface Dialogs {
     onAdded?(customerId: Id): void;
   };
   deleteCustomer: {customerId: Id};
+  merge: {keptId: Id; twinId: Id};
   job: Repeatable & JobFormTarget;
   payment: Repeatable & PaymentFormTarget;
   plan: {customerId: Id; jobId?: Id};

@@ -6,7 +6,8 @@ import {
   saveCustomer,
   type CustomerFields,
 } from '../../data/actions/customers/customers';
-import {findByPhone} from '../../domain/customers/knownPeople';
+import {findByPhone, nameKey} from '../../domain/customers/knownPeople';
+import {openingsOf} from '../../domain/ledger/openings';
 import type {Id, Money} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Customer} from '../../domain/records/records';
@@ -29,7 +30,6 @@ export type CustomerValues = {
   /** Empty for no appointment. */
   appointmentDay: string;
   appointmentTime: string;
-  /** Only a new customer has an opening balance to enter. */
   openingAmount: string;
   openingSide: 'owes' | 'credit';
 };
@@ -38,6 +38,10 @@ export interface CustomerForm extends SavingForm<CustomerValues> {
   customerId: Id;
   /** Another customer with the phone number that is being typed. */
   sameNumber: Customer | null;
+  /** Another customer with the name that is being typed. */
+  sameName: Customer | null;
+  /** False once the customer has one, which is then corrected like any entry. */
+  takesOpening: boolean;
 }
 
 export function useCustomerForm(existingId?: Id, newName = ''): CustomerForm {
@@ -65,7 +69,23 @@ export function useCustomerForm(existingId?: Id, newName = ''): CustomerForm {
       ),
     [customerId, customers, phone, country],
   );
-  return {...savingForm, customerId, sameNumber};
+  const name = useWatch({control: savingForm.form.control, name: 'name'});
+  const sameName = useNamesake(name === saved?.name ? '' : name, customerId);
+  const takesOpening = useBook(({ledgers}) => {
+    const ledger = existingId && ledgers.get(existingId);
+    return !ledger || openingsOf(ledger).length === 0;
+  });
+  return {...savingForm, customerId, sameNumber, sameName, takesOpening};
+}
+
+function useNamesake(name: string, customerId: Id): Customer | null {
+  const customers = useBook(state => state.customers);
+  const isTyped = name !== '';
+  const byName = useMemo(() => {
+    const others = isTyped ? customers.filter(({id}) => id !== customerId) : [];
+    return new Map(others.map(customer => [nameKey(customer.name), customer]));
+  }, [customerId, customers, isTyped]);
+  return byName.get(nameKey(name)) ?? null;
 }
 
 function valuesOf(

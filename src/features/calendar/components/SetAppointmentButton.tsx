@@ -5,10 +5,9 @@ import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
 import {useSnackbar} from '@/providers/SnackbarProvider';
-import {AppointmentSheet} from '@components/customers';
+import {AppointmentSheet, CustomerSheet} from '@components/customers';
 import {ActionPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
-import {CustomerSheet} from './CustomerSheet';
 
 interface SetAppointmentButtonProps {
   day: Day;

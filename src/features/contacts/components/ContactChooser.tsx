@@ -9,6 +9,7 @@ import {useContactChoice} from '../hooks/useContactChoice';
 import {useContactImport} from '../hooks/useContactImport';
 import {ContactList} from './ContactList';
 import {ImportButton} from './ImportButton';
+import {OpeningBalances} from './OpeningBalances';
 
 export function ContactChooser({
   contacts,
@@ -22,6 +23,8 @@ export function ContactChooser({
   const count = choice.shown.length;
   const areAllChosen = choosable.every(choice.isChosen);
 
+  if (importing.addedIds.length > 0)
+    return <OpeningBalances customerIds={importing.addedIds} />;
   return (
     <Screen
       scroll={false}

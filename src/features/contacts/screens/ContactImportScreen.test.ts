@@ -38,9 +38,23 @@ it('makes a customer of a contact, with their phone and address', async () => {
   await app.press('Add 1 customer');
 
   await app.see('1 customer added');
+  await app.press('Later');
   await app.press(/İsmail Işık/);
   await app.see('0501 234 56 78');
   await app.see('Moda Caddesi 12');
+});
+
+it('takes what each new customer owes, from the notebook', async () => {
+  const app = await openImport({addressBook: [ismail, oya]});
+  await app.press('Select all');
+  await app.press('Add 2 customers');
+
+  await app.fill('Oya Koç', '120');
+  await app.press('Save');
+
+  expect(await app.findByRole('button', {name: /Oya Koç/})).toHaveTextContent(
+    /\$120\.00Owes/,
+  );
 });
 
 it('keeps the choice from one search to the next', async () => {
@@ -99,7 +113,7 @@ it('stays on the screen, with its progress, until the import ends', async () => 
 
   expect(app.getByRole('heading')).toHaveTextContent('Import from contacts');
   finishWrites();
-  await app.see('Ali Demir');
+  await app.see('Opening balances');
 });
 
 it('keeps the choice when the phone cannot save', async () => {

@@ -46,6 +46,47 @@ it('says who already has the number being typed', async () => {
   ).toBeVisible();
 });
 
+it('leads to the customer whose name is being typed', async () => {
+  const app = await startAddingDeniz({customers: [ali]});
+
+  await app.fill('Name', 'ali kaya');
+  await app.press('Open that customer');
+
+  await app.see('Add payment');
+});
+
+it('gives an opening balance to a customer who has none', async () => {
+  const app = await launchApp({book: {customers: [ali]}, now});
+  await app.press(/Ali Kaya/);
+  await app.press('Edit customer');
+
+  await app.fill('Opening balance', '120');
+  await app.press('Save');
+  await app.press('Back');
+
+  expect(await app.findByRole('button', {name: /Ali Kaya/})).toHaveTextContent(
+    /\$120\.00Owes/,
+  );
+});
+
+it('merges a twin, counting an equal opening balance once', async () => {
+  const customers = [ali, aCustomer({name: 'Usta'})];
+  const jobs = customers.map(({id}) =>
+    aJob({customerId: id, kind: 'opening', amount: 5000}),
+  );
+  const app = await launchApp({book: {customers, jobs}, now});
+  await app.press(/Ali Kaya/);
+  await app.press('Edit customer');
+
+  await app.press('Merge with another customer');
+  await app.press(/Usta/);
+  await app.see('Balance after this: $50.00');
+  await app.press('Merge');
+
+  await app.see('Customers merged');
+  await app.seeNo('$100.00');
+});
+
 it('creates a group without leaving the form', async () => {
   const app = await startAddingDeniz();
 

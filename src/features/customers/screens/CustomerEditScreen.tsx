@@ -9,8 +9,10 @@ import type {AppScreenProps} from '@navigation/routes';
 import {AppointmentFields} from '../components/edit/AppointmentFields';
 import {DeleteCustomerButton} from '../components/edit/DeleteCustomerButton';
 import {LabelFields} from '../components/edit/LabelFields';
+import {MergeButton} from '../components/edit/MergeButton';
 import {OpeningBalanceFields} from '../components/edit/OpeningBalanceFields';
 import {PhoneField} from '../components/edit/PhoneField';
+import {SameNameBanner} from '../components/edit/SameNameBanner';
 
 export function CustomerEditScreen({
   navigation,
@@ -50,12 +52,13 @@ export function CustomerEditScreen({
         submitBehavior="submit"
         onSubmitEditing={() => saving.form.setFocus('phone')}
       />
+      <SameNameBanner saving={saving} />
       <PhoneField
         control={control}
         sameNumber={sameNumber}
         autoFocus={route.params?.focus === 'phone'}
       />
-      {isNew && <OpeningBalanceFields control={control} />}
+      {saving.takesOpening && <OpeningBalanceFields control={control} />}
       <TextField
         multiline
         control={control}
@@ -79,6 +82,7 @@ export function CustomerEditScreen({
         label={t('customers.field.notes')}
         hint={t('customers.field.notesHint')}
       />
+      {!isNew && <MergeButton customerId={customerId} />}
     </FormScreen>
   );
 }

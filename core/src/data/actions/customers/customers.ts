@@ -1,4 +1,5 @@
 import {nameKey} from '../../../domain/customers/knownPeople';
+import {openingsOf} from '../../../domain/ledger/openings';
 import {phoneKey} from '../../../domain/phones/phoneKey';
 import {mainPhone} from '../../../domain/phones/splitPhones';
 import type {Id, Instant, Money} from '../../../domain/records/fields';
@@ -25,8 +26,8 @@ const BLANK = {
 };
 
 /**
- * Adds the customer, or changes the one with this id. Only a new customer
- * takes the opening balance, which is negative for a credit.
+ * Adds the customer, or changes the one with this id. Only one who has no
+ * opening balance takes this one, which is negative for a credit.
  */
 export function saveCustomer(
   db: LocalDatabase,
@@ -35,11 +36,38 @@ export function saveCustomer(
   openingBalance: Money = 0,
 ): Promise<void> {
   return db.save(edit => {
-    if (edit.find('customers', id)) return changeCustomer(edit, id, fields);
-    const customer = edit.create('customers', {...BLANK, ...fields}, id);
-    logCustomer(edit, 'added', customer);
-    addOpeningBalance(edit, id, openingBalance);
+    if (edit.find('customers', id)) changeCustomer(edit, id, fields);
+    else
+      logCustomer(
+        edit,
+        'added',
+        edit.create('customers', {...BLANK, ...fields}, id),
+      );
+    addFirstOpening(edit, id, openingBalance);
   });
+}
+
+export function saveOpeningBalances(
+  db: LocalDatabase,
+  balances: readonly {customerId: Id; amount: Money | null}[],
+): Promise<void> {
+  return db.save(edit => {
+    for (const {customerId, amount} of balances)
+      addFirstOpening(edit, customerId, amount ?? 0);
+  });
+}
+
+/** Two phones that copy the same amount from the notebook make one entry. */
+function addFirstOpening(edit: Edit, customerId: Id, balance: Money): void {
+  if (balance === 0 || openingsOf(edit.recordsOf(customerId)).length > 0)
+    return;
+  const entryId = importedIds(balance > 0 ? 'jobs' : 'payments');
+  addOpeningBalance(
+    edit,
+    customerId,
+    balance,
+    entryId(edit, [customerId, balance]),
+  );
 }
 
 /** From the phone's contacts, giving their ids. Two phones that add the same person make one customer. */

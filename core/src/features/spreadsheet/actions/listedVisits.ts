@@ -33,6 +33,7 @@ export function addRegularJob(
     description: translatorFor(settings.language)('spreadsheet.schedule.work'),
     price: price ?? 0,
     nextDay: nextVisit ?? today,
+    status: 'active',
     time: null,
     note: null,
   });

@@ -141,6 +141,7 @@ function isAsImported(edit: Edit, customer: Customer): boolean {
     customer.id,
   );
   const isUnchanged = (record: RecordOf<Collection>): boolean =>
+    record.createdAt <= customer.createdAt &&
     record.updatedAt <= customer.createdAt;
   return (
     isUnchanged(customer) &&

@@ -7,6 +7,7 @@ import {
   FileText,
   Landmark,
   Link2,
+  Merge,
   MessageCircle,
   Undo2,
   type LucideIcon,
@@ -68,6 +69,17 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
           opens={{type: 'job', customerId, kind: 'refund'}}
         />
       )}
+      <Action
+        icon={Merge}
+        label={t('customers.merge.confirm')}
+        opens={{
+          type: 'chooseCustomer',
+          title: t('customers.merge.action'),
+          otherThanId: customerId,
+          onChosen: twinId =>
+            openDialog({type: 'merge', keptId: customerId, twinId}),
+        }}
+      />
     </div>
   );
 }

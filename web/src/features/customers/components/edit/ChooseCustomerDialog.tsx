@@ -27,6 +27,7 @@ const ROW =
 export function ChooseCustomerDialog({
   title,
   justSaved,
+  otherThanId,
   onChosen,
 }: Dialogs['chooseCustomer']): ReactNode {
   const {t} = useTranslation();
@@ -35,7 +36,7 @@ export function ChooseCustomerDialog({
     (): CustomerQuery => ({...DEFAULT_QUERY, search, sort: 'lastActivity'}),
     [search],
   );
-  const matches = useCustomerList(query);
+  const matches = useCustomerList(query).filter(({id}) => id !== otherThanId);
   const name = search.trim();
 
   return (
@@ -66,18 +67,20 @@ export function ChooseCustomerDialog({
                 {t('web.moreMatches', {count: matches.length - MOST_LISTED})}
               </p>
             )}
-            <button
-              type="button"
-              data-opens-row
-              onClick={() =>
-                openDialog({type: 'customer', name, onAdded: onChosen})
-              }
-              className={ROW}>
-              <IconBadge icon={UserPlus} tone="brand" />
-              <span className="truncate font-semibold text-brand">
-                {name ? t('web.addNamed', {name}) : t('customers.add')}
-              </span>
-            </button>
+            {!otherThanId && (
+              <button
+                type="button"
+                data-opens-row
+                onClick={() =>
+                  openDialog({type: 'customer', name, onAdded: onChosen})
+                }
+                className={ROW}>
+                <IconBadge icon={UserPlus} tone="brand" />
+                <span className="truncate font-semibold text-brand">
+                  {name ? t('web.addNamed', {name}) : t('customers.add')}
+                </span>
+              </button>
+            )}
           </div>
         </div>
       </DialogBody>

@@ -1,3 +1,4 @@
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,6 +29,12 @@ export function CustomerDialog({
     if (isNew) void navigate(`/customers/${customerId}`);
   }
 
+  function openInstead(otherId: Id): void {
+    closeDialog();
+    if (onAdded) onAdded(otherId);
+    else void navigate(`/customers/${otherId}`);
+  }
+
   return (
     <FormDialog
       title={t(isNew ? 'customers.add' : 'customers.edit')}
@@ -44,7 +51,7 @@ export function CustomerDialog({
           : () => openDialog({type: 'deleteCustomer', customerId})
       }>
       <Notice kind="success">{justSaved}</Notice>
-      <CustomerFields saving={saving} isNew={isNew} />
+      <CustomerFields saving={saving} onOpen={openInstead} />
     </FormDialog>
   );
 }

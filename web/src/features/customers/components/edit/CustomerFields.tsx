@@ -1,3 +1,4 @@
+import type {Id} from '@ustapad/core/domain/records/fields';
 import type {CustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,17 +7,18 @@ import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
 import {TextArea, TextField} from '@components/form/TextField';
+import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 import {LabelFields} from './LabelFields';
 
 const OPENING_SIDES = ['owes', 'credit'] as const;
 
 export function CustomerFields({
-  saving: {form, sameNumber},
-  isNew,
+  saving: {form, sameNumber, sameName, takesOpening},
+  onOpen,
 }: {
   saving: CustomerForm;
-  isNew: boolean;
+  onOpen(customerId: Id): void;
 }): ReactNode {
   const {t} = useTranslation();
   return (
@@ -35,10 +37,21 @@ export function CustomerFields({
           label={t('customers.field.phone')}
         />
       </FieldPair>
+      {sameName && (
+        <Notice
+          kind="info"
+          actions={
+            <Button isSmall onClick={() => onOpen(sameName.id)}>
+              {t('customers.openSame')}
+            </Button>
+          }>
+          {t('customers.sameName', {name: sameName.name})}
+        </Notice>
+      )}
       <Notice kind="warning">
         {sameNumber && t('customers.sameNumber', {name: sameNumber.name})}
       </Notice>
-      {isNew && (
+      {takesOpening && (
         <FieldPair>
           <TextField
             form={form}

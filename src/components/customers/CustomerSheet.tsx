@@ -7,11 +7,13 @@ import {useTranslation} from 'react-i18next';
 import {SearchableOptionSheet} from '@components/filters';
 
 interface CustomerSheetProps {
+  exceptId?: Id;
   onChoose: (customerId: Id) => void;
   onClose: () => void;
 }
 
 export function CustomerSheet({
+  exceptId,
   onChoose,
   onClose,
 }: CustomerSheetProps): ReactNode {
@@ -19,12 +21,14 @@ export function CustomerSheet({
   const customers = useCustomerList(DEFAULT_QUERY);
   const options = useMemo(
     () =>
-      customers.map(({id, name, phone}) => ({
-        value: id,
-        label: name,
-        description: phone ?? undefined,
-      })),
-    [customers],
+      customers
+        .filter(({id}) => id !== exceptId)
+        .map(({id, name, phone}) => ({
+          value: id,
+          label: name,
+          description: phone ?? undefined,
+        })),
+    [customers, exceptId],
   );
 
   return (
