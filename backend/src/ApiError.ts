@@ -24,6 +24,10 @@ export function unauthorized(): ApiError {
   );
 }
 
+export function emailTaken(): ApiError {
+  return new ApiError('email_taken', 'This email has an account.');
+}
+
 export function wrongCredentials(): ApiError {
   return new ApiError('wrong_credentials', 'The email or password is wrong.');
 }

@@ -23,7 +23,10 @@ describe.skipIf(!hasPostgres)('the server process', () => {
 
   async function askForMail() {
     await phone.call('POST /auth/reset', {email: phone.email, language: 'tr'});
-    const mail = await vi.waitUntil(() => server.inbox.mails[0], 20_000);
+    const mail = await vi.waitUntil(
+      () => server.inbox.mails.find(({subject}) => subject.includes('şifre')),
+      20_000,
+    );
     return {...mail, code: mail.text.match(/\d{8}/)[0]};
   }
   const confirm = code =>

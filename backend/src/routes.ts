@@ -1,6 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 
 import {accountRoutes} from './account/account.routes';
+import {emailRoutes} from './account/email.routes';
 import {authRoutes} from './auth/auth.routes';
 import {identifyCaller} from './auth/guards';
 import {resetRoutes} from './auth/reset.routes';
@@ -21,6 +22,7 @@ async function ownerRoutes(
   app.addHook('onRequest', identifyCaller(services.accessTokens));
   queueLargeBodies(app);
   app.register(accountRoutes, services);
+  app.register(emailRoutes, services);
   app.register(syncRoutes, services);
   app.register(mediaRoutes, services);
   app.register(linkRoutes, services);

@@ -1,6 +1,7 @@
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 import {AccountService} from './account/account.service';
+import {EmailService} from './account/email.service';
 import {AccessTokens} from './auth/AccessTokens';
 import {GoogleVerifier, type GoogleSettings} from './auth/GoogleVerifier';
 import type {PasswordHasher} from './auth/passwords';
@@ -53,6 +54,7 @@ export interface Services {
   signIn: SignInService;
   reset: ResetService;
   account: AccountService;
+  emails: EmailService;
   /** For writes and photo reads. Pulls have a queue of their own. */
   queue: FairQueue;
   pulls: PullService;
@@ -74,6 +76,7 @@ export function createServices(options: ServiceOptions): Services {
     google,
     limiter,
     sessions,
+    emails: new EmailService(store.accounts, mailer, limiter, secret, now),
     signIn: new SignInService(store.accounts, passwords, google, limiter, now),
     reset: new ResetService(store, mailer, passwords, limiter, secret, now),
     account: new AccountService(store, passwords, google, limiter, sessions),

@@ -57,6 +57,9 @@ export async function callsNaming(
     'POST /account/password': {
       json: {ownerId, currentPassword: password, newPassword: password},
     },
+    'POST /account/email/code': {json: {ownerId, language: 'tr'}},
+    'POST /account/email': {json: {ownerId, email, password, language: 'tr'}},
+    'POST /account/email/confirm': {json: {ownerId, email, code: '0'}},
     'GET /account/devices': {query: {ownerId}},
     'DELETE /account/devices/:id': {param: deviceId},
     'GET /sync': {query: {ownerId, since: '1', wait: '0'}},

@@ -9,7 +9,7 @@ let server;
 
 beforeEach(async () => {
   server = await startStandInServer();
-  await seedSampleBooks(server.url);
+  await seedSampleBooks(server);
 });
 afterEach(() => server.close());
 
@@ -29,7 +29,7 @@ it('leaves an existing account as it is', async () => {
   const device = await signIn(TEST_LOGINS.english);
   const before = await device.records();
 
-  await seedSampleBooks(server.url);
+  await seedSampleBooks(server);
 
   expect(await device.records()).toEqual(before);
 });

@@ -12,14 +12,18 @@ export async function startApi(
   port: number,
   databaseUrl: string | undefined,
 ): Promise<StandInServer> {
+  let isSeeded = false;
   const options: StandInServerOptions = {
     port,
     google: noGoogle,
-    onMail: mail => console.log(`Mail to ${mail.to}:\n${mail.text}`),
+    onMail: mail => {
+      if (isSeeded) console.log(`Mail to ${mail.to}:\n${mail.text}`);
+    },
   };
   const api = await (databaseUrl
     ? startPostgresServer(databaseUrl, options)
     : startStandInServer(options));
-  await seedSampleBooks(api.url);
+  await seedSampleBooks(api);
+  isSeeded = true;
   return api;
 }

@@ -1,6 +1,7 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {COLLECTIONS} from '@ustapad/core/domain/records/records';
 import {sql} from 'kysely';
+import pg from 'pg';
 
 import type {Database} from '../database/database';
 import type {
@@ -10,6 +11,8 @@ import type {
 } from './account.repository';
 
 const NO_RESET_CODE = {resetCodeHash: null, resetCodeExpiresAt: null};
+const NO_EMAIL_CODE = {emailCodeHash: null, emailCodeExpiresAt: null};
+const UNIQUE_VIOLATION = '23505';
 
 async function add(db: Database, account: NewAccount): Promise<boolean> {
   const added = await db
@@ -34,6 +37,26 @@ async function update(
     .execute();
 }
 
+async function setConfirmedEmail(
+  db: Database,
+  ownerId: Id,
+  email: string,
+): Promise<boolean> {
+  try {
+    await update(db, ownerId, {
+      email,
+      isEmailConfirmed: true,
+      ...NO_EMAIL_CODE,
+      ...NO_RESET_CODE,
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)
+      return false;
+    throw error;
+  }
+}
+
 async function remove(db: Database, ownerId: Id): Promise<void> {
   // This cascades to the book's row, and so waits for any push under way.
   await db.deleteFrom('accounts').where('ownerId', '=', ownerId).execute();
@@ -54,7 +77,7 @@ export function postgresAccounts(db: Database): AccountRepository {
         .executeTakeFirst(),
 
     linkGoogle: (ownerId, googleSubject) =>
-      update(db, ownerId, {googleSubject}),
+      update(db, ownerId, {googleSubject, isEmailConfirmed: true}),
 
     saveResetCode: (ownerId, resetCodeHash, resetCodeExpiresAt) =>
       update(db, ownerId, {resetCodeHash, resetCodeExpiresAt}),
@@ -77,6 +100,12 @@ export function postgresAccounts(db: Database): AccountRepository {
           .where('sessionId', 'is distinct from', keptSession)
           .execute();
       }),
+
+    saveEmailCode: (ownerId, emailCodeHash, emailCodeExpiresAt) =>
+      update(db, ownerId, {emailCodeHash, emailCodeExpiresAt}),
+
+    setConfirmedEmail: (ownerId, email) =>
+      setConfirmedEmail(db, ownerId, email),
 
     remove: ownerId => db.transaction().execute(tx => remove(tx, ownerId)),
   };

@@ -3,6 +3,7 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 export interface NewAccount {
   ownerId: Id;
   email: string;
+  isEmailConfirmed: boolean;
   passwordHash: string | null;
   googleSubject: string | null;
   createdAt: Date;
@@ -11,6 +12,8 @@ export interface NewAccount {
 export interface StoredAccount extends NewAccount {
   resetCodeHash: string | null;
   resetCodeExpiresAt: Date | null;
+  emailCodeHash: string | null;
+  emailCodeExpiresAt: Date | null;
 }
 
 export type AccountKey = 'ownerId' | 'email' | 'googleSubject';
@@ -25,6 +28,9 @@ export interface AccountRepository {
   takeResetCode(ownerId: Id, hash: string): Promise<boolean>;
   /** In the same step, clears the reset code and ends all other sessions. */
   setPassword(ownerId: Id, hash: string, keptSession: Id | null): Promise<void>;
+  saveEmailCode(ownerId: Id, hash: string, expiresAt: Date): Promise<void>;
+  /** In the same step, clears both codes. False if another account has the email. */
+  setConfirmedEmail(ownerId: Id, email: string): Promise<boolean>;
   /** Removes the account with its sessions, book and photos. */
   remove(ownerId: Id): Promise<void>;
 }

@@ -27,6 +27,7 @@ export class AccountService {
     return {
       id: account.ownerId,
       email: account.email,
+      isEmailConfirmed: account.isEmailConfirmed,
       hasPassword: account.passwordHash !== null,
       hasGoogle: account.googleSubject !== null,
     };
@@ -64,10 +65,8 @@ export class AccountService {
     this.store.wakeups.announce(ownerId);
   }
 
-  private async prove(
-    caller: Caller,
-    proof: OwnerProof,
-  ): Promise<StoredAccount> {
+  /** Refuses unless the caller shows that they are the owner. */
+  async prove(caller: Caller, proof: OwnerProof): Promise<StoredAccount> {
     await this.limiter.count('proofsPerAccount', caller.ownerId);
     const account = await this.accountOf(caller);
     if ('password' in proof) {
@@ -82,7 +81,7 @@ export class AccountService {
     return account;
   }
 
-  private async accountOf({ownerId}: Caller): Promise<StoredAccount> {
+  async accountOf({ownerId}: Caller): Promise<StoredAccount> {
     const account = await this.store.accounts.findBy('ownerId', ownerId);
     if (!account) throw unauthorized();
     return account;

@@ -60,6 +60,7 @@ describeOnBothStores('an account and its devices', {}, server => {
       ...phone.session.account,
       hasPassword: true,
       hasGoogle: false,
+      isEmailConfirmed: false,
     });
   });
 

@@ -4,6 +4,7 @@ type Purpose =
   | 'access key'
   | 'next refresh token'
   | 'reset code'
+  | 'email code'
   | 'attempt'
   | 'link token'
   | 'link hash';

@@ -7,7 +7,9 @@ import {
 } from '@ustapad/core/contract/auth';
 import type {FastifyInstance} from 'fastify';
 
+import {backgroundWork} from '../http/backgroundWork';
 import {parseInput} from '../http/parseInput';
+import {preferredLanguage} from '../http/preferredLanguage';
 import type {Services} from '../services';
 import {claimantOf, limitByAddress, networkOf} from './guards';
 import {
@@ -18,9 +20,10 @@ import {
 
 export async function authRoutes(
   app: FastifyInstance,
-  {signIn, sessions, google, limiter}: Services,
+  {signIn, sessions, emails, google, limiter}: Services,
 ): Promise<void> {
   await app.register(cookie);
+  const inBackground = backgroundWork(app);
   const signIns = {onRequest: limitByAddress(limiter, 'signInsPerAddress')};
   const refreshes = {onRequest: limitByAddress(limiter, 'refreshesPerAddress')};
 
@@ -32,6 +35,14 @@ export async function authRoutes(
     const body = parseInput(registerRequestSchema, request.body);
     const claimant = claimantOf(request, body.email);
     const account = await signIn.register(claimant, body.password);
+    const language = body.language ?? preferredLanguage(request);
+    const mail = await emails.issueCode(
+      account.ownerId,
+      account.email,
+      language,
+    );
+    // Registering works while the mail server is down.
+    inBackground('Sending an email code', () => emails.send(mail));
     return handOver(reply, await sessions.start(account, body.deviceName));
   });
 

@@ -2,18 +2,13 @@ import {
   resetConfirmRequestSchema,
   resetRequestSchema,
 } from '@ustapad/core/contract/auth';
-import {LANGUAGES, type Language} from '@ustapad/core/domain/records/records';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance} from 'fastify';
 
 import {backgroundWork} from '../http/backgroundWork';
 import {parseInput} from '../http/parseInput';
+import {preferredLanguage} from '../http/preferredLanguage';
 import type {Services} from '../services';
 import {claimantOf, limitByAddress} from './guards';
-
-function preferredLanguage({headers}: FastifyRequest): Language {
-  const preferred = headers['accept-language']?.slice(0, 2).toLowerCase();
-  return LANGUAGES.find(language => language === preferred) ?? 'en';
-}
 
 export async function resetRoutes(
   app: FastifyInstance,

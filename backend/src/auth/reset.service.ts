@@ -1,6 +1,3 @@
-import {randomInt} from 'node:crypto';
-
-import {RESET_CODE_DIGITS} from '@ustapad/core/contract/auth';
 import type {Language} from '@ustapad/core/domain/records/records';
 
 import {ApiError} from '../ApiError';
@@ -9,15 +6,11 @@ import type {Mailer} from '../mail/mailer';
 import {resetMail} from '../mail/resetMail';
 import type {Store} from '../store';
 import type {PasswordHasher} from './passwords';
+import {randomCode} from './randomCode';
 import type {Claimant, RateLimiter} from './RateLimiter';
 import type {Secret} from './Secret';
 
 export const RESET_CODE_MINUTES = 30;
-
-function randomCode(): string {
-  const code = randomInt(10 ** RESET_CODE_DIGITS);
-  return String(code).padStart(RESET_CODE_DIGITS, '0');
-}
 
 function invalidCode(): ApiError {
   return new ApiError('invalid_reset_code', 'The code is wrong or expired.');

@@ -4,7 +4,7 @@ import type {
   AccountRepository,
   NewAccount,
 } from '../account/account.repository';
-import {ApiError, wrongCredentials} from '../ApiError';
+import {ApiError, emailTaken, wrongCredentials} from '../ApiError';
 import type {Clock} from '../clock';
 import type {GoogleIdentity, GoogleVerifier} from './GoogleVerifier';
 import type {PasswordHasher} from './passwords';
@@ -24,9 +24,7 @@ export class SignInService {
     await this.limiter.count('registrationsPerAddress', claimant.network);
     const passwordHash = await this.passwords.hash(password);
     const account = {...this.blankAccount(claimant.email), passwordHash};
-    if (!(await this.accounts.add(account))) {
-      throw new ApiError('email_taken', 'This email has an account.');
-    }
+    if (!(await this.accounts.add(account))) throw emailTaken();
     await this.limiter.forgetClaim('passwordGuesses', claimant);
     return account;
   }
@@ -52,7 +50,11 @@ export class SignInService {
     const identity = await this.google.verify(idToken);
     const {email, sub: googleSubject} = identity;
     // Adds nothing if the subject or the email already has an account.
-    await this.accounts.add({...this.blankAccount(email), googleSubject});
+    await this.accounts.add({
+      ...this.blankAccount(email),
+      googleSubject,
+      isEmailConfirmed: true,
+    });
     const account = await this.accounts.findBy('googleSubject', googleSubject);
     return account ?? this.linkGoogle(identity, network, password);
   }
@@ -81,6 +83,7 @@ export class SignInService {
     return {
       ownerId: randomUUID(),
       email,
+      isEmailConfirmed: false,
       passwordHash: null,
       googleSubject: null,
       createdAt: new Date(this.now()),

@@ -13,6 +13,7 @@ import {recordBytes} from './009-record-bytes';
 import {statementLinks} from './010-statement-links';
 import {regularJobs} from './011-regular-jobs';
 import {endedSessions} from './012-ended-sessions';
+import {emailConfirmation} from './013-email-confirmation';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -28,6 +29,7 @@ const MIGRATIONS = {
   '010-statement-links': statementLinks,
   '011-regular-jobs': regularJobs,
   '012-ended-sessions': endedSessions,
+  '013-email-confirmation': emailConfirmation,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

@@ -5,7 +5,7 @@ import {LANGUAGES} from '../domain/records/records';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
-export const RESET_CODE_DIGITS = 8;
+export const MAILED_CODE_DIGITS = 8;
 
 /**
  * A browser sends this header, with any value, to have the refresh token kept
@@ -39,11 +39,14 @@ export const newPasswordField = v.pipe(
 const password = v.pipe(v.string(), v.maxLength(MAX_PASSWORD_LENGTH));
 const idToken = textField(1, 8192);
 const deviceName = v.optional(textField(0, 100), '');
+const language = v.optional(v.picklist(LANGUAGES));
+const code = v.pipe(textField(1, 100), v.trim());
 
 export const registerRequestSchema = v.object({
   email: newEmailField,
   password: newPasswordField,
   deviceName,
+  language,
 });
 export const loginRequestSchema = v.object({
   email: emailField,
@@ -60,17 +63,24 @@ export const refreshRequestSchema = v.object({
 });
 export const resetRequestSchema = v.object({
   email: emailField,
-  language: v.optional(v.picklist(LANGUAGES)),
+  language,
 });
 export const resetConfirmRequestSchema = v.object({
   email: emailField,
-  code: v.pipe(textField(1, 100), v.trim()),
+  code,
   password: newPasswordField,
 });
 export const changePasswordRequestSchema = v.object({
   currentPassword: password,
   newPassword: newPasswordField,
 });
+export const emailCodeRequestSchema = v.object({language});
+export const changeEmailRequestSchema = v.object({
+  email: newEmailField,
+  password,
+  language,
+});
+export const confirmEmailRequestSchema = v.object({email: emailField, code});
 export const ownerProofSchema = v.union([
   v.object({password}),
   v.object({idToken}),
@@ -100,6 +110,7 @@ export interface AuthOptionsReply {
 
 /** `GET /account` */
 export interface AccountReply extends Account {
+  isEmailConfirmed: boolean;
   hasPassword: boolean;
   hasGoogle: boolean;
 }

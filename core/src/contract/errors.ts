@@ -4,6 +4,7 @@ export const ERROR_STATUS = {
   invalid_email: 400,
   weak_password: 400,
   invalid_reset_code: 400,
+  invalid_email_code: 400,
   /** The access token is missing, expired or signed out: refresh once. */
   unauthorized: 401,
   /** The refresh token was refused: sign in again. */

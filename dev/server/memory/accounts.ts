@@ -11,10 +11,11 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Owner, Owners} from './state';
 
 const NO_RESET_CODE = {resetCodeHash: null, resetCodeExpiresAt: null};
+const NO_EMAIL_CODE = {emailCodeHash: null, emailCodeExpiresAt: null};
 
 function newOwner(account: NewAccount): Owner {
   return {
-    account: {...account, ...NO_RESET_CODE},
+    account: {...account, ...NO_RESET_CODE, ...NO_EMAIL_CODE},
     sessions: new Map(),
     counters: {cursor: 0, recordCount: 0, recordBytes: 0, nextReceiptNo: 1},
     epoch: randomUUID(),
@@ -48,7 +49,7 @@ export function memoryAccounts(owners: Owners): AccountRepository {
     },
     findBy: async (key, value) => find(key, value),
     linkGoogle: async (ownerId, googleSubject) =>
-      update(ownerId, {googleSubject}),
+      update(ownerId, {googleSubject, isEmailConfirmed: true}),
     saveResetCode: async (ownerId, resetCodeHash, resetCodeExpiresAt) =>
       update(ownerId, {resetCodeHash, resetCodeExpiresAt}),
     async takeResetCode(ownerId, hash) {
@@ -61,6 +62,19 @@ export function memoryAccounts(owners: Owners): AccountRepository {
       owners.get(ownerId)?.sessions.forEach((_session, id, sessions) => {
         if (id !== keptSession) sessions.delete(id);
       });
+    },
+    saveEmailCode: async (ownerId, emailCodeHash, emailCodeExpiresAt) =>
+      update(ownerId, {emailCodeHash, emailCodeExpiresAt}),
+    async setConfirmedEmail(ownerId, email) {
+      const holder = find('email', email);
+      if (holder && holder.ownerId !== ownerId) return false;
+      update(ownerId, {
+        email,
+        isEmailConfirmed: true,
+        ...NO_EMAIL_CODE,
+        ...NO_RESET_CODE,
+      });
+      return true;
     },
     async remove(ownerId) {
       owners.delete(ownerId);

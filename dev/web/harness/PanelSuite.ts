@@ -63,10 +63,12 @@ export class PanelSuite {
 
   async newPhone(book: readonly Change[] = []): Promise<TestPhone> {
     const device = await HttpDevice.register(this.server.url);
+    const {id, email} = device.session.account;
+    await this.server.store.accounts.setConfirmedEmail(id, email);
     await pushBook(device, book);
     const phone = await TestPhone.signIn(
       {apiUrl: this.server.url},
-      {email: device.email, password: TEST_PASSWORD},
+      {email, password: TEST_PASSWORD},
     );
     onTestFinished(() => phone.client.stop());
     return phone;

@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import * as v from 'valibot';
 
-import {RESET_CODE_DIGITS} from '../../contract/auth';
+import {MAILED_CODE_DIGITS} from '../../contract/auth';
 import {digitsOf} from '../../domain/values/digits';
 import {useClient} from '../../hooks/useSession';
 import {useSavingForm, type SavingForm} from '../useSavingForm';
@@ -67,8 +67,8 @@ export function useResetConfirmForm(
           v.string(),
           v.transform(digitsOf),
           v.length(
-            RESET_CODE_DIGITS,
-            input.t('validation.resetCode', {digits: RESET_CODE_DIGITS}),
+            MAILED_CODE_DIGITS,
+            input.t('validation.resetCode', {digits: MAILED_CODE_DIGITS}),
           ),
         ),
         password: input.newPassword(),
