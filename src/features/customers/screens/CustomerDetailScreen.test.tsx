@@ -51,12 +51,11 @@ it('does not call a written-off debt paid', async () => {
 
 it('books a visit without leaving the customer', async () => {
   const app = await openAli();
-  await app.press('More');
-  await app.press('Set an appointment');
+  await app.press('Book a visit');
 
   await app.press('Save');
 
-  await app.see('Appointment: Today, 1:00 PM');
+  await app.see('Appointment: Tomorrow, 9:00 AM');
 });
 
 it('calls a negative balance a credit', async () => {
