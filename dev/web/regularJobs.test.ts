@@ -9,7 +9,9 @@ it('makes a regular job that reaches the phone', async () => {
 
   await tab.enter('Regular job', {Description: 'Windows', Price: '15'});
 
-  await expect.poll(() => phone.shown.ledgers.get(customerId).visits).toMatchObject([{work: 'Windows', price: 1500, day: phone.shown.today}]);
+  await expect
+    .poll(() => phone.shown.ledgers.get(customerId).visits)
+    .toMatchObject([{work: 'Windows', price: 1500, day: phone.shown.today}]);
 });
 
 it('cancels a booked visit', async () => {

@@ -46,7 +46,15 @@ it('pauses a regular job', async () => {
 });
 
 it('cancels the visit that is booked', async () => {
-  const app = await openAli({customers: [{...ali, nextAppointmentAt: instantAt('2027-03-20', '10:00'), appointmentPurpose: 'Quote'}]});
+  const app = await openAli({
+    customers: [
+      {
+        ...ali,
+        nextAppointmentAt: instantAt('2027-03-20', '10:00'),
+        appointmentPurpose: 'Quote',
+      },
+    ],
+  });
 
   await app.press(/Quote/);
   await app.press('Cancel the visit');
