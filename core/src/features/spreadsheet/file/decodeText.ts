@@ -27,11 +27,19 @@ const ENCODINGS: Record<string, string | null> = {
   cp857: null,
 };
 
-/** The detector is unsure of a rarer encoding when another reading scores this share of it. */
+/** The detector is unsure when another reading scores this share of its best. */
 const CLOSE_SCORE = 0.8;
 
+/** What a wrong reading leaves in a name, as in "Zo‰", "CìtÇ", "Cafι" and "Ł5". */
+const GARBLED =
+  /[\x80-\x9f‚ƒ‡ˆ‰‹˜Ÿ¤]|\p{L}[”§¢º]\p{Ll}|\p{Ll}[À-ÖØ-Þ]\P{L}|[a-z][\u0370-\u03ff]|[œŁś]\d/u;
+
+/** Rare in a right reading, as in "Kšhler", "Mu–oz" and "OÕNeil". It counts only when the detector is unsure. */
+const UNUSUAL =
+  /[Šš†]|OÕ|œ[^iu]|\p{L}[„‘•]|[€…™]\p{Ll}|\p{Ll}[\xa0–—¡£]\p{Ll}|\p{Ll}[À-ÖØ-Þ]/u;
+
 export function decodeText(bytes: Uint8Array): string {
-  const [best, ...others] = chardet
+  const guesses = chardet
     .detectAll(bytes, {
       includeEncodings: Object.keys(ENCODINGS),
       ignoreThreshold: true,
@@ -40,17 +48,22 @@ export function decodeText(bytes: Uint8Array): string {
     .flatMap(({encoding, confidence}) =>
       encoding ? {encoding: ENCODINGS[encoding.toLowerCase()], confidence} : [],
     );
+  const [best] = guesses;
   if (!best) throw new UnreadableFile('notText');
-  if (!best.encoding) throw new UnreadableFile('unsureEncoding');
+  const likely = guesses
+    .filter(({confidence}) => confidence >= best.confidence * CLOSE_SCORE)
+    .map(({encoding}) => encoding);
 
-  const text = legacyHookDecode(bytes, best.encoding);
-  const isUnsure =
-    best.encoding !== WESTERN &&
-    others.some(
-      ({encoding, confidence}) =>
-        confidence >= best.confidence * CLOSE_SCORE &&
-        (!encoding || legacyHookDecode(bytes, encoding) !== text),
-    );
-  if (isUnsure) throw new UnreadableFile('unsureEncoding');
+  // A list with few accents scores alike in most encodings, and Windows saves by far the most lists.
+  const encoding = likely.includes(WESTERN) ? WESTERN : best.encoding;
+  if (!encoding) throw new UnreadableFile('unsureEncoding');
+  const text = legacyHookDecode(bytes, encoding);
+  const isDisputed = likely.some(
+    other =>
+      other !== encoding && (!other || legacyHookDecode(bytes, other) !== text),
+  );
+  const isUnsure = isDisputed && (encoding !== WESTERN || UNUSUAL.test(text));
+  const isGarbled = !encoding.startsWith('utf-') && GARBLED.test(text);
+  if (isUnsure || isGarbled) throw new UnreadableFile('unsureEncoding');
   return text;
 }

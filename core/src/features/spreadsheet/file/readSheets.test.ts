@@ -54,6 +54,32 @@ describe('a text file', () => {
     ).rejects.toMatchObject({problem: 'unsureEncoding'});
   });
 
+  it.each([
+    ['MS-DOS', 'Zo\x89 King'],
+    ['MS-DOS', 'Se\xa0n Byrne'],
+    ['MS-DOS', 'Anna K\x94hler'],
+    ['Macintosh', 'Caf\x8e Rouge'],
+    ['Macintosh', 'K\x8athe Gro\xa7'],
+  ])(
+    'asks for UTF-8 where a short %s list would be garbled',
+    async (_, name) => {
+      await expect(
+        firstReading(Buffer.from(`Name;Balance\n${name};5`, 'latin1')),
+      ).rejects.toMatchObject({problem: 'unsureEncoding'});
+    },
+  );
+
+  it.each(['Café Rouge', 'María Núñez', 'Anna Köhler', 'Ümit Can'])(
+    'reads a Windows list whose only accents are in %s',
+    async name => {
+      const {customers} = await previewOf(
+        inWindows1254(`Name;Balance\n${name};5`),
+      );
+
+      expect(customers).toMatchObject([{name}]);
+    },
+  );
+
   it('reads Western letters in windows-1252', async () => {
     const {customers} = await previewOf(
       Buffer.from('Name,Owes\nRenée Muñoz,£12', 'latin1'),
