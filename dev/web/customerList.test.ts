@@ -42,6 +42,27 @@ it('searches without regard to case or accents', async () => {
   await expect.poll(tab.rowNames).toEqual(['İsmail IŞIK']);
 });
 
+it('keeps what is searched for out of the address, the title and the history', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+
+  await tab.type('/isik');
+  await expect.poll(tab.rowNames).toHaveLength(1);
+
+  expect(
+    await tab.page.evaluate(() => JSON.stringify([location.href, document.title, history.state])),
+  ).not.toContain('isik');
+});
+
+it('still has its search after going to a customer and Back', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+  await tab.type('/cem');
+  await tab.click('Cem Su');
+
+  await tab.page.goBack();
+
+  await expect.poll(tab.rowNames).toEqual(['Cem Su']);
+});
+
 it('keeps its order through a reload', async () => {
   const {tab} = await panel.openDesk('/', BOOK);
 

@@ -71,6 +71,23 @@ it('leaves nothing of the account behind at sign-out', async () => {
   await expect.poll(found).toEqual([]);
 });
 
+it('deletes the database itself at sign-out, also with a second tab open', async () => {
+  const {tab} = await panel.openDebtor();
+  const other = await tab.openAnother(tab.page.url());
+  await expect.poll(other.text).toContain('Oya Er');
+  await other.page.evaluate(() => {
+    indexedDB.open('ustapad').onsuccess = ({target: {result}}) => {
+      result.transaction('photos', 'readwrite').objectStore('photos').put('a stray row', 'stray');
+      result.close();
+    };
+  });
+  await expect.poll(() => leftInBrowser(tab)).toContain('a stray row');
+
+  await tab.signOut();
+
+  await expect.poll(() => leftInBrowser(tab)).not.toContain('a stray row');
+});
+
 it('drops the cookie of an offline sign-out once the connection returns', async () => {
   const {tab} = await panel.openDesk();
   await tab.goOffline();

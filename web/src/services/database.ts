@@ -1,4 +1,4 @@
-import {openDB, type DBSchema, type IDBPDatabase} from 'idb';
+import {deleteDB, openDB, type DBSchema, type IDBPDatabase} from 'idb';
 
 /** Entries written together. A null value removes its name. */
 export interface Batch {
@@ -14,14 +14,21 @@ export interface Schema extends DBSchema {
   photos: {key: string; value: Blob};
 }
 
+const NAME = 'ustapad';
+
 let connection: Promise<IDBPDatabase<Schema>> | undefined;
 
 /** Connects again after a failure, or after the browser has closed the database. */
 export function database(): Promise<IDBPDatabase<Schema>> {
-  connection ??= openDB<Schema>('ustapad', 1, {
+  connection ??= openDB<Schema>(NAME, 1, {
     upgrade(created) {
       created.createObjectStore('batches');
       created.createObjectStore('photos');
+    },
+    // The database is being deleted, by this tab or another.
+    blocking(_version, _wantedVersion, event) {
+      (event.target as IDBDatabase).close();
+      connection = undefined;
     },
     terminated: () => (connection = undefined),
   }).catch((error: unknown) => {
@@ -29,4 +36,8 @@ export function database(): Promise<IDBPDatabase<Schema>> {
     throw error;
   });
   return connection;
+}
+
+export function deleteDatabase(): Promise<void> {
+  return deleteDB(NAME);
 }

@@ -2,7 +2,7 @@ import {keysUnder} from '@ustapad/core/data/keysUnder';
 import type {KeyValueStorage} from '@ustapad/core/data/platform';
 import {Mutex} from 'async-mutex';
 
-import {database} from './database';
+import {database, deleteDatabase} from './database';
 import {Folder, storedPaths, type Batches, type Write} from './Folder';
 import {tellOtherTabs} from './otherTabs';
 
@@ -35,7 +35,20 @@ export const storage: KeyValueStorage = {
 
   setMany: entries => write([...entries]),
   removeMany: keys => write(keys.map(key => [key, null])),
+  purge,
 };
+
+/** Does nothing while any account has keys here. Those of no account, such as the language, are kept. */
+async function purge(): Promise<void> {
+  const keys = await storage.keys('');
+  if (keys.some(key => pathOf(key) !== '')) return;
+  const kept = [...folderAt('').entries];
+  await mutex.runExclusive(async () => {
+    await deleteDatabase();
+    folders.clear();
+  });
+  await write(kept);
+}
 
 async function write(
   entries: [key: string, value: string | null][],

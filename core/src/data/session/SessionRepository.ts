@@ -56,8 +56,9 @@ export class SessionRepository {
     await this.platform.photoFiles(accountId).clear();
   }
 
-  forget(): Promise<void> {
-    return this.platform.storage.removeMany([SESSION_KEY, DELETION_KEY]);
+  async forget(): Promise<void> {
+    await this.platform.storage.removeMany([SESSION_KEY, DELETION_KEY]);
+    await this.platform.storage.purge?.();
   }
 
   /** Outlives the erased session, so that Sign-in can say why the book is gone. */

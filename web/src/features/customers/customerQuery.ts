@@ -12,9 +12,8 @@ import {oneOf, type QueryChange} from '@/hooks/useQueryParams';
 export function queryFromAddress(
   params: URLSearchParams,
   {groups, tags}: Pick<Book, 'groups' | 'tags'>,
-): CustomerQuery {
+): Omit<CustomerQuery, 'search'> {
   return {
-    search: params.get('q') ?? '',
     overdue: params.has('overdue'),
     hasBalance: params.has('balance'),
     groupId: groups.find(({id}) => id === params.get('group'))?.id ?? null,
@@ -28,7 +27,6 @@ export function queryFromAddress(
 export function addressOfQuery(query: CustomerQuery): QueryChange {
   const flag = (isOn: boolean): string | null => (isOn ? '1' : null);
   return {
-    q: query.search,
     overdue: flag(query.overdue),
     balance: flag(query.hasBalance),
     group: query.groupId,
