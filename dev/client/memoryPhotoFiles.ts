@@ -4,6 +4,7 @@ import type {PhotoFiles, Platform} from '@ustapad/core/data/platform';
 export function createMemoryPhotoFiles(
   photos: Map<string, string>,
   request: Platform['fetch'],
+  filesOf: Platform['photoFiles'],
 ): PhotoFiles {
   return {
     keys: async () => [...photos.keys()],
@@ -26,6 +27,11 @@ export function createMemoryPhotoFiles(
       if (!isJpeg) throw new Error('The reply is no photo');
       photos.set(key, dataUri(bytes));
       return response.status;
+    },
+    async moveTo(key, accountId) {
+      const uri = photos.get(key);
+      if (uri) await filesOf(accountId).keep(key, uri);
+      photos.delete(key);
     },
     remove: async key => void photos.delete(key),
     clear: async () => photos.clear(),

@@ -61,7 +61,7 @@ export function createStandInDevice(
     photoFiles(accountId) {
       const photos = disk.photos.get(accountId) ?? new Map<string, string>();
       disk.photos.set(accountId, photos);
-      return createMemoryPhotoFiles(photos, request);
+      return createMemoryPhotoFiles(photos, request, platform.photoFiles);
     },
     watchOnline: online.watch,
     watchForeground: inFront.watch,

@@ -49,7 +49,9 @@ it('keeps what is searched for out of the address, the title and the history', a
   await expect.poll(tab.rowNames).toHaveLength(1);
 
   expect(
-    await tab.page.evaluate(() => JSON.stringify([location.href, document.title, history.state])),
+    await tab.page.evaluate(() =>
+      JSON.stringify([location.href, document.title, history.state]),
+    ),
   ).not.toContain('isik');
 });
 

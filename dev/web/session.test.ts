@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+
 import {expect, it} from 'vitest';
 
 import {leftInBrowser} from './harness/leftInBrowser';
@@ -77,7 +79,10 @@ it('deletes the database itself at sign-out, also with a second tab open', async
   await expect.poll(other.text).toContain('Oya Er');
   await other.page.evaluate(() => {
     indexedDB.open('ustapad').onsuccess = ({target: {result}}) => {
-      result.transaction('photos', 'readwrite').objectStore('photos').put('a stray row', 'stray');
+      result
+        .transaction('photos', 'readwrite')
+        .objectStore('photos')
+        .put('a stray row', 'stray');
       result.close();
     };
   });
@@ -118,6 +123,47 @@ it('goes to Sign-in when the phone signs this browser out', async () => {
   await tab.page.reload();
 
   await expect.poll(tab.text).toContain('This device was signed out');
+});
+
+async function openWaitingBookOptions() {
+  const {tab, phone} = await panel.openDebtor();
+  await phone.account.api.changePassword({
+    currentPassword: phone.login.password,
+    newPassword: 'another long password',
+  });
+  await tab.click("Can't sign in?");
+  return tab;
+}
+
+it('downloads a waiting book as a backup', async () => {
+  const tab = await openWaitingBookOptions();
+
+  const path = await tab.download('Download backup');
+
+  expect(await readFile(path, 'utf8')).toContain('Oya Er');
+});
+
+it('moves a waiting book into a new account', async () => {
+  const tab = await openWaitingBookOptions();
+
+  await tab.click('Move to a new account');
+  await tab.fill({
+    Email: 'moved@example.com',
+    'New password': 'a third long password',
+  });
+  await tab.click('Create account');
+
+  await expect.poll(tab.text).toContain('Oya Er');
+});
+
+it('erases a waiting book', async () => {
+  const tab = await openWaitingBookOptions();
+
+  await tab.click('Erase from this device');
+  await tab.click('Erase');
+
+  await expect.poll(tab.text).not.toContain('Your session has ended');
+  await expect.poll(() => leftInBrowser(tab)).not.toContain('Oya Er');
 });
 
 it('asks for HTTPS where the browser gives no secure context', async () => {

@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 import type {Database} from '../database/database';
-import type {EndedSession, SessionRepository} from './session.repository';
+import type {SessionRepository} from './session.repository';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -12,7 +12,6 @@ function ignoreMissingAccount(error: unknown): void {
 
 export function postgresSessions(db: Database): SessionRepository {
   const sessions = db.selectFrom('sessions').selectAll();
-  const endedDb = db.withTables<{endedSessions: EndedSession}>();
   return {
     async add(session) {
       await db
@@ -50,7 +49,7 @@ export function postgresSessions(db: Database): SessionRepository {
 
     async rememberEnded(ended) {
       if (ended.length === 0) return;
-      await endedDb
+      await db
         .insertInto('endedSessions')
         .values(ended)
         .onConflict(conflict =>
@@ -63,14 +62,14 @@ export function postgresSessions(db: Database): SessionRepository {
     },
 
     findEnded: tokenHash =>
-      endedDb
+      db
         .selectFrom('endedSessions')
         .selectAll()
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst(),
 
     async forgetEndedBefore(time) {
-      await endedDb
+      await db
         .deleteFrom('endedSessions')
         .where('endedAt', '<', time)
         .execute();

@@ -3,7 +3,7 @@ import {CamelCasePlugin, Kysely, PostgresDialect, type Generated} from 'kysely';
 import type pg from 'pg';
 
 import type {StoredAccount} from '../account/account.repository';
-import type {StoredSession} from '../auth/session.repository';
+import type {EndedSession, StoredSession} from '../auth/session.repository';
 import type {Photo} from '../media/photo.repository';
 import type {StoredLink} from '../statementLinks/link.repository';
 
@@ -11,6 +11,7 @@ import type {StoredLink} from '../statementLinks/link.repository';
 interface Tables {
   accounts: StoredAccount;
   sessions: StoredSession;
+  endedSessions: EndedSession;
   books: {
     ownerId: Id;
     epoch: Generated<string>;

@@ -1,6 +1,7 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {OwnerProof, SessionReply} from '../contract/auth';
+import type {Id} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
 import {updateSettings} from './actions/settings/settings';
 import {AuthApi, type GoogleLogin, type Login} from './api/AuthApi';
@@ -20,12 +21,15 @@ export interface Client {
   start(): Promise<void>;
   stop(): Promise<void>;
   setLanguage(language: Language): Promise<void>;
-  register(login: Login): Promise<void>;
+  /** A waiting book is carried into the new account if that is asked for, or the email is the same. */
+  register(login: Login, options?: {carryBook: boolean}): Promise<void>;
   signIn(login: Login): Promise<void>;
   signInWithGoogle(login: GoogleLogin): Promise<void>;
   /** Erases the account from this device, unsent edits included. Works offline. */
   signOut(): Promise<void>;
   deleteAccount(proof: OwnerProof): Promise<void>;
+  /** Erases the book that a refused session left on this device. */
+  eraseWaitingBook(): Promise<void>;
 }
 
 export function createClient(platform: Platform): Client {
@@ -52,14 +56,37 @@ export function createClient(platform: Platform): Client {
     else sessions.setLanguage(language);
   }
 
-  function begin({account, ...tokens}: SessionReply): Promise<void> {
+  function begin(
+    {account, ...tokens}: SessionReply,
+    carryFrom?: Id,
+  ): Promise<void> {
     return sessions.update(async repository => {
       // The new tokens replace any that an offline sign-out left in the vault.
       await sessions.pendingSignOut.tryNow();
       sessions.pendingSignOut.stop();
       await platform.vault.write(tokens);
       await repository.removeDeletionNote();
-      await repository.write(account, 'open');
+      if (carryFrom) await repository.beginCarrying(account, carryFrom);
+      else await repository.write(account, 'open');
+    });
+  }
+
+  async function register(
+    login: Login,
+    options?: {carryBook: boolean},
+  ): Promise<void> {
+    const reply = await authApi.register(login);
+    const waiting = sessions.waitingAccount;
+    const isCarried =
+      options?.carryBook || waiting?.email === reply.account.email;
+    await begin(reply, isCarried ? waiting?.id : undefined);
+  }
+
+  function eraseWaitingBook(): Promise<void> {
+    return sessions.update(async repository => {
+      const {session} = await repository.read();
+      if (session?.state === 'ended')
+        await repository.write(session.account, 'leaving');
     });
   }
 
@@ -90,10 +117,11 @@ export function createClient(platform: Platform): Client {
     start,
     stop,
     setLanguage,
-    register: async login => begin(await authApi.register(login)),
+    register,
     signIn: async login => begin(await authApi.login(login)),
     signInWithGoogle: async login => begin(await authApi.google(login)),
     signOut: () => signOut(),
     deleteAccount,
+    eraseWaitingBook,
   };
 }

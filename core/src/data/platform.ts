@@ -14,6 +14,8 @@ export interface KeyValueStorage {
   /** Writes all of the entries or none of them. */
   setMany(entries: ReadonlyMap<string, string>): Promise<void>;
   removeMany(keys: readonly string[]): Promise<void>;
+  /** Set if removed values can linger on disk. Called after an account has been erased. */
+  purge?(): Promise<void>;
 }
 
 /** The other running copies of the app that use the same storage. */
@@ -56,6 +58,7 @@ export interface PhotoFiles {
     url: string,
     headers: Record<string, string>,
   ): Promise<number>;
+  moveTo(key: string, otherAccountId: Id): Promise<void>;
   remove(key: string): Promise<void>;
   clear(): Promise<void>;
 }

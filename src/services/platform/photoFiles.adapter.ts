@@ -68,6 +68,12 @@ export function createPhotoFiles(
       return downloadWhole(url, headers, fileOf(key));
     },
 
+    moveTo: (key, otherAccountId) =>
+      createPhotoFiles(otherAccountId, shareFolder).keep(
+        key,
+        uriOf(fileOf(key)),
+      ),
+
     remove: key => removeIfThere(fileOf(key)),
 
     async clear() {

@@ -41,6 +41,11 @@ export function createPhotoFiles(accountId: Id): PhotoFiles {
       await write(prefix + key, photo);
       return response.status;
     },
+    async moveTo(key, otherAccountId) {
+      const photo = await read(prefix + key);
+      if (photo) await write(`${otherAccountId}/${key}`, photo);
+      await remove(prefix + key);
+    },
     remove: key => remove(prefix + key),
     async clear() {
       stopDownloads();

@@ -5,6 +5,7 @@ import type {Language} from '../../domain/records/records';
 import {AppError} from '../AppError';
 import {AccountStorage} from '../db/AccountStorage';
 import type {Platform} from '../platform';
+import {carryBook} from './carryBook';
 
 export const SESSION_KEY = 'session';
 const LANGUAGE_KEY = 'language';
@@ -19,6 +20,8 @@ export interface StoredSession {
   state: 'open' | 'ended' | 'leaving';
   /** Why the server ended it, if the owner meant the book to leave this device. */
   reason?: EndReason;
+  /** The account whose waiting book has yet to be carried into this one. */
+  carryFrom?: Id;
 }
 
 /** What the device remembers outside any account's book. */
@@ -45,6 +48,21 @@ export class SessionRepository {
       SESSION_KEY,
       JSON.stringify({account: {id, email}, state, reason}),
     );
+  }
+
+  beginCarrying({id, email}: Account, carryFrom: Id): Promise<void> {
+    const session: StoredSession = {
+      account: {id, email},
+      state: 'open',
+      carryFrom,
+    };
+    return this.set(SESSION_KEY, JSON.stringify(session));
+  }
+
+  async finishCarrying(account: Account, carryFrom: Id): Promise<void> {
+    await carryBook(this.platform, carryFrom, account.id);
+    await this.eraseBook(carryFrom);
+    await this.write(account, 'open');
   }
 
   writeLanguage(language: Language): Promise<void> {

@@ -21,6 +21,13 @@ export type Session =
   | {status: 'signedOut'; endedFor: Account | null; reason?: EndReason}
   | {status: 'signedIn'; account: OpenAccount};
 
+/** The account whose whole book is still on this device, though its session was refused. */
+export function waitingAccountOf(session: Session): Account | null {
+  return session.status === 'signedOut' && !session.reason
+    ? session.endedFor
+    : null;
+}
+
 /** Makes the running app match the stored session, whichever tab changed it. */
 export class SessionStore {
   readonly state = createStore<Session>(() => ({status: 'starting'}));
@@ -42,6 +49,10 @@ export class SessionStore {
   get account(): OpenAccount | null {
     const session = this.state.getState();
     return session.status === 'signedIn' ? session.account : null;
+  }
+
+  get waitingAccount(): Account | null {
+    return waitingAccountOf(this.state.getState());
   }
 
   /** Runs `change` on the stored session, if given, and then follows what is stored. */
@@ -85,6 +96,8 @@ export class SessionStore {
     // This tab may have written to the book after the other tab erased it.
     if (signedOutElsewhere)
       await this.repository.eraseBook(signedOutElsewhere.id);
+    if (session?.carryFrom)
+      await this.repository.finishCarrying(session.account, session.carryFrom);
 
     this.state.setState(
       session?.state === 'open'

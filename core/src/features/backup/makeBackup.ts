@@ -1,7 +1,11 @@
 import {AppError} from '../../data/AppError';
-import type {OnProgress} from '../../data/db/LocalDatabase';
+import {LocalDatabase, type OnProgress} from '../../data/db/LocalDatabase';
+import {FEED_PREFIX} from '../../data/db/recordKeys';
+import type {Platform} from '../../data/platform';
 import {wholeBook} from '../../data/restore/wholeBook';
 import type {OpenAccount} from '../../data/session/openAccount';
+import type {Id} from '../../domain/records/fields';
+import {defaultSettings} from '../../domain/settings/settings';
 import {writeBackup, type BackupFile} from './file/writeBackup';
 
 /** Works offline, once the first download has finished. */
@@ -11,5 +15,20 @@ export async function makeBackup(
 ): Promise<BackupFile> {
   if (sync.state.getState().lastSyncedAt === null)
     throw new AppError('book_not_ready');
+  return writeBackup(await wholeBook(db), db.clock.nextStamp(), onProgress);
+}
+
+/** For the book that a refused session left on this device. */
+export async function makeWaitingBackup(
+  platform: Platform,
+  accountId: Id,
+  onProgress?: OnProgress,
+): Promise<BackupFile> {
+  const db = new LocalDatabase(
+    platform,
+    accountId,
+    defaultSettings(platform.locale),
+  );
+  await db.load(await db.storage.keys('', FEED_PREFIX));
   return writeBackup(await wholeBook(db), db.clock.nextStamp(), onProgress);
 }

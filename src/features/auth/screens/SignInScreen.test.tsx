@@ -69,3 +69,35 @@ it('says why the book is gone when another phone has signed this one out', async
   await app.see(/This device was signed out from your list of devices/);
   expect(app.getByLabelText('Email')).toHaveDisplayValue(app.login.email);
 });
+
+async function openWaitingBookOptions() {
+  const app = await launchApp({book});
+  await (
+    await app.otherPhone()
+  ).account.api.changePassword({
+    currentPassword: app.login.password,
+    newPassword: 'another long password',
+  });
+  await app.see(/Your book and unsent changes are waiting/);
+  await app.press("Can't sign in?");
+  return app;
+}
+
+it('moves a waiting book into a new account', async () => {
+  const app = await openWaitingBookOptions();
+
+  await app.press('Move to a new account');
+  await app.fill('Email', 'moved@example.com');
+  await app.fill('New password', 'a third long password');
+  await app.press('Create account');
+
+  await app.see('Maria Lopez');
+});
+
+it('saves a waiting book as a backup', async () => {
+  const app = await openWaitingBookOptions();
+
+  await app.press('Save backup');
+
+  await app.see('Backup saved');
+});

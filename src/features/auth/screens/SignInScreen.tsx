@@ -1,3 +1,4 @@
+import {waitingAccountOf} from '@ustapad/core/data/session/SessionStore';
 import {useSignInForm} from '@ustapad/core/forms/account/useAuthForms';
 import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice';
 import {useSession} from '@ustapad/core/hooks/useSession';
@@ -11,6 +12,7 @@ import type {AuthScreenProps} from '@navigation/routes';
 import {EmailField} from '../components/EmailField';
 import {GoogleButton} from '../components/GoogleButton';
 import {LanguageSwitch} from '../components/LanguageSwitch';
+import {WaitingBookBanner} from '../components/WaitingBookBanner';
 import {Welcome} from '../components/Welcome';
 
 export function SignInScreen({
@@ -19,6 +21,7 @@ export function SignInScreen({
   const {t} = useTranslation();
   const session = useSession();
   const endedFor = session.status === 'signedOut' ? session.endedFor : null;
+  const waiting = waitingAccountOf(session);
   const notice = useSignedOutNotice();
   const signIn = useSignInForm(endedFor?.email);
   const {control, getValues, setFocus} = signIn.form;
@@ -30,7 +33,10 @@ export function SignInScreen({
   return (
     <Screen actions={<LanguageSwitch />}>
       <Welcome />
-      {notice && <Banner message={notice} />}
+      {notice && !waiting && <Banner message={notice} />}
+      {notice && waiting && (
+        <WaitingBookBanner account={waiting} message={notice} />
+      )}
       <EmailField
         control={control}
         name="email"

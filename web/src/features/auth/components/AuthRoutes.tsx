@@ -1,5 +1,7 @@
 import type {Account} from '@ustapad/core/contract/auth';
+import {waitingAccountOf} from '@ustapad/core/data/session/SessionStore';
 import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice';
+import {useSession} from '@ustapad/core/hooks/useSession';
 import {useState, type ChangeEvent, type ReactNode} from 'react';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
@@ -8,6 +10,7 @@ import {RegisterPage} from '../pages/RegisterPage';
 import {ResetPasswordPage} from '../pages/ResetPasswordPage';
 import {SignInPage} from '../pages/SignInPage';
 import {AuthLayout} from './AuthLayout';
+import {WaitingBookOptions} from './WaitingBookOptions';
 
 export interface SignInState {
   /** The page to open after signing in. */
@@ -15,6 +18,7 @@ export interface SignInState {
 }
 
 export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
+  const waiting = waitingAccountOf(useSession());
   const notice = useSignedOutNotice();
   const {pathname, search} = useLocation();
   const state: SignInState = {wanted: pathname + search};
@@ -30,6 +34,7 @@ export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
     <AuthLayout>
       <div onChange={noteEmail} className="space-y-5">
         <Notice kind="info">{notice}</Notice>
+        {waiting && <WaitingBookOptions account={waiting} />}
         <Routes>
           <Route path="sign-in" element={<SignInPage email={email} />} />
           <Route path="register" element={<RegisterPage email={email} />} />

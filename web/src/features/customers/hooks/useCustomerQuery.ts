@@ -16,7 +16,10 @@ export function useCustomerQuery(): [
   const groups = useBook(book => book.groups);
   const tags = useBook(book => book.tags);
   const query = useMemo(
-    () => ({...queryFromAddress(params, {groups, tags}), search: recallSearch(account, params.get('q'))}),
+    () => ({
+      ...queryFromAddress(params, {groups, tags}),
+      search: recallSearch(account, params.get('q')),
+    }),
     [account, groups, params, tags],
   );
 

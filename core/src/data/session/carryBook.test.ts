@@ -1,0 +1,111 @@
+import {
+  balanceOn,
+  enterCustomer,
+  enterJob,
+  enterPayment,
+  goOffline,
+  namesOn,
+} from '@ustapad/dev/client/testEntries';
+import {aJpegUri} from '@ustapad/dev/client/testPhoto';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {expect, it} from 'vitest';
+
+import {withReceiptNo} from '../actions/ledger/receipts';
+import {updateSettings} from '../actions/settings/settings';
+
+const OTHER_LOGIN = {email: 'new@example.com', password: 'another password'};
+
+/** The server goes back to a dump from before the account was registered. */
+async function phoneOfALostAccount() {
+  const team = await startTeam();
+  const dump = team.store.dump();
+  const phone = await team.addPhone();
+  await updateSettings(phone.account.db, {currency: 'EUR'});
+  const customerId = await enterCustomer(phone, {name: 'Cem'});
+  const photoKey = await phone.account.photos.attach(await aJpegUri());
+  await enterJob(phone, {customerId, amount: 500_00, photoKeys: [photoKey]});
+  const paymentId = await enterPayment(phone, {customerId, amount: 200_00});
+  await withReceiptNo(
+    phone.account,
+    phone.shown.records.payments.get(paymentId),
+  );
+  await phone.account.photos.uploadAll();
+  await phone.sync();
+
+  goOffline(phone);
+  team.store.restore(dump);
+  phone.device.setOnline(true);
+  await expect
+    .poll(() => phone.client.session.getState().status)
+    .toBe('signedOut');
+  return {...team, phone, customerId, photoKey, paymentId};
+}
+
+async function registerAgain(phone) {
+  await phone.client.register(phone.login);
+  await phone.sync();
+  await phone.account.photos.uploadAll();
+}
+
+it('carries the book into an account registered again with the same email', async () => {
+  const {phone, addPhone, customerId} = await phoneOfALostAccount();
+
+  await registerAgain(phone);
+
+  const other = await addPhone();
+  expect([balanceOn(other, customerId), other.shown.settings.currency]).toEqual(
+    [300_00, 'EUR'],
+  );
+});
+
+it('carries the photos', async () => {
+  const {phone, addPhone, photoKey} = await phoneOfALostAccount();
+
+  await registerAgain(phone);
+
+  expect(await (await addPhone()).account.photos.uri(photoKey)).toContain(
+    'image/jpeg',
+  );
+});
+
+it('keeps the receipt numbers', async () => {
+  const {phone, addPhone, paymentId} = await phoneOfALostAccount();
+
+  await registerAgain(phone);
+
+  expect(
+    (await addPhone()).shown.records.payments.get(paymentId).receiptNo,
+  ).toBe(1);
+});
+
+it('carries the book to another email when asked', async () => {
+  const {phone} = await phoneOfALostAccount();
+
+  await phone.client.register(OTHER_LOGIN, {carryBook: true});
+
+  expect(namesOn(phone)).toEqual(['Cem']);
+});
+
+it('does not carry the book to another email unasked', async () => {
+  const {phone} = await phoneOfALostAccount();
+
+  await phone.client.register(OTHER_LOGIN);
+
+  expect(namesOn(phone)).toEqual([]);
+});
+
+it('finishes carrying at the next start when it was cut off', async () => {
+  const {phone, restart, customerId} = await phoneOfALostAccount();
+  phone.device.storage.keys = () => Promise.reject(new Error('Killed'));
+  await phone.client.register(phone.login);
+
+  expect(balanceOn(await restart(phone), customerId)).toBe(300_00);
+});
+
+it('erases the waiting book when asked', async () => {
+  const {phone} = await phoneOfALostAccount();
+
+  await phone.client.eraseWaitingBook();
+
+  expect([...phone.device.disk.entries.keys()]).toEqual([]);
+});
