@@ -66,6 +66,12 @@ export class Edit {
     return this.add(collection, this.build(collection, fields, id, this.now));
   }
 
+  /** Creates a record that counts only once it is brought back. */
+  createDeleted<C extends Collection>(collection: C, fields: FieldsOf<C>): void {
+    const record = this.build(collection, fields, this.author.newId(), this.now);
+    this.add(collection, {...record, deletedAt: this.now});
+  }
+
   /**
    * Creates a record that the app fills in, under an id that another device may
    * use too. It loses to any edit or deletion, except in the user's `changes`.

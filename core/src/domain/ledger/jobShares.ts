@@ -7,10 +7,14 @@ export interface Share {
   amount: Money;
 }
 
+export interface WrittenOffShare extends Share {
+  writeOffId: Id;
+}
+
 interface JobShares {
   /** By plan id: each job that the plan took over, with what is left of it there. */
   onPlans: Map<Id, Share[]>;
-  writtenOff: Share[];
+  writtenOff: WrittenOffShare[];
 }
 
 function isNamedBy({entry}: Settlement, {jobId}: Share): boolean {
@@ -37,7 +41,7 @@ function takeFrom(shares: readonly Share[], settlement: Settlement): Share[] {
 /** Follows each job's debt through the plans. Money on a plan goes to its oldest job first. */
 export function jobShares({settlements}: Reading): JobShares {
   const onPlans = new Map<Id, Share[]>();
-  const writtenOff: Share[] = [];
+  const writtenOff: WrittenOffShare[] = [];
 
   function sharesOn(planId: Id): Share[] {
     const shares = onPlans.get(planId) ?? [];
@@ -51,7 +55,7 @@ export function jobShares({settlements}: Reading): JobShares {
       ? takeFrom(sharesOn(debt.planId), settlement)
       : [{jobId: debt.id, amount}];
     if (entry.type === 'plan') sharesOn(entry.record.id).push(...settled);
-    else if (isWriteOff(settlement)) writtenOff.push(...settled);
+    else if (isWriteOff(settlement)) writtenOff.push(...settled.map(share => ({...share, writeOffId: entry.record.id})));
   }
   return {onPlans, writtenOff};
 }

@@ -37,12 +37,12 @@ export function creditBefore({jobs, payments}: Entries, refund?: Job): Money {
   );
 }
 
-/** A refund lowers the bill through a write-off that names it. */
+/** Those that name this job. A refund lowers the bill through one. */
 export function writeOffsFor(
   payments: readonly Payment[],
-  refundId: Id,
+  id: Id,
 ): Payment[] {
   return payments.filter(
-    ({kind, jobId}) => kind === 'write_off' && jobId === refundId,
+    ({kind, jobId}) => kind === 'write_off' && jobId === id,
   );
 }

@@ -217,3 +217,26 @@ describe('a new job for a customer with an opening balance of 2,000', () => {
     });
   });
 });
+
+describe('a job of 300 with 100 written off, deleted and typed again', () => {
+  async function balanceAfterTyping(values) {
+    const {db, ledger, bill, pay, fillForm} = await aCustomer();
+    const jobId = await bill(30_000);
+    await pay(10_000, {kind: 'write_off', jobId});
+    await deleteRecord(db, 'jobs', jobId);
+    await (await fillForm({}, {description: 'Boiler', ...values})).save();
+    return ledger().balance;
+  }
+
+  it('gets its write-off back', async () => {
+    expect(await balanceAfterTyping({amount: '300'})).toBe(20_000);
+  });
+
+  it('gets back no more than its new price', async () => {
+    expect(await balanceAfterTyping({amount: '80'})).toBe(0);
+  });
+
+  it('is paid in full by the rest', async () => {
+    expect(await balanceAfterTyping({amount: '300', paidNow: 'full'})).toBe(0);
+  });
+});

@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import type {PaymentWithJob} from '../../data/actions/ledger/entries';
-import type {Attachment} from '../../domain/ledger/attachments';
+import {paidAhead, type Attachment} from '../../domain/ledger/attachments';
 import type {Ledger} from '../../domain/ledger/ledger';
 import {isDay, type Id, type Money} from '../../domain/records/fields';
 import {sumOf} from '../../domain/values/money';
@@ -17,15 +17,6 @@ export interface PaidNow {
   /** What Save will record with the job. */
   payment?: PaymentWithJob;
   hint?: string;
-}
-
-/** What a new job has been paid before it is entered: a credit, or the payments that move to it. */
-function paidAhead(ledger?: Ledger, attachment?: Attachment): Money {
-  if (!ledger) return 0;
-  const attached = attachment
-    ? ledger.payments.filter(({id}) => attachment.paymentIds.includes(id))
-    : [];
-  return Math.max(sumOf(attached), -ledger.balance);
 }
 
 /** The payment that is taken on the spot. It has the job's date, unless that is still to come. */
@@ -47,8 +38,9 @@ export function usePaidNow(
   });
   if (choice === 'no') return {choice};
 
-  const ahead = Math.min(paidAhead(ledger, attachment), price);
-  const amount = choice === 'part' ? part : price - ahead;
+  const ahead = ledger ? Math.min(paidAhead(ledger, attachment), price) : 0;
+  const writtenOff = sumOf(attachment?.writeOffs ?? []);
+  const amount = choice === 'part' ? part : price - ahead - writtenOff;
   const date = isDay(jobDate) && jobDate < today ? jobDate : today;
   const hint = [
     ahead > 0 && t('jobs.paidNow.paidAhead', {amount: format.money(ahead)}),

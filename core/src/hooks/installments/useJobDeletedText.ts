@@ -1,12 +1,13 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {writeOffCuts} from '../../domain/ledger/writeOffCuts';
 import type {Job} from '../../domain/records/records';
 import {jobDeletionWarning} from '../../i18n/planWarnings';
 import {useBook, useLedger} from '../useBook';
 import {useFormat} from '../useFormat';
 
-/** Words "Job deleted", with what becomes of the job's plan. Call it before deleting. */
+/** Words "Job deleted", with what becomes of the job's write-off and plan. Call it before deleting. */
 export function useJobDeletedText({
   id,
   customerId,
@@ -19,7 +20,11 @@ export function useJobDeletedText({
 
   return useCallback(() => {
     const deleted = t(`jobs.deleted.${kind}`);
-    const warning = ledger && jobDeletionWarning(ledger, id, today, t, format);
-    return warning ? `${deleted}. ${warning}` : deleted;
+    if (!ledger) return deleted;
+    const effects = [
+      writeOffCuts(ledger, id, Infinity).size > 0 && t('jobs.writeOffDeleted'),
+      jobDeletionWarning(ledger, id, today, t, format),
+    ].filter(Boolean);
+    return effects.length > 0 ? `${deleted}. ${effects.join(' ')}` : deleted;
   }, [ledger, id, kind, today, t, format]);
 }

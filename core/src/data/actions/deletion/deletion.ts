@@ -1,17 +1,16 @@
-import {writeOffsFor} from '../../../domain/ledger/refunds';
 import {isEntry, type Restorable} from '../../../domain/records/collections';
 import type {Id} from '../../../domain/records/fields';
 import {
   isLive,
   type Change,
   type Collection,
-  type Payment,
 } from '../../../domain/records/records';
 import {deletedWith, liveRecords} from '../../db/deletedTogether';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {logCustomer} from '../customers/customers';
-import {logEntry} from '../ledger/entries';
+import {logEntry} from '../ledger/logEntry';
+import {removeWriteOffsOf, reviveWriteOffsOf} from '../ledger/writeOffs';
 
 /**
  * A customer goes with all their records. Customers keep the id of a deleted
@@ -93,8 +92,7 @@ export function removeOne(edit: Edit, collection: Collection, id: Id): void {
   edit.remove(collection, record);
   const change = {collection, record} as Change;
   if (isEntry(change)) logEntry(edit, 'deleted', change, change.record.amount);
-  for (const writeOff of writeOffsOfRefund(edit, id))
-    removeOne(edit, 'payments', writeOff.id);
+  if (change.collection === 'jobs') removeWriteOffsOf(edit, change.record);
 }
 
 function reviveOne(edit: Edit, collection: Collection, id: Id): void {
@@ -103,16 +101,6 @@ function reviveOne(edit: Edit, collection: Collection, id: Id): void {
   edit.revive(collection, record);
   const change = {collection, record} as Change;
   if (isEntry(change)) logEntry(edit, 'restored', change);
-  for (const writeOff of writeOffsOfRefund(edit, id)) {
-    if (writeOff.deletedAt === record.deletedAt)
-      reviveOne(edit, 'payments', writeOff.id);
-  }
+  if (change.collection === 'jobs') reviveWriteOffsOf(edit, change.record);
 }
 
-/** They go and come back with their refund, or they would turn into a credit. */
-function writeOffsOfRefund(edit: Edit, id: Id): Payment[] {
-  const job = edit.find('jobs', id);
-  return job?.kind === 'refund'
-    ? writeOffsFor(edit.recordsOf(job.customerId).payments, id)
-    : [];
-}

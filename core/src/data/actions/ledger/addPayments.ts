@@ -1,6 +1,7 @@
 import type {Id} from '../../../domain/records/fields';
 import type {LocalDatabase} from '../../db/LocalDatabase';
-import {logEntry, type PaymentFields} from './entries';
+import type {PaymentFields} from './entries';
+import {logEntry} from './logEntry';
 
 /** Adds all of them or none, and gives their ids. */
 export function addPayments(

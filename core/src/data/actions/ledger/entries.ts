@@ -13,6 +13,8 @@ import {translatorFor} from '../../../i18n/i18n';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {repeatJob, type Repetition} from '../visits/regularJobs';
+import {logEntry} from './logEntry';
+import {lowerWriteOffs, reviveWriteOff} from './writeOffs';
 
 /** Without `lines`, a job keeps those that it has. */
 export type JobFields = Omit<FieldsOf<'jobs'>, 'lines'> &
@@ -67,16 +69,21 @@ function payJob(
 export function writeJob(edit: Edit, id: Id, fields: JobFields): void {
   const before = edit.find('jobs', id);
   const job = edit.save('jobs', id, {lines: before?.lines ?? [], ...fields});
-  if (job) logSaved(edit, {collection: 'jobs', record: job}, before);
+  if (!job) return;
+  logSaved(edit, {collection: 'jobs', record: job}, before);
+  // `saveRefund` keeps a refund's write-off in step.
+  if (before && job.amount < before.amount && job.kind !== 'refund')
+    lowerWriteOffs(edit, job, before.amount - job.amount);
 }
 
 function attach(
   edit: Edit,
-  {paymentIds, planIds, deletedJob}: Attachment,
+  {paymentIds, planIds, writeOffs, deletedJob}: Attachment,
   jobId: Id,
 ): void {
   for (const id of paymentIds)
     edit.put('payments', {...edit.get('payments', id), jobId});
+  for (const writeOff of writeOffs) reviveWriteOff(edit, {...writeOff, jobId});
   for (const id of planIds) {
     const plan = edit.get('installmentPlans', id);
     const jobIds = plan.jobIds.map(old =>
@@ -165,18 +172,3 @@ function logSaved(
   else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
 }
 
-export function logEntry(
-  edit: Edit,
-  event: 'added' | 'edited' | 'deleted' | 'restored',
-  {collection, record: entry}: Change<'jobs' | 'payments'>,
-  amountBefore: Money | null = null,
-): void {
-  const isJob = collection === 'jobs';
-  edit.log(isJob ? `job_${event}` : `payment_${event}`, {
-    customerId: entry.customerId,
-    refId: entry.id,
-    summary: isJob && entry.kind === 'work' ? entry.description : '',
-    amountBefore,
-    amountAfter: event === 'deleted' ? null : entry.amount,
-  });
-}

@@ -2,7 +2,9 @@ import {writeOffsFor} from '../../../domain/ledger/refunds';
 import type {Id, Money} from '../../../domain/records/fields';
 import {isLive} from '../../../domain/records/records';
 import type {LocalDatabase} from '../../db/LocalDatabase';
-import {logEntry, writeJob, writePayment, type JobFields} from './entries';
+import {writeJob, writePayment, type JobFields} from './entries';
+import {logEntry} from './logEntry';
+import {removeWriteOff} from './writeOffs';
 
 /** Saves a refund, and keeps one write-off for it that lowers the bill by this much. */
 export function saveRefund(
@@ -20,15 +22,7 @@ export function saveRefund(
       id,
     ).filter(isLive);
     const kept = billLoweredBy > 0 ? writeOffs.shift() : undefined;
-    for (const writeOff of writeOffs) {
-      edit.remove('payments', writeOff);
-      logEntry(
-        edit,
-        'deleted',
-        {collection: 'payments', record: writeOff},
-        writeOff.amount,
-      );
-    }
+    for (const writeOff of writeOffs) removeWriteOff(edit, writeOff);
     if (billLoweredBy === 0) return;
 
     const change = {date, amount: billLoweredBy};

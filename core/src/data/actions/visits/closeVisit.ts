@@ -11,7 +11,7 @@ import {plannedDayAfter} from '../../../domain/visits/plannedDayAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {removeOne} from '../deletion/deletion';
-import {logEntry} from '../ledger/entries';
+import {logEntry} from '../ledger/logEntry';
 import {idForVisit} from './visitIds';
 
 export interface Billing {
