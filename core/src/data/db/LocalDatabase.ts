@@ -75,7 +75,7 @@ export class LocalDatabase {
     try {
       for (const slice of slicesOf(items, ITEMS_PER_WRITE)) {
         await this.storage.exclusively(() =>
-          this.commit(edit => slice.forEach(item => write(edit, item))),
+          this.commit(edit => slice.forEach(item => write(edit, item)), {isBulk: true}),
         );
         done += slice.length;
         onProgress?.(done, items.length);
@@ -119,7 +119,7 @@ export class LocalDatabase {
     if (this.today() !== this.state.getState().today) await this.publish();
   }
 
-  private async commit<T>(write: (edit: Edit) => T): Promise<T> {
+  private async commit<T>(write: (edit: Edit) => T, {isBulk}: {isBulk?: boolean} = {}): Promise<T> {
     const edit = new Edit(
       this.state.getState(),
       this.clock.nextStamp(),
@@ -132,7 +132,7 @@ export class LocalDatabase {
     const records = edit.changes.map((change): QueueItem => [
       recordKey(change),
       // A restore can change a record and leave its `updatedAt`, and a clock can repeat a time.
-      {version: `${edit.now} ${change.record.updatedAt}`},
+      {version: `${edit.now} ${change.record.updatedAt}`, isBulk},
     ]);
     const photos = newPhotoKeys(edit).map((key): QueueItem => [
       key,

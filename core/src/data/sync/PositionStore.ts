@@ -5,7 +5,6 @@ import type {Collection} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {isRecordKey} from '../db/recordKeys';
 import type {PhotoFiles} from '../platform';
-import type {QueueItem} from './Queue';
 
 export const POSITION_KEY = 'position';
 
@@ -63,14 +62,21 @@ export class PositionStore {
     // New each time: if this is cut off and repeated, a push from the first
     // try must not settle a record that was edited in between.
     const version = `${epoch} ${this.db.clock.nextStamp()}`;
-    const toItem = (key: string): QueueItem => [key, {version}];
     const {storage, recordQueue, photoQueue} = this.db;
     if (position.epoch !== null) {
       const keys = await storage.keys('');
-      await recordQueue.add(keys.filter(isRecordKey).map(toItem));
+      const {waiting} = recordQueue.state.getState();
+      await recordQueue.add(
+        keys.filter(isRecordKey).map(key => {
+          // An entry that was never sent keeps its place ahead of the rest.
+          const entry = waiting.get(key) ?? {isBulk: true};
+          return [key, {...entry, version}];
+        }),
+      );
     }
     // Also for the first epoch: an upload's reply does not say which one took the photo.
-    await photoQueue.add((await this.photoFiles.keys()).map(toItem));
+    const photoKeys = await this.photoFiles.keys();
+    await photoQueue.add(photoKeys.map(key => [key, {version}]));
     await this.move({epoch, cursors: {}});
     return this.state.getState();
   }

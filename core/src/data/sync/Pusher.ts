@@ -18,7 +18,7 @@ interface Batch {
   changes: Change[];
 }
 
-/** Sends the queue of records, newest first, so that a new entry overtakes an import. */
+/** Sends the queue of records. What was entered by hand goes ahead of an import. */
 export class Pusher {
   private readonly mutex = new Mutex();
   private readonly size = new BatchSize();
@@ -39,7 +39,7 @@ export class Pusher {
   }
 
   private async nextBatch(): Promise<Batch> {
-    const items = this.db.recordQueue.newest(this.size.value);
+    const items = this.db.recordQueue.mostUrgent(this.size.value);
     const stored = await this.db.storage.getMany(items.map(([key]) => key));
     const changes: Change[] = [];
     let characters = 0;

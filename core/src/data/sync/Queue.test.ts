@@ -1,4 +1,4 @@
-import {enterCustomer, namesOn, rename} from '@ustapad/dev/client/testEntries';
+import {enterCustomer, namesOn, rename, syncAll} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
@@ -70,4 +70,26 @@ it('goes on sending other edits after a refusal', async () => {
   await phone.sync();
 
   expect((await addPhone()).shown.tags).toMatchObject([{name: 'New'}]);
+});
+
+it('sends an entry ahead of a later import, also after a restart', async () => {
+  const pushes = [];
+  const {addPhone, restart} = await startTeam();
+  const phone = await addPhone({
+    fetch(url, init) {
+      if (init.method === 'POST' && url.endsWith('/sync')) pushes.push(String(init.body));
+      return fetch(url, init);
+    },
+  });
+  await phone.sync();
+  phone.device.setOnline(false);
+  pushes.length = 0;
+  await enterCustomer(phone, {name: 'Typed by hand'});
+  await phone.account.db.saveEach([...Array(300).keys()], (edit, n) =>
+    edit.create('tags', {name: `Imported ${n}`}),
+  );
+
+  await syncAll(await restart(phone));
+
+  expect(pushes[0]).toContain('Typed by hand');
 });

@@ -9,13 +9,17 @@ export const PHOTO_QUEUE_PREFIX = 'photoQueue/';
 export interface QueueEntry {
   /** Differs each time the item is queued, so that a reply can be matched to what was sent. */
   version: string;
+  /** Part of an import, a restore or the like, which waits for what was entered by hand. */
+  isBulk?: boolean;
   refusal?: ErrorCode;
 }
+
+type RefusedEntry = QueueEntry & {refusal: ErrorCode};
 
 /** The maps are updated in place; the object around them is new after each change. */
 export interface QueueState {
   waiting: ReadonlyMap<string, QueueEntry>;
-  refused: ReadonlyMap<string, Required<QueueEntry>>;
+  refused: ReadonlyMap<string, RefusedEntry>;
 }
 
 export type QueueItem = readonly [key: string, entry: QueueEntry];
@@ -23,7 +27,7 @@ export type QueueItem = readonly [key: string, entry: QueueEntry];
 /** What the server does not have yet, by key. Storage holds the truth, and memory mirrors it. */
 export class Queue {
   private readonly waiting = new Map<string, QueueEntry>();
-  private readonly refused = new Map<string, Required<QueueEntry>>();
+  private readonly refused = new Map<string, RefusedEntry>();
   readonly state = createStore<QueueState>(() => ({
     waiting: this.waiting,
     refused: this.refused,
@@ -42,9 +46,11 @@ export class Queue {
     return this.refused.size > 0;
   }
 
-  /** The items that were queued last, in the order that they were queued. */
-  newest(count: number): QueueItem[] {
-    return [...this.waiting].slice(-count);
+  /** The newest items, in the order that they were queued. Bulk items come only when no others wait. */
+  mostUrgent(count: number): QueueItem[] {
+    const all = [...this.waiting];
+    const byHand = all.filter(([, entry]) => !entry.isBulk);
+    return (byHand.length > 0 ? byHand : all).slice(-count);
   }
 
   /** For writing items in the same call as the records they stand for. */
