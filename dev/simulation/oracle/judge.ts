@@ -33,7 +33,10 @@ function judgeServer(world: World, business: Business): string[] {
   return [
     ...business.journal.judge(book),
     ...doubledEntries(recordsIn(book, 'jobs')),
-    ...doubledEntries(recordsIn(book, 'payments')),
+    // A write-off's amount also follows its job's, so two can come to be equal.
+    ...doubledEntries(
+      recordsIn(book, 'payments').filter(({kind}) => kind !== 'write_off'),
+    ),
     ...business.receipts.judge(
       recordsIn(book, 'payments'),
       world.hasRestoredDump,

@@ -67,8 +67,16 @@ export class Edit {
   }
 
   /** Creates a record that counts only once it is brought back. */
-  createDeleted<C extends Collection>(collection: C, fields: FieldsOf<C>): void {
-    const record = this.build(collection, fields, this.author.newId(), this.now);
+  createDeleted<C extends Collection>(
+    collection: C,
+    fields: FieldsOf<C>,
+  ): void {
+    const record = this.build(
+      collection,
+      fields,
+      this.author.newId(),
+      this.now,
+    );
     this.add(collection, {...record, deletedAt: this.now});
   }
 

@@ -75,7 +75,9 @@ export class LocalDatabase {
     try {
       for (const slice of slicesOf(items, ITEMS_PER_WRITE)) {
         await this.storage.exclusively(() =>
-          this.commit(edit => slice.forEach(item => write(edit, item)), {isBulk: true}),
+          this.commit(edit => slice.forEach(item => write(edit, item)), {
+            isBulk: true,
+          }),
         );
         done += slice.length;
         onProgress?.(done, items.length);
@@ -119,7 +121,10 @@ export class LocalDatabase {
     if (this.today() !== this.state.getState().today) await this.publish();
   }
 
-  private async commit<T>(write: (edit: Edit) => T, {isBulk}: {isBulk?: boolean} = {}): Promise<T> {
+  private async commit<T>(
+    write: (edit: Edit) => T,
+    {isBulk}: {isBulk?: boolean} = {},
+  ): Promise<T> {
     const edit = new Edit(
       this.state.getState(),
       this.clock.nextStamp(),

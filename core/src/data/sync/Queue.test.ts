@@ -1,4 +1,9 @@
-import {enterCustomer, namesOn, rename, syncAll} from '@ustapad/dev/client/testEntries';
+import {
+  enterCustomer,
+  namesOn,
+  rename,
+  syncAll,
+} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
@@ -77,7 +82,8 @@ it('sends an entry ahead of a later import, also after a restart', async () => {
   const {addPhone, restart} = await startTeam();
   const phone = await addPhone({
     fetch(url, init) {
-      if (init.method === 'POST' && url.endsWith('/sync')) pushes.push(String(init.body));
+      if (init.method === 'POST' && url.endsWith('/sync'))
+        pushes.push(String(init.body));
       return fetch(url, init);
     },
   });

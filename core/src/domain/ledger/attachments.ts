@@ -49,7 +49,9 @@ export function leftByDeletedJobs(
       planIds: plans
         .filter(({jobIds}) => jobIds.includes(job.id))
         .map(({id}) => id),
-      writeOffs: writeOffs.filter(({jobId, deletedAt}) => jobId === job.id && deletedAt === job.deletedAt),
+      writeOffs: writeOffs.filter(
+        ({jobId, deletedAt}) => jobId === job.id && deletedAt === job.deletedAt,
+      ),
     }));
 }
 
@@ -63,13 +65,22 @@ export function isLikelyFor({deletedJob}: Attachment, job: TypedJob): boolean {
 }
 
 /** What a new job has been paid before it is entered: a credit, or the payments that move to it. */
-export function paidAhead({payments, balance}: Ledger, attachment?: Attachment): Money {
-  const attached = payments.filter(({id}) => attachment?.paymentIds.includes(id));
+export function paidAhead(
+  {payments, balance}: Ledger,
+  attachment?: Attachment,
+): Money {
+  const attached = payments.filter(({id}) =>
+    attachment?.paymentIds.includes(id),
+  );
   return Math.max(sumOf(attached), -balance);
 }
 
 /** What belongs to a job that is typed again after a deletion, or after its own payment. */
-export function attachmentFor(job: TypedJob, ledger: Ledger, leftOver: readonly Attachment[]): Attachment | undefined {
+export function attachmentFor(
+  job: TypedJob,
+  ledger: Ledger,
+  leftOver: readonly Attachment[],
+): Attachment | undefined {
   const found = findAttachment(job, ledger, leftOver);
   if (!found) return undefined;
   // No more is written off than the new job leaves unpaid.

@@ -55,7 +55,10 @@ export function jobShares({settlements}: Reading): JobShares {
       ? takeFrom(sharesOn(debt.planId), settlement)
       : [{jobId: debt.id, amount}];
     if (entry.type === 'plan') sharesOn(entry.record.id).push(...settled);
-    else if (isWriteOff(settlement)) writtenOff.push(...settled.map(share => ({...share, writeOffId: entry.record.id})));
+    else if (isWriteOff(settlement))
+      writtenOff.push(
+        ...settled.map(share => ({...share, writeOffId: entry.record.id})),
+      );
   }
   return {onPlans, writtenOff};
 }

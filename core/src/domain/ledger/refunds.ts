@@ -38,10 +38,7 @@ export function creditBefore({jobs, payments}: Entries, refund?: Job): Money {
 }
 
 /** Those that name this job. A refund lowers the bill through one. */
-export function writeOffsFor(
-  payments: readonly Payment[],
-  id: Id,
-): Payment[] {
+export function writeOffsFor(payments: readonly Payment[], id: Id): Payment[] {
   return payments.filter(
     ({kind, jobId}) => kind === 'write_off' && jobId === id,
   );

@@ -8,11 +8,17 @@ import type {DueRecords} from './readingOrder';
  * What comes off each write-off, by its id, when a job is lowered by this much.
  * What is still owed on the job goes first, and then the latest write-off.
  */
-export function writeOffCuts(records: DueRecords, jobId: Id, loweredBy: Money): Map<Id, Money> {
+export function writeOffCuts(
+  records: DueRecords,
+  jobId: Id,
+  loweredBy: Money,
+): Map<Id, Money> {
   const reading = new Reading(records);
   const {onPlans, writtenOff} = jobShares(reading);
   const isOfJob = (share: Share): boolean => share.jobId === jobId;
-  const owed = (reading.debts.get(jobId)?.amount ?? 0) + sumOf([...onPlans.values()].flat().filter(isOfJob));
+  const owed =
+    (reading.debts.get(jobId)?.amount ?? 0) +
+    sumOf([...onPlans.values()].flat().filter(isOfJob));
 
   const cuts = new Map<Id, Money>();
   let left = loweredBy - owed;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {PaymentWithJob} from '../../data/actions/ledger/entries';
 import {paidAhead, type Attachment} from '../../domain/ledger/attachments';
 import type {Ledger} from '../../domain/ledger/ledger';
-import {isDay, type Id, type Money} from '../../domain/records/fields';
+import {isDay, type Id} from '../../domain/records/fields';
 import {sumOf} from '../../domain/values/money';
 import {useBook} from '../../hooks/useBook';
 import {useFormat} from '../../hooks/useFormat';

@@ -103,4 +103,3 @@ function reviveOne(edit: Edit, collection: Collection, id: Id): void {
   if (isEntry(change)) logEntry(edit, 'restored', change);
   if (change.collection === 'jobs') reviveWriteOffsOf(edit, change.record);
 }
-

@@ -171,4 +171,3 @@ function logSaved(
   if (!before) logEntry(edit, 'added', entry);
   else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
 }
-

@@ -1,5 +1,10 @@
 import {officeAndVan} from '@ustapad/dev/client/officeAndVan';
-import {balanceOn, enterCustomer, enterJob, enterPayment} from '@ustapad/dev/client/testEntries';
+import {
+  balanceOn,
+  enterCustomer,
+  enterJob,
+  enterPayment,
+} from '@ustapad/dev/client/testEntries';
 import {describe, expect, it} from 'vitest';
 
 import {deleteRecord, restoreRecord} from '../deletion/deletion';
@@ -12,12 +17,21 @@ async function aJobOf500() {
   const customerId = await enterCustomer(office);
   const entry = {customerId, date: office.shown.today};
   const bill = amount => enterJob(office, {...entry, amount});
-  const pay = (amount, fields = {}) => enterPayment(office, {...entry, amount, ...fields});
+  const pay = (amount, fields = {}) =>
+    enterPayment(office, {...entry, amount, ...fields});
   const jobId = await bill(500);
   return {
-    db, van, later, meet, customerId, jobId, bill, pay,
+    db,
+    van,
+    later,
+    meet,
+    customerId,
+    jobId,
+    bill,
+    pay,
     writeOff: (amount, link = {}) => pay(amount, {kind: 'write_off', ...link}),
-    correctTo: amount => saveJob(db, jobId, {...office.shown.records.jobs.get(jobId), amount}),
+    correctTo: amount =>
+      saveJob(db, jobId, {...office.shown.records.jobs.get(jobId), amount}),
     balance: () => balanceOn(office, customerId),
   };
 }
@@ -45,7 +59,13 @@ describe('deleting a job', () => {
 
   it('takes along what was written off on its plan', async () => {
     const {db, customerId, jobId, writeOff, balance} = await aJobOf500();
-    await createPlan(db, crypto.randomUUID(), customerId, {jobIds: [jobId], total: 500, count: 2, frequency: 'monthly', firstDue: '2099-04-01'});
+    await createPlan(db, crypto.randomUUID(), customerId, {
+      jobIds: [jobId],
+      total: 500,
+      count: 2,
+      frequency: 'monthly',
+      firstDue: '2099-04-01',
+    });
     await writeOff(500);
 
     await deleteRecord(db, 'jobs', jobId);
@@ -55,16 +75,19 @@ describe('deleting a job', () => {
 });
 
 describe('bringing a job back', () => {
-  it.each([200, 800])('brings back its part of a write-off of %i', async amount => {
-    const {db, jobId, bill, writeOff, balance} = await aJobOf500();
-    await bill(300);
-    await writeOff(amount);
-    await deleteRecord(db, 'jobs', jobId);
+  it.each([200, 800])(
+    'brings back its part of a write-off of %i',
+    async amount => {
+      const {db, jobId, bill, writeOff, balance} = await aJobOf500();
+      await bill(300);
+      await writeOff(amount);
+      await deleteRecord(db, 'jobs', jobId);
 
-    await restoreRecord(db, 'jobs', jobId);
+      await restoreRecord(db, 'jobs', jobId);
 
-    expect(balance()).toBe(800 - amount);
-  });
+      expect(balance()).toBe(800 - amount);
+    },
+  );
 
   it('leaves a write-off that was deleted before it', async () => {
     const {db, jobId, writeOff, balance} = await aJobOf500();
@@ -77,7 +100,8 @@ describe('bringing a job back', () => {
   });
 
   it('writes it off once when two phones had deleted it', async () => {
-    const {db, van, later, meet, jobId, bill, writeOff, balance} = await aJobOf500();
+    const {db, van, later, meet, jobId, bill, writeOff, balance} =
+      await aJobOf500();
     await bill(300);
     await writeOff(800);
     await meet();

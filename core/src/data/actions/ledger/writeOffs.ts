@@ -26,14 +26,25 @@ export function removeWriteOffsOf(edit: Edit, job: Job): void {
       const jobId = writeOff.jobId === job.id ? null : writeOff.jobId;
       lowerWriteOff(edit, {...writeOff, jobId}, cut);
       const {customerId, kind, method, date, note} = writeOff;
-      edit.createDeleted('payments', {customerId, kind, method, date, note, ...link, amount: cut, receiptNo: null, correctedAt: null});
+      edit.createDeleted('payments', {
+        customerId,
+        kind,
+        method,
+        date,
+        note,
+        ...link,
+        amount: cut,
+        receiptNo: null,
+        correctedAt: null,
+      });
     }
   }
 }
 
 export function reviveWriteOffsOf(edit: Edit, deletedJob: Job): void {
   for (const writeOff of writeOffsNaming(edit, deletedJob)) {
-    if (writeOff.deletedAt === deletedJob.deletedAt) reviveWriteOff(edit, writeOff);
+    if (writeOff.deletedAt === deletedJob.deletedAt)
+      reviveWriteOff(edit, writeOff);
   }
 }
 
@@ -48,16 +59,24 @@ export function reviveWriteOff(edit: Edit, record: Payment): void {
 }
 
 function lowerWriteOff(edit: Edit, writeOff: Payment, cut: Money): void {
-  const record = edit.put('payments', {...writeOff, amount: writeOff.amount - cut});
+  const record = edit.put('payments', {
+    ...writeOff,
+    amount: writeOff.amount - cut,
+  });
   logEntry(edit, 'edited', {collection: 'payments', record}, writeOff.amount);
 }
 
 function cutsFor(edit: Edit, job: Job, loweredBy: Money): Cut[] {
   if (job.kind === 'refund')
-    return writeOffsNaming(edit, job).filter(isLive).map(writeOff => [writeOff, writeOff.amount]);
+    return writeOffsNaming(edit, job)
+      .filter(isLive)
+      .map(writeOff => [writeOff, writeOff.amount]);
   const ledger = edit.book.ledgers.get(job.customerId);
   if (!ledger) return [];
-  return [...writeOffCuts(ledger, job.id, loweredBy)].map(([id, cut]) => [edit.get('payments', id), cut]);
+  return [...writeOffCuts(ledger, job.id, loweredBy)].map(([id, cut]) => [
+    edit.get('payments', id),
+    cut,
+  ]);
 }
 
 function writeOffsNaming(edit: Edit, job: Job): Payment[] {
