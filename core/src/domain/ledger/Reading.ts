@@ -66,7 +66,7 @@ export class Reading {
     while (debt.amount > 0) {
       const credit = this.credits.pop();
       if (!credit) return;
-      this.settle([debt], credit);
+      this.settle(debt, credit);
       if (credit.amount > 0) this.credits.push(credit);
     }
   }
@@ -76,11 +76,11 @@ export class Reading {
     const {record: plan, jobIds, installments} = entry;
     const unpaid = this.unpaidOn(jobIds);
     const funds = {entry, amount: sumOf(installments)};
-    this.settle(
+    this.settleEach(
       unpaid.filter(debt => enteredBefore(debt, plan)),
       funds,
     );
-    this.settle(unpaid, funds);
+    this.settleEach(unpaid, funds);
 
     // What the jobs did not need comes off the last installments.
     let needed = sumOf(installments) - funds.amount;
@@ -103,13 +103,13 @@ export class Reading {
   private readPayment(entry: PaymentEntry): void {
     const {record: payment} = entry;
     const funds = {entry, amount: payment.amount};
-    this.settle(this.namedBy(payment), funds);
+    this.settleEach(this.namedBy(payment), funds);
 
     const others = payment.kind === 'write_off' ? this.byAge : this.byDueDate;
     while (funds.amount > 0) {
       const debt = others.firstUnpaid();
       if (!debt) break;
-      this.settle([debt], funds);
+      this.settle(debt, funds);
     }
     if (funds.amount > 0) this.credits.push(funds);
   }
@@ -143,14 +143,19 @@ export class Reading {
     return debt;
   }
 
-  private settle(debts: readonly Debt[], funds: Funds): void {
+  private settleEach(debts: readonly Debt[], funds: Funds): void {
     for (const debt of debts) {
-      const amount = Math.min(debt.amount, funds.amount);
-      if (amount === 0) continue;
-      debt.amount -= amount;
-      funds.amount -= amount;
-      this.settlements.push({entry: funds.entry, debt, amount});
+      if (funds.amount === 0) return;
+      this.settle(debt, funds);
     }
+  }
+
+  private settle(debt: Debt, funds: Funds): void {
+    const amount = Math.min(debt.amount, funds.amount);
+    if (amount === 0) return;
+    debt.amount -= amount;
+    funds.amount -= amount;
+    this.settlements.push({entry: funds.entry, debt, amount});
   }
 }
 

@@ -68,9 +68,10 @@ function asEntered(
   }
 
   // The sort is stable, so such a payment stays behind its plan.
-  return [...plans, ...payments].sort((a, b) =>
-    inOrderOfEntry(enteredWith(a), enteredWith(b)),
-  );
+  return [...plans, ...payments]
+    .map(entry => ({entry, place: enteredWith(entry)}))
+    .sort((a, b) => inOrderOfEntry(a.place, b.place))
+    .map(({entry}) => entry);
 }
 
 /**
@@ -96,8 +97,17 @@ export function readingOrder(records: DueRecords): Entry[] {
     }));
 
   const canMove =
-    plans.length > 0 || records.payments.some(({jobId}) => jobId !== null);
+    plans.length > 0 || isAnyJobPaidAhead(dated);
   return canMove ? withExceptions(dated, plans) : dated;
+}
+
+function isAnyJobPaidAhead(dated: readonly DatedEntry[]): boolean {
+  const namedSoFar = new Set<Id | null>();
+  for (const {type, record} of dated) {
+    if (type === 'payment') namedSoFar.add(record.jobId);
+    else if (namedSoFar.has(record.id)) return true;
+  }
+  return false;
 }
 
 function withExceptions(
@@ -109,27 +119,32 @@ function withExceptions(
   const lines = new Map<Id | null, number>();
   dated.forEach(({record}, index) => lines.set(record.id, index + 1));
   const lineOf = (id: Id | null): number => lines.get(id) ?? 0;
-  const movedAfter = new Map<Entry, number>();
+  const moved = new Set<Entry>();
+  const movedAfter: Entry[][] = [];
+  function move(entry: Entry, line: number): void {
+    moved.add(entry);
+    (movedAfter[line] ??= []).push(entry);
+  }
 
   let lastLine = 0;
   for (const entry of asEntered(payments, plans)) {
     if (entry.type === 'plan') {
       for (const id of entry.jobIds) lastLine = Math.max(lastLine, lineOf(id));
       for (const {id} of entry.installments) lines.set(id, lastLine);
-      movedAfter.set(entry, lastLine);
+      move(entry, lastLine);
     } else {
       const {id, jobId, installmentId} = entry.record;
       const namedLine = Math.max(lineOf(jobId), lineOf(installmentId));
-      if (namedLine >= lineOf(id)) movedAfter.set(entry, namedLine);
+      if (namedLine >= lineOf(id)) move(entry, namedLine);
       lastLine = Math.max(lastLine, namedLine, lineOf(id));
     }
   }
 
-  // Stable again: entries that moved to one place keep their order of entry.
-  const placeOf = (entry: Entry): number =>
-    movedAfter.get(entry) ?? lineOf(entry.record.id);
-  return [
-    ...dated.filter(entry => !movedAfter.has(entry)),
-    ...movedAfter.keys(),
-  ].sort((a, b) => placeOf(a) - placeOf(b));
+  const order = movedAfter[0] ?? [];
+  dated.forEach((entry, index) => {
+    if (!moved.has(entry)) order.push(entry);
+    const following = movedAfter[index + 1];
+    if (following) order.push(...following);
+  });
+  return order;
 }
