@@ -96,8 +96,7 @@ export function readingOrder(records: DueRecords): Entry[] {
       installments: installmentsOf(records, record),
     }));
 
-  const canMove =
-    plans.length > 0 || isAnyJobPaidAhead(dated);
+  const canMove = plans.length > 0 || isAnyJobPaidAhead(dated);
   return canMove ? withExceptions(dated, plans) : dated;
 }
 

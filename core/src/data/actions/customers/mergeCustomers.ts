@@ -10,7 +10,7 @@ import {lastClosed} from '../../../domain/visits/openVisits';
 import {AppError} from '../../AppError';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
-import {logEntry} from '../ledger/entries';
+import {logEntry} from '../ledger/logEntry';
 import {idForVisit} from '../visits/visitIds';
 import {logCustomer} from './customers';
 import {Patches} from './Patches';
