@@ -33,6 +33,8 @@ export interface StopRow extends Stop {
   /** The ways to close the visit in one tap. */
   actions: StopAction[];
   reopen(): Promise<void>;
+  /** To say after `reopen`, if that leaves a job behind. */
+  reopenedText?: string;
 }
 
 export interface Move {
@@ -50,6 +52,14 @@ export interface DayList {
   customerIds: Id[];
   rowOf(stop: Stop): StopRow;
   move(stops: readonly Stop[], to: Day): Move;
+}
+
+function hasTypedJob({visit, closed}: Stop): boolean {
+  return (
+    visit.regularJobId === null &&
+    closed !== null &&
+    closed.outcome !== 'skipped'
+  );
 }
 
 /** A one-off visit has no price, so its Done calls `openJobForm`. */
@@ -109,6 +119,7 @@ export function useDayList(
       text: describeStop(stop, t, format),
       actions: actionsOf(stop),
       reopen: () => reopenVisit(db, stop.visit),
+      reopenedText: hasTypedJob(stop) ? t('dayList.jobStays') : undefined,
     }),
     move,
   };

@@ -27,7 +27,7 @@ export function StopCard({row, onMore}: StopCardProps): ReactNode {
             icon="undo"
             tone="brand"
             label={`${t('common.undo')}: ${name}`}
-            onPress={() => run(row.reopen)}
+            onPress={() => run(row.reopen, {done: row.reopenedText})}
           />
         ) : (
           <IconButton

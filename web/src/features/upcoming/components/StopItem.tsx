@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
+import {showToast} from '@/store/toast.store';
 import {CustomerLink} from '@components/table/cells';
 import {Button, IconButton} from '@components/ui/Button';
 import {Pill} from '@components/ui/Pill';
@@ -52,6 +53,11 @@ function StopButtons({row, onOpen}: StopItemProps): ReactNode {
   const run = useAction();
   const {name, outcome, nextVisit} = row.text;
 
+  async function reopen(): Promise<void> {
+    await row.reopen();
+    if (row.reopenedText) showToast({message: row.reopenedText});
+  }
+
   if (outcome)
     return (
       <>
@@ -60,7 +66,7 @@ function StopButtons({row, onOpen}: StopItemProps): ReactNode {
         <IconButton
           icon={Undo2}
           label={`${t('common.undo')}: ${name}`}
-          onClick={() => run(row.reopen)}
+          onClick={() => run(reopen)}
         />
       </>
     );
