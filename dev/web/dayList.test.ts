@@ -58,3 +58,15 @@ it('refuses to move a visit into the past', async () => {
 
   await tab.waitFor('Choose today or a later day.');
 });
+
+it('offers a message to everyone on the list', async () => {
+  const tab = await openToday();
+
+  await tab.click('Message everyone');
+
+  expect(
+    await tab.page
+      .getByRole('checkbox', {name: /Select all.*2 customers/})
+      .isChecked(),
+  ).toBe(true);
+});

@@ -61,7 +61,7 @@ export function lastClosed(
   return last;
 }
 
-/** One that has passed counts as made if a job has been billed since. */
+/** One that has passed counts as made if a job has been billed since, other than for another visit. */
 function oneOffVisit(
   {customer, jobs, closedVisits}: VisitRecords,
   today: Day,
@@ -69,8 +69,11 @@ function oneOffVisit(
   const at = customer.nextAppointmentAt;
   if (at === null) return [];
   const day = dayOf(at);
-  if (day < today && jobs.some(job => job.kind === 'work' && job.date >= day))
-    return [];
+  const billsIt = ({id, kind, date}: Job): boolean =>
+    kind === 'work' &&
+    date >= day &&
+    !closedVisits.some(({jobId}) => jobId === id);
+  if (day < today && jobs.some(billsIt)) return [];
   return [
     {
       customerId: customer.id,

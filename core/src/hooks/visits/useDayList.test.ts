@@ -9,8 +9,9 @@ import {randomUUID} from 'node:crypto';
 import {act} from 'react';
 import {beforeEach, expect, it} from 'vitest';
 
+import {saveCustomer} from '../../data/actions/customers/customers';
 import {saveRegularJob} from '../../data/actions/visits/regularJobs';
-import {addDays} from '../../domain/values/days';
+import {addDays, instantAt} from '../../domain/values/days';
 import {dayList} from '../../domain/visits/dayList';
 import {useDayList} from './useDayList';
 import {useStopOrder} from './useStopOrder';
@@ -27,6 +28,7 @@ async function enterRegular(name, time) {
     unit: 'weeks',
     time,
     note: null,
+    status: 'active',
     nextDay: today,
   });
   return customerId;
@@ -64,6 +66,18 @@ it('bills nothing for a skipped visit', async () => {
   await tap('skipped');
 
   expect(balanceOn(van, ali)).toBe(0);
+});
+
+it('keeps a missed one-off visit when the customer’s regular job is done', async () => {
+  const nextAppointmentAt = instantAt(addDays(today, -1), '12:00');
+  await act(() =>
+    saveCustomer(van.account.db, ali, {name: 'Ali', nextAppointmentAt}),
+  );
+  const [done] = list.current.rowOf(list.current.stops[1]).actions;
+
+  await act(done.run);
+
+  expect(list.current.totals).toMatchObject({missed: 1, done: 1});
 });
 
 it('brings moved visits back on undo', async () => {

@@ -1,5 +1,6 @@
 import {itemsOn} from '@ustapad/core/domain/calendar/calendar';
 import type {Day} from '@ustapad/core/domain/records/fields';
+import {dayList} from '@ustapad/core/domain/visits/dayList';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -25,6 +26,8 @@ export function CalendarScreen({
   const book = useBookWhileFocused();
   const day = route.params?.day ?? book.today;
   const items = useMemo(() => itemsOn(book, day), [book, day]);
+  // A day's list also holds missed and finished visits.
+  const isFree = items.length === 0 && dayList(book, day).length === 0;
 
   /** With no day selected, the calendar follows today past midnight. */
   function select(selected: Day | undefined): void {
@@ -60,11 +63,13 @@ export function CalendarScreen({
             </>
           }
           empty={
-            <Card>
-              <Text variant="secondary" className="text-center">
-                {t('calendar.emptyDay')}
-              </Text>
-            </Card>
+            isFree ? (
+              <Card>
+                <Text variant="secondary" className="text-center">
+                  {t('calendar.emptyDay')}
+                </Text>
+              </Card>
+            ) : undefined
           }
           ListFooterComponent={ExactAlarmOffer}
         />

@@ -2,10 +2,10 @@ import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
-import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDelete} from '@/hooks/useAction';
@@ -36,6 +36,8 @@ export function JobDialog({
   const name = useLedger(target.customerId)?.customer.name;
   const saving = useJobForm(target);
   const {form, kind, jobId, offer, paidNow, suggestions} = saving;
+  const isInBook = useBook(book => book.records.jobs.has(jobId));
+  const [isNew] = useState(!isInBook);
   const amount = useTypedAmount(saving, 'amount');
   const picking = usePhotoPicking(saving);
   const deletedText = useJobDeletedText({
@@ -50,13 +52,13 @@ export function JobDialog({
     label: t('bill.share'),
     run: () => openDialog({type: 'bill', customerId: target.customerId, jobId}),
   };
-  const action = !target.jobId && hasBill(saving) ? bill : undefined;
+  const action = isNew && hasBill(saving) ? bill : undefined;
   // From a field, Enter saves.
   const focusDescription = (): void => form.setFocus('description');
 
   return (
     <FormDialog
-      title={t(`jobs.${target.jobId ? 'editTitle' : 'newTitle'}.${kind}`)}
+      title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
       subtitle={name}
       saving={{...saving, submit: () => picking.finished().then(saving.submit)}}
       onClose={closeDialog}
@@ -65,9 +67,7 @@ export function JobDialog({
         addAnother &&
         (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))
       }
-      onDelete={
-        target.jobId ? () => remove('jobs', jobId, deletedText()) : undefined
-      }>
+      onDelete={isNew ? undefined : () => remove('jobs', jobId, deletedText())}>
       <Notice kind="success">{justSaved}</Notice>
       <Notice kind="info">{kind === 'refund' && t('jobs.refundHint')}</Notice>
       <JobChips
