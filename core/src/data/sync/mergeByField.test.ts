@@ -241,11 +241,11 @@ describe('a second import', () => {
 
   it('of one contact makes one customer, however each phone spells them', async () => {
     await addCustomers(office.account.db, [
-      {name: 'Cem', phone: '0532 111 22 33'},
+      {name: 'Cem', phone: '(212) 555-0142'},
     ]);
     later();
     await addCustomers(van.account.db, [
-      {name: 'Cem Usta', phone: '+905321112233'},
+      {name: 'Cem Usta', phone: '+12125550142'},
     ]);
 
     expect(await onBoth(namesOn)).toEqual(['Ayşe', 'Cem']);
