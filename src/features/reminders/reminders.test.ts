@@ -37,7 +37,7 @@ describe('a reminder', () => {
   it('comes the lead time before an appointment', async () => {
     const app = await launch({
       customers: [{...ali, nextAppointmentAt: instantAt(FRIDAY, '14:30')}],
-      settings: [someSettings({reminderLeadMinutes: 30})],
+      settings: [someSettings({country: 'US', reminderLeadMinutes: 30})],
     });
 
     await expectScheduled(app, [
