@@ -1,7 +1,13 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+import {SECOND} from './clock';
 import {readConfig} from './config';
 import {openPostgresStore} from './database/postgresStore';
 import {createLogger} from './http/logging';
 import {serve} from './serve';
+
+/** A frozen database never lets its connections close. */
+const TIME_TO_DISCONNECT = 0.4 * SECOND;
 
 function reasonOf(error: unknown): string {
   if (error instanceof AggregateError) return reasonOf(error.errors[0]);
@@ -28,7 +34,7 @@ async function main(command = 'serve'): Promise<void> {
   } else {
     console.log(`Accounts in a new epoch: ${await store.startNewEpoch()}`);
   }
-  await store.close();
+  await Promise.race([store.close(), sleep(TIME_TO_DISCONNECT)]);
 }
 
 try {

@@ -1,11 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 
-import {createRemoteJWKSet} from 'jose';
 import type {Logger} from 'pino';
 
 import {buildApp} from './app';
-import {GOOGLE_KEYS_URL} from './auth/GoogleVerifier';
+import {publishedKeys} from './auth/GoogleVerifier';
 import {argon2Hasher} from './auth/passwords';
 import {SECOND} from './clock';
 import type {Config} from './config';
@@ -38,7 +37,7 @@ export async function serve(
     passwords: argon2Hasher,
     google: {
       clientIds: config.GOOGLE_CLIENT_IDS,
-      keys: createRemoteJWKSet(new URL(GOOGLE_KEYS_URL)),
+      keys: publishedKeys(),
     },
     sessionSecret: config.SESSION_SECRET,
     limits: {...DEFAULT_LIMITS, accountPhotoBytes: config.PHOTO_QUOTA_GB * GB},

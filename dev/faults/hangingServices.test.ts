@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 
-import pg from 'pg';
+import {CONNECTIONS} from '@ustapad/backend/database/connections';
 import {describe, expect, it, onTestFinished} from 'vitest';
 
 import {callApi, HttpDevice} from '../server/HttpDevice';
@@ -11,18 +11,32 @@ import {
   serverForTest,
 } from '../server/perTest';
 import {hasPostgres} from '../server/testDatabase';
+import {freezableDatabase} from './freezableDatabase';
 
 describe.skipIf(!hasPostgres)('the health check', () => {
-  it('fails while the database does not answer', async () => {
-    const database = await databaseForTest();
+  it('fails at its own deadline while the database is frozen', async () => {
+    const database = await freezableDatabase();
     const server = await serverForTest(database);
-    const blocker = new pg.Client(database.url);
-    await blocker.connect();
-    onTestFinished(() => blocker.end());
+    onTestFinished(database.thaw);
 
-    await blocker.query('begin; lock table attempts');
+    database.freeze();
 
-    expect((await callApi(server.url, 'GET /health')).status).toBe(503);
+    expect(await callApi(server.url, 'GET /health')).toMatchObject({
+      status: 503,
+      body: {message: 'The database does not answer.'},
+    });
+  });
+
+  it('passes again after a freeze in which checks took every connection', async () => {
+    const database = await freezableDatabase();
+    const server = await serverForTest(database);
+    const check = () => callApi(server.url, 'GET /health');
+    database.freeze();
+    await Promise.all(Array.from({length: 2 * CONNECTIONS}, check));
+
+    database.thaw();
+
+    await expect.poll(check).toMatchObject({status: 200});
   });
 
   it('fails while the database is read-only', async () => {
@@ -46,6 +60,15 @@ describe.skipIf(!hasPostgres)('the health check', () => {
 });
 
 describe.skipIf(!hasPostgres)('stopping the server', () => {
+  it('does not wait for a frozen database', async () => {
+    const database = await freezableDatabase();
+    const server = await processForTest(database);
+    database.freeze();
+    await callApi(server.url, 'GET /health');
+
+    expect(await server.stop()).toBe(0);
+  });
+
   it('does not wait for a hanging SMTP server to time out', async () => {
     const smtp = createServer(socket => socket.resume().write('220 Ready\r\n'));
     await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 
 import type {Mail} from '@ustapad/backend/mail/mailer';
 import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 
 export interface Inbox {
   url: string;
@@ -12,11 +12,12 @@ export interface Inbox {
 }
 
 /** A real SMTP server on a loopback port, which keeps what it is sent. */
-export async function startInbox(): Promise<Inbox> {
+export async function startInbox(options?: SMTPServerOptions): Promise<Inbox> {
   const mails: Mail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    ...options,
     async onData(stream, {envelope}, done) {
       const {subject = '', text = ''} = await simpleParser(stream);
       const to = envelope.rcptTo.map(recipient => recipient.address).join();
@@ -24,6 +25,8 @@ export async function startInbox(): Promise<Inbox> {
       done();
     },
   });
+  // A sender that breaks off is told so itself, and must not stop the inbox.
+  smtp.on('error', () => undefined);
   const socket = smtp.listen(0, '127.0.0.1');
   await once(socket, 'listening');
 

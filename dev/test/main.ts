@@ -3,6 +3,8 @@ import {existsSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
+import {hasNginx, hasOpenssl} from '../faults/programs';
+
 /** Vitest writes its JSON report in Jest's shape. */
 interface Report {
   numPassedTests: number;
@@ -55,6 +57,10 @@ if (!process.env.DATABASE_URL) {
     '\nThe PostgreSQL suites were skipped: set DATABASE_URL to run them.',
   );
 }
+if (!hasNginx)
+  console.log('\nThe nginx suite was skipped: install nginx to run it.');
+if (!hasOpenssl)
+  console.log('\nThe TLS mail suite was skipped: install openssl to run it.');
 console.log(
   `\n${total('passed')} passed, ${total('failed')} failed, ${total('skipped')} skipped`,
 );

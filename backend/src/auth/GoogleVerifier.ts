@@ -1,18 +1,23 @@
 import {emailField} from '@ustapad/core/contract/auth';
 import {textField} from '@ustapad/core/domain/records/fields';
-import {errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
+import {createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
 import * as v from 'valibot';
 
 import {ApiError} from '../ApiError';
 import type {Clock} from '../clock';
 
-export const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
+const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
 export interface GoogleSettings {
   /** The web client's id comes first. None turns Google sign-in off. */
   clientIds: string[];
   keys: JWTVerifyGetKey;
+}
+
+/** Fetched again every ten minutes, and sooner when a token names a new key. */
+export function publishedKeys(url = GOOGLE_KEYS_URL): JWTVerifyGetKey {
+  return createRemoteJWKSet(new URL(url));
 }
 
 const identitySchema = v.object({
