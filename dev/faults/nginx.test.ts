@@ -64,6 +64,14 @@ describe.skipIf(!hasPostgres || !hasNginx)("the manual's nginx block", () => {
     expect((await phone.call('POST /sync', push)).body.code).toBe('too_large');
   });
 
+  it('tells a large push that its token is not valid', async () => {
+    const {body} = await phone.call('POST /sync', pushOfSize(MAX_PUSH_BYTES), {
+      authorization: 'Bearer stale',
+    });
+
+    expect(body.code).toBe('unauthorized');
+  });
+
   it("keeps a statement link's address out of the access log", async () => {
     await phone.call('GET /s/the-secret');
     await phone.call('GET /account');

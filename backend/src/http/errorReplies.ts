@@ -20,6 +20,17 @@ function asApiError(error: Failure): ApiError {
     : new ApiError('server_error', 'The server failed.');
 }
 
+/**
+ * A client that is still sending may miss the reply if the connection closes.
+ * nginx would report 502, although it asks for the close itself. Only a gzipped
+ * body that Fastify gave up on is cut off: discarding it would mean inflating it.
+ */
+function keepConnectionOpen(reply: FastifyReply): void {
+  const isAbandonedGzip =
+    reply.request.headers['content-encoding'] && reply.hasHeader('connection');
+  if (!isAbandonedGzip) reply.header('connection', 'keep-alive');
+}
+
 export function replyWithError(
   error: Failure,
   request: FastifyRequest,
@@ -30,10 +41,7 @@ export function replyWithError(
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({err: error}, message);
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
-  // A client that is still sending may miss this reply if the connection
-  // closes, so it stays open. A gzipped request is closed anyway, since
-  // discarding the rest of it would mean inflating it.
-  if (!request.headers['content-encoding']) reply.removeHeader('connection');
+  keepConnectionOpen(reply);
   reply
     .code(status)
     .header('cache-control', 'no-store')
