@@ -98,6 +98,9 @@ describe.skipIf(!hasPostgres)('after a pg_dump is restored', () => {
       return receiptNo;
     }
     goOffline(phone);
+    // As after large pushes, which put the cursor ahead of the clock.
+    await site.database.query('update books set cursor = cursor + 3600000');
+    dump = dumpOf(site.database);
     const first = await firstNumberAfterRestore();
     await setTimeout(1000);
 

@@ -15,13 +15,16 @@ const FINGERPRINT = sql<string>`concat_ws('/',
 )`;
 
 /**
- * Cursors follow the clock, so this is how long ago the restored data ends.
- * Skipping a receipt number for each of those seconds keeps a second restore of
- * one dump clear of the numbers that were given out after the first.
+ * How long ago the restored data last saw a device. Skipping a receipt number for
+ * each of those seconds keeps a second restore of one dump clear of the numbers
+ * that were given out after the first. Cursors would not do as the time, because
+ * one account's large pushes put its cursor ahead of the clock.
  */
 const SECONDS_LOST = sql<number>`(
-  select greatest(0, ceil(extract(epoch from now()) - max(cursor) / 1000.0))::integer
-  from books where record_count > 0
+  greatest(0, ceil(extract(epoch from now() - greatest(
+    (select max(last_seen_at) from sessions),
+    (select max(created_at) from accounts)
+  ))))::integer
 )`;
 
 /** Makes every device send all it has. Returns the number of accounts. */
