@@ -86,3 +86,20 @@ it('sends an evicted photo again when another phone brings its job back', async 
 
   await expect.poll(onServer).toBeDefined();
 });
+
+it('sends an evicted photo again when its job went and came back while this phone was offline', async () => {
+  const {addPhone, store} = await startTeam();
+  const [van, office] = [await addPhone(), await addPhone()];
+  const {customerId, key} = await enterJobWithPhoto(van, await aJpegUri());
+  const onServer = () => store.photos.find(van.account.id, key);
+  await expect.poll(onServer).toBeDefined();
+  await syncAll(van, office);
+  goOffline(van);
+  await deleteRecord(office.account.db, 'customers', customerId);
+  await store.photos.withLock(van.account.id, album => album.remove([key]));
+  await restoreRecord(office.account.db, 'customers', customerId);
+
+  await syncAll(office, van);
+
+  await expect.poll(onServer).toBeDefined();
+});

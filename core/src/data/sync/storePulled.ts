@@ -1,7 +1,7 @@
-import {photosToSend} from '../../domain/ledger/photosToSend';
+import {hasComeBack} from '../../domain/ledger/photosToSend';
 import {crowdedOutPhotos} from '../../domain/merge/crowdedOutPhotos';
 import {mergeRecords} from '../../domain/merge/mergeRecords';
-import {isLive, type Change, type Job} from '../../domain/records/records';
+import type {Change, Job} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {recordKey, storageEntry} from '../db/recordKeys';
 import {addSparePhotos} from '../db/sparePhotos.repository';
@@ -55,10 +55,10 @@ async function lookAfterPhotos(
   for (const {change, storedJson} of arrivals) {
     if (change.collection !== 'jobs' || !storedJson) continue;
     const stored = JSON.parse(storedJson) as Job;
-    if (!isLive(stored)) {
+    if (hasComeBack(stored, change.record)) {
       const entry = {version: change.record.updatedAt};
       await db.photoQueue.add(
-        photosToSend(stored, change.record).map(key => [key, entry]),
+        change.record.photoKeys.map(key => [key, entry]),
       );
     }
     const keys = crowdedOutPhotos(stored, change.record);
