@@ -6,6 +6,9 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 import {Semaphore} from 'async-mutex';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 
+import {ApiError} from '../ApiError';
+import {ByteAllowance} from './ByteAllowance';
+
 /** An everyday edit is smaller than this, and never waits. */
 const SMALL_BODY_BYTES = 32 * 1024;
 const BYTES_PER_ACCOUNT = 2 * MAX_PUSH_BYTES;
@@ -13,6 +16,10 @@ const BYTES_PER_PROCESS = 6 * MAX_PUSH_BYTES;
 
 /** A compressed body up to this size is received before it counts, since that is slow on a weak signal. */
 const SMALL_GZIP_BYTES = 128 * 1024;
+const EARLY_BYTES = {
+  perAccount: 8 * SMALL_GZIP_BYTES,
+  perProcess: 256 * SMALL_GZIP_BYTES,
+};
 
 /** Calling it again does nothing. */
 type Release = () => void;
@@ -50,6 +57,14 @@ function isSmallGzip({headers}: FastifyRequest): boolean {
   );
 }
 
+async function receive(payload: Readable): Promise<Readable> {
+  try {
+    return Readable.from(await buffer(payload));
+  } catch {
+    throw new ApiError('invalid_request', 'The request was cut short.');
+  }
+}
+
 interface Hold {
   release: Release;
   ignoreHangUp(): void;
@@ -58,15 +73,16 @@ interface Hold {
 /** Leaves a caller's large body unread until there is room for it. */
 export function queueLargeBodies(app: FastifyInstance): void {
   const budget = new BodyBudget();
+  const early = new ByteAllowance(EARLY_BYTES);
   const holds = new WeakMap<FastifyRequest, Hold>();
 
-  app.addHook('preParsing', async (request, _reply, payload) => {
+  app.addHook('preParsing', async (request, reply, payload) => {
     const {caller, socket} = request;
     const bytes = expectedBytes(request);
     if (bytes <= SMALL_BODY_BYTES) return payload;
-    const body = isSmallGzip(request)
-      ? Readable.from(await buffer(payload))
-      : payload;
+    const length = Number(request.headers['content-length']);
+    const isEarly = isSmallGzip(request) && early.holdUntilSent(reply, length);
+    const body = isEarly ? await receive(payload) : payload;
     const release = await budget.take(caller.ownerId, bytes);
     if (socket.destroyed) release();
     socket.once('close', release);

@@ -2,7 +2,6 @@ import {LIMITS} from '@ustapad/core/domain/records/limits';
 import sharp from 'sharp';
 
 import {ApiError} from '../ApiError';
-import {workQueue} from '../workQueue';
 
 const DECODERS = {
   jpeg: 'VipsForeignLoadJpegBuffer',
@@ -13,8 +12,6 @@ const DECODERS = {
 const MAX_MEGAPIXELS = 25;
 /** Decoding holds many rows at once, so a very wide strip takes gigabytes. */
 const MAX_SIDE = 20_000;
-
-const enqueue = workQueue({running: 1, waiting: 32});
 
 // No photo is read twice, so the cache would only hold memory.
 sharp.cache(false);
@@ -48,15 +45,13 @@ function redraw(upload: Buffer): Promise<Buffer> {
 }
 
 /** An upright JPEG within the size limit, with no location or other metadata. */
-export function cleanPhoto(upload: Buffer): Promise<Buffer> {
-  return enqueue(async () => {
+export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
     try {
       await checkHeader(upload);
       return await redraw(upload);
     } catch (error) {
       throw error instanceof ApiError ? error : notAnImage();
     }
-  });
 }
 
 /**

@@ -2,6 +2,7 @@ import type {Id} from '@ustapad/core/domain/records/fields';
 
 import {ApiError, unauthorized} from '../ApiError';
 import {HOUR, type Clock} from '../clock';
+import {FairQueue} from '../FairQueue';
 import {cleanPhoto} from './cleanPhoto';
 import type {LockedAlbum, PhotoRepository} from './photo.repository';
 
@@ -12,6 +13,9 @@ export const PHOTO_QUOTA_GB = 5;
 export const NEW_PHOTO_GRACE = HOUR;
 
 export class PhotoService {
+  /** Decoding takes much memory, so accounts take turns at it. */
+  private readonly decoding = new FairQueue(1);
+
   constructor(
     private readonly photos: PhotoRepository,
     private readonly quotaBytes: number,
@@ -26,7 +30,7 @@ export class PhotoService {
 
   /** A key keeps its first photo, so a repeated upload changes nothing. */
   async save(ownerId: Id, key: string, upload: Buffer): Promise<void> {
-    const jpeg = await cleanPhoto(upload);
+    const jpeg = await this.decoding.run(ownerId, () => cleanPhoto(upload));
     const hasAccount = await this.photos.withLock(ownerId, async album => {
       if (await album.has(key)) return;
       const wanted = album.usedBytes + jpeg.length;

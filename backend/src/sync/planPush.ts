@@ -13,6 +13,9 @@ export interface BookLimits {
   accountRecordBytes: number;
 }
 
+/** A full account must still correct and delete, and both make a record a little longer. */
+const BYTES_FOR_EDITS = 64 * 1024 * 1024;
+
 function bytesOf(change: Change | undefined): number {
   return change
     ? Buffer.byteLength(JSON.stringify({...change.record, ownerId: ''}))
@@ -69,9 +72,10 @@ export async function planPush(
     const stored = written.get(name) ?? before.get(name);
     const merged = stored ? mergeChange(stored, item) : item.change;
     const growth = merged === stored ? 0 : bytesOf(merged) - bytesOf(stored);
+    const byteLimit = limits.accountRecordBytes + (stored ? BYTES_FOR_EDITS : 0);
     if (
       (!stored && recordCount >= limits.accountRecords) ||
-      (growth > 0 && recordBytes + growth > limits.accountRecordBytes)
+      (growth > 0 && recordBytes + growth > byteLimit)
     ) {
       refused.set(name, {id: item.change.record.id, code: 'record_limit'});
       continue;
