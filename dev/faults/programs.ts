@@ -2,7 +2,9 @@ import {spawnSync} from 'node:child_process';
 import {existsSync} from 'node:fs';
 
 /** Debian keeps it outside an ordinary user's path. */
-export const NGINX = existsSync('/usr/sbin/nginx') ? '/usr/sbin/nginx' : 'nginx';
+export const NGINX = existsSync('/usr/sbin/nginx')
+  ? '/usr/sbin/nginx'
+  : 'nginx';
 
 // A suite is skipped when the program that it needs is not installed.
 export const hasNginx = spawnSync(NGINX, ['-v']).status === 0;

@@ -1,6 +1,11 @@
 import {emailField} from '@ustapad/core/contract/auth';
 import {textField} from '@ustapad/core/domain/records/fields';
-import {createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey} from 'jose';
+import {
+  createRemoteJWKSet,
+  errors,
+  jwtVerify,
+  type JWTVerifyGetKey,
+} from 'jose';
 import * as v from 'valibot';
 
 import {ApiError} from '../ApiError';

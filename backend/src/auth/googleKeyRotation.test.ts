@@ -36,8 +36,13 @@ beforeEach(async () => {
     google.fetches += 1;
     reply.code(google.status).send({keys: google.keys});
   });
-  const keys = publishedKeys(await keyServer.listen({host: '127.0.0.1', port: 0}));
-  verifier = new GoogleVerifier({clientIds: [GOOGLE_CLIENT_ID], keys}, Date.now);
+  const keys = publishedKeys(
+    await keyServer.listen({host: '127.0.0.1', port: 0}),
+  );
+  verifier = new GoogleVerifier(
+    {clientIds: [GOOGLE_CLIENT_ID], keys},
+    Date.now,
+  );
   await verifier.verify(oldKey.token);
 });
 afterEach(async () => {

@@ -11,7 +11,10 @@ export class ByteAllowance {
   ) {}
 
   /** Counts the bytes until the reply is sent or its caller has gone. False if there is no room. */
-  holdUntilSent({request, raw: response}: FastifyReply, bytes: number): boolean {
+  holdUntilSent(
+    {request, raw: response}: FastifyReply,
+    bytes: number,
+  ): boolean {
     const {caller, socket} = request;
     if (socket.destroyed) return true;
     if (!this.hasRoom(caller.ownerId, bytes)) return false;

@@ -46,12 +46,12 @@ function redraw(upload: Buffer): Promise<Buffer> {
 
 /** An upright JPEG within the size limit, with no location or other metadata. */
 export async function cleanPhoto(upload: Buffer): Promise<Buffer> {
-    try {
-      await checkHeader(upload);
-      return await redraw(upload);
-    } catch (error) {
-      throw error instanceof ApiError ? error : notAnImage();
-    }
+  try {
+    await checkHeader(upload);
+    return await redraw(upload);
+  } catch (error) {
+    throw error instanceof ApiError ? error : notAnImage();
+  }
 }
 
 /**

@@ -72,7 +72,8 @@ export async function planPush(
     const stored = written.get(name) ?? before.get(name);
     const merged = stored ? mergeChange(stored, item) : item.change;
     const growth = merged === stored ? 0 : bytesOf(merged) - bytesOf(stored);
-    const byteLimit = limits.accountRecordBytes + (stored ? BYTES_FOR_EDITS : 0);
+    const byteLimit =
+      limits.accountRecordBytes + (stored ? BYTES_FOR_EDITS : 0);
     if (
       (!stored && recordCount >= limits.accountRecords) ||
       (growth > 0 && recordBytes + growth > byteLimit)

@@ -57,9 +57,7 @@ async function lookAfterPhotos(
     const stored = JSON.parse(storedJson) as Job;
     if (hasComeBack(stored, change.record)) {
       const entry = {version: change.record.updatedAt};
-      await db.photoQueue.add(
-        change.record.photoKeys.map(key => [key, entry]),
-      );
+      await db.photoQueue.add(change.record.photoKeys.map(key => [key, entry]));
     }
     const keys = crowdedOutPhotos(stored, change.record);
     if (keys.length > 0)
