@@ -10,19 +10,14 @@ const FIRST_PULL = 'GET /sync?since=0';
 
 const pullStatusOf = async device => (await device.call(FIRST_PULL)).status;
 
-/** Asks for pages on one connection and reads none, until the account is refused. */
-async function pullWithoutReading(device) {
-  const {url, session} = device;
+/** The pages queue behind a waiting pull, so the system's buffers take none off the server. */
+function pullWithoutReading({url, session}, cursor) {
   const {hostname, port} = new URL(url);
   const socket = connect(port, hostname).pause();
   onTestFinished(() => void socket.destroy());
-  const request = `${FIRST_PULL} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${session.accessToken}\r\n\r\n`;
-  await expect
-    .poll(() => {
-      socket.write(request.repeat(4));
-      return pullStatusOf(device);
-    })
-    .toBe(503);
+  const request = route => `${route} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${session.accessToken}\r\n\r\n`;
+  socket.write(request(`GET /sync?since=${cursor}&wait=25`));
+  socket.write(request(FIRST_PULL).repeat(4));
   return socket;
 }
 
@@ -35,10 +30,17 @@ describeOnBothStores('pages that are left unread', {}, server => {
     return device;
   }
 
-  let phone, socket;
+  let phone, sockets;
   beforeEach(async () => {
     phone = await anAccountOfLongNotes();
-    socket = await pullWithoutReading(phone);
+    const {cursor} = await phone.pull();
+    sockets = [];
+    await expect
+      .poll(() => {
+        sockets.push(pullWithoutReading(phone, cursor));
+        return pullStatusOf(phone);
+      })
+      .toBe(503);
   });
 
   it("leave room for another account's page", async () => {
@@ -46,7 +48,7 @@ describeOnBothStores('pages that are left unread', {}, server => {
   });
 
   it('give their room back when the reader hangs up', async () => {
-    socket.destroy();
+    sockets.forEach(socket => socket.destroy());
 
     await expect.poll(() => pullStatusOf(phone)).toBe(200);
   });
