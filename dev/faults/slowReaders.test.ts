@@ -15,7 +15,8 @@ function pullWithoutReading({url, session}, cursor) {
   const {hostname, port} = new URL(url);
   const socket = connect(port, hostname).pause();
   onTestFinished(() => void socket.destroy());
-  const request = route => `${route} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${session.accessToken}\r\n\r\n`;
+  const request = route =>
+    `${route} HTTP/1.1\r\nHost: ${hostname}\r\nAuthorization: Bearer ${session.accessToken}\r\n\r\n`;
   socket.write(request(`GET /sync?since=${cursor}&wait=25`));
   socket.write(request(FIRST_PULL).repeat(4));
   return socket;
