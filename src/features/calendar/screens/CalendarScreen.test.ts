@@ -122,6 +122,20 @@ it('sets an appointment on the chosen day', async () => {
   await app.see('4:15 PM');
 });
 
+it('finds the customer for an appointment by their street', async () => {
+  const others = Array.from({length: 9}, (_, index) =>
+    aCustomer({name: `Neighbour ${index}`}),
+  );
+  const ada = aCustomer({name: 'Ada Lane', address: '4 Acacia Avenue'});
+  const app = await launchApp({book: {customers: [...others, ada]}});
+  await app.press('Calendar');
+  await app.press('Set an appointment');
+
+  await app.fill('Search', 'acacia');
+
+  expect(await app.findByRole('radio')).toHaveTextContent(/Ada Lane/);
+});
+
 it('says when an appointment will replace the one that the customer has', async () => {
   const app = await openCalendar();
   await app.press('Set an appointment');
