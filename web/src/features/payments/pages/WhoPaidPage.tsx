@@ -1,4 +1,5 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
+import {useKeptTicks} from '@ustapad/core/forms/ledger/useKeptTicks';
 import {useWhoPaidForm} from '@ustapad/core/forms/ledger/useWhoPaidForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {CircleCheck, SearchX} from 'lucide-react';
@@ -28,10 +29,12 @@ export function WhoPaidPage(): ReactNode {
   const saving = useWhoPaidForm(search);
   const {form, rowOf, hasTicks} = saving;
   const columns = useDebtorColumns(rowOf, setEditedId);
+  useKeptTicks(saving);
   useBeforeUnload(event => hasTicks && event.preventDefault());
 
   async function save(): Promise<void> {
     if (!(await saving.submit())) return;
+    form.reset();
     await navigate('/payments');
     showToast({message: saving.savedText, undo: saving.undo});
   }
