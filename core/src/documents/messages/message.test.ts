@@ -151,8 +151,33 @@ it('names the day and time of the appointment', () => {
   expect(text).toContain('11 Mart 2027 Perşembe, 14:30');
 });
 
+describe('with one debt late and another due today', () => {
+  const sink = aJob({description: 'Sink', amount: 2000, dueDate: TODAY});
+  const ledger = aLedger({jobs: [tap, sink]});
+
+  it('counts both in the amount due', () => {
+    expect(compose(own('{amountDue}: {owedFor}'), ledger).text).toBe(
+      '₺70.00: Tap, Sink',
+    );
+  });
+
+  it('explains the overdue amount by the late one alone', () => {
+    expect(compose(own('{overdueAmount}: {owedFor}'), ledger).text).toBe(
+      '₺50.00: Tap',
+    );
+  });
+});
+
+it('warns before it tells a customer that an old job is done', () => {
+  const ledger = aLedger({jobs: [{...tap, date: '2027-02-10'}]});
+
+  expect(compose(ready('jobDone'), ledger).warnings).toEqual([
+    expect.stringContaining('last job was on'),
+  ]);
+});
+
 it('does not say how to pay for a job that is paid', () => {
-  const paid = aLedger({jobs: [tap], payments: [aPayment({amount: 5000})]});
+  const paid = aLedger({jobs: [{...tap, date: TODAY}], payments: [aPayment({amount: 5000})]});
 
   expect(compose(ready('jobDone'), paid, business)).toMatchObject({
     text: expect.not.stringContaining(IBAN),

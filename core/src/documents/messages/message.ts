@@ -5,13 +5,13 @@ import {
   placeholdersIn,
   unknownPlaceholders,
 } from '../../domain/messages/placeholders';
-import {hasEverPaid} from '../../domain/messages/suggestTemplate';
+import {hasEverPaid, lastJobOf} from '../../domain/messages/suggestTemplate';
 import {
   isReminder,
   READY_TEMPLATE_IDS,
   type MessageTemplate,
 } from '../../domain/messages/templates';
-import type {Settings} from '../../domain/records/records';
+import {addDays} from '../../domain/values/days';
 import {formatterFor} from '../../i18n/format';
 import {translatorFor} from '../../i18n/i18n';
 import {emailSubject} from './emailSubject';
@@ -30,7 +30,7 @@ const BUSINESS_DETAILS = ['businessName', 'howToPay'] as const;
 function describeMisfit(
   template: MessageTemplate,
   ledger: Ledger,
-  settings: Settings,
+  {settings, today}: MessageContext,
 ): string | null {
   const t = translatorFor(settings.language);
   const format = formatterFor(settings);
@@ -46,6 +46,9 @@ function describeMisfit(
   const hasInstallment = dues.some(({source}) => source === 'installment');
   if (id === READY_TEMPLATE_IDS.installment && !hasInstallment)
     return t('messages.warnings.noInstallment');
+  const job = id === READY_TEMPLATE_IDS.jobDone && lastJobOf(ledger, today);
+  if (job && job.date < addDays(today, -1))
+    return t('messages.warnings.oldJob', {day: format.day(job.date)});
   return null;
 }
 
@@ -57,7 +60,7 @@ export function composeMessage(
   const t = translatorFor(context.settings.language);
   const details = messageDetails(template, ledger, context);
   const {text, holes, leftOut} = fillTemplate(template.body, details);
-  const misfit = describeMisfit(template, ledger, context.settings);
+  const misfit = describeMisfit(template, ledger, context);
   const warnings = [
     // A misfit is the reason for the holes, so it is said in their place.
     ...(misfit
