@@ -18,13 +18,21 @@ interface CustomerSheetProps {
 export function CustomerSheet(props: CustomerSheetProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <BottomSheet visible flush title={t('customers.choose')} onClose={props.onClose}>
+    <BottomSheet
+      visible
+      flush
+      title={t('customers.choose')}
+      onClose={props.onClose}>
       <Customers {...props} />
     </BottomSheet>
   );
 }
 
-function Customers({exceptId, onChoose, onClose}: CustomerSheetProps): ReactNode {
+function Customers({
+  exceptId,
+  onChoose,
+  onClose,
+}: CustomerSheetProps): ReactNode {
   const [search, setSearch] = useState('');
   const total = useBook(book => book.customers.length);
   const customers = useCustomerList({...DEFAULT_QUERY, search});

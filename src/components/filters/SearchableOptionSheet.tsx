@@ -36,6 +36,12 @@ function Options<Value extends string | null>({
   const found = options.filter((_, index) => matches(folded[index] ?? ''));
 
   return (
-    <FoundOptions {...choice} search={search} onSearch={setSearch} found={found} total={options.length} />
+    <FoundOptions
+      {...choice}
+      search={search}
+      onSearch={setSearch}
+      found={found}
+      total={options.length}
+    />
   );
 }

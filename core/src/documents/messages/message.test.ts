@@ -177,7 +177,10 @@ it('warns before it tells a customer that an old job is done', () => {
 });
 
 it('does not say how to pay for a job that is paid', () => {
-  const paid = aLedger({jobs: [{...tap, date: TODAY}], payments: [aPayment({amount: 5000})]});
+  const paid = aLedger({
+    jobs: [{...tap, date: TODAY}],
+    payments: [aPayment({amount: 5000})],
+  });
 
   expect(compose(ready('jobDone'), paid, business)).toMatchObject({
     text: expect.not.stringContaining(IBAN),

@@ -2,10 +2,11 @@ import {renderHook} from '@ustapad/dev/client/renderHook';
 import {enterCustomer, syncAll} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {act} from 'react';
-import {beforeEach, expect, it} from 'vitest';
+import {beforeEach, describe, expect, it} from 'vitest';
 
+import {setAppointment} from '../../data/actions/customers/customers';
 import {deleteRecord} from '../../data/actions/deletion/deletion';
-import {reopenVisit} from '../../data/actions/visits/closeVisit';
+import {closeVisit, reopenVisit} from '../../data/actions/visits/closeVisit';
 import {instantAt} from '../../domain/values/days';
 import {dayList, dayTotals} from '../../domain/visits/dayList';
 import {useJobForm} from './useJobForm';
@@ -64,4 +65,40 @@ it('bills the visit anew after it was undone and its job deleted', async () => {
   await billOn(van, '120');
 
   expect(totals()).toMatchObject({done: 1, billed: 12_000});
+});
+
+it('corrects the job of a visit that is undone and done again', async () => {
+  await billOn(van, '90');
+  await act(() => reopenVisit(van.account.db, visit));
+
+  await billOn(van, '120');
+
+  expect(van.shown.ledgers.get(customerId).jobs).toMatchObject([
+    {amount: 12_000},
+  ]);
+});
+
+describe('a visit that is booked after an undone one', () => {
+  beforeEach(async () => {
+    const {db} = van.account;
+    await billOn(van, '90');
+    await act(() => reopenVisit(db, visit));
+    await act(() =>
+      setAppointment(db, customerId, instantAt(visit.day, '16:00'), 'Tap'),
+    );
+    [visit] = van.shown.ledgers.get(customerId).visits;
+  });
+
+  it('gets a job of its own', async () => {
+    await billOn(van, '30');
+
+    const {jobs} = van.shown.ledgers.get(customerId);
+    expect(jobs.map(({amount}) => amount).sort()).toEqual([3000, 9000]);
+  });
+
+  it('does not count as done when it is skipped', async () => {
+    await act(() => closeVisit(van.account.db, visit, visit.day));
+
+    expect(totals()).toMatchObject({visits: 1, done: 0, billed: 0});
+  });
 });

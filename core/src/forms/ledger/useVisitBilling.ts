@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {closeVisit} from '../../data/actions/visits/closeVisit';
-import {idForVisit} from '../../data/actions/visits/visitIds';
+import {idForVisit, jobIdForVisit} from '../../data/actions/visits/visitIds';
 import type {Book} from '../../domain/ledger/book';
 import type {Id} from '../../domain/records/fields';
 import {isLive} from '../../domain/records/records';
@@ -25,7 +25,7 @@ function startFrom(
   {visit, listedOn}: ListedVisit,
   {records, settings, today}: Book,
 ): Start {
-  const jobId = idForVisit(visit, 'jobs');
+  const jobId = jobIdForVisit(visit, {records});
   const paymentId = idForVisit(visit, 'payments');
   const job = records.jobs.get(jobId);
   const date = listedOn < today ? listedOn : today;

@@ -1,7 +1,22 @@
 import type {Id} from '../../../domain/records/fields';
 import {instantAt} from '../../../domain/values/days';
 import type {Visit} from '../../../domain/visits/openVisits';
+import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
+
+/** Makes this the regular job's coming visit. */
+export function scheduleVisit(
+  edit: Edit,
+  regularJobId: Id,
+  {visitNo, plannedDay, day}: Pick<Visit, 'visitNo' | 'plannedDay' | 'day'>,
+): void {
+  edit.put('regularJobs', {
+    ...edit.get('regularJobs', regularJobId),
+    visitNo,
+    plannedDay,
+    movedTo: day === plannedDay ? null : day,
+  });
+}
 
 /** Puts each visit on its `day`. Later visits keep their rhythm. Passing the visits as they were undoes it. */
 export function moveVisits(
@@ -10,15 +25,9 @@ export function moveVisits(
 ): Promise<void> {
   return db.save(edit => {
     for (const visit of visits) {
-      const {customerId, regularJobId, visitNo, plannedDay, day, time} = visit;
+      const {customerId, regularJobId, day, time} = visit;
       if (regularJobId !== null) {
-        const movedTo = day === plannedDay ? null : day;
-        edit.put('regularJobs', {
-          ...edit.get('regularJobs', regularJobId),
-          visitNo,
-          plannedDay,
-          movedTo,
-        });
+        scheduleVisit(edit, regularJobId, visit);
       } else if (time !== null) {
         edit.put('customers', {
           ...edit.get('customers', customerId),

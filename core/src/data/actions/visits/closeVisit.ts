@@ -5,14 +5,15 @@ import {
   type PaymentMethod,
 } from '../../../domain/records/records';
 import {dueDateByTerm} from '../../../domain/settings/paymentTerm';
-import {instantAt} from '../../../domain/values/days';
+import {addDays, instantAt} from '../../../domain/values/days';
 import type {Visit} from '../../../domain/visits/openVisits';
 import {plannedDayAfter} from '../../../domain/visits/plannedDayAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {removeOne} from '../deletion/deletion';
 import {logEntry} from '../ledger/logEntry';
-import {idForVisit} from './visitIds';
+import {scheduleVisit} from './arrangeVisits';
+import {idForVisit, jobIdForVisit} from './visitIds';
 
 export interface Billing {
   /** For this once, in place of the regular job's. */
@@ -46,10 +47,11 @@ export function closeVisit(
   db: LocalDatabase,
   visit: Visit,
   listedOn: Day,
-  jobId: Id = idForVisit(visit, 'jobs'),
+  jobId?: Id,
 ): Promise<void> {
   return db.save(edit => {
-    if (!isClosed(edit, visit)) close(edit, visit, listedOn, jobId);
+    if (isClosed(edit, visit)) return;
+    close(edit, visit, listedOn, jobId ?? jobIdForVisit(visit, edit.book));
   });
 }
 
@@ -59,7 +61,8 @@ export function reopenVisit(db: LocalDatabase, visit: Visit): Promise<void> {
     if (!isClosed(edit, visit)) return;
     const closed = edit.get('closedVisits', idForVisit(visit, 'closedVisits'));
     edit.remove('closedVisits', closed);
-    bookAgain(edit, closed);
+    const isLatest = !isClosed(edit, {...visit, visitNo: visit.visitNo + 1});
+    if (isLatest) bookAgain(edit, closed);
     if (visit.regularJobId === null) return;
     for (const collection of ['jobs', 'payments'] as const) {
       const id = idForVisit(visit, collection);
@@ -123,7 +126,7 @@ function bill(
 }
 
 function close(edit: Edit, visit: Visit, listedOn: Day, jobId: Id): void {
-  const nextDay = bookNext(edit, visit);
+  const nextDay = bookNext(edit, visit, listedOn);
   edit.createDerived(
     'closedVisits',
     {...visit, listedOn, jobId, nextDay},
@@ -135,6 +138,7 @@ function close(edit: Edit, visit: Visit, listedOn: Day, jobId: Id): void {
 function bookNext(
   edit: Edit,
   {customerId, regularJobId, visitNo, plannedDay, day}: Visit,
+  listedOn: Day,
 ): Day {
   if (regularJobId === null) {
     edit.put('customers', {
@@ -144,13 +148,15 @@ function bookNext(
     });
     return day;
   }
+  const {today} = edit.book;
+  // Work that is ticked off on a past day's list leaves today's visit still to do.
+  const notBy = listedOn < today ? addDays(today, -1) : listedOn;
   const job = edit.get('regularJobs', regularJobId);
-  const nextDay = plannedDayAfter(job, plannedDay, edit.book.today);
-  edit.put('regularJobs', {
-    ...job,
+  const nextDay = plannedDayAfter(job, plannedDay, notBy);
+  scheduleVisit(edit, regularJobId, {
     visitNo: visitNo + 1,
     plannedDay: nextDay,
-    movedTo: null,
+    day: nextDay,
   });
   return nextDay;
 }
@@ -160,13 +166,7 @@ function bookAgain(
   {customerId, regularJobId, visitNo, plannedDay, day, time, work}: ClosedVisit,
 ): void {
   if (regularJobId !== null) {
-    const movedTo = day === plannedDay ? null : day;
-    edit.put('regularJobs', {
-      ...edit.get('regularJobs', regularJobId),
-      visitNo,
-      plannedDay,
-      movedTo,
-    });
+    scheduleVisit(edit, regularJobId, {visitNo, plannedDay, day});
     return;
   }
   const customer = edit.get('customers', customerId);

@@ -134,6 +134,41 @@ describe('a regular visit', () => {
     expect(visitOn(van).day).toBe(inDays(28));
   });
 
+  it('is still due today after last time is ticked off on its own day', async () => {
+    await change({nextDay: inDays(-28)});
+
+    await finishVisit(van.account.db, visitOn(van), inDays(-28));
+
+    expect(visitOn(van).day).toBe(today);
+  });
+
+  it('is not due again today when a missed one is made up today', async () => {
+    await change({nextDay: inDays(-28)});
+
+    await finish(van);
+
+    expect(visitOn(van).day).toBe(inDays(28));
+  });
+
+  it('is rebooked after the day that it was moved to', async () => {
+    await moveVisits(van.account.db, [{...visitOn(van), day: inDays(30)}]);
+
+    await closeVisit(van.account.db, visitOn(van), inDays(30));
+
+    expect(visitOn(van).day).toBe(inDays(56));
+  });
+
+  it('stays where it was moved to when a much earlier one is undone', async () => {
+    const first = visitOn(van);
+    await finish(van);
+    await finish(van);
+    await moveVisits(van.account.db, [{...visitOn(van), day: inDays(60)}]);
+
+    await reopenVisit(van.account.db, first);
+
+    expect(visitOn(van).day).toBe(inDays(60));
+  });
+
   it('is not missed during a pause', async () => {
     await change({status: 'paused', nextDay: inDays(-30)});
 
