@@ -36,14 +36,14 @@ export function saveCustomer(
   openingBalance: Money = 0,
 ): Promise<void> {
   return db.save(edit => {
-    if (edit.find('customers', id)) changeCustomer(edit, id, fields);
-    else
-      logCustomer(
-        edit,
-        'added',
-        edit.create('customers', {...BLANK, ...fields}, id),
-      );
-    addFirstOpening(edit, id, openingBalance);
+    if (edit.find('customers', id)) {
+      changeCustomer(edit, id, fields);
+      addFirstOpening(edit, id, openingBalance);
+      return;
+    }
+    const customer = edit.create('customers', {...BLANK, ...fields}, id);
+    logCustomer(edit, 'added', customer);
+    addOpeningBalance(edit, id, openingBalance);
   });
 }
 
