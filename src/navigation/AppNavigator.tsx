@@ -14,7 +14,9 @@ import {JobEditScreen} from '@features/jobs/screens/JobEditScreen';
 import {PhotoViewerScreen} from '@features/jobs/screens/PhotoViewerScreen';
 import {PaymentEditScreen} from '@features/payments/screens/PaymentEditScreen';
 import {WhoPaidScreen} from '@features/payments/screens/WhoPaidScreen';
+import {ChangeEmailScreen} from '@features/account/screens/ChangeEmailScreen';
 import {ChangePasswordScreen} from '@features/account/screens/ChangePasswordScreen';
+import {ConfirmEmailScreen} from '@features/account/screens/ConfirmEmailScreen';
 import {DeleteAccountScreen} from '@features/account/screens/DeleteAccountScreen';
 import {DevicesScreen} from '@features/account/screens/DevicesScreen';
 import {BackupScreen} from '@features/backup/screens/BackupScreen';
@@ -82,6 +84,8 @@ export function AppNavigator(): ReactNode {
           name="RecentlyDeleted"
           component={RecentlyDeletedScreen}
         />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -16,7 +16,7 @@ export type AuthRoutes = {
   SignIn: undefined;
   Register: {email: string};
   ResetPassword: {email: string};
-  NewPassword: {email: string};
+  NewPassword: {email: string; isJustSent: boolean};
 };
 
 export type TabRoutes = {
@@ -77,6 +77,9 @@ export type AppRoutes = {
   Restore: undefined;
   SpreadsheetImport: undefined;
   RecentlyDeleted: undefined;
+  ChangeEmail: undefined;
+  /** Without `newEmail`, it confirms the address that the account has. */
+  ConfirmEmail: {newEmail: string} | undefined;
   ChangePassword: undefined;
   Devices: undefined;
   DeleteAccount: undefined;

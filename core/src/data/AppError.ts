@@ -26,6 +26,13 @@ export class SessionRevoked extends AppError {
   }
 }
 
+/** The server refused for now, and said for how long. */
+export class RateLimited extends AppError {
+  constructor(readonly waitSeconds: number) {
+    super('too_many_requests');
+  }
+}
+
 export function codeOf(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }

@@ -1,6 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 
-import type {OwnerProof, SessionReply} from '../contract/auth';
+import type {Account, OwnerProof, SessionReply} from '../contract/auth';
 import type {Id} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
 import {updateSettings} from './actions/settings/settings';
@@ -25,6 +25,8 @@ export interface Client {
   register(login: Login, options?: {carryBook: boolean}): Promise<void>;
   signIn(login: Login): Promise<void>;
   signInWithGoogle(login: GoogleLogin): Promise<void>;
+  /** Stores a changed address, for the next start and for Sign-in. */
+  rememberEmail(account: Account): Promise<void>;
   /** Erases the account from this device, unsent edits included. Works offline. */
   signOut(): Promise<void>;
   deleteAccount(proof: OwnerProof): Promise<void>;
@@ -75,7 +77,7 @@ export function createClient(platform: Platform): Client {
     login: Login,
     options?: {carryBook: boolean},
   ): Promise<void> {
-    const reply = await authApi.register(login);
+    const reply = await authApi.register({...login, language: sessions.language.getState()});
     const waiting = sessions.waitingAccount;
     const isCarried =
       options?.carryBook || waiting?.email === reply.account.email;
@@ -87,6 +89,15 @@ export function createClient(platform: Platform): Client {
       const {session} = await repository.read();
       if (session?.state === 'ended')
         await repository.write(session.account, 'leaving');
+    });
+  }
+
+  function rememberEmail({id, email}: Account): Promise<void> {
+    return sessions.update(async repository => {
+      const {session} = await repository.read();
+      const isOpen = session?.state === 'open' && session.account.id === id;
+      if (isOpen && session.account.email !== email)
+        await repository.write({id, email}, 'open');
     });
   }
 
@@ -120,6 +131,7 @@ export function createClient(platform: Platform): Client {
     register,
     signIn: async login => begin(await authApi.login(login)),
     signInWithGoogle: async login => begin(await authApi.google(login)),
+    rememberEmail,
     signOut: () => signOut(),
     deleteAccount,
     eraseWaitingBook,

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 
 import {
   emailField,
+  MAILED_CODE_DIGITS,
+  newEmailField,
   MAX_PASSWORD_LENGTH,
   newPasswordField,
 } from '../contract/auth';
@@ -12,7 +14,7 @@ import {
   type Money,
 } from '../domain/records/fields';
 import {LIMITS} from '../domain/records/limits';
-import {withWesternDigits} from '../domain/values/digits';
+import {digitsOf, withWesternDigits} from '../domain/values/digits';
 import {
   formatterFor,
   type FormatSettings,
@@ -123,6 +125,25 @@ export class Inputs {
     return v.pipe(
       this.required(),
       v.check(typed => v.is(emailField, typed), this.t('errors.invalid_email')),
+    );
+  }
+
+  newEmail(): Input<string> {
+    return v.pipe(
+      this.required(),
+      v.check(
+        typed => v.is(newEmailField, typed),
+        this.t('errors.invalid_email'),
+      ),
+    );
+  }
+
+  mailedCode(): Input<string> {
+    const digits = MAILED_CODE_DIGITS;
+    return v.pipe(
+      v.string(),
+      v.transform(digitsOf),
+      v.length(digits, this.t('validation.resetCode', {digits})),
     );
   }
 

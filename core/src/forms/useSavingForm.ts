@@ -8,12 +8,12 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type * as v from 'valibot';
 
 import {codeOf, type ErrorCode} from '../data/AppError';
 import type {Client} from '../data/client';
 import type {Id} from '../domain/records/fields';
+import {useErrorText} from '../hooks/useErrorText';
 import {useClient} from '../hooks/useSession';
 import {Inputs} from './Inputs';
 
@@ -33,6 +33,8 @@ interface Options<Values extends FieldValues, Parsed> {
   save(parsed: Parsed): Promise<unknown>;
   /** The failures to show beside a field. */
   fieldFor?: Partial<Record<ErrorCode, Path<Values>>>;
+  /** Sentences that fit this form better than the general ones. */
+  messageFor?: Partial<Record<ErrorCode, string>>;
 }
 
 /** The sign-in forms come before there is a book. */
@@ -53,8 +55,9 @@ export function useSavingForm<
   schema,
   save,
   fieldFor = {},
+  messageFor = {},
 }: Options<Values, Parsed>): SavingForm<Values> {
-  const {t} = useTranslation();
+  const errorText = useErrorText();
   const client = useClient();
   const form = useForm<Values, unknown, FieldValues>({
     defaultValues: defaultValues as DefaultValues<Values>,
@@ -65,6 +68,10 @@ export function useSavingForm<
   // A ref, since a double tap comes before the next render.
   const isSubmitting = useRef(false);
 
+  function messageOf(error: unknown): string {
+    return messageFor[codeOf(error)] ?? errorText(error);
+  }
+
   async function trySaving(parsed: Parsed): Promise<boolean> {
     try {
       await saving.mutateAsync(parsed);
@@ -72,11 +79,7 @@ export function useSavingForm<
     } catch (error) {
       const field = fieldFor[codeOf(error)];
       if (field)
-        form.setError(
-          field,
-          {message: t(`errors.${codeOf(error)}`)},
-          {shouldFocus: true},
-        );
+        form.setError(field, {message: messageOf(error)}, {shouldFocus: true});
       return false;
     }
   }
@@ -97,7 +100,7 @@ export function useSavingForm<
 
   const code = saving.error && codeOf(saving.error);
   const failure =
-    code && !fieldFor[code] ? {code, message: t(`errors.${code}`)} : null;
+    code && !fieldFor[code] ? {code, message: messageOf(saving.error)} : null;
   return {form, submit, isSaving: saving.isPending, failure};
 }
 

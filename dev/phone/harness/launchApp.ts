@@ -7,6 +7,7 @@ import {
   type StandInOptions,
 } from '../../client/standInDevice';
 import {TestPhone} from '../../client/TestPhone';
+import {codeIn} from '../../server/codeIn';
 import {
   createStandInServices,
   type StandInServices,
@@ -23,18 +24,26 @@ export interface LaunchOptions {
   login?: Login;
   /** Opens on Sign-in, on a phone that has never seen the account. */
   signedOut?: boolean;
+  /** Leaves the new account's email as it is just after registering. */
+  unconfirmed?: boolean;
   now?: () => number;
   /** Sets the stand-ins up before the app starts. */
   prepare?: (services: StandInServices) => void;
 }
 
+async function confirmEmail({account}: TestPhone): Promise<void> {
+  const mail = await (await testServer()).lastMailTo(account.email);
+  await account.api.confirmEmail(account.email, codeIn(mail));
+}
+
 async function openAccount(
   options: StandInOptions,
-  {login, book = {}}: LaunchOptions,
+  {login, unconfirmed, book = {}}: LaunchOptions,
 ): Promise<TestPhone> {
   const phone = await (login
     ? TestPhone.signIn(options, login)
     : TestPhone.register(options));
+  if (!login && !unconfirmed) await confirmEmail(phone);
   await phone.account.db.save(edit => {
     for (const {collection, record} of changesOf(book)) {
       if (edit.find(collection, record.id)) edit.put(collection, record);

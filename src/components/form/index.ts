@@ -4,6 +4,8 @@ export {DayField} from './DayField';
 export {DaySheet} from './DaySheet';
 export {DeleteButton} from './DeleteButton';
 export {DiscardGuard} from './DiscardGuard';
+export {EmailField} from './EmailField';
+export {EmailSlipBanner} from './EmailSlipBanner';
 export {FieldFrame} from './FieldFrame';
 export {FieldPair} from './FieldPair';
 export {FormScreen} from './FormScreen';

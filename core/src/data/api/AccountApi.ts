@@ -13,7 +13,7 @@ import type {
   ServerStamp,
 } from '../../contract/sync';
 import type {Id} from '../../domain/records/fields';
-import type {Change} from '../../domain/records/records';
+import type {Change, Language} from '../../domain/records/records';
 import {AppError} from '../AppError';
 import type {Clock} from '../db/Clock';
 import type {PhotoFiles, Platform} from '../platform';
@@ -148,6 +148,34 @@ export class AccountApi {
       method: 'POST',
       path: '/account/password',
       body: JSON.stringify(passwords),
+    });
+  }
+
+  sendEmailCode(language: Language): Promise<void> {
+    return this.call({
+      method: 'POST',
+      path: '/account/email/code',
+      body: JSON.stringify({language}),
+    });
+  }
+
+  requestEmailChange(change: {
+    email: string;
+    password: string;
+    language: Language;
+  }): Promise<void> {
+    return this.call({
+      method: 'POST',
+      path: '/account/email',
+      body: JSON.stringify(change),
+    });
+  }
+
+  confirmEmail(email: string, code: string): Promise<void> {
+    return this.call({
+      method: 'POST',
+      path: '/account/email/confirm',
+      body: JSON.stringify({email, code}),
     });
   }
 

@@ -22,7 +22,7 @@ export class AuthApi {
     return send(this.platform, {method: 'GET', path: '/auth/options'});
   }
 
-  register(login: Login): Promise<SessionReply> {
+  register(login: Login & {language: Language}): Promise<SessionReply> {
     return this.beginSession('/auth/register', login);
   }
 

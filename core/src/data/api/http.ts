@@ -6,7 +6,12 @@ import {
   ERROR_STATUS,
   type ApiErrorCode,
 } from '../../contract/errors';
-import {AppError, SessionRevoked, type ErrorCode} from '../AppError';
+import {
+  AppError,
+  RateLimited,
+  SessionRevoked,
+  type ErrorCode,
+} from '../AppError';
 import type {Platform} from '../platform';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -44,9 +49,11 @@ export async function send<Reply = void>(
   platform: Platform,
   request: ApiRequest,
 ): Promise<Reply> {
-  const {status, reply} = await exchange(platform, request);
+  const {status, headers, reply} = await exchange(platform, request);
   if (status < 300) return reply as Reply;
   if (v.is(revokedReplySchema, reply)) throw new SessionRevoked(reply.reason);
+  const waitSeconds = Number(headers.get('retry-after'));
+  if (status === 429 && waitSeconds > 0) throw new RateLimited(waitSeconds);
   if (v.is(errorReplySchema, reply)) throw new AppError(reply.code);
   throw new AppError(PROXY_FAILURES[status] ?? 'unavailable');
 }
@@ -58,7 +65,7 @@ export function bearer(accessToken: string): Record<string, string> {
 async function exchange(
   platform: Platform,
   request: ApiRequest,
-): Promise<{status: number; reply: unknown}> {
+): Promise<{status: number; headers: Headers; reply: unknown}> {
   const body =
     request.gzip && typeof request.body === 'string'
       ? await platform.gzipBody(request.body)
@@ -79,10 +86,18 @@ async function exchange(
       body,
       signal: controller.signal,
     });
-    const {status} = response;
+    const {status, headers} = response;
     if (status >= 400)
-      return {status, reply: await response.json().catch(() => undefined)};
-    return {status, reply: status === 204 ? undefined : await response.json()};
+      return {
+        status,
+        headers,
+        reply: await response.json().catch(() => undefined),
+      };
+    return {
+      status,
+      headers,
+      reply: status === 204 ? undefined : await response.json(),
+    };
   } catch (cause) {
     // This includes a success that is not JSON, such as a Wi-Fi login page.
     throw new AppError('offline', cause);

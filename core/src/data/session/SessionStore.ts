@@ -161,7 +161,7 @@ export class SessionStore {
       const isStillOpen =
         session?.state === 'open' && session.account.id === account.id;
       if (isStillOpen && this.account === account)
-        await repository.write(account, 'ended', reason);
+        await repository.write(session.account, 'ended', reason);
     });
   }
 

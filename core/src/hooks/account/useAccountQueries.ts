@@ -8,11 +8,37 @@ import {
 
 import type {AccountReply, Device} from '../../contract/auth';
 import type {Id} from '../../domain/records/fields';
-import {useAccount} from '../useSession';
+import {useSyncState} from '../sync/useSyncState';
+import {useAccount, useClient} from '../useSession';
 
-export function useAccountDetails(): UseQueryResult<AccountReply> {
+export const ACCOUNT_QUERY = {queryKey: ['account']};
+
+export function useAccountDetails({
+  enabled = true,
+} = {}): UseQueryResult<AccountReply> {
+  const client = useClient();
   const {api} = useAccount();
-  return useQuery({queryKey: ['account'], queryFn: () => api.details()});
+
+  async function fetchDetails(): Promise<AccountReply> {
+    const details = await api.details();
+    // If this fails, the next reply tries again.
+    client.rememberEmail(details).catch(() => undefined);
+    return details;
+  }
+  return useQuery({...ACCOUNT_QUERY, queryFn: fetchDetails, enabled});
+}
+
+/** Any device may have changed it, so the server's answer comes first. */
+export function useAccountEmail(): string {
+  const {email} = useAccount();
+  return useAccountDetails().data?.email ?? email;
+}
+
+/** Null once it is confirmed, and while offline, when nothing could be done about it. */
+export function useUnconfirmedEmail(): string | null {
+  const isOnline = useSyncState(state => state.status !== 'offline');
+  const {data} = useAccountDetails({enabled: isOnline});
+  return isOnline && data?.isEmailConfirmed === false ? data.email : null;
 }
 
 export function useDevices(): UseQueryResult<Device[]> {

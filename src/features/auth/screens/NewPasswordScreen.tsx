@@ -1,4 +1,4 @@
-import {useResetConfirmForm} from '@ustapad/core/forms/account/useAuthForms';
+import {useResetConfirmForm} from '@ustapad/core/forms/account/useResetForms';
 import {useClient, useLanguage} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,7 +12,7 @@ import type {AuthScreenProps} from '@navigation/routes';
 export function NewPasswordScreen({
   route,
 }: AuthScreenProps<'NewPassword'>): ReactNode {
-  const {email} = route.params;
+  const {email, isJustSent} = route.params;
   const {t} = useTranslation();
   const {authApi} = useClient();
   const language = useLanguage();
@@ -31,6 +31,22 @@ export function NewPasswordScreen({
     });
   }
 
+  if (reset.isChanged) {
+    return (
+      <Screen
+        title={t('auth.reset.title')}
+        footer={
+          <SaveButton
+            saving={reset}
+            label={t('auth.signIn')}
+            onPress={setPassword}
+          />
+        }>
+        <Banner kind="success" message={t('auth.reset.done')} />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       title={t('auth.reset.title')}
@@ -43,7 +59,10 @@ export function NewPasswordScreen({
       }>
       <Banner
         icon="email-outline"
-        message={t('auth.reset.codeSent', {email})}
+        message={t(
+          isJustSent ? 'auth.reset.codeSent' : 'auth.reset.enterCode',
+          {email},
+        )}
       />
       <TextField
         control={control}

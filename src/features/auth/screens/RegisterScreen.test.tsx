@@ -30,3 +30,24 @@ it('says when the email already has an account', async () => {
 
   await app.see(/This email already has an account/);
 });
+
+it('refuses what cannot be an address', async () => {
+  const app = await launchApp({signedOut: true});
+
+  await register(app, 'ali@gmail', 'a long password');
+
+  await app.see(/Enter an email address such as/);
+});
+
+it.each([
+  ['Yes, correct it', 'ali@gmail.com'],
+  ['No, mine is right', 'ali@gmail.con'],
+])('asks about a likely slip, and “%s” registers %s', async (answer, email) => {
+  const app = await launchApp({signedOut: true});
+  await register(app, 'ali@gmail.con', 'a long password');
+
+  await app.press(answer);
+  await app.press('Create account');
+
+  await app.see(new RegExp(`Is ${email} your email`));
+});

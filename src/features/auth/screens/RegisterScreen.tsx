@@ -1,12 +1,16 @@
-import {useRegisterForm} from '@ustapad/core/forms/account/useAuthForms';
+import {useRegisterForm} from '@ustapad/core/forms/account/useRegisterForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {PasswordField, SaveButton} from '@components/form';
+import {
+  EmailField,
+  EmailSlipBanner,
+  PasswordField,
+  SaveButton,
+} from '@components/form';
 import {Screen, Text} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
-import {EmailField} from '../components/EmailField';
 import {GoogleButton} from '../components/GoogleButton';
 
 export function RegisterScreen({
@@ -26,6 +30,7 @@ export function RegisterScreen({
         name="email"
         onSubmitEditing={() => setFocus('password')}
       />
+      {register.slip && <EmailSlipBanner slip={register.slip} />}
       <PasswordField
         isNew
         control={control}

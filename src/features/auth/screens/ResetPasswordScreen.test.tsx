@@ -12,6 +12,7 @@ async function askForCode() {
 function mailedCode(app) {
   return waitFor(async () => {
     const mail = await app.server.lastMailTo(app.login.email);
+    expect(mail.subject).toContain('reset');
     return mail.text.match(/\d{8}/)[0];
   });
 }
@@ -49,4 +50,18 @@ it('says when a new code could not be sent', async () => {
   await app.press('Send a new code');
 
   await app.see(/The server cannot be reached/);
+});
+
+it('takes a code after the app has restarted', async () => {
+  const first = await askForCode();
+  await first.see('Code from the email');
+  const code = await mailedCode(first);
+  const app = await first.restart();
+
+  await app.fill('Email', app.login.email);
+  await app.press('Forgot password?');
+  await app.press('I have a code');
+  await setPassword(app, code);
+
+  await app.see('Customers');
 });

@@ -1,11 +1,10 @@
-import {useResetRequestForm} from '@ustapad/core/forms/account/useAuthForms';
+import {useResetRequestForm} from '@ustapad/core/forms/account/useResetForms';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {SaveButton} from '@components/form';
-import {Screen, Text} from '@components/ui';
+import {EmailField, SaveButton} from '@components/form';
+import {Button, Screen, Text} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
-import {EmailField} from '../components/EmailField';
 
 export function ResetPasswordScreen({
   navigation,
@@ -13,11 +12,19 @@ export function ResetPasswordScreen({
 }: AuthScreenProps<'ResetPassword'>): ReactNode {
   const {t} = useTranslation();
   const request = useResetRequestForm(route.params.email);
-  const {control, getValues} = request.form;
+  const {control, getValues, trigger} = request.form;
+
+  function askForCode({isJustSent}: {isJustSent: boolean}): void {
+    const email = getValues('email').trim();
+    navigation.navigate('NewPassword', {email, isJustSent});
+  }
 
   async function sendCode(): Promise<void> {
-    const email = getValues('email').trim();
-    if (await request.submit()) navigation.navigate('NewPassword', {email});
+    if (await request.submit()) askForCode({isJustSent: true});
+  }
+
+  async function skipSending(): Promise<void> {
+    if (await trigger('email')) askForCode({isJustSent: false});
   }
 
   return (
@@ -39,6 +46,11 @@ export function ResetPasswordScreen({
         autoFocus
         returnKeyType="send"
         onSubmitEditing={sendCode}
+      />
+      <Button
+        variant="text"
+        label={t('auth.reset.haveCode')}
+        onPress={skipSending}
       />
     </Screen>
   );

@@ -6,10 +6,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {PasswordField, SaveButton} from '@components/form';
+import {EmailField, PasswordField, SaveButton} from '@components/form';
 import {Banner, Button, Screen} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
-import {EmailField} from '../components/EmailField';
 import {GoogleButton} from '../components/GoogleButton';
 import {LanguageSwitch} from '../components/LanguageSwitch';
 import {WaitingBookBanner} from '../components/WaitingBookBanner';

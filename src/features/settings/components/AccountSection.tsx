@@ -1,4 +1,4 @@
-import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useAccountEmail} from '@ustapad/core/hooks/account/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,16 +10,17 @@ import {SignOutDialog} from './SignOutDialog';
 export function AccountSection(): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {email} = useAccount();
+  const email = useAccountEmail();
   const signOut = useToggle();
 
   return (
     <>
       <ListSection title={t('account.title')}>
         <ListRow
-          icon="account-outline"
-          title={t('auth.email')}
+          icon="email-outline"
+          title={t('account.email.change')}
           subtitle={email}
+          onPress={() => navigation.navigate('ChangeEmail')}
         />
         <ListRow
           icon="lock-outline"

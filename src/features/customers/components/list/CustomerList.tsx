@@ -13,6 +13,7 @@ import {CustomerCard} from './CustomerCard';
 import {DebtAction} from './DebtAction';
 import {NoMatch} from './NoMatch';
 import {TotalsCard} from './TotalsCard';
+import {UnconfirmedEmailBanner} from './UnconfirmedEmailBanner';
 
 interface CustomerListProps {
   query: CustomerQuery;
@@ -35,6 +36,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
       header={
         <>
           <ConflictBanner />
+          <UnconfirmedEmailBanner isHidden={search !== ''} />
           {/* These give way to the results, which have little room above the keyboard. */}
           {search === '' && <TotalsCard query={query} onChange={onChange} />}
           {search === '' && <DayLine />}

@@ -5,6 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {Button, EmptyState} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {ConflictBanner} from './ConflictBanner';
+import {UnconfirmedEmailBanner} from './UnconfirmedEmailBanner';
 
 export function NoCustomers(): ReactNode {
   const {t} = useTranslation();
@@ -12,7 +13,10 @@ export function NoCustomers(): ReactNode {
 
   return (
     <ScrollView contentContainerClassName="grow justify-center px-page pb-10">
-      <ConflictBanner />
+      <View className="gap-gap">
+        <ConflictBanner />
+        <UnconfirmedEmailBanner />
+      </View>
       <View className="-mb-gap">
         <EmptyState
           icon="account-multiple-outline"

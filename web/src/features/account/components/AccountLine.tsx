@@ -1,4 +1,4 @@
-import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useAccountEmail} from '@ustapad/core/hooks/account/useAccountQueries';
 import {LogOut} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +8,7 @@ import {SignOutDialog} from './SignOutDialog';
 
 export function AccountLine(): ReactNode {
   const {t} = useTranslation();
-  const {email} = useAccount();
+  const email = useAccountEmail();
   const [isLeaving, setIsLeaving] = useState(false);
   return (
     <div className="mt-2 flex items-center justify-between gap-1 border-t pl-3 pt-2 max-lg:hidden">

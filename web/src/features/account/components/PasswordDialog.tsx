@@ -1,5 +1,5 @@
 import {useChangePasswordForm} from '@ustapad/core/forms/account/useAccountForms';
-import {useAccount} from '@ustapad/core/hooks/useSession';
+import {useAccountEmail} from '@ustapad/core/hooks/account/useAccountQueries';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -9,7 +9,7 @@ import {KnownUsername, PasswordField} from '@components/form/PasswordField';
 
 export function PasswordDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
-  const {email} = useAccount();
+  const email = useAccountEmail();
   const saving = useChangePasswordForm();
   return (
     <FormDialog

@@ -1,9 +1,12 @@
-import {useAccountDetails} from '@ustapad/core/hooks/account/useAccountQueries';
-import {useAccount} from '@ustapad/core/hooks/useSession';
-import {KeyRound, LogOut, Trash2} from 'lucide-react';
+import {
+  useAccountDetails,
+  useAccountEmail,
+} from '@ustapad/core/hooks/account/useAccountQueries';
+import {KeyRound, LogOut, Mail, Trash2} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {ChangeEmailDialog} from '@components/account/ChangeEmailDialog';
 import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 import {SectionCard} from '@components/ui/SectionCard';
@@ -16,6 +19,7 @@ import {PasswordDialog} from '../components/PasswordDialog';
 import {SignOutDialog} from '../components/SignOutDialog';
 
 const DIALOGS = {
+  email: ChangeEmailDialog,
   password: PasswordDialog,
   signOut: SignOutDialog,
   deleteWithPassword: DeleteWithPasswordDialog,
@@ -24,13 +28,18 @@ const DIALOGS = {
 
 export function AccountPage(): ReactNode {
   const {t} = useTranslation();
-  const {email} = useAccount();
+  const email = useAccountEmail();
   const hasPassword = useAccountDetails().data?.hasPassword ?? true;
   const [open, setOpen] = useState<keyof typeof DIALOGS | null>(null);
   const OpenDialog = open && DIALOGS[open];
 
   const sessionActions = (
     <div className="flex flex-wrap gap-2">
+      {hasPassword && (
+        <Button icon={Mail} onClick={() => setOpen('email')}>
+          {t('account.email.change')}
+        </Button>
+      )}
       {hasPassword && (
         <Button icon={KeyRound} onClick={() => setOpen('password')}>
           {t('account.password.change')}

@@ -2,15 +2,21 @@ import type {Account} from '@ustapad/core/contract/auth';
 import {waitingAccountOf} from '@ustapad/core/data/session/SessionStore';
 import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice';
 import {useSession} from '@ustapad/core/hooks/useSession';
-import {useState, type ChangeEvent, type ReactNode} from 'react';
+import {Suspense, useState, type ChangeEvent, type ReactNode} from 'react';
 import {Navigate, Route, Routes, useLocation} from 'react-router';
 
+import {lazyPart} from '@/navigation/lazyPart';
 import {Notice} from '@components/ui/Notice';
-import {RegisterPage} from '../pages/RegisterPage';
-import {ResetPasswordPage} from '../pages/ResetPasswordPage';
 import {SignInPage} from '../pages/SignInPage';
 import {AuthLayout} from './AuthLayout';
 import {WaitingBookOptions} from './WaitingBookOptions';
+
+const RegisterPage = lazyPart(
+  async () => (await import('../pages/RegisterPage')).RegisterPage,
+);
+const ResetPasswordPage = lazyPart(
+  async () => (await import('../pages/ResetPasswordPage')).ResetPasswordPage,
+);
 
 export interface SignInState {
   /** The page to open after signing in. */
@@ -37,10 +43,21 @@ export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
         {waiting && <WaitingBookOptions account={waiting} />}
         <Routes>
           <Route path="sign-in" element={<SignInPage email={email} />} />
-          <Route path="register" element={<RegisterPage email={email} />} />
+          <Route
+            path="register"
+            element={
+              <Suspense>
+                <RegisterPage email={email} />
+              </Suspense>
+            }
+          />
           <Route
             path="reset-password"
-            element={<ResetPasswordPage email={email} />}
+            element={
+              <Suspense>
+                <ResetPasswordPage email={email} />
+              </Suspense>
+            }
           />
           <Route
             path="*"

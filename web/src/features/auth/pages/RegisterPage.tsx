@@ -1,7 +1,8 @@
-import {useRegisterForm} from '@ustapad/core/forms/account/useAuthForms';
+import {useRegisterForm} from '@ustapad/core/forms/account/useRegisterForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {EmailSlipNotice} from '@components/account/EmailSlipNotice';
 import {PasswordField} from '@components/form/PasswordField';
 import {TextField} from '@components/form/TextField';
 import {AuthForm, AuthLink, EMAIL_FIELD} from '../components/AuthForm';
@@ -22,6 +23,7 @@ export function RegisterPage({email}: {email: string}): ReactNode {
           label={t('auth.email')}
           {...EMAIL_FIELD}
         />
+        {saving.slip && <EmailSlipNotice slip={saving.slip} />}
         <PasswordField
           isNew
           form={saving.form}

@@ -15,6 +15,7 @@ import {CustomerFilters} from '../components/list/CustomerFilters';
 import {CustomerTable} from '../components/list/CustomerTable';
 import {TodayLine} from '../components/list/TodayLine';
 import {TotalsCard} from '../components/list/TotalsCard';
+import {UnconfirmedEmailNotice} from '../components/list/UnconfirmedEmailNotice';
 
 export function CustomersPage(): ReactNode {
   const {t} = useTranslation();
@@ -34,6 +35,7 @@ export function CustomersPage(): ReactNode {
   return (
     <Page title={t('common.tabs.customers')} actions={hasCustomers && actions}>
       <ConflictNotices />
+      <UnconfirmedEmailNotice />
       <TermOfferNotice place="customers" />
       {hasCustomers ? (
         <>

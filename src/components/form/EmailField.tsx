@@ -2,12 +2,12 @@ import type {ComponentProps, ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
-import {TextField} from '@components/form';
+import {TextField} from './TextField';
 
 type EmailFieldProps<Values extends FieldValues> = Omit<
   ComponentProps<typeof TextField<Values>>,
   'label'
->;
+> & {label?: string};
 
 export function EmailField<Values extends FieldValues>(
   field: EmailFieldProps<Values>,

@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+
+import {useClient} from '../../hooks/useSession';
+import {useSavingForm} from '../useSavingForm';
+import {useSlipCheck, type NewEmailForm} from './useSlipCheck';
+
+export function useRegisterForm(email = ''): NewEmailForm {
+  const client = useClient();
+  const saving = useSavingForm({
+    defaultValues: {email, password: ''},
+    schema: input =>
+      v.object({email: input.newEmail(), password: input.newPassword()}),
+    save: login => client.register(login),
+    fieldFor: {email_taken: 'email', invalid_email: 'email'},
+  });
+  return useSlipCheck(saving);
+}
