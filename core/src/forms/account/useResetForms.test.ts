@@ -1,3 +1,4 @@
+import {notifyManager} from '@tanstack/react-query';
 import {renderHook} from '@ustapad/dev/client/renderHook';
 import {TestPhone} from '@ustapad/dev/client/TestPhone';
 import {codeIn} from '@ustapad/dev/server/codeIn';
@@ -9,6 +10,8 @@ import {useResetConfirmForm, useResetRequestForm} from './useResetForms';
 
 const server = await startStandInServer();
 afterAll(() => server.close());
+// React Query would otherwise report a failure after `act` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 /** A signed-out phone that has asked for a code. It loses the first reply from `losesReplyTo`. */
 async function beginReset({losesReplyTo} = {}) {
