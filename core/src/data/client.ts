@@ -77,7 +77,10 @@ export function createClient(platform: Platform): Client {
     login: Login,
     options?: {carryBook: boolean},
   ): Promise<void> {
-    const reply = await authApi.register({...login, language: sessions.language.getState()});
+    const reply = await authApi.register({
+      ...login,
+      language: sessions.language.getState(),
+    });
     const waiting = sessions.waitingAccount;
     const isCarried =
       options?.carryBook || waiting?.email === reply.account.email;
