@@ -10,7 +10,7 @@ export function useCarryBookForm(email: string): SavingForm<LoginValues> {
   return useSavingForm({
     defaultValues: {email, password: ''},
     schema: input =>
-      v.object({email: input.email(), password: input.newPassword()}),
+      v.object({email: input.newEmail(), password: input.newPassword()}),
     save: login => client.register(login, {carryBook: true}),
     fieldFor: {email_taken: 'email'},
   });

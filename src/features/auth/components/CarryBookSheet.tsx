@@ -2,9 +2,8 @@ import {useCarryBookForm} from '@ustapad/core/forms/account/useCarryBookForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {PasswordField, SaveButton} from '@components/form';
+import {EmailField, PasswordField, SaveButton} from '@components/form';
 import {BottomSheet, Text} from '@components/ui';
-import {EmailField} from './EmailField';
 
 interface CarryBookSheetProps {
   email: string;
