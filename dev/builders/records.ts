@@ -57,6 +57,7 @@ export function aCustomer(fields: Partial<Customer> = {}): Customer {
     tagIds: [],
     nextAppointmentAt: null,
     appointmentPurpose: null,
+    appointmentNo: null,
     stopOrder: null,
     contactSourceId: null,
     email: null,

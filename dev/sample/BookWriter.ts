@@ -64,6 +64,7 @@ export class BookWriter {
       tagIds: [],
       nextAppointmentAt: null,
       appointmentPurpose: null,
+      appointmentNo: null,
       stopOrder: null,
       contactSourceId: null,
       email: null,

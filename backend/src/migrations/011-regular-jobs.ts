@@ -12,6 +12,7 @@ const ENVELOPE = `
 const statements = sql.raw(`
   alter table customers
     add column appointment_purpose text,
+    add column appointment_no integer,
     add column stop_order integer;
 
   create table regular_jobs (${ENVELOPE},

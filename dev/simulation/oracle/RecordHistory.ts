@@ -16,6 +16,8 @@ function fieldsOf(json: string): Map<string, string> {
     deletedAt,
     receiptNo,
     nextReceiptNo,
+    // It goes with `nextAppointmentAt`, which is judged.
+    appointmentNo,
     ...content
   } = JSON.parse(json);
   const {jobId, installmentId, photoKeys = [], tagIds = [], ...rest} = content;

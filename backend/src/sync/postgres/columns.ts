@@ -67,6 +67,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     tagIds: 'uuid[]',
     nextAppointmentAt: 'timestamptz',
     appointmentPurpose: 'text',
+    appointmentNo: 'integer',
     stopOrder: 'integer',
     contactSourceId: 'text',
     email: 'text',

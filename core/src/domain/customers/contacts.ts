@@ -104,6 +104,7 @@ export function customersFromContacts(
       tagIds: [],
       nextAppointmentAt: null,
       appointmentPurpose: null,
+      appointmentNo: null,
       stopOrder: null,
       contactSourceId: cutText(sourceId, SOURCE_ID_LENGTH),
       email: null,

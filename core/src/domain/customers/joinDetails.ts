@@ -41,6 +41,7 @@ export function joinDetails(
     ),
     nextAppointmentAt: booked.nextAppointmentAt,
     appointmentPurpose: booked.appointmentPurpose,
+    appointmentNo: booked.appointmentNo,
     stopOrder: kept.stopOrder ?? twin.stopOrder,
     contactSourceId: kept.contactSourceId ?? twin.contactSourceId,
   };

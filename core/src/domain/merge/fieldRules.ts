@@ -7,7 +7,7 @@ type FieldName<C extends Collection> = keyof FieldsOf<C> & string;
 const CHANGE_TOGETHER: {[C in Collection]?: FieldName<C>[][]} = {
   settings: [['sortCode', 'accountNumber']],
   jobs: [['amount', 'lines']],
-  customers: [['nextAppointmentAt', 'appointmentPurpose']],
+  customers: [['nextAppointmentAt', 'appointmentPurpose', 'appointmentNo']],
   regularJobs: [
     ['every', 'unit'],
     ['firstDay', 'visitNo', 'plannedDay', 'movedTo'],

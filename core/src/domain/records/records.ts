@@ -70,6 +70,8 @@ const customerSchema = v.object({
   tagIds: v.pipe(v.array(idField), v.maxLength(LIMITS.tagsPerCustomer)),
   nextAppointmentAt: v.nullable(instantField),
   appointmentPurpose: v.nullish(textField(0, LIMITS.jobDescription), null),
+  // Tells this one-off visit from their others.
+  appointmentNo: v.nullish(counterField, null),
   // Their place among the stops of a day's list.
   stopOrder: v.nullish(counterField, null),
   contactSourceId: v.nullable(textField(0, 200)),

@@ -78,7 +78,7 @@ function oneOffVisit(
     {
       customerId: customer.id,
       regularJobId: null,
-      visitNo: (lastClosed(closedVisits, null)?.visitNo ?? 0) + 1,
+      visitNo: oneOffVisitNo(customer, closedVisits),
       plannedDay: day,
       day,
       time: timeOf(at),
@@ -87,6 +87,20 @@ function oneOffVisit(
       note: null,
     },
   ];
+}
+
+/** A visit that was booked with no number, or under one that is closed, follows the last closed one. */
+function oneOffVisitNo(
+  {appointmentNo}: Customer,
+  closedVisits: readonly ClosedVisit[],
+): number {
+  const isClosed = closedVisits.some(
+    ({regularJobId, visitNo}) =>
+      regularJobId === null && visitNo === appointmentNo,
+  );
+  return appointmentNo === null || isClosed
+    ? (lastClosed(closedVisits, null)?.visitNo ?? 0) + 1
+    : appointmentNo;
 }
 
 /** Soonest first. A paused job has none. */

@@ -4,6 +4,7 @@ import {phoneKey} from '../../../domain/phones/phoneKey';
 import {mainPhone} from '../../../domain/phones/splitPhones';
 import type {Id, Instant, Money} from '../../../domain/records/fields';
 import type {Customer, FieldsOf} from '../../../domain/records/records';
+import {appointmentNoAfter} from '../../../domain/visits/appointmentNoAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase, OnProgress} from '../../db/LocalDatabase';
 import {addOpeningBalance} from '../ledger/entries';
@@ -19,6 +20,7 @@ const BLANK = {
   tagIds: [],
   nextAppointmentAt: null,
   appointmentPurpose: null,
+  appointmentNo: null,
   stopOrder: null,
   contactSourceId: null,
   email: null,
@@ -139,9 +141,15 @@ function changeCustomer(
   id: Id,
   fields: Partial<CustomerFields>,
 ): void {
+  const before = edit.get('customers', id);
+  const after = {...before, ...fields};
   const saved = edit.save('customers', id, {
-    ...edit.get('customers', id),
-    ...fields,
+    ...after,
+    appointmentNo: appointmentNoAfter(
+      before,
+      after.nextAppointmentAt,
+      edit.now,
+    ),
   });
   if (saved) logCustomer(edit, 'edited', saved);
 }

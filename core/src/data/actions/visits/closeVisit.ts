@@ -145,6 +145,7 @@ function bookNext(
       ...edit.get('customers', customerId),
       nextAppointmentAt: null,
       appointmentPurpose: null,
+      appointmentNo: null,
     });
     return day;
   }
@@ -176,5 +177,6 @@ function bookAgain(
     ...customer,
     nextAppointmentAt: instantAt(day, time),
     appointmentPurpose: work || null,
+    appointmentNo: visitNo,
   });
 }

@@ -203,6 +203,22 @@ describe('two offline phones', () => {
     });
   });
 
+  it('keep apart two one-off visits that each booked for one customer', async () => {
+    for (const phone of [van, office]) {
+      later();
+      await setAppointment(
+        phone.account.db,
+        customerId,
+        instantAt(inDays(-1), '09:00'),
+      );
+      await closeVisit(phone.account.db, visitOn(phone), today);
+    }
+
+    await meet();
+
+    expect(ledgerOn(office).closedVisits).toHaveLength(2);
+  });
+
   it('keep a typed price over a later plain tick', async () => {
     await finish(van, {price: 2000});
     later();
