@@ -4,12 +4,18 @@ function deletedAtIn(json: string): string | null {
   return JSON.parse(json).deletedAt;
 }
 
+function deletedAtStampIn(json: string): string | undefined {
+  return JSON.parse(json).stamps?.deletedAt;
+}
+
 /** Every deletion of one record, by its time. */
 export class DeletionHistory {
   private readonly fates = new Map<string, Fate>();
   private wasWrittenAnew = false;
 
   noteEdit(json: string, overwritten: string | null): void {
+    // Doing a visit again writes `deletedAt` as a whole.
+    if (overwritten && deletedAtStampIn(json) !== deletedAtStampIn(overwritten)) this.noteWrittenAnew();
     const after = deletedAtIn(json);
     const before = overwritten && deletedAtIn(overwritten);
     if (after === before) return;
