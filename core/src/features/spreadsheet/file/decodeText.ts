@@ -6,17 +6,17 @@ import {UnreadableFile} from './UnreadableFile';
 /** Windows-1252 with Turkish letters for the Icelandic ones. */
 const WESTERN = 'windows-1254';
 
-/** The detector's names, with the decoder's. It has none for MS-DOS and Turkish Macintosh. */
+/** The detector's names, with the decoder's. Null marks one that it lacks, or that Western lists are taken for. */
 const ENCODINGS: Record<string, string | null> = {
   ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-16': 'utf-16',
   'utf-16-be': 'utf-16be',
   'utf-16-le': 'utf-16le',
-  'windows-1250': 'windows-1250',
+  'windows-1250': null,
   'windows-1251': 'windows-1251',
   'windows-1252': WESTERN,
-  'windows-1253': 'windows-1253',
+  'windows-1253': null,
   'windows-1254': WESTERN,
   'windows-1255': 'windows-1255',
   'windows-1256': 'windows-1256',
@@ -27,16 +27,13 @@ const ENCODINGS: Record<string, string | null> = {
   cp857: null,
 };
 
-/** The detector is unsure when another reading scores this share of its best. */
-const CLOSE_SCORE = 0.8;
+// The detector is unsure when another reading scores this share of its best.
+// Windows saves by far the most lists, so only a near tie puts that reading in doubt.
+const CLOSE_SCORE = 0.7;
+const CLOSE_TO_WESTERN = 0.97;
 
-/** What a wrong reading leaves in a name, as in "Zo‰", "CìtÇ", "Cafι" and "Ł5". */
-const GARBLED =
-  /[\x80-\x9f‚ƒ‡ˆ‰‹˜Ÿ¤]|\p{L}[”§¢º]\p{Ll}|\p{Ll}[À-ÖØ-Þ]\P{L}|[a-z][\u0370-\u03ff]|[œŁś]\d/u;
-
-/** Rare in a right reading, as in "Kšhler", "Mu–oz" and "OÕNeil". It counts only when the detector is unsure. */
-const UNUSUAL =
-  /[Šš†]|OÕ|œ[^iu]|\p{L}[„‘•]|[€…™]\p{Ll}|\p{Ll}[\xa0–—¡£]\p{Ll}|\p{Ll}[À-ÖØ-Þ]/u;
+/** Text whose only special characters are the signs on its amounts has no name to garble. */
+const PLAIN_NAMES = /^[\p{ASCII}£€]*$/u;
 
 export function decodeText(bytes: Uint8Array): string {
   const guesses = chardet
@@ -50,20 +47,16 @@ export function decodeText(bytes: Uint8Array): string {
     );
   const [best] = guesses;
   if (!best) throw new UnreadableFile('notText');
-  const likely = guesses
-    .filter(({confidence}) => confidence >= best.confidence * CLOSE_SCORE)
-    .map(({encoding}) => encoding);
+  if (!best.encoding) throw new UnreadableFile('unsureEncoding');
 
-  // A list with few accents scores alike in most encodings, and Windows saves by far the most lists.
-  const encoding = likely.includes(WESTERN) ? WESTERN : best.encoding;
-  if (!encoding) throw new UnreadableFile('unsureEncoding');
-  const text = legacyHookDecode(bytes, encoding);
-  const isDisputed = likely.some(
-    other =>
-      other !== encoding && (!other || legacyHookDecode(bytes, other) !== text),
+  const text = legacyHookDecode(bytes, best.encoding);
+  const close = best.confidence * (best.encoding === WESTERN ? CLOSE_TO_WESTERN : CLOSE_SCORE);
+  const isUnsure = guesses.some(
+    ({encoding, confidence}) =>
+      encoding !== best.encoding &&
+      confidence >= close &&
+      (!encoding || legacyHookDecode(bytes, encoding) !== text),
   );
-  const isUnsure = isDisputed && (encoding !== WESTERN || UNUSUAL.test(text));
-  const isGarbled = !encoding.startsWith('utf-') && GARBLED.test(text);
-  if (isUnsure || isGarbled) throw new UnreadableFile('unsureEncoding');
+  if (isUnsure && !PLAIN_NAMES.test(text)) throw new UnreadableFile('unsureEncoding');
   return text;
 }
