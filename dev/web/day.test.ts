@@ -160,6 +160,6 @@ it('lists coming appointments and dues by day', async () => {
     .poll(tab.rows)
     .toEqual([
       expect.stringContaining('Appointment 2:30 PM'),
-      expect.stringContaining('Job due Boiler service $500.00'),
+      expect.stringContaining('Payment due Boiler service $500.00'),
     ]);
 });

@@ -11,6 +11,12 @@ it('words an opening balance in the current language', () => {
   );
 });
 
+it('words afresh an opening balance that the first release stored', () => {
+  expect(jobTitle({kind: 'opening', description: 'Devir'}, t)).toBe(
+    'Eski borç (devir)',
+  );
+});
+
 it("keeps the owner's own words for an opening balance", () => {
   expect(jobTitle({kind: 'opening', description: 'Blue notebook'}, t)).toBe(
     'Blue notebook',

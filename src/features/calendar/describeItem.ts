@@ -4,7 +4,7 @@ import {paymentPurpose} from '@ustapad/core/i18n/entryText';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 
-/** "Installment 2 of 6", "Job due · Boiler service" or "Windows · 4 Mill Lane". */
+/** "Installment 2 of 6", "Payment due · Boiler service" or "Windows · 4 Mill Lane". */
 export function describeItem(
   item: CalendarItem,
   book: Book,

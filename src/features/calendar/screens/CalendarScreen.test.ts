@@ -42,7 +42,7 @@ async function openCalendar(notifications = {}) {
 it('marks each day with the kinds of thing that it holds', async () => {
   const app = await openCalendar();
 
-  await app.findByLabelText('Friday, March 5, 2027, Job due');
+  await app.findByLabelText('Friday, March 5, 2027, Payment due');
   await app.findByLabelText(
     'Friday, March 12, 2027, Appointment, Installment due',
   );

@@ -22,8 +22,8 @@ it('asks for a name', async () => {
 });
 
 it.each([
-  ['Owes me', /\$120\.00Owes/],
-  ['In credit', /\$120\.00Credit/],
+  ['They owe me', /\$120\.00Owes/],
+  ['I owe them', /\$120\.00Credit/],
 ])('carries an opening balance over as "%s"', async (side, shown) => {
   const app = await startAddingDeniz();
 

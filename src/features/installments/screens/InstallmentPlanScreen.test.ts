@@ -31,7 +31,7 @@ it('previews the amounts as the count is stepped', async () => {
 it('previews the dates of the chosen frequency', async () => {
   const app = await openPlan();
 
-  await app.press('Biweekly');
+  await app.press('Every 2 weeks');
 
   await app.see('Apr 24, 2027');
   await app.see('May 8, 2027');
