@@ -4,7 +4,6 @@ import {useSignedOutNotice} from '@ustapad/core/hooks/account/useSignedOutNotice
 import {useSession} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {EmailField, PasswordField, SaveButton} from '@components/form';
 import {Banner, Button, Screen} from '@components/ui';
@@ -48,26 +47,24 @@ export function SignInScreen({
         returnKeyType="go"
         onSubmitEditing={signIn.submit}
       />
-      <View className="gap-gap pt-2">
-        <SaveButton
-          saving={signIn}
-          label={t('auth.signIn')}
-          onPress={signIn.submit}
-        />
-        <GoogleButton />
-      </View>
-      <View className="-mx-3 flex-row flex-wrap justify-between">
-        <Button
-          variant="text"
-          label={t('auth.register.open')}
-          onPress={() => open('Register')}
-        />
-        <Button
-          variant="text"
-          label={t('auth.forgotPassword')}
-          onPress={() => open('ResetPassword')}
-        />
-      </View>
+      <Button
+        variant="text"
+        label={t('auth.forgotPassword')}
+        onPress={() => open('ResetPassword')}
+        className="-my-2 -mr-3 self-end"
+      />
+      <SaveButton
+        saving={signIn}
+        label={t('auth.signIn')}
+        onPress={signIn.submit}
+      />
+      <Button
+        variant="secondary"
+        icon="account-plus-outline"
+        label={t('auth.register.open')}
+        onPress={() => open('Register')}
+      />
+      <GoogleButton />
     </Screen>
   );
 }

@@ -63,16 +63,15 @@ export function AuthForm<Values extends FieldValues>({
 /** Carries along the page that is wanted after signing in. */
 export function AuthLink({
   to,
+  className = 'link inline-block py-2',
   children,
 }: {
   to: string;
+  className?: string;
   children: ReactNode;
 }): ReactNode {
   return (
-    <Link
-      to={to}
-      state={useLocation().state}
-      className="link inline-block py-2">
+    <Link to={to} state={useLocation().state} className={className}>
       {children}
     </Link>
   );

@@ -1,9 +1,11 @@
 import {useSignInForm} from '@ustapad/core/forms/account/useAuthForms';
+import {UserPlus} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {PasswordField} from '@components/form/PasswordField';
 import {TextField} from '@components/form/TextField';
+import {buttonClass} from '@components/ui/Button';
 import {AuthForm, AuthLink, EMAIL_FIELD} from '../components/AuthForm';
 import {GoogleSignIn} from '../components/GoogleSignIn';
 
@@ -28,13 +30,13 @@ export function SignInPage({email}: {email: string}): ReactNode {
           label={t('auth.password')}
         />
       </AuthForm>
+      <AuthLink to="/register" className={`${buttonClass()} h-12`}>
+        <UserPlus size={16} />
+        {t('auth.register.open')}
+      </AuthLink>
       <GoogleSignIn />
-      <div className="text-center text-muted">
+      <div className="text-center">
         <AuthLink to="/reset-password">{t('auth.forgotPassword')}</AuthLink>
-        <p>
-          {t('auth.newHere')}{' '}
-          <AuthLink to="/register">{t('auth.register.open')}</AuthLink>
-        </p>
       </div>
     </>
   );
