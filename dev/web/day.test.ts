@@ -16,7 +16,7 @@ it("takes a new owner from registering to the day's report", async () => {
   await tab.enter('Add job', {Amount: '1,000', Description: 'New boiler'});
   await tab.enter('Add payment', {Amount: '650'});
   await tab.enter('Split into installments', {Total: '300'});
-  await tab.enter('Pay');
+  await tab.enter('Mark paid');
   await tab.click('Reports');
 
   await expect

@@ -76,7 +76,7 @@ it('5. Overpayment roll-over: 150 on the first of 3 × 100 pays it and half of t
   await app.press(/Ali Kaya/);
   await app.press('Installments');
 
-  await app.press('Pay: Installment 1');
+  await app.press('Mark paid: Installment 1');
   await app.fill('Amount', '150');
   await app.press('Save');
 

@@ -25,7 +25,7 @@ export function SegmentedTabs<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-segment shrink grow justify-center rounded-control border-[3px] border-border px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-border'}`}>
+            className={`min-h-segment shrink grow justify-center rounded-control border-[3px] border-border px-0.5 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-border'}`}>
             <Text
               variant="secondary"
               weight="semibold"

@@ -73,7 +73,7 @@ it('makes a plan, and rolls 150 over on it, for a customer with no jobs', async 
   await app.fill('Total', '300');
   await app.press('Save');
 
-  await app.press('Pay: Installment 1');
+  await app.press('Mark paid: Installment 1');
   await app.fill('Amount', '150');
   await app.press('Save');
 

@@ -71,7 +71,7 @@ describe('a new payment', () => {
   it('settles the job whose Pay was tapped, and not the oldest', async () => {
     const app = await openAli({jobs: [boiler, tap]});
 
-    await app.press('Pay: Kitchen tap');
+    await app.press('Mark paid: Kitchen tap');
     await app.press('Save');
 
     await app.findByLabelText('Balance: $500.00');

@@ -18,7 +18,7 @@ export function PayButton({what, target}: PayButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`${t('installments.pay')}: ${what}`}
+      aria-label={`${t('installments.markPaid')}: ${what}`}
       onPress={() => navigation.navigate('PaymentEdit', target)}
       className="min-h-touch justify-center active:opacity-60">
       <View className="min-h-chip justify-center rounded-full bg-brand-tint px-3">
@@ -27,7 +27,7 @@ export function PayButton({what, target}: PayButtonProps): ReactNode {
           tone="brand"
           weight="semibold"
           maxFontSizeMultiplier={1.3}>
-          {t('installments.pay')}
+          {t('installments.markPaid')}
         </Text>
       </View>
     </Pressable>

@@ -61,7 +61,7 @@ export function InstallmentsTable({
             onClick={() =>
               openDialog({type: 'payment', customerId, installmentId: id})
             }>
-            {t('installments.pay')}
+            {t('installments.markPaid')}
           </Button>
         ),
     },

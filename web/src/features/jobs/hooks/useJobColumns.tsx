@@ -129,7 +129,7 @@ function Actions({job}: {job: Job}): ReactNode {
       {open > 0 && (
         <IconButton
           icon={Wallet}
-          label={t('installments.pay')}
+          label={t('installments.markPaid')}
           onClick={() => openDialog({type: 'payment', customerId, jobId})}
         />
       )}
