@@ -16,6 +16,7 @@ const DEVICE_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-permissions',
   'react-native-share',
 ];
 
