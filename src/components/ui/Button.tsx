@@ -22,6 +22,8 @@ const VARIANTS = {
 
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
+  /** A drawing in place of `icon`, such as another company's logo. */
+  logo?: ReactNode;
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
   disabled?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   label,
   onPress,
   icon,
+  logo,
   variant = 'primary',
   busy = false,
   disabled = false,
@@ -49,6 +52,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}>
       {busy && <ActivityIndicator color={toneColors[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
+      {!busy && logo}
       <Text
         tone={tone}
         weight="semibold"

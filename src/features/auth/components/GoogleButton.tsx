@@ -8,6 +8,7 @@ import {useGoogleToken} from '@/hooks/useGoogleToken';
 import {useServices} from '@/providers/ServicesProvider';
 import {Button} from '@components/ui';
 import {GoogleLinkSheet} from './GoogleLinkSheet';
+import {GoogleLogo} from './GoogleLogo';
 
 export function GoogleButton(): ReactNode {
   const {t} = useTranslation();
@@ -33,7 +34,7 @@ export function GoogleButton(): ReactNode {
     <>
       <Button
         variant="secondary"
-        icon="google"
+        logo={<GoogleLogo />}
         label={t('auth.google.continue')}
         busy={action.isRunning}
         onPress={() => action.run(signIn)}
