@@ -1,8 +1,12 @@
-const {tailwindTheme} = require('./core/src/theme/tailwindTheme.ts');
+const {
+  colorVariables,
+  tailwindTheme,
+} = require('./core/src/theme/tailwindTheme.ts');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: {relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}']},
   presets: [require('nativewind/preset')],
   theme: {extend: tailwindTheme},
+  plugins: [({addBase}) => addBase(colorVariables)],
 };

@@ -1,5 +1,6 @@
-import {tailwindTheme} from '@ustapad/core/theme/tailwindTheme';
+import {colorVariables, tailwindTheme} from '@ustapad/core/theme/tailwindTheme';
 import type {Config} from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
 
 export default {
   content: {relative: true, files: ['./index.html', './src/**/*.{ts,tsx}']},
@@ -7,7 +8,8 @@ export default {
     extend: {
       ...tailwindTheme,
       fontFamily: {sans: ['"Inter Variable"', 'system-ui', 'sans-serif']},
-      borderColor: {DEFAULT: tailwindTheme.colors.border},
+      borderColor: {DEFAULT: 'rgb(var(--color-border))'},
     },
   },
+  plugins: [plugin(api => api.addBase(colorVariables))],
 } satisfies Config;

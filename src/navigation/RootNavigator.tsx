@@ -1,25 +1,27 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useSession} from '@ustapad/core/hooks/useSession';
-import type {ReactNode} from 'react';
+import {use, type ReactNode} from 'react';
 
 import {OverlayHost} from '@/providers/OverlayHost';
 import {StartingScreen} from '@features/auth/screens/StartingScreen';
 import {UnreadableScreen} from '@features/auth/screens/UnreadableScreen';
 import {useReminders} from '@features/reminders/hooks/useReminders';
-import {navigationTheme} from '@theme/navigationTheme';
+import {navigationThemes} from '@theme/navigationTheme';
+import {SchemeContext} from '@theme/useColors';
 import {AppNavigator} from './AppNavigator';
 import {AuthNavigator} from './AuthNavigator';
 
 /** The session decides which screens exist, so nothing navigates on sign-in or sign-out. */
 export function RootNavigator(): ReactNode {
   const session = useSession();
+  const scheme = use(SchemeContext);
   useReminders();
   if (session.status === 'starting') return <StartingScreen />;
   if (session.status === 'unreadable') return <UnreadableScreen />;
 
   const account = session.status === 'signedIn' ? session.account : null;
   return (
-    <NavigationContainer key={account?.id} theme={navigationTheme}>
+    <NavigationContainer key={account?.id} theme={navigationThemes[scheme]}>
       <OverlayHost>
         {account ? <AppNavigator /> : <AuthNavigator />}
       </OverlayHost>

@@ -5,12 +5,12 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@components/ui';
-import {toneColors} from '@theme/tones';
 import {ActivityScreen} from '@features/activity/screens/ActivityScreen';
 import {CalendarScreen} from '@features/calendar/screens/CalendarScreen';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
 import {ReportsScreen} from '@features/reports/screens/ReportsScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
+import {useColors} from '@theme/useColors';
 import {containCrashes} from './containCrashes';
 import type {TabRoutes} from './routes';
 
@@ -25,6 +25,7 @@ const TABS = {
 } as const;
 
 export function TabNavigator(): ReactNode {
+  const colors = useColors();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -42,7 +43,7 @@ export function TabNavigator(): ReactNode {
             tone={focused ? 'brand' : 'muted'}
           />
         ),
-        tabBarInactiveTintColor: toneColors.muted,
+        tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
         tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},

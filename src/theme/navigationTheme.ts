@@ -1,14 +1,21 @@
-import {DefaultTheme, type Theme} from '@react-navigation/native';
-import {colors} from '@ustapad/core/theme/tokens';
+import {DarkTheme, DefaultTheme, type Theme} from '@react-navigation/native';
+import {colors, darkColors, type Palette} from '@ustapad/core/theme/tokens';
 
-export const navigationTheme: Theme = {
-  ...DefaultTheme,
-  colors: {
-    primary: colors.brand.DEFAULT,
-    background: colors.page,
-    card: colors.card,
-    text: colors.ink,
-    border: colors.border,
-    notification: colors.overdue.DEFAULT,
-  },
+function inOurColors(base: Theme, palette: Palette): Theme {
+  return {
+    ...base,
+    colors: {
+      primary: palette.brand.DEFAULT,
+      background: palette.page,
+      card: palette.card,
+      text: palette.ink,
+      border: palette.border,
+      notification: palette.overdue.DEFAULT,
+    },
+  };
+}
+
+export const navigationThemes = {
+  light: inOurColors(DefaultTheme, colors),
+  dark: inOurColors(DarkTheme, darkColors),
 };

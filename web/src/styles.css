@@ -4,10 +4,16 @@
 
 @layer base {
   html {
+    color-scheme: light dark;
     overflow-y: scroll;
     /* Keeps a focused row clear of the table's sticky head. */
     scroll-padding-block: 64px;
     @apply bg-page;
+  }
+  @media print {
+    html {
+      color-scheme: light;
+    }
   }
   body {
     overflow-wrap: break-word;
@@ -29,10 +35,10 @@
     @apply rounded-card border bg-card;
   }
   .input {
-    @apply block min-h-touch w-full min-w-0 rounded-control border border-slate-300 bg-card px-3 py-2 text-body placeholder:text-slate-500 focus-visible:-outline-offset-1 aria-[invalid=true]:border-overdue aria-[invalid=true]:outline-overdue sm:text-secondary;
+    @apply block min-h-touch w-full min-w-0 rounded-control border border-edge bg-card px-3 py-2 text-body placeholder:text-placeholder focus-visible:-outline-offset-1 aria-[invalid=true]:border-overdue aria-[invalid=true]:outline-overdue sm:text-secondary;
   }
   .chip {
-    @apply inline-flex min-h-touch cursor-pointer items-center gap-1.5 rounded-full border bg-card px-3.5 font-medium text-muted hover:border-slate-400 hover:text-ink md:min-h-chip;
+    @apply inline-flex min-h-touch cursor-pointer items-center gap-1.5 rounded-full border bg-card px-3.5 font-medium text-muted hover:border-placeholder hover:text-ink md:min-h-chip;
   }
   .chip:is([aria-pressed='true'], [data-chosen='true'], :has(input:checked)) {
     @apply border-brand bg-brand-tint text-brand;

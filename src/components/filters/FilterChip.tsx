@@ -25,7 +25,7 @@ export function FilterChip({
   dotColor,
   figure,
 }: FilterChipProps): ReactNode {
-  const tone = selected ? 'white' : 'ink';
+  const tone = selected ? 'inverse' : 'ink';
   const state =
     role === 'button'
       ? {'aria-selected': selected}

@@ -1,9 +1,9 @@
-import {colors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View} from 'react-native';
 
 import {Icon, IconButton} from '@components/ui';
+import {useColors} from '@theme/useColors';
 
 interface SearchBarProps {
   /** Also its label for screen readers. */
@@ -17,6 +17,7 @@ export function SearchBar({
   value,
   onChange,
 }: SearchBarProps): ReactNode {
+  const colors = useColors();
   const {t} = useTranslation();
   return (
     <View className="min-h-search flex-row items-center rounded-control border border-border bg-card pl-3">

@@ -1,4 +1,3 @@
-import {colors} from '@ustapad/core/theme/tokens';
 import {
   useImperativeHandle,
   useRef,
@@ -9,6 +8,7 @@ import {
 } from 'react';
 import {Platform, TextInput, type TextInputProps} from 'react-native';
 
+import {useColors} from '@theme/useColors';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
 
@@ -46,6 +46,7 @@ export function TextBox({
   ref,
   ...input
 }: TextBoxProps): ReactNode {
+  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const field = useRef<Input>(null);
   useImperativeHandle<Input | null, Input | null>(ref, () => field.current, []);

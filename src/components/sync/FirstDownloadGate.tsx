@@ -2,10 +2,9 @@ import {useFirstDownload} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
-import {EmptyState} from '@components/ui';
-import {toneColors} from '@theme/tones';
+import {EmptyState, Spinner} from '@components/ui';
 import {SyncButton} from './SyncButton';
 
 /** Holds its children back until the whole book is here: half of it would show wrong balances. */
@@ -32,11 +31,7 @@ function Downloading(): ReactNode {
         />
       </View>
       <View className="min-h-control px-card">
-        {hasStopped ? (
-          <SyncButton />
-        ) : (
-          <ActivityIndicator color={toneColors.brand} />
-        )}
+        {hasStopped ? <SyncButton /> : <Spinner />}
       </View>
     </View>
   );

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, Pressable, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
-import {toneColors, type Tone} from '@theme/tones';
+import type {Tone} from '@theme/tones';
 import type {Action} from './action';
 import {Card} from './Card';
 import {ListRow, type ListRowProps} from './ListRow';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 interface ActionCardProps extends Pick<
@@ -33,7 +34,7 @@ export function ActionCard({
         <Text variant="caption" className="flex-1 py-1">
           {note}
         </Text>
-        {busy && <ActivityIndicator color={toneColors[actionTone]} />}
+        {busy && <Spinner tone={actionTone} />}
         <Pressable
           role="button"
           aria-label={`${action.label}: ${row.title}`}

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, Pressable} from 'react-native';
+import {Pressable} from 'react-native';
 
-import {toneColors} from '@theme/tones';
 import type {Action} from './action';
 import {Icon} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 interface ActionPillProps extends Required<Action> {
@@ -30,11 +30,7 @@ export function ActionPill({
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`min-h-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1 active:bg-border ${grow ? 'grow' : ''} ${disabled ? 'opacity-40' : ''}`}>
-      {busy ? (
-        <ActivityIndicator color={toneColors.brand} />
-      ) : (
-        <Icon name={icon} size={20} tone="brand" />
-      )}
+      {busy ? <Spinner /> : <Icon name={icon} size={20} tone="brand" />}
       <Text variant="secondary" tone="ink" weight="semibold" className="shrink">
         {label}
       </Text>

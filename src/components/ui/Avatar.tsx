@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar as PaperAvatar} from 'react-native-paper';
 
-import {toneColors} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 
 interface AvatarProps {
   name: string;
@@ -12,13 +12,14 @@ interface AvatarProps {
 }
 
 export function Avatar({name, size = 44}: AvatarProps): ReactNode {
+  const color = useToneColor('white');
   const {i18n} = useTranslation();
   return (
     <PaperAvatar.Text
       aria-hidden
       label={initialsFor(name, i18n.language)}
       size={size}
-      color={toneColors.white}
+      color={color}
       maxFontSizeMultiplier={1}
       style={{backgroundColor: avatarColor(name)}}
       labelStyle={{

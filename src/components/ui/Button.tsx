@@ -1,21 +1,21 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, Pressable} from 'react-native';
+import {Pressable} from 'react-native';
 
-import {toneColors} from '@theme/tones';
 import type {Action} from './action';
 import {Icon} from './Icon';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 const VARIANTS = {
   primary: {
-    tone: 'white',
+    tone: 'inverse',
     box: 'min-h-control bg-brand active:bg-brand-pressed',
   },
   secondary: {
     tone: 'ink',
     box: 'min-h-control border border-border bg-card active:bg-border',
   },
-  danger: {tone: 'white', box: 'min-h-control bg-overdue active:opacity-80'},
+  danger: {tone: 'inverse', box: 'min-h-control bg-overdue active:opacity-80'},
   text: {tone: 'brand', box: 'min-h-touch active:bg-border'},
   dangerText: {tone: 'overdue', box: 'min-h-touch active:bg-border'},
 } as const;
@@ -50,7 +50,7 @@ export function Button({
       disabled={disabled || busy}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}>
-      {busy && <ActivityIndicator color={toneColors[tone]} />}
+      {busy && <Spinner tone={tone} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       {!busy && logo}
       <Text

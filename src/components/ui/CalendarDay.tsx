@@ -5,7 +5,6 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {Fragment, type ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
-import {toneColors} from '@theme/tones';
 import {CalendarDot, type DayDot} from './CalendarDot';
 import {Text} from './Text';
 
@@ -44,7 +43,7 @@ export function CalendarDay({
       <View
         className={`w-full max-w-11 flex-1 items-center justify-center rounded-control border ${isSelected ? 'bg-brand' : restingGround} ${isToday ? 'border-brand' : 'border-card'}`}>
         <Text
-          tone={isSelected ? 'white' : restingTone}
+          tone={isSelected ? 'inverse' : restingTone}
           weight={isSelected || isToday ? 'bold' : 'regular'}
           maxFontSizeMultiplier={1.3}>
           {partsOf(day).date}
@@ -55,12 +54,12 @@ export function CalendarDay({
               <Fragment key={dot.label}>
                 <CalendarDot
                   {...dot}
-                  color={isSelected ? toneColors.white : dot.color}
+                  tone={isSelected ? 'inverse' : dot.tone}
                 />
                 {dot.count !== undefined && (
                   <Text
                     variant="caption"
-                    tone={isSelected ? 'white' : 'brand'}
+                    tone={isSelected ? 'inverse' : 'brand'}
                     weight="semibold"
                     maxFontSizeMultiplier={1}
                     style={{lineHeight: 12}}>

@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
+import type {Tone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
+
 export interface DayDot {
-  color: string;
+  tone: Tone;
   shape: 'round' | 'ring' | 'square';
   /** What the dot means, for screen readers. */
   label: string;
@@ -10,7 +13,8 @@ export interface DayDot {
   count?: number;
 }
 
-export function CalendarDot({color, shape}: DayDot): ReactNode {
+export function CalendarDot({tone, shape}: DayDot): ReactNode {
+  const color = useToneColor(tone);
   return (
     <View
       className={`h-[7px] w-[7px] border-2 ${shape === 'square' ? 'rounded-[1px]' : 'rounded-full'}`}

@@ -4,7 +4,8 @@ import {
 } from '@react-native-vector-icons/material-design-icons';
 import type {ReactNode} from 'react';
 
-import {toneColors, type Tone} from '@theme/tones';
+import type {Tone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -17,12 +18,8 @@ interface IconProps {
 
 /** Hidden from screen readers: the control around it carries the label. */
 export function Icon({name, size = 22, tone = 'muted'}: IconProps): ReactNode {
+  const color = useToneColor(tone);
   return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={toneColors[tone]}
-    />
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
   );
 }

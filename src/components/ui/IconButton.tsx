@@ -2,7 +2,8 @@ import {minHeight} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {IconButton as PaperIconButton} from 'react-native-paper';
 
-import {toneColors, type Tone} from '@theme/tones';
+import type {Tone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 import type {IconName} from './Icon';
 
 const TOUCH_AREA = {
@@ -28,10 +29,11 @@ export function IconButton({
   tone = 'ink',
   disabled,
 }: IconButtonProps): ReactNode {
+  const color = useToneColor(tone);
   return (
     <PaperIconButton
       icon={icon}
-      iconColor={toneColors[tone]}
+      iconColor={color}
       accessibilityLabel={label}
       disabled={disabled}
       onPress={() => onPress()}

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
-import {toneColors} from '@theme/tones';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 export function LoadingState({message}: {message?: string}): ReactNode {
@@ -12,7 +12,7 @@ export function LoadingState({message}: {message?: string}): ReactNode {
       accessible
       aria-busy
       className="grow items-center justify-center gap-gap p-8">
-      <ActivityIndicator size="large" color={toneColors.brand} />
+      <Spinner size="large" />
       <Text variant="secondary" className="text-center">
         {message ?? t('common.loading')}
       </Text>

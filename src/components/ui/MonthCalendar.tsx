@@ -70,7 +70,8 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           hideExtraDays
           hideArrows
           headerStyle={{display: 'none'}}
-          theme={{weekVerticalMargin: 0}}
+          // The library reads its theme once, so it must hold no colour.
+          theme={{weekVerticalMargin: 0, calendarBackground: 'transparent'}}
           style={{paddingLeft: 0, paddingRight: 0}}
         />
       </View>

@@ -56,7 +56,7 @@ export function Overlay({
           // Without this, changing `aria-hidden` re-parents the native views and a field loses its focus.
           collapsable={false}
           onAccessibilityEscape={onClose}
-          className="flex-1 bg-ink/50">
+          className="flex-1 bg-scrim/60">
           <KeyboardAvoidingView
             behavior="padding"
             // The keyboard may cover the room that a sheet leaves for the home bar.

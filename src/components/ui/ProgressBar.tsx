@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {toneColors, type Tone} from '@theme/tones';
+import type {Tone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -16,6 +17,7 @@ export function ProgressBar({
   label,
   tone = 'brand',
 }: ProgressBarProps): ReactNode {
+  const color = useToneColor(tone);
   const percent = fraction > 0 ? Math.round(Math.min(fraction, 1) * 100) : 0;
   return (
     <View
@@ -28,7 +30,7 @@ export function ProgressBar({
       className="h-2 self-stretch overflow-hidden rounded-full bg-border">
       <View
         className="h-2 rounded-full"
-        style={{width: `${percent}%`, backgroundColor: toneColors[tone]}}
+        style={{width: `${percent}%`, backgroundColor: color}}
       />
     </View>
   );

@@ -2,13 +2,13 @@ import {usePreventRemove} from '@react-navigation/native';
 import type {TaskState} from '@ustapad/core/hooks/useLongTask';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {toneColors} from '@theme/tones';
 import {ProgressBar} from './ProgressBar';
 import {Screen} from './Screen';
 import {useSnackbar} from '@/providers/SnackbarProvider';
+import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 interface ProgressScreenProps {
@@ -30,7 +30,7 @@ export function ProgressScreen({
   return (
     <Screen title={title}>
       <View className="grow justify-center gap-card px-card pb-16">
-        <ActivityIndicator size="large" color={toneColors.brand} />
+        <Spinner size="large" />
         <Text variant="section" className="text-center">
           {label}
         </Text>

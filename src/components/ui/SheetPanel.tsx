@@ -1,4 +1,4 @@
-import {colors, radius, spacing} from '@ustapad/core/theme/tokens';
+import {radius, spacing} from '@ustapad/core/theme/tokens';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useColors} from '@theme/useColors';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -18,7 +19,6 @@ const SLIDE = {duration: 220};
 const PANEL = {
   flexShrink: 1,
   marginTop: spacing.page,
-  backgroundColor: colors.card,
   borderTopLeftRadius: radius.sheet,
   borderTopRightRadius: radius.sheet,
 };
@@ -29,12 +29,13 @@ interface SheetPanelProps {
   children: ReactNode;
 }
 
-/** A sheet's white panel: it slides in, and is dragged away by its handle. */
+/** A sheet's panel: it slides in, and is dragged away by its handle. */
 export function SheetPanel({
   title,
   onClose,
   children,
 }: SheetPanelProps): ReactNode {
+  const colors = useColors();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(useWindowDimensions().height / 2);
@@ -56,7 +57,11 @@ export function SheetPanel({
   return (
     <Animated.View
       role="dialog"
-      style={[PANEL, {paddingBottom: insets.bottom}, slide]}>
+      style={[
+        PANEL,
+        {backgroundColor: colors.card, paddingBottom: insets.bottom},
+        slide,
+      ]}>
       <GestureDetector gesture={drag}>
         <View collapsable={false} className="pb-1 pl-page pr-2.5 pt-2">
           <View className="h-1 w-10 self-center rounded-full bg-border" />

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {tintClasses, toneColors, type TintedTone} from '@theme/tones';
+import {tintClasses, type TintedTone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 import {Text} from './Text';
 
 interface StatusPillProps {
@@ -14,14 +15,15 @@ interface StatusPillProps {
 export function StatusPill({
   label,
   tone = 'muted',
-  dotColor = toneColors[tone],
+  dotColor,
 }: StatusPillProps): ReactNode {
+  const toneColor = useToneColor(tone);
   return (
     <View
       className={`shrink flex-row items-center gap-1.5 rounded-full px-2 py-0.5 ${tintClasses[tone]}`}>
       <View
         className="h-1.5 w-1.5 rounded-full"
-        style={{backgroundColor: dotColor}}
+        style={{backgroundColor: dotColor ?? toneColor}}
       />
       <Text
         variant="caption"

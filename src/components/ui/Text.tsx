@@ -2,7 +2,8 @@ import {fontSize} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {Text as NativeText, type TextProps as NativeProps} from 'react-native';
 
-import {toneColors, type Tone} from '@theme/tones';
+import type {Tone} from '@theme/tones';
+import {useToneColor} from '@theme/useColors';
 
 const WEIGHTS = {
   regular: '400',
@@ -42,11 +43,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const defaults = VARIANTS[variant];
+  const color = useToneColor(tone ?? defaults.tone);
   const type = {
     fontSize: fontSize[variant],
     lineHeight: defaults.lineHeight,
     fontWeight: WEIGHTS[weight ?? defaults.weight],
-    color: toneColors[tone ?? defaults.tone],
+    color,
   };
   return (
     <NativeText

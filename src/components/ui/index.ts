@@ -34,6 +34,7 @@ export {ProgressScreen} from './ProgressScreen';
 export {Screen, type ScreenProps} from './Screen';
 export {SectionTitle} from './SectionTitle';
 export {SegmentedTabs} from './SegmentedTabs';
+export {Spinner} from './Spinner';
 export {StatusPill} from './StatusPill';
 export {SummaryCard, type Figure, type Tile} from './SummaryCard';
 export {Text} from './Text';

@@ -3,7 +3,6 @@ import type {
   DayMarks,
 } from '@ustapad/core/domain/calendar/calendar';
 import type {Translate} from '@ustapad/core/i18n/i18n';
-import {labelColors} from '@ustapad/core/theme/tokens';
 
 import type {DayDot} from '@components/ui';
 
@@ -11,9 +10,9 @@ export const ITEM_KINDS = ['appointment', 'installment', 'job'] as const;
 
 /** The shapes differ too, for those who cannot tell the colours apart. */
 const DOTS = {
-  appointment: {color: labelColors.blue, shape: 'round'},
-  installment: {color: labelColors.teal, shape: 'ring'},
-  job: {color: labelColors.amber, shape: 'square'},
+  appointment: {tone: 'brand', shape: 'round'},
+  installment: {tone: 'installment', shape: 'ring'},
+  job: {tone: 'owed', shape: 'square'},
 } as const;
 
 export function dotFor(kind: CalendarItem['kind'], t: Translate): DayDot {

@@ -78,7 +78,7 @@ function Shortcut({
       type="button"
       aria-keyshortcuts={keyCap}
       onClick={run}
-      className="flex min-h-chip w-full items-center justify-between rounded-control px-3 text-muted hover:bg-slate-100 hover:text-ink focus-visible:-outline-offset-2">
+      className="flex min-h-chip w-full items-center justify-between rounded-control px-3 text-muted hover:bg-shade hover:text-ink focus-visible:-outline-offset-2">
       {label}
       <Kbd>{keyCap}</Kbd>
     </button>

@@ -32,7 +32,7 @@ export function SideBar({sections}: SideBarProps): ReactNode {
             key={path}
             to={`/${path}`}
             ref={showIfCurrent}
-            className="flex min-h-touch shrink-0 items-center gap-2 rounded-control px-3 font-medium text-muted hover:bg-slate-100 hover:text-ink focus-visible:-outline-offset-2 aria-[current=page]:bg-brand-tint aria-[current=page]:font-semibold aria-[current=page]:text-brand lg:min-h-10 lg:gap-3">
+            className="flex min-h-touch shrink-0 items-center gap-2 rounded-control px-3 font-medium text-muted hover:bg-shade hover:text-ink focus-visible:-outline-offset-2 aria-[current=page]:bg-brand-tint aria-[current=page]:font-semibold aria-[current=page]:text-brand lg:min-h-10 lg:gap-3">
             <Icon size={18} />
             {t(label)}
           </NavLink>

@@ -13,7 +13,7 @@ import {
 
 const SHOWN_MS = 10_000;
 const BUTTON =
-  'min-h-touch shrink-0 rounded-control px-3 font-semibold text-blue-200 hover:bg-white/10 focus-visible:-outline-offset-2 focus-visible:outline-white';
+  'min-h-touch shrink-0 rounded-control px-3 font-semibold text-summary-link hover:bg-summary-tile focus-visible:-outline-offset-2 focus-visible:outline-summary-ink';
 
 export function ToastOutlet(): ReactNode {
   const {toast} = useToastStore();
@@ -58,7 +58,7 @@ function ToastBar({toast}: {toast: Toast}): ReactNode {
       onPointerLeave={() => setIsHeld(false)}
       onFocus={() => setIsHeld(true)}
       onBlur={() => setIsHeld(false)}
-      className="pointer-events-auto flex min-w-0 max-w-xl items-center rounded-card bg-summary py-1 pl-4 pr-1 text-white shadow-xl">
+      className="pointer-events-auto flex min-w-0 max-w-xl items-center rounded-card bg-summary py-1 pl-4 pr-1 text-summary-ink shadow-xl">
       {toast.isError ? (
         <CircleAlert size={18} className="text-summary-overdue" />
       ) : (

@@ -11,7 +11,7 @@ export const TEXT_TONES: Record<Tone, string> = {
 };
 
 export const TINTED_TONES: Record<Tone, string> = {
-  muted: 'bg-slate-100 text-muted',
+  muted: 'bg-shade text-muted',
   brand: 'bg-brand-tint text-brand',
   owed: 'bg-owed-tint text-owed',
   paid: 'bg-paid-tint text-paid',

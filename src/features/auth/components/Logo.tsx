@@ -3,10 +3,11 @@ import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {BRAND_MARK} from '@config/brandMark';
-import {toneColors} from '@theme/tones';
+import {useColors} from '@theme/useColors';
 
 /** The app's icon. */
 export function Logo({size}: {size: number}): ReactNode {
+  const colors = useColors();
   const markSize = size * 0.75;
   return (
     <View
@@ -17,7 +18,7 @@ export function Logo({size}: {size: number}): ReactNode {
         width={markSize}
         height={markSize}
         viewBox={`0 0 ${BRAND_MARK.size} ${BRAND_MARK.size}`}>
-        <Path d={BRAND_MARK.path} fillRule="evenodd" fill={toneColors.white} />
+        <Path d={BRAND_MARK.path} fillRule="evenodd" fill={colors.inverse} />
       </Svg>
     </View>
   );

@@ -1,10 +1,9 @@
 import {usePhotoUri} from '@ustapad/core/hooks/ledger/usePhoto';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 
-import {Icon, Text} from '@components/ui';
-import {toneColors} from '@theme/tones';
+import {Icon, Spinner, Text} from '@components/ui';
 
 interface PhotoPageProps {
   photoKey: string;
@@ -36,7 +35,7 @@ export function PhotoPage({photoKey, onMeasured}: PhotoPageProps): ReactNode {
           </Text>
         </>
       ) : (
-        <ActivityIndicator size="large" color={toneColors.white} />
+        <Spinner size="large" tone="white" />
       )}
     </View>
   );

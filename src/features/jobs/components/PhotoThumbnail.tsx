@@ -4,16 +4,9 @@ import {
 } from '@ustapad/core/hooks/ledger/usePhoto';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ActivityIndicator,
-  Image,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Image, Pressable, StyleSheet, View} from 'react-native';
 
-import {Icon} from '@components/ui';
-import {toneColors} from '@theme/tones';
+import {Icon, Spinner} from '@components/ui';
 
 interface PhotoThumbnailProps {
   photoKey: string;
@@ -56,7 +49,7 @@ export function PhotoThumbnail({
             style={StyleSheet.absoluteFill}
           />
         ) : null}
-        {!isFetched && <ActivityIndicator color={toneColors.muted} />}
+        {!isFetched && <Spinner tone="muted" />}
         {isMissing && <Icon name="cloud-clock-outline" size={28} />}
         {isPending && (
           <View className="absolute bottom-1.5 left-1.5 rounded-full bg-card p-1">
@@ -69,7 +62,7 @@ export function PhotoThumbnail({
         aria-label={t('photos.remove', {position})}
         onPress={() => onRemove()}
         className="absolute right-0 top-0 h-11 w-11 items-end p-1.5 active:opacity-60">
-        <View className="rounded-full bg-ink/70 p-1">
+        <View className="rounded-full bg-scrim/70 p-1">
           <Icon name="close" size={16} tone="white" />
         </View>
       </Pressable>

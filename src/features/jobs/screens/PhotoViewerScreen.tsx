@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {colors} from '@ustapad/core/theme/tokens';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View, type LayoutRectangle} from 'react-native';
@@ -12,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton, Text} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
+import {useColors} from '@theme/useColors';
 import {PhotoPage} from '../components/PhotoPage';
 
 const MAX_ZOOM = 4;
@@ -20,6 +20,7 @@ export function PhotoViewerScreen({
   navigation,
   route: {params},
 }: AppScreenProps<'PhotoViewer'>): ReactNode {
+  const colors = useColors();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -32,7 +33,7 @@ export function PhotoViewerScreen({
 
   return (
     <View
-      className="flex-1 bg-ink"
+      className="flex-1 bg-scrim"
       style={{paddingTop: insets.top, paddingBottom: insets.bottom}}>
       {isFocused && <StatusBar barStyle="light-content" />}
       <View className="min-h-control flex-row items-center gap-1 px-2">
@@ -55,7 +56,7 @@ export function PhotoViewerScreen({
           width={frame?.width}
           height={frame?.height}
           maxZoomScale={MAX_ZOOM}
-          backdropStyle={{backgroundColor: colors.ink}}
+          backdropStyle={{backgroundColor: colors.scrim}}
           onDismiss={navigation.goBack}
           renderItem={(photoKey, _index, {isActive, setItemDimensions}) => (
             <View

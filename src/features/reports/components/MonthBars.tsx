@@ -1,10 +1,11 @@
 import type {Money} from '@ustapad/core/domain/records/fields';
 import type {MonthReport} from '@ustapad/core/domain/reports/reports';
-import {colors} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 
+import {toneColor} from '@theme/tones';
+import {useColors} from '@theme/useColors';
 import {AXIS_SECTIONS} from '../chartAxis';
 import {SERIES} from '../series';
 
@@ -20,15 +21,16 @@ interface MonthBarsProps {
 }
 
 export function MonthBars({months, width, axis}: MonthBarsProps): ReactNode {
+  const colors = useColors();
   const {fontScale} = useWindowDimensions();
   const monthWidth = width / months.length;
   const barWidth = monthWidth * BAR_SHARE_OF_MONTH;
   const gapBetweenMonths = monthWidth - 2 * barWidth - GAP_IN_MONTH;
   const bars = months.flatMap(report =>
-    SERIES.map(({figure, color}, position) => ({
+    SERIES.map(({figure, tone}, position) => ({
       // A month of more refunds than payments has no bar; its figure says so.
       value: Math.max(report[figure], 0),
-      frontColor: color,
+      frontColor: toneColor(tone, colors),
       spacing: position === 0 ? GAP_IN_MONTH : gapBetweenMonths,
     })),
   );

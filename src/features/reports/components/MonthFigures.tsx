@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Amount, IconButton, Text} from '@components/ui';
+import {toneColor} from '@theme/tones';
+import {useColors} from '@theme/useColors';
 import {SERIES} from '../series';
 import type {MonthChoice} from './monthChoice';
 
@@ -15,6 +17,7 @@ export function MonthFigures({
 }: MonthChoice): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
+  const colors = useColors();
   const report = months[selected];
   if (!report) return null;
 
@@ -34,13 +37,13 @@ export function MonthFigures({
           className="text-center">
           {format.month(report.month)}
         </Text>
-        {SERIES.map(({figure, color}) => (
+        {SERIES.map(({figure, tone}) => (
           <View
             key={figure}
             className="flex-row flex-wrap items-center gap-x-1.5">
             <View
               className="h-2.5 w-2.5 rounded-sm"
-              style={{backgroundColor: color}}
+              style={{backgroundColor: toneColor(tone, colors)}}
             />
             <Text variant="secondary" className="grow">
               {t(`reports.${figure}`)}

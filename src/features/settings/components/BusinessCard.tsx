@@ -25,7 +25,7 @@ export function BusinessCard(): ReactNode {
       onPress={() => navigation.navigate('BusinessDetails')}>
       <View className="flex-row items-center gap-gap">
         <View className="h-12 w-12 items-center justify-center rounded-card bg-brand">
-          <Icon name="storefront-outline" size={26} tone="white" />
+          <Icon name="storefront-outline" size={26} tone="inverse" />
         </View>
         <View className="flex-1">
           <Text variant="section" numberOfLines={2}>

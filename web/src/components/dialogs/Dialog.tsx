@@ -75,7 +75,7 @@ export function Dialog({
       onCancel={event => event.target === ref.current && askToClose(event)}
       onClose={stayOpen}
       className={clsx(
-        'mb-0 max-h-[94dvh] w-full flex-col overflow-hidden rounded-t-sheet bg-card text-ink shadow-2xl backdrop:bg-ink/50 open:flex sm:mb-auto sm:mt-[4dvh] sm:max-h-[92dvh] sm:rounded-sheet',
+        'mb-0 max-h-[94dvh] w-full flex-col overflow-hidden rounded-t-sheet bg-card text-ink shadow-2xl backdrop:bg-scrim/60 open:flex sm:mb-auto sm:mt-[4dvh] sm:max-h-[92dvh] sm:rounded-sheet',
         WIDTHS[width],
       )}>
       <div className="flex items-start gap-3 px-page pb-3 pt-page sm:px-6">
@@ -108,7 +108,7 @@ export function DialogBody({children}: {children: ReactNode}): ReactNode {
 
 export function DialogFooter({children}: {children: ReactNode}): ReactNode {
   return (
-    <div className="flex flex-wrap items-center justify-end gap-2 border-t bg-slate-50 px-page py-3.5 sm:px-6">
+    <div className="flex flex-wrap items-center justify-end gap-2 border-t bg-shade-faint px-page py-3.5 sm:px-6">
       {children}
     </div>
   );

@@ -40,7 +40,7 @@ export function AmountField<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       {control => (
-        <div className="flex min-h-amount items-center gap-2 rounded-control border border-slate-300 px-4 outline-2 -outline-offset-1 outline-brand has-[[aria-invalid=true]]:border-overdue has-[input:focus]:outline has-[[aria-invalid=true]]:outline-overdue">
+        <div className="flex min-h-amount items-center gap-2 rounded-control border border-edge px-4 outline-2 -outline-offset-1 outline-brand has-[[aria-invalid=true]]:border-overdue has-[input:focus]:outline has-[[aria-invalid=true]]:outline-overdue">
           <span
             aria-hidden
             className="shrink-0 text-title font-semibold text-muted">
@@ -53,7 +53,7 @@ export function AmountField<Values extends FieldValues>({
             data-first
             inputMode="decimal"
             placeholder={format.amount(0)}
-            className="w-full min-w-0 self-stretch text-[28px] font-bold tabular-nums !outline-none placeholder:text-slate-400"
+            className="w-full min-w-0 self-stretch bg-transparent text-[28px] font-bold tabular-nums !outline-none placeholder:text-placeholder"
           />
           {children}
         </div>

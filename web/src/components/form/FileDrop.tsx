@@ -50,7 +50,7 @@ export function FileDrop({
       onDrop={follow}
       className={clsx(
         'relative flex min-h-16 grow cursor-pointer flex-wrap content-center items-center justify-center gap-x-2 rounded-control border border-dashed px-4 py-2 outline-2 outline-offset-2 outline-brand hover:bg-brand-tint has-[:focus-visible]:outline',
-        isHovered ? 'border-brand bg-brand-tint' : 'border-slate-400',
+        isHovered ? 'border-brand bg-brand-tint' : 'border-placeholder',
       )}>
       <input
         type="file"

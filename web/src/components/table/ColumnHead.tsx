@@ -38,7 +38,7 @@ export function ColumnHead({
       aria-sort={sorting?.direction}
       className={clsx(
         CELL,
-        'sticky top-0 z-10 h-11 whitespace-nowrap bg-slate-50 text-left text-caption font-semibold text-muted',
+        'sticky top-0 z-10 h-11 whitespace-nowrap bg-shade-faint text-left text-caption font-semibold text-muted',
         className,
       )}>
       {sorting ? (

@@ -46,7 +46,7 @@ function Table<Row>({
             aria-rowindex={start + offset + 2}
             onClick={openRow}
             style={{height: ROW_HEIGHT}}
-            className="group has-[[data-opens-row]]:cursor-pointer has-[:focus-visible]:bg-brand-tint hover:bg-slate-50">
+            className="group has-[[data-opens-row]]:cursor-pointer has-[:focus-visible]:bg-brand-tint hover:bg-shade-faint">
             {columns.map(({title, className, cell}) => (
               <td
                 key={title}

@@ -3,10 +3,10 @@ import {LoaderCircle, type LucideIcon} from 'lucide-react';
 import type {ComponentProps, ReactNode} from 'react';
 
 const VARIANTS = {
-  primary: 'border-transparent bg-brand text-white hover:bg-brand-pressed',
-  secondary: 'border-slate-300 bg-card text-ink hover:bg-slate-50',
-  quiet: 'border-transparent text-muted hover:bg-slate-100 hover:text-ink',
-  danger: 'border-transparent bg-overdue text-white hover:bg-red-800',
+  primary: 'border-transparent bg-brand text-inverse hover:bg-brand-pressed',
+  secondary: 'border-edge bg-card text-ink hover:bg-shade-faint',
+  quiet: 'border-transparent text-muted hover:bg-shade hover:text-ink',
+  danger: 'border-transparent bg-overdue text-inverse hover:bg-overdue-pressed',
   quietDanger: 'border-transparent text-overdue hover:bg-overdue-tint',
 };
 export type ButtonVariant = keyof typeof VARIANTS;
@@ -73,7 +73,7 @@ export function IconButton({
       aria-label={label}
       title={label}
       className={clsx(
-        'inline-grid size-11 shrink-0 place-items-center rounded-control text-muted hover:bg-slate-200/70 hover:text-ink active:opacity-80 md:size-9',
+        'inline-grid size-11 shrink-0 place-items-center rounded-control text-muted hover:bg-border/70 hover:text-ink active:opacity-80 md:size-9',
         className,
       )}
       {...props}>

@@ -5,18 +5,18 @@ import type {ReactNode} from 'react';
 import {TINTED_TONES} from '@theme/tones';
 
 const KINDS = {
-  info: {Icon: Info, className: clsx(TINTED_TONES.brand, 'border-blue-200')},
+  info: {Icon: Info, className: clsx(TINTED_TONES.brand, 'border-brand/25')},
   success: {
     Icon: CircleCheck,
-    className: clsx(TINTED_TONES.paid, 'border-green-200'),
+    className: clsx(TINTED_TONES.paid, 'border-paid/25'),
   },
   warning: {
     Icon: TriangleAlert,
-    className: clsx(TINTED_TONES.owed, 'border-amber-200'),
+    className: clsx(TINTED_TONES.owed, 'border-owed/25'),
   },
   error: {
     Icon: CircleAlert,
-    className: clsx(TINTED_TONES.overdue, 'border-red-200'),
+    className: clsx(TINTED_TONES.overdue, 'border-overdue/25'),
   },
 };
 

@@ -3,7 +3,7 @@ import {Check, ListFilter} from 'lucide-react';
 import type {ReactNode} from 'react';
 
 export const FIGURE_TONES = {
-  muted: 'text-white',
+  muted: 'text-summary-ink',
   owed: 'text-summary-owed',
   paid: 'text-summary-paid',
   overdue: 'text-summary-overdue',
@@ -11,7 +11,7 @@ export const FIGURE_TONES = {
 
 export function SummaryCard({children}: {children: ReactNode}): ReactNode {
   return (
-    <div className="flex flex-wrap gap-px overflow-clip rounded-sheet bg-slate-700">
+    <div className="flex flex-wrap gap-px overflow-clip rounded-sheet bg-summary-border">
       {children}
     </div>
   );
@@ -42,7 +42,7 @@ export function Tile({
         {label}
         {filter &&
           (filter.isOn ? (
-            <Check size={16} className="text-white" />
+            <Check size={16} className="text-summary-ink" />
           ) : (
             <ListFilter size={16} />
           ))}
@@ -73,7 +73,7 @@ export function Tile({
       onClick={filter.toggle}
       className={clsx(
         TILE,
-        'hover:bg-slate-800 focus-visible:rounded-sheet focus-visible:-outline-offset-4 focus-visible:outline-white aria-pressed:bg-slate-800',
+        'hover:bg-summary-tile focus-visible:rounded-sheet focus-visible:-outline-offset-4 focus-visible:outline-summary-ink aria-pressed:bg-summary-tile',
       )}>
       {content}
     </button>

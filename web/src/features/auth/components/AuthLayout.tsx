@@ -22,7 +22,7 @@ export function AuthLayout({children}: {children: ReactNode}): ReactNode {
         </header>
         <main className="m-auto w-full max-w-sm pb-20 pt-10">{children}</main>
       </div>
-      <aside className="m-3 ml-0 flex flex-col justify-center rounded-sheet bg-summary px-12 text-white max-lg:hidden xl:px-24">
+      <aside className="m-3 ml-0 flex flex-col justify-center rounded-sheet bg-summary px-12 text-summary-ink max-lg:hidden xl:px-24">
         <p className="max-w-md text-balance font-bold leading-tight tracking-tight">
           {t('auth.promise')}
         </p>

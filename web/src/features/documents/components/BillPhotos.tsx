@@ -34,7 +34,7 @@ function PhotoChoice({
   return (
     <label
       title={uri ? undefined : t('photos.notHere')}
-      className="relative grid size-16 cursor-pointer place-items-center overflow-hidden rounded-control bg-slate-100 text-muted">
+      className="relative grid size-16 cursor-pointer place-items-center overflow-hidden rounded-control bg-shade text-muted">
       {uri ? (
         <img src={uri} alt="" className="size-16 object-cover" />
       ) : (

@@ -48,7 +48,7 @@ export function DocumentPreview({
         tabIndex={0}
         role="group"
         aria-label={title}
-        className="h-dvh overflow-y-scroll border-t bg-slate-200 p-2 focus-visible:-outline-offset-2 sm:p-6">
+        className="h-dvh overflow-y-scroll border-t bg-border p-2 focus-visible:-outline-offset-2 sm:p-6">
         <iframe
           ref={frame}
           title={title}

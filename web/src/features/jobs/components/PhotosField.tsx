@@ -40,7 +40,7 @@ export function PhotosField({
             type="button"
             aria-label={t('photos.remove', {position: index + 1})}
             onClick={() => setKeys(keys.filter(other => other !== key))}
-            className="absolute -right-2 -top-2 grid size-6 place-items-center rounded-full bg-ink text-white ring-2 ring-card hover:bg-overdue">
+            className="absolute -right-2 -top-2 grid size-6 place-items-center rounded-full bg-ink text-inverse ring-2 ring-card hover:bg-overdue">
             <X size={13} />
           </button>
         </div>
@@ -81,7 +81,7 @@ function Thumbnail({
       aria-label={label}
       title={isPending ? t('photos.pending') : undefined}
       onClick={onClick}
-      className="grid size-16 place-items-center overflow-hidden rounded-control bg-slate-100 text-muted">
+      className="grid size-16 place-items-center overflow-hidden rounded-control bg-shade text-muted">
       {uri ? (
         <img src={uri} alt="" className="size-16 object-cover" />
       ) : (

@@ -71,7 +71,7 @@ export function TemplateDialog({
             ? t('messages.templates.previewFor', {name: preview.customerName})
             : t('messages.templates.noPreview')}
         </figcaption>
-        <p className="mt-2 w-fit max-w-full whitespace-pre-line rounded-card rounded-tl-sm border border-green-200 bg-paid-tint px-3.5 py-2.5 empty:hidden">
+        <p className="mt-2 w-fit max-w-full whitespace-pre-line rounded-card rounded-tl-sm border border-paid/25 bg-paid-tint px-3.5 py-2.5 empty:hidden">
           {preview?.text}
         </p>
       </figure>

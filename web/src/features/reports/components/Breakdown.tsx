@@ -29,7 +29,7 @@ export function Breakdown({
       {parts.map(({key, label, amount, tone, to}) => (
         <li
           key={key}
-          className="relative space-y-1.5 rounded-control p-2 has-[a]:hover:bg-slate-50">
+          className="relative space-y-1.5 rounded-control p-2 has-[a]:hover:bg-shade-faint">
           <div className="flex justify-between gap-3">
             {to && amount > 0 ? (
               <Link

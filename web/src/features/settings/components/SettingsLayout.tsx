@@ -18,7 +18,7 @@ export function SettingsLayout({tabs}: SettingsLayoutProps): ReactNode {
     <Page title={t('common.tabs.settings')}>
       <nav
         aria-label={t('common.tabs.settings')}
-        className="relative -mt-2 flex overflow-x-auto border-b border-slate-300">
+        className="relative -mt-2 flex overflow-x-auto border-b border-edge">
         {tabs.map(({path, label}) => (
           <TabLink
             key={path}

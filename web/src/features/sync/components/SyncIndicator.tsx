@@ -33,7 +33,7 @@ export function SyncIndicator(): ReactNode {
       <button
         type="button"
         onClick={() => setIsOpen(true)}
-        className="flex min-h-touch w-full items-center gap-2 rounded-control px-3 font-medium hover:bg-slate-100 focus-visible:-outline-offset-2 lg:min-h-10 lg:gap-3">
+        className="flex min-h-touch w-full items-center gap-2 rounded-control px-3 font-medium hover:bg-shade focus-visible:-outline-offset-2 lg:min-h-10 lg:gap-3">
         <span className={TEXT_TONES[SYNC_TONES[status]]}>{ICONS[status]}</span>
         {t(`sync.status.${status}`)}
       </button>

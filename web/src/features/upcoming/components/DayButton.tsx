@@ -44,7 +44,7 @@ export function DayButton({
       style={{gridColumnStart: column}}
       className={clsx(
         'flex h-12 flex-col items-center justify-center rounded-control border',
-        isSelected ? 'bg-brand text-white' : 'hover:bg-slate-100',
+        isSelected ? 'bg-brand text-inverse' : 'hover:bg-shade',
         isToday ? 'border-brand font-bold' : 'border-transparent',
       )}>
       {partsOf(day).date}
@@ -56,7 +56,7 @@ export function DayButton({
         )}
         {hasDues && (
           <span
-            className={clsx('size-1.5', isSelected ? 'bg-white' : 'bg-owed')}
+            className={clsx('size-1.5', isSelected ? 'bg-inverse' : 'bg-owed')}
           />
         )}
       </span>

@@ -34,7 +34,7 @@ export function StopOrderDialog({
               type="button"
               aria-pressed={id === pickedId}
               onClick={() => run(() => choose(id))}
-              className="flex min-h-touch w-full items-center gap-3 rounded-control border px-3 text-left hover:bg-slate-50 aria-pressed:border-brand aria-pressed:bg-brand-tint">
+              className="flex min-h-touch w-full items-center gap-3 rounded-control border px-3 text-left hover:bg-shade-faint aria-pressed:border-brand aria-pressed:bg-brand-tint">
               <span className="min-w-5 font-bold text-brand">{index + 1}</span>
               <span className="truncate font-semibold">{name}</span>
               <span className="flex-1 truncate text-muted">{address}</span>

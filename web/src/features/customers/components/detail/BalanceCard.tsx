@@ -54,7 +54,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
             key={name}
             className="min-w-fit grow basis-2/5 rounded-card bg-summary-tile p-3">
             <dt className="text-caption">{label}</dt>
-            <dd className="text-body font-semibold tabular-nums text-white">
+            <dd className="text-body font-semibold tabular-nums text-summary-ink">
               {format.money(amount)}
             </dd>
           </div>

@@ -22,7 +22,7 @@ import {Balance, BalanceStatusPill} from '../BalanceStatus';
 const MOST_LISTED = 6;
 // While the search box has the focus, the row that Enter would choose is tinted.
 const ROW =
-  'flex min-h-14 w-full items-center gap-3 rounded-control px-2.5 text-left hover:bg-slate-100 focus-visible:bg-brand-tint focus-visible:-outline-offset-2 group-has-[input:focus]:first:bg-brand-tint';
+  'flex min-h-14 w-full items-center gap-3 rounded-control px-2.5 text-left hover:bg-shade focus-visible:bg-brand-tint focus-visible:-outline-offset-2 group-has-[input:focus]:first:bg-brand-tint';
 
 export function ChooseCustomerDialog({
   title,

@@ -23,7 +23,7 @@ export function NewLabelButton({
       <button
         type="button"
         onClick={() => setIsOpen(true)}
-        className="chip border-dashed border-slate-400">
+        className="chip border-dashed border-placeholder">
         <Plus size={14} />
         {t(`labels.${collection}.add`)}
       </button>
