@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Amount, StatusPill} from '@components/ui';
+import {AMOUNT_TONES} from './amountTones';
 
 /** The right-hand side of a customer's row. */
 export function CustomerBalance({
@@ -15,11 +16,9 @@ export function CustomerBalance({
   const {t} = useTranslation();
   const status = balanceStatusOf(ledger);
   const tone = BALANCE_TONES[status];
-  // A debt that is not late stays black, so that the red ones stand out in a list.
-  const amountTone = status === 'owes' ? 'ink' : tone;
   return (
     <View className="items-end gap-0.5">
-      <Amount value={Math.abs(ledger.balance)} tone={amountTone} />
+      <Amount value={Math.abs(ledger.balance)} tone={AMOUNT_TONES[status]} />
       <StatusPill label={t(`terms.balanceStatus.${status}`)} tone={tone} />
     </View>
   );

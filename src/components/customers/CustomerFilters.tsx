@@ -9,11 +9,14 @@ import {LabelFilter} from './LabelFilter';
 interface CustomerFiltersProps {
   query: CustomerQuery;
   onChange: (query: CustomerQuery) => void;
+  /** Before the first chip, such as a sort button. */
+  leading?: ReactNode;
 }
 
 export function CustomerFilters({
   query,
   onChange,
+  leading,
 }: CustomerFiltersProps): ReactNode {
   const {t} = useTranslation();
   const change = (part: Partial<CustomerQuery>): void =>
@@ -27,6 +30,16 @@ export function CustomerFilters({
         onChange={search => change({search})}
       />
       <ChipRow>
+        {leading}
+        {query.owes && (
+          <FilterChip
+            selected
+            role="checkbox"
+            label={t('terms.balanceStatus.owes')}
+            trailingIcon="close"
+            onPress={() => change({owes: false})}
+          />
+        )}
         {query.aging && (
           <FilterChip
             selected

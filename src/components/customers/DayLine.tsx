@@ -17,10 +17,14 @@ export function DayLine({day}: {day?: Day}): ReactNode {
     <Card
       flush
       label={line}
-      className="min-h-control flex-row items-center gap-2.5 px-card py-2"
+      className="min-h-touch flex-row items-center gap-2.5 px-card py-2"
       onPress={() => navigation.navigate('DayList', {day})}>
       <Icon name="format-list-checks" tone="brand" />
-      <Text tone="brand" weight="semibold" className="flex-1">
+      <Text
+        variant="secondary"
+        tone="brand"
+        weight="semibold"
+        className="flex-1">
         {line}
       </Text>
       <Icon name="chevron-right" />

@@ -1,3 +1,4 @@
+export {AMOUNT_TONES} from './amountTones';
 export {AppointmentSheet} from './AppointmentSheet';
 export {CHANNEL_ICONS} from './channelIcons';
 export {CustomerBalance} from './CustomerBalance';

@@ -23,13 +23,15 @@ export function SyncIndicator(): ReactNode {
         role="button"
         aria-label={label}
         onPress={sheet.open}
-        className="min-h-touch flex-row items-center gap-1 pr-2.5 active:opacity-60">
+        className="min-h-touch shrink flex-row items-center gap-1 px-1 active:opacity-60">
         <Icon name={icon} size={18} tone={tone} />
         <Text
           variant="caption"
           weight="semibold"
           tone={status === 'synced' ? 'muted' : tone}
-          maxFontSizeMultiplier={1.2}>
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+          className="shrink">
           {label}
         </Text>
       </Pressable>

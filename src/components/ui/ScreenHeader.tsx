@@ -44,7 +44,8 @@ export function ScreenHeader({
         />
       )}
       {leading ? <View className="pr-1.5">{leading}</View> : null}
-      <View className="flex-1">
+      {/* A tab's title is one word and stays whole, so its actions must give way. */}
+      <View className={isPushed ? 'flex-1' : 'grow'}>
         {title ? (
           <Text
             role="heading"

@@ -43,7 +43,7 @@ export function SummaryCard({
 }: SummaryCardProps): ReactNode {
   return (
     <View
-      className={`gap-2 rounded-sheet bg-summary ${headline ? 'p-card' : 'p-2'}`}>
+      className={`gap-2 bg-summary ${headline ? 'rounded-sheet p-card' : 'rounded-card p-1'}`}>
       {headline && (
         <View accessible aria-label={`${headline.label}: ${headline.value}`}>
           <Text variant="secondary" tone="mutedOnDark">
@@ -57,27 +57,40 @@ export function SummaryCard({
         </View>
       )}
       {children}
-      {tiles.length > 0 && <Tiles tiles={tiles} />}
+      {tiles.length > 0 && <Tiles tiles={tiles} isCompact={!headline} />}
     </View>
   );
 }
 
-function Tiles({tiles}: {tiles: readonly Tile[]}): ReactNode {
+function Tiles({
+  tiles,
+  isCompact,
+}: {
+  tiles: readonly Tile[];
+  isCompact: boolean;
+}): ReactNode {
   const {fontScale} = useWindowDimensions();
   const longest = Math.max(...tiles.map(tile => tile.value.length));
   const isWide = longest * fontScale >= LONG_FIGURE;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className={`flex-row flex-wrap ${isCompact ? 'gap-1' : 'gap-2'}`}>
       {tiles.map((tile, position) => (
         <SummaryTile
           key={position}
           {...tile}
           length={longest}
           isWide={isWide}
+          isCompact={isCompact}
         />
       ))}
     </View>
   );
+}
+
+interface SummaryTileProps extends Tile {
+  length: number;
+  isWide: boolean;
+  isCompact: boolean;
 }
 
 function SummaryTile({
@@ -88,8 +101,10 @@ function SummaryTile({
   selected,
   length,
   isWide,
-}: Tile & {length: number; isWide: boolean}): ReactNode {
-  const box = `grow justify-between rounded-card border bg-summary-tile px-3 py-2.5 ${isWide ? 'basis-full' : 'basis-2/5'} ${selected ? 'border-summary-caption' : 'border-transparent'}`;
+  isCompact,
+}: SummaryTileProps): ReactNode {
+  const shape = isCompact ? 'rounded-control py-1' : 'rounded-card py-2.5';
+  const box = `grow justify-between border bg-summary-tile px-3 ${shape} ${isWide ? 'basis-full' : 'basis-2/5'} ${selected ? 'border-summary-caption' : 'border-transparent'}`;
   const spoken = `${label}: ${value}`;
   const content = (
     <>

@@ -64,6 +64,7 @@ it.each<[string, Partial<CustomerQuery>, string]>([
   ['everyone by name', {}, 'Ali Can Ece Oya'],
   ['everyone from Z to A', {reversed: true}, 'Oya Ece Can Ali'],
   ['the overdue', {overdue: true}, 'Can'],
+  ['those who owe, without those in credit', {owes: true}, 'Can Ece'],
   ['those with a debt or a credit', {hasBalance: true}, 'Can Ece Oya'],
   ['those with a tag', {tagId: boiler.id}, 'Ece'],
   ['debts of one age', {aging: 'days1to30'}, 'Can'],

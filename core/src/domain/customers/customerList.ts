@@ -17,6 +17,8 @@ export {CUSTOMER_SORTS, type CustomerSort};
 export interface CustomerQuery {
   search: string;
   overdue: boolean;
+  /** A debt, late or not. */
+  owes: boolean;
   /** A debt or a credit. */
   hasBalance: boolean;
   groupId: Id | null;
@@ -31,6 +33,7 @@ type ListChoices = Omit<CustomerQuery, 'search'>;
 export const DEFAULT_QUERY: CustomerQuery = {
   search: '',
   overdue: false,
+  owes: false,
   hasBalance: false,
   groupId: null,
   tagId: null,
@@ -42,9 +45,9 @@ export const DEFAULT_QUERY: CustomerQuery = {
 /** A total's tile lists the customers behind that figure, so it switches the other tile off. */
 export function toggleTotal(
   query: CustomerQuery,
-  tile: 'hasBalance' | 'overdue',
+  tile: 'owes' | 'overdue',
 ): CustomerQuery {
-  return {...query, hasBalance: false, overdue: false, [tile]: !query[tile]};
+  return {...query, owes: false, overdue: false, [tile]: !query[tile]};
 }
 
 export function sortByName<Named extends {name: string}>(
@@ -56,12 +59,13 @@ export function sortByName<Named extends {name: string}>(
 }
 
 function filterFor(
-  {overdue, hasBalance, groupId, tagId, aging}: ListChoices,
+  {overdue, owes, hasBalance, groupId, tagId, aging}: ListChoices,
   today: Day,
 ): (ledger: Ledger) => boolean {
   const owedByAge = agingAsOf(today);
   return ledger =>
     (!overdue || ledger.overdue > 0) &&
+    (!owes || ledger.balance > 0) &&
     (!hasBalance || ledger.balance !== 0) &&
     (!groupId || ledger.customer.groupId === groupId) &&
     (!tagId || ledger.customer.tagIds.includes(tagId)) &&
@@ -86,12 +90,14 @@ export function listLedgers(
 /** False when no job or payment can change who is listed, or in what order. */
 export function dependsOnEntries({
   overdue,
+  owes,
   hasBalance,
   aging,
   sort,
 }: CustomerQuery): boolean {
   return (
     overdue ||
+    owes ||
     hasBalance ||
     aging !== null ||
     sort === 'balance' ||

@@ -1,4 +1,5 @@
 import type {Day} from '../records/fields';
+import type {Job} from '../records/records';
 import {earliestDueFirst, type Due} from './debts';
 import {Reading} from './Reading';
 import type {DueRecords} from './readingOrder';
@@ -9,6 +10,21 @@ export function openDues(records: DueRecords): Due[] {
     .filter(debt => debt.amount > 0)
     .sort(earliestDueFirst)
     .map(({source, id, dueDate, amount}) => ({source, id, dueDate, amount}));
+}
+
+/** Null while an installment is unpaid: a plan can stand for jobs of any age. */
+export function oldestUnpaidDay(
+  dues: readonly Due[],
+  jobs: readonly Job[],
+): Day | null {
+  if (dues.length === 0 || dues.some(due => due.source === 'installment'))
+    return null;
+  const unpaidIds = new Set(dues.map(due => due.id));
+  let oldest: Day | null = null;
+  for (const {id, date} of jobs) {
+    if (unpaidIds.has(id) && (oldest === null || date < oldest)) oldest = date;
+  }
+  return oldest;
 }
 
 export function isLate({dueDate}: Pick<Due, 'dueDate'>, today: Day): boolean {

@@ -11,7 +11,7 @@ import type {
 import {sumOf} from '../values/money';
 import {openVisits, type Visit} from '../visits/openVisits';
 import type {Due} from './debts';
-import {isLate, openDues} from './dues';
+import {isLate, oldestUnpaidDay, openDues} from './dues';
 
 export type {Due};
 
@@ -35,6 +35,8 @@ export interface Ledger extends LedgerRecords {
   dues: readonly Due[];
   overdue: Money;
   overdueSince: Day | null;
+  /** The date of the oldest unpaid job. Null without one, or while an installment is unpaid. */
+  owedSince: Day | null;
   /** Those still to be done, missed ones too. Soonest first. */
   visits: readonly Visit[];
   /** When the customer, or their latest job, payment or plan, was entered. */
@@ -78,6 +80,7 @@ export function buildLedger(records: LedgerRecords, today: Day): Ledger {
     dues,
     overdue: sumOf(late),
     overdueSince: late[0]?.dueDate ?? null,
+    owedSince: oldestUnpaidDay(dues, jobs),
     visits: openVisits(records, today),
     lastActivityAt: lastEntryAt(records),
   };

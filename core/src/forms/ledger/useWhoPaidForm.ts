@@ -152,16 +152,9 @@ export function useWhoPaidForm(search: string): WhoPaidForm {
 }
 
 function useDebtors({ledgers}: Book, search: string): Ledger[] {
-  const customers = useCustomerList({
-    ...DEFAULT_QUERY,
-    hasBalance: true,
-    search,
-  });
+  const customers = useCustomerList({...DEFAULT_QUERY, owes: true, search});
   return useMemo(
-    () =>
-      customers
-        .flatMap(({id}) => ledgers.get(id) ?? [])
-        .filter(({balance}) => balance > 0),
+    () => customers.flatMap(({id}) => ledgers.get(id) ?? []),
     [customers, ledgers],
   );
 }

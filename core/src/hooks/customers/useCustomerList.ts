@@ -21,10 +21,11 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
 
   const sortByName = useMemo(() => createNameSorter(language), [language]);
   const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
-  const {overdue, hasBalance, groupId, tagId, aging, sort, reversed} = query;
+  const {overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed} =
+    query;
   const choices = useMemo(
-    () => ({overdue, hasBalance, groupId, tagId, aging, sort, reversed}),
-    [overdue, hasBalance, groupId, tagId, aging, sort, reversed],
+    () => ({overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed}),
+    [overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed],
   );
   const listed = useMemo(
     () => listLedgers(byName, watchedBook ?? state.getState(), choices),

@@ -31,7 +31,7 @@ const book = {
   payments: [aPayment({customerId: cem.id, amount: 5000})],
   jobs: [
     aJob({customerId: ali.id, amount: 10_000, dueDate: '2027-03-01'}),
-    aJob({customerId: banu.id, amount: 50_000}),
+    aJob({customerId: banu.id, amount: 50_000, date: '2027-03-05'}),
   ],
 };
 
@@ -51,7 +51,7 @@ describe('the list', () => {
     const app = await launchApp({book, now});
 
     expect(await app.findByRole('button', {name: /Banu/})).toHaveTextContent(
-      /Shops · Boiler\$500\.00Owes/,
+      /Shops · Boiler\$500\.00Owed for 5 days/,
     );
     expect(app.getByRole('button', {name: /Cem/})).toHaveTextContent(
       /\$50\.00Credit/,
@@ -95,6 +95,25 @@ describe('the list', () => {
     await app.press('Overdue: $100.00');
 
     await expectListed(app, ['Ali']);
+  });
+
+  it('leaves out those in credit after a tap on the total owed', async () => {
+    const app = await launchApp({book, now});
+
+    await app.press('Total owed to you: $600.00');
+
+    await expectListed(app, ['Ali', 'Banu']);
+  });
+
+  it('shows how much is late, and for how long, under the Overdue filter', async () => {
+    const jobs = [...book.jobs, aJob({customerId: ali.id, amount: 2500})];
+    const app = await launchApp({book: {...book, jobs}, now});
+
+    await app.press('Overdue: $100.00');
+
+    expect(await app.findByRole('button', {name: /Ali/})).toHaveTextContent(
+      /Owes \$125\.00 in all\$100\.009 days late/,
+    );
   });
 
   it('combines a group with a tag', async () => {

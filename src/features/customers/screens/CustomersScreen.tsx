@@ -4,12 +4,12 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {FirstDownloadGate, SyncIndicator} from '@components/sync';
-import {Fab, Screen} from '@components/ui';
+import {Screen} from '@components/ui';
 import type {TabScreenProps} from '@navigation/routes';
+import {AddButton} from '../components/list/AddButton';
 import {CustomerList} from '../components/list/CustomerList';
 import {MoreButton} from '../components/list/MoreButton';
 import {NoCustomers} from '../components/list/NoCustomers';
-import {SortButton} from '../components/list/SortButton';
 import {useCustomerQuery} from '../hooks/useCustomerQuery';
 
 export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
@@ -26,22 +26,9 @@ export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
       actions={
         <>
           <SyncIndicator />
-          {showsList && (
-            <SortButton
-              value={query.sort}
-              onChange={sort => setQuery({...query, sort})}
-            />
-          )}
           {showsList && <MoreButton query={query} />}
+          {showsList && <AddButton />}
         </>
-      }
-      fab={
-        showsList && (
-          <Fab
-            label={t('customers.add')}
-            onPress={() => props.navigation.navigate('CustomerEdit')}
-          />
-        )
       }>
       <FirstDownloadGate>
         {hasCustomers ? (

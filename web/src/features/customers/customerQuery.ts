@@ -15,6 +15,7 @@ export function queryFromAddress(
 ): Omit<CustomerQuery, 'search'> {
   return {
     overdue: params.has('overdue'),
+    owes: params.has('owes'),
     hasBalance: params.has('balance'),
     groupId: groups.find(({id}) => id === params.get('group'))?.id ?? null,
     tagId: tags.find(({id}) => id === params.get('tag'))?.id ?? null,
@@ -28,6 +29,7 @@ export function addressOfQuery(query: CustomerQuery): QueryChange {
   const flag = (isOn: boolean): string | null => (isOn ? '1' : null);
   return {
     overdue: flag(query.overdue),
+    owes: flag(query.owes),
     balance: flag(query.hasBalance),
     group: query.groupId,
     tag: query.tagId,

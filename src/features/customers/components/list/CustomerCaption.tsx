@@ -66,7 +66,7 @@ function Line({
 }): ReactNode {
   if (!text) return null;
   return (
-    <View className="mt-0.5 flex-row items-center gap-1">
+    <View className="flex-row items-center gap-1">
       {mark}
       <Text variant="caption" numberOfLines={1} className="shrink">
         {text}

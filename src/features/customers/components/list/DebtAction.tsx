@@ -22,7 +22,7 @@ export function DebtAction({query}: {query: CustomerQuery}): ReactNode {
       />
     );
   return (
-    query.hasBalance && (
+    (query.owes || query.hasBalance) && (
       <ActionPill
         icon="playlist-check"
         label={t('payments.whoPaid.title')}

@@ -26,8 +26,8 @@ export function TotalsCard({query, onChange}: TotalsCardProps): ReactNode {
           label: t('customers.totalOwed'),
           value: format.money(owed),
           tone: owed > 0 ? 'owed' : 'plain',
-          selected: query.hasBalance,
-          onPress: () => onChange(toggleTotal(query, 'hasBalance')),
+          selected: query.owes,
+          onPress: () => onChange(toggleTotal(query, 'owes')),
         },
         {
           label: t('customers.overdue'),

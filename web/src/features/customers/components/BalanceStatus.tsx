@@ -1,8 +1,8 @@
 import {labelsOf} from '@ustapad/core/domain/customers/customerList';
 import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {Customer} from '@ustapad/core/domain/records/records';
-import {daysBetween} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
+import {describeBalanceStatus} from '@ustapad/core/i18n/listedBalance';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,11 +26,7 @@ export function BalanceStatusPill({ledger}: {ledger: Ledger}): ReactNode {
   const status = balanceStatusOf(ledger);
   return (
     <Pill tone={BALANCE_TONES[status]}>
-      {ledger.overdueSince
-        ? t('customers.daysLate', {
-            count: daysBetween(ledger.overdueSince, today),
-          })
-        : t(`terms.balanceStatus.${status}`)}
+      {describeBalanceStatus(ledger, today, t)}
     </Pill>
   );
 }

@@ -15,8 +15,10 @@ export function CustomerFilters(): ReactNode {
   const groups = useLabels('groups');
   const tags = useLabels('tags');
   const [query, change] = useCustomerQuery();
-  const {search, overdue, hasBalance, groupId, tagId, aging} = query;
-  const isFiltered = [overdue, hasBalance, groupId, tagId, aging].some(Boolean);
+  const {search, overdue, owes, hasBalance, groupId, tagId, aging} = query;
+  const isFiltered = [overdue, owes, hasBalance, groupId, tagId, aging].some(
+    Boolean,
+  );
   return (
     <Toolbar>
       <SearchBox
@@ -45,6 +47,12 @@ export function CustomerFilters(): ReactNode {
         value={tagId}
         onChange={id => change({tagId: id})}
       />
+      {owes && (
+        <Chip isOn onClick={() => change({owes: false})}>
+          {t('terms.balanceStatus.owes')}
+          <X size={14} />
+        </Chip>
+      )}
       {aging && (
         <Chip isOn onClick={() => change({aging: null})}>
           {t(`terms.aging.${aging}`)}

@@ -19,8 +19,8 @@ export function TotalsCard(): ReactNode {
         value={format.money(owed)}
         tone={owed > 0 ? 'owed' : 'muted'}
         filter={{
-          isOn: query.hasBalance,
-          toggle: () => change(toggleTotal(query, 'hasBalance')),
+          isOn: query.owes,
+          toggle: () => change(toggleTotal(query, 'owes')),
         }}
       />
       <Tile

@@ -1,0 +1,76 @@
+import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
+import type {Customer} from '@ustapad/core/domain/records/records';
+import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {
+  describeBalanceStatus,
+  listedBalance,
+} from '@ustapad/core/i18n/listedBalance';
+import {BALANCE_TONES} from '@ustapad/core/theme/tones';
+import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {AMOUNT_TONES} from '@components/customers';
+import {Amount, Avatar, FigureRow, Text} from '@components/ui';
+import {useAppNavigation} from '@navigation/useAppNavigation';
+import {CustomerCaption} from './CustomerCaption';
+
+interface CustomerRowProps {
+  customer: Customer;
+  sort: CustomerSort;
+  search: string;
+  listsOverdue: boolean;
+}
+
+/** Reads its own ledger, so a payment redraws this row and no other. */
+export const CustomerRow = memo(function CustomerRow({
+  customer,
+  sort,
+  search,
+  listsOverdue,
+}: CustomerRowProps): ReactNode {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const today = useBook(book => book.today);
+  const ledger = useLedger(customer.id);
+  if (!ledger) return null;
+
+  const {status, amount, wholeBalance} = listedBalance(ledger, listsOverdue);
+  const tone = BALANCE_TONES[status];
+  const figure = (
+    <View className="items-end">
+      <Amount value={amount} tone={AMOUNT_TONES[status]} />
+      <Text
+        variant="caption"
+        weight="medium"
+        tone={tone}
+        maxFontSizeMultiplier={1.4}>
+        {describeBalanceStatus(ledger, today, t)}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Pressable
+      role="button"
+      className="min-h-[54px] flex-row items-center gap-2.5 border-t border-border bg-card px-page py-1.5 active:bg-brand-tint"
+      onPress={() =>
+        navigation.navigate('CustomerDetail', {customerId: customer.id})
+      }>
+      <Avatar name={customer.name} size={36} />
+      <FigureRow figure={figure}>
+        <Text weight="semibold" numberOfLines={2}>
+          {customer.name}
+        </Text>
+        <CustomerCaption ledger={ledger} sort={sort} search={search} />
+        {wholeBalance !== null && (
+          <Text variant="caption">
+            {t('customers.wholeBalance', {amount: format.money(wholeBalance)})}
+          </Text>
+        )}
+      </FigureRow>
+    </Pressable>
+  );
+});
