@@ -1,4 +1,8 @@
-import {colorVariables, tailwindTheme} from '@ustapad/core/theme/tailwindTheme';
+import {
+  colorVariables,
+  cssColor,
+  tailwindTheme,
+} from '@ustapad/core/theme/tailwindTheme';
 import type {Config} from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
@@ -8,7 +12,7 @@ export default {
     extend: {
       ...tailwindTheme,
       fontFamily: {sans: ['"Inter Variable"', 'system-ui', 'sans-serif']},
-      borderColor: {DEFAULT: 'rgb(var(--color-border))'},
+      borderColor: {DEFAULT: cssColor('border')},
     },
   },
   plugins: [plugin(api => api.addBase(colorVariables))],

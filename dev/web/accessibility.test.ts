@@ -36,16 +36,23 @@ async function settled({page}: Tab) {
   await page.getByText('Loading…').waitFor({state: 'detached'});
 }
 
+function axeOn({page}: Tab) {
+  // No script can run in a document's frame, and that includes axe.
+  return new AxeBuilder({page}).setLegacyMode().options({iframes: false});
+}
+
+/** The dark theme differs only in its colours, so only they are checked again. */
 async function seriousFindings(tab: Tab) {
   await settled(tab);
-  // No script can run in a document's frame, and that includes axe.
-  const {violations} = await new AxeBuilder({page: tab.page})
-    .setLegacyMode()
-    .options({iframes: false})
-    .analyze();
-  return violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .map(({id, nodes}) => `${id}: ${nodes[0]?.html}`);
+  await tab.page.emulateMedia({colorScheme: 'light'});
+  const light = await axeOn(tab).analyze();
+  await tab.page.emulateMedia({colorScheme: 'dark'});
+  const dark = await axeOn(tab).withRules('color-contrast').analyze();
+  return Object.entries({light, dark}).flatMap(([theme, {violations}]) =>
+    violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .map(({id, nodes}) => `${id} in ${theme}: ${nodes[0]?.html}`),
+  );
 }
 
 it('has no serious finding on the signed-out pages', async () => {
@@ -56,6 +63,24 @@ it('has no serious finding on the signed-out pages', async () => {
     expect.soft(await seriousFindings(tab), path).toEqual([]);
   }
 });
+
+it.each([
+  ['screen', 'rgb(11, 17, 32)'],
+  ['print', 'rgb(255, 255, 255)'],
+] as const)(
+  'on a dark system, gives %s the ground %s',
+  async (media, ground) => {
+    const {page} = await panel.openTab();
+    await page.emulateMedia({media, colorScheme: 'dark'});
+    await page.goto('/sign-in');
+
+    expect(
+      await page.evaluate(
+        () => getComputedStyle(document.documentElement).backgroundColor,
+      ),
+    ).toBe(ground);
+  },
+);
 
 it.each([
   [

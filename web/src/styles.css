@@ -13,6 +13,7 @@
   @media print {
     html {
       color-scheme: light;
+      @apply bg-card;
     }
   }
   body {

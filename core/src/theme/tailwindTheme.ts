@@ -47,6 +47,11 @@ export const colorVariables = {
   },
 };
 
+/** A class's colour as a CSS value, such as `cssColor('brand-tint')`. */
+export function cssColor(name: string): string {
+  return `rgb(var(--color-${name}))`;
+}
+
 /** The tokens as classes: `bg-brand`, `px-page`, `rounded-card`, `text-title`. */
 export const tailwindTheme = {
   colors: Object.fromEntries(

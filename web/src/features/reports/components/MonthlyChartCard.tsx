@@ -1,6 +1,7 @@
 import type {MonthReport} from '@ustapad/core/domain/reports/reports';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {colors, fontSize, radius} from '@ustapad/core/theme/tokens';
+import {cssColor} from '@ustapad/core/theme/tailwindTheme';
+import {fontSize, radius} from '@ustapad/core/theme/tokens';
 import {ChartColumn} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,13 +11,13 @@ import {ColorDot} from '@components/ui/Pill';
 import {SectionCard} from '@components/ui/SectionCard';
 
 const SERIES = [
-  {key: 'billed', color: colors.brand.DEFAULT},
-  {key: 'collected', color: colors.paid.DEFAULT},
+  {key: 'billed', color: cssColor('brand')},
+  {key: 'collected', color: cssColor('paid')},
 ] as const;
 const AXIS = {
   axisLine: false,
   tickLine: false,
-  tick: {fill: colors.muted, fontSize: fontSize.caption},
+  tick: {fill: cssColor('muted'), fontSize: fontSize.caption},
 };
 
 export function MonthlyChartCard({months}: {months: MonthReport[]}): ReactNode {
@@ -61,7 +62,7 @@ function Chart({months}: {months: MonthReport[]}): ReactNode {
       barGap={3}
       barCategoryGap="24%"
       aria-label={t('reports.chart')}>
-      <CartesianGrid vertical={false} stroke={colors.border} />
+      <CartesianGrid vertical={false} stroke={cssColor('border')} />
       <XAxis {...AXIS} dataKey="month" tickFormatter={format.shortMonth} />
       <YAxis
         {...AXIS}
@@ -70,11 +71,12 @@ function Chart({months}: {months: MonthReport[]}): ReactNode {
         tickFormatter={format.compactMoney}
       />
       <Tooltip
-        cursor={{fill: colors.page}}
+        cursor={{fill: cssColor('page')}}
         isAnimationActive={false}
         contentStyle={{
+          backgroundColor: cssColor('card'),
           borderRadius: radius.control,
-          borderColor: colors.border,
+          borderColor: cssColor('border'),
         }}
         labelFormatter={month => format.month(String(month))}
         formatter={amount => format.money(Number(amount))}
