@@ -56,7 +56,7 @@ module.exports = {
       {path: '^backend/', pathNot: TEST},
       {
         path: '^(core|src|web)/',
-        pathNot: '^core/src/(domain|contract|documents/statementPage)/',
+        pathNot: '^core/src/(domain|contract|documents/(statementPage|legal))/',
       },
     ),
     forbid(

@@ -27,7 +27,11 @@ export default defineConfig({
       workbox: {
         globPatterns: ['**/*.{html,js,css,svg}', '**/*-latin-*.woff2'],
         // The server's own addresses that people open in a browser.
-        navigateFallbackDenylist: [/^\/health$/, /^\/s\//],
+        navigateFallbackDenylist: [
+          /^\/health$/,
+          /^\/s\//,
+          /^\/(privacy|delete-account)(\?|$)/,
+        ],
         skipWaiting: true,
         clientsClaim: true,
       },
@@ -53,6 +57,8 @@ export default defineConfig({
     strictPort: true,
     proxy: {
       '/s/': API_URL,
+      '/privacy': API_URL,
+      '/delete-account': API_URL,
       '/': {
         target: API_URL,
         bypass: request => (isApiCall(request) ? undefined : request.url),

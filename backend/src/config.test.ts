@@ -38,6 +38,8 @@ it.each([
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '2'],
   ['PHOTO_QUOTA_GB', 'plenty'],
+  ['OPERATOR_EMAIL', 'https://example.test'],
+  ['OPERATOR_BACKUP_DAYS', 'a month'],
   ['LOG_LEVEL', 'loud'],
 ])('refuses %s=%s without quoting it', (name, value) => {
   const read = () => readConfig({...valid, [name]: value});

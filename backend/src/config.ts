@@ -74,6 +74,17 @@ const configSchema = v.object(
       v.transform(Number),
       v.gtValue(0, 'must be a number above 0'),
     ),
+    OPERATOR_NAME: v.optional(v.pipe(v.string(), v.trim())),
+    OPERATOR_EMAIL: v.optional(
+      v.pipe(v.string(), v.trim(), v.rfcEmail('must be an email address')),
+    ),
+    OPERATOR_BACKUP_DAYS: v.optional(
+      v.pipe(
+        v.string(),
+        v.regex(/^[1-9]\d{0,3}$/, 'must be a whole number from 1 to 9999'),
+        v.transform(Number),
+      ),
+    ),
     LOG_LEVEL: v.optional(
       v.picklist(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`),
       'info',

@@ -8,6 +8,7 @@ import {resetRoutes} from './auth/reset.routes';
 import {queueLargeBodies} from './http/bodyBudget';
 import {healthRoutes} from './http/health.routes';
 import {mediaRoutes} from './media/media.routes';
+import {operatorRoutes} from './operator/operator.routes';
 import type {Services} from './services';
 import {linkRoutes} from './statementLinks/link.routes';
 import {pageRoutes} from './statementLinks/page.routes';
@@ -40,5 +41,6 @@ export async function apiRoutes(
   app.register(authRoutes, services);
   app.register(resetRoutes, services);
   app.register(pageRoutes, services);
+  app.register(operatorRoutes, services);
   app.register(ownerRoutes, services);
 }

@@ -39,6 +39,11 @@ export async function serve(
       clientIds: config.GOOGLE_CLIENT_IDS,
       keys: publishedKeys(),
     },
+    operator: {
+      name: config.OPERATOR_NAME ?? null,
+      email: config.OPERATOR_EMAIL ?? null,
+      backupDays: config.OPERATOR_BACKUP_DAYS ?? null,
+    },
     sessionSecret: config.SESSION_SECRET,
     limits: {...DEFAULT_LIMITS, accountPhotoBytes: config.PHOTO_QUOTA_GB * GB},
     now: Date.now,

@@ -1,3 +1,4 @@
+import type {Operator} from '@ustapad/core/documents/legal/wording';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
 
 import {AccountService} from './account/account.service';
@@ -41,12 +42,14 @@ export interface ServiceOptions {
   mailer: Mailer;
   passwords: PasswordHasher;
   google: GoogleSettings;
+  operator: Operator;
   sessionSecret: string;
   limits: Limits;
   now: Clock;
 }
 
 export interface Services {
+  operator: Operator;
   accessTokens: AccessTokens;
   google: GoogleVerifier;
   limiter: RateLimiter;
@@ -65,13 +68,14 @@ export interface Services {
 }
 
 export function createServices(options: ServiceOptions): Services {
-  const {store, mailer, passwords, limits, now} = options;
+  const {store, mailer, passwords, operator, limits, now} = options;
   const secret = new Secret(options.sessionSecret);
   const accessTokens = new AccessTokens(secret, now);
   const google = new GoogleVerifier(options.google, now);
   const limiter = new RateLimiter(store.createAttemptCounter, limits, secret);
   const sessions = new SessionService(store, accessTokens, secret, now);
   return {
+    operator,
     accessTokens,
     google,
     limiter,

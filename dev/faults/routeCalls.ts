@@ -42,6 +42,9 @@ export async function callsNaming(
   }));
   return {
     'GET /health': {},
+    'GET /operator': {},
+    'GET /privacy': {query: {lang: 'tr'}},
+    'GET /delete-account': {query: {lang: 'tr'}},
     'GET /auth/options': {},
     'POST /auth/register': {json: {email, password, deviceName: 'Van'}},
     'POST /auth/login': {json: {email, password, deviceName: 'Van'}},

@@ -16,7 +16,8 @@ import {callsNaming, listRoutes, requestFor} from './routeCalls';
 
 const ROUTES = await listRoutes();
 const OWNER_ROUTES = ROUTES.filter(
-  route => !/ \/(auth\/|s\/|health$)/.test(route),
+  route =>
+    !/ \/(auth\/|s\/|(health|operator|privacy|delete-account)$)/.test(route),
 );
 
 const log = [];

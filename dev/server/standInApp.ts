@@ -43,6 +43,7 @@ export function buildStandInApp(options: StandInAppOptions = {}): StandInApp {
     store,
     passwords: options.passwords ?? instantHasher,
     google: options.google ?? localGoogle,
+    operator: options.operator ?? {name: null, email: null, backupDays: null},
     sessionSecret: options.sessionSecret ?? DEV_SESSION_SECRET,
     limits: {
       ...DEFAULT_LIMITS,

@@ -2,11 +2,12 @@
 // Prints `{url, controlUrl}` as one line, and stops when its input closes.
 import Fastify from 'fastify';
 
+import {SAMPLE_OPERATOR} from '../sample/operator';
 import type {Conditions} from './ConditionsSwitch';
 import type {GoogleClaims} from './localGoogle';
 import {startStandInServer} from './standInServer';
 
-const server = await startStandInServer();
+const server = await startStandInServer({operator: SAMPLE_OPERATOR});
 
 // On a port of its own, so that it answers while the server plays offline.
 const control = Fastify({forceCloseConnections: true});

@@ -1,3 +1,4 @@
+import {SAMPLE_OPERATOR} from '../sample/operator';
 import {noGoogle} from '../server/localGoogle';
 import {startPostgresServer} from '../server/postgresServer';
 import {
@@ -16,6 +17,7 @@ export async function startApi(
   const options: StandInServerOptions = {
     port,
     google: noGoogle,
+    operator: SAMPLE_OPERATOR,
     onMail: mail => {
       if (isSeeded) console.log(`Mail to ${mail.to}:\n${mail.text}`);
     },

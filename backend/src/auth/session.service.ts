@@ -20,7 +20,7 @@ import type {Caller, StoredSession} from './session.repository';
 
 export const SESSION_IDLE_LIFE = 180 * DAY;
 /** Long enough for a phone that was left in a drawer. */
-const END_REASON_LIFE = 730 * DAY;
+export const END_REASON_LIFE = 730 * DAY;
 
 export type OpenSession = Required<SessionReply>;
 

@@ -1,17 +1,13 @@
-import {createHash} from 'node:crypto';
-
 import {noticePage} from '@ustapad/core/documents/statementPage/noticePage';
 import {PAGE_CSS} from '@ustapad/core/documents/statementPage/pageStyles';
 import type {FastifyInstance} from 'fastify';
 
 import {limitByAddress} from '../auth/guards';
+import {HTML, scriptlessPolicy} from '../http/scriptlessPage';
 import type {Services} from '../services';
 
-const HTML = 'text/html; charset=utf-8';
-const STYLE_HASH = createHash('sha256').update(PAGE_CSS).digest('base64');
-
 const PRIVATE_PAGE_HEADERS = {
-  'content-security-policy': `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
+  'content-security-policy': scriptlessPolicy(PAGE_CSS),
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex, nofollow, noarchive',
 };

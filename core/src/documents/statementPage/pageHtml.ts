@@ -7,6 +7,7 @@ interface Page {
   /** Chat apps show the title and the description to anyone who sees the link, so neither holds a figure. */
   title: string;
   description: string;
+  css?: string;
   content: Content;
 }
 
@@ -15,6 +16,7 @@ export function pageHtml({
   language,
   title,
   description,
+  css = PAGE_CSS,
   content,
 }: Page): string {
   return [
@@ -25,7 +27,7 @@ export function pageHtml({
       <meta name="description" content="${description}" />
       <meta property="og:title" content="${title}" />
       <meta property="og:description" content="${description}" />`,
-    `<style>${PAGE_CSS}</style></head>`,
+    `<style>${css}</style></head>`,
     html`<body>
       <main>${content}</main>
     </body>`,

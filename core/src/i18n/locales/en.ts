@@ -12,6 +12,7 @@ import dayList from './en/dayList.json';
 import diagnostics from './en/diagnostics.json';
 import documents from './en/documents.json';
 import errors from './en/errors.json';
+import help from './en/help.json';
 import howToPay from './en/howToPay.json';
 import installments from './en/installments.json';
 import jobs from './en/jobs.json';
@@ -48,6 +49,7 @@ export const en = {
   diagnostics,
   documents,
   errors,
+  help,
   howToPay,
   installments,
   jobs,

@@ -12,6 +12,7 @@ import dayList from './tr/dayList.json';
 import diagnostics from './tr/diagnostics.json';
 import documents from './tr/documents.json';
 import errors from './tr/errors.json';
+import help from './tr/help.json';
 import howToPay from './tr/howToPay.json';
 import installments from './tr/installments.json';
 import jobs from './tr/jobs.json';
@@ -48,6 +49,7 @@ export const tr = {
   diagnostics,
   documents,
   errors,
+  help,
   howToPay,
   installments,
   jobs,
