@@ -119,6 +119,17 @@ it('changes the password', async () => {
   );
 });
 
+it('offers no way to write when the operator has given no address', async () => {
+  const {tab} = await panel.openDesk('/settings/general');
+  const answered = tab.page.waitForResponse('/operator');
+
+  await tab.click('Help');
+  await answered;
+  await tab.waitFor('Still stuck?');
+
+  expect(await tab.text()).not.toContain('Write to us');
+});
+
 it('deletes the account after asking for the password', async () => {
   const {tab, phone} = await panel.openDesk('/settings/account');
 

@@ -33,6 +33,7 @@ import {TemplatesScreen} from '@features/messages/screens/TemplatesScreen';
 import {RegularJobScreen} from '@features/regularJobs/screens/RegularJobScreen';
 import {ReminderOpener} from '@features/reminders/components/ReminderOpener';
 import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
+import {HelpScreen} from '@features/settings/screens/HelpScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
 import {containCrashes} from './containCrashes';
 import type {AppRoutes} from './routes';
@@ -84,6 +85,7 @@ export function AppNavigator(): ReactNode {
           name="RecentlyDeleted"
           component={RecentlyDeletedScreen}
         />
+        <Stack.Screen name="Help" getComponent={() => HelpScreen} />
         <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
         <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -77,6 +77,7 @@ export type AppRoutes = {
   Restore: undefined;
   SpreadsheetImport: undefined;
   RecentlyDeleted: undefined;
+  Help: undefined;
   ChangeEmail: undefined;
   /** Without `newEmail`, it confirms the address that the account has. */
   ConfirmEmail: {newEmail: string} | undefined;

@@ -13,6 +13,9 @@ import {lazyPart} from './lazyPart';
 const ImportPage = lazyPart(
   async () => (await import('@features/import/pages/ImportPage')).ImportPage,
 );
+const HelpPage = lazyPart(
+  async () => (await import('@features/settings/pages/HelpPage')).HelpPage,
+);
 
 /** Each gets a route under `/settings` and a tab. */
 const PAGES = [
@@ -27,6 +30,7 @@ const PAGES = [
     Page: RecentlyDeletedPage,
   },
   {path: 'account', label: 'account.title', Page: AccountPage},
+  {path: 'help', label: 'help.title', Page: HelpPage},
 ] as const;
 
 export function SettingsRoutes(): ReactNode {

@@ -5,6 +5,7 @@ import type {Account} from '../../contract/auth';
 import type {EndReason} from '../../contract/errors';
 import type {Language} from '../../domain/records/records';
 import {defaultSettings} from '../../domain/settings/settings';
+import {forgetOperatorEmail} from '../api/operatorEmail';
 import type {ErrorLog} from '../diagnostics/ErrorLog';
 import type {Platform} from '../platform';
 import {withTabLock} from '../withTabLock';
@@ -135,6 +136,7 @@ export class SessionStore {
     if (isErased) {
       await this.repository.eraseBook(session.account.id);
       await this.errorLog.clear();
+      await forgetOperatorEmail(this.platform);
       await this.repository.forget();
     }
     if (isDeleted) await this.repository.noteDeletion();

@@ -12,6 +12,7 @@ import {
 import {Screen, Text} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
 import {GoogleButton} from '../components/GoogleButton';
+import {LegalLinks} from '../components/LegalLinks';
 
 export function RegisterScreen({
   route,
@@ -47,6 +48,7 @@ export function RegisterScreen({
         />
         <GoogleButton />
       </View>
+      <LegalLinks />
     </Screen>
   );
 }

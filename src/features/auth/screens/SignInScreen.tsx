@@ -10,6 +10,7 @@ import {Banner, Button, Screen} from '@components/ui';
 import type {AuthScreenProps} from '@navigation/routes';
 import {GoogleButton} from '../components/GoogleButton';
 import {LanguageSwitch} from '../components/LanguageSwitch';
+import {LegalLinks} from '../components/LegalLinks';
 import {WaitingBookBanner} from '../components/WaitingBookBanner';
 import {Welcome} from '../components/Welcome';
 
@@ -65,6 +66,7 @@ export function SignInScreen({
         onPress={() => open('Register')}
       />
       <GoogleButton />
+      <LegalLinks />
     </Screen>
   );
 }

@@ -1,16 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useShareErrorLog} from '@/hooks/useShareErrorLog';
+import {useOpenServerPage} from '@/hooks/useOpenServerPage';
 import {useServices} from '@/providers/ServicesProvider';
-import {useSnackbar} from '@/providers/SnackbarProvider';
 import {Icon, ListRow, ListSection} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export function DataSection(): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const shareLog = useShareErrorLog();
   return (
     <ListSection title={t('data.title')}>
       <ListRow
@@ -34,12 +32,6 @@ export function DataSection(): ReactNode {
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
       <WebPanelRow />
-      <ListRow
-        icon="alert-circle-outline"
-        title={shareLog.label}
-        subtitle={t('diagnostics.about')}
-        onPress={shareLog.onPress}
-      />
     </ListSection>
   );
 }
@@ -47,14 +39,9 @@ export function DataSection(): ReactNode {
 /** Opens the API's address, since the same server serves the web panel. */
 function WebPanelRow(): ReactNode {
   const {t} = useTranslation();
-  const {links, platform} = useServices();
-  const snackbar = useSnackbar();
+  const {platform} = useServices();
+  const open = useOpenServerPage();
   const address = platform.apiUrl.replace(/^https?:\/\//, '');
-
-  async function open(): Promise<void> {
-    if ((await links.open(platform.apiUrl)) === 'notInstalled')
-      snackbar.show(t('data.noBrowser', {address}));
-  }
 
   return (
     <ListRow
@@ -62,7 +49,7 @@ function WebPanelRow(): ReactNode {
       title={t('data.webPanel')}
       subtitle={address}
       trailing={<Icon name="open-in-new" size={18} />}
-      onPress={open}
+      onPress={() => open()}
     />
   );
 }

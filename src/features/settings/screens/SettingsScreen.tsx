@@ -8,6 +8,7 @@ import {AccountSection} from '../components/AccountSection';
 import {BusinessCard} from '../components/BusinessCard';
 import {DataSection} from '../components/DataSection';
 import {GeneralSection} from '../components/GeneralSection';
+import {HelpSection} from '../components/HelpSection';
 
 export function SettingsScreen(): ReactNode {
   const {t} = useTranslation();
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
       <TermOfferBanner place="settings" />
       <GeneralSection />
       <DataSection />
+      <HelpSection />
       <AccountSection />
     </Screen>
   );

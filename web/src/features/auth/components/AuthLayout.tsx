@@ -2,6 +2,7 @@ import {Keyboard, Printer, RefreshCw} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {LegalLinks} from '@components/account/LegalLinks';
 import {LanguageChoice} from '@components/form/LanguageChoice';
 import {Logo} from '@components/ui/Logo';
 
@@ -20,7 +21,10 @@ export function AuthLayout({children}: {children: ReactNode}): ReactNode {
           <Logo />
           <LanguageChoice />
         </header>
-        <main className="m-auto w-full max-w-sm pb-20 pt-10">{children}</main>
+        <main className="m-auto w-full max-w-sm py-10">{children}</main>
+        <footer>
+          <LegalLinks />
+        </footer>
       </div>
       <aside className="m-3 ml-0 flex flex-col justify-center rounded-sheet bg-summary px-12 text-summary-ink max-lg:hidden xl:px-24">
         <p className="max-w-md text-balance font-bold leading-tight tracking-tight">

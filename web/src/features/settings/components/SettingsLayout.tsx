@@ -3,6 +3,7 @@ import {Suspense, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Outlet, useLocation} from 'react-router';
 
+import {LegalLinks} from '@components/account/LegalLinks';
 import {Loading} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {TabLink} from '@components/ui/TabLink';
@@ -32,6 +33,7 @@ export function SettingsLayout({tabs}: SettingsLayoutProps): ReactNode {
         <Suspense fallback={<Loading />}>
           <Outlet />
         </Suspense>
+        <LegalLinks />
       </div>
     </Page>
   );
