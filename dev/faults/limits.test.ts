@@ -2,7 +2,15 @@ import {gzipSync} from 'node:zlib';
 
 import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
-import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  it,
+  onTestFinished,
+} from 'vitest';
 
 import {aCustomer, aTag} from '../builders/records';
 import {HttpDevice} from '../server/HttpDevice';
@@ -10,6 +18,7 @@ import {startServerProcess} from '../server/serverProcess';
 import {createTestDatabase, hasPostgres} from '../server/testDatabase';
 import {aJpeg, aPicture} from '../server/testPhotos';
 
+const SMALL_HEAP = {NODE_OPTIONS: '--max-old-space-size=512'};
 const GZIPPED = {'content-encoding': 'gzip'};
 
 const times = (length, make) => Array.from({length}, make);
@@ -24,9 +33,7 @@ describe.skipIf(!hasPostgres)('a server with 512 MB of heap', () => {
   let database, server, phone;
   beforeAll(async () => {
     database = await createTestDatabase();
-    server = await startServerProcess(database.url, {
-      NODE_OPTIONS: '--max-old-space-size=512',
-    });
+    server = await startServerProcess(database.url, SMALL_HEAP);
   });
   beforeEach(async () => {
     phone = await HttpDevice.register(server.url);
@@ -187,8 +194,11 @@ describe.skipIf(!hasPostgres)('a server with 512 MB of heap', () => {
 
   it('takes full pushes from 40 accounts at once, which together outweigh its heap', async () => {
     const body = gzipSync(JSON.stringify(pushOf(wordyCustomers(800))));
+    // With the other tests' accounts, these would pass one server's limit on registering.
+    const ownServer = await startServerProcess(database.url, SMALL_HEAP);
+    onTestFinished(() => ownServer.stop('SIGKILL'));
     const phones = await Promise.all(
-      times(40, () => HttpDevice.register(server.url)),
+      times(40, () => HttpDevice.register(ownServer.url)),
     );
 
     const outcomes = await outcomesOf(40, (_, index) =>

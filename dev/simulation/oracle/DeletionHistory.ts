@@ -15,7 +15,8 @@ export class DeletionHistory {
 
   noteEdit(json: string, overwritten: string | null): void {
     // Doing a visit again writes `deletedAt` as a whole.
-    if (overwritten && deletedAtStampIn(json) !== deletedAtStampIn(overwritten)) this.noteWrittenAnew();
+    if (overwritten && deletedAtStampIn(json) !== deletedAtStampIn(overwritten))
+      this.noteWrittenAnew();
     const after = deletedAtIn(json);
     const before = overwritten && deletedAtIn(overwritten);
     if (after === before) return;

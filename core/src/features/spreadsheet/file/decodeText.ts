@@ -50,13 +50,16 @@ export function decodeText(bytes: Uint8Array): string {
   if (!best.encoding) throw new UnreadableFile('unsureEncoding');
 
   const text = legacyHookDecode(bytes, best.encoding);
-  const close = best.confidence * (best.encoding === WESTERN ? CLOSE_TO_WESTERN : CLOSE_SCORE);
+  const close =
+    best.confidence *
+    (best.encoding === WESTERN ? CLOSE_TO_WESTERN : CLOSE_SCORE);
   const isUnsure = guesses.some(
     ({encoding, confidence}) =>
       encoding !== best.encoding &&
       confidence >= close &&
       (!encoding || legacyHookDecode(bytes, encoding) !== text),
   );
-  if (isUnsure && !PLAIN_NAMES.test(text)) throw new UnreadableFile('unsureEncoding');
+  if (isUnsure && !PLAIN_NAMES.test(text))
+    throw new UnreadableFile('unsureEncoding');
   return text;
 }
