@@ -120,6 +120,7 @@ export class Phone {
 function toResponse({status, body}: Reply): Response {
   return {
     status,
+    headers: new Headers(),
     json: async () => JSON.parse(body.toString()),
     arrayBuffer: async () => new Uint8Array(body).buffer,
   } as Response;
