@@ -1,4 +1,6 @@
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {request} from 'react-native-permissions';
 
 import {photoPicker} from './photoPicker.adapter';
 
@@ -6,6 +8,9 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock'),
+);
 
 const camera = jest.mocked(launchCamera);
 const gallery = jest.mocked(launchImageLibrary);
@@ -16,7 +21,25 @@ const photo = name => ({
 });
 const photos = (...names) => ({assets: names.map(photo)});
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+});
+
+it('does not open a camera that iOS has denied', async () => {
+  jest.mocked(request).mockResolvedValueOnce('blocked');
+
+  expect(await photoPicker.fromCamera()).toEqual({status: 'denied'});
+  expect(camera).not.toHaveBeenCalled();
+});
+
+it('asks Android for no camera permission', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  camera.mockResolvedValue(photos('a'));
+
+  expect(await photoPicker.fromCamera()).toMatchObject({status: 'picked'});
+  expect(request).not.toHaveBeenCalled();
+});
 
 it.each([
   ['camera', camera, () => photoPicker.fromCamera()],
@@ -60,7 +83,6 @@ it('does not open the gallery when no more photos fit', async () => {
 
 it.each([
   [{didCancel: true}, 'cancelled'],
-  [{errorCode: 'permission'}, 'denied'],
   [{errorCode: 'camera_unavailable'}, 'noCamera'],
 ])('takes %j as %s', async (response, status) => {
   camera.mockResolvedValue(response);

@@ -1,11 +1,13 @@
 import {AppError} from '@ustapad/core/data/AppError';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type Asset,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
+import {PERMISSIONS, request} from 'react-native-permissions';
 
 import type {PhotoPicker, PhotoPickResult} from './photoPicker';
 
@@ -18,7 +20,10 @@ const SMALL_PHOTO = {
 } as const;
 
 export const photoPicker: PhotoPicker = {
-  fromCamera: async () => resultOf(await launchCamera(SMALL_PHOTO), 1),
+  async fromCamera() {
+    if (!(await askForCamera())) return {status: 'denied'};
+    return resultOf(await launchCamera(SMALL_PHOTO), 1);
+  },
 
   async fromGallery(limit) {
     // To the library, a limit of 0 means no limit.
@@ -31,12 +36,18 @@ export const photoPicker: PhotoPicker = {
   },
 };
 
+/** The picker never checks, and on iOS a denied camera opens black. */
+async function askForCamera(): Promise<boolean> {
+  // Android opens its own camera app, which needs no permission of ours.
+  if (Platform.OS === 'android') return true;
+  return (await request(PERMISSIONS.IOS.CAMERA)) === 'granted';
+}
+
 function resultOf(
   {didCancel, errorCode, errorMessage, assets = []}: ImagePickerResponse,
   limit: number,
 ): PhotoPickResult {
   if (didCancel) return {status: 'cancelled'};
-  if (errorCode === 'permission') return {status: 'denied'};
   if (errorCode === 'camera_unavailable') return {status: 'noCamera'};
   if (errorCode) throw new Error(errorMessage ?? errorCode);
 
