@@ -34,6 +34,20 @@ it.each(['denied', 'never_ask_again'])(
   },
 );
 
+it.each([
+  ['android', false, true],
+  ['android', true, false],
+  ['ios', false, false],
+])(
+  'on %s, with permission %s, needs a disclosure: %s',
+  async (system, isAllowed, isNeeded) => {
+    jest.replaceProperty(Platform, 'OS', system);
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isAllowed);
+
+    expect(await contacts.needsDisclosure()).toBe(isNeeded);
+  },
+);
+
 it('reports a refusal on iOS as a result', async () => {
   addressBook.requestPermission.mockResolvedValue('denied');
 

@@ -6,10 +6,17 @@ import AddressBook, {
 
 import type {Contacts, DeviceContact} from './contacts';
 
-/** Android's labels are English; iOS gives them in the app's language. */
+/** Both systems translate the labels. Where none matches, the first number is taken. */
 const MOBILE_LABEL = /mobil|iphone|cep/i;
 
 export const contacts: Contacts = {
+  // iOS shows our reason, from Info.plist, in its own dialog.
+  needsDisclosure: async () =>
+    Platform.OS === 'android' &&
+    !(await PermissionsAndroid.check(
+      PermissionsAndroid.PERMISSIONS.READ_CONTACTS,
+    )),
+
   async list() {
     // Reading without permission crashes the app on Android.
     if (!(await askPermission())) return {status: 'denied'};

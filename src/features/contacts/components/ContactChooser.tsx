@@ -1,7 +1,7 @@
 import type {DeviceContact} from '@ustapad/core/domain/customers/contacts';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 
 import {SearchBar} from '@components/filters';
 import {Button, Screen, Text} from '@components/ui';
@@ -22,6 +22,8 @@ export function ContactChooser({
   const {choosable} = choice;
   const count = choice.shown.length;
   const areAllChosen = choosable.every(choice.isChosen);
+  // App Store rule 5.1.2(v) forbids Select all on contacts.
+  const offersAll = Platform.OS !== 'ios' && choosable.length > 0;
 
   if (importing.addedIds.length > 0)
     return <OpeningBalances customerIds={importing.addedIds} />;
@@ -41,7 +43,7 @@ export function ContactChooser({
         <Text variant="secondary" className="flex-1">
           {t('contacts.count', {count})}
         </Text>
-        {choosable.length > 0 && (
+        {offersAll && (
           <Button
             variant="text"
             label={t(

@@ -1,5 +1,6 @@
 import {aCustomer} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
+import {Platform} from 'react-native';
 
 const ismail = {
   sourceId: '1',
@@ -15,8 +16,9 @@ const oya = {
 };
 const onFile = aCustomer({name: 'Ali Demir', phone: '(202) 555-0177'});
 
-async function openImport(contacts) {
+async function openImport(contacts, system = 'android') {
   const app = await launchApp({book: {customers: [onFile]}});
+  jest.replaceProperty(Platform, 'OS', system);
   Object.assign(app.services.contacts, contacts);
   await app.press('More');
   await app.press('Import from contacts');
@@ -30,6 +32,32 @@ function holdWrites(storage) {
   storage.setMany = entries => released.then(() => write(entries));
   return release;
 }
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+it('says that chosen contacts are uploaded, before Android asks', async () => {
+  const app = await openImport({addressBook: [oya], isYetToAsk: true});
+
+  await app.see(/are uploaded/);
+
+  expect(app.services.contacts.isYetToAsk).toBe(true);
+});
+
+it('lists the contacts once the user agrees to the upload', async () => {
+  const app = await openImport({addressBook: [oya], isYetToAsk: true});
+
+  await app.press('Agree and continue');
+
+  await app.see('Oya Koç');
+});
+
+it('has no Select all on iOS', async () => {
+  const app = await openImport({addressBook: [oya]}, 'ios');
+
+  await app.see('Oya Koç');
+
+  expect(app.queryByText('Select all')).toBeNull();
+});
 
 it('makes a customer of a contact, with their phone and address', async () => {
   const app = await openImport({addressBook: [ismail, oya]});

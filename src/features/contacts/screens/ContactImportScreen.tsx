@@ -1,12 +1,13 @@
 import {useQuery} from '@tanstack/react-query';
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
 import {FirstDownloadGate} from '@components/sync';
 import {ErrorState, LoadingState, Screen} from '@components/ui';
 import {ContactChooser} from '../components/ContactChooser';
+import {ContactsDisclosure} from '../components/ContactsDisclosure';
 import {NoContacts} from '../components/NoContacts';
 
 export function ContactImportScreen(): ReactNode {
@@ -14,9 +15,14 @@ export function ContactImportScreen(): ReactNode {
   const {contacts} = useServices();
   // Until the first download ends, we cannot tell which contacts are already customers.
   const isBookWhole = useSyncState(sync => sync.firstDownload === null);
+  const [hasAgreed, setHasAgreed] = useState(false);
   const {data, status, refetch} = useQuery({
-    queryKey: ['contacts'],
-    queryFn: () => contacts.list(),
+    queryKey: ['contacts', hasAgreed],
+    async queryFn() {
+      if (!hasAgreed && (await contacts.needsDisclosure()))
+        return {status: 'notAsked'} as const;
+      return contacts.list();
+    },
   });
 
   if (isBookWhole && data?.status === 'granted' && data.contacts.length > 0)
@@ -30,7 +36,10 @@ export function ContactImportScreen(): ReactNode {
         {status === 'error' && (
           <ErrorState message={t('contacts.unreadable')} onRetry={refetch} />
         )}
-        {status === 'success' && (
+        {data?.status === 'notAsked' && (
+          <ContactsDisclosure onAgree={() => setHasAgreed(true)} />
+        )}
+        {status === 'success' && data.status !== 'notAsked' && (
           <NoContacts
             reason={data.status === 'denied' ? 'denied' : 'empty'}
             onBackFromSettings={refetch}
