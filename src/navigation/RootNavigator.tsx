@@ -5,6 +5,7 @@ import {use, type ReactNode} from 'react';
 import {OverlayHost} from '@/providers/OverlayHost';
 import {StartingScreen} from '@features/auth/screens/StartingScreen';
 import {UnreadableScreen} from '@features/auth/screens/UnreadableScreen';
+import {ExactAlarmSheet} from '@features/reminders/components/ExactAlarmSheet';
 import {useReminders} from '@features/reminders/hooks/useReminders';
 import {navigationThemes} from '@theme/navigationTheme';
 import {SchemeContext} from '@theme/useColors';
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer key={account?.id} theme={navigationThemes[scheme]}>
       <OverlayHost>
         {account ? <AppNavigator /> : <AuthNavigator />}
+        {account && <ExactAlarmSheet />}
       </OverlayHost>
     </NavigationContainer>
   );

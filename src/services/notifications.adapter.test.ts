@@ -56,6 +56,34 @@ describe('permission', () => {
   });
 });
 
+describe('a reminder that Android is late in showing', () => {
+  let late;
+  beforeEach(async () => {
+    late = inHours(1);
+    await schedule(late);
+    jest.useFakeTimers({now: late.at + HOUR / 12});
+  });
+  afterEach(() => jest.useRealTimers());
+
+  it('is left waiting', async () => {
+    await schedule(late);
+
+    expect(waitingIds()).toEqual([late.id]);
+  });
+
+  it('is cancelled once it is no longer wanted', async () => {
+    await schedule();
+
+    expect(waitingIds()).toEqual([]);
+  });
+
+  it('is cancelled when its visit has moved to an earlier time', async () => {
+    await schedule({...late, at: late.at - HOUR});
+
+    expect(waitingIds()).toEqual([]);
+  });
+});
+
 describe('scheduling', () => {
   it('drops the reminders that are no longer wanted', async () => {
     await schedule(inHours(1), inHours(2));

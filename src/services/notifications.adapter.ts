@@ -64,7 +64,10 @@ async function replaceAll(
   notifications: readonly ScheduledNotification[],
   channelName: string,
 ): Promise<void> {
-  const wanted = schedulable(notifications, Date.now());
+  const waiting = (await notifee.getTriggerNotifications()).map(
+    ({notification: {id, data}}) => ({id, at: Number(data?.at)}),
+  );
+  const wanted = schedulable(notifications, waiting, Date.now());
   // Android drops an exact alarm that it does not allow, and says nothing.
   const alarmType = (await canBeExact())
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
@@ -81,7 +84,7 @@ async function replaceAll(
     if (!isWanted) await notifee.cancelTriggerNotification(id);
   }
   for (const notification of wanted) {
-    // Notifee throws on a time that has passed while the others were set.
+    // Notifee throws on a time that has passed, so a late one is left as it is.
     if (notification.at <= Date.now()) continue;
     await notifee.createTriggerNotification(contentOf(notification), {
       type: TriggerType.TIMESTAMP,

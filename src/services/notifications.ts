@@ -23,7 +23,7 @@ export interface Notifications {
   canBeExact(): Promise<boolean>;
   openExactAlarmSettings(): Promise<void>;
   /**
-   * Makes the soonest `MAX_REMINDERS` future ones the only ones waiting.
+   * Makes the `schedulable` ones the only ones waiting.
    * Android's settings list them under `channelName`.
    */
   replaceAll(
@@ -36,13 +36,19 @@ export interface Notifications {
   watchTaps(listener: (target: ReminderTarget) => void): Unsubscribe;
 }
 
-/** Those that the phone can take, soonest first. */
+/**
+ * Those that the phone should hold, soonest first. One whose time has passed
+ * stays only if it is still `waiting`, because Android is late in showing it.
+ */
 export function schedulable(
   notifications: readonly ScheduledNotification[],
+  waiting: readonly {id?: string; at: number}[],
   now: number,
 ): ScheduledNotification[] {
+  const isWaiting = ({id, at}: ScheduledNotification): boolean =>
+    waiting.some(held => held.id === id && held.at === at);
   return notifications
-    .filter(notification => notification.at > now)
+    .filter(notification => notification.at > now || isWaiting(notification))
     .sort((a, b) => a.at - b.at)
     .slice(0, MAX_REMINDERS);
 }

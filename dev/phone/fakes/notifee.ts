@@ -15,6 +15,7 @@ export const phone = {
   authorizationStatus: 0,
   userAllows: true,
   allowsExactAlarms: true,
+  /** One stays here past its time, until Android gets round to showing it. */
   waiting: new Map<string | undefined, Waiting>(),
   startedBy: null as Notification | null,
 };
@@ -34,6 +35,7 @@ NativeModules.NotifeeApiModule = {
   createChannel: async ({id}: {id: string}) => channels.add(id),
   getNotificationSettings: settings,
   getTriggerNotificationIds: async () => [...phone.waiting.keys()],
+  getTriggerNotifications: async () => [...phone.waiting.values()],
   cancelAllNotifications: async () => phone.waiting.clear(),
   cancelAllNotificationsWithIds: async (ids: string[]) =>
     ids.forEach(id => phone.waiting.delete(id)),

@@ -38,7 +38,7 @@ export function createStandInNotifications(
       standIn.isExact = true;
     },
     async replaceAll(notifications) {
-      standIn.scheduled = schedulable(notifications, now());
+      standIn.scheduled = schedulable(notifications, standIn.scheduled, now());
     },
     async cancelAll() {
       standIn.scheduled = [];

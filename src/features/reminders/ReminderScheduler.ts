@@ -1,6 +1,9 @@
 import type {Unsubscribe} from '@ustapad/core/data/platform';
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
-import {planReminders} from '@ustapad/core/domain/calendar/reminders';
+import {
+  planReminders,
+  recentReminders,
+} from '@ustapad/core/domain/calendar/reminders';
 import {translatorFor} from '@ustapad/core/i18n/i18n';
 import {Mutex} from 'async-mutex';
 
@@ -70,14 +73,16 @@ export class ReminderScheduler {
     // During the first download, a debt may be here without the payment that settled it.
     if (this.account.sync.state.getState().firstDownload !== null) return;
     const book = this.account.db.state.getState();
-    const wanted = planReminders(book, this.services.platform.now()).map(
-      reminder => wordReminder(reminder, book.settings),
+    const now = this.services.platform.now();
+    const upcoming = planReminders(book, now);
+    const wanted = [...recentReminders(book, now), ...upcoming].map(reminder =>
+      wordReminder(reminder, book.settings),
     );
     const json = JSON.stringify(wanted);
     if (json === this.scheduled) return;
     this.scheduled = json;
 
-    if (wanted.length > 0 && this.isInFront) await this.askPermissionOnce();
+    if (upcoming.length > 0 && this.isInFront) await this.askPermissionOnce();
     if (!this.isRunning) return;
     const t = translatorFor(book.settings.language);
     await this.services.notifications.replaceAll(

@@ -112,6 +112,26 @@ describe('a reminder', () => {
     await expectScheduled(app, [{title: 'Due today: $500.00'}]);
   });
 
+  it('that Android has yet to show outlasts opening the app at 09:05', async () => {
+    let time = '08:00';
+    const jobs = [TODAY, FRIDAY].map(dueDate =>
+      aJob({customerId: ali.id, dueDate}),
+    );
+    const app = await launchApp({
+      book: {customers: [ali], jobs},
+      now: () => Date.parse(`${TODAY}T${time}`),
+    });
+    const both = [{id: `due-${TODAY}`}, {id: `due-${FRIDAY}`}];
+    await expectScheduled(app, both);
+    // Friday's comes back once they have been scheduled again.
+    app.services.notifications.scheduled.pop();
+
+    time = '09:05';
+    app.device.setInFront(true);
+
+    await expectScheduled(app, both);
+  });
+
   it('is cancelled at sign-out', async () => {
     const app = await launchWithOneReminder();
     await app.press('Settings');
@@ -149,6 +169,31 @@ describe('permission', () => {
     const app = await launchWithOneReminder();
 
     expect(app.services.notifications.status).toBe('granted');
+  });
+});
+
+describe('exact alarms', () => {
+  const withAVisit = {
+    customers: [{...ali, nextAppointmentAt: instantAt(FRIDAY, '14:30')}],
+  };
+  const inexact = ({notifications}) => (notifications.isExact = false);
+
+  it('are offered with the first visit', async () => {
+    const app = await launch(withAVisit, inexact);
+
+    await app.press('Allow alarms');
+
+    await waitFor(() => expect(app.services.notifications.isExact).toBe(true));
+  });
+
+  it('are not offered again after a restart', async () => {
+    const app = await launch(withAVisit, inexact);
+    await app.press('Not now');
+
+    const restarted = await app.restart();
+
+    await restarted.see('Ali Demir');
+    expect(restarted.queryByText('Allow alarms')).toBeNull();
   });
 });
 

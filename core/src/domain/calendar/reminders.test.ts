@@ -10,7 +10,7 @@ import {
 import {expect, it} from 'vitest';
 
 import {addDays, instantAt} from '../values/days';
-import {planReminders} from './reminders';
+import {planReminders, recentReminders} from './reminders';
 
 const todayAt = (time: string) => Date.parse(instantAt(TODAY, time));
 const noon = todayAt('12:00');
@@ -108,3 +108,23 @@ it.each([1, 7])(
     );
   },
 );
+
+it.each([
+  ['08:59', 0],
+  ['09:05', 1],
+  ['13:00', 0],
+])('at %s counts %i reminders of 09:00 as recent', async (time, count) => {
+  const book = await aBook({customers, jobs: [jobDue(TODAY)]});
+
+  expect(recentReminders(book, todayAt(time))).toHaveLength(count);
+});
+
+it('has no recent reminder for a debt that has since been paid', async () => {
+  const book = await aBook({
+    customers,
+    jobs: [jobDue(TODAY)],
+    payments: [aPayment({customerId: ali.id, amount: 100})],
+  });
+
+  expect(recentReminders(book, todayAt('09:05'))).toEqual([]);
+});

@@ -13,6 +13,8 @@ export const MAX_REMINDERS = 50;
 const MORNING_TIME = '07:30';
 const DUE_TIME = '09:00';
 const MINUTE_MS = 60_000;
+/** Android shows an inexact alarm within an hour, or later when it is saving battery. */
+const MOST_DELAY_MS = 180 * MINUTE_MS;
 const NEAR_MONTHS = 2;
 const FAR_MONTHS = 120;
 
@@ -21,7 +23,7 @@ export type ReminderTarget = {customerId: Id} | {day: Day};
 interface Planned {
   /** The same each time it is planned, so that it replaces the earlier one. */
   id: string;
-  /** Milliseconds since 1970, always after `now`. */
+  /** Milliseconds since 1970. */
   fireAt: number;
   target: ReminderTarget;
 }
@@ -135,6 +137,17 @@ function firingWithin(months: number, book: Book, now: number): Reminder[] {
     ...visitReminders(book, {from, to: dayOf(lastAppointment)}),
     ...dueReminders(book, {from, to}),
   ].filter(({fireAt}) => fireAt > now && fireAt <= last);
+}
+
+/** Those whose time has just passed, and which the phone may have yet to show. */
+export function recentReminders(book: Book, now: number): Reminder[] {
+  const since = now - MOST_DELAY_MS;
+  const lastAppointment = now + book.settings.reminderLeadMinutes * MINUTE_MS;
+  const period = {from: dayOf(since), to: dayOf(lastAppointment)};
+  return [
+    ...visitReminders(book, period),
+    ...dueReminders(book, period),
+  ].filter(({fireAt}) => fireAt > since && fireAt <= now);
 }
 
 /** The soonest reminders: one for each timed visit, and for each day one for its other visits and one for its dues. */
