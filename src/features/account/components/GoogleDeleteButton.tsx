@@ -28,7 +28,6 @@ export function GoogleDeleteButton({
   return (
     <Button
       variant={variant}
-      icon="google"
       label={t('data.account.deleteWithGoogle')}
       busy={isRunning}
       onPress={() => run(deleteAccount)}

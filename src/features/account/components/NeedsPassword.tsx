@@ -23,7 +23,10 @@ export function NeedsPassword({
           children
         ) : (
           <Screen title={title}>
-            <Banner icon="google" message={t('account.password.googleOnly')} />
+            <Banner
+              icon="information-outline"
+              message={t('account.password.googleOnly')}
+            />
           </Screen>
         )
       }
