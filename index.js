@@ -1,5 +1,6 @@
 import './global.css';
 
+import {resumeLongWorkWith} from '@ustapad/core/data/scheduling';
 import {createElement} from 'react';
 import {AppRegistry} from 'react-native';
 
@@ -22,6 +23,9 @@ import {createPhotoFiles} from './src/services/platform/photoFiles.adapter';
 import {createStorage} from './src/services/platform/storage.adapter';
 import {vault} from './src/services/platform/vault.adapter';
 import {TimePicker} from './src/services/timePicker.adapter';
+
+// Android stops timers while the screen is locked, but not idle callbacks.
+resumeLongWorkWith(globalThis.requestIdleCallback);
 
 const env = readEnv(envValues);
 const storage = createStorage();

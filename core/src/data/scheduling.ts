@@ -4,9 +4,18 @@ export function slicesOf<T>(items: readonly T[], size: number): T[][] {
   );
 }
 
+type Scheduler = (resume: () => void) => void;
+
+let schedule: Scheduler = resume => setTimeout(resume, 0);
+
+/** For a device whose timers can stop. Its entry says, once, what resumes long work instead. */
+export function resumeLongWorkWith(scheduler: Scheduler): void {
+  schedule = scheduler;
+}
+
 /** Resolves once the screen has had a chance to redraw. */
 export function letScreenRedraw(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
+  return new Promise(resolve => schedule(() => resolve()));
 }
 
 const LONGEST_STRETCH_MS = 30;
