@@ -8,6 +8,7 @@ import {createStandInDevice} from '../../client/standInDevice';
 import {createStandInServices} from '../standIns/standInServices';
 import {ADDRESS_BOOK} from './addressBook';
 import {openTabDisk} from './tabDisk';
+import {withVisibleResults} from './withVisibleResults';
 
 declare const document: {getElementById(id: string): RootTag};
 
@@ -19,6 +20,7 @@ const services = createStandInServices({
   platform: device.platform,
   addressBook: ADDRESS_BOOK,
 });
+services.contacts.isYetToAsk = true;
 
 // For the browser's console: `phone.device.setOnline(false)`.
 Object.assign(globalThis, {phone: {device, services}});
@@ -26,5 +28,5 @@ Object.assign(globalThis, {phone: {device, services}});
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('phone'),
-  initialProps: {services},
+  initialProps: {services: withVisibleResults(services, device)},
 });
