@@ -69,7 +69,6 @@
         width: 210mm;
         height: 297mm;
         margin-top: 12px;
-        padding: 10mm;
         border: 1px solid silver;
         background: white;
         color-scheme: light;
