@@ -95,6 +95,7 @@ export function aPayment(fields: Partial<Payment> = {}): Payment {
     note: null,
     receiptNo: null,
     correctedAt: null,
+    deviceName: null,
     ...fields,
   };
 }
@@ -190,6 +191,8 @@ export function anActivity(fields: Partial<Activity> = {}): Activity {
     at: record.createdAt,
     amountBefore: null,
     amountAfter: null,
+    changes: [],
+    deviceName: null,
     ...fields,
   };
 }

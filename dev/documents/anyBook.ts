@@ -104,6 +104,7 @@ export const anyBook: fc.Arbitrary<Backup> = fc
           customerId: id,
           kind: fc.constantFrom(...PAYMENT_KINDS),
           installmentId: fc.option(id),
+          deviceName: fc.option(fc.string({maxLength: 20})),
           amount,
         })
         .map(aPayment),

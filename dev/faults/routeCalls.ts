@@ -64,6 +64,7 @@ export async function callsNaming(
     'POST /account/email': {json: {ownerId, email, password, language: 'tr'}},
     'POST /account/email/confirm': {json: {ownerId, email, code: '0'}},
     'GET /account/devices': {query: {ownerId}},
+    'POST /account/device-name': {json: {ownerId, id: deviceId, name: 'Van'}},
     'DELETE /account/devices/:id': {param: deviceId},
     'GET /sync': {query: {ownerId, since: '1', wait: '0'}},
     'POST /sync': {json: {changes}},

@@ -97,6 +97,7 @@ export class BookWriter {
       note: null,
       receiptNo: null,
       correctedAt: null,
+      deviceName: null,
       ...fields,
     });
   }

@@ -59,7 +59,15 @@ export function activityLinesFor(
     };
     return {
       collection: 'activities',
-      record: {...envelope, ...details, refId, at, amountBefore: null},
+      record: {
+        ...envelope,
+        ...details,
+        refId,
+        at,
+        amountBefore: null,
+        changes: [],
+        deviceName: null,
+      },
     };
   });
 }

@@ -1,6 +1,7 @@
 import {
   changePasswordRequestSchema,
   ownerProofSchema,
+  renameDeviceRequestSchema,
   type DevicesReply,
 } from '@ustapad/core/contract/auth';
 import {idField} from '@ustapad/core/domain/records/fields';
@@ -38,6 +39,12 @@ export async function accountRoutes(
 
   app.get('/account/devices', async ({caller}): Promise<DevicesReply> => {
     return {devices: await account.listDevices(caller)};
+  });
+
+  app.post('/account/device-name', async ({caller, body}, reply) => {
+    const {name} = parseInput(renameDeviceRequestSchema, body);
+    await sessions.renameDevice(caller, name);
+    return reply.code(204).send();
   });
 
   app.delete('/account/devices/:id', async ({caller, params}, reply) => {

@@ -35,6 +35,14 @@ export function postgresSessions(db: Database): SessionRepository {
         .execute();
     },
 
+    async rename({ownerId, sessionId}, deviceName) {
+      await db
+        .updateTable('sessions')
+        .set({deviceName})
+        .where(row => row.and({ownerId, sessionId}))
+        .execute();
+    },
+
     async remove({ownerId, sessionId}) {
       const {numDeletedRows} = await db
         .deleteFrom('sessions')

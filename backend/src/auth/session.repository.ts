@@ -35,6 +35,7 @@ export interface SessionRepository {
   list(ownerId: Id): Promise<StoredSession[]>;
   /** Does nothing unless `previousTokenHash` is still the current hash. */
   rotate(caller: Caller, rotation: Rotation): Promise<void>;
+  rename(caller: Caller, deviceName: string): Promise<void>;
   /** False if there was no such session. */
   remove(caller: Caller): Promise<boolean>;
   removeUnseenSince(time: Date): Promise<void>;

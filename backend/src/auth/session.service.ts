@@ -88,6 +88,10 @@ export class SessionService {
     return ended;
   }
 
+  renameDevice(caller: Caller, name: string): Promise<void> {
+    return this.store.sessions.rename(caller, name);
+  }
+
   /** Ends the session so that its device erases the book. False if there was no such session. */
   async removeDevice(device: Caller): Promise<boolean> {
     const session = await this.store.sessions.find(device);

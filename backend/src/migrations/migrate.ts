@@ -14,6 +14,7 @@ import {statementLinks} from './010-statement-links';
 import {regularJobs} from './011-regular-jobs';
 import {endedSessions} from './012-ended-sessions';
 import {emailConfirmation} from './013-email-confirmation';
+import {whoAndWhat} from './014-who-and-what';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -30,6 +31,7 @@ const MIGRATIONS = {
   '011-regular-jobs': regularJobs,
   '012-ended-sessions': endedSessions,
   '013-email-confirmation': emailConfirmation,
+  '014-who-and-what': whoAndWhat,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

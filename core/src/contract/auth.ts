@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {textField, type Id, type Instant} from '../domain/records/fields';
+import {LIMITS} from '../domain/records/limits';
 import {LANGUAGES} from '../domain/records/records';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -38,7 +39,7 @@ export const newPasswordField = v.pipe(
 
 const password = v.pipe(v.string(), v.maxLength(MAX_PASSWORD_LENGTH));
 const idToken = textField(1, 8192);
-const deviceName = v.optional(textField(0, 100), '');
+const deviceName = v.optional(textField(0, LIMITS.deviceName), '');
 const language = v.optional(v.picklist(LANGUAGES));
 const code = v.pipe(textField(1, 100), v.trim());
 
@@ -81,6 +82,9 @@ export const changeEmailRequestSchema = v.object({
   language,
 });
 export const confirmEmailRequestSchema = v.object({email: emailField, code});
+export const renameDeviceRequestSchema = v.object({
+  name: textField(1, LIMITS.deviceName),
+});
 export const ownerProofSchema = v.union([
   v.object({password}),
   v.object({idToken}),

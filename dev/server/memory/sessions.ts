@@ -21,6 +21,11 @@ export function memorySessions(owners: Owners): SessionRepository {
         sessions?.set(sessionId, {...session, ...rotation});
       }
     },
+    async rename({ownerId, sessionId}, deviceName) {
+      const sessions = owners.get(ownerId)?.sessions;
+      const session = sessions?.get(sessionId);
+      if (session) sessions?.set(sessionId, {...session, deviceName});
+    },
     remove: async ({ownerId, sessionId}) =>
       owners.get(ownerId)?.sessions.delete(sessionId) ?? false,
     async removeUnseenSince(time) {

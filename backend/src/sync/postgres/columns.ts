@@ -114,6 +114,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     note: 'text',
     receiptNo: 'integer',
     correctedAt: 'timestamptz',
+    deviceName: 'text',
   },
   regularJobs: {
     ...envelope,
@@ -152,6 +153,8 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     at: 'timestamptz',
     amountBefore: 'bigint',
     amountAfter: 'bigint',
+    changes: 'json',
+    deviceName: 'text',
   },
 };
 

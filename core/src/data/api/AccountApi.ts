@@ -183,6 +183,15 @@ export class AccountApi {
     return this.call({method: 'GET', path: '/account/devices'});
   }
 
+  renameDevice(name: string, signal?: AbortSignal): Promise<void> {
+    return this.call({
+      method: 'POST',
+      path: '/account/device-name',
+      body: JSON.stringify({name}),
+      signal,
+    });
+  }
+
   signOutDevice(id: Id): Promise<void> {
     return this.call({method: 'DELETE', path: `/account/devices/${id}`});
   }

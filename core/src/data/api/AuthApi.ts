@@ -1,5 +1,6 @@
 import type {AuthOptionsReply, SessionReply} from '../../contract/auth';
 import type {Language} from '../../domain/records/records';
+import {readDeviceName} from '../DeviceName';
 import type {Platform} from '../platform';
 import {send} from './http';
 
@@ -50,11 +51,11 @@ export class AuthApi {
     return this.post('/auth/reset/confirm', reset);
   }
 
-  private beginSession(
+  private async beginSession(
     path: string,
     proof: Login | GoogleLogin,
   ): Promise<SessionReply> {
-    const {deviceName} = this.platform;
+    const {name: deviceName} = await readDeviceName(this.platform);
     return this.changeSession(path, {...proof, deviceName});
   }
 

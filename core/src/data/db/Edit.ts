@@ -25,11 +25,14 @@ import {AppError} from '../AppError';
 import type {CustomerRecords, RecordIndex} from './RecordIndex';
 
 type LineDetails = Pick<Activity, 'customerId' | 'refId'> &
-  Partial<Pick<Activity, 'summary' | 'amountBefore' | 'amountAfter'>>;
+  Partial<
+    Pick<Activity, 'summary' | 'amountBefore' | 'amountAfter' | 'changes'>
+  >;
 
 export interface Author {
   ownerId: Id;
   newId(): Id;
+  deviceName(): string;
 }
 
 /** Gathers, stamps and checks the records that one action writes. */
@@ -43,6 +46,10 @@ export class Edit {
     private readonly index: RecordIndex,
     private readonly author: Author,
   ) {}
+
+  get deviceName(): string {
+    return this.author.deviceName();
+  }
 
   find<C extends Collection>(collection: C, id: Id): RecordOf<C> | undefined {
     return this.index.byId[collection].get(id);
@@ -161,9 +168,11 @@ export class Edit {
       summary: '',
       amountBefore: null,
       amountAfter: null,
+      changes: [],
       ...details,
       type,
       at: this.now,
+      deviceName: this.deviceName,
     });
   }
 

@@ -8,6 +8,7 @@ import type {Change, Settings} from '../../domain/records/records';
 import {upgradeRecord} from '../../domain/records/upgrade';
 import {dayOf} from '../../domain/values/days';
 import {AppError} from '../AppError';
+import {DeviceName} from '../DeviceName';
 import type {Platform} from '../platform';
 import {createYielder, slicesOf} from '../scheduling';
 import {Queue, type QueueItem} from '../sync/Queue';
@@ -34,6 +35,7 @@ export class LocalDatabase {
   readonly state: StoreApi<Book>;
   readonly storage: AccountStorage;
   readonly clock: Clock;
+  readonly deviceName: DeviceName;
   readonly feed: FeedStore;
   readonly recordQueue: Queue;
   readonly photoQueue: Queue;
@@ -43,7 +45,12 @@ export class LocalDatabase {
   private readonly today: () => Day;
 
   constructor(platform: Platform, ownerId: Id, defaults: Settings) {
-    this.author = {ownerId, newId: () => platform.newId()};
+    this.deviceName = new DeviceName(platform);
+    this.author = {
+      ownerId,
+      newId: () => platform.newId(),
+      deviceName: () => this.deviceName.state.getState().name,
+    };
     this.storage = new AccountStorage(platform, ownerId);
     this.clock = new Clock(() => platform.now());
     this.feed = new FeedStore(this.storage, this.index.byId.activities);

@@ -4,6 +4,7 @@ import type {Id} from '../../domain/records/fields';
 import type {Language} from '../../domain/records/records';
 import {AppError} from '../AppError';
 import {AccountStorage} from '../db/AccountStorage';
+import {DEVICE_NAME_KEY} from '../DeviceName';
 import type {Platform} from '../platform';
 import {carryBook} from './carryBook';
 
@@ -75,6 +76,9 @@ export class SessionRepository {
   }
 
   async forget(): Promise<void> {
+    // A browser may be shared with strangers, so only a phone keeps its name.
+    if (this.platform.sessionCookie)
+      await this.platform.storage.removeMany([DEVICE_NAME_KEY]);
     await this.platform.storage.removeMany([SESSION_KEY, DELETION_KEY]);
     await this.platform.storage.purge?.();
   }

@@ -54,6 +54,7 @@ export async function openAccount(
   );
   try {
     await upgradeStorage(db.storage);
+    await db.deviceName.load();
     await db.load(await db.storage.keys('', FEED_PREFIX));
     db.clock.offset = (await position.read()).clockOffset;
   } catch (error) {
@@ -66,6 +67,7 @@ export async function openAccount(
 
   const stops = [
     stopWatchingTabs,
+    db.deviceName.watchOtherTabs(events.onUnreadable),
     watchForNewDay(platform, db),
     sync.start(platform),
   ];

@@ -56,9 +56,19 @@ export class Sync {
     onError: error => this.onError(error),
   });
 
+  private readonly naming = new Runner({
+    isWanted: () =>
+      this.isStarted &&
+      this.connection.isOnline &&
+      this.connection.isInFront &&
+      this.db.deviceName.state.getState().isUnsent,
+    run: signal => this.sendDeviceName(signal),
+    onError: error => this.onError(error),
+  });
+
   constructor(
     private readonly db: LocalDatabase,
-    api: AccountApi,
+    private readonly api: AccountApi,
     private readonly position: PositionStore,
     private readonly photos: Photos,
     private readonly onError: (error: unknown) => void,
@@ -85,6 +95,7 @@ export class Sync {
       this.db.photoQueue.state.subscribe(() =>
         this.afterQueueChange(this.uploading),
       ),
+      this.db.deviceName.state.subscribe(() => this.naming.wake()),
       platform.watchOnline(isOnline => this.afterNetworkChange(isOnline)),
       platform.watchForeground(isInFront =>
         this.afterForegroundChange(isInFront),
@@ -121,7 +132,7 @@ export class Sync {
   }
 
   private get runners(): Runner[] {
-    return [this.pushing, this.pulling, this.uploading];
+    return [this.pushing, this.pulling, this.uploading, this.naming];
   }
 
   private async catchUp(signal: AbortSignal): Promise<void> {
@@ -132,6 +143,12 @@ export class Sync {
     // The balances are whole, so the screens open while the activity feed follows.
     this.update({lastSyncedAt: this.position.state.getState().lastSyncedAt});
     await this.puller.catchUp(signal);
+  }
+
+  private async sendDeviceName(signal: AbortSignal): Promise<void> {
+    const {name} = this.db.deviceName.state.getState();
+    await this.api.renameDevice(name, signal);
+    await this.db.deviceName.markSent(name);
   }
 
   /** In the background there is one try, which spares the battery. */

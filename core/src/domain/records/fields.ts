@@ -22,7 +22,7 @@ export function isDay(text: string): boolean {
   return dayOfMonth <= 28 || new Date(text).getUTCDate() === dayOfMonth;
 }
 
-function isInstant(text: string): boolean {
+export function isInstant(text: string): boolean {
   return isDay(text.slice(0, 10)) && TIME.test(text.slice(10));
 }
 

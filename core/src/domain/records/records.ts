@@ -59,6 +59,8 @@ const envelope = {
 
 const counterField = integerField(1, 999_999_999);
 const timeField = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+// What the device that made the record was called at the time.
+const deviceNameField = v.nullish(textField(0, LIMITS.deviceName), null);
 
 const customerSchema = v.object({
   ...envelope,
@@ -126,6 +128,7 @@ const paymentSchema = v.object({
   receiptNo: v.nullable(integerField(1, LIMITS.receiptNo)),
   // When something that its receipt shows was last changed.
   correctedAt: v.nullish(instantField, null),
+  deviceName: deviceNameField,
 });
 
 const installmentPlanSchema = v.object({
@@ -195,6 +198,13 @@ const templateSchema = v.object({
   body: textField(0, LIMITS.templateBody),
 });
 
+const fieldChangeSchema = v.object({
+  // Not a fixed list, so that a later release can name more fields.
+  field: textField(1, 40),
+  before: v.nullable(textField(0, LIMITS.changedValue)),
+  after: v.nullable(textField(0, LIMITS.changedValue)),
+});
+
 const activitySchema = v.object({
   ...envelope,
   type: v.picklist(ACTIVITY_TYPES),
@@ -205,6 +215,12 @@ const activitySchema = v.object({
   at: instantField,
   amountBefore: v.nullish(moneyField(0), null),
   amountAfter: v.nullish(moneyField(0), null),
+  // What an edit changed, other than the amount.
+  changes: v.optional(
+    v.pipe(v.array(fieldChangeSchema), v.maxLength(LIMITS.changesPerLine)),
+    () => [],
+  ),
+  deviceName: deviceNameField,
 });
 
 const settingsSchema = v.object({
@@ -347,6 +363,7 @@ export type RegularJob = RecordOf<'regularJobs'>;
 export type ClosedVisit = RecordOf<'closedVisits'>;
 export type Template = RecordOf<'templates'>;
 export type Activity = RecordOf<'activities'>;
+export type FieldChange = v.InferOutput<typeof fieldChangeSchema>;
 export type Settings = FieldsOf<'settings'>;
 
 export type Language = (typeof LANGUAGES)[number];

@@ -1,9 +1,14 @@
+import {customerChanges} from '../../../domain/activity/fieldChanges';
 import {nameKey} from '../../../domain/customers/knownPeople';
 import {openingsOf} from '../../../domain/ledger/openings';
 import {phoneKey} from '../../../domain/phones/phoneKey';
 import {mainPhone} from '../../../domain/phones/splitPhones';
 import type {Id, Instant, Money} from '../../../domain/records/fields';
-import type {Customer, FieldsOf} from '../../../domain/records/records';
+import type {
+  Customer,
+  FieldChange,
+  FieldsOf,
+} from '../../../domain/records/records';
 import {appointmentNoAfter} from '../../../domain/visits/appointmentNoAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase, OnProgress} from '../../db/LocalDatabase';
@@ -132,8 +137,14 @@ export function logCustomer(
   edit: Edit,
   event: 'added' | 'edited' | 'deleted' | 'restored',
   {id, name}: Customer,
+  changes: FieldChange[] = [],
 ): void {
-  edit.log(`customer_${event}`, {customerId: id, refId: id, summary: name});
+  edit.log(`customer_${event}`, {
+    customerId: id,
+    refId: id,
+    summary: name,
+    changes,
+  });
 }
 
 function changeCustomer(
@@ -151,5 +162,11 @@ function changeCustomer(
       edit.now,
     ),
   });
-  if (saved) logCustomer(edit, 'edited', saved);
+  if (saved)
+    logCustomer(
+      edit,
+      'edited',
+      saved,
+      customerChanges(before, saved, edit.book.records),
+    );
 }

@@ -1,3 +1,4 @@
+import {fieldChange} from '../../../domain/activity/fieldChanges';
 import {joinDetails} from '../../../domain/customers/joinDetails';
 import {jobsOf} from '../../../domain/installments/plans';
 import type {Ledger} from '../../../domain/ledger/ledger';
@@ -36,7 +37,9 @@ export async function mergeCustomers(
       joinDetails(kept.customer, twin.customer, edit.book.settings.country),
     );
     patches.set('customers', twinId, {deletedAt: edit.now});
-    logCustomer(edit, 'deleted', twin.customer);
+    logCustomer(edit, 'deleted', twin.customer, [
+      fieldChange('mergedInto', null, kept.customer.name),
+    ]);
     moveRecords(edit, patches, twinId, keptId);
     renumberOneOffVisits(edit, patches, undoing, twin, kept);
 
@@ -45,7 +48,7 @@ export async function mergeCustomers(
     if (dropped) {
       const {collection, record} = dropped.repeat;
       patches.set(collection, record.id, {deletedAt: edit.now});
-      logEntry(edit, 'deleted', dropped.repeat, record.amount);
+      logEntry(edit, 'deleted', dropped.repeat);
       replacements.set(record.id, dropped.original.record.id);
     }
     for (const ledger of [kept, twin]) relink(patches, ledger, replacements);

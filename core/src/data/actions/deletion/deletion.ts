@@ -91,7 +91,7 @@ export function removeOne(edit: Edit, collection: Collection, id: Id): void {
   if (!isLive(record)) return;
   edit.remove(collection, record);
   const change = {collection, record} as Change;
-  if (isEntry(change)) logEntry(edit, 'deleted', change, change.record.amount);
+  if (isEntry(change)) logEntry(edit, 'deleted', change);
   if (change.collection === 'jobs') removeWriteOffsOf(edit, change.record);
 }
 

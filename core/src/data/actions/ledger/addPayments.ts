@@ -14,6 +14,7 @@ export function addPayments(
         ...fields,
         receiptNo: null,
         correctedAt: null,
+        deviceName: edit.deviceName,
       });
       logEntry(edit, 'added', {collection: 'payments', record: payment});
       return payment.id;

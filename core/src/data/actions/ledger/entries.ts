@@ -21,7 +21,7 @@ export type JobFields = Omit<FieldsOf<'jobs'>, 'lines'> &
   Partial<Pick<Job, 'lines'>>;
 export type PaymentFields = Omit<
   FieldsOf<'payments'>,
-  'receiptNo' | 'correctedAt'
+  'receiptNo' | 'correctedAt' | 'deviceName'
 >;
 
 /** A payment that is saved together with the job that it is for. */
@@ -110,6 +110,7 @@ export function writePayment(edit: Edit, id: Id, fields: PaymentFields): void {
     ...fields,
     receiptNo: before?.receiptNo ?? null,
     correctedAt: isCorrected ? edit.now : (before?.correctedAt ?? null),
+    deviceName: before ? before.deviceName : edit.deviceName,
   });
   if (payment)
     logSaved(edit, {collection: 'payments', record: payment}, before);
@@ -158,6 +159,7 @@ export function addOpeningBalance(
       note: null,
       receiptNo: null,
       correctedAt: null,
+      deviceName: edit.deviceName,
     });
     logEntry(edit, 'added', {collection: 'payments', record});
   }
@@ -169,5 +171,5 @@ function logSaved(
   before?: Job | Payment,
 ): void {
   if (!before) logEntry(edit, 'added', entry);
-  else if (isLive(before)) logEntry(edit, 'edited', entry, before.amount);
+  else if (isLive(before)) logEntry(edit, 'edited', entry, before);
 }

@@ -37,6 +37,7 @@ export function saveRefund(
       note: null,
       receiptNo: null,
       correctedAt: null,
+      deviceName: edit.deviceName,
     });
     logEntry(edit, 'added', {collection: 'payments', record: added});
   });

@@ -36,6 +36,7 @@ export function removeWriteOffsOf(edit: Edit, job: Job): void {
         amount: cut,
         receiptNo: null,
         correctedAt: null,
+        deviceName: edit.deviceName,
       });
     }
   }
@@ -50,7 +51,7 @@ export function reviveWriteOffsOf(edit: Edit, deletedJob: Job): void {
 
 export function removeWriteOff(edit: Edit, record: Payment): void {
   edit.remove('payments', record);
-  logEntry(edit, 'deleted', {collection: 'payments', record}, record.amount);
+  logEntry(edit, 'deleted', {collection: 'payments', record});
 }
 
 export function reviveWriteOff(edit: Edit, record: Payment): void {
@@ -63,7 +64,7 @@ function lowerWriteOff(edit: Edit, writeOff: Payment, cut: Money): void {
     ...writeOff,
     amount: writeOff.amount - cut,
   });
-  logEntry(edit, 'edited', {collection: 'payments', record}, writeOff.amount);
+  logEntry(edit, 'edited', {collection: 'payments', record}, writeOff);
 }
 
 function cutsFor(edit: Edit, job: Job, loweredBy: Money): Cut[] {

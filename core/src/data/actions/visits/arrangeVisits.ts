@@ -1,8 +1,10 @@
-import type {Id} from '../../../domain/records/fields';
+import {fieldChange} from '../../../domain/activity/fieldChanges';
+import type {Id, Instant} from '../../../domain/records/fields';
 import {instantAt} from '../../../domain/values/days';
 import type {Visit} from '../../../domain/visits/openVisits';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
+import {logCustomer} from '../customers/customers';
 
 /** Makes this the regular job's coming visit. */
 export function scheduleVisit(
@@ -26,16 +28,31 @@ export function moveVisits(
   return db.save(edit => {
     for (const visit of visits) {
       const {customerId, regularJobId, day, time} = visit;
-      if (regularJobId !== null) {
-        scheduleVisit(edit, regularJobId, visit);
-      } else if (time !== null) {
-        edit.put('customers', {
-          ...edit.get('customers', customerId),
-          nextAppointmentAt: instantAt(day, time),
-        });
-      }
+      if (regularJobId !== null) moveRegularVisit(edit, regularJobId, visit);
+      else if (time !== null)
+        moveAppointment(edit, customerId, instantAt(day, time));
     }
   });
+}
+
+function moveRegularVisit(edit: Edit, regularJobId: Id, visit: Visit): void {
+  const before = edit.book.ledgers
+    .get(visit.customerId)
+    ?.visits.find(open => open.regularJobId === regularJobId);
+  scheduleVisit(edit, regularJobId, visit);
+  if (before && before.day !== visit.day)
+    logCustomer(edit, 'edited', edit.get('customers', visit.customerId), [
+      fieldChange('visit', before.day, visit.day),
+    ]);
+}
+
+function moveAppointment(edit: Edit, customerId: Id, to: Instant): void {
+  const before = edit.get('customers', customerId);
+  if (before.nextAppointmentAt === to) return;
+  edit.put('customers', {...before, nextAppointmentAt: to});
+  logCustomer(edit, 'edited', before, [
+    fieldChange('appointment', before.nextAppointmentAt, to),
+  ]);
 }
 
 /** The customers trade the places that they hold, so the order of other days' rounds stays. */

@@ -116,6 +116,7 @@ function bill(
         note: null,
         receiptNo: null,
         correctedAt: null,
+        deviceName: edit.deviceName,
       },
       idForVisit(visit, 'payments'),
       typed,
