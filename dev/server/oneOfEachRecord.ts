@@ -23,6 +23,11 @@ export function oneOfEachRecord(): Change[] {
     {collection: 'payments', record: build.aPayment()},
     {collection: 'regularJobs', record: build.aRegularJob()},
     {collection: 'closedVisits', record: build.aClosedVisit()},
-    {collection: 'activities', record: build.anActivity()},
+    {
+      collection: 'activities',
+      record: build.anActivity({
+        changes: [{field: 'phone', before: null, after: '0532'}],
+      }),
+    },
   ];
 }

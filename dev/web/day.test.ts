@@ -40,7 +40,7 @@ it('shows a correction in Activity with both amounts', async () => {
 
   await expect
     .poll(tab.text)
-    .toContain('Job corrected Boiler service $500.00 $450.00');
+    .toContain('Job corrected · Boiler service $500.00 $450.00');
 });
 
 it('shows an unreadable amount beside its field', async () => {

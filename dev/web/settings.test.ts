@@ -105,6 +105,16 @@ it('signs a phone out from the list of devices', async () => {
   await expect(api.details()).rejects.toThrow('session_ended');
 });
 
+it('gives the browser a name that other devices see', async () => {
+  const {tab, phone} = await panel.openDesk('/settings/account');
+
+  await tab.enter('Rename', {'Device name': 'Office'});
+
+  await expect
+    .poll(async () => (await phone.account.api.devices()).devices)
+    .toContainEqual(expect.objectContaining({name: 'Office'}));
+});
+
 it('changes the password', async () => {
   const {tab, phone} = await panel.openDesk('/settings/account');
   const login = {...phone.login, password: 'another long password'};

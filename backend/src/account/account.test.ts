@@ -64,6 +64,19 @@ describeOnBothStores('an account and its devices', {}, server => {
     });
   });
 
+  it('renames only the device that asks', async () => {
+    const phone = await server.register();
+    server.passTime(MINUTE);
+    await phone.another('Çırak');
+
+    await phone.call('POST /account/device-name', {name: 'Usta'});
+
+    expect(await devicesOf(phone)).toMatchObject([
+      {name: 'Çırak'},
+      {name: 'Usta'},
+    ]);
+  });
+
   it('lists the devices, the last seen first', async () => {
     const phone = await server.register();
     server.passTime(MINUTE);

@@ -89,6 +89,21 @@ describeOnBothStores('the merge of a push', {}, server => {
     expect(await phone.records()).toMatchObject([{kind: 'payment'}]);
   });
 
+  it('keeps who took a payment when release 1 sends it again', async () => {
+    const payment = aPayment({deviceName: 'Van'});
+    await phone.push('payments', payment);
+
+    await phone.push('payments', {
+      ...payment,
+      deviceName: undefined,
+      updatedAt: year(2023),
+    });
+
+    expect(await phone.records()).toMatchObject([
+      {deviceName: 'Van', updatedAt: year(2023)},
+    ]);
+  });
+
   it('keeps a newer field when it is left out', async () => {
     const payment = aPayment({correctedAt: year(2020)});
     await phone.push('payments', payment);

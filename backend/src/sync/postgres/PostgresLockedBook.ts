@@ -93,8 +93,9 @@ export class PostgresLockedBook implements LockedBook {
           ownerId,
           cursor,
           stamps: record.stamps ?? null,
-          // pg would send a list as a PostgreSQL array, and the column is JSON.
+          // pg would send a list as a PostgreSQL array, and these columns are JSON.
           ...('lines' in record && {lines: JSON.stringify(record.lines)}),
+          ...('changes' in record && {changes: JSON.stringify(record.changes)}),
         })),
       )
       .onConflict(conflict =>

@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {Id} from '../../domain/records/fields';
 import {isLive, type Activity} from '../../domain/records/records';
+import {upgradeRecord} from '../../domain/records/upgrade';
 import type {AccountStorage} from './AccountStorage';
 import {FEED_PREFIX} from './recordKeys';
 
@@ -55,7 +56,9 @@ export class FeedStore {
     if (this.isLoaded) return;
     const keys = await this.storage.keys(FEED_PREFIX);
     await this.storage.readEach<Activity>(keys, (_key, line) => {
-      if (line) this.keep(line);
+      if (!line) return;
+      const {record} = upgradeRecord({collection: 'activities', record: line});
+      this.keep(record as Activity);
     });
     this.linesInBook.forEach(line => this.keep(line));
     this.isLoaded = true;

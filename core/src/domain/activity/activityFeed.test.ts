@@ -32,6 +32,14 @@ it.each(['payments', null] as const)(
   },
 );
 
+it('does not let reminders fill a page', () => {
+  const reminded = anActivity({type: 'reminder_opened'});
+
+  expect(
+    filterFeed([reminded, ...feed], {kind: null, period: null}, 1),
+  ).toEqual([reminded, deleted]);
+});
+
 it('gathers the lines of each day under it', () => {
   expect(groupByDay(feed)).toEqual([
     {day: '2027-03-10', lines: [deleted, paid]},

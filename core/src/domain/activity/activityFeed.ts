@@ -54,6 +54,7 @@ function linesIn(feed: readonly Activity[], period: Period): Activity[] {
 
 /**
  * Stops at `limit` lines, so that a first page does not wait for the last.
+ * Among other kinds, reminders do not count, since they fold into few rows.
  * The feed must be sorted newest first, here and for `groupByDay`.
  */
 export function filterFeed(
@@ -62,13 +63,13 @@ export function filterFeed(
   limit = Infinity,
 ): Activity[] {
   const lines = period ? linesIn(feed, period) : feed;
-  if (!kind) return lines.slice(0, limit);
-
   const matches: Activity[] = [];
+  let count = 0;
   for (const line of lines) {
-    if (KIND_OF_ACTIVITY[line.type] !== kind) continue;
+    if (kind && KIND_OF_ACTIVITY[line.type] !== kind) continue;
     matches.push(line);
-    if (matches.length >= limit) break;
+    if (kind || line.type !== 'reminder_opened') count += 1;
+    if (count >= limit) break;
   }
   return matches;
 }

@@ -1,6 +1,10 @@
 import type {Book} from '../ledger/book';
 import type {Day, Money} from '../records/fields';
-import {PAYMENT_METHODS, type PaymentMethod} from '../records/records';
+import {
+  PAYMENT_METHODS,
+  type Payment,
+  type PaymentMethod,
+} from '../records/records';
 import {isWithin, type Period} from '../values/periods';
 
 export interface Takings {
@@ -10,10 +14,11 @@ export interface Takings {
   byMethod: Record<PaymentMethod, Money>;
 }
 
-type ByDay = Record<Day, Takings>;
+type DayTakings = Takings & {received: Payment[]};
+type ByDay = Record<Day, DayTakings>;
 
 /** The chart and every period share one walk over a book's records. */
-const daysOfBook = new WeakMap<Book, [Day, Takings][]>();
+const daysOfBook = new WeakMap<Book, [Day, DayTakings][]>();
 
 function noTakings(): Takings {
   return {
@@ -23,29 +28,42 @@ function noTakings(): Takings {
   };
 }
 
+function emptyDay(): DayTakings {
+  return {...noTakings(), received: []};
+}
+
 /** Opening balances and write-offs are neither work billed nor money collected. */
 function takingsByDay(book: Book): ByDay {
   const byDay: ByDay = {};
   for (const {jobs, payments} of book.ledgers.values()) {
     for (const {date, kind, amount} of jobs) {
-      const takings = (byDay[date] ??= noTakings());
+      const takings = (byDay[date] ??= emptyDay());
       if (kind === 'work') takings.billed += amount;
       else if (kind === 'refund') takings.refunded += amount;
     }
-    for (const {date, kind, method, amount} of payments) {
-      const takings = (byDay[date] ??= noTakings());
-      if (kind === 'payment') takings.byMethod[method] += amount;
+    for (const payment of payments) {
+      if (payment.kind !== 'payment') continue;
+      const takings = (byDay[payment.date] ??= emptyDay());
+      takings.byMethod[payment.method] += payment.amount;
+      takings.received.push(payment);
     }
   }
   return byDay;
 }
 
-export function takingsIn(book: Book, period: Period | null): Takings {
+function daysOf(book: Book): [Day, DayTakings][] {
   const days = daysOfBook.get(book) ?? Object.entries(takingsByDay(book));
   daysOfBook.set(book, days);
+  return days;
+}
 
+export function paymentsReceivedOn(book: Book, day: Day): Payment[] {
+  return daysOf(book).find(([date]) => date === day)?.[1].received ?? [];
+}
+
+export function takingsIn(book: Book, period: Period | null): Takings {
   const total = noTakings();
-  for (const [day, {billed, refunded, byMethod}] of days) {
+  for (const [day, {billed, refunded, byMethod}] of daysOf(book)) {
     if (!isWithin(day, period)) continue;
     total.billed += billed;
     total.refunded += refunded;

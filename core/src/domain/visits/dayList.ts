@@ -1,7 +1,8 @@
 import type {Book} from '../ledger/book';
 import type {Ledger} from '../ledger/ledger';
 import type {Day, Money} from '../records/fields';
-import type {ClosedVisit, Customer} from '../records/records';
+import type {ClosedVisit, Customer, Payment} from '../records/records';
+import {deviceTotals, type DeviceTotal} from '../reports/deviceTotals';
 import {sumOf} from '../values/money';
 import {compareText, firstEnteredFirst} from '../values/order';
 import {byTimeOfDay, type Visit} from './openVisits';
@@ -27,6 +28,7 @@ export interface Stop {
     outcome: VisitOutcome;
     billed: Money;
     collected: Money;
+    payments: Payment[];
   } | null;
 }
 
@@ -36,6 +38,7 @@ export interface DayTotals {
   done: number;
   billed: Money;
   collected: Money;
+  byDevice: DeviceTotal[];
 }
 
 function openStop(ledger: Ledger, visit: Visit, day: Day): Stop {
@@ -47,11 +50,10 @@ function openStop(ledger: Ledger, visit: Visit, day: Day): Stop {
 function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
   const job = ledger.jobs.find(({id}) => id === record.jobId);
   const billed = job?.amount ?? 0;
-  const collected = sumOf(
-    ledger.payments.filter(
-      ({jobId, kind}) => jobId === record.jobId && kind === 'payment',
-    ),
+  const payments = ledger.payments.filter(
+    ({jobId, kind}) => jobId === record.jobId && kind === 'payment',
   );
+  const collected = sumOf(payments);
   const isPaid = collected > 0 && collected >= billed;
   const visit = {
     ...record,
@@ -68,6 +70,7 @@ function closedStop(ledger: Ledger, record: ClosedVisit): Stop {
       outcome: !job ? 'skipped' : isPaid ? 'paid' : 'done',
       billed,
       collected,
+      payments,
     },
   };
 }
@@ -119,5 +122,6 @@ export function dayTotals(stops: readonly Stop[]): DayTotals {
     done: closed.filter(({outcome}) => outcome !== 'skipped').length,
     billed: closed.reduce((sum, {billed}) => sum + billed, 0),
     collected: closed.reduce((sum, {collected}) => sum + collected, 0),
+    byDevice: deviceTotals(closed.flatMap(({payments}) => payments)),
   };
 }

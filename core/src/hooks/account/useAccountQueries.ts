@@ -41,11 +41,12 @@ export function useUnconfirmedEmail(): string | null {
   return isOnline && data?.isEmailConfirmed === false ? data.email : null;
 }
 
-export function useDevices(): UseQueryResult<Device[]> {
+export function useOtherDevices(): UseQueryResult<Device[]> {
   const {api} = useAccount();
   return useQuery({
     queryKey: ['devices'],
-    queryFn: async () => (await api.devices()).devices,
+    queryFn: async () =>
+      (await api.devices()).devices.filter(({isCurrent}) => !isCurrent),
   });
 }
 

@@ -6,7 +6,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
-import {ActionCard, Card, ListRow, StatusPill} from '@components/ui';
+import {ActionCard} from '@components/ui';
 
 export function DeviceCard({device}: {device: Device}): ReactNode {
   const {t} = useTranslation();
@@ -15,18 +15,6 @@ export function DeviceCard({device}: {device: Device}): ReactNode {
   const {mutateAsync: signOut} = useSignOutDevice();
   const name = device.name || t('account.devices.unnamed');
 
-  if (device.isCurrent)
-    return (
-      <Card flush>
-        <ListRow
-          icon="cellphone"
-          title={name}
-          trailing={
-            <StatusPill tone="paid" label={t('account.devices.current')} />
-          }
-        />
-      </Card>
-    );
   return (
     <ActionCard
       icon="devices"

@@ -1,35 +1,37 @@
-import type {Device} from '@ustapad/core/contract/auth';
-import {useDevices} from '@ustapad/core/hooks/account/useAccountQueries';
+import {useOtherDevices} from '@ustapad/core/hooks/account/useAccountQueries';
+import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {List, Screen, Text} from '@components/ui';
+import {ErrorState, LoadingState, Screen, Text} from '@components/ui';
 import {DeviceCard} from '../components/DeviceCard';
-import {ServerReply} from '../components/ServerReply';
+import {ThisDeviceCard} from '../components/ThisDeviceCard';
 
+/** This device can be renamed offline. Only the others wait for the server. */
 export function DevicesScreen(): ReactNode {
   const {t} = useTranslation();
-  const query = useDevices();
-  const title = t('account.devices.title');
+  const errorText = useErrorText();
+  const {
+    data: others = [],
+    error,
+    isPending,
+    isLoadingError,
+    refetch,
+  } = useOtherDevices();
 
   return (
-    <ServerReply title={title} query={query}>
-      {devices => (
-        <Screen title={title} scroll={false}>
-          <List
-            data={thisDeviceFirst(devices)}
-            keyExtractor={device => device.id}
-            header={
-              <Text variant="secondary">{t('account.devices.about')}</Text>
-            }
-            renderItem={({item}) => <DeviceCard key={item.id} device={item} />}
-          />
-        </Screen>
+    <Screen title={t('account.devices.title')}>
+      <ThisDeviceCard />
+      {others.length > 0 && (
+        <Text variant="secondary">{t('account.devices.about')}</Text>
       )}
-    </ServerReply>
+      {others.map(device => (
+        <DeviceCard key={device.id} device={device} />
+      ))}
+      {isPending && <LoadingState />}
+      {isLoadingError && (
+        <ErrorState message={errorText(error)} onRetry={refetch} />
+      )}
+    </Screen>
   );
-}
-
-function thisDeviceFirst(devices: Device[]): Device[] {
-  return [...devices].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
 }

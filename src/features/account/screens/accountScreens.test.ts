@@ -65,6 +65,19 @@ describe('signed-in devices', () => {
     await lost.see(/This device was signed out/);
   });
 
+  it('lets this device be renamed offline', async () => {
+    const app = await launchApp();
+    await app.server.setConditions({offline: true});
+    await app.press('Settings');
+    await app.press('Signed-in devices');
+
+    await app.press('Rename: Stand-in phone');
+    await app.fill('Device name', 'Van');
+    await app.press('Save');
+
+    await app.see('Van');
+  });
+
   it('can be asked for again once the server is back', async () => {
     const app = await launchApp();
     await app.server.setConditions({offline: true});
@@ -75,7 +88,7 @@ describe('signed-in devices', () => {
 
     await app.press('Try again');
 
-    await app.see('This device');
+    await app.seeNo(/The server cannot be reached/);
   });
 });
 

@@ -1,50 +1,34 @@
-import {
-  filterFeed,
-  groupByDay,
-} from '@ustapad/core/domain/activity/activityFeed';
-import type {Day} from '@ustapad/core/domain/records/fields';
+import type {FeedRow} from '@ustapad/core/domain/activity/feedRows';
 import type {Activity} from '@ustapad/core/domain/records/records';
-import {useBook} from '@ustapad/core/hooks/useBook';
+import {useFeedRows} from '@ustapad/core/hooks/activity/useFeedRows';
 import {usePeriod} from '@ustapad/core/hooks/usePeriod';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState, List} from '@components/ui';
 import {ActivityRow} from './ActivityRow';
 import {DayTitle} from './DayTitle';
 import {FeedFilters, NO_FILTERS, type Filters} from './FeedFilters';
+import {RemindersRow} from './RemindersRow';
+import {RowFrame} from './RowFrame';
 
 /** The list keeps a layout for every row it is given, so it gets them a page at a time. */
 const PAGE_SIZE = 200;
 
-type Row = Day | Activity;
-
-function isLine(row: Row | undefined): row is Activity {
-  return typeof row === 'object';
+function isInCard(row: FeedRow | undefined): boolean {
+  return row !== undefined && row.type !== 'day';
 }
 
 export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
   const {t} = useTranslation();
-  const today = useBook(book => book.today);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [pages, setPages] = useState(1);
   const period = usePeriod(filters.period);
-
-  const matches = useMemo(
-    () =>
-      filterFeed(
-        feed,
-        {
-          kind: filters.kind,
-          period,
-        },
-        pages * PAGE_SIZE,
-      ),
-    [feed, filters, pages, period],
-  );
-  const rows = useMemo(
-    () => groupByDay(matches).flatMap(({day, lines}): Row[] => [day, ...lines]),
-    [matches],
+  const limit = pages * PAGE_SIZE;
+  const {rows, toggleRun} = useFeedRows(
+    feed,
+    {kind: filters.kind, period},
+    limit,
   );
 
   function filter(chosen: Filters): void {
@@ -53,7 +37,7 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
   }
 
   function showMore(): void {
-    if (matches.length === pages * PAGE_SIZE) setPages(pages + 1);
+    if (rows.length > limit) setPages(pages + 1);
   }
 
   return (
@@ -63,17 +47,21 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
       separator="none"
       onEndReached={showMore}
       onEndReachedThreshold={2}
-      keyExtractor={row => (isLine(row) ? row.id : row)}
-      getItemType={row => (isLine(row) ? 'line' : 'day')}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
       renderItem={({item, index}) =>
-        isLine(item) ? (
-          <ActivityRow
-            line={item}
-            isFirst={!isLine(rows[index - 1])}
-            isLast={!isLine(rows[index + 1])}
-          />
+        item.type === 'day' ? (
+          <DayTitle day={item.day} />
         ) : (
-          <DayTitle day={item} today={today} />
+          <RowFrame
+            isFirst={!isInCard(rows[index - 1])}
+            isLast={!isInCard(rows[index + 1])}>
+            {item.type === 'line' ? (
+              <ActivityRow line={item.line} />
+            ) : (
+              <RemindersRow run={item} onPress={() => toggleRun(item)} />
+            )}
+          </RowFrame>
         )
       }
       ListHeaderComponent={<FeedFilters filters={filters} onChange={filter} />}

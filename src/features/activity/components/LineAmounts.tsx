@@ -8,17 +8,16 @@ const FIGURES: TextStyle = {fontVariant: ['tabular-nums']};
 const STRUCK_OUT: TextStyle = {...FIGURES, textDecorationLine: 'line-through'};
 
 export function LineAmounts({
-  kind,
+  tone,
   amount,
   amountBefore,
-  time,
-}: ActivityText & {time: string}): ReactNode {
+}: ActivityText): ReactNode {
   return (
     <View className="items-end">
       {amount !== null && (
         <Text
           weight="semibold"
-          tone={kind === 'payments' ? 'paid' : 'ink'}
+          tone={tone === 'paid' ? 'paid' : 'ink'}
           maxFontSizeMultiplier={1.3}
           style={FIGURES}>
           {amount}
@@ -32,9 +31,6 @@ export function LineAmounts({
           {amountBefore}
         </Text>
       )}
-      <Text variant="caption" maxFontSizeMultiplier={1.3} className="pt-0.5">
-        {time}
-      </Text>
     </View>
   );
 }

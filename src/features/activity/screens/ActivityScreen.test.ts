@@ -104,6 +104,31 @@ it('takes in a payment saved elsewhere only on coming back into sight', async ()
   await app.see('Payment added');
 });
 
+it('opens a folded run of reminders', async () => {
+  const activities = ['09:00', '09:01'].map(time =>
+    aLine(`2027-01-05T${time}`, {type: 'reminder_opened'}),
+  );
+  const app = await launchApp({book: {customers: [ali], activities}});
+  await app.press('Activity');
+
+  await app.press('2 reminders');
+
+  expect(await app.see('Message opened for sending')).toHaveLength(2);
+});
+
+it('brings a deleted customer back from their line', async () => {
+  const line = aLine('2020-01-05T09:00', {type: 'customer_deleted'});
+  const app = await launchApp({
+    book: {customers: [{...ali, deletedAt: line.at}], activities: [line]},
+  });
+  await app.press('Activity');
+
+  await app.press('Bring back');
+
+  await app.see('Customer brought back');
+  await app.seeNo('Bring back');
+});
+
 it('leads a new account to its customers', async () => {
   const app = await launchApp();
   await app.press('Activity');

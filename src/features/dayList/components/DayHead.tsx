@@ -1,5 +1,6 @@
 import type {DayTotals} from '@ustapad/core/domain/visits/dayList';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {describeDeviceTotals} from '@ustapad/core/i18n/takingsText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -8,7 +9,7 @@ import {SummaryCard, Text} from '@components/ui';
 export function DayHead({totals}: {totals: DayTotals}): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
-  const {done, visits, billed, collected} = totals;
+  const {done, visits, billed, collected, byDevice} = totals;
   return (
     <SummaryCard
       tiles={[
@@ -22,6 +23,15 @@ export function DayHead({totals}: {totals: DayTotals}): ReactNode {
       <Text tone="white" weight="semibold" className="px-3 pt-1">
         {`${t('dayList.head.done')}: ${t('dayList.head.progress', {done, visits})}`}
       </Text>
+      {describeDeviceTotals(byDevice, t, format).map(total => (
+        <Text
+          key={total}
+          variant="secondary"
+          tone="mutedOnDark"
+          className="px-3">
+          {total}
+        </Text>
+      ))}
     </SummaryCard>
   );
 }

@@ -5,11 +5,15 @@ import {CELL, ColumnHead, type Column} from './ColumnHead';
 import {ROW_OPENER} from './rowFocus';
 import {ROW_HEIGHT, useRowsInView} from '@/hooks/useRowsInView';
 
+const BODY_CELL = `${CELL} whitespace-nowrap group-last:border-b-0`;
+
 interface DataTableProps<Row> {
   label: string;
   columns: Column<Row>[];
   rows: readonly Row[];
   keyOf(row: Row): string;
+  /** What a row shows across the whole table, in place of its cells. */
+  wideCell?(row: Row): ReactNode;
   /** Shown in the table's place when there are no rows. */
   empty?: ReactNode;
 }
@@ -24,6 +28,7 @@ function Table<Row>({
   columns,
   rows,
   keyOf,
+  wideCell,
 }: DataTableProps<Row>): ReactNode {
   const {bodyRef, start, end} = useRowsInView(rows.length);
   return (
@@ -47,23 +52,32 @@ function Table<Row>({
             onClick={openRow}
             style={{height: ROW_HEIGHT}}
             className="group has-[[data-opens-row]]:cursor-pointer has-[:focus-visible]:bg-brand-tint hover:bg-shade-faint">
-            {columns.map(({title, className, cell}) => (
-              <td
-                key={title}
-                className={clsx(
-                  CELL,
-                  'whitespace-nowrap group-last:border-b-0',
-                  className,
-                )}>
-                {cell(row)}
-              </td>
-            ))}
+            <Cells row={row} columns={columns} wideCell={wideCell} />
           </tr>
         ))}
         <Gap rows={rows.length - end} />
       </tbody>
     </table>
   );
+}
+
+function Cells<Row>({
+  row,
+  columns,
+  wideCell,
+}: Pick<DataTableProps<Row>, 'columns' | 'wideCell'> & {row: Row}): ReactNode {
+  const wide = wideCell?.(row);
+  if (wide)
+    return (
+      <td colSpan={columns.length} className={BODY_CELL}>
+        {wide}
+      </td>
+    );
+  return columns.map(({title, className, cell}) => (
+    <td key={title} className={clsx(BODY_CELL, className)}>
+      {cell(row)}
+    </td>
+  ));
 }
 
 function Gap({rows}: {rows: number}): ReactNode {

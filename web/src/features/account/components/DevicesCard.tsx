@@ -1,11 +1,12 @@
 import type {Device} from '@ustapad/core/contract/auth';
 import {
-  useDevices,
+  useOtherDevices,
   useSignOutDevice,
 } from '@ustapad/core/hooks/account/useAccountQueries';
+import {useDeviceName} from '@ustapad/core/hooks/account/useDeviceName';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {MonitorSmartphone} from 'lucide-react';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
@@ -14,19 +15,20 @@ import {Button} from '@components/ui/Button';
 import {IconBadge} from '@components/ui/IconBadge';
 import {ListRow} from '@components/ui/ListRow';
 import {Loaded} from '@components/ui/Loaded';
-import {Pill} from '@components/ui/Pill';
 import {SectionCard} from '@components/ui/SectionCard';
+import {DeviceNameDialog} from './DeviceNameDialog';
 
 export function DevicesCard(): ReactNode {
   const {t} = useTranslation();
-  const query = useDevices();
+  const query = useOtherDevices();
   return (
     <SectionCard
       title={t('account.devices.title')}
       about={t('account.devices.about')}>
+      <ThisDevice />
       <Loaded query={query}>
         {devices => (
-          <ul>
+          <ul className="mt-2.5 empty:hidden">
             {devices.map(device => (
               <DeviceRow key={device.id} {...device} />
             ))}
@@ -37,7 +39,29 @@ export function DevicesCard(): ReactNode {
   );
 }
 
-function DeviceRow({id, name, lastSeenAt, isCurrent}: Device): ReactNode {
+/** It can be renamed offline, so it does not wait for the server's list. */
+function ThisDevice(): ReactNode {
+  const {t} = useTranslation();
+  const name = useDeviceName();
+  const [isRenaming, setIsRenaming] = useState(false);
+  return (
+    <>
+      <ul>
+        <ListRow
+          lead={<IconBadge icon={MonitorSmartphone} tone="brand" />}
+          title={name}
+          detail={t('account.devices.current')}>
+          <Button isSmall onClick={() => setIsRenaming(true)}>
+            {t('account.devices.rename')}
+          </Button>
+        </ListRow>
+      </ul>
+      {isRenaming && <DeviceNameDialog onClose={() => setIsRenaming(false)} />}
+    </>
+  );
+}
+
+function DeviceRow({id, name, lastSeenAt}: Device): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const run = useAction();
@@ -55,16 +79,12 @@ function DeviceRow({id, name, lastSeenAt, isCurrent}: Device): ReactNode {
       detail={t('account.devices.lastSeen', {
         when: format.dateTime(lastSeenAt),
       })}>
-      {isCurrent ? (
-        <Pill tone="brand">{t('account.devices.current')}</Pill>
-      ) : (
-        <Button
-          isSmall
-          isBusy={signingOut.isPending}
-          onClick={() => run(signOut)}>
-          {t('account.devices.signOut')}
-        </Button>
-      )}
+      <Button
+        isSmall
+        isBusy={signingOut.isPending}
+        onClick={() => run(signOut)}>
+        {t('account.devices.signOut')}
+      </Button>
     </ListRow>
   );
 }

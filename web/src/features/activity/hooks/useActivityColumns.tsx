@@ -1,3 +1,4 @@
+import {canBringBack} from '@ustapad/core/domain/activity/feedRows';
 import type {Activity} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -5,14 +6,14 @@ import {
   describeActivity,
   type ActivityText,
 } from '@ustapad/core/i18n/activityText';
-import {ACTIVITY_TONES} from '@ustapad/core/theme/tones';
 import {CalendarRange, MessageCircle, User, Wallet, Wrench} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CustomerLink, Moment, TwoLines} from '@components/table/cells';
+import {CustomerLink, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
 import {IconBadge} from '@components/ui/IconBadge';
+import {BringBackButton} from '../components/BringBackButton';
 
 const ICONS = {
   jobs: Wrench,
@@ -32,40 +33,49 @@ export function useActivityColumns(): Column<Activity>[] {
   return [
     {
       title: t('web.when'),
-      className: 'w-[104px] md:w-36',
-      cell: ({at}) => <Moment at={at} />,
-    },
-    {
-      title: t('customers.one'),
-      cell: line => (
-        <TwoLines
-          detail={<span className="md:hidden">{textOf(line).event}</span>}>
-          <CustomerLink
-            opensRow
-            customer={{id: line.customerId, name: textOf(line).customerName}}
-          />
-        </TwoLines>
+      className: 'w-[88px] md:w-44',
+      cell: ({at, deviceName}) => (
+        <TwoLines detail={deviceName}>{format.time(at)}</TwoLines>
       ),
     },
     {
       title: t('web.whatHappened'),
-      className: 'w-[36%] max-md:hidden',
-      cell: line => <Event {...textOf(line)} />,
+      cell: line => <Event customerId={line.customerId} {...textOf(line)} />,
     },
     {
       title: t('jobs.field.amount'),
       className: 'w-32 text-right md:w-40',
-      cell: line => <Amounts {...textOf(line)} />,
+      cell: line =>
+        canBringBack(line, book) ? (
+          <BringBackButton
+            customerId={line.customerId}
+            name={textOf(line).customerName}
+          />
+        ) : (
+          <Amounts {...textOf(line)} />
+        ),
     },
   ];
 }
 
-function Event({kind, event, detail}: ActivityText): ReactNode {
+function Event({
+  customerId,
+  customerName,
+  kind,
+  tone,
+  event,
+  details,
+}: ActivityText & Pick<Activity, 'customerId'>): ReactNode {
+  const whatHappened = [event, ...details].join(' · ');
   return (
     <TwoLines
-      lead={<IconBadge icon={ICONS[kind]} tone={ACTIVITY_TONES[kind]} />}
-      detail={detail}>
-      {event}
+      lead={
+        <div className="max-md:hidden">
+          <IconBadge icon={ICONS[kind]} tone={tone} />
+        </div>
+      }
+      detail={<span title={whatHappened}>{whatHappened}</span>}>
+      <CustomerLink opensRow customer={{id: customerId, name: customerName}} />
     </TwoLines>
   );
 }

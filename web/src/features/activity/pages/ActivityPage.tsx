@@ -1,10 +1,7 @@
-import {
-  ACTIVITY_KINDS,
-  filterFeed,
-} from '@ustapad/core/domain/activity/activityFeed';
+import {ACTIVITY_KINDS} from '@ustapad/core/domain/activity/activityFeed';
 import {useActivityFeed} from '@ustapad/core/hooks/activity/useActivityFeed';
 import {History, SearchX} from 'lucide-react';
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 
@@ -12,25 +9,19 @@ import {usePeriodParams} from '@/hooks/usePeriodParams';
 import {oneOf, useQueryParams} from '@/hooks/useQueryParams';
 import {SelectChip} from '@components/filters/Chip';
 import {PeriodFilter} from '@components/filters/PeriodFilter';
-import {DataTable} from '@components/table/DataTable';
 import {TableCard, Toolbar} from '@components/table/TableCard';
 import {buttonClass} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Loaded} from '@components/ui/Loaded';
 import {Page} from '@components/ui/Page';
-import {useActivityColumns} from '../hooks/useActivityColumns';
+import {FeedTable} from '../components/FeedTable';
 
 export function ActivityPage(): ReactNode {
   const {t} = useTranslation();
   const feed = useActivityFeed();
-  const columns = useActivityColumns();
   const [params, update] = useQueryParams();
   const {choice, period, choose} = usePeriodParams('all');
   const kind = oneOf(ACTIVITY_KINDS, params.get('type'));
-  const lines = useMemo(
-    () => filterFeed(feed.data ?? [], {kind, period}),
-    [feed.data, kind, period],
-  );
   const kinds = ACTIVITY_KINDS.map(id => ({
     id,
     name: t(`activity.kind.${id}`),
@@ -53,11 +44,9 @@ export function ActivityPage(): ReactNode {
         </Toolbar>
         <Loaded query={feed}>
           {all => (
-            <DataTable
-              label={t('common.tabs.activity')}
-              columns={columns}
-              rows={lines}
-              keyOf={({id}) => id}
+            <FeedTable
+              feed={all}
+              filter={{kind, period}}
               empty={all.length === 0 ? <NoActivity /> : <NoMatch />}
             />
           )}
