@@ -71,7 +71,7 @@ function Chart({months}: {months: MonthReport[]}): ReactNode {
         tickFormatter={format.compactMoney}
       />
       <Tooltip
-        cursor={{fill: cssColor('page')}}
+        cursor={{fill: cssColor('shade'), stroke: 'none'}}
         isAnimationActive={false}
         contentStyle={{
           backgroundColor: cssColor('card'),
