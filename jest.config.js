@@ -10,6 +10,7 @@ const NEED_BABEL = [
   '@react-native-async-storage',
   '@react-navigation',
   '@shopify/flash-list',
+  'country-to-currency',
   'gifted-charts-core',
   'react-native',
   'react-native-calendars',

@@ -6,7 +6,7 @@ import {PanelSuite} from './harness/PanelSuite';
 const panel = new PanelSuite();
 
 it("takes a new owner from registering to the day's report", async () => {
-  const tab = await panel.openTab();
+  const tab = await panel.openTab({timezoneId: 'America/New_York'});
   await tab.page.goto('/register');
   await tab.fill({Email: 'day@ustapad.test', Password: 'a long test password'});
   await tab.click('Create account');

@@ -28,6 +28,29 @@ it('sends business details to the phone', async () => {
   await expect.poll(() => phone.shown.settings.businessName).toBe('Er Tesisat');
 });
 
+it('sets a business up from the card, and takes the card away', async () => {
+  const {tab, phone} = await panel.openDesk();
+  await tab.click('Set up');
+  await tab.field('Country').pressSequentially('Turkey');
+
+  await tab.click('Save');
+
+  await expect
+    .poll(() => phone.shown.settings)
+    .toMatchObject({country: 'TR', currency: '₺'});
+  expect(await tab.text()).not.toContain('Set up your business');
+});
+
+it('starts with lira in an English browser in Istanbul', async () => {
+  const tab = await panel.openTab({timezoneId: 'Europe/Istanbul'});
+  await tab.page.goto('/register');
+  await tab.fill({Email: 'usta@example.com', Password: 'a long password'});
+
+  await tab.click('Create account');
+
+  await expect.poll(tab.text).toContain('currency (₺)');
+});
+
 it('inserts a placeholder at the cursor, and previews it for a real customer', async () => {
   const {tab} = await panel.openDebtor();
   for (const button of ['Settings', 'Templates', 'New template'])

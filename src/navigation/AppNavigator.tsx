@@ -35,6 +35,7 @@ import {ReminderOpener} from '@features/reminders/components/ReminderOpener';
 import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsScreen';
 import {HelpScreen} from '@features/settings/screens/HelpScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
+import {SetUpScreen} from '@features/setUp/screens/SetUpScreen';
 import {containCrashes} from './containCrashes';
 import type {AppRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -67,6 +68,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="StopOrder" component={StopOrderScreen} />
         <Stack.Screen name="RegularJob" component={RegularJobScreen} />
         <Stack.Screen name="PlanJobs" component={PlanJobsScreen} />
+        <Stack.Screen name="SetUp" component={SetUpScreen} />
         <Stack.Screen
           name="BusinessDetails"
           component={BusinessDetailsScreen}

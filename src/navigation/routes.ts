@@ -69,6 +69,7 @@ export type AppRoutes = {
     /** What was under way when the app was killed. */
     unfinished?: {run: BulkRun; templateId?: Id; templateName: string};
   };
+  SetUp: undefined;
   BusinessDetails: undefined;
   PaymentDetails: undefined;
   HowToPay: {customerId: Id};

@@ -15,6 +15,7 @@ import {regularJobs} from './011-regular-jobs';
 import {endedSessions} from './012-ended-sessions';
 import {emailConfirmation} from './013-email-confirmation';
 import {whoAndWhat} from './014-who-and-what';
+import {setUp} from './015-set-up';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -32,6 +33,7 @@ const MIGRATIONS = {
   '012-ended-sessions': endedSessions,
   '013-email-confirmation': emailConfirmation,
   '014-who-and-what': whoAndWhat,
+  '015-set-up': setUp,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

@@ -14,6 +14,7 @@ import {
   type Money,
 } from '../domain/records/fields';
 import {LIMITS} from '../domain/records/limits';
+import {looksLikeCurrency} from '../domain/values/currency';
 import {digitsOf, withWesternDigits} from '../domain/values/digits';
 import {
   formatterFor,
@@ -118,6 +119,17 @@ export class Inputs {
       v.transform(Number),
       v.minValue(min, message),
       v.maxValue(max, message),
+    );
+  }
+
+  /** A symbol that is saved already passes, since release 1 took any text. */
+  currency(saved: string): Input<string> {
+    return v.pipe(
+      this.text(LIMITS.currency),
+      v.check(
+        typed => looksLikeCurrency(typed) || typed === saved.trim(),
+        this.t('validation.currency'),
+      ),
     );
   }
 

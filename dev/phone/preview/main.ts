@@ -1,5 +1,6 @@
 import './reactNativeVersion';
 
+import {guessCountry} from '@ustapad/core/domain/settings/guessCountry';
 import {AppRegistry, type RootTag} from 'react-native';
 
 import App from '../../../App';
@@ -12,8 +13,13 @@ import {withVisibleResults} from './withVisibleResults';
 
 declare const document: {getElementById(id: string): RootTag};
 
+const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
 const device = createStandInDevice(
-  {apiUrl: '/api', deviceName: 'Phone preview'},
+  {
+    apiUrl: '/api',
+    deviceName: 'Phone preview',
+    locale: {language: 'en', country: guessCountry(timeZone, 'US')},
+  },
   openTabDisk(),
 );
 const services = createStandInServices({

@@ -29,7 +29,8 @@ function Options<Value extends string | null>({
 }: OptionsProps<Value>): ReactNode {
   const [search, setSearch] = useState('');
   const folded = useMemo(
-    () => options.map(({label}) => wordsOf(label)),
+    () =>
+      options.map(({label, keywords = ''}) => wordsOf(`${label} ${keywords}`)),
     [options],
   );
   const matches = createMatcher(search);

@@ -8,4 +8,6 @@ export interface Option<Value> {
   icon?: IconName;
   /** Shown in an option sheet. */
   description?: string;
+  /** Never shown. A search finds the option by these as well as by its label. */
+  keywords?: string;
 }

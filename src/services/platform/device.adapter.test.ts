@@ -12,10 +12,11 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('react-native-localize', () => ({
   findBestLanguageTag: jest.fn(),
-  getCountry: () => 'DE',
+  getCountry: () => 'TR',
+  getTimeZone: () => 'Europe/Berlin',
 }));
 
-it("takes the phone's language and country", () => {
+it("takes the phone's language, and its time zone's country", () => {
   jest
     .mocked(findBestLanguageTag)
     .mockReturnValueOnce({languageTag: 'tr', isRTL: false});

@@ -1,8 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {DeviceLocale, Platform} from '@ustapad/core/data/platform';
 import {LANGUAGES} from '@ustapad/core/domain/records/records';
+import {guessCountry} from '@ustapad/core/domain/settings/guessCountry';
 import {AppState, Platform as System} from 'react-native';
-import {findBestLanguageTag, getCountry} from 'react-native-localize';
+import {
+  findBestLanguageTag,
+  getCountry,
+  getTimeZone,
+} from 'react-native-localize';
 import uuid from 'react-native-uuid';
 
 type Device = Omit<Platform, 'apiUrl' | 'storage' | 'vault' | 'photoFiles'>;
@@ -64,6 +69,6 @@ function deviceName(): string {
 function deviceLocale(): DeviceLocale {
   return {
     language: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
-    country: getCountry(),
+    country: guessCountry(getTimeZone(), getCountry()),
   };
 }

@@ -42,6 +42,10 @@ const PaymentDetailsDialog = lazyPart(
     (await import('@features/howToPay/components/PaymentDetailsDialog'))
       .PaymentDetailsDialog,
 );
+const SetUpDialog = lazyPart(
+  async () =>
+    (await import('@features/setUp/components/SetUpDialog')).SetUpDialog,
+);
 const BillDialog = lazyPart(
   async () =>
     (await import('@features/documents/components/BillDialog')).BillDialog,
@@ -98,6 +102,8 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <HowToPayDialog {...request} />;
     case 'paymentDetails':
       return <PaymentDetailsDialog onClose={closeDialog} />;
+    case 'setUp':
+      return <SetUpDialog />;
     case 'bill':
       return <BillDialog {...request} />;
     case 'receipt':

@@ -2,16 +2,23 @@ import {expect, it} from 'vitest';
 
 import {browserLocale, browserName, mapsSystem} from './browserInfo';
 
+it('takes the country from the time zone before the language', () => {
+  expect(browserLocale('en-US', 'Europe/Istanbul').country).toBe('TR');
+});
+
 it('takes Turkey as the country of a browser that names only Turkish', () => {
-  expect(browserLocale('tr')).toEqual({language: 'tr', country: 'TR'});
+  expect(browserLocale('tr', 'UTC')).toEqual({language: 'tr', country: 'TR'});
 });
 
 it('offers English, in its own country, to a browser in a third language', () => {
-  expect(browserLocale('de-AT')).toEqual({language: 'en', country: 'AT'});
+  expect(browserLocale('de-AT', 'UTC')).toEqual({
+    language: 'en',
+    country: 'AT',
+  });
 });
 
 it('does not take a continent for a country', () => {
-  expect(browserLocale('es-419').country).toBe('US');
+  expect(browserLocale('es-419', 'UTC').country).toBe('US');
 });
 
 it('names Edge although it also calls itself Chrome and Safari', () => {

@@ -1,5 +1,6 @@
 import type {DeviceLocale} from '@ustapad/core/data/platform';
 import type {MapsSystem} from '@ustapad/core/domain/customers/mapLink';
+import {guessCountry} from '@ustapad/core/domain/settings/guessCountry';
 
 // In the order to try them: Edge also says "Chrome", and Android also says "Linux".
 const BROWSERS = {
@@ -30,7 +31,10 @@ export function browserName(userAgent: string = navigator.userAgent): string {
     .join(' · ');
 }
 
-export function browserLocale(tag: string = navigator.language): DeviceLocale {
+export function browserLocale(
+  tag: string = navigator.language,
+  timeZone: string = new Intl.DateTimeFormat().resolvedOptions().timeZone,
+): DeviceLocale {
   // Linux can add a variant that is no part of a language tag, as in "en-US@posix".
   const {language, region = ''} = new Intl.Locale(
     tag.replace(/@.*/, ''),
@@ -38,7 +42,7 @@ export function browserLocale(tag: string = navigator.language): DeviceLocale {
   return {
     language: language === 'tr' ? 'tr' : 'en',
     // A region can also be a continent's number, as in "es-419".
-    country: /^[A-Z]{2}$/.test(region) ? region : 'US',
+    country: guessCountry(timeZone, /^[A-Z]{2}$/.test(region) ? region : 'US'),
   };
 }
 

@@ -37,6 +37,7 @@ export interface Dialogs {
   statementLink: {customerId: Id};
   howToPay: {customerId: Id};
   paymentDetails: object;
+  setUp: object;
   bill: {customerId: Id; jobId: Id};
   receipt: {paymentId: Id};
   message: {customerId: Id};

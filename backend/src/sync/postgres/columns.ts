@@ -47,6 +47,7 @@ const FIELD_TYPES: {[C in Collection]: FieldTypes<C>} = {
     country: 'text',
     paymentTermDays: 'integer',
     termAskedAt: 'timestamptz',
+    setUpAnsweredAt: 'timestamptz',
     accountHolder: 'text',
     sortCode: 'text',
     accountNumber: 'text',

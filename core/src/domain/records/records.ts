@@ -239,6 +239,8 @@ const settingsSchema = v.object({
   paymentTermDays: v.nullish(integerField(0, LIMITS.paymentTermDays), null),
   // When the owner last answered whether they want a payment term.
   termAskedAt: v.nullish(instantField, null),
+  // When the owner set their business up, or put that off.
+  setUpAnsweredAt: v.nullish(instantField, null),
   accountHolder: v.nullish(textField(0, LIMITS.accountHolder), null),
   sortCode: v.nullish(textField(0, LIMITS.accountNumber), null),
   accountNumber: v.nullish(textField(0, LIMITS.accountNumber), null),

@@ -1,32 +1,6 @@
 import type {Language, Settings} from '../records/records';
+import {currencyOf} from './currencyOf';
 import {USUAL_TERM_DAYS} from './paymentTerm';
-
-const COUNTRIES_BY_CURRENCY = {
-  '₺': 'TR',
-  '€': 'AD AT BE BG CY DE EE ES FI FR GR HR IE IT LT LU LV MC ME MT NL PT SI SK SM XK',
-  '£': 'GB GG GI IM JE',
-  '₼': 'AZ',
-  '₾': 'GE',
-  '₹': 'IN',
-  '₽': 'RU',
-  '₴': 'UA',
-  '¥': 'CN JP',
-  '₦': 'NG',
-  '₱': 'PH',
-  AED: 'AE',
-  CHF: 'CH LI',
-  kr: 'DK IS NO SE',
-  R: 'ZA',
-  Rs: 'LK NP PK',
-  zł: 'PL',
-};
-
-function currencyOf(country: string): string {
-  const match = Object.entries(COUNTRIES_BY_CURRENCY).find(([, countries]) =>
-    countries.split(' ').includes(country),
-  );
-  return match?.[0] ?? '$';
-}
 
 /** What applies until the user saves settings of their own. */
 export function defaultSettings({
@@ -44,6 +18,7 @@ export function defaultSettings({
     nextReceiptNo: 1,
     paymentTermDays: USUAL_TERM_DAYS,
     termAskedAt: null,
+    setUpAnsweredAt: null,
     businessName: null,
     businessPhone: null,
     businessAddress: null,

@@ -54,6 +54,11 @@ export function currencyCode(spelling: string): string | null {
   return CODES.get(plain(spelling))?.[0] ?? null;
 }
 
+/** True for "₺", "R$", "Rs." and "руб". A digit or a minus would read as part of the amount. */
+export function looksLikeCurrency(text: string): boolean {
+  return /^[\p{L}\p{Sc}][\p{L}\p{M}\p{Sc}./' ]*$/u.test(text);
+}
+
 /** True for "Rs." and "₹", and for two spellings of a currency that only the user knows. */
 export function isSameCurrency(a: string, b: string): boolean {
   const [codesOfA = [], codesOfB = []] = [a, b].map(spelling =>

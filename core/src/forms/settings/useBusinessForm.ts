@@ -6,13 +6,12 @@ import {useBook} from '../../hooks/useBook';
 import {useAccount} from '../../hooks/useSession';
 import {useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
+import type {CountryValues} from './useCountryChoice';
 
-export type BusinessValues = {
+type BusinessValues = CountryValues & {
   businessName: string;
   businessPhone: string;
   businessAddress: string;
-  country: string;
-  currency: string;
   /** Empty for no default due date. */
   paymentTermDays: string;
 };
@@ -36,7 +35,7 @@ export function useBusinessForm(): SavingForm<BusinessValues> {
         businessPhone: input.optional(input.text(LIMITS.phone)),
         businessAddress: input.optional(input.text(LIMITS.address)),
         country: v.string(),
-        currency: input.text(LIMITS.currency),
+        currency: input.currency(settings.currency),
         paymentTermDays: input.optional(
           input.wholeNumber(0, LIMITS.paymentTermDays),
         ),

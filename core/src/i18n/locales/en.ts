@@ -25,6 +25,7 @@ import receipt from './en/receipt.json';
 import reminders from './en/reminders.json';
 import reports from './en/reports.json';
 import settings from './en/settings.json';
+import setUp from './en/setUp.json';
 import spreadsheet from './en/spreadsheet.json';
 import statement from './en/statement.json';
 import statementLink from './en/statementLink.json';
@@ -62,6 +63,7 @@ export const en = {
   reminders,
   reports,
   settings,
+  setUp,
   spreadsheet,
   statement,
   statementLink,

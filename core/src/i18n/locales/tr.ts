@@ -25,6 +25,7 @@ import receipt from './tr/receipt.json';
 import reminders from './tr/reminders.json';
 import reports from './tr/reports.json';
 import settings from './tr/settings.json';
+import setUp from './tr/setUp.json';
 import spreadsheet from './tr/spreadsheet.json';
 import statement from './tr/statement.json';
 import statementLink from './tr/statementLink.json';
@@ -62,6 +63,7 @@ export const tr = {
   reminders,
   reports,
   settings,
+  setUp,
   spreadsheet,
   statement,
   statementLink,

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {FormScreen, TextField} from '@components/form';
+import {CountryField} from '@components/settings/CountryField';
+import {CurrencyField} from '@components/settings/CurrencyField';
 import {Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
-import {CountryField} from './CountryField';
-import {CurrencyField} from './CurrencyField';
 
 export function BusinessForm(): ReactNode {
   const {t} = useTranslation();
@@ -47,8 +47,8 @@ export function BusinessForm(): ReactNode {
         autoCapitalize="words"
         multiline
       />
-      <CurrencyField form={saving.form} />
       <CountryField control={control} />
+      <CurrencyField control={control} />
       <TextField
         control={control}
         name="paymentTermDays"

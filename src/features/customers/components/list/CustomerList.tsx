@@ -13,6 +13,7 @@ import {ConflictBanner} from './ConflictBanner';
 import {CustomerRow} from './CustomerRow';
 import {DebtAction} from './DebtAction';
 import {NoMatch} from './NoMatch';
+import {SetUpCard} from './SetUpCard';
 import {SortButton} from './SortButton';
 import {TotalsCard} from './TotalsCard';
 import {UnconfirmedEmailBanner} from './UnconfirmedEmailBanner';
@@ -66,6 +67,7 @@ export function CustomerList({query, onChange}: CustomerListProps): ReactNode {
             {/* These give way to the results, which have little room above the keyboard. */}
             {search === '' && <TotalsCard query={query} onChange={onChange} />}
             {search === '' && <DayLine />}
+            {search === '' && <SetUpCard />}
             {search === '' && <TermOfferBanner place="customers" />}
             {customers.length > 0 && <DebtAction query={query} />}
           </View>

@@ -5,6 +5,7 @@ import {ScrollView, View} from 'react-native';
 import {Button, EmptyState} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {ConflictBanner} from './ConflictBanner';
+import {SetUpCard} from './SetUpCard';
 import {UnconfirmedEmailBanner} from './UnconfirmedEmailBanner';
 
 export function NoCustomers(): ReactNode {
@@ -16,6 +17,7 @@ export function NoCustomers(): ReactNode {
       <View className="gap-gap">
         <ConflictBanner />
         <UnconfirmedEmailBanner />
+        <SetUpCard />
       </View>
       <View className="-mb-gap">
         <EmptyState

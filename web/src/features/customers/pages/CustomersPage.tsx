@@ -13,6 +13,7 @@ import {Page} from '@components/ui/Page';
 import {ConflictNotices} from '../components/list/ConflictNotices';
 import {CustomerFilters} from '../components/list/CustomerFilters';
 import {CustomerTable} from '../components/list/CustomerTable';
+import {SetUpCard} from '../components/list/SetUpCard';
 import {TodayLine} from '../components/list/TodayLine';
 import {TotalsCard} from '../components/list/TotalsCard';
 import {UnconfirmedEmailNotice} from '../components/list/UnconfirmedEmailNotice';
@@ -36,6 +37,7 @@ export function CustomersPage(): ReactNode {
     <Page title={t('common.tabs.customers')} actions={hasCustomers && actions}>
       <ConflictNotices />
       <UnconfirmedEmailNotice />
+      <SetUpCard />
       <TermOfferNotice place="customers" />
       {hasCustomers ? (
         <>

@@ -1,25 +1,17 @@
 import {useBusinessForm} from '@ustapad/core/forms/settings/useBusinessForm';
-import {useLanguage} from '@ustapad/core/hooks/useSession';
-import {listCountries} from '@ustapad/core/i18n/countries';
 import type {ReactNode} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {FieldPair} from '@components/form/Field';
-import {SelectField} from '@components/form/SelectField';
 import {TextArea, TextField} from '@components/form/TextField';
+import {CountryAndCurrency} from '@components/settings/CountryAndCurrency';
 
 export function BusinessDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
-  const countries = listCountries(useLanguage());
   const saving = useBusinessForm();
   const {form} = saving;
-  const {field: country} = useController({
-    control: form.control,
-    name: 'country',
-  });
 
   return (
     <FormDialog
@@ -46,24 +38,7 @@ export function BusinessDialog({onClose}: {onClose(): void}): ReactNode {
         name="businessAddress"
         label={t('settings.business.address')}
       />
-      <FieldPair>
-        <SelectField
-          {...country}
-          label={t('settings.business.country')}
-          hint={t('settings.business.countryHint')}>
-          {countries.map(({code, name}) => (
-            <option key={code} value={code}>
-              {name}
-            </option>
-          ))}
-        </SelectField>
-        <TextField
-          form={form}
-          name="currency"
-          label={t('settings.business.currency')}
-          hint={t('settings.business.currencyHint')}
-        />
-      </FieldPair>
+      <CountryAndCurrency form={form} />
       <TextField
         form={form}
         name="paymentTermDays"

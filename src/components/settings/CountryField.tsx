@@ -1,8 +1,10 @@
-import type {BusinessValues} from '@ustapad/core/forms/settings/useBusinessForm';
+import {
+  useCountryChoice,
+  type CountryValues,
+} from '@ustapad/core/forms/settings/useCountryChoice';
 import {useLanguage} from '@ustapad/core/hooks/useSession';
 import {countryName, listCountries} from '@ustapad/core/i18n/countries';
 import {useMemo, type ReactNode} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
@@ -10,41 +12,43 @@ import {SearchableOptionSheet} from '@components/filters';
 import {FieldFrame, PickerBox} from '@components/form';
 import type {FieldProps} from '@components/form/fieldProps';
 
-export function CountryField({
+export function CountryField<Values extends CountryValues>({
   control,
-}: Pick<FieldProps<BusinessValues>, 'control'>): ReactNode {
+}: Pick<FieldProps<Values>, 'control'>): ReactNode {
   const {t} = useTranslation();
   const language = useLanguage();
   const sheet = useToggle();
-  const {field} = useController({control, name: 'country'});
+  const {country, choose} = useCountryChoice(control);
   const label = t('settings.business.country');
-  const chosen = {
-    value: field.value,
-    label: countryName(field.value, language),
-  };
-  const others = useMemo(
+  const options = useMemo(
     () =>
-      listCountries(language)
-        .filter(({code}) => code !== field.value)
-        .map(({code, name}) => ({value: code, label: name})),
-    [language, field.value],
+      listCountries(language).map(({code, name, keywords}) => ({
+        value: code,
+        label: name,
+        keywords,
+      })),
+    [language],
   );
+  const chosenFirst = [
+    ...options.filter(({value}) => value === country),
+    ...options.filter(({value}) => value !== country),
+  ];
 
   return (
     <FieldFrame label={label} hint={t('settings.business.countryHint')}>
       <PickerBox
         label={label}
         icon="earth"
-        value={chosen.label}
+        value={countryName(country, language)}
         placeholder={label}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
         <SearchableOptionSheet
           title={label}
-          options={[chosen, ...others]}
-          value={field.value}
-          onChange={field.onChange}
+          options={chosenFirst}
+          value={country}
+          onChange={choose}
           onClose={sheet.close}
         />
       )}

@@ -1,28 +1,27 @@
-import type {BusinessValues} from '@ustapad/core/forms/settings/useBusinessForm';
-import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
+import type {CountryValues} from '@ustapad/core/forms/settings/useCountryChoice';
 import type {ReactNode} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useController, type Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {ChipRow, FilterChip} from '@components/filters';
 import {TextField} from '@components/form';
+import type {FieldProps} from '@components/form/fieldProps';
 
 /** Offered as chips, since a phone's keyboard shows only its own country's symbol. */
 const USUAL_SYMBOLS = ['₺', '$', '€', '£', '₹'];
 
-export function CurrencyField({
-  form,
-}: Pick<SavingForm<BusinessValues>, 'form'>): ReactNode {
+export function CurrencyField<Values extends CountryValues>({
+  control,
+}: Pick<FieldProps<Values>, 'control'>): ReactNode {
   const {t} = useTranslation();
-  const {control, setValue} = form;
-  const currency = useWatch({control, name: 'currency'});
+  const {field} = useController({control, name: 'currency' as Path<Values>});
 
   return (
     <View className="gap-1">
       <TextField
         control={control}
-        name="currency"
+        name={field.name}
         label={t('settings.business.currency')}
         hint={t('settings.business.currencyHint')}
         autoCapitalize="none"
@@ -35,13 +34,8 @@ export function CurrencyField({
             key={symbol}
             role="radio"
             label={symbol}
-            selected={symbol === currency}
-            onPress={() =>
-              setValue('currency', symbol, {
-                shouldDirty: true,
-                shouldValidate: true,
-              })
-            }
+            selected={symbol === field.value}
+            onPress={() => field.onChange(symbol)}
           />
         ))}
       </ChipRow>
