@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {minHeight} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@components/ui';
@@ -28,6 +29,8 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
+  const tabWidth = width / Object.keys(TABS).length;
   return (
     <Tab.Navigator
       screenLayout={containCrashes}
@@ -45,7 +48,14 @@ export function TabNavigator(): ReactNode {
         ),
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: {fontSize: 11, lineHeight: 14, fontWeight: '600'},
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontSize: 11,
+          lineHeight: 14,
+          fontWeight: '600',
+          // Reaches into the tab's padding, which would cut "Hareketler" on a small phone.
+          minWidth: tabWidth,
+        },
         tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},
       })}>
       <Tab.Screen name="Customers" component={CustomersScreen} />

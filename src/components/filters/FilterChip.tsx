@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {Icon, Text, type Action, type IconName} from '@components/ui';
+import {useKeptInSight} from './useKeptInSight';
 
 interface FilterChipProps extends Action {
   selected?: boolean;
@@ -13,6 +14,8 @@ interface FilterChipProps extends Action {
   dotColor?: string;
   /** An amount after the label, which stays whole when the label is cut. */
   figure?: string | null;
+  /** How many lines the label may take before it is cut. */
+  lines?: 1 | 2;
 }
 
 export function FilterChip({
@@ -24,7 +27,9 @@ export function FilterChip({
   trailingIcon,
   dotColor,
   figure,
+  lines = 1,
 }: FilterChipProps): ReactNode {
+  const keepInSight = useKeptInSight(selected);
   const tone = selected ? 'inverse' : 'ink';
   const state =
     role === 'button'
@@ -36,6 +41,7 @@ export function FilterChip({
       role={role}
       aria-label={figure ? `${label} · ${figure}` : label}
       {...state}
+      onLayout={keepInSight}
       onPress={() => onPress()}
       className="min-h-touch max-w-72 justify-center active:opacity-70">
       <View
@@ -51,7 +57,7 @@ export function FilterChip({
           variant="secondary"
           tone={tone}
           weight="medium"
-          numberOfLines={1}
+          numberOfLines={lines}
           maxFontSizeMultiplier={1.5}
           className="shrink">
           {label}

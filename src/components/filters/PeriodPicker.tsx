@@ -51,6 +51,7 @@ export function PeriodPicker({
           label={
             custom ? describePeriod(custom, format) : t('terms.period.custom')
           }
+          lines={2}
           selected={custom !== null}
           onPress={sheet.open}
         />

@@ -15,7 +15,7 @@ export function AddButton(): ReactNode {
       aria-label={t('customers.add')}
       onPress={() => navigation.navigate('CustomerEdit')}
       className="mr-2.5 h-11 w-11 items-center justify-center rounded-full bg-brand active:bg-brand-pressed">
-      <Icon name="plus" size={24} tone="white" />
+      <Icon name="plus" size={24} tone="inverse" />
     </Pressable>
   );
 }
