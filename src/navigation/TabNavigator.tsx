@@ -2,7 +2,6 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {minHeight} from '@ustapad/core/theme/tokens';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon} from '@components/ui';
@@ -11,9 +10,9 @@ import {CalendarScreen} from '@features/calendar/screens/CalendarScreen';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
 import {ReportsScreen} from '@features/reports/screens/ReportsScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
-import {useColors} from '@theme/useColors';
 import {containCrashes} from './containCrashes';
 import type {TabRoutes} from './routes';
+import {TabLabel} from './TabLabel';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -26,11 +25,8 @@ const TABS = {
 } as const;
 
 export function TabNavigator(): ReactNode {
-  const colors = useColors();
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
-  const tabWidth = width / Object.keys(TABS).length;
   return (
     <Tab.Navigator
       screenLayout={containCrashes}
@@ -46,16 +42,8 @@ export function TabNavigator(): ReactNode {
             tone={focused ? 'brand' : 'muted'}
           />
         ),
-        tabBarInactiveTintColor: colors.muted,
-        tabBarAllowFontScaling: false,
+        tabBarLabel: label => <TabLabel {...label} />,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {
-          fontSize: 11,
-          lineHeight: 14,
-          fontWeight: '600',
-          // Reaches into the tab's padding, which would cut "Hareketler" on a small phone.
-          minWidth: tabWidth,
-        },
         tabBarStyle: {height: minHeight.control + insets.bottom, elevation: 0},
       })}>
       <Tab.Screen name="Customers" component={CustomersScreen} />

@@ -5,6 +5,7 @@ import {
   useWindowDimensions,
   View,
   type LayoutRectangle,
+  type ScrollViewInstance,
 } from 'react-native';
 
 import {ScrollToChip} from './useKeptInSight';
@@ -24,7 +25,7 @@ export function ChipRow({children, wrap = false}: ChipRowProps): ReactNode {
 
 function ScrollingRow({children}: {children: ReactNode}): ReactNode {
   const {width} = useWindowDimensions();
-  const row = useRef<ScrollView>(null);
+  const row = useRef<ScrollViewInstance>(null);
   const offset = useRef(0);
 
   const scrollToChip = useCallback(

@@ -23,7 +23,8 @@ export function SyncIndicator(): ReactNode {
         role="button"
         aria-label={label}
         onPress={sheet.open}
-        className="min-h-touch shrink flex-row items-center gap-1 px-1 active:opacity-60">
+        // In a crowded header the word goes under the icon.
+        className="min-h-touch shrink flex-row flex-wrap content-center items-center justify-center gap-x-1 px-1 active:opacity-60">
         <Icon name={icon} size={18} tone={tone} />
         <Text
           variant="caption"
@@ -31,7 +32,7 @@ export function SyncIndicator(): ReactNode {
           tone={status === 'synced' ? 'muted' : tone}
           numberOfLines={2}
           maxFontSizeMultiplier={1.2}
-          className="shrink">
+          className="text-center">
           {label}
         </Text>
       </Pressable>

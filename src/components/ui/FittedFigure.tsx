@@ -14,8 +14,6 @@ interface FittedFigureProps {
   children: string;
   variant: TextVariant;
   tone?: Tone;
-  /** Characters to leave room for, so that neighbouring figures match in size. */
-  length?: number;
 }
 
 /**
@@ -27,12 +25,11 @@ export function FittedFigure({
   children,
   variant,
   tone,
-  length = children.length,
 }: FittedFigureProps): ReactNode {
   const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const fullSize = fontSize[variant] * Math.min(fontScale, MAX_FONT_SCALE);
-  const fittingSize = width / (length * DIGIT_WIDTH);
+  const fittingSize = width / (children.length * DIGIT_WIDTH);
 
   return (
     <View

@@ -1,12 +1,9 @@
 import type {ReactNode} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {FittedFigure} from './FittedFigure';
 import {Icon} from './Icon';
 import {Text} from './Text';
-
-/** A figure of this many characters is too small to read in half the card's width. */
-const LONG_FIGURE = 15;
 
 const FIGURE_TONES = {
   plain: 'white',
@@ -30,7 +27,7 @@ export interface Tile extends Figure {
 interface SummaryCardProps {
   /** Without it the card is compact: tiles only. */
   headline?: Figure;
-  /** Two fit side by side; more go on to the next row. */
+  /** Two fit side by side. One that needs more room takes a row of its own. */
   tiles?: readonly Tile[];
   /** Goes under the headline. Its text takes the `…OnDark` tones. */
   children?: ReactNode;
@@ -57,39 +54,18 @@ export function SummaryCard({
         </View>
       )}
       {children}
-      {tiles.length > 0 && <Tiles tiles={tiles} isCompact={!headline} />}
-    </View>
-  );
-}
-
-function Tiles({
-  tiles,
-  isCompact,
-}: {
-  tiles: readonly Tile[];
-  isCompact: boolean;
-}): ReactNode {
-  const {fontScale} = useWindowDimensions();
-  const longest = Math.max(...tiles.map(tile => tile.value.length));
-  const isWide = longest * fontScale >= LONG_FIGURE;
-  return (
-    <View className={`flex-row flex-wrap ${isCompact ? 'gap-1' : 'gap-2'}`}>
-      {tiles.map((tile, position) => (
-        <SummaryTile
-          key={position}
-          {...tile}
-          length={longest}
-          isWide={isWide}
-          isCompact={isCompact}
-        />
-      ))}
+      {tiles.length > 0 && (
+        <View className={`flex-row flex-wrap ${headline ? 'gap-2' : 'gap-1'}`}>
+          {tiles.map((tile, position) => (
+            <SummaryTile key={position} {...tile} isCompact={!headline} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
 interface SummaryTileProps extends Tile {
-  length: number;
-  isWide: boolean;
   isCompact: boolean;
 }
 
@@ -99,12 +75,10 @@ function SummaryTile({
   tone = 'plain',
   onPress,
   selected,
-  length,
-  isWide,
   isCompact,
 }: SummaryTileProps): ReactNode {
   const shape = isCompact ? 'rounded-control py-1' : 'rounded-card py-2.5';
-  const box = `grow justify-between border bg-summary-tile px-3 ${shape} ${isWide ? 'basis-full' : 'basis-2/5'} ${selected ? 'border-summary-caption' : 'border-transparent'}`;
+  const box = `min-w-[45%] max-w-full grow justify-between border bg-summary-tile px-3 ${shape} ${selected ? 'border-summary-caption' : 'border-transparent'}`;
   const spoken = `${label}: ${value}`;
   const content = (
     <>
@@ -120,9 +94,14 @@ function SummaryTile({
           />
         )}
       </View>
-      <FittedFigure variant="section" tone={FIGURE_TONES[tone]} length={length}>
+      <Text
+        variant="section"
+        weight="bold"
+        tone={FIGURE_TONES[tone]}
+        maxFontSizeMultiplier={1.3}
+        style={{fontVariant: ['tabular-nums']}}>
         {value}
-      </FittedFigure>
+      </Text>
     </>
   );
 
