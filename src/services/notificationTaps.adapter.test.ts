@@ -32,6 +32,16 @@ it('passes on a tap while the app is in front', async () => {
   expect(opened).toEqual([{day: '2027-01-31'}]);
 });
 
+it("passes on a tap on a morning's visits", async () => {
+  await watch();
+  await report(inFront, {
+    id: 'visits',
+    data: {visitsOn: '2027-01-31', at: '1'},
+  });
+
+  expect(opened).toEqual([{visitsOn: '2027-01-31'}]);
+});
+
 it('holds a tap in the background until a screen listens', async () => {
   await report(behind, appointment);
   await watch();

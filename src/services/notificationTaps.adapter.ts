@@ -17,9 +17,10 @@ export function listenForTaps(): Notifications['watchTaps'] {
     if (alreadyTapped.has(tap)) return;
     alreadyTapped.add(tap);
 
-    const {customerId, day} = data;
+    const {customerId, day, visitsOn} = data;
     if (typeof customerId === 'string') inbox.deliver({customerId});
     else if (typeof day === 'string') inbox.deliver({day});
+    else if (typeof visitsOn === 'string') inbox.deliver({visitsOn});
   }
 
   async function onEvent({type, detail}: Event): Promise<void> {

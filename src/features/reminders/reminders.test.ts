@@ -4,6 +4,7 @@ import {instantAt} from '@ustapad/core/domain/values/days';
 import {
   aCustomer,
   aJob,
+  aRegularJob,
   someSettings,
   TODAY,
 } from '@ustapad/dev/builders/records';
@@ -212,6 +213,18 @@ describe('a tap', () => {
     );
 
     expect(await app.findByLabelText(/March 12, 2027/)).toBeSelected();
+  });
+
+  it("opens the day's list for a morning's visits", async () => {
+    const regularJobs = [aRegularJob({customerId: ali.id, plannedDay: FRIDAY})];
+
+    const app = await launch(
+      {customers: [ali], regularJobs},
+      ({notifications}) => notifications.tap({visitsOn: FRIDAY}),
+    );
+
+    await app.findByRole('heading', {name: 'The day’s list'});
+    expect(await app.findByText('Ali Demir')).toBeVisible();
   });
 
   it('opens the day from whatever screen is in front', async () => {

@@ -53,7 +53,11 @@ it('gives visits without a time one reminder in the morning', async () => {
   });
 
   expect(planReminders(book, todayAt('06:00'))).toMatchObject([
-    {fireAt: todayAt('07:30'), customerNames: ['Ali', 'Oya']},
+    {
+      fireAt: todayAt('07:30'),
+      customerNames: ['Ali', 'Oya'],
+      target: {visitsOn: TODAY},
+    },
   ]);
 });
 

@@ -18,7 +18,8 @@ const MOST_DELAY_MS = 180 * MINUTE_MS;
 const NEAR_MONTHS = 2;
 const FAR_MONTHS = 120;
 
-export type ReminderTarget = {customerId: Id} | {day: Day};
+/** What a tap opens: a customer, a day of the calendar, or a day's list of visits. */
+export type ReminderTarget = {customerId: Id} | {day: Day} | {visitsOn: Day};
 
 interface Planned {
   /** The same each time it is planned, so that it replaces the earlier one. */
@@ -101,7 +102,7 @@ function visitReminders(book: Book, period: Period): Reminder[] {
       kind: 'morning',
       id: `visits-${day}`,
       fireAt: Date.parse(instantAt(day, MORNING_TIME)),
-      target: {day},
+      target: {visitsOn: day},
       customerNames,
     })),
   );

@@ -13,6 +13,8 @@ export function ReminderOpener(): null {
       notifications.watchTaps(target => {
         if ('customerId' in target)
           navigation.navigate('CustomerDetail', target);
+        else if ('visitsOn' in target)
+          navigation.navigate('DayList', {day: target.visitsOn});
         else
           navigation.navigate(
             'Tabs',
