@@ -33,6 +33,20 @@ it('offers Undo after the screen that ran the action has gone', async () => {
   expect(undo).toHaveBeenCalledWith('an id');
 });
 
+it('names what Undo has undone', async () => {
+  const screen = await openWithAction(async () => undefined, {
+    done: {message: 'Deleted', about: 'Ada Brook'},
+    undo: async () => undefined,
+  });
+  await screen.press('Delete');
+  await screen.see('The previous screen');
+
+  await screen.press('Undo');
+
+  await screen.see('Undone');
+  await screen.see('Ada Brook');
+});
+
 it('says why an action failed', async () => {
   const screen = await openWithAction(() =>
     Promise.reject(new AppError('offline')),

@@ -3,10 +3,10 @@ import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useSnackbar} from '@/providers/SnackbarProvider';
+import {useSnackbar, type SnackText} from '@/providers/SnackbarProvider';
 
 interface Outcome<Result> {
-  done?: string;
+  done?: SnackText;
   /** Offered beside the `done` message. */
   undo?: (result: Result) => Promise<unknown>;
   /** Said on failure, in place of the error's own sentence. */
@@ -38,10 +38,11 @@ export function useAction(): ActionRunner {
   ) => {
     try {
       const result = await action();
+      const about = typeof done === 'object' ? done.about : undefined;
+      const undone = {message: t('common.undone'), about};
       const undoAction = undo && {
         label: t('common.undo'),
-        onPress: () =>
-          void attempt(() => undo(result), {done: t('common.undone')}),
+        onPress: () => void attempt(() => undo(result), {done: undone}),
       };
       if (done) snackbar.show(done, undoAction);
       return true;

@@ -1,3 +1,4 @@
+import type {ResultText} from '@ustapad/core/hooks/useResultText';
 import {
   deleteRecord,
   restoreRecord,
@@ -12,7 +13,7 @@ import {useAction} from './useAction';
 export function useDeleteWithUndo(): (
   collection: Restorable,
   id: Id,
-  done: string,
+  done: ResultText,
   remove?: () => Promise<void>,
 ) => Promise<boolean> {
   const {db} = useAccount();

@@ -1,3 +1,4 @@
+import type {ResultText} from '@ustapad/core/hooks/useResultText';
 import {useClient} from '@ustapad/core/hooks/useSession';
 import {
   createContext,
@@ -14,14 +15,16 @@ import type {Action} from '@components/ui/action';
 const READING_TIME_MS = 5000;
 const ACTING_TIME_MS = 10_000;
 
-interface Snack {
-  message: string;
+export type SnackText = string | ResultText;
+
+interface Snack extends ResultText {
   action?: Action;
   dismiss: () => void;
 }
 
 export interface Snackbar {
-  show: (message: string, action?: Action) => void;
+  show: (text: SnackText, action?: Action) => void;
+  clear: () => void;
 }
 
 const SnackbarContext = createContext<Snackbar | null>(null);
@@ -35,9 +38,9 @@ export function SnackbarProvider({children}: {children: ReactNode}): ReactNode {
   const [snack, setSnack] = useState<Snack | null>(null);
   const snackbar = useMemo<Snackbar>(
     () => ({
-      show(message, action) {
+      show(text, action) {
         const shown: Snack = {
-          message,
+          ...(typeof text === 'string' ? {message: text} : text),
           action,
           // Its action may have raised the next message, which must stay.
           dismiss: () =>
@@ -45,6 +48,7 @@ export function SnackbarProvider({children}: {children: ReactNode}): ReactNode {
         };
         setSnack(shown);
       },
+      clear: () => setSnack(null),
     }),
     [],
   );
@@ -53,7 +57,9 @@ export function SnackbarProvider({children}: {children: ReactNode}): ReactNode {
   const {session} = useClient();
   useEffect(() => session.subscribe(() => setSnack(null)), [session]);
 
-  useAnnouncement(snack?.message);
+  useAnnouncement(
+    snack?.about ? `${snack.message}. ${snack.about}` : snack?.message,
+  );
   useEffect(() => {
     if (!snack) return;
     const timer = setTimeout(

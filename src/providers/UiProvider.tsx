@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
+import {DoubleTapGuard} from '@components/ui/DoubleTapGuard';
 import {SnackbarProvider} from './SnackbarProvider';
 import {ThemeProvider} from './ThemeProvider';
 
@@ -15,7 +16,9 @@ export function UiProvider({children}: {children: ReactNode}): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeProvider>
-            <SnackbarProvider>{children}</SnackbarProvider>
+            <SnackbarProvider>
+              <DoubleTapGuard>{children}</DoubleTapGuard>
+            </SnackbarProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {Day, Id} from '@ustapad/core/domain/records/fields';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useQuickDays} from '@ustapad/core/forms/visits/useQuickDays';
@@ -25,6 +26,7 @@ export function AppointmentSheet({
   onClose,
 }: AppointmentSheetProps): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const {run} = useAction();
   const quickDays = useQuickDays();
@@ -37,7 +39,9 @@ export function AppointmentSheet({
     if (!(await saving.submit())) return;
     onClose();
     onSaved?.(saving.form.getValues('day'));
-    snackbar.show(t('calendar.appointmentSaved'));
+    snackbar.show(
+      resultText(t('calendar.appointmentSaved'), 'customers', customerId),
+    );
   }
 
   if (!customer) return null;
@@ -77,7 +81,7 @@ export function AppointmentSheet({
           label={t('visits.cancel')}
           onPress={() => {
             void run(cancelling.cancel, {
-              done: t('visits.cancelled'),
+              done: resultText(t('visits.cancelled'), 'customers', customerId),
               undo: cancelling.undo,
             });
             onClose();

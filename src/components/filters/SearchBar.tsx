@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {TextInput} from 'react-native';
 
-import {Icon, IconButton} from '@components/ui';
+import {EveryTapCounts, Icon, IconButton} from '@components/ui';
 import {useColors} from '@theme/useColors';
 
 interface SearchBarProps {
@@ -20,7 +20,7 @@ export function SearchBar({
   const colors = useColors();
   const {t} = useTranslation();
   return (
-    <View className="min-h-search flex-row items-center rounded-control border border-border bg-card pl-3">
+    <EveryTapCounts className="min-h-search flex-row items-center rounded-control border border-border bg-card pl-3">
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -43,6 +43,6 @@ export function SearchBar({
           onPress={() => onChange('')}
         />
       )}
-    </View>
+    </EveryTapCounts>
   );
 }

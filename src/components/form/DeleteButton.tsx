@@ -1,3 +1,4 @@
+import type {ResultText} from '@ustapad/core/hooks/useResultText';
 import type {Restorable} from '@ustapad/core/domain/records/collections';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {ReactNode} from 'react';
@@ -12,7 +13,7 @@ interface DeleteButtonProps {
   collection: Restorable;
   id: Id;
   /** Shown in the snackbar, beside Undo. */
-  done: string;
+  done: ResultText;
   /** Called in place of `deleteRecord`, for a record that is deleted in its own way. */
   remove?: () => Promise<void>;
 }

@@ -4,7 +4,7 @@ import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 
-import {Screen, type ScreenProps} from '@components/ui';
+import {ClearSnackbar, Screen, type ScreenProps} from '@components/ui';
 import {DiscardGuard} from './DiscardGuard';
 import {SaveButton} from './SaveButton';
 
@@ -15,6 +15,8 @@ interface FormScreenProps<Values extends FieldValues> extends Pick<
   saving: SavingForm<Values>;
   saveLabel?: string;
   destructive?: boolean;
+  /** For a form that opens by itself, with the result of the step before. */
+  keepsSnackbar?: boolean;
   /** Goes back unless given. */
   onSaved?: () => void;
 }
@@ -27,6 +29,7 @@ export function FormScreen<Values extends FieldValues>({
   saving,
   saveLabel,
   destructive,
+  keepsSnackbar = false,
   onSaved,
   children,
   ...header
@@ -54,6 +57,7 @@ export function FormScreen<Values extends FieldValues>({
         />
       }>
       <View className="gap-card pt-2">{children}</View>
+      {!keepsSnackbar && <ClearSnackbar />}
       <DiscardGuard form={form} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
 import {Platform, TextInput, type TextInputProps} from 'react-native';
 
 import {useColors} from '@theme/useColors';
+import {EveryTapCounts} from '@components/ui';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
 
@@ -56,31 +57,33 @@ export function TextBox({
 
   return (
     <FieldFrame label={label} hint={hint} error={error} inline={inline}>
-      <FieldBox hasError={error !== undefined} isFocused={isFocused}>
-        {leading}
-        <TextInput
-          ref={field}
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.muted}
-          textAlignVertical={input.multiline ? 'top' : 'center'}
-          maxFontSizeMultiplier={large ? 1.2 : 1.6}
-          {...input}
-          onFocus={event => {
-            setIsFocused(true);
-            // iOS obeys this prop only in `focus()`, not with `autoFocus`.
-            if (input.selectTextOnFocus && Platform.OS === 'ios')
-              field.current?.setSelection(0, input.value?.length ?? 0);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          className={`min-w-0 flex-1 self-stretch pr-3 text-ink ${leading ? 'pl-2' : 'pl-card'} ${type} ${height}`}
-        />
-        {trailing}
-      </FieldBox>
+      <EveryTapCounts>
+        <FieldBox hasError={error !== undefined} isFocused={isFocused}>
+          {leading}
+          <TextInput
+            ref={field}
+            aria-label={label}
+            accessibilityHint={error ?? hint}
+            placeholderTextColor={colors.muted}
+            textAlignVertical={input.multiline ? 'top' : 'center'}
+            maxFontSizeMultiplier={large ? 1.2 : 1.6}
+            {...input}
+            onFocus={event => {
+              setIsFocused(true);
+              // iOS obeys this prop only in `focus()`, not with `autoFocus`.
+              if (input.selectTextOnFocus && Platform.OS === 'ios')
+                field.current?.setSelection(0, input.value?.length ?? 0);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            className={`min-w-0 flex-1 self-stretch pr-3 text-ink ${leading ? 'pl-2' : 'pl-card'} ${type} ${height}`}
+          />
+          {trailing}
+        </FieldBox>
+      </EveryTapCounts>
     </FieldFrame>
   );
 }

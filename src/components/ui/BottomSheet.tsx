@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {ClearSnackbar} from './ClearSnackbar';
 import {Overlay} from './Overlay';
 import {SheetPanel} from './SheetPanel';
 
@@ -16,7 +17,7 @@ interface BottomSheetProps extends SheetProps {
    * state inside it: a value from outside arrives late and moves the cursor.
    */
   children: ReactNode;
-  /** Buttons pinned under the content, above the keyboard. */
+  /** A form's buttons, pinned under the content, above the keyboard. */
   footer?: ReactNode;
   /** For rows, which bring their own padding. */
   flush?: boolean;
@@ -42,7 +43,10 @@ export function BottomSheet({
           {children}
         </ScrollView>
         {footer ? (
-          <View className="gap-2 px-page pb-gap pt-1">{footer}</View>
+          <View className="gap-2 px-page pb-gap pt-1">
+            <ClearSnackbar />
+            {footer}
+          </View>
         ) : null}
       </SheetPanel>
     </Overlay>

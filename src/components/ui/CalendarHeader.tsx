@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {EveryTapCounts} from './DoubleTapGuard';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -45,7 +46,7 @@ export function CalendarHeader({
 
   return (
     <View>
-      <View className="flex-row items-center">
+      <EveryTapCounts className="flex-row items-center">
         <IconButton
           icon="chevron-left"
           label={t(previous)}
@@ -59,7 +60,7 @@ export function CalendarHeader({
           label={t(next)}
           onPress={() => onStep(add(day, 1))}
         />
-      </View>
+      </EveryTapCounts>
       <View aria-hidden className="flex-row pb-1.5">
         {weekdays.map(weekday => (
           <Text

@@ -1,7 +1,7 @@
 import {radius, spacing} from '@ustapad/core/theme/tokens';
 import {use, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Snackbar} from 'react-native-paper';
+import {Snackbar, Text, useTheme} from 'react-native-paper';
 
 import {CurrentSnackContext} from '@/providers/SnackbarProvider';
 
@@ -28,10 +28,22 @@ export function SnackbarOutlet(position: Position): ReactNode {
       onIconPress={snack.dismiss}
       iconAccessibilityLabel={t('common.close')}
       accessibilityLiveRegion="none"
-      maxFontSizeMultiplier={1.5}
       wrapperStyle={{bottom: 'auto', paddingBottom: 0, ...position}}
       style={{borderRadius: radius.control, margin: spacing.gap}}>
-      {snack.message}
+      <Line>{snack.message}</Line>
+      {snack.about ? <Line numberOfLines={2}>{snack.about}</Line> : null}
     </Snackbar>
+  );
+}
+
+function Line(props: {numberOfLines?: number; children: string}): ReactNode {
+  const {colors} = useTheme();
+  return (
+    <Text
+      variant="bodyMedium"
+      maxFontSizeMultiplier={1.5}
+      style={{color: colors.inverseOnSurface}}
+      {...props}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {
   deleteRecord,
   restoreRecord,
@@ -29,9 +30,13 @@ export function useDelete(): (
 ) => void {
   const {db} = useAccount();
   const run = useAction();
+  const resultText = useResultText();
   return (collection, id, message) =>
     run(async () => {
       await deleteRecord(db, collection, id);
-      showToast({message, undo: () => restoreRecord(db, collection, id)});
+      showToast({
+        ...resultText(message, collection, id),
+        undo: () => restoreRecord(db, collection, id),
+      });
     });
 }

@@ -64,7 +64,10 @@ function ToastBar({toast}: {toast: Toast}): ReactNode {
       ) : (
         <CircleCheck size={18} className="text-summary-paid" />
       )}
-      <p className="min-w-0 px-3 py-2 font-medium">{toast.message}</p>
+      <div className="min-w-0 px-3 py-2">
+        <p className="font-medium">{toast.message}</p>
+        {toast.about && <p className="truncate">{toast.about}</p>}
+      </div>
       {toast.undo && (
         <button
           type="button"

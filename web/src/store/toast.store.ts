@@ -1,7 +1,7 @@
+import type {ResultText} from '@ustapad/core/hooks/useResultText';
 import {create} from 'zustand';
 
-export interface Toast {
-  message: string;
+export interface Toast extends ResultText {
   isError?: boolean;
   action?: {label: string; run(): void};
   /** Offered as a button, and as Ctrl+Z. */

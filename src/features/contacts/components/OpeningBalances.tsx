@@ -62,6 +62,7 @@ function Page({customerIds, subtitle, onNext}: PageProps): ReactNode {
           onPress={navigation.goBack}
         />
       }
+      keepsSnackbar
       saving={saving}
       saveLabel={onNext && t('contacts.balances.next')}
       onSaved={onNext ?? finish}>

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +20,7 @@ export function CustomerEditScreen({
   route,
 }: AppScreenProps<'CustomerEdit'>): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const isNew = !route.params?.customerId;
   const saving = useCustomerForm(route.params?.customerId);
@@ -31,7 +33,10 @@ export function CustomerEditScreen({
       onPress: () => navigation.navigate('CustomerDetail', {customerId}),
     };
     navigation.goBack();
-    snackbar.show(t('customers.saved'), isNew ? open : undefined);
+    snackbar.show(
+      resultText(t('customers.saved'), 'customers', customerId),
+      isNew ? open : undefined,
+    );
   }
 
   return (

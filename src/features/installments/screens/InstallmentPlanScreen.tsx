@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {FREQUENCIES} from '@ustapad/core/domain/records/records';
 import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
@@ -25,6 +26,7 @@ export function InstallmentPlanScreen({
 }: AppScreenProps<'InstallmentPlan'>): ReactNode {
   const {customerId} = route.params;
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const customer = useBook(book => book.records.customers.get(customerId));
   const plan = usePlanForm(route.params);
@@ -36,7 +38,9 @@ export function InstallmentPlanScreen({
       subtitle={customer?.name}
       saving={plan}
       onSaved={() => {
-        snackbar.show(t('installments.saved'));
+        snackbar.show(
+          resultText(t('installments.saved'), 'customers', customerId),
+        );
         navigation.goBack();
       }}>
       <DeletedCustomerBanner customerId={customerId} />

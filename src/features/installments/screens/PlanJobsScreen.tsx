@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {usePlanJobsForm} from '@ustapad/core/forms/installments/usePlanJobsForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
@@ -15,6 +16,7 @@ export function PlanJobsScreen({
   route: {params},
 }: AppScreenProps<'PlanJobs'>): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const customer = useBook(book =>
     book.records.customers.get(params.customerId),
@@ -27,7 +29,13 @@ export function PlanJobsScreen({
       subtitle={customer?.name}
       saving={saving}
       onSaved={() => {
-        snackbar.show(t('installments.saved'));
+        snackbar.show(
+          resultText(
+            t('installments.saved'),
+            'installmentPlans',
+            params.planId,
+          ),
+        );
         navigation.goBack();
       }}>
       <DeletedCustomerBanner customerId={params.customerId} />

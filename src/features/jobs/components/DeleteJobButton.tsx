@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import type {JobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
@@ -14,7 +15,15 @@ export function DeleteJobButton({
   customerId,
   job: {form, jobId: id, kind},
 }: DeleteJobButtonProps): ReactNode {
+  const resultText = useResultText();
   const deletedText = useJobDeletedText({id, customerId, kind});
   const done = useMemo(() => deletedText(), [deletedText]);
-  return <DeleteButton form={form} collection="jobs" id={id} done={done} />;
+  return (
+    <DeleteButton
+      form={form}
+      collection="jobs"
+      id={id}
+      done={resultText(done, 'jobs', id)}
+    />
+  );
 }

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
@@ -27,6 +28,7 @@ export function JobEditScreen({
   route: {params},
 }: AppScreenProps<'JobEdit'>): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const format = useFormat();
   const snackbar = useSnackbar();
   const customer = useBook(book =>
@@ -44,8 +46,11 @@ export function JobEditScreen({
       label: t('bill.share'),
       onPress: () => navigation.navigate('Bill', target),
     };
+    const saved = t(
+      job.paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`,
+    );
     snackbar.show(
-      t(job.paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`),
+      resultText(saved, 'jobs', job.jobId),
       isNew && hasBill(job) ? bill : undefined,
     );
     navigation.goBack();

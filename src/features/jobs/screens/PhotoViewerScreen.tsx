@@ -9,7 +9,7 @@ import {
 } from 'react-native-gesture-image-viewer';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {IconButton, Text} from '@components/ui';
+import {EveryTapCounts, IconButton, Text} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {useColors} from '@theme/useColors';
 import {PhotoPage} from '../components/PhotoPage';
@@ -47,46 +47,48 @@ export function PhotoViewerScreen({
           {t('photos.position', {position: index + 1, total})}
         </Text>
       </View>
-      <View
-        className="flex-1 overflow-hidden"
-        onLayout={event => setFrame(event.nativeEvent.layout)}>
-        <GestureViewer
-          data={params.photoKeys}
-          initialIndex={params.index}
-          width={frame?.width}
-          height={frame?.height}
-          maxZoomScale={MAX_ZOOM}
-          backdropStyle={{backgroundColor: colors.scrim}}
-          onDismiss={navigation.goBack}
-          renderItem={(photoKey, _index, {isActive, setItemDimensions}) => (
-            <View
-              aria-hidden={!isActive}
-              collapsable={false}
-              className="h-full w-full">
-              <PhotoPage photoKey={photoKey} onMeasured={setItemDimensions} />
-            </View>
+      <EveryTapCounts className="flex-1">
+        <View
+          className="flex-1 overflow-hidden"
+          onLayout={event => setFrame(event.nativeEvent.layout)}>
+          <GestureViewer
+            data={params.photoKeys}
+            initialIndex={params.index}
+            width={frame?.width}
+            height={frame?.height}
+            maxZoomScale={MAX_ZOOM}
+            backdropStyle={{backgroundColor: colors.scrim}}
+            onDismiss={navigation.goBack}
+            renderItem={(photoKey, _index, {isActive, setItemDimensions}) => (
+              <View
+                aria-hidden={!isActive}
+                collapsable={false}
+                className="h-full w-full">
+                <PhotoPage photoKey={photoKey} onMeasured={setItemDimensions} />
+              </View>
+            )}
+          />
+        </View>
+        <View className="min-h-control flex-row items-center px-2">
+          {index > 0 && (
+            <IconButton
+              icon="chevron-left"
+              tone="white"
+              label={t('photos.previous')}
+              onPress={goToPrevious}
+            />
           )}
-        />
-      </View>
-      <View className="min-h-control flex-row items-center px-2">
-        {index > 0 && (
-          <IconButton
-            icon="chevron-left"
-            tone="white"
-            label={t('photos.previous')}
-            onPress={goToPrevious}
-          />
-        )}
-        <View className="flex-1" />
-        {index < total - 1 && (
-          <IconButton
-            icon="chevron-right"
-            tone="white"
-            label={t('photos.next')}
-            onPress={goToNext}
-          />
-        )}
-      </View>
+          <View className="flex-1" />
+          {index < total - 1 && (
+            <IconButton
+              icon="chevron-right"
+              tone="white"
+              label={t('photos.next')}
+              onPress={goToNext}
+            />
+          )}
+        </View>
+      </EveryTapCounts>
     </View>
   );
 }

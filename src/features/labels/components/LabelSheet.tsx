@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {LabelCollection} from '@ustapad/core/data/actions/customers/labels';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useLabelForm} from '@ustapad/core/forms/customers/useLabelForm';
@@ -23,6 +24,7 @@ export function LabelSheet({
   onClose,
 }: LabelSheetProps): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const deleteWithUndo = useDeleteWithUndo();
   const saving = useLabelForm(collection, labelId);
   const {control} = saving.form;
@@ -32,7 +34,7 @@ export function LabelSheet({
   }
 
   async function remove(id: Id): Promise<void> {
-    const done = t(`labels.${collection}.deleted`);
+    const done = resultText(t(`labels.${collection}.deleted`), collection, id);
     if (await deleteWithUndo(collection, id, done)) onClose();
   }
 

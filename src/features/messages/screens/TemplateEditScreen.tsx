@@ -34,13 +34,16 @@ export function TemplateEditScreen({
             form={template.form}
             collection="templates"
             id={saved.id}
-            done={t('messages.templates.deleted')}
+            done={{message: t('messages.templates.deleted'), about: saved.name}}
             remove={() => deleteTemplate(db, saved)}
           />
         )
       }
       onSaved={() => {
-        snackbar.show(t('messages.templates.saved'));
+        snackbar.show({
+          message: t('messages.templates.saved'),
+          about: template.form.getValues('name'),
+        });
         navigation.goBack();
       }}>
       <TextField

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useBook} from '@ustapad/core/hooks/useBook';
@@ -27,6 +28,7 @@ export function PaymentEditScreen({
   const {customerId} = route.params;
   const isNew = !route.params.paymentId;
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const shareReceipt = useShareReceipt();
   const customerName = useBook(
@@ -43,7 +45,7 @@ export function PaymentEditScreen({
     };
     navigation.goBack();
     snackbar.show(
-      t(`payments.saved.${kind}`),
+      resultText(t(`payments.saved.${kind}`), 'payments', paymentId),
       hasReceipt({kind}) ? receipt : undefined,
     );
   }
@@ -60,7 +62,11 @@ export function PaymentEditScreen({
             form={saving.form}
             collection="payments"
             id={paymentId}
-            done={t(`payments.deleted.${kind}`)}
+            done={resultText(
+              t(`payments.deleted.${kind}`),
+              'payments',
+              paymentId,
+            )}
           />
         )
       }

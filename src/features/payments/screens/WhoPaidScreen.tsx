@@ -9,7 +9,7 @@ import {useAction} from '@/hooks/useAction';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {SearchBar} from '@components/filters';
 import {DiscardGuard, SaveButton} from '@components/form';
-import {EmptyState, List, Screen} from '@components/ui';
+import {ClearSnackbar, EmptyState, List, Screen} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
 import {DateAndMethod} from '../components/DateAndMethod';
 import {DebtorCard} from '../components/DebtorCard';
@@ -49,6 +49,7 @@ export function WhoPaidScreen({
           <SaveButton saving={saving} label={saving.saveLabel} onPress={save} />
         )
       }>
+      <ClearSnackbar />
       {isAnythingOwed ? (
         <List
           data={saving.debtors}

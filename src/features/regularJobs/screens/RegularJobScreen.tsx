@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {
   REGULAR_JOB_STATUSES,
   REPEAT_UNITS,
@@ -28,6 +29,7 @@ export function RegularJobScreen({
 }: AppScreenProps<'RegularJob'>): ReactNode {
   const {customerId, regularJobId} = params;
   const {t} = useTranslation();
+  const resultText = useResultText();
   const snackbar = useSnackbar();
   const quickDays = useQuickDays();
   const ledger = useLedger(customerId);
@@ -44,13 +46,19 @@ export function RegularJobScreen({
             form={saving.form}
             collection="regularJobs"
             id={regularJobId}
-            done={t('visits.regular.ended')}
+            done={resultText(
+              t('visits.regular.ended'),
+              'regularJobs',
+              regularJobId,
+            )}
           />
         )
       }
       saving={saving}
       onSaved={() => {
-        snackbar.show(t('visits.regular.saved'));
+        snackbar.show(
+          resultText(t('visits.regular.saved'), 'customers', customerId),
+        );
         navigation.goBack();
       }}>
       <DeletedCustomerBanner customerId={customerId} />

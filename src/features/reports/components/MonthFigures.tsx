@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Amount, IconButton, Text} from '@components/ui';
+import {EveryTapCounts, Amount, IconButton, Text} from '@components/ui';
 import {toneColor} from '@theme/tones';
 import {useColors} from '@theme/useColors';
 import {SERIES} from '../series';
@@ -22,7 +22,7 @@ export function MonthFigures({
   if (!report) return null;
 
   return (
-    <View className="mx-2 mt-2 flex-row items-center rounded-control bg-page py-2">
+    <EveryTapCounts className="mx-2 mt-2 flex-row items-center rounded-control bg-page py-2">
       <IconButton
         icon="chevron-left"
         label={t('common.previousMonth')}
@@ -58,6 +58,6 @@ export function MonthFigures({
         disabled={selected === months.length - 1}
         onPress={() => onSelect(selected + 1)}
       />
-    </View>
+    </EveryTapCounts>
   );
 }

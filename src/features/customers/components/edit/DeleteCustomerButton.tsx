@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {CustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
@@ -15,6 +16,7 @@ export function DeleteCustomerButton({
 }): ReactNode {
   const {customerId, form} = saving;
   const {t} = useTranslation();
+  const resultText = useResultText();
   const navigation = useAppNavigation();
   const deleteWithUndo = useDeleteWithUndo();
   const dialog = useToggle();
@@ -24,7 +26,7 @@ export function DeleteCustomerButton({
     const isDeleted = await deleteWithUndo(
       'customers',
       customerId,
-      t('customers.deleted'),
+      resultText(t('customers.deleted'), 'customers', customerId),
     );
     if (!isDeleted) return;
     form.reset();

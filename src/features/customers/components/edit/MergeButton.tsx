@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useMerge} from '@ustapad/core/hooks/customers/useMerge';
 import {useState, type ReactNode} from 'react';
@@ -46,6 +47,7 @@ interface MergeSheetProps {
 
 function MergeSheet({keptId, twinId, onClose}: MergeSheetProps): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const navigation = useAppNavigation();
   const {run, isRunning} = useAction();
   const merge = useMerge(keptId, twinId);
@@ -54,7 +56,7 @@ function MergeSheet({keptId, twinId, onClose}: MergeSheetProps): ReactNode {
 
   const confirm = async (): Promise<void> => {
     const isMerged = await run(merge.run, {
-      done: t('customers.merge.done'),
+      done: resultText(t('customers.merge.done'), 'customers', keptId),
       undo: undo => undo(),
     });
     if (!isMerged) return;

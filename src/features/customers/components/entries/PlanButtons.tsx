@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
 import {usePlanActions} from '@ustapad/core/hooks/installments/usePlanActions';
 import type {ReactNode} from 'react';
@@ -10,6 +11,7 @@ import {useAppNavigation} from '@navigation/useAppNavigation';
 
 export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const navigation = useAppNavigation();
   const {id: planId, customerId} = progress.plan;
   const {run} = useAction();
@@ -30,7 +32,14 @@ export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
           variant="dangerText"
           label={t('installments.cancel')}
           onPress={() =>
-            run(cancel, {done: t('installments.cancelled'), undo: bringBack})
+            run(cancel, {
+              done: resultText(
+                t('installments.cancelled'),
+                'installmentPlans',
+                planId,
+              ),
+              undo: bringBack,
+            })
           }
         />
       )}
@@ -39,7 +48,14 @@ export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
           variant="text"
           label={t('installments.bringBack')}
           onPress={() =>
-            run(bringBack, {done: t('installments.broughtBack'), undo: cancel})
+            run(bringBack, {
+              done: resultText(
+                t('installments.broughtBack'),
+                'installmentPlans',
+                planId,
+              ),
+              undo: cancel,
+            })
           }
         />
       )}

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {ChipRow, FilterChip} from '@components/filters';
-import {LeaveGuard, Screen} from '@components/ui';
+import {ClearSnackbar, LeaveGuard, Screen} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {useMessenger} from '../../hooks/useMessenger';
 import {TemplatesButton} from '../templates/TemplatesButton';
@@ -59,6 +59,7 @@ export function Composer({ledger, choice}: ComposerProps): ReactNode {
         ))}
       </ChipRow>
       <DraftField draft={draft} />
+      <ClearSnackbar />
       <LeaveGuard
         when={draft.hasEdits}
         unless={() => wasOpened.current}

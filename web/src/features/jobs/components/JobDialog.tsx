@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
@@ -31,6 +32,7 @@ export function JobDialog({
   ...target
 }: Dialogs['job']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const format = useFormat();
   const remove = useDelete();
   const name = useLedger(target.customerId)?.customer.name;
@@ -62,7 +64,7 @@ export function JobDialog({
       subtitle={name}
       saving={{...saving, submit: () => picking.finished().then(saving.submit)}}
       onClose={closeDialog}
-      onSaved={() => showToast({message: saved, action})}
+      onSaved={() => showToast({...resultText(saved, 'jobs', jobId), action})}
       onSavedForAnother={
         addAnother &&
         (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useLedger} from '@ustapad/core/hooks/useBook';
@@ -25,6 +26,7 @@ export function PaymentDialog({
   ...target
 }: Dialogs['payment']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const format = useFormat();
   const remove = useDelete();
   const name = useLedger(target.customerId)?.customer.name;
@@ -47,7 +49,7 @@ export function PaymentDialog({
       onClose={closeDialog}
       onSaved={() =>
         showToast({
-          message: saved,
+          ...resultText(saved, 'payments', paymentId),
           action: hasReceipt({kind}) ? receipt : undefined,
         })
       }

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useQuickDays} from '@ustapad/core/forms/visits/useQuickDays';
 import {useLedger} from '@ustapad/core/hooks/useBook';
@@ -20,6 +21,7 @@ export function AppointmentDialog({
   customerId,
 }: Dialogs['appointment']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const run = useAction();
   const quickDays = useQuickDays();
   const customer = useLedger(customerId)?.customer;
@@ -29,7 +31,10 @@ export function AppointmentDialog({
   async function cancelVisit(): Promise<void> {
     await cancelling?.cancel();
     closeDialog();
-    showToast({message: t('visits.cancelled'), undo: cancelling?.undo});
+    showToast({
+      ...resultText(t('visits.cancelled'), 'customers', customerId),
+      undo: cancelling?.undo,
+    });
   }
 
   return (
@@ -38,7 +43,11 @@ export function AppointmentDialog({
       subtitle={customer?.name}
       saving={saving}
       onClose={closeDialog}
-      onSaved={() => showToast({message: t('calendar.appointmentSaved')})}>
+      onSaved={() =>
+        showToast(
+          resultText(t('calendar.appointmentSaved'), 'customers', customerId),
+        )
+      }>
       <TextField
         data-first
         form={form}

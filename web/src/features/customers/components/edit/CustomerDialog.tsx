@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
@@ -18,6 +19,7 @@ export function CustomerDialog({
   onAdded,
 }: Dialogs['customer']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const navigate = useNavigate();
   const saving = useCustomerForm(existingId, name);
   const {customerId, form} = saving;
@@ -25,7 +27,7 @@ export function CustomerDialog({
 
   function afterSaving(): void {
     if (onAdded) return onAdded(customerId);
-    showToast({message: t('customers.saved')});
+    showToast(resultText(t('customers.saved'), 'customers', customerId));
     if (isNew) void navigate(`/customers/${customerId}`);
   }
 
