@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 import {
   colorForGroup,
-  findLabel,
   saveLabel,
   type LabelCollection,
 } from '../../data/actions/customers/labels';
+import {LabelNames} from '../../domain/customers/labelNames';
 import type {Id} from '../../domain/records/fields';
 import {useAccount} from '../../hooks/useSession';
 import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
@@ -25,7 +25,8 @@ export function useInlineLabelForm(
     schema: input =>
       v.object({name: input.text(NAME_LIMITS[collection]), color: v.string()}),
     async save(fields) {
-      const existing = findLabel(db.state.getState()[collection], fields.name);
+      const labels = db.state.getState()[collection];
+      const existing = new LabelNames(labels).find(fields.name);
       if (!existing) await saveLabel(db, collection, newId, fields);
       onPicked(existing?.id ?? newId);
     },

@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 import {
   colorForGroup,
-  findLabel,
   saveLabel,
   type LabelCollection,
 } from '../../data/actions/customers/labels';
+import {LabelNames} from '../../domain/customers/labelNames';
 import type {Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {useBook} from '../../hooks/useBook';
@@ -39,7 +39,7 @@ export function useLabelForm(
   function isFree(name: string): boolean {
     const labels = db.state.getState()[collection];
     const others = labels.filter(label => label.id !== labelId);
-    return !findLabel(others, name);
+    return !new LabelNames(others).find(name);
   }
 
   const savingForm = useSavingForm({

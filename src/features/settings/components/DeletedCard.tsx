@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {
   deleteRecord,
   restoreRecord,
@@ -26,11 +27,12 @@ const ICONS = {
 
 export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const format = useFormat();
   const {db} = useAccount();
   const records = useBook(shown => shown.records);
   const {run} = useAction();
-  const {collection, record, customer, deletedAt} = item;
+  const {collection, record, customer, deletedAt, hasNamesake} = item;
   const {title: kind, detail} = describeChange(item, {records}, t, format);
   const facts = [
     kind,
@@ -39,9 +41,12 @@ export function DeletedCard({item}: {item: DeletedItem}): ReactNode {
   ];
 
   function bringBack(): void {
+    const message = t(`data.deleted.${hasNamesake ? 'joined' : 'broughtBack'}`);
     void run(() => restoreRecord(db, collection, record.id), {
-      done: t('data.deleted.broughtBack'),
-      undo: () => deleteRecord(db, collection, record.id),
+      done: resultText(message, collection, record.id),
+      undo: hasNamesake
+        ? undefined
+        : () => deleteRecord(db, collection, record.id),
     });
   }
 

@@ -1,12 +1,8 @@
-import {foldText} from '../../../domain/customers/search';
+import {hasLabel, LabelNames} from '../../../domain/customers/labelNames';
 import type {Id} from '../../../domain/records/fields';
-import {
-  isLive,
-  type FieldsOf,
-  type Group,
-  type Tag,
-} from '../../../domain/records/records';
+import {isLive, type FieldsOf} from '../../../domain/records/records';
 import {labelColors} from '../../../theme/tokens';
+import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 
 export type LabelCollection = 'groups' | 'tags';
@@ -20,13 +16,26 @@ export function saveLabel<C extends LabelCollection>(
   return db.save(edit => void edit.save(collection, id, fields));
 }
 
-/** "VIP" and "vip" are the same label. */
-export function findLabel<Label extends Group | Tag>(
-  labels: readonly Label[],
-  name: string,
-): Label | undefined {
-  const wanted = foldText(name.trim());
-  return labels.find(label => isLive(label) && foldText(label.name) === wanted);
+/** If another has taken its name since, it stays deleted and its customers join that one. */
+export function reviveLabel(
+  edit: Edit,
+  collection: LabelCollection,
+  id: Id,
+): void {
+  const label = edit.get(collection, id);
+  if (isLive(label)) return;
+  const namesake = new LabelNames(edit.book[collection]).find(label.name);
+  if (!namesake) return edit.revive(collection, label);
+
+  const swap = (labelId: Id): Id => (labelId === id ? namesake.id : labelId);
+  for (const customer of edit.book.customers) {
+    if (!hasLabel(customer, id)) continue;
+    edit.put('customers', {
+      ...customer,
+      groupId: customer.groupId && swap(customer.groupId),
+      tagIds: [...new Set(customer.tagIds.map(swap))],
+    });
+  }
 }
 
 /** New groups take the colours in turn. */

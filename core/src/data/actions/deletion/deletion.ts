@@ -9,6 +9,7 @@ import {deletedWith, liveRecords} from '../../db/deletedTogether';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {logCustomer} from '../customers/customers';
+import {reviveLabel} from '../customers/labels';
 import {logEntry} from '../ledger/logEntry';
 import {removeWriteOffsOf, reviveWriteOffsOf} from '../ledger/writeOffs';
 
@@ -42,6 +43,8 @@ export function restoreRecord(
 ): Promise<void> {
   return db.save(edit => {
     if (collection === 'customers') reviveCustomer(edit, id);
+    else if (collection === 'groups' || collection === 'tags')
+      reviveLabel(edit, collection, id);
     else reviveOne(edit, collection, id);
   });
 }

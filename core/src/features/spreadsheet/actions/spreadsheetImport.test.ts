@@ -67,6 +67,17 @@ describe('an import', () => {
     ]);
   });
 
+  it('keeps apart tags that differ by an accent', async () => {
+    const phone = await (await startTeam()).addPhone();
+
+    await importList(phone, 'Ad;Etiket\nEce;Cam\nAli;Çam\nOya;ÇAM');
+
+    expect(phone.shown.tags.map(({name}) => name).sort()).toEqual([
+      'Cam',
+      'Çam',
+    ]);
+  });
+
   it('adds nothing the second time', async () => {
     const {phone} = await afterAnImport();
 

@@ -13,7 +13,7 @@ import {AppError} from '../../../data/AppError';
 import type {Edit} from '../../../data/db/Edit';
 import type {LocalDatabase, OnProgress} from '../../../data/db/LocalDatabase';
 import type {OpenAccount} from '../../../data/session/openAccount';
-import {foldText} from '../../../domain/customers/search';
+import {LabelNames} from '../../../domain/customers/labelNames';
 import type {Id} from '../../../domain/records/fields';
 import {
   isLive,
@@ -120,16 +120,17 @@ function labelFinder(
   addedIds: Set<Id>,
 ): (edit: Edit, name: string) => Id {
   const labels = db.state.getState()[collection];
-  const ids = new Map(labels.map(({name, id}) => [foldText(name), id]));
+  const names = new LabelNames<{id: Id; name: string}>(labels);
+  let count = labels.length;
   const newId = importedIds(collection);
   return (edit, name) => {
-    const known = ids.get(foldText(name));
-    if (known) return known;
+    const known = names.find(name);
+    if (known) return known.id;
     const id = newId(edit, [name]);
     if (collection === 'tags') edit.createDerived('tags', {name}, id);
-    else
-      edit.createDerived('groups', {name, color: colorForGroup(ids.size)}, id);
-    ids.set(foldText(name), id);
+    else edit.createDerived('groups', {name, color: colorForGroup(count)}, id);
+    names.add({id, name});
+    count += 1;
     addedIds.add(id);
     return id;
   };

@@ -1,3 +1,4 @@
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {restoreRecord} from '@ustapad/core/data/actions/deletion/deletion';
 import {
   recentlyDeleted,
@@ -22,15 +23,21 @@ import {EmptyState} from '@components/ui/EmptyState';
 
 export function RecentlyDeletedPage(): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const format = useFormat();
   const account = useAccount();
   const run = useAction();
   const book = useBook(state => state);
   const items = useMemo(() => recentlyDeleted(book), [book]);
 
-  async function bringBack({collection, record}: DeletedItem): Promise<void> {
+  async function bringBack({
+    collection,
+    record,
+    hasNamesake,
+  }: DeletedItem): Promise<void> {
     await restoreRecord(account.db, collection, record.id);
-    showToast({message: t('data.deleted.broughtBack')});
+    const message = t(`data.deleted.${hasNamesake ? 'joined' : 'broughtBack'}`);
+    showToast(resultText(message, collection, record.id));
   }
 
   const columns: Column<DeletedItem>[] = [
