@@ -30,7 +30,9 @@ export function DeviceCard({device}: {device: Device}): ReactNode {
       action={{
         label: t('account.devices.signOut'),
         onPress: () =>
-          run(() => signOut(device.id), {done: t('account.devices.signedOut')}),
+          run(() => signOut(device.id), {
+            done: {message: t('account.devices.signedOut'), about: name},
+          }),
       }}
     />
   );
