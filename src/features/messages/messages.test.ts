@@ -202,10 +202,10 @@ describe('templates', () => {
     const app = await openTemplate('Thank you');
     await app.press('Delete');
     await app.see('Gentle reminder');
-    await app.seeNo('Thank you');
+    expect(app.queryByRole('button', {name: /^Thank you/})).toBeNull();
 
     await app.press('Undo');
 
-    await app.see('Thank you');
+    await app.findByRole('button', {name: /^Thank you/});
   });
 });
