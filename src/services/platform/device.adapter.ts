@@ -10,6 +10,8 @@ import {
 } from 'react-native-localize';
 import uuid from 'react-native-uuid';
 
+import {fetchWithoutTimers} from './fetchWithoutTimers';
+
 type Device = Omit<Platform, 'apiUrl' | 'storage' | 'vault' | 'photoFiles'>;
 
 /** Storage that hangs must not keep a crashed app on screen. */
@@ -26,7 +28,7 @@ export function describeDevice(): Device {
     // bits from the system at each start, which keeps two phones' ids apart.
     newId: () => uuid.v4(),
     now: () => Date.now(),
-    fetch: (url, init) => fetch(url, init),
+    fetch: fetchWithoutTimers,
     // React Native gzips a text body itself when the header says so. Given
     // gzipped bytes, Android would drop the header and iOS would gzip them again.
     gzipBody: async json => json,
