@@ -74,6 +74,7 @@ it('leaves nothing overdue when a first installment is paid on time, beside an o
 
   await reopenOn('2027-04-11');
 
+  await app.press('Jobs');
   await app.see(/\$2,000\.00 left in installments/);
   expect(app.queryByText(/overdue since/)).toBeNull();
 });

@@ -9,8 +9,6 @@ import {Text} from './Text';
 interface ActionPillProps extends Required<Action> {
   busy?: boolean;
   disabled?: boolean;
-  /** Takes its share of the room left in its row. */
-  grow?: boolean;
 }
 
 /** A lesser action, beside a screen's main buttons. */
@@ -20,7 +18,6 @@ export function ActionPill({
   onPress,
   busy = false,
   disabled = false,
-  grow = false,
 }: ActionPillProps): ReactNode {
   return (
     <Pressable
@@ -29,7 +26,7 @@ export function ActionPill({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`min-h-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1 active:bg-border ${grow ? 'grow' : ''} ${disabled ? 'opacity-40' : ''}`}>
+      className={`min-h-touch max-w-full flex-row items-center justify-center gap-1.5 rounded-full border border-border bg-card px-3.5 py-1 active:bg-border ${disabled ? 'opacity-40' : ''}`}>
       {busy ? <Spinner /> : <Icon name={icon} size={20} tone="brand" />}
       <Text variant="secondary" tone="ink" weight="semibold" className="shrink">
         {label}

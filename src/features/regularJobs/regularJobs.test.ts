@@ -14,12 +14,14 @@ async function openAli(book = {}) {
 it('makes a regular job from the customer', async () => {
   const app = await openAli();
 
-  await app.press('Regular job');
+  await app.press('More');
+  await app.press('New regular job');
   await app.fill('Description', 'Windows');
   await app.fill('Price', '15');
   await app.press('Tomorrow');
   await app.press('Save');
 
+  await app.press('Details');
   expect(await app.see('Tomorrow · Every 4 weeks · $15.00')).toHaveLength(1);
 });
 
@@ -32,12 +34,14 @@ it('books next year’s service by Repeat on the job form', async () => {
   await app.press('Every year');
   await app.press('Save');
 
+  await app.press('Details');
   expect(await app.see('Mar 10, 2028 · Every year · $90.00')).toHaveLength(1);
 });
 
 it('pauses a regular job', async () => {
   const app = await openAli({regularJobs: [aRegularJob({customerId: ali.id})]});
 
+  await app.press('Details');
   await app.press(/Windows/);
   await app.press('Paused');
   await app.press('Save');
@@ -56,8 +60,8 @@ it('cancels the visit that is booked', async () => {
     ],
   });
 
-  await app.press(/Quote/);
+  await app.press('Change the visit');
   await app.press('Cancel the visit');
 
-  expect(await app.see('Book a visit')).toHaveLength(1);
+  expect(await app.findByLabelText('Book a visit')).toBeVisible();
 });

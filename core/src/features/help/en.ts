@@ -21,7 +21,7 @@ export const en: Wording = label => ({
     title: 'Finding what someone owes',
     paragraphs: [
       'Search finds a customer by name, phone, address, notes or a job that you did.',
-      `Their page starts with the balance. On the phone, ${label('customers.tabs.all')} is the notebook page: jobs and payments together, with the balance after each. ${label('customers.tabs.jobs')}, ${label('customers.tabs.payments')} and ${label('customers.tabs.installments')} show one kind.`,
+      `Their page starts with the balance. On the phone, ${label('customers.tabs.all')} is the notebook page: jobs and payments together, with the balance after each. ${label('customers.tabs.jobs')}, ${label('customers.tabs.payments')} and ${label('customers.tabs.installments')} show one kind, with its buttons.`,
     ],
   },
   jobs: {
@@ -51,7 +51,7 @@ export const en: Wording = label => ({
   visits: {
     title: 'Visits and regular jobs',
     paragraphs: [
-      `On the customer’s page, ${label('visits.book')} books one visit, and ${label('visits.regular.add')} repeats one. Nothing is billed until you mark a visit done.`,
+      `On the customer’s page, ${label('visits.book')} books one visit, and ${label('visits.regular.add')} repeats one. On the phone they are ${label('customers.shortAction.visit')} and ${label('common.more', 'visits.regular.newTitle')}. Nothing is billed until you mark a visit done.`,
       `On the day’s list, ${label('dayList.action.done')} bills a regular job and books its next visit. ${label('dayList.action.paid')} also records the payment. ${label('dayList.action.skipped')} only books the next visit. Missed visits stay at the top of today’s list.`,
       'Allow notifications on the phone to be reminded of visits and due dates.',
     ],

@@ -21,7 +21,7 @@ export const tr: Wording = label => ({
     title: 'Kimin ne borcu var?',
     paragraphs: [
       'Arama; müşteriyi adından, telefonundan, adresinden, notlarından ya da yaptığınız işten bulur.',
-      `Müşterinin sayfası bakiyeyle başlar. Telefonda ${label('customers.tabs.all')} sekmesi defter sayfasıdır: işler ve ödemeler, her birinden sonraki bakiyeyle bir arada. ${label('customers.tabs.jobs')}, ${label('customers.tabs.payments')} ve ${label('customers.tabs.installments')} yalnızca o türü gösterir.`,
+      `Müşterinin sayfası bakiyeyle başlar. Telefonda ${label('customers.tabs.all')} sekmesi defter sayfasıdır: işler ve ödemeler, her birinden sonraki bakiyeyle bir arada. ${label('customers.tabs.jobs')}, ${label('customers.tabs.payments')} ve ${label('customers.tabs.installments')} yalnızca o türü, düğmeleriyle birlikte gösterir.`,
     ],
   },
   jobs: {
@@ -51,7 +51,7 @@ export const tr: Wording = label => ({
   visits: {
     title: 'Ziyaretler ve düzenli işler',
     paragraphs: [
-      `Müşterinin sayfasında ${label('visits.book')} tek bir ziyaret, ${label('visits.regular.add')} ise tekrarlanan ziyaretler içindir. Ziyareti yapıldı diye işaretlemeden borç yazılmaz.`,
+      `Müşterinin sayfasında ${label('visits.book')} tek bir ziyaret, ${label('visits.regular.add')} ise tekrarlanan ziyaretler içindir. Telefonda ${label('customers.shortAction.visit')} ve ${label('common.more', 'visits.regular.newTitle')} kullanılır. Ziyareti yapıldı diye işaretlemeden borç yazılmaz.`,
       `Günün listesinde ${label('dayList.action.done')}, düzenli işi borca yazar ve sonraki ziyareti planlar. ${label('dayList.action.paid')} ödemeyi de kaydeder. ${label('dayList.action.skipped')} yalnızca sonraki ziyareti planlar. Kaçan ziyaretler bugünün listesinin başında durur.`,
       'Ziyaret ve vade hatırlatmaları için telefonda bildirimlere izin verin.',
     ],

@@ -3,7 +3,11 @@ import {
   progressOfPlans,
   type PlanProgress,
 } from '@ustapad/core/domain/installments/planProgress';
-import {sortNewestFirst} from '@ustapad/core/domain/ledger/history';
+import {
+  historyOf,
+  sortNewestFirst,
+  type HistoryLine,
+} from '@ustapad/core/domain/ledger/history';
 import {
   progressByJob,
   type JobProgress,
@@ -18,10 +22,20 @@ import type {
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useMemo} from 'react';
 
-export const ENTRY_TABS = ['jobs', 'payments', 'installments'] as const;
+export const ENTRY_TABS = ['all', 'jobs', 'payments', 'installments'] as const;
 export type EntryTab = (typeof ENTRY_TABS)[number];
 
+/** A line of the statement, as the All tab shows it. */
+export interface HistoryRow {
+  type: 'history';
+  record: Job | Payment;
+  line: HistoryLine;
+  /** A payment has none. */
+  status: JobProgress['status'] | undefined;
+}
+
 export type EntryRow =
+  | HistoryRow
   | {type: 'job'; record: Job; progress: JobProgress}
   | {type: 'payment'; record: Payment}
   | {type: 'plan'; record: InstallmentPlan; progress: PlanProgress}
@@ -32,6 +46,8 @@ export function useEntryRows(tab: EntryTab, ledger: Ledger): EntryRow[] {
   const today = useBook(book => book.today);
   return useMemo((): EntryRow[] => {
     switch (tab) {
+      case 'all':
+        return historyRows(ledger, today);
       case 'jobs':
         return jobRows(ledger, today);
       case 'payments':
@@ -43,6 +59,17 @@ export function useEntryRows(tab: EntryTab, ledger: Ledger): EntryRow[] {
         return progressOfPlans(ledger, today).flatMap(planRows);
     }
   }, [ledger, tab, today]);
+}
+
+function historyRows(ledger: Ledger, today: Day): HistoryRow[] {
+  const byJob = progressByJob(ledger, today);
+  const {lines} = historyOf(ledger);
+  return lines.reverse().map(line => ({
+    type: 'history',
+    record: line.record,
+    line,
+    status: byJob.get(line.record.id)?.status,
+  }));
 }
 
 function jobRows(ledger: Ledger, today: Day): EntryRow[] {

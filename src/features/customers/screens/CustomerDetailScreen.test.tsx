@@ -30,6 +30,18 @@ it('starts a call from the phone number', async () => {
   expect(app.services.links.opened).toEqual(['tel:05012345678']);
 });
 
+it('keeps the notes folded until Details is tapped', async () => {
+  const app = await openAli({
+    customers: [{...ali, notes: 'Key under the mat'}],
+  });
+  await app.see('0501 234 56 78');
+  expect(app.queryByText('Key under the mat')).toBeNull();
+
+  await app.press('Details');
+
+  expect(await app.findByText('Key under the mat')).toBeVisible();
+});
+
 it('asks for the business name after a statement without one', async () => {
   const app = await openAli();
   await app.press('Statement PDF');
@@ -104,10 +116,97 @@ it('draws only the newest jobs of a long history', async () => {
   );
   const app = await openAli({jobs});
 
-  const drawn = await app.see(/^Visit/);
+  const drawn = await app.see(/^Visit \d/);
 
   expect(drawn[0]).toHaveTextContent('Visit 2000');
   expect(drawn.length).toBeLessThan(50);
+});
+
+describe('the All tab', () => {
+  const job = aJob({customerId, date: '2027-02-01', amount: 50_000});
+  const payment = aPayment({customerId, date: '2027-02-10', amount: 20_000});
+
+  async function runningBalances(records = {}) {
+    const app = await openAli(records);
+    const lines = await app.see(/^Balance \$|in credit$/);
+    return lines.map(line => line.props.children);
+  }
+
+  it('runs the balance through every kind of entry, newest first', async () => {
+    const balances = await runningBalances({
+      jobs: [
+        job,
+        aJob({customerId, kind: 'refund', date: '2027-02-15', amount: 3000}),
+      ],
+      payments: [
+        payment,
+        aPayment({
+          customerId,
+          kind: 'write_off',
+          date: '2027-03-01',
+          amount: 5000,
+        }),
+      ],
+    });
+
+    expect(balances).toEqual([
+      'Balance $280.00',
+      'Balance $330.00',
+      'Balance $300.00',
+      'Balance $500.00',
+    ]);
+  });
+
+  it('starts from an opening balance that was typed in last, as the statement does', async () => {
+    const opening = aJob({
+      customerId,
+      kind: 'opening',
+      date: TODAY,
+      amount: 4000,
+    });
+
+    expect(await runningBalances({jobs: [job, opening]})).toEqual([
+      'Balance $540.00',
+      'Balance $40.00',
+    ]);
+  });
+
+  it('calls a deposit a credit until the day of its job', async () => {
+    const balances = await runningBalances({
+      jobs: [{...job, date: '2027-03-17'}],
+      payments: [payment],
+    });
+
+    expect(balances).toEqual(['Balance $300.00', '$200.00 in credit']);
+  });
+
+  it('marks an entry whose day has not come', async () => {
+    const app = await openAli({
+      jobs: [{...job, date: '2027-03-11'}],
+      payments: [{...payment, date: TODAY}],
+    });
+
+    expect(
+      await app.findByRole('button', {name: 'Future date'}),
+    ).toHaveTextContent(/^Boiler repair/);
+  });
+
+  it('opens a payment for correction', async () => {
+    const app = await openAli({jobs: [job], payments: [payment]});
+
+    await app.press(/^Cash/);
+
+    expect(await app.findByLabelText('Amount')).toHaveDisplayValue('200.00');
+  });
+
+  it('stays open when a payment is added', async () => {
+    const app = await openAli({jobs: [job]});
+
+    await app.press('Add payment');
+    await app.press('Save');
+
+    expect(await app.findByText('Balance $0.00')).toBeVisible();
+  });
 });
 
 describe('documents', () => {

@@ -1,3 +1,4 @@
+import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,11 +7,10 @@ import {CustomerGone} from '@components/customers';
 import {FirstDownloadGate} from '@components/sync';
 import {Avatar, IconButton, Screen} from '@components/ui';
 import type {AppScreenProps} from '@navigation/routes';
+import {ActionRow} from '../components/detail/ActionRow';
+import {AddButtons} from '../components/detail/AddButtons';
 import {BalanceCard} from '../components/detail/BalanceCard';
 import {ContactCard} from '../components/detail/ContactCard';
-import {LesserActions} from '../components/detail/LesserActions';
-import {MainActions} from '../components/detail/MainActions';
-import {Visits} from '../components/detail/Visits';
 import {EntryList} from '../components/entries/EntryList';
 import type {EntryTab} from '../hooks/useEntryRows';
 
@@ -21,8 +21,14 @@ export function CustomerDetailScreen({
   const {customerId} = route.params;
   const {t} = useTranslation();
   const ledger = useLedger(customerId);
-  const [tab, setTab] = useState<EntryTab>('jobs');
+  const [tab, setTab] = useState<EntryTab>('all');
+  const isBookWhole = useSyncState(state => state.firstDownload === null);
   if (!ledger) return <CustomerGone />;
+
+  /** Turns to a new entry's own tab, unless All is open and will show it. */
+  function reveal(entryTab: EntryTab): void {
+    if (tab !== 'all' || entryTab === 'installments') setTab(entryTab);
+  }
 
   const {name} = ledger.customer;
   return (
@@ -36,6 +42,9 @@ export function CustomerDetailScreen({
           label={t('customers.edit')}
           onPress={() => navigation.navigate('CustomerEdit', {customerId})}
         />
+      }
+      footer={
+        isBookWhole && <AddButtons customerId={customerId} reveal={reveal} />
       }>
       <FirstDownloadGate>
         <EntryList
@@ -45,9 +54,7 @@ export function CustomerDetailScreen({
           header={
             <>
               <BalanceCard ledger={ledger} />
-              <MainActions customerId={customerId} showTab={setTab} />
-              <LesserActions ledger={ledger} showTab={setTab} />
-              <Visits ledger={ledger} />
+              <ActionRow ledger={ledger} reveal={reveal} />
               <ContactCard ledger={ledger} />
             </>
           }

@@ -82,6 +82,7 @@ describe('the list', () => {
     const app = await launchApp({book, now});
     await app.press(/Cem/);
 
+    await app.press('Details');
     await app.press('Show on the map: 12 Acacia Avenue');
 
     expect(app.services.links.opened).toEqual([

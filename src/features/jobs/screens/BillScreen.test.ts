@@ -43,6 +43,7 @@ describe('a bill', () => {
   it('holds only the photos that were chosen', async () => {
     const app = await launch();
     await app.press(/Ali Demir/);
+    await app.press('Jobs');
     await app.press('Bill: Boiler repair');
     await app.press('Edit job');
     await app.press('Take a photo');
@@ -61,6 +62,7 @@ describe('a bill', () => {
     await app.press(/^Customers/);
     await app.press(/Ali Demir/);
 
+    await app.press('Jobs');
     await app.press('Bill: Boiler repair');
 
     expect(await sharedImages(app)).toHaveLength(1);

@@ -70,6 +70,7 @@ describe('a job', () => {
     await app.press('15 days');
     await app.press('Save');
 
+    await app.press('Jobs');
     await app.see(/Due Mar 16, 2027/);
   });
 
@@ -85,7 +86,7 @@ describe('a job', () => {
   it('comes back with Undo after it is deleted', async () => {
     const app = await open(/^Boiler repair/, {jobs: [boilerJob]});
     await app.press('Delete');
-    await app.see('No jobs yet');
+    await app.see('No jobs or payments yet');
 
     await app.press('Undo');
 
@@ -165,6 +166,7 @@ describe('photos', () => {
     await app.press('Remove photo 2');
     await app.press('Save');
 
+    await app.press('Jobs');
     await app.see(/1 photo/);
     await waitFor(() => expect(photosOnPhone(app)).toHaveLength(1));
   });

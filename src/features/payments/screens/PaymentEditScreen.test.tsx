@@ -68,9 +68,10 @@ describe('a new payment', () => {
     expect(await sharedPdfText(app)).toMatch(/\$500\.00.*Bank transfer/);
   });
 
-  it('settles the job whose Pay was tapped, and not the oldest', async () => {
+  it('settles the job that was marked paid, and not the oldest', async () => {
     const app = await openAli({jobs: [boiler, tap]});
 
+    await app.press('Jobs');
     await app.press('Mark paid: Kitchen tap');
     await app.press('Save');
 

@@ -26,9 +26,14 @@ export function CallRow({phone}: {phone: string}): ReactNode {
       role="button"
       aria-label={t('customers.call', {phone})}
       onPress={call}
-      className="min-h-touch flex-row items-center gap-gap px-card active:bg-brand-tint">
+      className="min-h-touch shrink flex-row items-center gap-gap pl-card pr-2 active:bg-brand-tint">
       <Icon name="phone-outline" size={20} tone="brand" />
-      <Text tone="brand" weight="semibold" className="flex-1">
+      <Text
+        variant="secondary"
+        tone="brand"
+        weight="semibold"
+        maxFontSizeMultiplier={1.3}
+        className="shrink">
         {phone}
       </Text>
     </Pressable>

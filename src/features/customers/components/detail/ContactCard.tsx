@@ -1,10 +1,9 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {dayOf} from '@ustapad/core/domain/values/days';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {useNextVisitText} from '@ustapad/core/hooks/visits/useNextVisitText';
+import {useVisitRows} from '@ustapad/core/hooks/visits/useVisitRows';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
+import {useToggle} from '@/hooks/useToggle';
 import {Card, Icon} from '@components/ui';
 import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
@@ -12,53 +11,57 @@ import {AddressRow} from './AddressRow';
 import {CallRow} from './CallRow';
 import {EmailRow} from './EmailRow';
 import {Fact} from './Fact';
+import {FoldButton} from './FoldButton';
+import {VisitRows} from './VisitRows';
 
+/** One row with the phone number, which unfolds into all else that is known of the customer. */
 export function ContactCard({ledger}: {ledger: Ledger}): ReactNode {
-  const {customer, lastRemindedAt} = ledger;
+  const {customer} = ledger;
   const {phone, email, address, notes} = customer;
-  const {t} = useTranslation();
-  const format = useFormat();
   const labels = useLabelsOf(customer);
-  const appointment = useNextVisitText(ledger);
+  const visits = useVisitRows(ledger);
+  const fold = useToggle();
 
-  const facts = [
-    phone,
-    email,
+  const folded = [
     address,
-    appointment,
-    lastRemindedAt,
-    labels,
+    email,
     notes,
-  ];
-  if (!facts.some(Boolean)) return null;
+    labels && labelNames(labels),
+    ...visits.map(visit => visit.title),
+  ].filter(Boolean);
+  if (!phone && folded.length === 0) return null;
+
   return (
-    <Card flush className="py-1.5">
-      {phone ? <CallRow phone={phone} /> : null}
-      {email ? <EmailRow email={email} /> : null}
-      {address ? <AddressRow address={address} /> : null}
-      {appointment && (
-        <Fact
-          mark={<Icon name="calendar-clock-outline" size={18} />}
-          text={t('customers.nextAppointment', {when: appointment})}
-        />
+    <Card flush>
+      <View className="flex-row">
+        {phone ? <CallRow phone={phone} /> : null}
+        {folded.length > 0 && (
+          <FoldButton
+            isOpen={fold.isOpen}
+            preview={phone ? null : folded.join(' · ')}
+            onPress={fold.isOpen ? fold.close : fold.open}
+          />
+        )}
+      </View>
+      {fold.isOpen && (
+        <View className="border-t border-border">
+          {address ? <AddressRow address={address} /> : null}
+          {email ? <EmailRow email={email} /> : null}
+          {notes ? (
+            <Fact
+              mark={<Icon name="note-text-outline" size={18} />}
+              text={notes}
+            />
+          ) : null}
+          {labels && (
+            <Fact
+              mark={<LabelMark group={labels.group} size={18} />}
+              text={labelNames(labels)}
+            />
+          )}
+          <VisitRows ledger={ledger} />
+        </View>
       )}
-      {lastRemindedAt && (
-        <Fact
-          mark={<Icon name="bell-outline" size={18} />}
-          text={t('messages.lastReminded', {
-            date: format.day(dayOf(lastRemindedAt)),
-          })}
-        />
-      )}
-      {labels && (
-        <Fact
-          mark={<LabelMark group={labels.group} size={18} />}
-          text={labelNames(labels)}
-        />
-      )}
-      {notes ? (
-        <Fact mark={<Icon name="note-text-outline" size={18} />} text={notes} />
-      ) : null}
     </Card>
   );
 }

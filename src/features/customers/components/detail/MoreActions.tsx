@@ -4,8 +4,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useToggle} from '@/hooks/useToggle';
-import {ActionPill, ActionSheet, type SheetAction} from '@components/ui';
+import {ActionSheet, type SheetAction} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
+import {LabelledIcon} from './LabelledIcon';
 import {StatementLinkSheet} from './StatementLinkSheet';
 import {StatementSheet} from './StatementSheet';
 
@@ -22,6 +23,7 @@ export function MoreActions({
   onWriteOff,
   onRefund,
 }: MoreActionsProps): ReactNode {
+  const customerId = ledger.customer.id;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const menu = useToggle();
@@ -32,8 +34,12 @@ export function MoreActions({
     {
       icon: 'bank-outline',
       label: t('howToPay.show'),
-      onPress: () =>
-        navigation.navigate('HowToPay', {customerId: ledger.customer.id}),
+      onPress: () => navigation.navigate('HowToPay', {customerId}),
+    },
+    {
+      icon: 'repeat',
+      label: t('visits.regular.newTitle'),
+      onPress: () => navigation.navigate('RegularJob', {customerId}),
     },
     {
       icon: 'link-variant',
@@ -66,8 +72,7 @@ export function MoreActions({
 
   return (
     <>
-      <ActionPill
-        grow
+      <LabelledIcon
         icon="dots-horizontal"
         label={t('common.more')}
         onPress={menu.open}
@@ -79,10 +84,7 @@ export function MoreActions({
         actions={actions.filter(action => action !== false)}
       />
       {linkSheet.isOpen && (
-        <StatementLinkSheet
-          customerId={ledger.customer.id}
-          onClose={linkSheet.close}
-        />
+        <StatementLinkSheet customerId={customerId} onClose={linkSheet.close} />
       )}
       {periodSheet.isOpen && (
         <StatementSheet ledger={ledger} onClose={periodSheet.close} />

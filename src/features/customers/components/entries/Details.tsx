@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 
 import {Text} from '@components/ui';
 
-/** A card's small print: the parts that apply, with dots between them. */
+/** A row's small print: the parts that apply, with dots between them. */
 export function Details({
   parts,
 }: {
@@ -11,7 +11,7 @@ export function Details({
   const text = parts.filter(Boolean).join(' · ');
   if (text === '') return null;
   return (
-    <Text variant="caption" numberOfLines={3} className="shrink py-0.5">
+    <Text variant="caption" numberOfLines={3} className="shrink">
       {text}
     </Text>
   );

@@ -11,7 +11,7 @@ interface DocumentButtonProps {
   onPress: () => void;
 }
 
-/** The strip at the end of an entry's card that leads to its bill or receipt. */
+/** The strip at the end of an entry's row that leads to its bill or receipt. */
 export function DocumentButton({
   icon,
   label,

@@ -1,20 +1,22 @@
-import type {FlashListRef} from '@shopify/flash-list';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useShareReceipt} from '@/hooks/useShareReceipt';
-import {List} from '@components/ui';
+import {List, SegmentedTabs} from '@components/ui';
 import {
+  ENTRY_TABS,
   useEntryRows,
   type EntryRow,
   type EntryTab,
 } from '../../hooks/useEntryRows';
-import {EntryTabs} from './EntryTabs';
-import {InstallmentCard} from './InstallmentCard';
-import {JobCard} from './JobCard';
+import {HistoryItem} from './HistoryItem';
+import {InstallmentItem} from './InstallmentItem';
+import {JobItem} from './JobItem';
 import {NoEntries} from './NoEntries';
-import {PaymentCard} from './PaymentCard';
-import {PlanCard} from './PlanCard';
+import {PaymentItem} from './PaymentItem';
+import {PlanItem} from './PlanItem';
 
 interface EntryListProps {
   ledger: Ledger;
@@ -23,7 +25,14 @@ interface EntryListProps {
   header: ReactNode;
 }
 
-/** One list for all three tabs, so that changing tab keeps the page where it is. */
+/** The rows join into one ruled card. Each plan starts a card of its own. */
+function frameOf(rows: readonly EntryRow[], index: number): string {
+  const isFirst = index === 0 || rows[index]?.type === 'plan';
+  const isLast = index === rows.length - 1 || rows[index + 1]?.type === 'plan';
+  return `overflow-hidden border-x border-b border-border bg-card ${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'mb-gap rounded-b-card' : ''}`;
+}
+
+/** One list for all the tabs, so that changing tab keeps the page where it is. */
 export function EntryList({
   ledger,
   tab,
@@ -31,44 +40,49 @@ export function EntryList({
   header,
 }: EntryListProps): ReactNode {
   const customerId = ledger.customer.id;
+  const {t} = useTranslation();
   const rows = useEntryRows(tab, ledger);
   const shareReceipt = useShareReceipt();
-  const list = useRef<FlashListRef<EntryRow>>(null);
 
   function drawRow(row: EntryRow): ReactElement {
     switch (row.type) {
+      case 'history':
+        return <HistoryItem line={row.line} status={row.status} />;
       case 'job':
-        return <JobCard job={row.record} progress={row.progress} />;
+        return <JobItem job={row.record} progress={row.progress} />;
       case 'payment':
-        return <PaymentCard payment={row.record} onReceipt={shareReceipt} />;
+        return <PaymentItem payment={row.record} onReceipt={shareReceipt} />;
       case 'plan':
-        return <PlanCard progress={row.progress} />;
+        return <PlanItem progress={row.progress} />;
       case 'installment':
         return (
-          <InstallmentCard customerId={customerId} installment={row.record} />
+          <InstallmentItem customerId={customerId} installment={row.record} />
         );
     }
   }
 
   return (
     <List
-      ref={list}
       data={rows}
       keyExtractor={row => row.record.id}
       getItemType={row => row.type}
-      renderItem={({item}) => drawRow(item)}
+      renderItem={({item, index}) => (
+        <View className={frameOf(rows, index)}>{drawRow(item)}</View>
+      )}
+      separator="none"
       resetKey={customerId}
       header={
-        <>
+        <View className="gap-2">
           {header}
-          <EntryTabs
+          <SegmentedTabs
+            options={ENTRY_TABS.map(value => ({
+              value,
+              label: t(`customers.tabs.${value}`),
+            }))}
             value={tab}
             onChange={onTabChange}
-            scrollTo={offset =>
-              list.current?.scrollToOffset({offset, animated: true})
-            }
           />
-        </>
+        </View>
       }
       empty={<NoEntries customerId={customerId} tab={tab} />}
     />

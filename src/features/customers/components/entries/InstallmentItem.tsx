@@ -7,20 +7,20 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Amount, Card, StatusPill, Text} from '@components/ui';
+import {Amount, StatusPill, Text} from '@components/ui';
 import {tintClasses} from '@theme/tones';
 import {Details} from './Details';
-import {PayButton} from './PayButton';
+import {MarkPaidButton} from './MarkPaidButton';
 
-interface InstallmentCardProps {
+interface InstallmentItemProps {
   customerId: Id;
   installment: InstallmentRow;
 }
 
-export function InstallmentCard({
+export function InstallmentItem({
   customerId,
   installment,
-}: InstallmentCardProps): ReactNode {
+}: InstallmentItemProps): ReactNode {
   const {id, seq, dueDate, amount, owed, shownAs} = installment;
   const {t} = useTranslation();
   const format = useFormat();
@@ -33,7 +33,7 @@ export function InstallmentCard({
   ];
 
   return (
-    <Card flush className="flex-row items-center gap-1 px-gap py-2.5">
+    <View className="flex-row items-center gap-1 px-gap py-2">
       <View
         accessible
         aria-label={[name, format.money(amount), status, ...details]
@@ -59,8 +59,8 @@ export function InstallmentCard({
         </View>
       </View>
       {owed > 0 && (
-        <PayButton what={name} target={{customerId, installmentId: id}} />
+        <MarkPaidButton what={name} target={{customerId, installmentId: id}} />
       )}
-    </Card>
+    </View>
   );
 }

@@ -7,40 +7,37 @@ import {Button} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import type {EntryTab} from '../../hooks/useEntryRows';
 
-interface MainActionsProps {
+interface AddButtonsProps {
   customerId: Id;
-  /** Turns to the tab where the new entry will appear. */
-  showTab: (tab: EntryTab) => void;
+  /** Turns to a tab where the new entry will appear. */
+  reveal: (tab: EntryTab) => void;
 }
 
-export function MainActions({
-  customerId,
-  showTab,
-}: MainActionsProps): ReactNode {
+export function AddButtons({customerId, reveal}: AddButtonsProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
 
   function addJob(): void {
     navigation.navigate('JobEdit', {customerId});
-    showTab('jobs');
+    reveal('jobs');
   }
 
   function addPayment(): void {
     navigation.navigate('PaymentEdit', {customerId});
-    showTab('payments');
+    reveal('payments');
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <Button
         variant="secondary"
-        className="grow"
+        className="shrink grow"
         icon="wrench-outline"
         label={t('jobs.add')}
         onPress={addJob}
       />
       <Button
-        className="grow"
+        className="shrink grow"
         icon="cash-plus"
         label={t('payments.add')}
         onPress={addPayment}

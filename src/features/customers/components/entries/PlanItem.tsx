@@ -10,17 +10,17 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card, ProgressBar, StatusPill, Text} from '@components/ui';
+import {ProgressBar, StatusPill, Text} from '@components/ui';
 import {PlanButtons} from './PlanButtons';
 
-export function PlanCard({progress}: {progress: PlanProgress}): ReactNode {
+export function PlanItem({progress}: {progress: PlanProgress}): ReactNode {
   const {plan, paid, shownAs} = progress;
   const {t} = useTranslation();
   const amounts = describePlanProgress(progress, t, useFormat());
 
   return (
-    <Card flush>
-      <View className="gap-2 p-card">
+    <>
+      <View className="gap-1.5 p-gap">
         <Text role="heading" weight="semibold" numberOfLines={3}>
           {planTitle(progress, t)}
         </Text>
@@ -35,6 +35,6 @@ export function PlanCard({progress}: {progress: PlanProgress}): ReactNode {
         <Text variant="secondary">{amounts}</Text>
       </View>
       <PlanButtons progress={progress} />
-    </Card>
+    </>
   );
 }

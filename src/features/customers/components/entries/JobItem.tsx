@@ -7,30 +7,24 @@ import {jobTitle} from '@ustapad/core/i18n/jobTitle';
 import {JOB_TONES} from '@ustapad/core/theme/tones';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
-import {
-  Amount,
-  Card,
-  FigureRow,
-  IconButton,
-  StatusPill,
-  Text,
-} from '@components/ui';
+import {Amount, IconButton, StatusPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 import {DocumentButton} from './DocumentButton';
-import {PayButton} from './PayButton';
+import {EntrySummary} from './EntrySummary';
+import {MarkPaidButton} from './MarkPaidButton';
 
-interface JobCardProps {
+interface JobItemProps {
   job: Job;
   progress: JobProgress;
 }
 
-export function JobCard({
+export function JobItem({
   job,
   progress: {status, open, onPlans},
-}: JobCardProps): ReactNode {
+}: JobItemProps): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -38,39 +32,34 @@ export function JobCard({
   const title = jobTitle(job, t);
   const dueDate = dueDateOf(job);
   const photos = job.photoKeys.length;
-  const figure = (
-    <View className="items-end gap-0.5">
+  const figures = (
+    <>
       <Amount value={job.amount} />
       <StatusPill
         label={t(`terms.jobStatus.${status}`)}
         tone={JOB_TONES[status]}
       />
-    </View>
+    </>
   );
 
   return (
-    <Card flush>
+    <>
       <View className="flex-row">
-        <Pressable
-          role="button"
-          onPress={() => navigation.navigate('JobEdit', target)}
-          className="flex-1 flex-row gap-gap px-card py-gap active:bg-brand-tint">
-          <FigureRow align="top" figure={figure}>
-            <Text weight="medium" numberOfLines={3} className="mb-0.5">
-              {title}
-            </Text>
-            <Details
-              parts={[
-                format.day(job.date),
-                onPlans > 0 &&
-                  t('installments.leftOnPlans', {
-                    amount: format.money(onPlans),
-                  }),
-                photos > 0 && t('photos.count', {count: photos}),
-              ]}
-            />
-          </FigureRow>
-        </Pressable>
+        <EntrySummary
+          title={title}
+          figures={figures}
+          onPress={() => navigation.navigate('JobEdit', target)}>
+          <Details
+            parts={[
+              format.day(job.date),
+              onPlans > 0 &&
+                t('installments.leftOnPlans', {
+                  amount: format.money(onPlans),
+                }),
+              photos > 0 && t('photos.count', {count: photos}),
+            ]}
+          />
+        </EntrySummary>
         {hasBill(job) && (
           <DocumentButton
             icon="file-document-outline"
@@ -81,7 +70,7 @@ export function JobCard({
         )}
       </View>
       {open > 0 && (
-        <View className="flex-row items-center justify-between gap-gap border-t border-border py-0.5 pl-card pr-gap">
+        <View className="flex-row items-center justify-between px-gap pb-0.5">
           <Details
             parts={[
               t('jobs.left', {amount: format.money(open)}),
@@ -95,10 +84,10 @@ export function JobCard({
               label={`${t('installments.split')}: ${title}`}
               onPress={() => navigation.navigate('InstallmentPlan', target)}
             />
-            <PayButton what={title} target={target} />
+            <MarkPaidButton what={title} target={target} />
           </View>
         </View>
       )}
-    </Card>
+    </>
   );
 }

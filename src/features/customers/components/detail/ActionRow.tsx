@@ -6,21 +6,19 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {CHANNEL_ICONS} from '@components/customers';
-import {ActionPill} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import type {EntryTab} from '../../hooks/useEntryRows';
 import {useShareStatement} from '../../hooks/useShareStatement';
+import {LabelledIcon} from './LabelledIcon';
 import {MoreActions} from './MoreActions';
+import {VisitAction} from './VisitAction';
 
-interface LesserActionsProps {
+interface ActionRowProps {
   ledger: Ledger;
-  showTab: (tab: EntryTab) => void;
+  reveal: (tab: EntryTab) => void;
 }
 
-export function LesserActions({
-  ledger,
-  showTab,
-}: LesserActionsProps): ReactNode {
+export function ActionRow({ledger, reveal}: ActionRowProps): ReactNode {
   const customerId = ledger.customer.id;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -30,49 +28,48 @@ export function LesserActions({
 
   function split(): void {
     navigation.navigate('InstallmentPlan', {customerId});
-    showTab('installments');
+    reveal('installments');
   }
 
   function writeOff(): void {
     navigation.navigate('PaymentEdit', {customerId, kind: 'write_off'});
-    showTab('payments');
+    reveal('payments');
   }
 
   function refund(): void {
     navigation.navigate('JobEdit', {customerId, kind: 'refund'});
-    showTab('jobs');
+    reveal('jobs');
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <ActionPill
-        grow
+    <View className="flex-row">
+      <LabelledIcon
         icon={CHANNEL_ICONS[channel]}
         label={t(`messages.channels.${channel}`)}
         onPress={() => navigation.navigate('Message', {customerId})}
       />
-      <ActionPill
-        grow
+      <LabelledIcon
         icon="file-document-outline"
         label={t('statement.action')}
+        shortLabel={t('customers.shortAction.statement')}
         busy={statement.isSharing}
         onPress={() => statement.share(null)}
       />
       {overpaid(ledger) > 0 ? (
-        <ActionPill
-          grow
+        <LabelledIcon
           icon="cash-refund"
           label={t('jobs.addRefund')}
           onPress={refund}
         />
       ) : (
-        <ActionPill
-          grow
+        <LabelledIcon
           icon="calendar-sync-outline"
           label={t('installments.split')}
+          shortLabel={t('customers.shortAction.split')}
           onPress={split}
         />
       )}
+      <VisitAction ledger={ledger} />
       <MoreActions
         ledger={ledger}
         onEmailStatement={() => statement.email(null)}

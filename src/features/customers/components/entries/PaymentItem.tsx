@@ -6,19 +6,20 @@ import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {paymentPurpose, paymentTitle} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 
-import {Amount, Card, Text} from '@components/ui';
+import {Amount} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 import {Details} from './Details';
 import {DocumentButton} from './DocumentButton';
+import {EntrySummary} from './EntrySummary';
 
-interface PaymentCardProps {
+interface PaymentItemProps {
   payment: Payment;
   onReceipt: (paymentId: Id) => void;
 }
 
-export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
+export function PaymentItem({payment, onReceipt}: PaymentItemProps): ReactNode {
   const {id: paymentId, customerId, receiptNo} = payment;
   const {t} = useTranslation();
   const format = useFormat();
@@ -26,20 +27,18 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
   const purpose = useBook(book => paymentPurpose(payment, book, t));
 
   return (
-    <Card flush className="flex-row">
-      <Pressable
-        role="button"
-        onPress={() =>
-          navigation.navigate('PaymentEdit', {customerId, paymentId})
-        }
-        className="flex-1 px-card py-gap active:bg-brand-tint">
-        <View className="mb-0.5 flex-row flex-wrap justify-between gap-x-gap">
-          <Text weight="medium">{paymentTitle(payment, t)}</Text>
+    <View className="flex-row">
+      <EntrySummary
+        title={paymentTitle(payment, t)}
+        figures={
           <Amount
             value={payment.amount}
             tone={payment.kind === 'payment' ? 'paid' : 'muted'}
           />
-        </View>
+        }
+        onPress={() =>
+          navigation.navigate('PaymentEdit', {customerId, paymentId})
+        }>
         <Details
           parts={[
             format.day(payment.date),
@@ -47,7 +46,7 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
           ]}
         />
         <Details parts={[purpose, payment.note]} />
-      </Pressable>
+      </EntrySummary>
       {hasReceipt(payment) && (
         <DocumentButton
           icon="receipt-text-outline"
@@ -56,6 +55,6 @@ export function PaymentCard({payment, onReceipt}: PaymentCardProps): ReactNode {
           onPress={() => onReceipt(paymentId)}
         />
       )}
-    </Card>
+    </View>
   );
 }

@@ -6,13 +6,13 @@ import {Text} from '@components/ui';
 import type {AppRoutes} from '@navigation/routes';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
-interface PayButtonProps {
+interface MarkPaidButtonProps {
   /** Tells a screen reader which job or installment this is. */
   what: string;
   target: AppRoutes['PaymentEdit'];
 }
 
-export function PayButton({what, target}: PayButtonProps): ReactNode {
+export function MarkPaidButton({what, target}: MarkPaidButtonProps): ReactNode {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
