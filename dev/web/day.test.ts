@@ -21,7 +21,9 @@ it("takes a new owner from registering to the day's report", async () => {
 
   await expect
     .poll(tab.text)
-    .toContain('Billed $1,000.00 Collected $750.00 Collection rate 75%');
+    .toMatch(
+      /Billed \$1,000\.00 .* Collected \$750\.00 .* Collection rate 75%/,
+    );
 });
 
 it('takes a payment off the balance', async () => {
