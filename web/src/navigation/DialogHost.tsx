@@ -14,52 +14,52 @@ import {PlanJobsDialog} from '@features/installments/components/PlanJobsDialog';
 import {JobDialog} from '@features/jobs/components/JobDialog';
 import {PhotoViewer} from '@features/jobs/components/PhotoViewer';
 import {PaymentDialog} from '@features/payments/components/PaymentDialog';
-import {lazyPart} from './lazyPart';
+import {lazyDialog} from './lazyPart';
 
 // The forms are not lazy: keys typed right after a shortcut must land in them.
-const MergeDialog = lazyPart(
+const MergeDialog = lazyDialog(
   async () =>
     (await import('@features/customers/components/edit/MergeDialog'))
       .MergeDialog,
 );
-const StatementDialog = lazyPart(
+const StatementDialog = lazyDialog(
   async () =>
     (await import('@features/documents/components/StatementDialog'))
       .StatementDialog,
 );
-const StatementLinkDialog = lazyPart(
+const StatementLinkDialog = lazyDialog(
   async () =>
     (await import('@features/documents/components/StatementLinkDialog'))
       .StatementLinkDialog,
 );
-const HowToPayDialog = lazyPart(
+const HowToPayDialog = lazyDialog(
   async () =>
     (await import('@features/howToPay/components/HowToPayDialog'))
       .HowToPayDialog,
 );
-const PaymentDetailsDialog = lazyPart(
+const PaymentDetailsDialog = lazyDialog(
   async () =>
     (await import('@features/howToPay/components/PaymentDetailsDialog'))
       .PaymentDetailsDialog,
 );
-const SetUpDialog = lazyPart(
+const SetUpDialog = lazyDialog(
   async () =>
     (await import('@features/setUp/components/SetUpDialog')).SetUpDialog,
 );
-const BillDialog = lazyPart(
+const BillDialog = lazyDialog(
   async () =>
     (await import('@features/documents/components/BillDialog')).BillDialog,
 );
-const ReceiptDialog = lazyPart(
+const ReceiptDialog = lazyDialog(
   async () =>
     (await import('@features/documents/components/ReceiptDialog'))
       .ReceiptDialog,
 );
-const MessageDialog = lazyPart(
+const MessageDialog = lazyDialog(
   async () =>
     (await import('@features/messages/components/MessageDialog')).MessageDialog,
 );
-const RemindDialog = lazyPart(
+const RemindDialog = lazyDialog(
   async () =>
     (await import('@features/messages/components/remind/RemindDialog'))
       .RemindDialog,

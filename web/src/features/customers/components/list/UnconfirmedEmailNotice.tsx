@@ -2,11 +2,11 @@ import {useUnconfirmedEmail} from '@ustapad/core/hooks/account/useAccountQueries
 import {Suspense, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {lazyPart} from '@/navigation/lazyPart';
+import {lazyDialog} from '@/navigation/lazyPart';
 import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 
-const ConfirmEmailDialog = lazyPart(
+const ConfirmEmailDialog = lazyDialog(
   async () =>
     (await import('@components/account/ConfirmEmailDialog')).ConfirmEmailDialog,
 );
