@@ -1,7 +1,9 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useBeforeUnload} from 'react-router';
 
-interface DiscardGuard {
+import {announceUnsavedForm} from '@services/unsavedForms';
+
+export interface DiscardGuard {
   isAsking: boolean;
   /**
    * Closes at once if nothing was typed, and otherwise asks. Calling it again
@@ -9,9 +11,10 @@ interface DiscardGuard {
    */
   askToClose(): void;
   keepEditing(): void;
+  discard(): void;
 }
 
-/** Typed text is not thrown away without a question, by Escape or by a reload. */
+/** Typed text is not thrown away without a question, by Escape, a reload or another tab's sign-out. */
 export function useDiscardGuard(
   isDirty: boolean,
   close: () => void,
@@ -20,6 +23,7 @@ export function useDiscardGuard(
   useBeforeUnload(
     useCallback((event: Event) => isDirty && event.preventDefault(), [isDirty]),
   );
+  useEffect(() => (isDirty ? announceUnsavedForm() : undefined), [isDirty]);
 
   function keepEditing(): void {
     if (askedFrom instanceof HTMLElement) askedFrom.focus();
@@ -32,5 +36,10 @@ export function useDiscardGuard(
     else setAskedFrom(document.activeElement);
   }
 
-  return {isAsking: askedFrom !== null, askToClose, keepEditing};
+  return {
+    isAsking: askedFrom !== null,
+    askToClose,
+    keepEditing,
+    discard: close,
+  };
 }

@@ -10,6 +10,7 @@ import {
   useToastStore,
   type Toast,
 } from '@/store/toast.store';
+import {Kbd} from '@components/ui/Kbd';
 
 const SHOWN_MS = 10_000;
 const BUTTON =
@@ -32,6 +33,7 @@ function ToastBar({toast}: {toast: Toast}): ReactNode {
   const run = useAction();
   const [isHeld, setIsHeld] = useState(false);
   useShortcut('ctrl+z', toast.undo && undo);
+  useShortcut('r', toast.action && act);
 
   useEffect(() => {
     if (isHeld || toast.isError) return undefined;
@@ -79,8 +81,12 @@ function ToastBar({toast}: {toast: Toast}): ReactNode {
         </button>
       )}
       {toast.action && (
-        <button type="button" onClick={act} className={BUTTON}>
-          {toast.action.label}
+        <button
+          type="button"
+          aria-keyshortcuts="R"
+          onClick={act}
+          className={BUTTON}>
+          {toast.action.label} <Kbd>R</Kbd>
         </button>
       )}
       <button

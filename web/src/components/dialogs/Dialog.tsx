@@ -19,6 +19,13 @@ const WIDTHS = {
   wide: 'max-w-[880px]',
 };
 
+/** Where the focus starts: on the control marked `data-first`, or the first field, or the first button after Close. */
+const STARTING_POINTS = [
+  '[data-first]:not(:disabled)',
+  ':is(input:not([type=radio]), :checked, textarea, select):enabled',
+  'button:enabled:not([data-close])',
+];
+
 export interface DialogProps {
   title: string;
   subtitle?: string;
@@ -27,7 +34,7 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** Modal while mounted. It starts on the control marked `data-first`, and returns the focus when it goes. */
+/** Modal while mounted. It takes the focus, and returns it when it goes. */
 export function Dialog({
   title,
   subtitle,
@@ -42,7 +49,9 @@ export function Dialog({
   useLayoutEffect(() => {
     const dialog = ref.current;
     dialog?.showModal();
-    const first = dialog?.querySelector<HTMLElement>('[data-first]');
+    const first = STARTING_POINTS.map(selector =>
+      dialog?.querySelector<HTMLElement>(selector),
+    ).find(Boolean);
     first?.focus();
     if (first instanceof HTMLInputElement) first.select();
     return () => dialog?.close();
@@ -86,6 +95,7 @@ export function Dialog({
           {subtitle && <p className="truncate text-muted">{subtitle}</p>}
         </div>
         <IconButton
+          data-close
           icon={X}
           label={t('common.close')}
           onClick={onClose}

@@ -8,6 +8,7 @@ import {Button, type ButtonVariant} from '@components/ui/Button';
 import {Kbd} from '@components/ui/Kbd';
 import {Notice} from '@components/ui/Notice';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
+import {DiscardQuestion} from './DiscardQuestion';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 
 interface FormDialogProps<Values extends FieldValues> extends DialogProps {
@@ -59,12 +60,10 @@ export function FormDialog<Values extends FieldValues>({
         onKeyDown={saveOnCtrlEnter}
         className="flex min-h-0 flex-col">
         <DialogBody>{children}</DialogBody>
-        <div className="space-y-2 px-page pb-3 empty:hidden sm:px-6">
+        <div className="px-page pb-3 empty:hidden sm:px-6">
           <Notice kind="error">{saving.failure?.message}</Notice>
-          {guard.isAsking && (
-            <DiscardQuestion onKeep={guard.keepEditing} onDiscard={onClose} />
-          )}
         </div>
+        <DiscardQuestion guard={guard} />
         <DialogFooter>
           {onDelete && (
             <Button
@@ -99,30 +98,5 @@ export function FormDialog<Values extends FieldValues>({
         </DialogFooter>
       </form>
     </Dialog>
-  );
-}
-
-function DiscardQuestion({
-  onKeep,
-  onDiscard,
-}: {
-  onKeep(): void;
-  onDiscard(): void;
-}): ReactNode {
-  const {t} = useTranslation();
-  const answers = (
-    <>
-      <Button isSmall autoFocus onClick={onKeep}>
-        {t('common.discard.keep')}
-      </Button>
-      <Button isSmall variant="danger" onClick={onDiscard}>
-        {t('common.discard.confirm')}
-      </Button>
-    </>
-  );
-  return (
-    <Notice kind="warning" actions={answers}>
-      {t('common.discard.title')}
-    </Notice>
   );
 }

@@ -1,5 +1,5 @@
 import {Search} from 'lucide-react';
-import type {ComponentProps, ReactNode} from 'react';
+import type {ComponentProps, KeyboardEvent, ReactNode} from 'react';
 
 import {Kbd} from '@components/ui/Kbd';
 
@@ -13,8 +13,17 @@ export function SearchBox({
   label,
   shortcut,
   onSearch,
+  onKeyDown,
   ...input
 }: SearchBoxProps): ReactNode {
+  // Shortcuts are off while a box has the focus, so Escape also leaves it.
+  function leaveOnEscape(event: KeyboardEvent<HTMLInputElement>): void {
+    if (event.key !== 'Escape') return onKeyDown?.(event);
+    event.preventDefault();
+    if (input.value) onSearch('');
+    event.currentTarget.blur();
+  }
+
   return (
     <div className="relative flex grow basis-64 items-center md:basis-48">
       <Search
@@ -29,6 +38,7 @@ export function SearchBox({
         aria-keyshortcuts={shortcut}
         placeholder={label}
         onChange={event => onSearch(event.target.value)}
+        onKeyDown={leaveOnEscape}
         className="input text-ellipsis pl-10 placeholder-shown:pr-9"
         {...input}
       />

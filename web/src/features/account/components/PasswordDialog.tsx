@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {showToast} from '@/store/toast.store';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {KnownUsername, PasswordField} from '@components/form/PasswordField';
+import {Notice} from '@components/ui/Notice';
 
 export function PasswordDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
@@ -30,6 +31,7 @@ export function PasswordDialog({onClose}: {onClose(): void}): ReactNode {
         name="newPassword"
         label={t('auth.newPassword')}
       />
+      <Notice kind="info">{t('data.account.passwordSignsOut')}</Notice>
       <KnownUsername email={email} />
     </FormDialog>
   );

@@ -1,3 +1,4 @@
+import {useQuery} from '@tanstack/react-query';
 import {useUnsent} from '@ustapad/core/hooks/sync/useSyncState';
 import {useClient} from '@ustapad/core/hooks/useSession';
 import type {ReactNode} from 'react';
@@ -7,6 +8,9 @@ import {useNavigate} from 'react-router';
 import {useAction} from '@/hooks/useAction';
 import {ConfirmDialog} from '@components/dialogs/ConfirmDialog';
 import {Notice} from '@components/ui/Notice';
+import {hasUnsavedForm} from '@services/unsavedForms';
+
+const CHECK_OTHER_TABS_MS = 500;
 
 export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
@@ -14,6 +18,14 @@ export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
   const navigate = useNavigate();
   const run = useAction();
   const {total: unsent} = useUnsent();
+  const {data: isFormOpen} = useQuery({
+    queryKey: ['unsavedForm'],
+    queryFn: hasUnsavedForm,
+    networkMode: 'always',
+    refetchInterval: CHECK_OTHER_TABS_MS,
+    gcTime: 0,
+  });
+  const wouldLoseWork = unsent > 0 || isFormOpen;
 
   async function signOut(): Promise<void> {
     // Otherwise the next person to sign in would be sent to this page.
@@ -25,15 +37,16 @@ export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
     <ConfirmDialog
       title={t('account.signOut.title')}
       confirmLabel={t(
-        unsent > 0 ? 'account.signOut.anyway' : 'account.signOut.action',
+        wouldLoseWork ? 'account.signOut.anyway' : 'account.signOut.action',
       )}
-      variant={unsent > 0 ? 'danger' : 'primary'}
+      variant={wouldLoseWork ? 'danger' : 'primary'}
       onConfirm={() => run(signOut)}
       onClose={onClose}>
       <p className="text-muted">{t('account.signOut.message')}</p>
       <Notice kind="error">
         {unsent > 0 && t('account.signOut.unsent', {count: unsent})}
       </Notice>
+      <Notice kind="error">{isFormOpen && t('web.unsavedInOtherTab')}</Notice>
     </ConfirmDialog>
   );
 }

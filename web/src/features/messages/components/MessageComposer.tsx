@@ -2,9 +2,12 @@ import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import type {ChannelChoice} from '@ustapad/core/hooks/messages/useChannelChoice';
 import {useComposer} from '@ustapad/core/hooks/messages/useComposer';
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {closeDialog} from '@/store/dialog.store';
-import {DialogBody, DialogFooter} from '@components/dialogs/Dialog';
+import {Dialog, DialogBody, DialogFooter} from '@components/dialogs/Dialog';
+import {DiscardQuestion} from '@components/dialogs/DiscardQuestion';
 import {DraftFields} from './DraftFields';
 import {OpenLink} from './OpenLink';
 import {TemplateChoices} from './TemplateChoices';
@@ -18,9 +21,14 @@ export function MessageComposer({
   ledger,
   choice,
 }: MessageComposerProps): ReactNode {
+  const {t} = useTranslation();
   const {templates, template, chooseTemplate, draft} = useComposer(ledger);
+  const guard = useDiscardGuard(draft.hasEdits, closeDialog);
   return (
-    <>
+    <Dialog
+      title={t('messages.title')}
+      subtitle={ledger.customer.name}
+      onClose={guard.askToClose}>
       <DialogBody>
         <TemplateChoices
           templates={templates}
@@ -29,6 +37,7 @@ export function MessageComposer({
         />
         <DraftFields draft={draft} choice={choice} />
       </DialogBody>
+      <DiscardQuestion guard={guard} />
       <DialogFooter>
         <OpenLink
           customerId={ledger.customer.id}
@@ -38,6 +47,6 @@ export function MessageComposer({
           onOpened={closeDialog}
         />
       </DialogFooter>
-    </>
+    </Dialog>
   );
 }

@@ -15,6 +15,7 @@ export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
   const ledger = book.ledgers.get(customerId);
   const choice = useChannelChoice(ledger?.customer);
   if (!ledger) return null;
+  if (choice) return <MessageComposer ledger={ledger} choice={choice} />;
 
   const reached = reach(customerId, book);
   return (
@@ -22,8 +23,7 @@ export function MessageDialog({customerId}: Dialogs['message']): ReactNode {
       title={t('messages.title')}
       subtitle={ledger.customer.name}
       onClose={closeDialog}>
-      {choice && <MessageComposer ledger={ledger} choice={choice} />}
-      {!choice && 'reason' in reached && (
+      {'reason' in reached && (
         <Unreachable customerId={customerId} reason={reached.reason} />
       )}
     </Dialog>

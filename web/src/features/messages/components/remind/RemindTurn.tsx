@@ -7,7 +7,9 @@ import {useLastReminded} from '@ustapad/core/hooks/messages/useLastReminded';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {Dialog, DialogBody, DialogFooter} from '@components/dialogs/Dialog';
+import {DiscardQuestion} from '@components/dialogs/DiscardQuestion';
 import {Bar} from '@components/ui/Bar';
 import {Button} from '@components/ui/Button';
 import {DraftFields} from '../DraftFields';
@@ -35,6 +37,7 @@ export function RemindTurn({
 }: RemindTurnProps): ReactNode {
   const {t} = useTranslation();
   const draft = useDraft(template, ledger);
+  const guard = useDiscardGuard(draft.hasEdits, onStop);
   const lastReminded = useLastReminded(ledger.lastRemindedAt);
   const progress = t('messages.bulk.progress', {
     place: place + 1,
@@ -44,13 +47,14 @@ export function RemindTurn({
     <Dialog
       title={ledger.customer.name}
       subtitle={`${progress} · ${lastReminded}`}
-      onClose={onStop}>
+      onClose={guard.askToClose}>
       <DialogBody>
         <Bar share={place / recipients.length} tone="brand" />
         <DraftFields draft={draft} choice={choice} />
       </DialogBody>
+      <DiscardQuestion guard={guard} />
       <DialogFooter>
-        <Button className="mr-auto" onClick={onStop}>
+        <Button className="mr-auto" onClick={guard.askToClose}>
           {t('messages.bulk.stop')}
         </Button>
         <Button onClick={event => !isRepeatClick(event) && onSkip()}>
