@@ -79,7 +79,10 @@ export async function openAccount(
   return {...account, db, sync, photos, api, close};
 }
 
-/** Dues turn overdue at midnight. Polling also follows a changed clock or time zone. */
+/**
+ * Dues turn overdue at midnight. Polling also follows a changed clock. Hermes
+ * caches the time zone, so a phone follows a new one only after a restart.
+ */
 function watchForNewDay(platform: Platform, db: LocalDatabase): Unsubscribe {
   const check = (): void => void db.showNewDay();
   const timer = setInterval(check, DAY_CHECK_MS);

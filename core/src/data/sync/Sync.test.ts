@@ -124,6 +124,19 @@ it('moves a book of more bytes than one request holds', async () => {
   expect(namesOn(await addPhone())).toHaveLength(400);
 });
 
+it('finishes the first download when the screen locks during it', async () => {
+  const {addPhone} = await startTeam();
+  const phone = await addPhone();
+  await enterCustomer(phone, {name: 'Cem'});
+  await phone.sync();
+  await phone.client.signOut();
+  await phone.client.signIn(phone.login);
+
+  phone.device.setInFront(false);
+
+  await expect.poll(() => namesOn(phone)).toEqual(['Cem']);
+});
+
 it('marks the book incomplete while the first download is cut off', async () => {
   const {addPhone, server} = await startTeam();
   const phone = await addPhone();

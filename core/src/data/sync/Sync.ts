@@ -190,7 +190,8 @@ export class Sync {
   private afterForegroundChange(isInFront: boolean): void {
     if (isInFront === this.connection.isInFront) return;
     this.update({isInFront, isCaughtUp: false});
-    this.pulling.restart();
+    // A download carries on behind a locked screen. Only listening stops.
+    if (isInFront || !this.connection.isDownloading) this.pulling.restart();
     this.runners.forEach(runner => runner.wake());
   }
 
