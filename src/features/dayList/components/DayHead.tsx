@@ -23,15 +23,11 @@ export function DayHead({totals}: {totals: DayTotals}): ReactNode {
       <Text tone="white" weight="semibold" className="px-3 pt-1">
         {`${t('dayList.head.done')}: ${t('dayList.head.progress', {done, visits})}`}
       </Text>
-      {describeDeviceTotals(byDevice, t, format).map(total => (
-        <Text
-          key={total}
-          variant="secondary"
-          tone="mutedOnDark"
-          className="px-3">
-          {total}
+      {byDevice.length > 0 && (
+        <Text variant="secondary" tone="mutedOnDark" className="px-3">
+          {describeDeviceTotals(byDevice, t, format).join(' · ')}
         </Text>
-      ))}
+      )}
     </SummaryCard>
   );
 }
