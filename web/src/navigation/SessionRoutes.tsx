@@ -6,6 +6,7 @@ import {Loading} from '@components/ui/EmptyState';
 import {AuthRoutes} from '@features/auth/components/AuthRoutes';
 import {UnreadablePage} from '@features/auth/pages/UnreadablePage';
 import {PanelRoutes} from './PanelRoutes';
+import {useBackClosesDialog} from './useBackClosesDialog';
 
 export function SessionRoutes(): ReactNode {
   const session = useSession();
@@ -13,6 +14,7 @@ export function SessionRoutes(): ReactNode {
   useEffect(() => {
     document.documentElement.lang = language;
   }, [language]);
+  useBackClosesDialog();
 
   switch (session.status) {
     case 'starting':
