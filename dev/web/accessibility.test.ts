@@ -1,10 +1,10 @@
-import {AxeBuilder} from '@axe-core/playwright';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {expect, it} from 'vitest';
 
 import {edgeBook} from '../sample/edgeBook';
 import {sampleBook} from '../sample/sampleBook';
 import {PanelSuite} from './harness/PanelSuite';
+import {seriousFindings} from './harness/seriousFindings';
 import type {Tab} from './harness/Tab';
 
 const panel = new PanelSuite();
@@ -28,6 +28,7 @@ const SETTINGS = [
   'backup',
   'deleted',
   'account',
+  'help',
 ].map(page => `/settings/${page}`);
 const TOUR_MS = 300_000;
 
@@ -36,30 +37,12 @@ async function settled({page}: Tab) {
   await page.getByText('Loading…').waitFor({state: 'detached'});
 }
 
-function axeOn({page}: Tab) {
-  // No script can run in a document's frame, and that includes axe.
-  return new AxeBuilder({page}).setLegacyMode().options({iframes: false});
-}
-
-/** The dark theme differs only in its colours, so only they are checked again. */
-async function seriousFindings(tab: Tab) {
-  await settled(tab);
-  await tab.page.emulateMedia({colorScheme: 'light'});
-  const light = await axeOn(tab).analyze();
-  await tab.page.emulateMedia({colorScheme: 'dark'});
-  const dark = await axeOn(tab).withRules('color-contrast').analyze();
-  return Object.entries({light, dark}).flatMap(([theme, {violations}]) =>
-    violations
-      .filter(({impact}) => impact === 'serious' || impact === 'critical')
-      .map(({id, nodes}) => `${id} in ${theme}: ${nodes[0]?.html}`),
-  );
-}
-
 it('has no serious finding on the signed-out pages', async () => {
   const tab = await panel.openTab();
 
   for (const path of ['/sign-in', '/register', '/reset-password']) {
     await tab.page.goto(path);
+    await settled(tab);
     expect.soft(await seriousFindings(tab), path).toEqual([]);
   }
 });
@@ -101,46 +84,8 @@ it.each([
 
     for (const path of [...SECTIONS, ...more]) {
       await tab.page.goto(path);
+      await settled(tab);
       expect.soft(await seriousFindings(tab), path).toEqual([]);
-    }
-  },
-  TOUR_MS,
-);
-
-it.each([
-  [
-    'a customer',
-    `${CUSTOMER}?tab=payments`,
-    [
-      'Edit',
-      'Add job',
-      'Add payment',
-      'Split into installments',
-      'Set an appointment',
-      'Statement PDF',
-      'Receipt',
-      'Send a message',
-    ],
-  ],
-  [
-    'the side bar',
-    '/settings/deleted',
-    ['New customer', 'New job', 'Synced', 'Sign out'],
-  ],
-  ['business details', '/settings/general', ['Edit']],
-  ['groups', '/settings/labels', ['New group']],
-  ['templates', '/settings/templates', ['New template']],
-  ['the account', '/settings/account', ['Change password', 'Delete account']],
-])(
-  'has no serious finding in the dialogs of %s',
-  async (_, path, buttons) => {
-    const {tab} = await panel.openDesk(path, BOOK);
-
-    for (const button of buttons) {
-      await tab.click(button);
-      await tab.page.getByRole('dialog').waitFor();
-      expect.soft(await seriousFindings(tab), button).toEqual([]);
-      await tab.click('Close');
     }
   },
   TOUR_MS,

@@ -3,6 +3,7 @@ import {expect, it} from 'vitest';
 import {callApi, newEmail} from '../server/HttpDevice';
 import {localGoogle} from '../server/localGoogle';
 import {PanelSuite} from './harness/PanelSuite';
+import {seriousFindings} from './harness/seriousFindings';
 
 const panel = new PanelSuite({google: localGoogle});
 
@@ -46,6 +47,7 @@ it('joins Google to a password account after asking for the password', async () 
   const {login} = await panel.newPhone();
   const tab = await continueWithGoogle(login.email);
   await tab.page.getByRole('dialog').waitFor();
+  expect(await seriousFindings(tab, 'dialog')).toEqual([]);
 
   await tab.type(`${login.password}{Enter}`);
 
@@ -61,6 +63,7 @@ it('deletes an account that has no password with Google as the proof', async () 
   await tab.waitFor(/You sign in with Google/);
 
   await tab.click('Delete account');
+  expect(await seriousFindings(tab, 'dialog')).toEqual([]);
   await tab.click('Google');
 
   await expect.poll(() => tab.page.url()).toContain('/sign-in');

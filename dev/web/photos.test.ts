@@ -1,21 +1,12 @@
 import {saveJob} from '@ustapad/core/data/actions/ledger/entries';
-import sharp from 'sharp';
 import {expect, it} from 'vitest';
 
 import {aJpegUri} from '../client/testPhoto';
+import {aPng} from './harness/aPng';
 import {PanelSuite} from './harness/PanelSuite';
 import type {Tab} from './harness/Tab';
 
 const panel = new PanelSuite();
-
-async function aPng(width = 8, height = 8) {
-  const buffer = await sharp({
-    create: {width, height, channels: 3, background: 'teal'},
-  })
-    .png()
-    .toBuffer();
-  return {name: 'boiler.png', mimeType: 'image/png', buffer};
-}
 
 /** The photos are uploaded before the job names them, so the panel finds each. */
 async function fillWithPhotos({account, shown, device}) {

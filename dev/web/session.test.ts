@@ -113,6 +113,14 @@ it('warns that signing out would lose an unsent edit', async () => {
   await expect.poll(tab.text).toContain('1 change has not reached the server.');
 });
 
+it('says that a new password signs the other devices out', async () => {
+  const {tab} = await panel.openDesk('/settings/account');
+
+  await tab.click('Change password');
+
+  await expect.poll(tab.text).toContain('other devices will be signed out');
+});
+
 it('goes to Sign-in when the phone signs this browser out', async () => {
   const {tab, phone} = await panel.openDesk();
   const {devices} = await phone.account.api.devices();

@@ -17,7 +17,7 @@ import {Tab} from './Tab';
 
 // Chromium itself logs each request that fails, also one that a test makes fail.
 const PROVOKED =
-  /^Failed to load resource: (net::ERR_INTERNET_DISCONNECTED|.* status of (401|409|502))/;
+  /^Failed to load resource: (net::ERR_INTERNET_DISCONNECTED|.* status of (401|409|410|502))/;
 
 /** One account, signed in on a phone and in a tab. */
 export interface Desk {
