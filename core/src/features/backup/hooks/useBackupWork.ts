@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useLongTask, type LongTask} from '../../../hooks/useLongTask';
 import {BackupRefusal, describeProblem} from '../file/BackupRefusal';
+import {PreviewOutdated} from '../restore/restore';
 
 type Stage = 'writing' | 'checking' | 'comparing' | 'restoring';
 
@@ -10,11 +11,13 @@ type Stage = 'writing' | 'checking' | 'comparing' | 'restoring';
 export function useBackupWork(): LongTask<Stage> {
   const {t} = useTranslation();
   const errorText = useErrorText();
-  return useLongTask<Stage>(
-    stage => t(`backup.stages.${stage}`),
-    error =>
-      error instanceof BackupRefusal
-        ? describeProblem(error.problem, t)
-        : errorText(error),
-  );
+
+  function failureText(error: unknown): string {
+    if (error instanceof BackupRefusal)
+      return describeProblem(error.problem, t);
+    if (error instanceof PreviewOutdated) return t('backup.restore.outdated');
+    return errorText(error);
+  }
+
+  return useLongTask<Stage>(stage => t(`backup.stages.${stage}`), failureText);
 }

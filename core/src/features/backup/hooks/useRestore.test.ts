@@ -1,5 +1,11 @@
 import {renderHook} from '@ustapad/dev/client/renderHook';
-import {enterCustomer, namesOn} from '@ustapad/dev/client/testEntries';
+import {
+  balanceOn,
+  enterCustomer,
+  enterPayment,
+  namesOn,
+  rename,
+} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {act} from 'react';
 import {beforeEach, describe, expect, it} from 'vitest';
@@ -61,5 +67,60 @@ describe('the restore flow', () => {
 
     expect(flow.current.step).toBe('done');
     expect(namesOn(phone)).toEqual(['Ayşe']);
+  });
+});
+
+describe('a book that changes after the preview', () => {
+  async function confirmAfter(change, mode = 'replace') {
+    const {text} = await makeBackup(phone.account);
+    await rename(phone, customerId, 'Ayşe Er');
+    const flow = await renderHook(phone, useRestore);
+    await act(() => flow.current.open(Buffer.from(text)));
+    await act(async () => flow.current.setMode(mode));
+    await change();
+    await confirm(flow);
+    return flow;
+  }
+
+  async function confirm(flow) {
+    await act(async () => flow.current.setConfirmation('REPLACE'));
+    await act(flow.current.restore);
+  }
+
+  const pay = () => enterPayment(phone, {customerId, amount: 10_000});
+
+  it('keeps a payment that the preview did not list', async () => {
+    await confirmAfter(pay);
+
+    expect(balanceOn(phone, customerId)).toBe(20_000);
+  });
+
+  it('keeps a further edit of a record that the preview counted', async () => {
+    await confirmAfter(() => rename(phone, customerId, 'Ayşe Su'));
+
+    expect(namesOn(phone)).toEqual(['Ayşe Su']);
+  });
+
+  it('asks for the word again', async () => {
+    const flow = await confirmAfter(pay);
+
+    expect(flow.current).toMatchObject({
+      canRestore: false,
+      failure: expect.stringContaining('Your book has just changed'),
+    });
+  });
+
+  it('is replaced once the new preview is confirmed', async () => {
+    const flow = await confirmAfter(pay);
+
+    await confirm(flow);
+
+    expect(balanceOn(phone, customerId)).toBe(30_000);
+  });
+
+  it('is merged without a second question', async () => {
+    const flow = await confirmAfter(pay, 'merge');
+
+    expect(flow.current.step).toBe('done');
   });
 });

@@ -10,16 +10,19 @@ import {BackupRefusal} from '../file/BackupRefusal';
 import type {Backup} from '../file/format';
 import {readBackup} from '../file/readBackup';
 import {describeRestore, type RestorePreview} from '../restore/describeRestore';
-import type {Tally} from '../restore/planRestore';
-import {previewRestore, restoreBackup} from '../restore/restore';
+import {
+  PreviewOutdated,
+  previewRestore,
+  restoreBackup,
+  type Comparison,
+} from '../restore/restore';
 import type {RestoreMode} from '../restore/wantedRecords';
 import {useBackupWork} from './useBackupWork';
 
 type Step = 'choose' | 'preview' | 'done';
 
-interface Opened {
+interface Opened extends Comparison {
   backup: Backup;
-  tallies: Record<RestoreMode, Tally>;
 }
 
 export interface RestoreFlow extends TaskState {
@@ -35,7 +38,10 @@ export interface RestoreFlow extends TaskState {
   confirmation: string;
   setConfirmation(typed: string): void;
   canRestore: boolean;
-  /** True once restored. After a failure the preview stays, for another try. */
+  /**
+   * True once restored. After a failure the preview stays, for another try. If
+   * the book has changed under a replace, a new preview must be confirmed.
+   */
   restore(): Promise<boolean>;
   /** Back to choosing a file. */
   reset(): void;
@@ -70,6 +76,10 @@ export function useRestore(): RestoreFlow {
     setConfirmation('');
   }
 
+  async function compare(backup: Backup): Promise<void> {
+    setOpened({backup, ...(await previewRestore(account, backup))});
+  }
+
   function open(file: Uint8Array | 'tooLarge'): Promise<boolean> {
     return run(async begin => {
       reset();
@@ -79,7 +89,7 @@ export function useRestore(): RestoreFlow {
       await letScreenRedraw();
       const backup = await readBackup(file, onProgress);
       begin('comparing');
-      setOpened({backup, tallies: await previewRestore(account, backup)});
+      await compare(backup);
       setStep('preview');
     });
   }
@@ -87,7 +97,17 @@ export function useRestore(): RestoreFlow {
   async function restore(): Promise<boolean> {
     if (!canRestore) return false;
     return run(async begin => {
-      await restoreBackup(account, opened.backup, mode, begin('restoring'));
+      const {backup} = opened;
+      try {
+        await restoreBackup(account, backup, mode, begin('restoring'), opened);
+      } catch (error) {
+        if (error instanceof PreviewOutdated) {
+          setConfirmation('');
+          begin('comparing');
+          await compare(backup);
+        }
+        throw error;
+      }
       setOpened(null);
       setStep('done');
     });

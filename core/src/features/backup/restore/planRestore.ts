@@ -27,6 +27,8 @@ export interface RestorePlan {
   /** Each is stamped to win over the version in the book. */
   changes: Change[];
   tally: Tally;
+  /** Names each record in the book that is written over, and its version. */
+  overwritten: Set<string>;
 }
 
 function emptyPlan(): RestorePlan {
@@ -34,7 +36,8 @@ function emptyPlan(): RestorePlan {
     collection,
     {added: 0, changed: 0, deleted: 0, kept: 0},
   ]);
-  return {changes: [], tally: Object.fromEntries(counts) as Tally};
+  const tally = Object.fromEntries(counts) as Tally;
+  return {changes: [], tally, overwritten: new Set()};
 }
 
 function outcomeOf(
@@ -76,6 +79,8 @@ export async function planRestore(
   ): void {
     const outcome = outcomeOf(wanted, current);
     if (outcome) plan.tally[collection][outcome] += 1;
+    if (current)
+      plan.overwritten.add(`${collection}/${current.id}/${current.updatedAt}`);
     plan.changes.push({collection, record: wanted} as Change);
   }
 

@@ -236,7 +236,7 @@ describe('the preview', () => {
     await deleteCustomer();
     await enterCustomer(phone, {name: 'Cem'});
 
-    const tallies = await previewRestore(phone.account, backup);
+    const {tallies} = await previewRestore(phone.account, backup);
 
     expect(tallies.merge.customers).toEqual({
       added: 0,

@@ -7,20 +7,34 @@ import {
 import {wholeBook} from '../../../data/restore/wholeBook';
 import type {OpenAccount} from '../../../data/session/openAccount';
 import type {Backup} from '../file/format';
-import {planRestore, type Tally} from './planRestore';
+import {planRestore, type RestorePlan, type Tally} from './planRestore';
 import type {RestoreMode} from './wantedRecords';
+
+export interface Comparison {
+  tallies: Record<RestoreMode, Tally>;
+  overwrittenByReplace: RestorePlan['overwritten'];
+}
+
+/** A replace would no longer do what its preview showed, so nothing was written. */
+export class PreviewOutdated extends Error {}
+
+function isSameSet(a: Set<string>, b: Set<string>): boolean {
+  return a.size === b.size && [...a].every(item => b.has(item));
+}
 
 // Both sync first. Otherwise a deletion still on its way here would undo the restore.
 
 export async function previewRestore(
   {db, sync}: OpenAccount,
   backup: Backup,
-): Promise<Record<RestoreMode, Tally>> {
+): Promise<Comparison> {
   await sync.syncNow();
   const {records} = await wholeBook(db);
-  const tallyOf = async (mode: RestoreMode): Promise<Tally> =>
-    (await planRestore(backup, records, mode, db.clock.nextStamp())).tally;
-  return {merge: await tallyOf('merge'), replace: await tallyOf('replace')};
+  const planFor = (mode: RestoreMode): Promise<RestorePlan> =>
+    planRestore(backup, records, mode, db.clock.nextStamp());
+  const {tally: merge} = await planFor('merge');
+  const {tally: replace, overwritten} = await planFor('replace');
+  return {tallies: {merge, replace}, overwrittenByReplace: overwritten};
 }
 
 /** Resolves once the book on this device is restored. Sync then carries it to the others. */
@@ -29,13 +43,26 @@ export async function restoreBackup(
   backup: Backup,
   mode: RestoreMode,
   onProgress?: OnProgress,
+  previewed?: Comparison,
 ): Promise<void> {
   // If an earlier restore cannot finish, this one takes its place.
   await finishRestore(db).catch(() => undefined);
   await sync.syncNow();
   const {records} = await wholeBook(db);
   const startedAt = db.clock.nextStamp();
-  const {changes} = await planRestore(backup, records, mode, startedAt);
+  const {changes, overwritten} = await planRestore(
+    backup,
+    records,
+    mode,
+    startedAt,
+  );
+  // A merge needs no such check, since it keeps whatever is newer.
+  if (
+    mode === 'replace' &&
+    previewed &&
+    !isSameSet(overwritten, previewed.overwrittenByReplace)
+  )
+    throw new PreviewOutdated();
 
   const pending = {startedAt, changes};
   try {
