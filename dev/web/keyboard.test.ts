@@ -18,7 +18,7 @@ it("takes one customer's slip after another's with no mouse", async () => {
   await tab.click('Customers');
 
   await tab.type('joya{Enter}80{Tab}Tap{Control+Enter}');
-  await tab.waitFor('Job saved: Oya Er · $80.00');
+  await tab.waitFor('Job saved: $80.00 · Oya Er · Tap');
   await tab.type('Cem Su{Enter}{Enter}');
   await tab.field('Amount').waitFor();
   await tab.type('45{Tab}Valve{Enter}');

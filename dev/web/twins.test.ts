@@ -28,10 +28,10 @@ it('leads to the customer whose name is being typed', async () => {
 it('merges two customers, keeping both opening balances when asked to', async () => {
   const {tab} = await panel.openDesk(`/customers/${ali.id}`, BOOK);
   await tab.click('Merge');
-  await tab.type('{Enter}');
+  await tab.type('usta{Enter}');
 
   await tab.front.getByRole('checkbox').uncheck();
   await tab.click('Merge');
 
-  await expect.poll(tab.text).toContain('Owes $100.00');
+  await expect.poll(tab.balance).toBe('$100.00');
 });

@@ -3,10 +3,12 @@ import {ClientProvider} from '@ustapad/core/hooks/ClientProvider';
 import type {ReactNode} from 'react';
 import {BrowserRouter} from 'react-router';
 
+import {useDoubleClickGuard} from '@/hooks/useDoubleClickGuard';
 import {ErrorBoundary} from '@components/ui/ErrorBoundary';
 import {SessionRoutes} from '@navigation/SessionRoutes';
 
 export function App({client}: {client: Client}): ReactNode {
+  useDoubleClickGuard();
   return (
     <ClientProvider client={client}>
       {/* The search box reads its text from the address, so the address must not lag. */}

@@ -9,6 +9,7 @@ import {AppointmentDialog} from '@features/customers/components/edit/Appointment
 import {ChooseCustomerDialog} from '@features/customers/components/edit/ChooseCustomerDialog';
 import {CustomerDialog} from '@features/customers/components/edit/CustomerDialog';
 import {DeleteCustomerDialog} from '@features/customers/components/edit/DeleteCustomerDialog';
+import {RegularJobDialog} from '@features/customers/components/edit/RegularJobDialog';
 import {PlanDialog} from '@features/installments/components/PlanDialog';
 import {PlanJobsDialog} from '@features/installments/components/PlanJobsDialog';
 import {JobDialog} from '@features/jobs/components/JobDialog';
@@ -84,6 +85,8 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <DeleteCustomerDialog {...request} />;
     case 'appointment':
       return <AppointmentDialog {...request} />;
+    case 'regularJob':
+      return <RegularJobDialog {...request} />;
     case 'job':
       return <JobDialog {...request} />;
     case 'photos':

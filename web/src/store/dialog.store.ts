@@ -1,21 +1,27 @@
 import type {CustomerQuery} from '@ustapad/core/domain/customers/customerList';
 import type {Id} from '@ustapad/core/domain/records/fields';
+import type {KeptValues} from '@ustapad/core/forms/ledger/keptValues';
 import type {PaymentFormTarget} from '@ustapad/core/forms/ledger/paymentValues';
 import type {JobFormTarget} from '@ustapad/core/forms/ledger/useJobForm';
+import type {RegularJobTarget} from '@ustapad/core/forms/visits/useRegularJobForm';
 import {create} from 'zustand';
+
+import type {Toast} from './toast.store';
+
+/** What the previous round of "Save and add another" saved. */
+export type JustSaved = Pick<Toast, 'message' | 'about' | 'undo'>;
 
 /** For a dialog that offers "Save and add another". */
 interface Repeatable {
-  /** What the previous round saved. */
-  justSaved?: string;
-  addAnother?(justSaved: string): void;
+  justSaved?: JustSaved;
+  addAnother?(justSaved: JustSaved, kept?: KeptValues): void;
 }
 
 /** The dialogs that any page can open, with their props. `DialogHost` draws them. */
 export interface Dialogs {
   chooseCustomer: {
     title: string;
-    justSaved?: string;
+    justSaved?: JustSaved;
     /** Offers only the other customers who are already in the book. */
     otherThanId?: Id;
     onChosen(customerId: Id): void;
@@ -32,6 +38,7 @@ export interface Dialogs {
   plan: {customerId: Id; jobId?: Id};
   planJobs: {customerId: Id; planId: Id};
   appointment: {customerId: Id};
+  regularJob: RegularJobTarget;
   photos: {photoKeys: string[]};
   statement: {customerId: Id};
   statementLink: {customerId: Id};
@@ -63,35 +70,36 @@ export function closeDialog(): void {
   useDialogStore.setState({request: null});
 }
 
-export function addCustomer(justSaved?: string): void {
+export function addCustomer(justSaved?: JustSaved): void {
   openDialog({type: 'customer', justSaved, addAnother: addCustomer});
 }
 
-export function addEntryFor(
-  type: 'job' | 'payment',
-  customerId: Id,
-  justSaved?: string,
-): void {
-  openDialog({
-    type,
-    customerId,
-    justSaved,
-    addAnother: saved => addEntryFor(type, customerId, saved),
-  });
+export function addEntryFor(type: 'job' | 'payment', customerId: Id): void {
+  // Someone who has just paid a part is unlikely to pay all the rest next.
+  const addAnother = (justSaved: JustSaved, kept?: KeptValues): void =>
+    openDialog({
+      type,
+      customerId,
+      addAnother,
+      justSaved,
+      kept,
+      startsEmpty: true,
+    });
+  openDialog({type, customerId, addAnother});
 }
 
 /** Asks for the customer first, and again for each further entry. */
 export function addEntryForAnyone(
   type: 'job' | 'payment',
   title: string,
-  justSaved?: string,
 ): void {
-  const addAnother = (saved: string): void =>
-    addEntryForAnyone(type, title, saved);
-  openDialog({
-    type: 'chooseCustomer',
-    title,
-    justSaved,
-    onChosen: customerId => openDialog({type, customerId, addAnother}),
-  });
+  function addAnother(justSaved?: JustSaved, kept?: KeptValues): void {
+    openDialog({
+      type: 'chooseCustomer',
+      title,
+      justSaved,
+      onChosen: customerId => openDialog({type, customerId, addAnother, kept}),
+    });
+  }
+  addAnother();
 }

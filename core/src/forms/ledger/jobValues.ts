@@ -17,6 +17,7 @@ import {formatterFor, type Formatter} from '../../i18n/format';
 import {translatorFor, type Translate} from '../../i18n/i18n';
 import {jobTitle} from '../../i18n/jobTitle';
 import type {Inputs} from '../Inputs';
+import type {KeptValues} from './keptValues';
 import {linesSchema, valuesOfLines, type LineValues} from './lineValues';
 
 /** The due date's quick choices, in days from the job's date. */
@@ -120,7 +121,9 @@ export function newValues(
   customerId: Id,
   kind: Job['kind'],
   {settings, today, ledgers}: Book,
+  kept?: KeptValues,
 ): JobValues {
+  const date = kept?.date ?? today;
   const ledger = ledgers.get(customerId);
   const credit = ledger ? overpaid(ledger) : 0;
   const termDays = kind === 'refund' ? null : settings.paymentTermDays;
@@ -134,13 +137,13 @@ export function newValues(
         ? ''
         : translatorFor(settings.language)(`terms.jobKind.${kind}`),
     lines: [],
-    date: today,
-    dueDate: dueDateByTerm(today, termDays) ?? '',
+    date,
+    dueDate: dueDateByTerm(date, termDays) ?? '',
     notes: '',
     photoKeys: [],
     repeat: '',
     paidNow: 'no',
     paidAmount: '',
-    method: lastMethodOf(ledger),
+    method: kept?.method ?? lastMethodOf(ledger),
   };
 }

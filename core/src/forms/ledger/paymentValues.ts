@@ -11,6 +11,7 @@ import {
 } from '../../domain/records/records';
 import type {Formatter} from '../../i18n/format';
 import type {Inputs} from '../Inputs';
+import type {KeptValues} from './keptValues';
 import {
   defaultLink,
   linkForAmount,
@@ -29,10 +30,13 @@ export type PaymentValues = {
 export interface PaymentFormTarget {
   customerId: Id;
   paymentId?: Id;
-  /** These three are for a new payment. */
+  /** The rest are for a new payment. */
   kind?: Payment['kind'];
   jobId?: Id;
   installmentId?: Id;
+  kept?: KeptValues;
+  /** No amount is suggested. */
+  startsEmpty?: boolean;
 }
 
 interface PaymentContext {
@@ -94,15 +98,17 @@ export function newValues(
   format: Formatter,
 ): PaymentValues {
   const ledger = ledgers.get(target.customerId);
-  const {kind = 'payment'} = target;
+  const {kind = 'payment', kept, startsEmpty} = target;
+  const date = kept?.date ?? today;
+  const method = kept?.method ?? lastMethodOf(ledger);
   const chosen = target.installmentId ?? target.jobId;
   const linkId = chosen ?? (ledger ? defaultLink(ledger, kind, today) : '');
-  const amount = suggestedAmount(ledger, linkId);
-  const matching = ledger && linkForAmount(ledger, {amount, date: today});
+  const amount = startsEmpty ? 0 : suggestedAmount(ledger, linkId);
+  const matching = ledger && linkForAmount(ledger, {amount, date});
   return {
     amount: amountText(amount, format),
-    method: kind === 'payment' ? lastMethodOf(ledger) : 'other',
-    date: today,
+    method: kind === 'payment' ? method : 'other',
+    date,
     linkId: chosen ?? matching ?? linkId,
     note: '',
   };

@@ -5,6 +5,7 @@ import {act} from 'react';
 import {expect, it} from 'vitest';
 
 import {updateSettings} from '../../data/actions/settings/settings';
+import {isLive} from '../../domain/records/records';
 import {addDays} from '../../domain/values/days';
 import {useJobForm} from './useJobForm';
 
@@ -77,4 +78,20 @@ it('names half an emoji beside its field', async () => {
   expect(job.current.form.getFieldState('notes').error.message).toMatch(
     /broken character/,
   );
+});
+
+it('undoes a job together with its payment and its repetition', async () => {
+  const {phone, job, fill} = await openJobForm();
+  await fill({paidNow: 'full', repeat: '1w'});
+  await act(job.current.submit);
+
+  await act(job.current.undo);
+
+  const {jobs, payments, regularJobs} = phone.shown.records;
+  const saved = [
+    ...jobs.values(),
+    ...payments.values(),
+    ...regularJobs.values(),
+  ];
+  expect(saved.map(isLive)).toEqual([false, false, false]);
 });

@@ -1,6 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {
+  deleteNewJob,
+  type SavedWithJob,
+} from '../../data/actions/deletion/deletion';
 import {saveJob} from '../../data/actions/ledger/entries';
 import {saveRefund} from '../../data/actions/ledger/refunds';
 import type {Id, Money} from '../../domain/records/fields';
@@ -18,6 +22,7 @@ import {
   type JobOffer,
 } from './jobOffers';
 import {jobSchema, newValues, valuesOf, type JobValues} from './jobValues';
+import type {KeptValues} from './keptValues';
 import {useDueDateFollowingDate} from './useDueDateFollowingDate';
 import {useJobSuggestions, type JobSuggestions} from './useJobSuggestions';
 import {usePaidNow, type PaidNow} from './usePaidNow';
@@ -28,8 +33,9 @@ import {useVisitBilling} from './useVisitBilling';
 export interface JobFormTarget {
   customerId: Id;
   jobId?: Id;
-  /** For a new job. */
+  /** These two are for a new job. */
   kind?: Job['kind'];
+  kept?: KeptValues;
   /** The one-off visit that saving marks as done. */
   forVisit?: ListedVisit;
 }
@@ -47,6 +53,8 @@ export interface JobForm extends SavingForm<JobValues> {
   /** Only new work can be paid, or repeated, in its own form. */
   paidNow: PaidNow | undefined;
   repeat: Repeat | undefined;
+  /** Deletes what Save added. A correction has none, and a visit is undone in the day's list. */
+  undo: (() => Promise<void>) | undefined;
 }
 
 export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
@@ -60,12 +68,18 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   const ledger = useLedger(customerId);
   const today = useBook(state => state.today);
   const isRefund = kind === 'refund';
-  const [isNewWork] = useState(!saved && kind === 'work');
+  const [isNew] = useState(!saved);
+  const isNewWork = isNew && kind === 'work';
   const [defaultValues] = useState(() =>
     saved
       ? valuesOf(saved, t, format)
-      : {...newValues(customerId, kind, db.state.getState()), ...visit.values},
+      : {
+          ...newValues(customerId, kind, db.state.getState(), target.kept),
+          ...visit.values,
+        },
   );
+
+  const savedWithJob = useRef<SavedWithJob>({});
 
   const savingForm: SavingForm<JobValues> = useSavingForm({
     defaultValues,
@@ -83,6 +97,10 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
         .saveFitting(values.photoKeys, photoKeys => {
           const typed = {amount, description, date, dueDate, notes, photoKeys};
           const fields = {...typed, lines: values.lines, customerId, kind};
+          savedWithJob.current = {
+            paymentId: payment?.id,
+            regularJobId: repeat.repetition?.id,
+          };
           return isRefund
             ? saveRefund(db, jobId, fields, lowering.loweredBy)
             : saveJob(db, jobId, fields, {
@@ -119,6 +137,9 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     isNewWork ? ledger : undefined,
   );
 
+  const undo = (): Promise<void> =>
+    deleteNewJob(db, jobId, savedWithJob.current);
+
   const billed = useTypedAmount(savingForm, 'amount');
   const counted = saved && isLive(saved) ? saved.amount : 0;
   const paid = payment?.amount ?? 0;
@@ -135,5 +156,6 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     suggestions,
     paidNow,
     repeat: isNewWork ? repeat : undefined,
+    undo: isNew && !target.forVisit ? undo : undefined,
   };
 }

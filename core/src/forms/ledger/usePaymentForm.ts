@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {deleteRecord} from '../../data/actions/deletion/deletion';
 import {savePayment} from '../../data/actions/ledger/entries';
 import type {Id, Money} from '../../domain/records/fields';
 import {isLive, type Payment} from '../../domain/records/records';
@@ -33,6 +34,8 @@ export interface PaymentForm
   chooseLink(linkId: string): void;
   /** Links to `earlier` and keeps the amount, whose rest rolls on from there. */
   payEarlierFirst(): void;
+  /** Deletes what Save added. A correction has none. */
+  undo: (() => Promise<void>) | undefined;
 }
 
 export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
@@ -103,5 +106,8 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
     payInFull,
     chooseLink,
     payEarlierFirst,
+    undo: target.paymentId
+      ? undefined
+      : () => deleteRecord(db, 'payments', paymentId),
   };
 }

@@ -1,20 +1,30 @@
 import type {SavingForm} from '@ustapad/core/forms/useSavingForm';
 import {Trash2} from 'lucide-react';
 import type {KeyboardEvent, ReactNode, SyntheticEvent} from 'react';
+import {flushSync} from 'react-dom';
 import {useFormState, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {hideToast} from '@/store/toast.store';
 import {Button, type ButtonVariant} from '@components/ui/Button';
 import {Kbd} from '@components/ui/Kbd';
 import {Notice} from '@components/ui/Notice';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
 import {DiscardQuestion} from './DiscardQuestion';
+import {dropKeys, holdKeys, releaseKeys} from './typeAhead';
+import {useEnterGuard} from './useEnterGuard';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 
-interface FormDialogProps<Values extends FieldValues> extends DialogProps {
+export interface FormDialogProps<
+  Values extends FieldValues,
+> extends DialogProps {
   saving: SavingForm<Values>;
   submitLabel?: string;
   submitVariant?: ButtonVariant;
+  /** It opens with the user's own text, so Enter may save it at once. */
+  isAlreadyTyped?: boolean;
+  /** A notice that says why the form cannot be saved just now. */
+  obstacle?: ReactNode;
   /** Each of these is called after the dialog has closed. The last two add their button. */
   onSaved?(): void;
   onSavedForAnother?(): void;
@@ -25,6 +35,8 @@ export function FormDialog<Values extends FieldValues>({
   saving,
   submitLabel,
   submitVariant = 'primary',
+  isAlreadyTyped,
+  obstacle,
   onSaved,
   onSavedForAnother,
   onDelete,
@@ -35,6 +47,7 @@ export function FormDialog<Values extends FieldValues>({
   const {t} = useTranslation();
   const {isDirty} = useFormState({control: saving.form.control});
   const guard = useDiscardGuard(isDirty, onClose);
+  const enterGuard = useEnterGuard(isAlreadyTyped);
 
   function closeThen(next?: () => void): void {
     onClose();
@@ -43,7 +56,13 @@ export function FormDialog<Values extends FieldValues>({
 
   async function save(event: SyntheticEvent, next?: () => void): Promise<void> {
     event.preventDefault();
-    if (await saving.submit()) closeThen(next);
+    if (obstacle) return;
+    holdKeys();
+    if (!(await saving.submit())) return dropKeys();
+    // An earlier toast's Ctrl+Z would now undo the wrong entry.
+    hideToast();
+    flushSync(() => closeThen(next));
+    releaseKeys();
   }
 
   function saveOnCtrlEnter(event: KeyboardEvent): void {
@@ -58,9 +77,11 @@ export function FormDialog<Values extends FieldValues>({
         autoComplete="off"
         onSubmit={event => void save(event, onSaved)}
         onKeyDown={saveOnCtrlEnter}
+        {...enterGuard}
         className="flex min-h-0 flex-col">
         <DialogBody>{children}</DialogBody>
-        <div className="px-page pb-3 empty:hidden sm:px-6">
+        <div className="space-y-2 px-page pb-3 empty:hidden sm:px-6">
+          {obstacle}
           <Notice kind="error">{saving.failure?.message}</Notice>
         </div>
         <DiscardQuestion guard={guard} />

@@ -2,6 +2,8 @@ import {clsx} from 'clsx';
 import {LoaderCircle, type LucideIcon} from 'lucide-react';
 import type {ComponentProps, ReactNode} from 'react';
 
+import {isRepeatClick} from './isRepeatClick';
+
 const VARIANTS = {
   primary: 'border-transparent bg-brand text-inverse hover:bg-brand-pressed',
   secondary: 'border-edge bg-card text-ink hover:bg-shade-faint',
@@ -31,6 +33,7 @@ interface ButtonProps extends ComponentProps<'button'> {
   isBusy?: boolean;
 }
 
+/** A double click acts once. */
 export function Button({
   variant,
   icon: Icon,
@@ -38,12 +41,16 @@ export function Button({
   isBusy,
   className,
   children,
+  onClick,
   ...props
 }: ButtonProps): ReactNode {
   return (
     <button
       type="button"
       aria-busy={isBusy}
+      onClick={event =>
+        isRepeatClick(event) ? event.preventDefault() : onClick?.(event)
+      }
       className={clsx(buttonClass(variant, isSmall), className)}
       {...props}>
       {isBusy ? (

@@ -35,6 +35,24 @@ export function deletePayments(
   return db.save(edit => ids.forEach(id => removeOne(edit, 'payments', id)));
 }
 
+export interface SavedWithJob {
+  paymentId?: Id;
+  regularJobId?: Id;
+}
+
+/** Deletes a job with the payment and the regular job that were saved together with it. */
+export function deleteNewJob(
+  db: LocalDatabase,
+  jobId: Id,
+  {paymentId, regularJobId}: SavedWithJob,
+): Promise<void> {
+  return db.save(edit => {
+    removeOne(edit, 'jobs', jobId);
+    if (paymentId) removeOne(edit, 'payments', paymentId);
+    if (regularJobId) removeOne(edit, 'regularJobs', regularJobId);
+  });
+}
+
 /** Undoes `deleteRecord`. A customer comes back with exactly the records deleted with them. */
 export function restoreRecord(
   db: LocalDatabase,

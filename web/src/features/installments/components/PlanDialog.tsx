@@ -1,13 +1,12 @@
 import {FREQUENCIES} from '@ustapad/core/domain/records/records';
 import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
-import {useLedger} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 
 import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
 import {AmountField} from '@components/form/AmountField';
 import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
@@ -20,7 +19,6 @@ import {SchedulePreview} from './SchedulePreview';
 export function PlanDialog({customerId, jobId}: Dialogs['plan']): ReactNode {
   const {t} = useTranslation();
   const navigate = useNavigate();
-  const name = useLedger(customerId)?.customer.name;
   const saving = usePlanForm({customerId, jobId});
   const {form} = saving;
 
@@ -30,9 +28,9 @@ export function PlanDialog({customerId, jobId}: Dialogs['plan']): ReactNode {
   }
 
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={customerId}
       title={t('installments.split')}
-      subtitle={name}
       saving={saving}
       onClose={closeDialog}
       onSaved={showPlan}>
@@ -66,6 +64,6 @@ export function PlanDialog({customerId, jobId}: Dialogs['plan']): ReactNode {
         }))}
       />
       <SchedulePreview form={form} preview={saving.preview} />
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

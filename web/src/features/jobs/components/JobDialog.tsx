@@ -1,18 +1,23 @@
 import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
-import {useTypedAmount} from '@ustapad/core/forms/useTypedAmount';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDelete} from '@/hooks/useAction';
-import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
+import {
+  closeDialog,
+  openDialog,
+  type Dialogs,
+  type JustSaved,
+} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
+import {JustSavedNotice} from '@components/dialogs/JustSavedNotice';
 import {AmountField} from '@components/form/AmountField';
 import {CheckRow} from '@components/form/CheckRow';
 import {ChoiceField} from '@components/form/ChoiceField';
@@ -35,21 +40,23 @@ export function JobDialog({
   const resultText = useResultText();
   const format = useFormat();
   const remove = useDelete();
-  const name = useLedger(target.customerId)?.customer.name;
   const saving = useJobForm(target);
-  const {form, kind, jobId, offer, paidNow, suggestions} = saving;
+  const {form, kind, jobId, offer, paidNow, suggestions, undo} = saving;
   const isInBook = useBook(book => book.records.jobs.has(jobId));
   const [isNew] = useState(!isInBook);
-  const amount = useTypedAmount(saving, 'amount');
   const picking = usePhotoPicking(saving);
   const deletedText = useJobDeletedText({
     id: jobId,
     customerId: target.customerId,
     kind,
   });
-  const saved = t(
+  const message = t(
     paidNow?.payment ? 'jobs.paidNow.saved' : `jobs.saved.${kind}`,
   );
+  const saved = (): JustSaved => ({
+    ...resultText(message, 'jobs', jobId),
+    undo,
+  });
   const bill = {
     label: t('bill.share'),
     run: () => openDialog({type: 'bill', customerId: target.customerId, jobId}),
@@ -58,19 +65,24 @@ export function JobDialog({
   // From a field, Enter saves.
   const focusDescription = (): void => form.setFocus('description');
 
+  function startAnother(): void {
+    const {date, method} = form.getValues();
+    addAnother?.(saved(), {
+      date,
+      method: paidNow?.payment ? method : target.kept?.method,
+    });
+  }
+
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={target.customerId}
       title={t(`jobs.${isNew ? 'newTitle' : 'editTitle'}.${kind}`)}
-      subtitle={name}
       saving={{...saving, submit: () => picking.finished().then(saving.submit)}}
       onClose={closeDialog}
-      onSaved={() => showToast({...resultText(saved, 'jobs', jobId), action})}
-      onSavedForAnother={
-        addAnother &&
-        (() => addAnother(`${saved}: ${name} · ${format.money(amount)}`))
-      }
+      onSaved={() => showToast({...saved(), action})}
+      onSavedForAnother={addAnother && startAnother}
       onDelete={isNew ? undefined : () => remove('jobs', jobId, deletedText())}>
-      <Notice kind="success">{justSaved}</Notice>
+      <JustSavedNotice saved={justSaved} />
       <Notice kind="info">{kind === 'refund' && t('jobs.refundHint')}</Notice>
       <JobChips
         label={t('jobs.recent')}
@@ -121,6 +133,6 @@ export function JobDialog({
       />
       <PhotosField form={form} picking={picking} />
       <SparePhotosNotice offer={saving.sparePhotos} />
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

@@ -14,7 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {useAction} from '@/hooks/useAction';
 import {showToast} from '@/store/toast.store';
 import {Button, buttonClass} from '@components/ui/Button';
-import {isRepeatClick} from './isRepeatClick';
+import {isRepeatClick} from '@components/ui/isRepeatClick';
 
 interface OpenLinkProps {
   customerId: Id;

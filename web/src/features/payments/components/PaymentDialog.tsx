@@ -1,16 +1,21 @@
 import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
-import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDelete} from '@/hooks/useAction';
-import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
+import {
+  closeDialog,
+  openDialog,
+  type Dialogs,
+  type JustSaved,
+} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
+import {JustSavedNotice} from '@components/dialogs/JustSavedNotice';
 import {AmountField} from '@components/form/AmountField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
@@ -29,43 +34,44 @@ export function PaymentDialog({
   const resultText = useResultText();
   const format = useFormat();
   const remove = useDelete();
-  const name = useLedger(target.customerId)?.customer.name;
   const saving = usePaymentForm(target);
   const {form, kind, paymentId, earlier, balanceBefore, balanceAfter} = saving;
   const isMoney = kind === 'payment';
-  const saved = t(`payments.saved.${kind}`);
+  const saved = (): JustSaved => ({
+    ...resultText(t(`payments.saved.${kind}`), 'payments', paymentId),
+    undo: saving.undo,
+  });
   const receipt = {
     label: t('payments.createReceipt'),
     run: () => openDialog({type: 'receipt', paymentId}),
   };
 
+  function startAnother(): void {
+    const {date, method} = form.getValues();
+    addAnother?.(saved(), {date, method});
+  }
+
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={target.customerId}
       title={t(
         `payments.${target.paymentId ? 'editTitle' : 'newTitle'}.${kind}`,
       )}
-      subtitle={name}
       saving={saving}
       onClose={closeDialog}
       onSaved={() =>
         showToast({
-          ...resultText(saved, 'payments', paymentId),
+          ...saved(),
           action: hasReceipt({kind}) ? receipt : undefined,
         })
       }
-      onSavedForAnother={
-        addAnother &&
-        (() =>
-          addAnother(
-            `${saved}: ${name} · ${format.money(balanceBefore - balanceAfter)}`,
-          ))
-      }
+      onSavedForAnother={addAnother && startAnother}
       onDelete={
         target.paymentId
           ? () => remove('payments', paymentId, t(`payments.deleted.${kind}`))
           : undefined
       }>
-      <Notice kind="success">{justSaved}</Notice>
+      <JustSavedNotice saved={justSaved} />
       <Notice kind="info">
         {kind === 'write_off' && t('payments.writeOffHint')}
       </Notice>
@@ -99,6 +105,6 @@ export function PaymentDialog({
         <DayField form={form} name="date" label={t('payments.field.date')} />
         <TextArea form={form} name="note" label={t('payments.field.note')} />
       </FieldPair>
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

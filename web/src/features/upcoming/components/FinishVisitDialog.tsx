@@ -4,7 +4,7 @@ import {useFinishVisitForm} from '@ustapad/core/forms/visits/useFinishVisitForm'
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
 import {AmountField} from '@components/form/AmountField';
 import {ChoiceField} from '@components/form/ChoiceField';
 
@@ -22,9 +22,9 @@ export function FinishVisitDialog({
   const {t} = useTranslation();
   const saving = useFinishVisitForm({visit: stop.visit, listedOn: day});
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={stop.ledger.customer.id}
       title={t('dayList.once.title')}
-      subtitle={stop.ledger.customer.name}
       saving={saving}
       submitLabel={t('dayList.once.submit')}
       onClose={onClose}>
@@ -40,6 +40,6 @@ export function FinishVisitDialog({
         label={t('dayList.once.payment')}
         choices={saving.paymentOptions}
       />
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

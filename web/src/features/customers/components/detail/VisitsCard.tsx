@@ -1,23 +1,23 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import type {RegularJobTarget} from '@ustapad/core/forms/visits/useRegularJobForm';
 import {useVisitRows} from '@ustapad/core/hooks/visits/useVisitRows';
 import {Pencil, Plus} from 'lucide-react';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {openDialog} from '@/store/dialog.store';
 import {Button, IconButton} from '@components/ui/Button';
 import {ListRow} from '@components/ui/ListRow';
 import {SectionCard} from '@components/ui/SectionCard';
-import {RegularJobDialog} from '../edit/RegularJobDialog';
 
 export function VisitsCard({ledger}: {ledger: Ledger}): ReactNode {
   const customerId = ledger.customer.id;
   const {t} = useTranslation();
   const rows = useVisitRows(ledger);
-  const [edited, setEdited] = useState<RegularJobTarget | null>(null);
   const add = (
-    <Button isSmall icon={Plus} onClick={() => setEdited({customerId})}>
+    <Button
+      isSmall
+      icon={Plus}
+      onClick={() => openDialog({type: 'regularJob', customerId})}>
       {t('visits.regular.add')}
     </Button>
   );
@@ -36,16 +36,13 @@ export function VisitsCard({ledger}: {ledger: Ledger}): ReactNode {
               label={`${t('common.edit')}: ${title}`}
               onClick={() =>
                 regularJobId
-                  ? setEdited({customerId, regularJobId})
+                  ? openDialog({type: 'regularJob', customerId, regularJobId})
                   : openDialog({type: 'appointment', customerId})
               }
             />
           </ListRow>
         ))}
       </ul>
-      {edited && (
-        <RegularJobDialog {...edited} onClose={() => setEdited(null)} />
-      )}
     </SectionCard>
   );
 }

@@ -1,7 +1,6 @@
 import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {useAppointmentForm} from '@ustapad/core/forms/calendar/useAppointmentForm';
 import {useQuickDays} from '@ustapad/core/forms/visits/useQuickDays';
-import {useLedger} from '@ustapad/core/hooks/useBook';
 import {CalendarX} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useAction} from '@/hooks/useAction';
 import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
 import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
@@ -24,7 +23,6 @@ export function AppointmentDialog({
   const resultText = useResultText();
   const run = useAction();
   const quickDays = useQuickDays();
-  const customer = useLedger(customerId)?.customer;
   const saving = useAppointmentForm(undefined, customerId);
   const {form, warning, cancelling} = saving;
 
@@ -38,9 +36,9 @@ export function AppointmentDialog({
   }
 
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={customerId}
       title={t('calendar.setAppointment')}
-      subtitle={customer?.name}
       saving={saving}
       onClose={closeDialog}
       onSaved={() =>
@@ -76,6 +74,6 @@ export function AppointmentDialog({
           {t('visits.cancel')}
         </Button>
       )}
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

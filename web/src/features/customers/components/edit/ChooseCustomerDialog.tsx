@@ -12,11 +12,12 @@ import {useTranslation} from 'react-i18next';
 
 import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
 import {Dialog, DialogBody} from '@components/dialogs/Dialog';
+import {JustSavedNotice} from '@components/dialogs/JustSavedNotice';
+import {useEnterGuard} from '@components/dialogs/useEnterGuard';
 import {SearchBox} from '@components/filters/SearchBox';
 import {walkRows} from '@components/table/rowFocus';
 import {Avatar} from '@components/ui/Avatar';
 import {IconBadge} from '@components/ui/IconBadge';
-import {Notice} from '@components/ui/Notice';
 import {Balance, BalanceStatusPill} from '../BalanceStatus';
 
 const MOST_LISTED = 6;
@@ -38,6 +39,7 @@ export function ChooseCustomerDialog({
   );
   const matches = useCustomerList(query).filter(({id}) => id !== otherThanId);
   const name = search.trim();
+  const enterGuard = useEnterGuard();
 
   return (
     <Dialog
@@ -45,8 +47,8 @@ export function ChooseCustomerDialog({
       subtitle={t('customers.choose')}
       onClose={closeDialog}>
       <DialogBody>
-        <Notice kind="success">{justSaved}</Notice>
-        <div onKeyDown={walkRows} className="group">
+        <JustSavedNotice saved={justSaved} />
+        <div onKeyDown={walkRows} {...enterGuard} className="group">
           <SearchBox
             data-first
             label={t('customers.search')}

@@ -1,4 +1,7 @@
-import {useResultText} from '@ustapad/core/hooks/useResultText';
+import {
+  useResultText,
+  type ResultText,
+} from '@ustapad/core/hooks/useResultText';
 import type {Id} from '@ustapad/core/domain/records/fields';
 import {useCustomerForm} from '@ustapad/core/forms/customers/useCustomerForm';
 import type {ReactNode} from 'react';
@@ -7,8 +10,8 @@ import {useNavigate} from 'react-router';
 
 import {closeDialog, openDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
-import {Notice} from '@components/ui/Notice';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
+import {JustSavedNotice} from '@components/dialogs/JustSavedNotice';
 import {CustomerFields} from './CustomerFields';
 
 export function CustomerDialog({
@@ -22,12 +25,14 @@ export function CustomerDialog({
   const resultText = useResultText();
   const navigate = useNavigate();
   const saving = useCustomerForm(existingId, name);
-  const {customerId, form} = saving;
+  const {customerId} = saving;
   const isNew = existingId === undefined;
+  const savedText = (): ResultText =>
+    resultText(t('customers.saved'), 'customers', customerId);
 
   function afterSaving(): void {
     if (onAdded) return onAdded(customerId);
-    showToast(resultText(t('customers.saved'), 'customers', customerId));
+    showToast(savedText());
     if (isNew) void navigate(`/customers/${customerId}`);
   }
 
@@ -38,22 +43,21 @@ export function CustomerDialog({
   }
 
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={customerId}
       title={t(isNew ? 'customers.add' : 'customers.edit')}
       saving={saving}
+      isAlreadyTyped={Boolean(name)}
       onClose={closeDialog}
       onSaved={afterSaving}
-      onSavedForAnother={
-        addAnother &&
-        (() => addAnother(`${t('customers.saved')}: ${form.getValues('name')}`))
-      }
+      onSavedForAnother={addAnother && (() => addAnother(savedText()))}
       onDelete={
         isNew
           ? undefined
           : () => openDialog({type: 'deleteCustomer', customerId})
       }>
-      <Notice kind="success">{justSaved}</Notice>
+      <JustSavedNotice saved={justSaved} />
       <CustomerFields saving={saving} onOpen={openInstead} />
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

@@ -2,40 +2,33 @@ import {
   REGULAR_JOB_STATUSES,
   REPEAT_UNITS,
 } from '@ustapad/core/domain/records/records';
-import {
-  useRegularJobForm,
-  type RegularJobTarget,
-} from '@ustapad/core/forms/visits/useRegularJobForm';
-import {useLedger} from '@ustapad/core/hooks/useBook';
+import {useRegularJobForm} from '@ustapad/core/forms/visits/useRegularJobForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useDelete} from '@/hooks/useAction';
+import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
-import {FormDialog} from '@components/dialogs/FormDialog';
+import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
 import {AmountField} from '@components/form/AmountField';
 import {ChoiceField} from '@components/form/ChoiceField';
 import {DayField} from '@components/form/DayField';
 import {FieldPair} from '@components/form/Field';
 import {TextArea, TextField} from '@components/form/TextField';
 
-export function RegularJobDialog({
-  onClose,
-  ...target
-}: RegularJobTarget & {onClose(): void}): ReactNode {
+export function RegularJobDialog(target: Dialogs['regularJob']): ReactNode {
   const {customerId, regularJobId} = target;
   const {t} = useTranslation();
   const remove = useDelete();
-  const ledger = useLedger(customerId);
   const saving = useRegularJobForm(target);
   const {form} = saving;
 
   return (
-    <FormDialog
+    <CustomerFormDialog
+      customerId={customerId}
       title={t(`visits.regular.${regularJobId ? 'editTitle' : 'newTitle'}`)}
-      subtitle={ledger?.customer.name}
       saving={saving}
-      onClose={onClose}
+      onClose={closeDialog}
       onSaved={() => showToast({message: t('visits.regular.saved')})}
       onDelete={
         regularJobId
@@ -101,6 +94,6 @@ export function RegularJobDialog({
           }))}
         />
       )}
-    </FormDialog>
+    </CustomerFormDialog>
   );
 }

@@ -7,7 +7,6 @@ import {closeDialog} from '@/store/dialog.store';
 import {Dialog, DialogBody, DialogFooter} from '@components/dialogs/Dialog';
 import {Button} from '@components/ui/Button';
 import {ListRow} from '@components/ui/ListRow';
-import {isRepeatClick} from '../isRepeatClick';
 
 export function RemindSummary({run}: {run: BulkRun}): ReactNode {
   const {t} = useTranslation();
@@ -36,10 +35,7 @@ export function RemindSummary({run}: {run: BulkRun}): ReactNode {
         </ul>
       </DialogBody>
       <DialogFooter>
-        <Button
-          data-first
-          variant="primary"
-          onClick={event => !isRepeatClick(event) && closeDialog()}>
+        <Button data-first variant="primary" onClick={closeDialog}>
           {t('common.done')}
         </Button>
       </DialogFooter>

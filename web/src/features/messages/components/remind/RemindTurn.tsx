@@ -13,7 +13,6 @@ import {DiscardQuestion} from '@components/dialogs/DiscardQuestion';
 import {Bar} from '@components/ui/Bar';
 import {Button} from '@components/ui/Button';
 import {DraftFields} from '../DraftFields';
-import {isRepeatClick} from '../isRepeatClick';
 import {OpenLink} from '../OpenLink';
 
 interface RemindTurnProps {
@@ -57,9 +56,7 @@ export function RemindTurn({
         <Button className="mr-auto" onClick={guard.askToClose}>
           {t('messages.bulk.stop')}
         </Button>
-        <Button onClick={event => !isRepeatClick(event) && onSkip()}>
-          {t('messages.bulk.skip')}
-        </Button>
+        <Button onClick={() => onSkip()}>{t('messages.bulk.skip')}</Button>
         <OpenLink
           customerId={ledger.customer.id}
           template={template}
