@@ -76,7 +76,10 @@ it('keeps its order through a reload', async () => {
 
 it('is still filtered after going to a customer and Back', async () => {
   const {tab} = await panel.openDesk('/', BOOK);
-  await tab.click('Overdue');
+  await tab.page
+    .getByRole('button', {name: 'Overdue', exact: true})
+    .first()
+    .click();
   await tab.click('Cem Su');
 
   await tab.page.goBack();
@@ -116,10 +119,58 @@ it('walks down a long list with the arrow keys', async () => {
 
 it('comes Back to the same place in a long list', async () => {
   const {tab} = await panel.openDesk('/', LONG_BOOK);
-  await tab.page.getByText('300 customers').scrollIntoViewIfNeeded();
+  await tab.waitFor('300 customers');
+  await tab.page.evaluate(() => scrollTo(0, document.body.scrollHeight));
   await tab.click('Flat 300');
 
   await tab.page.goBack();
 
   await expect.poll(tab.rowNames).toContain('Flat 300');
+});
+
+it('shows the overdue part of a balance beside it', async () => {
+  const {tab} = await panel.openDesk('/customers?sort=overdue', [
+    ...BOOK,
+    ...changesOf({
+      jobs: [aJob({customerId: cem.id, amount: 5_000, dueDate: null})],
+    }),
+  ]);
+
+  await expect
+    .poll(async () => (await tab.rows())[0])
+    .toMatch(/Cem Su .*\$100\.00 \$150\.00/);
+});
+
+it('selects rows with Space, and reminds them with R', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+
+  await tab.type('/{ArrowDown}{Space}{ArrowDown}{Space}r');
+
+  await tab.page.getByRole('dialog').waitFor();
+  expect(await tab.text()).toMatch(/Ali Tan.*Cem Su(?!.*İsmail)/);
+});
+
+it('keeps a selection from one search to the next', async () => {
+  const {tab} = await panel.openDesk('/', BOOK);
+  await tab.field('Select Ali Tan').check();
+
+  await tab.type('/cem{ArrowDown}{Space}');
+
+  await expect.poll(tab.text).toContain('2 selected');
+});
+
+it('tags the selected customers, with one Undo for them all', async () => {
+  const {tab} = await panel.openDesk('/customers?balance=1', BOOK);
+  const tagged = async () =>
+    (await tab.rows()).filter(row => row.includes('Boiler'));
+  await tab.field('Select all').check();
+  await tab.click('Group or tag');
+  await tab.waitFor('Add a tag');
+  await tab.enter('New tag', {Name: 'Boiler'});
+  await tab.waitFor('Boiler added to 2 customers');
+  await expect.poll(tagged).toHaveLength(2);
+
+  await tab.click('Undo');
+
+  await expect.poll(tagged).toEqual([]);
 });

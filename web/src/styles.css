@@ -51,3 +51,28 @@
     @apply rounded-sm font-medium text-brand hover:underline;
   }
 }
+
+@page {
+  margin: 12mm 10mm;
+}
+/* A document brings its own margins. */
+@page document {
+  size: A4;
+  margin: 0;
+}
+.printed-document {
+  display: none;
+}
+@media print {
+  /* Its light text needs its ground. */
+  .bg-summary {
+    print-color-adjust: exact;
+  }
+  .printed-document {
+    display: block;
+    page: document;
+  }
+  body:has(> .printed-document) > :not(.printed-document) {
+    display: none !important;
+  }
+}

@@ -8,7 +8,7 @@ import {oneOf, useQueryParams} from './useQueryParams';
 
 export const NAMED_PERIODS = [...PERIOD_PRESETS, 'all'] as const;
 
-interface PeriodInAddress {
+export interface PeriodInAddress {
   choice: PeriodChoice;
   period: Period | null;
   choose(choice: PeriodChoice): void;
@@ -19,13 +19,13 @@ export function usePeriodParams(
 ): PeriodInAddress {
   const [params, update] = useQueryParams();
 
-  const choice = useMemo(() => {
-    const from = params.get('from') ?? '';
-    const to = params.get('to') ?? '';
-    return isDay(from) && isDay(to)
-      ? {from, to}
-      : (oneOf(NAMED_PERIODS, params.get('period')) ?? usual);
-  }, [params, usual]);
+  const from = params.get('from') ?? '';
+  const to = params.get('to') ?? '';
+  const named = oneOf(NAMED_PERIODS, params.get('period')) ?? usual;
+  const choice = useMemo(
+    () => (isDay(from) && isDay(to) ? {from, to} : named),
+    [from, named, to],
+  );
 
   function choose(next: PeriodChoice): void {
     if (typeof next === 'string') update({period: next, from: null, to: null});

@@ -1,5 +1,8 @@
 import {useEffect, useEffectEvent} from 'react';
 
+const TAKES_KEYS =
+  'dialog[open], :is(input:not([data-selects-row]), textarea, select):focus';
+
 /** Such as "j" or "ctrl+z". A Mac's Command key counts as Ctrl. */
 function shortcutOf({key, ctrlKey, metaKey, altKey}: KeyboardEvent): string {
   return `${ctrlKey || metaKey ? 'ctrl+' : ''}${altKey ? 'alt+' : ''}${key}`.toLowerCase();
@@ -12,10 +15,7 @@ export function useShortcut(
 ): void {
   const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
     if (!run || shortcutOf(event) !== shortcut) return;
-    if (
-      document.querySelector('dialog[open], :is(input, textarea, select):focus')
-    )
-      return;
+    if (document.querySelector(TAKES_KEYS)) return;
     event.preventDefault();
     run();
   });

@@ -18,17 +18,17 @@ export function PanelLayout({sections}: SideBarProps): ReactNode {
   const isDownloading = useSyncState(state => state.firstDownload !== null);
 
   return (
-    <div className="lg:pl-56">
+    <div className="lg:pl-56 print:!pl-0">
       <Button
         onClick={() => mainRef.current?.focus()}
-        className="fixed -top-20 left-2 z-30 focus:top-2">
+        className="fixed -top-20 left-2 z-30 focus:top-2 print:hidden">
         {t('web.skipToContent')}
       </Button>
       <SideBar sections={sections} />
       <main
         ref={mainRef}
         tabIndex={-1}
-        className="mx-auto max-w-[1400px] px-card pb-24 pt-page lg:px-6 xl:px-8 xl:pt-6">
+        className="mx-auto max-w-[1400px] px-card pb-24 pt-page lg:px-6 xl:px-8 xl:pt-6 print:!p-0">
         <ErrorBoundary key={section}>
           <Suspense fallback={<Loading />}>
             {isDownloading ? <FirstDownload /> : <Outlet />}

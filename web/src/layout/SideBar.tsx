@@ -18,7 +18,7 @@ export interface SideBarProps {
 export function SideBar({sections}: SideBarProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <header className="flex flex-wrap items-center justify-between border-b bg-card lg:fixed lg:inset-y-0 lg:left-0 lg:w-56 lg:flex-col lg:flex-nowrap lg:items-stretch lg:justify-start lg:overflow-y-auto lg:border-b-0 lg:border-r lg:p-3">
+    <header className="flex flex-wrap items-center justify-between border-b bg-card lg:fixed lg:inset-y-0 lg:left-0 lg:w-56 lg:flex-col lg:flex-nowrap lg:items-stretch lg:justify-start lg:overflow-y-auto lg:border-b-0 lg:border-r lg:p-3 print:hidden">
       <Link
         to="/customers"
         className="m-1 flex rounded-control p-2.5 lg:mx-0 lg:mb-4 lg:mt-2">

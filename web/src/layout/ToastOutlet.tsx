@@ -22,7 +22,7 @@ export function ToastOutlet(): ReactNode {
   return (
     <div
       role="status"
-      className="pointer-events-none fixed inset-x-4 bottom-5 z-20 flex justify-center lg:left-60">
+      className="pointer-events-none fixed inset-x-4 bottom-16 z-20 flex justify-center lg:left-60 print:hidden">
       {toast && <ToastBar toast={toast} />}
     </div>
   );

@@ -28,6 +28,16 @@ const StatementDialog = lazyDialog(
     (await import('@features/documents/components/StatementDialog'))
       .StatementDialog,
 );
+const StatementsDialog = lazyDialog(
+  async () =>
+    (await import('@features/documents/components/StatementsDialog'))
+      .StatementsDialog,
+);
+const LabelCustomersDialog = lazyDialog(
+  async () =>
+    (await import('@features/customers/components/edit/LabelCustomersDialog'))
+      .LabelCustomersDialog,
+);
 const StatementLinkDialog = lazyDialog(
   async () =>
     (await import('@features/documents/components/StatementLinkDialog'))
@@ -99,6 +109,10 @@ function dialogFor(request: DialogRequest): ReactNode {
       return <PlanJobsDialog {...request} />;
     case 'statement':
       return <StatementDialog {...request} />;
+    case 'statements':
+      return <StatementsDialog {...request} />;
+    case 'labelCustomers':
+      return <LabelCustomersDialog {...request} />;
     case 'statementLink':
       return <StatementLinkDialog {...request} />;
     case 'howToPay':

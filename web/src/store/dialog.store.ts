@@ -32,6 +32,7 @@ export interface Dialogs {
     onAdded?(customerId: Id): void;
   };
   deleteCustomer: {customerId: Id};
+  labelCustomers: {customerIds: Id[]};
   merge: {keptId: Id; twinId: Id};
   job: Repeatable & JobFormTarget;
   payment: Repeatable & PaymentFormTarget;
@@ -41,6 +42,7 @@ export interface Dialogs {
   regularJob: RegularJobTarget;
   photos: {photoKeys: string[]};
   statement: {customerId: Id};
+  statements: {customerIds: Id[]};
   statementLink: {customerId: Id};
   howToPay: {customerId: Id};
   paymentDetails: object;
@@ -49,7 +51,7 @@ export interface Dialogs {
   receipt: {paymentId: Id};
   message: {customerId: Id};
   /** `customerIds` offers only those customers, in that order and all ticked. */
-  remind: {query: CustomerQuery; customerIds?: Id[]};
+  remind: {query: CustomerQuery; customerIds?: Id[]; isAboutVisits?: boolean};
 }
 
 export type DialogRequest = {

@@ -39,9 +39,18 @@ export function printContext({settings, today, logo}: Issuer): PrintContext {
 export function documentHtml(
   title: string,
   pages: readonly Html[],
-  {t, settings}: PrintContext,
+  context: PrintContext,
 ): string {
-  const sheets = pages.map(
+  return htmlOfSheets(title, numberedSheets(title, pages, context), context);
+}
+
+/** Each page with its footer. */
+export function numberedSheets(
+  title: string,
+  pages: readonly Html[],
+  {t}: PrintContext,
+): Html[] {
+  return pages.map(
     (content, index) =>
       html`<div class="page">
         <div class="content">${content}</div>
@@ -51,6 +60,13 @@ export function documentHtml(
         </footer>
       </div>`,
   );
+}
+
+export function htmlOfSheets(
+  title: string,
+  sheets: readonly Html[],
+  {settings}: PrintContext,
+): string {
   return [
     `<!doctype html><html lang="${settings.language}"><head><meta charset="utf-8">`,
     html`<title>${title}</title>`,

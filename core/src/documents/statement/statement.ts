@@ -6,11 +6,13 @@ import type {Period} from '../../domain/values/periods';
 import {fileNameOf} from '../fileName';
 import {howToPayBlock} from '../howToPay/howToPayBlock';
 import {balanceText} from '../print/balanceText';
-import {html} from '../print/html';
+import {html, type Html} from '../print/html';
 import {paginate, unframed, type Block} from '../print/paginate';
 import {addressee, letterhead} from '../print/parties';
 import {
   documentHtml,
+  htmlOfSheets,
+  numberedSheets,
   printContext,
   type Issuer,
   type Printable,
@@ -66,14 +68,16 @@ function summary(
   };
 }
 
-/** With no period it covers the whole history. Notes are private, and never appear. */
-export function buildStatement(
+function titleOf({customer}: Ledger, {t}: PrintContext): string {
+  return `${t('statement.title')} · ${customer.name}`;
+}
+
+function pagesOf(
   ledger: Ledger,
   period: Period | null,
-  issuer: Issuer,
-): Printable {
-  const context = printContext(issuer);
-  const {t, today} = context;
+  context: PrintContext,
+): Html[] {
+  const {today} = context;
   const history = historyOf(ledger, period);
   const sections = [
     unframed(
@@ -88,15 +92,47 @@ export function buildStatement(
     context,
   );
   if (howToPay) sections.push(unframed(howToPay));
+  return paginate(sections);
+}
 
+/** With no period it covers the whole history. Notes are private, and never appear. */
+export function buildStatement(
+  ledger: Ledger,
+  period: Period | null,
+  issuer: Issuer,
+): Printable {
+  const context = printContext(issuer);
+  const {t, today} = context;
   const days = period ? [period.from, period.to] : [today];
-  const title = `${t('statement.title')} · ${ledger.customer.name}`;
+  const title = titleOf(ledger, context);
   return {
     title,
     fileName: fileNameOf(
       [t('statement.title'), ledger.customer.name, ...days],
       'pdf',
     ),
-    html: documentHtml(title, paginate(sections), context),
+    html: documentHtml(title, pagesOf(ledger, period, context), context),
+  };
+}
+
+/** Several customers' statements as one document. Each starts a page, and numbers its own. */
+export function buildStatements(
+  ledgers: readonly Ledger[],
+  period: Period | null,
+  issuer: Issuer,
+): Printable {
+  const context = printContext(issuer);
+  const title = context.t('statement.several');
+  const sheets = ledgers.flatMap(ledger =>
+    numberedSheets(
+      titleOf(ledger, context),
+      pagesOf(ledger, period, context),
+      context,
+    ),
+  );
+  return {
+    title,
+    fileName: fileNameOf([title, context.today], 'pdf'),
+    html: htmlOfSheets(title, sheets, context),
   };
 }

@@ -19,8 +19,12 @@ export interface Column<Row> {
   title: string;
   /** The title is then for screen readers alone. */
   hidesTitle?: boolean;
+  /** Drawn in the title's place. */
+  head?: ReactNode;
   /** Width, alignment, and the screen widths at which the column shows. */
   className?: string;
+  /** In a `RecordTable`, the id of the field that it sorts by. */
+  sortBy?: string;
   sorting?: Sorting;
   cell(row: Row): ReactNode;
 }
@@ -28,6 +32,7 @@ export interface Column<Row> {
 export function ColumnHead({
   title,
   hidesTitle,
+  head,
   className,
   sorting,
 }: Omit<Column<never>, 'cell'>): ReactNode {
@@ -38,7 +43,7 @@ export function ColumnHead({
       aria-sort={sorting?.direction}
       className={clsx(
         CELL,
-        'sticky top-0 z-10 h-11 whitespace-nowrap bg-shade-faint text-left text-caption font-semibold text-muted',
+        'sticky top-0 z-10 h-11 whitespace-nowrap bg-shade-faint text-left text-caption font-semibold text-muted print:static',
         className,
       )}>
       {sorting ? (
@@ -53,7 +58,7 @@ export function ColumnHead({
           <SortIcon size={13} />
         </button>
       ) : (
-        <span className={clsx(hidesTitle && 'sr-only')}>{title}</span>
+        (head ?? <span className={clsx(hidesTitle && 'sr-only')}>{title}</span>)
       )}
     </th>
   );

@@ -3,11 +3,12 @@ import type {MouseEvent, ReactNode} from 'react';
 
 import {CELL, ColumnHead, type Column} from './ColumnHead';
 import {ROW_OPENER} from './rowFocus';
+import {useIsPrinting} from '@/hooks/useIsPrinting';
 import {ROW_HEIGHT, useRowsInView} from '@/hooks/useRowsInView';
 
 const BODY_CELL = `${CELL} whitespace-nowrap group-last:border-b-0`;
 
-interface DataTableProps<Row> {
+export interface DataTableProps<Row> {
   label: string;
   columns: Column<Row>[];
   rows: readonly Row[];
@@ -16,21 +17,26 @@ interface DataTableProps<Row> {
   wideCell?(row: Row): ReactNode;
   /** Shown in the table's place when there are no rows. */
   empty?: ReactNode;
+  /** Something else is printed in its place. */
+  isScreenOnly?: boolean;
 }
 
 export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   return props.rows.length === 0 ? props.empty : <Table {...props} />;
 }
 
-/** Draws only the rows in view, so it takes any number of them. */
+/** Draws only the rows in view, so it takes any number of them. Paper gets them all. */
 function Table<Row>({
   label,
   columns,
   rows,
   keyOf,
   wideCell,
+  isScreenOnly,
 }: DataTableProps<Row>): ReactNode {
-  const {bodyRef, start, end} = useRowsInView(rows.length);
+  const {bodyRef, ...inView} = useRowsInView(rows.length);
+  const isPrinted = useIsPrinting() && !isScreenOnly;
+  const {start, end} = isPrinted ? {start: 0, end: rows.length} : inView;
   return (
     <table
       aria-label={label}
@@ -51,7 +57,7 @@ function Table<Row>({
             aria-rowindex={start + offset + 2}
             onClick={openRow}
             style={{height: ROW_HEIGHT}}
-            className="group has-[[data-opens-row]]:cursor-pointer has-[:focus-visible]:bg-brand-tint hover:bg-shade-faint">
+            className="group has-[[data-opens-row]]:cursor-pointer has-[[data-selects-row]:checked]:bg-brand-tint has-[:focus-visible]:bg-brand-tint hover:bg-shade-faint">
             <Cells row={row} columns={columns} wideCell={wideCell} />
           </tr>
         ))}
@@ -85,7 +91,8 @@ function Gap({rows}: {rows: number}): ReactNode {
 }
 
 function openRow({target, currentTarget: row}: MouseEvent<HTMLElement>): void {
-  const isOnControl = (target as Element).closest('a, button, input') !== null;
+  const isOnControl =
+    (target as Element).closest('a, button, input, label') !== null;
   const isSelectingText = window.getSelection()?.type === 'Range';
   if (!isOnControl && !isSelectingText)
     row.querySelector<HTMLElement>(ROW_OPENER)?.click();

@@ -4,7 +4,9 @@ import {walkRows} from './rowFocus';
 
 export function TableCard({children}: {children: ReactNode}): ReactNode {
   return (
-    <div onKeyDown={walkRows} className="card min-w-0 overflow-clip">
+    <div
+      onKeyDown={walkRows}
+      className="card min-w-0 overflow-clip print:overflow-visible print:border-0">
       {children}
     </div>
   );
@@ -12,16 +14,8 @@ export function TableCard({children}: {children: ReactNode}): ReactNode {
 
 export function Toolbar({children}: {children: ReactNode}): ReactNode {
   return (
-    <div className="flex flex-wrap items-center gap-2 border-b p-3 md:px-card">
+    <div className="flex flex-wrap items-center gap-2 border-b p-3 md:px-card print:hidden">
       {children}
     </div>
-  );
-}
-
-export function RowCount({children}: {children: ReactNode}): ReactNode {
-  return (
-    <p role="status" className="border-t px-page py-3 text-caption text-muted">
-      {children}
-    </p>
   );
 }

@@ -16,7 +16,9 @@ export function Page({title, actions, children}: PageProps): ReactNode {
       <TabTitle title={title} />
       <div className="flex min-h-touch flex-wrap items-center justify-between gap-3">
         <h1 className="text-title font-bold tracking-tight">{title}</h1>
-        {actions && <div className="flex flex-wrap gap-2">{actions}</div>}
+        {actions && (
+          <div className="flex flex-wrap gap-2 print:hidden">{actions}</div>
+        )}
       </div>
       {children}
     </div>

@@ -25,7 +25,8 @@ export function queryFromAddress(
   };
 }
 
-export function addressOfQuery(query: CustomerQuery): QueryChange {
+/** The table writes its own search and order to the address. */
+export function addressOfFilters(query: CustomerQuery): QueryChange {
   const flag = (isOn: boolean): string | null => (isOn ? '1' : null);
   return {
     overdue: flag(query.overdue),
@@ -34,7 +35,5 @@ export function addressOfQuery(query: CustomerQuery): QueryChange {
     group: query.groupId,
     tag: query.tagId,
     aging: query.aging,
-    sort: query.sort === DEFAULT_QUERY.sort ? null : query.sort,
-    reversed: flag(query.reversed),
   };
 }

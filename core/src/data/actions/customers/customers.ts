@@ -147,7 +147,7 @@ export function logCustomer(
   });
 }
 
-function changeCustomer(
+export function changeCustomer(
   edit: Edit,
   id: Id,
   fields: Partial<CustomerFields>,

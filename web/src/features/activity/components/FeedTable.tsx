@@ -1,44 +1,55 @@
-import type {FeedFilter} from '@ustapad/core/domain/activity/activityFeed';
-import type {FeedRow} from '@ustapad/core/domain/activity/feedRows';
+import {filterFeed} from '@ustapad/core/domain/activity/activityFeed';
+import {addedTotals} from '@ustapad/core/domain/activity/addedTotals';
 import type {Activity} from '@ustapad/core/domain/records/records';
-import {useFeedRows} from '@ustapad/core/hooks/activity/useFeedRows';
-import type {ReactNode} from 'react';
+import {useBook} from '@ustapad/core/hooks/useBook';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DataTable} from '@components/table/DataTable';
+import type {PeriodInAddress} from '@/hooks/usePeriodParams';
+import {useSearchText} from '@/hooks/useSearchText';
+import {RecordTable} from '@components/table/RecordTable';
 import {useActivityColumns} from '../hooks/useActivityColumns';
-import {DayHeading} from './DayHeading';
-import {Reminders} from './Reminders';
+import {useActivityTable} from '../hooks/useActivityTable';
+import {FeedRows} from './FeedRows';
 
 interface FeedTableProps {
+  /** Newest first. It needs to hold only the lines of the chosen period. */
   feed: readonly Activity[];
-  filter: FeedFilter;
+  dates: PeriodInAddress;
   empty: ReactNode;
 }
 
-export function FeedTable({feed, filter, empty}: FeedTableProps): ReactNode {
+export function FeedTable({feed, dates, empty}: FeedTableProps): ReactNode {
   const {t} = useTranslation();
-  const {rows, toggleRun} = useFeedRows(feed, filter);
-  const columns = useActivityColumns().map(column => ({
-    ...column,
-    cell: (row: FeedRow) => row.type === 'line' && column.cell(row.line),
-  }));
-
-  function wideCell(row: FeedRow): ReactNode {
-    if (row.type === 'day') return <DayHeading day={row.day} />;
-    if (row.type === 'reminders')
-      return <Reminders run={row} onToggle={() => toggleRun(row)} />;
-    return null;
-  }
+  const book = useBook(state => state);
+  const [search] = useSearchText();
+  const {period} = dates;
+  const lines = useMemo(
+    () => filterFeed(feed, {kind: null, period}),
+    [feed, period],
+  );
+  const table = useActivityTable(lines);
+  const isByDay = table.isInGivenOrder && search === '';
+  const columns = useActivityColumns(isByDay);
+  const {billed, received} = useMemo(
+    () => addedTotals(table.rows, book),
+    [book, table.rows],
+  );
 
   return (
-    <DataTable
+    <RecordTable
       label={t('common.tabs.activity')}
+      table={table}
       columns={columns}
-      rows={rows}
-      keyOf={({key}) => key}
-      wideCell={wideCell}
+      keyOf={({id}) => id}
+      search={{label: t('web.activity.search')}}
+      dates={dates}
+      totals={[
+        {label: t('web.activity.jobsAdded'), amount: billed},
+        {label: t('web.activity.paymentsAdded'), amount: received},
+      ]}
       empty={empty}
+      renderRows={props => <FeedRows {...props} isByDay={isByDay} />}
     />
   );
 }

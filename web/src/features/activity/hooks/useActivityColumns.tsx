@@ -1,5 +1,6 @@
 import {canBringBack} from '@ustapad/core/domain/activity/feedRows';
 import type {Activity} from '@ustapad/core/domain/records/records';
+import {dayOf} from '@ustapad/core/domain/values/days';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {
@@ -10,7 +11,7 @@ import {CalendarRange, MessageCircle, User, Wallet, Wrench} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CustomerLink, TwoLines} from '@components/table/cells';
+import {CustomerLink, DayName, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
 import {IconBadge} from '@components/ui/IconBadge';
 import {BringBackButton} from '../components/BringBackButton';
@@ -23,7 +24,8 @@ const ICONS = {
   reminders: MessageCircle,
 };
 
-export function useActivityColumns(): Column<Activity>[] {
+/** A line that is not under its day's heading names the day itself. */
+export function useActivityColumns(isByDay: boolean): Column<Activity>[] {
   const {t} = useTranslation();
   const format = useFormat();
   const book = useBook(state => state);
@@ -33,18 +35,27 @@ export function useActivityColumns(): Column<Activity>[] {
   return [
     {
       title: t('web.when'),
-      className: 'w-[88px] md:w-44',
-      cell: ({at, deviceName}) => (
-        <TwoLines detail={deviceName}>{format.time(at)}</TwoLines>
-      ),
+      sortBy: 'day',
+      className: isByDay ? 'w-[88px] md:w-44' : 'w-28 md:w-52',
+      cell: ({at, deviceName}) =>
+        isByDay ? (
+          <TwoLines detail={deviceName}>{format.time(at)}</TwoLines>
+        ) : (
+          <TwoLines
+            detail={[format.time(at), deviceName].filter(Boolean).join(' · ')}>
+            <DayName day={dayOf(at)} />
+          </TwoLines>
+        ),
     },
     {
-      title: t('web.whatHappened'),
+      title: t('customers.one'),
+      sortBy: 'customer',
       cell: line => <Event customerId={line.customerId} {...textOf(line)} />,
     },
     {
       title: t('jobs.field.amount'),
-      className: 'w-32 text-right md:w-40',
+      sortBy: 'amount',
+      className: 'w-[max(8rem,var(--amount-width))] text-right md:w-44',
       cell: line =>
         canBringBack(line, book) ? (
           <BringBackButton

@@ -1,5 +1,5 @@
 import {labelsOf} from '@ustapad/core/domain/customers/customerList';
-import {balanceStatusOf, type Ledger} from '@ustapad/core/domain/ledger/ledger';
+import {balanceStatusOf} from '@ustapad/core/domain/ledger/ledger';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {describeBalanceStatus} from '@ustapad/core/i18n/listedBalance';
@@ -9,9 +9,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Amount} from '@components/table/cells';
 import {ColorDot, Pill} from '@components/ui/Pill';
+import type {CustomerRow} from '../customerRow';
 
 /** A credit has no minus sign, so show it with a `BalanceStatusPill`. */
-export function Balance({ledger}: {ledger: Ledger}): ReactNode {
+export function Balance({ledger}: {ledger: CustomerRow}): ReactNode {
   return (
     <Amount
       value={Math.abs(ledger.balance)}
@@ -20,7 +21,7 @@ export function Balance({ledger}: {ledger: Ledger}): ReactNode {
   );
 }
 
-export function BalanceStatusPill({ledger}: {ledger: Ledger}): ReactNode {
+export function BalanceStatusPill({ledger}: {ledger: CustomerRow}): ReactNode {
   const {t} = useTranslation();
   const today = useBook(book => book.today);
   const status = balanceStatusOf(ledger);

@@ -1,5 +1,4 @@
-import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
-import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Customer} from '@ustapad/core/domain/records/records';
 import {dayOf, instantAt} from '@ustapad/core/domain/values/days';
 import {nextVisit} from '@ustapad/core/domain/visits/openVisits';
 import {useBook} from '@ustapad/core/hooks/useBook';
@@ -7,91 +6,110 @@ import {describeMatch} from '@ustapad/core/i18n/matchText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {CustomerLink, DayName, Moment, TwoLines} from '@components/table/cells';
-import type {Column, Sorting} from '@components/table/ColumnHead';
+import {useSearchText} from '@/hooks/useSearchText';
+import {
+  Amount,
+  CustomerLink,
+  DayName,
+  Moment,
+  TwoLines,
+} from '@components/table/cells';
+import type {Column} from '@components/table/ColumnHead';
 import {Avatar} from '@components/ui/Avatar';
 import {
   Balance,
   CustomerLabels,
   BalanceStatusPill,
 } from '../components/BalanceStatus';
-import {useCustomerQuery} from './useCustomerQuery';
+import type {CustomerRow} from '../customerRow';
 
-const LARGEST_FIRST: CustomerSort[] = ['balance', 'lastActivity'];
-
-export function useCustomerColumns(): Column<Ledger>[] {
+/** A column that none of the rows would fill leaves its room to the names. */
+export function useCustomerColumns(
+  rows: readonly CustomerRow[],
+): Column<CustomerRow>[] {
   const {t} = useTranslation();
-  const [query, change] = useCustomerQuery();
+  const today = useBook(book => book.today);
 
-  function sortedBy(sort: CustomerSort): {title: string; sorting: Sorting} {
-    const isCurrent = query.sort === sort;
-    const direction =
-      LARGEST_FIRST.includes(sort) === query.reversed
-        ? 'ascending'
-        : 'descending';
-    return {
-      title: t(`terms.sort.${sort}`),
-      sorting: {
-        direction: isCurrent ? direction : 'none',
-        toggle: () => change({sort, reversed: isCurrent && !query.reversed}),
-      },
-    };
-  }
-
-  return [
+  const columns: (Column<CustomerRow> | false)[] = [
     {
-      ...sortedBy('name'),
-      cell: ledger => (
-        <TwoLines
-          lead={<Avatar name={ledger.customer.name} />}
-          detail={
-            describeMatch(ledger, query.search, t) ?? ledger.customer.phone
-          }>
-          <CustomerLink opensRow customer={ledger.customer} />
-        </TwoLines>
-      ),
+      title: t('terms.sort.name'),
+      sortBy: 'name',
+      cell: ({customer}) => <Name customer={customer} />,
+    },
+    rows.some(row => nextVisit(row, today)) && {
+      title: t('terms.sort.nextAppointment'),
+      sortBy: 'nextAppointment',
+      className: 'w-36 max-xl:hidden',
+      cell: row => <NextVisit row={row} />,
     },
     {
-      title: t('labels.title'),
-      className: 'w-[20%] max-xl:hidden',
-      cell: ({customer}) => (
-        <div className="flex items-center gap-1">
-          <CustomerLabels customer={customer} most={2} />
+      title: t('terms.sort.lastActivity'),
+      sortBy: 'lastActivity',
+      className: 'w-28 text-muted max-xl:hidden',
+      cell: ({lastActivityAt}) => <DayName day={dayOf(lastActivityAt)} />,
+    },
+    rows.some(row => row.lastRemindedAt) && {
+      title: t('customers.lastReminded'),
+      sortBy: 'lastReminded',
+      className: 'w-28 text-muted max-md:hidden',
+      cell: ({lastRemindedAt}) =>
+        lastRemindedAt && <DayName day={dayOf(lastRemindedAt)} />,
+    },
+    rows.some(row => row.overdue > 0) && {
+      title: t('customers.overdue'),
+      sortBy: 'overdue',
+      className: 'w-[max(7rem,var(--amount-width))] text-right max-md:hidden',
+      cell: ({overdue}) =>
+        overdue > 0 && <Amount value={overdue} tone="overdue" />,
+    },
+    {
+      title: t('terms.sort.balance'),
+      sortBy: 'balance',
+      className:
+        'w-[max(9rem,var(--amount-width))] !pl-0 text-right md:w-[max(10rem,var(--amount-width))]',
+      cell: row => (
+        <div className="flex flex-col items-end">
+          <Balance ledger={row} />
+          <BalanceStatusPill ledger={row} />
         </div>
       ),
     },
-    {
-      ...sortedBy('nextAppointment'),
-      className: 'w-40 max-md:hidden',
-      cell: ledger => <NextVisit ledger={ledger} />,
-    },
-    {
-      ...sortedBy('lastActivity'),
-      className: 'w-32 text-muted max-md:hidden',
-      cell: ({lastActivityAt}) => <DayName day={dayOf(lastActivityAt)} />,
-    },
-    {
-      title: t('web.status'),
-      className: 'w-36 max-xl:hidden',
-      cell: ledger => <BalanceStatusPill ledger={ledger} />,
-    },
-    {
-      ...sortedBy('balance'),
-      className: 'w-36 text-right md:w-40',
-      cell: ledger => (
-        <>
-          <Balance ledger={ledger} />
-          <div className="xl:hidden">
-            <BalanceStatusPill ledger={ledger} />
-          </div>
-        </>
-      ),
-    },
   ];
+  return columns.filter(column => column !== false);
 }
 
-function NextVisit({ledger}: {ledger: Ledger}): ReactNode {
-  const visit = useBook(book => nextVisit(ledger, book.today));
+function Name({customer}: {customer: Customer}): ReactNode {
+  const {t} = useTranslation();
+  const [search] = useSearchText();
+  const match = useBook(book => {
+    const found = book.ledgers.get(customer.id);
+    return found && describeMatch(found, search, t);
+  });
+  const detail = match ?? customer.phone;
+  return (
+    <TwoLines
+      lead={
+        <div className="max-[1399px]:hidden">
+          <Avatar name={customer.name} />
+        </div>
+      }
+      detail={
+        <div className="flex items-center gap-1">
+          {detail && (
+            <span className="mr-1 max-w-full shrink-0 truncate">{detail}</span>
+          )}
+          <span className="contents max-sm:hidden">
+            <CustomerLabels customer={customer} most={2} />
+          </span>
+        </div>
+      }>
+      <CustomerLink opensRow customer={customer} />
+    </TwoLines>
+  );
+}
+
+function NextVisit({row}: {row: CustomerRow}): ReactNode {
+  const visit = useBook(book => nextVisit(row, book.today));
   if (!visit) return null;
   return visit.time ? (
     <Moment at={instantAt(visit.day, visit.time)} />

@@ -11,7 +11,6 @@ import {Button, buttonClass} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {ConflictNotices} from '../components/list/ConflictNotices';
-import {CustomerFilters} from '../components/list/CustomerFilters';
 import {CustomerTable} from '../components/list/CustomerTable';
 import {SetUpCard} from '../components/list/SetUpCard';
 import {TodayLine} from '../components/list/TodayLine';
@@ -35,16 +34,19 @@ export function CustomersPage(): ReactNode {
 
   return (
     <Page title={t('common.tabs.customers')} actions={hasCustomers && actions}>
-      <ConflictNotices />
-      <UnconfirmedEmailNotice />
-      <SetUpCard />
-      <TermOfferNotice place="customers" />
+      <div className="contents print:hidden">
+        <ConflictNotices />
+        <UnconfirmedEmailNotice />
+        <SetUpCard />
+        <TermOfferNotice place="customers" />
+      </div>
       {hasCustomers ? (
         <>
-          <TotalsCard />
-          <TodayLine />
+          <div className="contents print:hidden">
+            <TotalsCard />
+            <TodayLine />
+          </div>
           <TableCard>
-            <CustomerFilters />
             <CustomerTable />
           </TableCard>
         </>

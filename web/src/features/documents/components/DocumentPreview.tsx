@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {DialogFooter} from '@components/dialogs/Dialog';
 import {Button} from '@components/ui/Button';
+import {usePrintedCopy} from '../hooks/usePrintedCopy';
 
 const A4_WIDTH = 794;
 const BOTTOM_MARGIN = 44;
@@ -22,6 +23,8 @@ export function DocumentPreview({
   const {t} = useTranslation();
   const frame = useRef<HTMLIFrameElement>(null);
   const [height, setHeight] = useState(0);
+  const unstyledHtml = html.replace(`<style>${DOCUMENT_CSS}</style>`, '');
+  usePrintedCopy(unstyledHtml);
 
   // The content security policy allows no <style> element, but does allow a constructed sheet.
   function applyStyles(): void {
@@ -54,7 +57,7 @@ export function DocumentPreview({
           title={title}
           tabIndex={-1}
           sandbox="allow-same-origin allow-modals"
-          srcDoc={html.replace(`<style>${DOCUMENT_CSS}</style>`, '')}
+          srcDoc={unstyledHtml}
           onLoad={applyStyles}
           style={{height, maxWidth: A4_WIDTH}}
           className="mx-auto w-full bg-white shadow-md"

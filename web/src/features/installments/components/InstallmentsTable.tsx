@@ -1,5 +1,6 @@
 import type {InstallmentRow} from '@ustapad/core/domain/installments/installments';
 import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
+import {sumOf} from '@ustapad/core/domain/values/money';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeInstallment} from '@ustapad/core/i18n/planText';
 import {INSTALLMENT_TONES} from '@ustapad/core/theme/tones';
@@ -9,7 +10,8 @@ import {useTranslation} from 'react-i18next';
 import {openDialog} from '@/store/dialog.store';
 import {Amount} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
-import {DataTable} from '@components/table/DataTable';
+import {RecordTable} from '@components/table/RecordTable';
+import {useSortedRows} from '@components/table/useSortedRows';
 import {Button} from '@components/ui/Button';
 import {Pill} from '@components/ui/Pill';
 
@@ -21,6 +23,40 @@ export function InstallmentsTable({
   const {t} = useTranslation();
   const format = useFormat();
   const {customerId, count} = progress.plan;
+  const table = useSortedRows(progress.rows, [
+    {
+      id: 'due',
+      title: t('jobs.field.dueDate'),
+      type: 'day',
+      firstDirection: 'ascending',
+      value: row => row.dueDate,
+    },
+    {
+      id: 'seq',
+      title: t('installments.one'),
+      type: 'number',
+      value: row => row.seq,
+    },
+    {
+      id: 'status',
+      title: t('web.status'),
+      type: 'text',
+      value: row => t(`terms.installmentStatus.${row.shownAs}`),
+    },
+    {
+      id: 'amount',
+      title: t('jobs.field.amount'),
+      type: 'money',
+      value: row => row.amount,
+    },
+    {
+      id: 'left',
+      title: t('web.jobs.left'),
+      type: 'money',
+      value: row => row.owed,
+    },
+  ]);
+  const left = sumOf(progress.rows.map(({owed}) => ({amount: owed})));
 
   const columns: Column<InstallmentRow>[] = [
     {
@@ -30,6 +66,7 @@ export function InstallmentsTable({
     },
     {
       title: t('jobs.field.dueDate'),
+      sortBy: 'due',
       className: 'max-md:pl-card',
       cell: row => (
         <>
@@ -42,12 +79,14 @@ export function InstallmentsTable({
     },
     {
       title: t('web.status'),
+      sortBy: 'status',
       className: 'max-md:hidden',
       cell: row => <Status row={row} />,
     },
     {
       title: t('jobs.field.amount'),
-      className: 'text-right',
+      sortBy: 'amount',
+      className: 'text-right max-md:w-[max(7rem,var(--amount-width))]',
       cell: row => <RowAmount row={row} />,
     },
     {
@@ -67,10 +106,11 @@ export function InstallmentsTable({
     },
   ];
   return (
-    <DataTable
+    <RecordTable
       label={t('customers.tabs.installments')}
       columns={columns}
-      rows={progress.rows}
+      table={table}
+      totals={[{label: t('web.jobs.left'), amount: left}]}
       keyOf={({id}) => id}
     />
   );

@@ -4,10 +4,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addEntryFor} from '@/store/dialog.store';
-import {CustomerEntryTable} from '@components/table/EntryTable';
+import {useEntryRows} from '@components/table/entryParts';
+import {RecordTable} from '@components/table/RecordTable';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
-import {useJobColumns} from '../hooks/useJobColumns';
+import {useJobTable} from '../hooks/useJobTable';
 
 export function JobsTab({
   ledger: {customer, jobs},
@@ -15,7 +16,7 @@ export function JobsTab({
   ledger: Ledger;
 }): ReactNode {
   const {t} = useTranslation();
-  const columns = useJobColumns();
+  const {tableProps} = useJobTable(useEntryRows(customer, jobs), 'oneCustomer');
   const empty = (
     <EmptyState
       icon={Wrench}
@@ -27,11 +28,9 @@ export function JobsTab({
     </EmptyState>
   );
   return (
-    <CustomerEntryTable
-      label={t('customers.tabs.jobs')}
-      customer={customer}
-      entries={jobs}
-      columns={columns}
+    <RecordTable
+      {...tableProps}
+      search={{label: t('web.jobs.searchOwn')}}
       empty={empty}
     />
   );

@@ -24,11 +24,13 @@ export function useJobColumns(): Column<EntryRow<Job>>[] {
   return [
     {
       title: t('jobs.field.description'),
+      sortBy: 'description',
       cell: ({record}) => <Description job={record} />,
     },
     {
       title: t('jobs.field.amount'),
-      className: 'w-32 text-right max-md:pr-card',
+      sortBy: 'amount',
+      className: 'w-[max(8rem,var(--amount-width))] text-right max-md:pr-card',
       cell: ({record}) => <JobAmount job={record} />,
     },
     {

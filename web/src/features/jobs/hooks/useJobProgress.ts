@@ -3,7 +3,7 @@ import {
   type JobProgress,
 } from '@ustapad/core/domain/ledger/jobProgress';
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
-import type {Id} from '@ustapad/core/domain/records/fields';
+import type {Day, Id} from '@ustapad/core/domain/records/fields';
 import type {Job} from '@ustapad/core/domain/records/records';
 import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
 
@@ -13,7 +13,14 @@ const GONE: JobProgress = {status: 'paid', open: 0, onPlans: 0};
 
 export function useJobProgress({id, customerId}: Job): JobProgress {
   const today = useBook(book => book.today);
-  const ledger = useLedger(customerId);
+  return jobProgress(id, useLedger(customerId), today);
+}
+
+export function jobProgress(
+  id: Id,
+  ledger: Ledger | null | undefined,
+  today: Day,
+): JobProgress {
   if (!ledger) return GONE;
   if (!byJob.has(ledger)) byJob.set(ledger, progressByJob(ledger, today));
   return byJob.get(ledger)?.get(id) ?? GONE;

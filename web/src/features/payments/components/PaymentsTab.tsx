@@ -4,10 +4,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {addEntryFor} from '@/store/dialog.store';
-import {CustomerEntryTable} from '@components/table/EntryTable';
+import {useEntryRows} from '@components/table/entryParts';
+import {RecordTable} from '@components/table/RecordTable';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
-import {usePaymentColumns} from '../hooks/usePaymentColumns';
+import {usePaymentTable} from '../hooks/usePaymentTable';
 
 export function PaymentsTab({
   ledger: {customer, payments},
@@ -15,7 +16,10 @@ export function PaymentsTab({
   ledger: Ledger;
 }): ReactNode {
   const {t} = useTranslation();
-  const columns = usePaymentColumns();
+  const {tableProps} = usePaymentTable(
+    useEntryRows(customer, payments),
+    'oneCustomer',
+  );
   const empty = (
     <EmptyState
       icon={Wallet}
@@ -27,11 +31,9 @@ export function PaymentsTab({
     </EmptyState>
   );
   return (
-    <CustomerEntryTable
-      label={t('customers.tabs.payments')}
-      customer={customer}
-      entries={payments}
-      columns={columns}
+    <RecordTable
+      {...tableProps}
+      search={{label: t('web.payments.searchOwn')}}
       empty={empty}
     />
   );

@@ -21,17 +21,20 @@ export function usePaymentColumns({isBesideCustomer = false} = {}): Column<
   return [
     {
       title: t('payments.field.method'),
+      sortBy: 'method',
       className: isBesideCustomer ? 'max-sm:hidden' : undefined,
       cell: ({record}) => <Description payment={record} />,
     },
     {
       title: t('web.receiptNo'),
+      sortBy: 'receipt',
       className: 'w-28 tabular-nums text-muted max-md:hidden',
       cell: ({record}) => record.receiptNo,
     },
     {
       title: t('payments.field.amount'),
-      className: 'w-32 text-right max-md:pr-card',
+      sortBy: 'amount',
+      className: 'w-[max(7rem,var(--amount-width))] text-right',
       cell: ({record}) => (
         <div className="flex justify-end">
           <Amount

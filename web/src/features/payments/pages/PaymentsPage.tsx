@@ -8,26 +8,24 @@ import {Link} from 'react-router';
 
 import {usePeriodParams} from '@/hooks/usePeriodParams';
 import {addEntryForAnyone} from '@/store/dialog.store';
-import {PeriodFilter} from '@components/filters/PeriodFilter';
-import {EntryTable} from '@components/table/EntryTable';
-import {TableCard, Toolbar} from '@components/table/TableCard';
+import {RecordTable} from '@components/table/RecordTable';
+import {TableCard} from '@components/table/TableCard';
 import {Button, buttonClass} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
 import {SummaryCard, Tile} from '@components/ui/SummaryCard';
-import {usePaymentColumns} from '../hooks/usePaymentColumns';
+import {usePaymentTable} from '../hooks/usePaymentTable';
 
 export function PaymentsPage(): ReactNode {
   const {t} = useTranslation();
   const format = useFormat();
   const book = useBook(state => state);
-  const columns = usePaymentColumns({isBesideCustomer: true});
-  const {choice, period, choose} = usePeriodParams('thisMonth');
-  const {rows, totals} = useMemo(
-    () => listPayments(book, period),
-    [book, period],
+  const dates = usePeriodParams('thisMonth');
+  const {rows} = useMemo(
+    () => listPayments(book, dates.period),
+    [book, dates.period],
   );
-  const notMoney = totals.writtenOff + totals.openingCredit;
+  const {tableProps, received, notMoney} = usePaymentTable(rows, 'everyone');
   const add = (): void => addEntryForAnyone('payment', t('payments.add'));
 
   const empty = (
@@ -57,7 +55,7 @@ export function PaymentsPage(): ReactNode {
       <SummaryCard>
         <Tile
           label={t('web.payments.received')}
-          value={format.money(totals.received)}
+          value={format.money(received)}
           tone="paid"
         />
         {notMoney > 0 && (
@@ -66,16 +64,16 @@ export function PaymentsPage(): ReactNode {
             value={format.money(notMoney)}
           />
         )}
-        <Tile label={t('web.entryCount')} value={format.count(rows.length)} />
+        <Tile
+          label={t('web.entryCount')}
+          value={format.count(tableProps.table.rows.length)}
+        />
       </SummaryCard>
       <TableCard>
-        <Toolbar>
-          <PeriodFilter choice={choice} onChoose={choose} />
-        </Toolbar>
-        <EntryTable
-          label={t('customers.tabs.payments')}
-          rows={rows}
-          columns={columns}
+        <RecordTable
+          {...tableProps}
+          search={{label: t('web.payments.search')}}
+          dates={dates}
           empty={empty}
         />
       </TableCard>

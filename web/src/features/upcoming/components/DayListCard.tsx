@@ -55,7 +55,12 @@ export function DayListCard({day}: {day: Day}): ReactNode {
           isSmall
           icon={MessageSquare}
           onClick={() =>
-            openDialog({type: 'remind', query: DEFAULT_QUERY, customerIds})
+            openDialog({
+              type: 'remind',
+              query: DEFAULT_QUERY,
+              customerIds,
+              isAboutVisits: true,
+            })
           }>
           {t('dayList.messageEveryone')}
         </Button>

@@ -24,6 +24,7 @@ export function useAgendaColumns(): Column<CalendarItem>[] {
   return [
     {
       title: t('calendar.field.day'),
+      sortBy: 'day',
       className: 'w-28 md:w-36',
       cell: ({day}) => (
         <TwoLines detail={format.weekdayNames[weekdayOf(day)]}>
@@ -33,6 +34,7 @@ export function useAgendaColumns(): Column<CalendarItem>[] {
     },
     {
       title: t('customers.one'),
+      sortBy: 'customer',
       cell: ({customer}) => (
         <TwoLines detail={customer.phone}>
           <CustomerLink opensRow customer={customer} />
@@ -41,12 +43,15 @@ export function useAgendaColumns(): Column<CalendarItem>[] {
     },
     {
       title: t('activity.filter'),
+      sortBy: 'type',
       className: 'max-md:hidden',
       cell: item => <Subject item={item} />,
     },
     {
       title: t('web.upcoming.timeOrAmount'),
-      className: 'w-32 text-right md:w-40',
+      sortBy: 'amount',
+      className:
+        'w-[max(7rem,var(--amount-width))] text-right max-md:[&>button]:whitespace-normal max-md:[&>button]:text-right md:w-44',
       cell: item => (
         <div className="flex justify-end font-semibold">
           {item.kind === 'appointment' ? (

@@ -11,8 +11,8 @@ import {Link} from 'react-router';
 import {oneOf, useQueryParams} from '@/hooks/useQueryParams';
 import {openDialog} from '@/store/dialog.store';
 import {Chip} from '@components/filters/Chip';
-import {DataTable} from '@components/table/DataTable';
-import {TableCard, Toolbar} from '@components/table/TableCard';
+import {RecordTable} from '@components/table/RecordTable';
+import {TableCard} from '@components/table/TableCard';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {Page} from '@components/ui/Page';
@@ -20,6 +20,7 @@ import {SummaryCard, Tile} from '@components/ui/SummaryCard';
 import {DayListCard} from '../components/DayListCard';
 import {MonthCard} from '../components/MonthCard';
 import {useAgendaColumns} from '../hooks/useAgendaColumns';
+import {useAgendaTable} from '../hooks/useAgendaTable';
 
 const SPANS = ['7', '30', '90', '365'] as const;
 
@@ -36,7 +37,8 @@ export function UpcomingPage(): ReactNode {
     () => agenda(book, book.today, Number(days)).flatMap(day => day.items),
     [book, days],
   );
-  const dues = items.filter(item => item.kind !== 'appointment');
+  const table = useAgendaTable(items);
+  const dues = table.rows.filter(item => item.kind !== 'appointment');
 
   const setAppointment = (): void =>
     openDialog({
@@ -45,6 +47,27 @@ export function UpcomingPage(): ReactNode {
       onChosen: customerId => openDialog({type: 'appointment', customerId}),
     });
 
+  const spans = (
+    <div className="flex w-full flex-wrap items-center gap-2">
+      {SPANS.map(span => (
+        <Chip
+          key={span}
+          isOn={span === days}
+          onClick={() => update({days: span})}>
+          {t('web.upcoming.next', {days: span})}
+        </Chip>
+      ))}
+      {book.totals.overdue > 0 && (
+        <Link
+          to="/customers?overdue=1&sort=balance"
+          className="link p-1 text-overdue md:ml-auto">
+          {t('web.upcoming.alreadyOverdue', {
+            amount: format.money(book.totals.overdue),
+          })}
+        </Link>
+      )}
+    </div>
+  );
   const empty = (
     <EmptyState
       icon={CalendarDays}
@@ -63,7 +86,7 @@ export function UpcomingPage(): ReactNode {
           {t('calendar.setAppointment')}
         </Button>
       }>
-      <div className="grid grid-cols-1 items-start gap-4 lg:grid-cols-[minmax(0,1fr)_20.5rem]">
+      <div className="grid grid-cols-1 items-start gap-4 print:hidden lg:grid-cols-[minmax(0,1fr)_20.5rem]">
         <DayListCard day={listedDay} />
         <MonthCard
           selected={listedDay}
@@ -78,33 +101,20 @@ export function UpcomingPage(): ReactNode {
         />
         <Tile
           label={t('web.upcoming.appointments')}
-          value={format.count(items.length - dues.length)}
+          value={format.count(table.rows.length - dues.length)}
         />
       </SummaryCard>
       <TableCard>
-        <Toolbar>
-          {SPANS.map(span => (
-            <Chip
-              key={span}
-              isOn={span === days}
-              onClick={() => update({days: span})}>
-              {t('web.upcoming.next', {days: span})}
-            </Chip>
-          ))}
-          {book.totals.overdue > 0 && (
-            <Link
-              to="/customers?overdue=1&sort=balance"
-              className="link p-1 text-overdue md:ml-auto">
-              {t('web.upcoming.alreadyOverdue', {
-                amount: format.money(book.totals.overdue),
-              })}
-            </Link>
-          )}
-        </Toolbar>
-        <DataTable
+        <RecordTable
           label={t('web.upcoming.title')}
           columns={columns}
-          rows={items}
+          table={table}
+          search={{label: t('web.upcoming.search')}}
+          ownFilters={{
+            controls: spans,
+            chosen: [t('web.upcoming.next', {days})],
+          }}
+          totals={[{label: t('web.upcoming.fallingDue'), amount: sumOf(dues)}]}
           keyOf={({id}) => id}
           empty={empty}
         />

@@ -22,7 +22,7 @@ export function CustomerActions({ledger}: {ledger: Ledger}): ReactNode {
   const {t} = useTranslation();
   const customerId = ledger.customer.id;
   return (
-    <div className="flex gap-2 whitespace-nowrap max-md:-mx-card max-md:overflow-x-auto max-md:px-card md:flex-wrap md:max-xl:*:px-2.5 md:max-xl:*:text-[13px]">
+    <div className="flex gap-2 whitespace-nowrap max-md:-mx-card max-md:overflow-x-auto max-md:px-card md:flex-wrap md:max-xl:*:px-2.5 md:max-xl:*:text-[13px] print:hidden">
       <Action
         icon={FileText}
         label={t('statement.action')}

@@ -21,7 +21,7 @@ export function CustomerHeader({customer}: {customer: Customer}): ReactNode {
           <CustomerLabels customer={customer} />
         </div>
       </div>
-      <div className="flex gap-2 *:grow max-sm:w-full">
+      <div className="flex gap-2 *:grow max-sm:w-full print:hidden">
         <Button icon={Wrench} onClick={() => addEntryFor('job', customer.id)}>
           {t('jobs.add')}
         </Button>

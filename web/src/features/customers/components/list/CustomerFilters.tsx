@@ -5,8 +5,6 @@ import {useTranslation} from 'react-i18next';
 
 import {openDialog} from '@/store/dialog.store';
 import {Chip, SelectChip} from '@components/filters/Chip';
-import {SearchBox} from '@components/filters/SearchBox';
-import {Toolbar} from '@components/table/TableCard';
 import {Button} from '@components/ui/Button';
 import {useCustomerQuery} from '../../hooks/useCustomerQuery';
 
@@ -15,18 +13,12 @@ export function CustomerFilters(): ReactNode {
   const groups = useLabels('groups');
   const tags = useLabels('tags');
   const [query, change] = useCustomerQuery();
-  const {search, overdue, owes, hasBalance, groupId, tagId, aging} = query;
+  const {overdue, owes, hasBalance, groupId, tagId, aging} = query;
   const isFiltered = [overdue, owes, hasBalance, groupId, tagId, aging].some(
     Boolean,
   );
   return (
-    <Toolbar>
-      <SearchBox
-        label={t('customers.search')}
-        shortcut="/"
-        value={search}
-        onSearch={text => change({search: text})}
-      />
+    <>
       <Chip isOn={overdue} onClick={() => change({overdue: !overdue})}>
         {t('customers.filter.overdue')}
       </Chip>
@@ -68,6 +60,21 @@ export function CustomerFilters(): ReactNode {
           {t('messages.bulk.remindThem')}
         </Button>
       )}
-    </Toolbar>
+    </>
   );
+}
+
+/** The names of the filters that are on. */
+export function useChosenFilters(): string[] {
+  const {t} = useTranslation();
+  const labels = [...useLabels('groups'), ...useLabels('tags')];
+  const [{overdue, owes, hasBalance, groupId, tagId, aging}] =
+    useCustomerQuery();
+  return [
+    overdue && t('customers.filter.overdue'),
+    owes && t('terms.balanceStatus.owes'),
+    hasBalance && t('customers.filter.hasBalance'),
+    aging && t(`terms.aging.${aging}`),
+    ...labels.map(({id, name}) => (id === groupId || id === tagId) && name),
+  ].flatMap(name => name || []);
 }

@@ -1,45 +1,73 @@
 import {DEFAULT_QUERY} from '@ustapad/core/domain/customers/customerList';
-import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
+import {sumOf} from '@ustapad/core/domain/values/money';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {SearchX} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {DataTable} from '@components/table/DataTable';
-import {RowCount} from '@components/table/TableCard';
+import {useQueryParams} from '@/hooks/useQueryParams';
+import {RecordTable} from '@components/table/RecordTable';
+import {useSelection} from '@components/table/useSelection';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
+import {addressOfFilters} from '../../customerQuery';
+import type {CustomerRow} from '../../customerRow';
 import {useCustomerColumns} from '../../hooks/useCustomerColumns';
-import {useCustomerQuery} from '../../hooks/useCustomerQuery';
+import {useCustomerTable} from '../../hooks/useCustomerTable';
+import {CustomerFilters, useChosenFilters} from './CustomerFilters';
+import {SelectionBar} from './SelectionBar';
 
 export function CustomerTable(): ReactNode {
   const {t} = useTranslation();
-  const [query, change] = useCustomerQuery();
   const {ledgers} = useBook(book => book);
-  const rows = useCustomerList(query).flatMap(({id}) => ledgers.get(id) ?? []);
-  const columns = useCustomerColumns();
+  const table = useCustomerTable();
+  const columns = useCustomerColumns(table.rows);
+  const chosen = useChosenFilters();
+  const selection = useSelection(table.rows, ({customer}) => customer);
+  // Another device may delete a customer who is selected here.
+  const customerIds = selection.selectedIds.filter(id => ledgers.has(id));
 
-  if (rows.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('customers.noMatch.title')}
-        message={t('customers.noMatch.message')}>
-        <Button onClick={() => change(DEFAULT_QUERY)}>
-          {t('common.clearFilters')}
-        </Button>
-      </EmptyState>
-    );
-  }
+  const sum = (amountOf: (row: CustomerRow) => number): number =>
+    sumOf(table.rows.map(row => ({amount: Math.max(0, amountOf(row))})));
+  const totals = [
+    {label: t('customers.totalOwed'), amount: sum(row => row.balance)},
+    {label: t('customers.overdue'), amount: sum(row => row.overdue)},
+    {label: t('terms.balanceStatus.credit'), amount: sum(row => -row.balance)},
+  ];
+
   return (
-    <>
-      <DataTable
-        label={t('common.tabs.customers')}
-        columns={columns}
-        rows={rows}
-        keyOf={({customer}) => customer.id}
-      />
-      <RowCount>{t('customers.count', {count: rows.length})}</RowCount>
-    </>
+    <RecordTable
+      label={t('common.tabs.customers')}
+      table={table}
+      columns={[selection.column, ...columns]}
+      keyOf={({customer}) => customer.id}
+      search={{label: t('customers.search'), shortcut: '/'}}
+      ownFilters={{controls: <CustomerFilters />, chosen}}
+      countText={t('customers.count', {count: table.rows.length})}
+      totals={totals.filter(({amount}) => amount > 0)}
+      empty={<NoCustomerMatches />}
+      noMatch={<NoCustomerMatches />}
+      footer={
+        customerIds.length > 0 && (
+          <SelectionBar customerIds={customerIds} onClear={selection.clear} />
+        )
+      }
+    />
+  );
+}
+
+function NoCustomerMatches(): ReactNode {
+  const {t} = useTranslation();
+  const [, update] = useQueryParams();
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={t('customers.noMatch.title')}
+      message={t('customers.noMatch.message')}>
+      <Button
+        onClick={() => update({...addressOfFilters(DEFAULT_QUERY), q: null})}>
+        {t('common.clearFilters')}
+      </Button>
+    </EmptyState>
   );
 }

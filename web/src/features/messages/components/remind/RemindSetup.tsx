@@ -21,14 +21,16 @@ import {RecipientRow} from './RecipientRow';
 
 interface RemindSetupProps {
   query: CustomerQuery;
-  /** Those on a day's list, in place of the filter's. */
+  /** These customers, in place of the filter's. */
   customerIds?: Id[];
+  isAboutVisits?: boolean;
   onStart(template: MessageTemplate, customerIds: Id[]): void;
 }
 
 export function RemindSetup({
   query,
   customerIds,
+  isAboutVisits,
   onStart,
 }: RemindSetupProps): ReactNode {
   const {t} = useTranslation();
@@ -36,7 +38,7 @@ export function RemindSetup({
   const templates = useTemplates();
   const reminder = query.overdue ? 'overdue' : 'gentle';
   const [templateId, setTemplateId] = useState(
-    READY_TEMPLATE_IDS[customerIds ? 'comingTomorrow' : reminder],
+    READY_TEMPLATE_IDS[isAboutVisits ? 'comingTomorrow' : reminder],
   );
   const template = templates.find(({id}) => id === templateId) ?? templates[0];
   const customers = useCustomerList(query);
@@ -50,7 +52,7 @@ export function RemindSetup({
   return (
     <Dialog
       title={t(
-        customerIds ? 'dayList.messageEveryone' : 'messages.bulk.remindThem',
+        isAboutVisits ? 'dayList.messageEveryone' : 'messages.bulk.remindThem',
       )}
       onClose={closeDialog}>
       <DialogBody>
