@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {
+  addLabel,
   colorForGroup,
   saveLabel,
   type LabelCollection,
@@ -10,7 +11,7 @@ import type {Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import {useBook} from '../../hooks/useBook';
 import {useAccount} from '../../hooks/useSession';
-import {useRecordId, useSavingForm, type SavingForm} from '../useSavingForm';
+import {useSavingForm, type SavingForm} from '../useSavingForm';
 import {useStoredValues} from '../useStoredValues';
 
 export const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
@@ -18,22 +19,20 @@ export const NAME_LIMITS = {groups: LIMITS.groupName, tags: LIMITS.tagName};
 /** Tags have no colour, and ignore it. */
 export type LabelValues = {name: string; color: string};
 
-export interface LabelForm extends SavingForm<LabelValues> {
-  labelId: Id;
-}
-
 /** Creates, renames or recolours a group or a tag. */
 export function useLabelForm(
   collection: LabelCollection,
-  existingId?: Id,
-): LabelForm {
+  labelId?: Id,
+): SavingForm<LabelValues> {
   const {db} = useAccount();
-  const labelId = useRecordId(existingId);
-  const saved = useBook(state => state.records[collection].get(labelId));
+  const saved = useBook(state =>
+    labelId ? state.records[collection].get(labelId) : undefined,
+  );
   const {records, groups} = db.state.getState();
+  const savedColor = saved && records.groups.get(saved.id)?.color;
   const defaultValues = {
     name: saved?.name ?? '',
-    color: records.groups.get(labelId)?.color ?? colorForGroup(groups.length),
+    color: savedColor ?? colorForGroup(groups.length),
   };
 
   function isFree(name: string): boolean {
@@ -52,8 +51,11 @@ export function useLabelForm(
         ),
         color: v.string(),
       }),
-    save: fields => saveLabel(db, collection, labelId, fields),
+    async save(fields) {
+      if (labelId) await saveLabel(db, collection, labelId, fields);
+      else await addLabel(db, collection, fields);
+    },
   });
   useStoredValues(savingForm, saved && defaultValues);
-  return {...savingForm, labelId};
+  return savingForm;
 }

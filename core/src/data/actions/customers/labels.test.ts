@@ -1,10 +1,14 @@
-import {enterCustomer} from '@ustapad/dev/client/testEntries';
+import {
+  enterCustomer,
+  goOffline,
+  syncAll,
+} from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
 import {recentlyDeleted} from '../../../domain/deletion/recentlyDeleted';
 import {deleteRecord, restoreRecord} from '../deletion/deletion';
-import {saveLabel, type LabelCollection} from './labels';
+import {addLabel, saveLabel, type LabelCollection} from './labels';
 
 /** "Çam" was deleted, and another was made afterwards. */
 async function withASuccessor(collection: LabelCollection, name: string) {
@@ -71,4 +75,39 @@ it('lists a tag with a namesake as deleted until its customers have moved', asyn
   await bringBack();
 
   expect(recentlyDeleted(phone.shown)).toEqual([]);
+});
+
+it.each(['groups', 'tags'] as const)(
+  'makes one of the %s that two offline phones add under one name',
+  async collection => {
+    const {addPhone} = await startTeam();
+    const [van, office] = [await addPhone(), await addPhone()];
+    goOffline(van);
+    await addLabel(van.account.db, collection, {name: 'VIP', color: '#0F766E'});
+    await addLabel(office.account.db, collection, {
+      name: 'vip',
+      color: '#1D4ED8',
+    });
+
+    await syncAll(van, office);
+
+    expect(van.shown[collection]).toHaveLength(1);
+    expect(office.shown[collection]).toEqual(van.shown[collection]);
+  },
+);
+
+it('adds a new tag under the name that another once had', async () => {
+  const phone = await (await startTeam()).addPhone();
+  const {db} = phone.account;
+  const boiler = {name: 'Boiler', color: 'teal'};
+  await saveLabel(db, 'tags', await addLabel(db, 'tags', boiler), {
+    name: 'Gas',
+  });
+
+  await addLabel(db, 'tags', boiler);
+
+  expect(phone.shown.tags.map(({name}) => name).sort()).toEqual([
+    'Boiler',
+    'Gas',
+  ]);
 });

@@ -4,8 +4,33 @@ import {isLive, type FieldsOf} from '../../../domain/records/records';
 import {labelColors} from '../../../theme/tokens';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
+import {importedIds} from './importedIds';
 
 export type LabelCollection = 'groups' | 'tags';
+
+/** The id comes from the name, so two devices that add one name before they sync add one label. */
+export function createLabel(
+  edit: Edit,
+  collection: LabelCollection,
+  {name, color}: FieldsOf<'groups'>,
+): Id {
+  const id = importedIds(collection)(edit, [name.toLowerCase()]);
+  if (collection === 'tags') edit.createDerived('tags', {name}, id);
+  else edit.createDerived('groups', {name, color}, id);
+  return id;
+}
+
+/** A name that is already in use gives that label's id. */
+export function addLabel(
+  db: LocalDatabase,
+  collection: LabelCollection,
+  fields: FieldsOf<'groups'>,
+): Promise<Id> {
+  return db.save(edit => {
+    const namesake = new LabelNames(edit.book[collection]).find(fields.name);
+    return namesake?.id ?? createLabel(edit, collection, fields);
+  });
+}
 
 export function saveLabel<C extends LabelCollection>(
   db: LocalDatabase,

@@ -5,6 +5,7 @@ import {
 } from '../../../data/actions/customers/importedIds';
 import {
   colorForGroup,
+  createLabel,
   type LabelCollection,
 } from '../../../data/actions/customers/labels';
 import {removeCustomer} from '../../../data/actions/deletion/deletion';
@@ -122,13 +123,11 @@ function labelFinder(
   const labels = db.state.getState()[collection];
   const names = new LabelNames<{id: Id; name: string}>(labels);
   let count = labels.length;
-  const newId = importedIds(collection);
   return (edit, name) => {
     const known = names.find(name);
     if (known) return known.id;
-    const id = newId(edit, [name]);
-    if (collection === 'tags') edit.createDerived('tags', {name}, id);
-    else edit.createDerived('groups', {name, color: colorForGroup(count)}, id);
+    const color = colorForGroup(count);
+    const id = createLabel(edit, collection, {name, color});
     names.add({id, name});
     count += 1;
     addedIds.add(id);
