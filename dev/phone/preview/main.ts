@@ -8,6 +8,7 @@ import {name as appName} from '../../../app.json';
 import {createStandInDevice} from '../../client/standInDevice';
 import {createStandInServices} from '../standIns/standInServices';
 import {ADDRESS_BOOK} from './addressBook';
+import {dropSecondClicks} from './dropSecondClicks';
 import {openTabDisk} from './tabDisk';
 import {withVisibleResults} from './withVisibleResults';
 
@@ -31,6 +32,7 @@ services.contacts.isYetToAsk = true;
 // For the browser's console: `phone.device.setOnline(false)`.
 Object.assign(globalThis, {phone: {device, services}});
 
+dropSecondClicks();
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('phone'),
