@@ -4,7 +4,7 @@ export const en: Wording = label => ({
   start: {
     title: 'Getting started',
     paragraphs: [
-      `Fill in ${label('common.tabs.settings', 'settings.business.title')} and ${label('howToPay.settings.title')}. They go on your bills, statements and reminders.`,
+      `Begin with ${label('setUp.title')} on the customer list. What you enter goes on your bills, statements and reminders. Change it later in ${label('common.tabs.settings', 'settings.business.title')} and ${label('howToPay.settings.title')}.`,
       'Check the country, since phone numbers are read for it. The payment term says when a new job falls due. A debt with no due date is never overdue.',
       `Add each customer, and enter what your notebook shows as their ${label('customers.field.opening')}.`,
     ],
@@ -29,14 +29,14 @@ export const en: Wording = label => ({
     paragraphs: [
       `Open the customer and choose ${label('jobs.add')}. Add photos if you like, or use ${label('jobs.lines.addFirst')}: the lines add up to the amount.`,
       `Paid on the spot? Under ${label('jobs.paidNow.title')}, choose ${label('jobs.paidNow.choice.full')} or ${label('jobs.paidNow.choice.part')}.`,
-      `To send the bill, choose ${label('bill.short')} on the job.`,
+      `To send the bill, choose ${label('bill.short')} on the job, under ${label('customers.tabs.jobs')}.`,
     ],
   },
   payments: {
     title: 'Taking a payment',
     paragraphs: [
       `Open the customer and choose ${label('payments.add')}. Type over the suggested amount for a part payment. For one job or installment, choose ${label('installments.markPaid')} on it.`,
-      `${label('payments.receipt')} on a payment gives a numbered receipt.`,
+      `Under ${label('customers.tabs.payments')}, ${label('payments.receipt')} gives a numbered receipt.`,
       `${label('payments.whoPaid.title')} lists everyone who owes, to tick off against your bank statement. On the phone it is under ⋮ on the customer list.`,
       `${label('payments.addWriteOff')} discounts or forgives a debt, and ${label('jobs.addRefund')} records money that you hand back. On the phone both are under ${label('common.more')}.`,
     ],
@@ -76,7 +76,7 @@ export const en: Wording = label => ({
     paragraphs: [
       'Open a job or a payment to correct or delete it.',
       `After a deletion, choose ${label('common.undo')}, or bring it back later from ${label('common.tabs.settings', 'settings.recentlyDeleted')}.`,
-      `${label('common.tabs.activity')} lists the changes from all your devices, with the amounts before and after.`,
+      `${label('common.tabs.activity')} says which device changed what, before and after. A deleted customer can be brought back from their line there.`,
     ],
   },
   offline: {
@@ -90,6 +90,7 @@ export const en: Wording = label => ({
     title: 'A team, a new phone or a lost one',
     paragraphs: [
       `A team shares one account: sign in on each phone. For a computer, the phone shows the address in ${label('common.tabs.settings', 'data.webPanel')}. Sign out on a shared computer.`,
+      `Name each phone in ${label('common.tabs.settings', 'account.devices.title')}, to see who entered what and who took the money.`,
       `Before you change phones, wait for the old one to say ${label('sync.status.synced')}.`,
       `If a phone is lost or someone leaves, sign that phone out in ${label('account.devices.title')}, and only then change the password. It erases the book when it next connects.`,
     ],

@@ -4,7 +4,7 @@ export const tr: Wording = label => ({
   start: {
     title: 'İlk adımlar',
     paragraphs: [
-      `${label('common.tabs.settings', 'settings.business.title')} ile ${label('howToPay.settings.title')} bölümlerini doldurun. Bunlar iş dökümlerinde, ekstrelerde ve hatırlatmalarda yer alır.`,
+      `Müşteri listesindeki ${label('setUp.title')} kartıyla başlayın. Yazdıklarınız iş dökümlerinde, ekstrelerde ve hatırlatmalarda yer alır. Sonradan ${label('common.tabs.settings', 'settings.business.title')} ile ${label('howToPay.settings.title')} bölümlerinden değiştirebilirsiniz.`,
       'Ülkeyi kontrol edin; telefon numaraları ona göre okunur. Vade, yeni bir işin ne zaman ödeneceğini belirler. Vadesi olmayan borç gecikmiş sayılmaz.',
       `Müşterilerinizi ekleyin ve defterinizde yazan tutarı ${label('customers.field.opening')} alanına girin.`,
     ],
@@ -29,14 +29,14 @@ export const tr: Wording = label => ({
     paragraphs: [
       `Müşteriyi açıp ${label('jobs.add')} düğmesine basın. İsterseniz fotoğraf ekleyin ya da ${label('jobs.lines.addFirst')} seçeneğini kullanın: kalemlerin toplamı işin tutarı olur.`,
       `Parayı hemen aldıysanız ${label('jobs.paidNow.title')} altında ${label('jobs.paidNow.choice.full')} ya da ${label('jobs.paidNow.choice.part')} seçeneğini işaretleyin.`,
-      `İş dökümünü göndermek için işin üzerindeki ${label('bill.short')} düğmesine basın.`,
+      `İş dökümünü göndermek için ${label('customers.tabs.jobs')} sekmesinde işin üzerindeki ${label('bill.short')} düğmesine basın.`,
     ],
   },
   payments: {
     title: 'Ödeme alma',
     paragraphs: [
       `Müşteriyi açıp ${label('payments.add')} düğmesine basın. Kısmi ödemede önerilen tutarın üzerine yazın. Tek bir iş ya da taksit için onun ${label('installments.markPaid')} düğmesini kullanın.`,
-      `Ödemenin üzerindeki ${label('payments.receipt')} düğmesi numaralı makbuz verir.`,
+      `${label('customers.tabs.payments')} sekmesindeki ${label('payments.receipt')} düğmesi numaralı makbuz verir.`,
       `${label('payments.whoPaid.title')} bütün borçluları listeler; banka hareketlerinize bakarak işaretlersiniz. Telefonda müşteri listesindeki ⋮ menüsündedir.`,
       `İndirim yapmak ya da alacaktan vazgeçmek için ${label('payments.addWriteOff')}, geri verdiğiniz para için ${label('jobs.addRefund')} kullanılır. Telefonda ikisi de ${label('common.more')} altındadır.`,
     ],
@@ -76,7 +76,7 @@ export const tr: Wording = label => ({
     paragraphs: [
       'Düzeltmek ya da silmek için işi veya ödemeyi açın.',
       `Sildikten sonra ${label('common.undo')} düğmesine basın ya da daha sonra ${label('common.tabs.settings', 'settings.recentlyDeleted')} bölümünden geri getirin.`,
-      `${label('common.tabs.activity')}, bütün cihazlarınızdaki değişiklikleri önceki ve sonraki tutarlarıyla listeler.`,
+      `${label('common.tabs.activity')}, hangi cihazın neyi değiştirdiğini önceki ve sonraki hâliyle gösterir. Silinen bir müşteriyi oradaki satırından da geri getirebilirsiniz.`,
     ],
   },
   offline: {
@@ -90,6 +90,7 @@ export const tr: Wording = label => ({
     title: 'Ekip, yeni ya da kayıp telefon',
     paragraphs: [
       `Ekip tek hesap kullanır: her telefonda giriş yapın. Bilgisayardan gireceğiniz adres telefonda ${label('common.tabs.settings', 'data.webPanel')} satırında yazar. Ortak bilgisayarda çıkış yapmayı unutmayın.`,
+      `Kimin ne yazdığını ve parayı kimin aldığını görmek için her telefona ${label('common.tabs.settings', 'account.devices.title')} bölümünden ad verin.`,
       `Telefon değiştirmeden önce eskisinde ${label('sync.status.synced')} yazmasını bekleyin.`,
       `Telefon kaybolursa ya da biri işten ayrılırsa önce ${label('account.devices.title')} bölümünden o telefonun oturumunu kapatın, sonra şifreyi değiştirin. O telefon yeniden bağlandığında defteri siler.`,
     ],
