@@ -14,7 +14,8 @@ import type {FieldProps} from '@components/form/fieldProps';
 
 export function CountryField<Values extends CountryValues>({
   control,
-}: Pick<FieldProps<Values>, 'control'>): ReactNode {
+  hint,
+}: Pick<FieldProps<Values>, 'control' | 'hint'>): ReactNode {
   const {t} = useTranslation();
   const language = useLanguage();
   const sheet = useToggle();
@@ -35,7 +36,7 @@ export function CountryField<Values extends CountryValues>({
   ];
 
   return (
-    <FieldFrame label={label} hint={t('settings.business.countryHint')}>
+    <FieldFrame label={label} hint={hint}>
       <PickerBox
         label={label}
         icon="earth"

@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {useSnackbar} from '@/providers/SnackbarProvider';
-import {ChipSelect, FormScreen, TextField} from '@components/form';
+import {ChipSelect, FieldPair, FormScreen, TextField} from '@components/form';
 import {PaymentDetailFields} from '@components/howToPay/PaymentDetailFields';
 import {CountryField} from '@components/settings/CountryField';
-import {CurrencyField} from '@components/settings/CurrencyField';
 import {Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
 
@@ -31,8 +30,17 @@ export function SetUpScreen(): ReactNode {
         label={t('settings.business.name')}
         autoCapitalize="words"
       />
-      <CountryField control={control} />
-      <CurrencyField control={control} />
+      <FieldPair isFirstWider>
+        <CountryField control={control} />
+        <TextField
+          control={control}
+          name="currency"
+          label={t('data.business.currency')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          selectTextOnFocus
+        />
+      </FieldPair>
       <ChipSelect
         control={control}
         name="paymentTermDays"

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {FormScreen, TextField} from '@components/form';
 import {CountryField} from '@components/settings/CountryField';
-import {CurrencyField} from '@components/settings/CurrencyField';
 import {Text} from '@components/ui';
 import {useAppNavigation} from '@navigation/useAppNavigation';
+import {CurrencyField} from './CurrencyField';
 
 export function BusinessForm(): ReactNode {
   const {t} = useTranslation();
@@ -47,7 +47,10 @@ export function BusinessForm(): ReactNode {
         autoCapitalize="words"
         multiline
       />
-      <CountryField control={control} />
+      <CountryField
+        control={control}
+        hint={t('settings.business.countryHint')}
+      />
       <CurrencyField control={control} />
       <TextField
         control={control}
