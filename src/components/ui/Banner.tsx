@@ -47,8 +47,12 @@ export function Banner({
         <Text variant="secondary" tone="ink">
           {message}
         </Text>
-        {action && <BannerButton {...action} tone={tone} />}
-        {secondaryAction && <BannerButton {...secondaryAction} tone="muted" />}
+        <View className="flex-row flex-wrap gap-x-page">
+          {action && <BannerButton {...action} tone={tone} />}
+          {secondaryAction && (
+            <BannerButton {...secondaryAction} tone="muted" />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -63,7 +67,7 @@ function BannerButton({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="min-h-touch justify-center active:opacity-60">
+      className="min-h-touch shrink grow justify-center active:opacity-60">
       <Text variant="secondary" tone={tone} weight="bold">
         {label}
       </Text>
