@@ -7,17 +7,14 @@ import {Spinner} from './Spinner';
 import {Text} from './Text';
 
 const VARIANTS = {
-  primary: {
-    tone: 'inverse',
-    box: 'min-h-control bg-brand active:bg-brand-pressed',
-  },
+  primary: {tone: 'inverse', box: 'bg-brand active:bg-brand-pressed'},
   secondary: {
     tone: 'ink',
-    box: 'min-h-control border border-border bg-card active:bg-border',
+    box: 'border border-border bg-card active:bg-border',
   },
-  danger: {tone: 'inverse', box: 'min-h-control bg-overdue active:opacity-80'},
-  text: {tone: 'brand', box: 'min-h-touch active:bg-border'},
-  dangerText: {tone: 'overdue', box: 'min-h-touch active:bg-border'},
+  danger: {tone: 'inverse', box: 'bg-overdue active:opacity-80'},
+  text: {tone: 'brand', box: 'active:bg-border'},
+  dangerText: {tone: 'overdue', box: 'active:bg-border'},
 } as const;
 
 interface ButtonProps extends Action {
@@ -27,6 +24,8 @@ interface ButtonProps extends Action {
   /** Shows a spinner and ignores taps. */
   busy?: boolean;
   disabled?: boolean;
+  /** Only as tall as a thumb needs. A button with no fill or border always is. */
+  compact?: boolean;
   className?: string;
 }
 
@@ -39,6 +38,7 @@ export function Button({
   variant = 'primary',
   busy = false,
   disabled = false,
+  compact = variant === 'text' || variant === 'dangerText',
   className = '',
 }: ButtonProps): ReactNode {
   const {tone, box} = VARIANTS[variant];
@@ -49,7 +49,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-2 ${box} ${disabled ? 'opacity-40' : ''} ${className}`}>
+      className={`flex-row items-center justify-center gap-2 rounded-control px-3 py-2 ${compact ? 'min-h-touch' : 'min-h-control'} ${box} ${disabled ? 'opacity-40' : ''} ${className}`}>
       {busy && <Spinner tone={tone} />}
       {icon && !busy && <Icon name={icon} size={20} tone={tone} />}
       {!busy && logo}

@@ -66,7 +66,7 @@ export function Screen({
         <KeyboardStickyView
           offset={{opened: barHeight}}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <View className="gap-2 border-t border-border bg-card px-page py-gap">
+          <View className="gap-2 border-t border-border bg-card px-page py-2">
             {footer}
           </View>
         </KeyboardStickyView>

@@ -30,6 +30,7 @@ export function AddButtons({customerId, reveal}: AddButtonsProps): ReactNode {
   return (
     <View className="flex-row gap-2">
       <Button
+        compact
         variant="secondary"
         className="shrink grow"
         icon="wrench-outline"
@@ -37,6 +38,7 @@ export function AddButtons({customerId, reveal}: AddButtonsProps): ReactNode {
         onPress={addJob}
       />
       <Button
+        compact
         className="shrink grow"
         icon="cash-plus"
         label={t('payments.add')}

@@ -24,7 +24,7 @@ export function LabelledIcon({
       aria-busy={busy}
       disabled={busy}
       onPress={() => onPress()}
-      className="min-h-touch min-w-[44px] grow items-center justify-center gap-0.5 rounded-control active:bg-border">
+      className="min-h-touch min-w-[56px] grow items-center justify-center gap-0.5 rounded-control active:bg-border">
       <View className="h-6 justify-center">
         {busy ? (
           <ActivityIndicator size={20} />

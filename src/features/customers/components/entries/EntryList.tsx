@@ -71,8 +71,8 @@ export function EntryList({
       )}
       separator="none"
       resetKey={customerId}
-      header={
-        <View className="gap-2">
+      ListHeaderComponent={
+        <View className="gap-1.5 pb-2">
           {header}
           <SegmentedTabs
             options={ENTRY_TABS.map(value => ({
