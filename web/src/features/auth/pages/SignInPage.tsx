@@ -30,7 +30,7 @@ export function SignInPage({email}: {email: string}): ReactNode {
           label={t('auth.password')}
         />
       </AuthForm>
-      <AuthLink to="/register" className={`${buttonClass()} h-12`}>
+      <AuthLink to="/register" className={`${buttonClass()} h-12 w-full`}>
         <UserPlus size={16} />
         {t('auth.register.open')}
       </AuthLink>
