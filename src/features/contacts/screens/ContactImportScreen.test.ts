@@ -17,8 +17,8 @@ const oya = {
 const onFile = aCustomer({name: 'Ali Demir', phone: '(202) 555-0177'});
 
 async function openImport(contacts, system = 'android') {
-  const app = await launchApp({book: {customers: [onFile]}});
   jest.replaceProperty(Platform, 'OS', system);
+  const app = await launchApp({book: {customers: [onFile]}});
   Object.assign(app.services.contacts, contacts);
   await app.press('More');
   await app.press('Import from contacts');
