@@ -1,7 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {Account, OwnerProof, SessionReply} from '../contract/auth';
-import type {Id} from '../domain/records/fields';
 import type {Language} from '../domain/records/records';
 import {updateSettings} from './actions/settings/settings';
 import {AuthApi, type GoogleLogin, type Login} from './api/AuthApi';
@@ -21,7 +20,7 @@ export interface Client {
   start(): Promise<void>;
   stop(): Promise<void>;
   setLanguage(language: Language): Promise<void>;
-  /** A waiting book is carried into the new account if that is asked for, or the email is the same. */
+  /** `carryBook` takes a waiting book along even if the email is another. */
   register(login: Login, options?: {carryBook: boolean}): Promise<void>;
   signIn(login: Login): Promise<void>;
   signInWithGoogle(login: GoogleLogin): Promise<void>;
@@ -60,15 +59,21 @@ export function createClient(platform: Platform): Client {
 
   function begin(
     {account, ...tokens}: SessionReply,
-    carryFrom?: Id,
+    options?: {carryBook: boolean},
   ): Promise<void> {
+    // An account that a restored dump lacked comes back with its email and a new id.
+    const waiting = sessions.waitingAccount;
+    const isCarried =
+      waiting !== null &&
+      waiting.id !== account.id &&
+      (options?.carryBook || waiting.email === account.email);
     return sessions.update(async repository => {
       // The new tokens replace any that an offline sign-out left in the vault.
       await sessions.pendingSignOut.tryNow();
       sessions.pendingSignOut.stop();
       await platform.vault.write(tokens);
       await repository.removeDeletionNote();
-      if (carryFrom) await repository.beginCarrying(account, carryFrom);
+      if (isCarried) await repository.beginCarrying(account, waiting.id);
       else await repository.write(account, 'open');
     });
   }
@@ -81,10 +86,7 @@ export function createClient(platform: Platform): Client {
       ...login,
       language: sessions.language.getState(),
     });
-    const waiting = sessions.waitingAccount;
-    const isCarried =
-      options?.carryBook || waiting?.email === reply.account.email;
-    await begin(reply, isCarried ? waiting?.id : undefined);
+    await begin(reply, options);
   }
 
   function eraseWaitingBook(): Promise<void> {

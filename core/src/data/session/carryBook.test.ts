@@ -15,6 +15,18 @@ import {updateSettings} from '../actions/settings/settings';
 
 const OTHER_LOGIN = {email: 'new@example.com', password: 'another password'};
 
+/** Restores the dump, and waits until each phone has found its session gone. */
+async function restoreBehind(phones, store, dump) {
+  phones.forEach(phone => goOffline(phone));
+  store.restore(dump);
+  for (const phone of phones) {
+    phone.device.setOnline(true);
+    await expect
+      .poll(() => phone.client.session.getState().status)
+      .toBe('signedOut');
+  }
+}
+
 /** The server goes back to a dump from before the account was registered. */
 async function phoneOfALostAccount() {
   const team = await startTeam();
@@ -32,12 +44,7 @@ async function phoneOfALostAccount() {
   await phone.account.photos.uploadAll();
   await phone.sync();
 
-  goOffline(phone);
-  team.store.restore(dump);
-  phone.device.setOnline(true);
-  await expect
-    .poll(() => phone.client.session.getState().status)
-    .toBe('signedOut');
+  await restoreBehind([phone], team.store, dump);
   return {...team, phone, customerId, photoKey, paymentId};
 }
 
@@ -76,6 +83,28 @@ it('keeps the receipt numbers', async () => {
   expect(
     (await addPhone()).shown.records.payments.get(paymentId).receiptNo,
   ).toBe(1);
+});
+
+it('keeps the unsent payment of a second phone that signs in to the new account', async () => {
+  const {store, addPhone} = await startTeam();
+  const dump = store.dump();
+  const office = await addPhone();
+  const customerId = await enterCustomer(office, {name: 'Cem'});
+  await enterJob(office, {customerId, amount: 500_00});
+  await office.sync();
+  const van = await addPhone();
+  goOffline(van);
+  await enterPayment(van, {customerId, amount: 200_00});
+  await restoreBehind([office, van], store, dump);
+  await registerAgain(office);
+
+  await van.client.signIn(van.login);
+
+  await van.sync();
+  await office.sync();
+  expect([balanceOn(van, customerId), balanceOn(office, customerId)]).toEqual([
+    300_00, 300_00,
+  ]);
 });
 
 it('carries the book to another email when asked', async () => {
