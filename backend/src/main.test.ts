@@ -85,6 +85,22 @@ describe.skipIf(!hasPostgres)('the server process', () => {
     expect((await phone.pull()).epoch).not.toBe(epoch);
   });
 
+  const deleteAsOperator = email =>
+    runMain(settingsFor(database.url, server.inbox), 'delete-account', email)
+      .exited;
+
+  it('tells a phone that the operator deleted its account', async () => {
+    await deleteAsOperator(phone.email.toUpperCase());
+
+    const {refreshToken} = phone.session;
+    const {body} = await phone.call('POST /auth/refresh', {refreshToken});
+    expect(body.reason).toBe('account_deleted');
+  });
+
+  it('fails when the operator names an email that has no account', async () => {
+    expect(await deleteAsOperator('nobody@example.com')).toBe(1);
+  });
+
   it('logs no password, token, code, email or customer text', async () => {
     await database.query('alter table customers add check (false)');
     await expect(

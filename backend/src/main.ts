@@ -1,11 +1,18 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
+import {emailField} from '@ustapad/core/contract/auth';
+import * as v from 'valibot';
+
+import {deleteAccount} from './account/deleteAccount';
 import {SECOND} from './clock';
 import {readConfig} from './config';
 import {openPostgresStore} from './database/postgresStore';
 import {createLogger} from './http/logging';
 import {serve} from './serve';
+import type {Store} from './store';
 
+const COMMANDS = ['serve', 'new-epoch', 'delete-account'];
+const USAGE = 'Usage: node main.js [serve | new-epoch | delete-account EMAIL]';
 /** A frozen database never lets its connections close. */
 const TIME_TO_DISCONNECT = 0.4 * SECOND;
 
@@ -19,10 +26,18 @@ function blameDatabase(cause: unknown): never {
   throw new Error(`The database at DATABASE_URL failed: ${reason}`, {cause});
 }
 
-async function main(command = 'serve'): Promise<void> {
-  if (command !== 'serve' && command !== 'new-epoch') {
-    throw new Error('Usage: node main.js [serve | new-epoch]');
-  }
+async function deleteAccountOf(email: string, store: Store): Promise<void> {
+  const account = await store.accounts.findBy(
+    'email',
+    v.parse(emailField, email),
+  );
+  if (!account) throw new Error(`No account has the email "${email}".`);
+  await deleteAccount(store, account.ownerId, new Date());
+  console.log(`Deleted the account of ${account.email}`);
+}
+
+async function main(command = 'serve', email = ''): Promise<void> {
+  if (!COMMANDS.includes(command)) throw new Error(USAGE);
   const config = readConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   const store = await openPostgresStore(config.DATABASE_URL, logger).catch(
@@ -31,6 +46,8 @@ async function main(command = 'serve'): Promise<void> {
 
   if (command === 'serve') {
     await serve(config, store, logger);
+  } else if (command === 'delete-account') {
+    await deleteAccountOf(email, store);
   } else {
     console.log(`Accounts in a new epoch: ${await store.startNewEpoch()}`);
   }
@@ -38,7 +55,7 @@ async function main(command = 'serve'): Promise<void> {
 }
 
 try {
-  await main(process.argv[2]);
+  await main(...process.argv.slice(2));
   // A connection to a hanging SMTP server would keep the process alive.
   process.exit(0);
 } catch (error) {

@@ -83,7 +83,7 @@ export function createServices(options: ServiceOptions): Services {
     emails: new EmailService(store.accounts, mailer, limiter, secret, now),
     signIn: new SignInService(store.accounts, passwords, google, limiter, now),
     reset: new ResetService(store, mailer, passwords, limiter, secret, now),
-    account: new AccountService(store, passwords, google, limiter, sessions),
+    account: new AccountService(store, passwords, google, limiter, now),
     queue: new FairQueue(WRITE_CONNECTIONS),
     pulls: new PullService(store, limits.page, now),
     pushes: new PushService(store, limits, now),

@@ -9,9 +9,10 @@ import {invalidGoogleToken, type GoogleVerifier} from '../auth/GoogleVerifier';
 import type {PasswordHasher} from '../auth/passwords';
 import type {RateLimiter} from '../auth/RateLimiter';
 import type {Caller} from '../auth/session.repository';
-import type {SessionService} from '../auth/session.service';
+import type {Clock} from '../clock';
 import type {Store} from '../store';
 import type {StoredAccount} from './account.repository';
+import {deleteAccount} from './deleteAccount';
 
 export class AccountService {
   constructor(
@@ -19,7 +20,7 @@ export class AccountService {
     private readonly passwords: PasswordHasher,
     private readonly google: GoogleVerifier,
     private readonly limiter: RateLimiter,
-    private readonly sessions: SessionService,
+    private readonly now: Clock,
   ) {}
 
   async describe(caller: Caller): Promise<AccountReply> {
@@ -60,9 +61,7 @@ export class AccountService {
 
   async remove(caller: Caller, proof: OwnerProof): Promise<void> {
     const {ownerId} = await this.prove(caller, proof);
-    await this.sessions.rememberAccountDeletion(ownerId);
-    await this.store.accounts.remove(ownerId);
-    this.store.wakeups.announce(ownerId);
+    await deleteAccount(this.store, ownerId, new Date(this.now()));
   }
 
   /** Refuses unless the caller shows that they are the owner. */

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 
 import type {SessionReply} from '@ustapad/core/contract/auth';
 import type {EndReason} from '@ustapad/core/contract/errors';
-import type {Id} from '@ustapad/core/domain/records/fields';
 
 import type {NewAccount} from '../account/account.repository';
 import {SessionEnded, unauthorized, wrongCredentials} from '../ApiError';
@@ -15,6 +14,7 @@ import {
   hashRefreshToken,
   nextRefreshToken,
 } from './refreshTokens';
+import {rememberEnd} from './rememberEnd';
 import type {Secret} from './Secret';
 import type {Caller, StoredSession} from './session.repository';
 
@@ -95,34 +95,16 @@ export class SessionService {
   /** Ends the session so that its device erases the book. False if there was no such session. */
   async removeDevice(device: Caller): Promise<boolean> {
     const session = await this.store.sessions.find(device);
-    if (session) await this.rememberEnd([session], 'device_removed');
+    if (!session) return false;
+    const now = new Date(this.now());
+    await rememberEnd(this.store.sessions, [session], 'device_removed', now);
     return this.end(device);
-  }
-
-  /** Call it before the deletion, which takes the sessions' token hashes with it. */
-  async rememberAccountDeletion(ownerId: Id): Promise<void> {
-    const sessions = await this.store.sessions.list(ownerId);
-    await this.rememberEnd(sessions, 'account_deleted');
   }
 
   async sweep(): Promise<void> {
     const {sessions} = this.store;
     await sessions.removeUnseenSince(this.idleLimit());
     await sessions.forgetEndedBefore(new Date(this.now() - END_REASON_LIFE));
-  }
-
-  /** A device that missed the reply to its last refresh still holds the previous token. */
-  private rememberEnd(
-    sessions: StoredSession[],
-    reason: EndReason,
-  ): Promise<void> {
-    const endedAt = new Date(this.now());
-    return this.store.sessions.rememberEnded(
-      sessions
-        .flatMap(session => [session.tokenHash, session.previousTokenHash])
-        .filter(tokenHash => tokenHash !== null)
-        .map(tokenHash => ({tokenHash, reason, endedAt})),
-    );
   }
 
   private async endReasonOf(token: string): Promise<EndReason | undefined> {
