@@ -1,9 +1,10 @@
-import {useCarryBookForm} from '@ustapad/core/forms/account/useCarryBookForm';
+import {useRegisterForm} from '@ustapad/core/forms/account/useRegisterForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {EmailField, PasswordField, SaveButton} from '@components/form';
+import {SaveButton} from '@components/form';
 import {BottomSheet, Text} from '@components/ui';
+import {RegisterFields} from './RegisterFields';
 
 interface CarryBookSheetProps {
   email: string;
@@ -15,8 +16,7 @@ export function CarryBookSheet({
   onClose,
 }: CarryBookSheetProps): ReactNode {
   const {t} = useTranslation();
-  const register = useCarryBookForm(email);
-  const {control, setFocus} = register.form;
+  const register = useRegisterForm(email, {carryBook: true});
   return (
     <BottomSheet
       visible
@@ -30,18 +30,9 @@ export function CarryBookSheet({
         />
       }>
       <Text tone="muted">{t('auth.waitingBook.carryIntro')}</Text>
-      <EmailField
-        control={control}
-        name="email"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <PasswordField
-        isNew
-        control={control}
-        name="password"
-        label={t('auth.newPassword')}
-        returnKeyType="go"
-        onSubmitEditing={register.submit}
+      <RegisterFields
+        register={register}
+        passwordLabel={t('auth.newPassword')}
       />
     </BottomSheet>
   );

@@ -94,6 +94,17 @@ it('moves a waiting book into a new account', async () => {
   await app.see('Maria Lopez');
 });
 
+it('asks about a mistyped address before it moves a book there', async () => {
+  const app = await openWaitingBookOptions();
+
+  await app.press('Move to a new account');
+  await app.fill('Email', 'moved@gmail.con');
+  await app.fill('New password', 'a third long password');
+  await app.press('Create account');
+
+  await app.see(/Did you mean/);
+});
+
 it('saves a waiting book as a backup', async () => {
   const app = await openWaitingBookOptions();
 

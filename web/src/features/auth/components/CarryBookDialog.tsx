@@ -1,7 +1,8 @@
-import {useCarryBookForm} from '@ustapad/core/forms/account/useCarryBookForm';
+import {useRegisterForm} from '@ustapad/core/forms/account/useRegisterForm';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {EmailSlipNotice} from '@components/account/EmailSlipNotice';
 import {FormDialog} from '@components/dialogs/FormDialog';
 import {PasswordField} from '@components/form/PasswordField';
 import {TextField} from '@components/form/TextField';
@@ -15,7 +16,7 @@ export function CarryBookDialog({
   onClose(): void;
 }): ReactNode {
   const {t} = useTranslation();
-  const saving = useCarryBookForm(email);
+  const saving = useRegisterForm(email, {carryBook: true});
   return (
     <FormDialog
       width="narrow"
@@ -30,6 +31,7 @@ export function CarryBookDialog({
         label={t('auth.email')}
         {...EMAIL_FIELD}
       />
+      {saving.slip && <EmailSlipNotice slip={saving.slip} />}
       <PasswordField
         isNew
         form={saving.form}
