@@ -34,6 +34,21 @@ it.each([
     [{name: 'Elm Cafe', balance: 1700}],
   ],
   [
+    'a QuickBooks balance summary',
+    [
+      'Acme Plumbing,',
+      'Customer Balance Summary,',
+      ',TOTAL',
+      'Elm Cafe,17.00',
+      'Ivy Hale,-5.00',
+      'TOTAL,12.00',
+    ],
+    [
+      {name: 'Elm Cafe', balance: 1700},
+      {name: 'Ivy Hale', balance: -500},
+    ],
+  ],
+  [
     'Xero contacts',
     [
       '*ContactName,FirstName,LastName,POAddressLine1,POCity,SAAddressLine1,SACity,PhoneNumber,FaxNumber,DueDateSalesDay',

@@ -1,6 +1,6 @@
 import {isFilled, TOP_ROWS, type Cell, type Row} from '../sheet';
 import {looksLikeAmount, looksLikePhone} from './contents';
-import {isNameTitle, titleOf} from './titles';
+import {isMoneyTitle, isNameTitle, titleOf} from './titles';
 
 /** How many column titles a row has; 0 if it is not a header. */
 export function headerScore(row: Row): number {
@@ -20,7 +20,20 @@ export function findHeaderRow(rows: readonly Row[]): number | null {
   if (firstTable >= 0) return firstTable;
   const best = Math.max(0, ...scores);
   const index = scores.indexOf(best);
-  return best > 1 || (best === 1 && !isHeading(rows, index)) ? index : null;
+  if (best > 1 || (best === 1 && !isHeading(rows, index))) return index;
+  return findLoneAmountTitle(rows.slice(0, TOP_ROWS));
+}
+
+/** A balance report may title its amounts, above the first of them, and not its names. */
+function findLoneAmountTitle(rows: readonly Row[]): number | null {
+  const index = rows.findIndex(
+    row =>
+      !isFilled(row[0]) &&
+      row.filter(isFilled).length === 1 &&
+      row.map(titleOf).some(isMoneyTitle),
+  );
+  const firstAmount = rows.findIndex(row => row.slice(1).some(isNumber));
+  return index >= 0 && index < firstAmount ? index : null;
 }
 
 /** Titles with customers right under them count, even if a wider table follows. */

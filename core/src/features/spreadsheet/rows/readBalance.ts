@@ -91,7 +91,7 @@ function withSide(balance: Money, row: Row, columns: Columns): Money | Problem {
   // Elsewhere, a bare "Credit" may be a way to pay.
   remarks.push(
     ...filledCells(row, columns.extra).filter(cell =>
-      /^(alacakli|in credit)$/.test(wordsOf(cell)),
+      /^(alacakli|fazla odeme|in credit|overpaid)$/.test(wordsOf(cell)),
     ),
   );
 
@@ -99,6 +99,14 @@ function withSide(balance: Money, row: Row, columns: Columns): Money | Problem {
   // A lone "A" among the remarks may as well mean "aktif".
   const word = remarks.find(cell => wordsOf(cell).length > 2 && sideOf(cell));
   const side = sideOf(marker ?? word ?? '');
+  // Beside a bill that is part paid, "Credit" contradicts the figures.
+  const isRestOfABill =
+    balance > 0 &&
+    [columns.debt, columns.paid].every(
+      role => filledCells(row, role).length > 0,
+    );
+  if (side === 'credit' && !marker && isRestOfABill)
+    return {reason: 'unclearSign'};
   if (side === 'credit') return -Math.abs(balance);
   const isUnclear = side === 'debt' ? balance < 0 : marker !== undefined;
   return isUnclear ? {reason: 'unclearSign'} : balance;

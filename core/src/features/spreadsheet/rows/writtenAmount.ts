@@ -25,7 +25,7 @@ const NEGATIVE = /^(-#|#-|\(-?#\)|\(-\)#|#\(-\))$/;
 const UNSIGNED = /^\+?#([.,]-*|\/-)?$/;
 const WITH_A_WORD = /^(#\(?[a-z]+\.?\)?|[a-z]{2,}:?#|\([a-z]+\)#)$/;
 const CREDIT =
-  /^(a|alacak|alacakli|c|cr|credit|in ?credit|payable|(to|you will|you ll) (pay|give))$/;
+  /^(a|alacak|alacakli|c|cr|credit|in ?credit|overpaid|fazla odeme|payable|(to|you will|you ll) (pay|give))$/;
 const DEBT =
   /^(b|borc|borclu|d|dr|debit|owes|receivable|(to|you will|you ll) (get|receive|collect))$/;
 
