@@ -67,6 +67,14 @@ it.each([
   ['a digit was corrected', {phone: '0212 555 01 03', contactSourceId: '99'}],
   ['the number was changed', {phone: '0501 111 11 11'}],
   ['the customer was renamed', {name: 'Kaya Market'}],
+  [
+    'a new number and a longer name',
+    {name: 'Ali Kaya Usta', phone: '0501 111 11 11'},
+  ],
+  [
+    'a new name and a corrected digit',
+    {name: 'Market', phone: '0212 555 01 03'},
+  ],
 ])('still marks a contact as on file after %s', (_what, changes) => {
   const ali = contact('Ali Kaya', '0212 555 01 02');
   const customer = aCustomer({...ali, contactSourceId: '7', ...changes});

@@ -55,15 +55,22 @@ function findContact<Known extends Person>(
   );
 }
 
+/** `wasAdded` says whether a contact, as it reads now, once became a customer. */
 export function markContacts(
   contacts: readonly DeviceContact[],
   customers: readonly Customer[],
   country: string,
+  wasAdded: (contact: DeviceContact) => boolean = () => false,
 ): MarkedContact[] {
   const known = knownPeople(customers, country);
   const people = usable(contacts);
   const found = people.map(contact => findContact(known, contact, country));
   const matched = new Set(found);
+  const unmatchedBySource = new Map(
+    customers
+      .filter(customer => !matched.has(customer))
+      .map(customer => [customer.contactSourceId, customer]),
+  );
 
   /** Another phone may give the same id to someone else, so the name or the number must agree too. */
   function wasCorrected(contact: DeviceContact): boolean {
@@ -79,9 +86,23 @@ export function markContacts(
     );
   }
 
+  /** The name and the number were both changed, in the book or in the address book. */
+  function wasRewritten(contact: DeviceContact): boolean {
+    const customer = unmatchedBySource.get(contact.sourceId);
+    return (
+      customer !== undefined &&
+      (areNamesAlike(customer.name, contact.name) ||
+        areNumbersAlike(customer.phone, contact.phone, country) ||
+        wasAdded(contact))
+    );
+  }
+
   return people.map((contact, index) => ({
     ...contact,
-    onFile: found[index] !== undefined || wasCorrected(contact),
+    onFile:
+      found[index] !== undefined ||
+      wasCorrected(contact) ||
+      wasRewritten(contact),
     searchText: searchTextOf({name: contact.name, phone: contact.phone}),
   }));
 }

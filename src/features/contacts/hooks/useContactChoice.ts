@@ -1,3 +1,4 @@
+import {wasAdded} from '@ustapad/core/data/actions/customers/customers';
 import {
   markContacts,
   type DeviceContact,
@@ -8,7 +9,7 @@ import {createMatcher} from '@ustapad/core/domain/customers/matching';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useSelection} from '@ustapad/core/hooks/useSelection';
-import {useLanguage} from '@ustapad/core/hooks/useSession';
+import {useAccount, useLanguage} from '@ustapad/core/hooks/useSession';
 import {useMemo, useState} from 'react';
 
 export interface ContactChoice {
@@ -28,6 +29,7 @@ export function useContactChoice(
   addressBook: DeviceContact[],
   customers: readonly Customer[],
 ): ContactChoice {
+  const {db} = useAccount();
   const language = useLanguage();
   const country = useBook(book => book.settings.country);
   const [search, setSearch] = useState('');
@@ -38,8 +40,11 @@ export function useContactChoice(
     [addressBook, language],
   );
   const all = useMemo(
-    () => markContacts(byName, customers, country),
-    [byName, customers, country],
+    () =>
+      markContacts(byName, customers, country, contact =>
+        wasAdded(db.state.getState().records, contact, country),
+      ),
+    [byName, customers, country, db],
   );
   const shown = useMemo(() => {
     const matches = createMatcher(search);

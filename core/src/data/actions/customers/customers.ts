@@ -1,5 +1,6 @@
 import {customerChanges} from '../../../domain/activity/fieldChanges';
 import {nameKey} from '../../../domain/customers/knownPeople';
+import type {RecordsById} from '../../../domain/ledger/book';
 import {openingsOf} from '../../../domain/ledger/openings';
 import {phoneKey} from '../../../domain/phones/phoneKey';
 import {mainPhone} from '../../../domain/phones/splitPhones';
@@ -13,7 +14,7 @@ import {appointmentNoAfter} from '../../../domain/visits/appointmentNoAfter';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase, OnProgress} from '../../db/LocalDatabase';
 import {addOpeningBalance} from '../ledger/entries';
-import {importedIds} from './importedIds';
+import {importedCustomer, importedIds} from './importedIds';
 
 export type CustomerFields = Partial<FieldsOf<'customers'>> & {name: string};
 
@@ -98,6 +99,15 @@ export async function addCustomers(
     onProgress,
   );
   return ids;
+}
+
+/** Whether `addCustomers` once added this person, however they were edited since. */
+export function wasAdded(
+  records: RecordsById,
+  person: CustomerFields,
+  country: string,
+): boolean {
+  return importedCustomer(records, identityOf(person, country)) !== undefined;
 }
 
 /** People share a landline, so only a mobile stands for someone without their name. */
