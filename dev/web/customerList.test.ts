@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 
 import {changesOf} from '../builders/book';
-import {aCustomer, aJob} from '../builders/records';
+import {aCustomer, aJob, anActivity} from '../builders/records';
 import {PanelSuite} from './harness/PanelSuite';
 
 const panel = new PanelSuite();
@@ -139,6 +139,25 @@ it('shows the overdue part of a balance beside it', async () => {
   await expect
     .poll(async () => (await tab.rows())[0])
     .toMatch(/Cem Su .*\$100\.00 \$150\.00/);
+});
+
+it('says when a customer was last reminded', async () => {
+  const reminder = anActivity({
+    type: 'reminder_opened',
+    customerId: cem.id,
+    refId: cem.id,
+    at: '2020-02-03T12:00:00.000Z',
+  });
+  const {tab} = await panel.openDesk('/', [
+    ...BOOK,
+    ...changesOf({activities: [reminder]}),
+  ]);
+
+  await tab.click('Last reminded');
+
+  await expect
+    .poll(async () => (await tab.rows())[0])
+    .toMatch(/Cem Su .*Feb \d, 2020/);
 });
 
 it('selects rows with Space, and reminds them with R', async () => {

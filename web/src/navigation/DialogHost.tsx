@@ -9,15 +9,26 @@ import {AppointmentDialog} from '@features/customers/components/edit/Appointment
 import {ChooseCustomerDialog} from '@features/customers/components/edit/ChooseCustomerDialog';
 import {CustomerDialog} from '@features/customers/components/edit/CustomerDialog';
 import {DeleteCustomerDialog} from '@features/customers/components/edit/DeleteCustomerDialog';
-import {RegularJobDialog} from '@features/customers/components/edit/RegularJobDialog';
-import {PlanDialog} from '@features/installments/components/PlanDialog';
-import {PlanJobsDialog} from '@features/installments/components/PlanJobsDialog';
 import {JobDialog} from '@features/jobs/components/JobDialog';
 import {PhotoViewer} from '@features/jobs/components/PhotoViewer';
 import {PaymentDialog} from '@features/payments/components/PaymentDialog';
 import {lazyDialog} from './lazyPart';
 
-// The forms are not lazy: keys typed right after a shortcut must land in them.
+// The everyday forms are not lazy: keys typed right after a shortcut must land in them.
+const PlanDialog = lazyDialog(
+  async () =>
+    (await import('@features/installments/components/PlanDialog')).PlanDialog,
+);
+const PlanJobsDialog = lazyDialog(
+  async () =>
+    (await import('@features/installments/components/PlanJobsDialog'))
+      .PlanJobsDialog,
+);
+const RegularJobDialog = lazyDialog(
+  async () =>
+    (await import('@features/customers/components/edit/RegularJobDialog'))
+      .RegularJobDialog,
+);
 const MergeDialog = lazyDialog(
   async () =>
     (await import('@features/customers/components/edit/MergeDialog'))

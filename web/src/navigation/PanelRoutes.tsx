@@ -14,14 +14,26 @@ import {PanelLayout} from '@/layout/PanelLayout';
 import type {SignInState} from '@features/auth/components/AuthRoutes';
 import {CustomerPage} from '@features/customers/pages/CustomerPage';
 import {CustomersPage} from '@features/customers/pages/CustomersPage';
-import {InstallmentsTab} from '@features/installments/components/InstallmentsTab';
 import {JobsTab} from '@features/jobs/components/JobsTab';
-import {JobsPage} from '@features/jobs/pages/JobsPage';
-import {PaymentsTab} from '@features/payments/components/PaymentsTab';
-import {PaymentsPage} from '@features/payments/pages/PaymentsPage';
 import {DialogHost} from './DialogHost';
 import {lazyPart} from './lazyPart';
 
+const JobsPage = lazyPart(
+  async () => (await import('@features/jobs/pages/JobsPage')).JobsPage,
+);
+const PaymentsPage = lazyPart(
+  async () =>
+    (await import('@features/payments/pages/PaymentsPage')).PaymentsPage,
+);
+const PaymentsTab = lazyPart(
+  async () =>
+    (await import('@features/payments/components/PaymentsTab')).PaymentsTab,
+);
+const InstallmentsTab = lazyPart(
+  async () =>
+    (await import('@features/installments/components/InstallmentsTab'))
+      .InstallmentsTab,
+);
 const UpcomingPage = lazyPart(
   async () =>
     (await import('@features/upcoming/pages/UpcomingPage')).UpcomingPage,

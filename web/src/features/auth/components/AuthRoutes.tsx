@@ -9,8 +9,10 @@ import {lazyPart} from '@/navigation/lazyPart';
 import {Notice} from '@components/ui/Notice';
 import {SignInPage} from '../pages/SignInPage';
 import {AuthLayout} from './AuthLayout';
-import {WaitingBookOptions} from './WaitingBookOptions';
 
+const WaitingBookOptions = lazyPart(
+  async () => (await import('./WaitingBookOptions')).WaitingBookOptions,
+);
 const RegisterPage = lazyPart(
   async () => (await import('../pages/RegisterPage')).RegisterPage,
 );
@@ -40,7 +42,9 @@ export function AuthRoutes({endedFor}: {endedFor: Account | null}): ReactNode {
     <AuthLayout>
       <div onChange={noteEmail} className="space-y-5">
         <Notice kind="info">{notice}</Notice>
-        {waiting && <WaitingBookOptions account={waiting} />}
+        <Suspense>
+          {waiting && <WaitingBookOptions account={waiting} />}
+        </Suspense>
         <Routes>
           <Route path="sign-in" element={<SignInPage email={email} />} />
           <Route

@@ -1,14 +1,14 @@
 import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {UserX} from 'lucide-react';
-import type {ComponentType, ReactNode} from 'react';
+import {Suspense, type ComponentType, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useParams} from 'react-router';
 
 import {oneOf, useQueryParams} from '@/hooks/useQueryParams';
 import {TableCard} from '@components/table/TableCard';
 import {buttonClass} from '@components/ui/Button';
-import {EmptyState} from '@components/ui/EmptyState';
+import {EmptyState, Loading} from '@components/ui/EmptyState';
 import {Page, TabTitle} from '@components/ui/Page';
 import {TabLink} from '@components/ui/TabLink';
 import {BalanceCard} from '../components/detail/BalanceCard';
@@ -58,7 +58,9 @@ export function CustomerPage({tabs}: CustomerPageProps): ReactNode {
               </TabLink>
             ))}
           </nav>
-          <Tab ledger={ledger} />
+          <Suspense fallback={<Loading />}>
+            <Tab ledger={ledger} />
+          </Suspense>
         </TableCard>
       </div>
     </div>
