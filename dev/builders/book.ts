@@ -27,6 +27,7 @@ export async function bookFrom(
   const index = new RecordIndex();
   for (const change of changes) index.put(change);
   const store = new BookStore(index, () => today, someSettings());
+  store.markWhole();
   await store.publish();
   return store.state.getState();
 }

@@ -1,10 +1,13 @@
 import type {DeviceLocale} from '@ustapad/core/data/platform';
 import type {OpenAccount} from '@ustapad/core/data/session/openAccount';
+import type {Book} from '@ustapad/core/domain/ledger/book';
 
 import {
   createStandInDevice,
   type StandInDevice,
 } from '../../client/standInDevice';
+import {onDisk} from '../oracle/snapshots';
+import {wrongSummaries} from '../oracle/wrongSummaries';
 import {AppProcess} from './AppProcess';
 import type {Business} from './Business';
 import type {Network} from './Network';
@@ -92,9 +95,23 @@ export class Phone {
       },
       onDeath: () => this.relaunch(),
     });
-    app.client.session.subscribe(() => this.clock.doubt());
+    app.client.session.subscribe(session => {
+      this.clock.doubt();
+      if (session.status === 'signedIn') this.watchOpening(session.account);
+    });
     void app.client.start();
     return app;
+  }
+
+  /** Until the whole book is read, all that is shown comes by way of the summaries. */
+  private watchOpening({id, db}: OpenAccount): void {
+    const check = (book: Book): void => {
+      if (book.isWhole) return;
+      for (const customerId of wrongSummaries(book, onDisk(this.device.disk, id)))
+        this.world.timeline.report(`${this.name} shows a stale summary of ${customerId}`);
+    };
+    check(db.state.getState());
+    db.state.subscribe(check);
   }
 
   private relaunch(): void {

@@ -7,6 +7,8 @@ import {createYielder, slicesOf} from '../scheduling';
 import {withTabLock} from '../withTabLock';
 
 const USUAL_KEYS_PER_CALL = 2000;
+/** Room in a call for what is written along with its records. */
+const KEYS_BESIDE_RECORDS = 10;
 
 /** The device's storage, limited to the keys of one account. */
 export class AccountStorage implements KeyValueStorage {
@@ -56,10 +58,19 @@ export class AccountStorage implements KeyValueStorage {
     return this.setMany([[key, JSON.stringify(value)]]);
   }
 
+  /** Writes, as one, those of the values that differ from what is stored. */
+  async writeChanged(values: ReadonlyMap<string, unknown>): Promise<void> {
+    const stored = await this.getMany([...values.keys()]);
+    await this.setMany(
+      Array.from(values, ([key, value]) => [key, JSON.stringify(value)] as const)
+        .filter(([, json], index) => json !== stored[index]),
+    );
+  }
+
   /** Cuts bulk work into slices that suit this device's storage. */
   inCalls<T>(items: readonly T[]): T[][] {
     const {keysPerCall = USUAL_KEYS_PER_CALL} = this.platform.storage;
-    return slicesOf(items, keysPerCall);
+    return slicesOf(items, keysPerCall - KEYS_BESIDE_RECORDS);
   }
 
   /** Reads any number of values without holding up the screen. */

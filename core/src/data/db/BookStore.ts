@@ -8,6 +8,7 @@ import type {
   Totals,
 } from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
+import {standingOn, type Standing, type Summary} from '../../domain/ledger/standing';
 import type {Day, Id} from '../../domain/records/fields';
 import {
   COLLECTIONS,
@@ -31,6 +32,11 @@ export class BookStore {
   readonly state: StoreApi<Book>;
   private records = buildRecords(() => new ImmutableMap());
   private ledgers = new ImmutableMap<Id, Ledger>();
+  private standings = new ImmutableMap<Id, Standing>();
+  /** The customers who are shown from their summary, since their entries are not in the index yet. */
+  private readonly unread = new Map<Id, Summary>();
+  private isWhole = false;
+  private changedIds = new Set<Id>();
   private readonly mutex = new Mutex();
 
   constructor(
@@ -41,8 +47,10 @@ export class BookStore {
     this.state = createStore<Book>(() => ({
       today: today(),
       settings: defaults,
+      isWhole: false,
       records: this.records,
       ledgers: this.ledgers,
+      standings: this.standings,
       customers: [],
       groups: [],
       tags: [],
@@ -52,17 +60,50 @@ export class BookStore {
     }));
   }
 
+  /** Whether `state` shows all that the index holds. */
+  get isCurrent(): boolean {
+    return !this.mutex.isLocked() && !this.index.isTouched;
+  }
+
+  isUnread(customerId: Id): boolean {
+    return this.unread.has(customerId);
+  }
+
+  markUnread(summary: Summary): void {
+    this.unread.set(summary.customer.id, summary);
+  }
+
+  markRead(customerId: Id): void {
+    this.unread.delete(customerId);
+    this.index.touch(customerId);
+  }
+
+  markWhole(): void {
+    [...this.unread.keys()].forEach(id => this.markRead(id));
+    this.isWhole = true;
+  }
+
+  /** The customers whose ledger has been made, changed or removed since the last call. */
+  takeChangedIds(): ReadonlySet<Id> {
+    const {changedIds} = this;
+    this.changedIds = new Set();
+    return changedIds;
+  }
+
   /** Shows what the index has taken since the last call, and a new day if one has begun. */
   publish(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const book = this.state.getState();
       const today = this.today();
+      const {isWhole} = this;
+      const isSame = today === book.today && isWhole === book.isWhole;
+      if (isSame && !this.index.isTouched) return;
+
       const {records, customerIds} = this.index.takeTouched();
       const changed = new Set(
         COLLECTIONS.filter(name => records[name].size > 0),
       );
-      if (today === book.today && changed.size === 0) return;
-
+      for (const id of customerIds) if (!this.isUnread(id)) this.changedIds.add(id);
       this.records = recordsAfter(this.records, records);
       const lists = this.listsFor(changed);
       const stale =
@@ -70,10 +111,12 @@ export class BookStore {
           ? customerIds
           : new Set(this.index.byId.customers.keys());
       const reviews = await this.review([...stale], today);
-      const totals = this.replaceLedgers(reviews, book.totals);
+      const totals = this.replaceCustomers(reviews, book.totals);
       this.state.setState({
         ...lists,
         today,
+        isWhole,
+        standings: this.standings,
         records: this.records,
         ledgers: this.ledgers,
         totals,
@@ -104,20 +147,30 @@ export class BookStore {
     const reviews: CustomerReview[] = [];
     for (const slice of slicesOf(customerIds, CUSTOMERS_PER_SLICE)) {
       await yieldIfSlow();
-      reviews.push(...slice.map(id => reviewCustomer(this.index, id, today)));
+      reviews.push(...slice.map(id => this.reviewOne(id, today)));
     }
     return reviews;
   }
 
-  private replaceLedgers(reviews: CustomerReview[], before: Totals): Totals {
+  private reviewOne(customerId: Id, today: Day): CustomerReview {
+    const summary = this.unread.get(customerId);
+    return summary
+      ? {customerId, standing: standingOn(summary, today), conflict: null}
+      : reviewCustomer(this.index, customerId, today);
+  }
+
+  private replaceCustomers(reviews: CustomerReview[], before: Totals): Totals {
     const totals = {...before};
-    const changes = new Map<Id, Ledger | undefined>();
-    for (const {customerId, ledger} of reviews) {
-      addTo(totals, this.ledgers.get(customerId), -1);
-      addTo(totals, ledger, 1);
-      changes.set(customerId, ledger);
+    const ledgers = new Map<Id, Ledger | undefined>();
+    const standings = new Map<Id, Standing | undefined>();
+    for (const {customerId, ledger, standing} of reviews) {
+      addTo(totals, this.standings.get(customerId), -1);
+      addTo(totals, standing, 1);
+      ledgers.set(customerId, ledger);
+      standings.set(customerId, standing);
     }
-    this.ledgers = this.ledgers.with(changes);
+    this.ledgers = this.ledgers.with(ledgers);
+    this.standings = this.standings.with(standings);
     return totals;
   }
 }
@@ -136,11 +189,11 @@ function recordsAfter(before: Records, changes: RecordsById): Records {
   );
 }
 
-function addTo(totals: Totals, ledger: Ledger | undefined, sign: 1 | -1): void {
-  if (!ledger) return;
-  totals.owed += sign * Math.max(ledger.balance, 0);
-  totals.overdue += sign * ledger.overdue;
-  if (ledger.overdue > 0) totals.overdueCustomers += sign;
+function addTo(totals: Totals, standing: Standing | undefined, sign: 1 | -1): void {
+  if (!standing) return;
+  totals.owed += sign * Math.max(standing.balance, 0);
+  totals.overdue += sign * standing.overdue;
+  if (standing.overdue > 0) totals.overdueCustomers += sign;
 }
 
 function conflictsAfter(

@@ -5,7 +5,6 @@ import {logoToSend, photosToSend} from '../../domain/ledger/photosToSend';
 import type {Day, Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
 import type {Change, Settings} from '../../domain/records/records';
-import {upgradeRecord} from '../../domain/records/upgrade';
 import {dayOf} from '../../domain/values/days';
 import {AppError} from '../AppError';
 import {DeviceName} from '../DeviceName';
@@ -13,18 +12,14 @@ import type {Platform} from '../platform';
 import {createYielder, slicesOf} from '../scheduling';
 import {Queue, type QueueItem} from '../sync/Queue';
 import {AccountStorage} from './AccountStorage';
+import {BookReader} from './BookReader';
 import {BookStore} from './BookStore';
 import {Clock} from './Clock';
 import {Edit, type Author} from './Edit';
 import {FeedStore} from './FeedStore';
 import {RecordIndex} from './RecordIndex';
-import {
-  collectionIn,
-  isFeedOnly,
-  isRecordKey,
-  recordKey,
-  storageEntry,
-} from './recordKeys';
+import {isFeedOnly, recordKey, storageEntry} from './recordKeys';
+import {SummaryCache} from './SummaryCache';
 
 const ITEMS_PER_WRITE = 250;
 
@@ -41,6 +36,9 @@ export class LocalDatabase {
   readonly photoQueue: Queue;
   private readonly index = new RecordIndex();
   private readonly store: BookStore;
+  private readonly summaries: SummaryCache;
+  private readonly reader: BookReader;
+  private whole = Promise.resolve();
   private readonly author: Author;
   private readonly today: () => Day;
 
@@ -59,16 +57,45 @@ export class LocalDatabase {
     this.today = () => dayOf(platform.now());
     this.store = new BookStore(this.index, this.today, defaults);
     this.state = this.store.state;
+    this.summaries = new SummaryCache(this.storage, this.index, this.store, this.author.newId);
+    this.reader = new BookReader(this.storage, this.summaries, {
+      index: this.index,
+      store: this.store,
+      queues: [this.recordQueue, this.photoQueue],
+      mirror: change => this.mirror(change),
+    });
+  }
+
+  /** Resolves once the list of customers can be shown. The rest of the book follows by itself. */
+  async open(): Promise<void> {
+    const hasList = this.reader.readList();
+    this.whole = hasList
+      .then(() => this.reader.readRest())
+      .then(() => this.publish());
+    if (!(await hasList.catch(() => false))) await this.whole;
+  }
+
+  /** Resolves once every record and the queues are in memory. */
+  whenWhole(): Promise<void> {
+    return this.whole;
+  }
+
+  /** Resolves once this customer's records are in memory, reading them ahead of the rest. */
+  async whenRead(customerId: Id): Promise<void> {
+    await this.reader.readCustomers([customerId]);
+    if (!this.state.getState().ledgers.has(customerId)) await this.whole;
   }
 
   /** Stores all that `write` does, with its place in the queue, or nothing at all. */
-  save<T>(write: (edit: Edit) => T): Promise<T> {
-    return this.storage.exclusively(async () => {
-      const result = await this.commit(write);
-      // Inside the lock, so that whoever takes it next reads a book with this save in it.
-      await this.publish();
-      return result;
-    });
+  async save<T>(write: (edit: Edit) => T): Promise<T> {
+    if (!this.state.getState().isWhole) await this.whole;
+    return this.saveNow(write);
+  }
+
+  /** Like `save`, for a `write` that looks at no other customer, and so need not wait for the whole book. */
+  async saveFor<T>(customerId: Id, write: (edit: Edit) => T): Promise<T> {
+    if (!this.state.getState().isWhole) await this.whenRead(customerId);
+    return this.saveNow(write);
   }
 
   /** For imports and restores. Each item is stored whole; the book redraws once, at the end. */
@@ -77,6 +104,7 @@ export class LocalDatabase {
     write: (edit: Edit, item: T) => void,
     onProgress?: OnProgress,
   ): Promise<void> {
+    await this.whole;
     const yieldIfSlow = createYielder();
     let done = 0;
     try {
@@ -95,22 +123,16 @@ export class LocalDatabase {
     }
   }
 
-  /** Brings memory up to date with these storage keys. */
+  /** Brings memory up to date with the storage keys that another tab has written. */
   async load(keys: readonly string[]): Promise<void> {
-    await this.storage.exclusively(async () => {
-      await this.storage.readEach<Change['record']>(
-        keys.filter(isRecordKey),
-        (key, record) => {
-          if (record)
-            this.mirror(
-              upgradeRecord({collection: collectionIn(key), record} as Change),
-            );
-        },
-      );
-      await this.recordQueue.load(keys);
-      await this.photoQueue.load(keys);
-    });
+    await this.whole;
+    await this.storage.exclusively(() => this.reader.read(keys));
     await this.publish();
+  }
+
+  /** The one way for records into storage. Call it inside `storage.exclusively`, and then `mirror` them. */
+  storeRecords(entries: readonly [string, string][]): Promise<void> {
+    return this.summaries.storeRecords(entries);
   }
 
   /** Takes a stored record into memory. Screens see it at the next `publish`. */
@@ -122,10 +144,21 @@ export class LocalDatabase {
   async publish(): Promise<void> {
     await this.store.publish();
     this.feed.publish();
+    // Nobody waits for this. If it fails, the next start merely reads the whole book first.
+    this.summaries.refresh().catch(() => undefined);
   }
 
   async showNewDay(): Promise<void> {
     if (this.today() !== this.state.getState().today) await this.publish();
+  }
+
+  private saveNow<T>(write: (edit: Edit) => T): Promise<T> {
+    return this.storage.exclusively(async () => {
+      const result = await this.commit(write);
+      // Inside the lock, so that whoever takes it next reads a book with this save in it.
+      await this.publish();
+      return result;
+    });
   }
 
   private async commit<T>(
@@ -150,7 +183,7 @@ export class LocalDatabase {
       key,
       {version: edit.now},
     ]);
-    await this.storage.setMany([
+    await this.storeRecords([
       ...edit.changes.map(storageEntry),
       ...this.recordQueue.storageEntries(records),
       ...this.photoQueue.storageEntries(photos),

@@ -42,6 +42,12 @@ export class RecordIndex {
     );
   }
 
+  /** Whether `takeTouched` has anything to give. */
+  get isTouched(): boolean {
+    const {customerIds, records} = this.touched;
+    return customerIds.size > 0 || COLLECTIONS.some(name => records[name].size > 0);
+  }
+
   put<C extends Collection>({collection, record}: Change<C>): void {
     const records = this.byId[collection];
     const previous = records.get(record.id);
@@ -50,7 +56,11 @@ export class RecordIndex {
     records.set(record.id, record);
 
     this.touched.records[collection].set(record.id, record);
-    if (collection === 'customers') this.touched.customerIds.add(record.id);
+    if (collection === 'customers') this.touch(record.id);
+  }
+
+  touch(customerId: Id): void {
+    this.touched.customerIds.add(customerId);
   }
 
   recordsOf(customerId: Id): CustomerRecords {
@@ -99,7 +109,7 @@ export class RecordIndex {
       parent.collection === 'customers'
         ? parentId
         : this.byId[parent.collection].get(parentId)?.customerId;
-    if (customerId !== undefined) this.touched.customerIds.add(customerId);
+    if (customerId !== undefined) this.touch(customerId);
 
     const families = this.byParent[collection];
     const family = families.get(parentId) ?? new Map<Id, RecordOf<C>>();

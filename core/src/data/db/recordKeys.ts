@@ -26,6 +26,10 @@ export function recordKey(change: Change): string {
   return `${prefix}${change.collection}/${change.record.id}`;
 }
 
+export function bookKey(collection: Collection, id: Id): string {
+  return `${BOOK_PREFIX}${collection}/${id}`;
+}
+
 export function collectionIn(key: string): Collection {
   return key.slice(key.indexOf('/') + 1, key.lastIndexOf('/')) as Collection;
 }

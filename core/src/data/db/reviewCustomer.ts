@@ -1,5 +1,6 @@
 import type {DeletionConflict} from '../../domain/ledger/book';
 import {buildLedger, type Ledger} from '../../domain/ledger/ledger';
+import type {Standing} from '../../domain/ledger/standing';
 import type {Day, Id, Instant} from '../../domain/records/fields';
 import {isLive, type Activity} from '../../domain/records/records';
 import {deletionConflict} from './deletedTogether';
@@ -8,6 +9,8 @@ import type {RecordIndex} from './RecordIndex';
 export interface CustomerReview {
   customerId: Id;
   /** Absent when the customer is deleted, or has not arrived yet. */
+  standing?: Standing;
+  /** Also absent until their entries have been read. */
   ledger?: Ledger;
   conflict: DeletionConflict | null;
 }
@@ -38,7 +41,7 @@ export function reviewCustomer(
     },
     today,
   );
-  return {customerId, ledger, conflict};
+  return {customerId, standing: ledger, ledger, conflict};
 }
 
 function lastReminder(lines: Activity[]): Instant | null {

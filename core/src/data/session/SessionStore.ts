@@ -56,11 +56,11 @@ export class SessionStore {
     return waitingAccountOf(this.state.getState());
   }
 
-  /** Runs `change` on the stored session, if given, and then follows what is stored. */
-  update(
+  /** Runs `change` on the stored session, if given, and then follows what is stored. Screens open before this resolves. */
+  async update(
     change?: (repository: SessionRepository) => Promise<void>,
   ): Promise<void> {
-    return this.mutex.runExclusive(() =>
+    await this.mutex.runExclusive(() =>
       withTabLock(this.platform, 'session', async () => {
         await change?.(this.repository);
         await this.follow().catch((error: unknown) => {
@@ -69,6 +69,8 @@ export class SessionStore {
         });
       }),
     );
+    // A failure is shown by `onUnreadable`, under the mutex.
+    await this.account?.db.whenWhole().catch(() => this.mutex.waitForUnlock());
   }
 
   close(): Promise<void> {

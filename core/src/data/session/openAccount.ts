@@ -4,7 +4,6 @@ import type {Settings} from '../../domain/records/records';
 import {AccountApi} from '../api/AccountApi';
 import {Credentials} from '../api/Credentials';
 import {LocalDatabase} from '../db/LocalDatabase';
-import {FEED_PREFIX} from '../db/recordKeys';
 import type {Platform, Unsubscribe} from '../platform';
 import {finishRestore} from '../restore/applyRestore';
 import {Photos} from '../sync/Photos';
@@ -14,7 +13,7 @@ import {upgradeStorage} from './upgradeStorage';
 
 const DAY_CHECK_MS = 30_000;
 
-/** A signed-in account, with its book loaded and syncing. */
+/** A signed-in account, with its book open and syncing. */
 export interface OpenAccount extends Account {
   db: LocalDatabase;
   sync: Sync;
@@ -25,7 +24,7 @@ export interface OpenAccount extends Account {
 
 export interface AccountEvents {
   onSessionEnded(reason?: EndReason): void;
-  /** Another tab's writes could not be read, so the book in memory is out of date. */
+  /** The rest of the book, or another tab's writes, could not be read. */
   onUnreadable(error: unknown): void;
   onSyncError(error: unknown): void;
 }
@@ -49,13 +48,19 @@ export async function openAccount(
   const position = new PositionStore(db, photoFiles);
   const sync = new Sync(db, api, position, photos, events.onSyncError);
 
+  let isClosed = false;
+  function onUnreadable(error: unknown): void {
+    if (!isClosed) events.onUnreadable(error);
+  }
+
+  await upgradeStorage(db.storage);
   const stopWatchingTabs = db.storage.watchOtherTabs(
-    keys => void db.load(keys).catch(events.onUnreadable),
+    keys => void db.load(keys).catch(onUnreadable),
   );
   try {
-    await upgradeStorage(db.storage);
+    await db.open();
+    db.whenWhole().catch(onUnreadable);
     await db.deviceName.load();
-    await db.load(await db.storage.keys('', FEED_PREFIX));
     db.clock.offset = (await position.read()).clockOffset;
   } catch (error) {
     stopWatchingTabs?.();
@@ -72,6 +77,7 @@ export async function openAccount(
     sync.start(platform),
   ];
   async function close(): Promise<void> {
+    isClosed = true;
     stops.forEach(stop => stop?.());
     credentials.close();
     await db.storage.close();

@@ -111,8 +111,9 @@ export class Sync {
   }
 
   /** Resolves once the server has every waiting record. */
-  pushNow(): Promise<void> {
-    return this.pusher.pushAll(this.onDemand.signal);
+  async pushNow(): Promise<void> {
+    await this.db.whenWhole();
+    await this.pusher.pushAll(this.onDemand.signal);
   }
 
   /** Resolves once this device and the server have each other's records. */
@@ -136,6 +137,7 @@ export class Sync {
   }
 
   private async catchUp(signal: AbortSignal): Promise<void> {
+    await this.db.whenWhole();
     const isFirst = this.position.state.getState().lastSyncedAt === null;
     await this.puller.catchUp(signal);
     await saveFirstSettings(this.db);

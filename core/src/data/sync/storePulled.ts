@@ -36,7 +36,7 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
   // This device's own records come back too, and need no write or redraw.
   const news = arrivals.filter(({json, storedJson}) => json !== storedJson);
   await lookAfterPhotos(db, news);
-  await db.storage.setMany(news.map(({key, json}) => [key, json]));
+  await db.storeRecords(news.map(({key, json}) => [key, json]));
   news.forEach(({change}) => db.mirror(change));
 
   const {refused} = db.recordQueue.state.getState();

@@ -13,7 +13,7 @@ import {
   DEFAULT_QUERY,
   dependsOnEntries,
   labelsOf,
-  listLedgers,
+  listStandings,
   sortByName,
 } from './customerList';
 import {searchCustomers} from './searchCustomers';
@@ -55,7 +55,7 @@ const book = await aBook({
 function namesFor(query: Partial<CustomerQuery>) {
   const byName = sortByName(book.customers, 'tr');
   const {search, ...choices} = {...DEFAULT_QUERY, ...query};
-  return searchCustomers(listLedgers(byName, book, choices), search)
+  return searchCustomers(listStandings(byName, book, choices), search)
     .map(({name}) => name)
     .join(' ');
 }

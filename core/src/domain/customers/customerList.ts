@@ -1,7 +1,7 @@
 import {agingAsOf, type AgingBucket} from '../ledger/aging';
 import type {Book} from '../ledger/book';
-import type {Ledger} from '../ledger/ledger';
-import type {Day, Id} from '../records/fields';
+import type {Standing} from '../ledger/standing';
+import type {Id} from '../records/fields';
 import {
   type Customer,
   type Group,
@@ -9,7 +9,7 @@ import {
   type Language,
   type Tag,
 } from '../records/records';
-import {CUSTOMER_SORTS, type CustomerSort, sortLedgers} from './customerSort';
+import {CUSTOMER_SORTS, type CustomerSort, sortStandings} from './customerSort';
 import {collatorFor} from './search';
 
 export {CUSTOMER_SORTS, type CustomerSort};
@@ -29,6 +29,7 @@ export interface CustomerQuery {
 }
 
 type ListChoices = Omit<CustomerQuery, 'search'>;
+type ListedBook = Pick<Book, 'standings' | 'ledgers' | 'today'>;
 
 export const DEFAULT_QUERY: CustomerQuery = {
   search: '',
@@ -60,31 +61,35 @@ export function sortByName<Named extends {name: string}>(
 
 function filterFor(
   {overdue, owes, hasBalance, groupId, tagId, aging}: ListChoices,
-  today: Day,
-): (ledger: Ledger) => boolean {
+  {ledgers, today}: ListedBook,
+): (standing: Standing) => boolean {
   const owedByAge = agingAsOf(today);
-  return ledger =>
-    (!overdue || ledger.overdue > 0) &&
-    (!owes || ledger.balance > 0) &&
-    (!hasBalance || ledger.balance !== 0) &&
-    (!groupId || ledger.customer.groupId === groupId) &&
-    (!tagId || ledger.customer.tagIds.includes(tagId)) &&
-    (!aging || owedByAge(ledger).has(aging));
+  function owesIn(bucket: AgingBucket, {id}: Customer): boolean {
+    const ledger = ledgers.get(id);
+    return ledger !== undefined && owedByAge(ledger).has(bucket);
+  }
+  return standing =>
+    (!overdue || standing.overdue > 0) &&
+    (!owes || standing.balance > 0) &&
+    (!hasBalance || standing.balance !== 0) &&
+    (!groupId || standing.customer.groupId === groupId) &&
+    (!tagId || standing.customer.tagIds.includes(tagId)) &&
+    (!aging || owesIn(aging, standing.customer));
 }
 
-/** Filters and sorts customers who are already in name order. */
-export function listLedgers(
+/** Filters and sorts customers who are already in name order. Only `aging` needs the whole book. */
+export function listStandings(
   byName: readonly Customer[],
-  {ledgers, today}: Pick<Book, 'ledgers' | 'today'>,
+  book: ListedBook,
   choices: ListChoices,
-): Ledger[] {
-  const isListed = filterFor(choices, today);
-  const listed: Ledger[] = [];
+): Standing[] {
+  const isListed = filterFor(choices, book);
+  const listed: Standing[] = [];
   for (const {id} of byName) {
-    const ledger = ledgers.get(id);
-    if (ledger && isListed(ledger)) listed.push(ledger);
+    const standing = book.standings.get(id);
+    if (standing && isListed(standing)) listed.push(standing);
   }
-  return sortLedgers(listed, today, choices);
+  return sortStandings(listed, book.today, choices);
 }
 
 /** False when no job or payment can change who is listed, or in what order. */

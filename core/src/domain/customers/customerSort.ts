@@ -1,4 +1,4 @@
-import type {Ledger} from '../ledger/ledger';
+import type {Standing} from '../ledger/standing';
 import type {Day} from '../records/fields';
 import {compareText} from '../values/order';
 import {nextVisit, soonestFirst} from '../visits/openVisits';
@@ -13,29 +13,29 @@ export type CustomerSort = (typeof CUSTOMER_SORTS)[number];
 
 /** Whichever way it runs, customers with no coming appointment stay last. */
 function byNextAppointment(
-  byName: Ledger[],
+  byName: Standing[],
   today: Day,
   direction: number,
-): Ledger[] {
+): Standing[] {
   return byName
-    .flatMap(ledger => {
-      const visit = nextVisit(ledger, today);
-      return visit ? {ledger, visit} : [];
+    .flatMap(standing => {
+      const visit = nextVisit(standing, today);
+      return visit ? {standing, visit} : [];
     })
     .sort((a, b) => direction * soonestFirst(a.visit, b.visit))
-    .map(({ledger}) => ledger)
-    .concat(byName.filter(ledger => !nextVisit(ledger, today)));
+    .map(({standing}) => standing)
+    .concat(byName.filter(standing => !nextVisit(standing, today)));
 }
 
 /**
  * Sorts in place: the largest balance, the soonest appointment or the latest
  * activity first. Ties keep their name order.
  */
-export function sortLedgers(
-  byName: Ledger[],
+export function sortStandings(
+  byName: Standing[],
   today: Day,
   {sort, reversed}: {sort: CustomerSort; reversed: boolean},
-): Ledger[] {
+): Standing[] {
   const direction = reversed ? -1 : 1;
   switch (sort) {
     case 'name':

@@ -1,4 +1,4 @@
-import type {Ledger} from '../ledger/ledger';
+import type {Standing} from '../ledger/standing';
 import {createMatcher, searchTextOf, termsOf, wordsOf} from './matching';
 
 export interface MatchReason {
@@ -20,7 +20,7 @@ function excerpt(text: string, isFound: (words: string) => boolean): string {
 
 /** Why a search lists this customer: the text with the most of what their name lacks. */
 export function matchReason(
-  {customer, jobs}: Pick<Ledger, 'customer' | 'jobs'>,
+  {customer, jobs = []}: Pick<Standing, 'customer' | 'jobs'>,
   search: string,
 ): MatchReason | null {
   const name = wordsOf(customer.name);

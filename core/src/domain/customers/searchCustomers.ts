@@ -1,4 +1,4 @@
-import type {Ledger} from '../ledger/ledger';
+import type {Standing} from '../ledger/standing';
 import type {Customer} from '../records/records';
 import {
   createGrader,
@@ -18,17 +18,17 @@ interface Texts {
   withJobs?: string;
 }
 
-// Text is folded when a search first needs it, and kept for as long as its ledger is.
-const foldedTexts = new WeakMap<Ledger, Texts>();
+// Text is folded when a search first needs it, and kept for as long as its standing is.
+const foldedTexts = new WeakMap<Standing, Texts>();
 
-function foldDetails(ledger: Ledger): Texts {
-  const texts = {withDetails: searchTextOf(ledger.customer)};
-  foldedTexts.set(ledger, texts);
+function foldDetails(standing: Standing): Texts {
+  const texts = {withDetails: searchTextOf(standing.customer)};
+  foldedTexts.set(standing, texts);
   return texts;
 }
 
 /** The same few descriptions fill most of a book, so `known` has each folded only once. */
-function foldJobs({jobs}: Ledger, known: Map<string, string>): string {
+function foldJobs({jobs = []}: Standing, known: Map<string, string>): string {
   let text = '';
   for (const {kind, description} of jobs) {
     if (kind !== 'work') continue;
@@ -43,7 +43,7 @@ function foldJobs({jobs}: Ledger, known: Map<string, string>): string {
  * details and in jobs. Equal matches keep the order of `listed`.
  */
 export function searchCustomers(
-  listed: readonly Ledger[],
+  listed: readonly Standing[],
   search: string,
 ): Customer[] {
   const wanted = wordsOf(search);
@@ -55,9 +55,9 @@ export function searchCustomers(
   const named: Customer[] = [];
   const [inName, inDetails, inJobs] = [byGrade(), byGrade(), byGrade()];
 
-  for (const ledger of listed) {
-    const {customer} = ledger;
-    const texts = foldedTexts.get(ledger) ?? foldDetails(ledger);
+  for (const standing of listed) {
+    const {customer} = standing;
+    const texts = foldedTexts.get(standing) ?? foldDetails(standing);
     if (matches(texts.withDetails)) {
       const name = (texts.name ??= wordsOf(customer.name));
       const group =
@@ -66,7 +66,7 @@ export function searchCustomers(
           : (inName[gradeOf(name)] ?? inDetails[gradeOf(texts.withDetails)]);
       group?.push(customer);
     } else if (looksInJobs) {
-      texts.withJobs ??= texts.withDetails + foldJobs(ledger, knownJobs);
+      texts.withJobs ??= texts.withDetails + foldJobs(standing, knownJobs);
       inJobs[gradeOf(texts.withJobs)]?.push(customer);
     }
   }

@@ -9,6 +9,7 @@ import type {
   Template,
 } from '../records/records';
 import type {Ledger} from './ledger';
+import type {Standing} from './standing';
 
 export type RecordsById = {[C in Collection]: ReadonlyMap<Id, RecordOf<C>>};
 
@@ -33,10 +34,14 @@ export interface DeletionConflict {
 export interface Book {
   today: Day;
   settings: Settings;
+  /** False just after a start, while `records`, `ledgers` and `conflicts` have only the customers read so far. */
+  isWhole: boolean;
   /** Deleted records too. The activity feed is not here: it is read when opened. */
   records: RecordsById;
   /** By customer id, live customers only. */
   ledgers: ReadonlyMap<Id, Ledger>;
+  /** The same customers. These are all here from the start, as are the totals. */
+  standings: ReadonlyMap<Id, Standing>;
   customers: readonly Customer[];
   groups: readonly Group[];
   tags: readonly Tag[];

@@ -1,4 +1,4 @@
-import type {Day, Instant, Money} from '../records/fields';
+import type {Day, Instant} from '../records/fields';
 import type {
   ClosedVisit,
   Customer,
@@ -9,9 +9,10 @@ import type {
   RegularJob,
 } from '../records/records';
 import {sumOf} from '../values/money';
-import {openVisits, type Visit} from '../visits/openVisits';
+import {bookingsOf} from '../visits/openVisits';
 import type {Due} from './debts';
-import {isLate, oldestUnpaidDay, openDues} from './dues';
+import {oldestUnpaidDay, openDues} from './dues';
+import {standingOn, type Standing} from './standing';
 
 export type {Due};
 
@@ -28,19 +29,10 @@ export interface LedgerRecords {
 }
 
 /** A customer's records, with what they come to on a given day. */
-export interface Ledger extends LedgerRecords {
-  /** Negative for a credit. */
-  balance: Money;
+export interface Ledger extends LedgerRecords, Standing {
+  jobs: readonly Job[];
   /** Earliest due date first; those without one come last. */
   dues: readonly Due[];
-  overdue: Money;
-  overdueSince: Day | null;
-  /** The date of the oldest unpaid job. Null without one, or while an installment is unpaid. */
-  owedSince: Day | null;
-  /** Those still to be done, missed ones too. Soonest first. */
-  visits: readonly Visit[];
-  /** When the customer, or their latest job, payment or plan, was entered. */
-  lastActivityAt: Instant;
 }
 
 export type BalanceStatus = 'overdue' | 'owes' | 'settled' | 'credit';
@@ -62,28 +54,19 @@ function lastEntryAt({
 
 /** The order of the records makes no difference. */
 export function buildLedger(records: LedgerRecords, today: Day): Ledger {
-  const {customer, jobs, payments, plans, installments, lastRemindedAt} =
-    records;
-  const balance = sumOf(jobs) - sumOf(payments);
+  const balance = sumOf(records.jobs) - sumOf(records.payments);
   const dues = balance > 0 ? openDues(records) : [];
-  const late = dues.filter(due => isLate(due, today));
-  return {
-    customer,
-    jobs,
-    payments,
-    plans,
-    installments,
-    regularJobs: records.regularJobs,
-    closedVisits: records.closedVisits,
-    lastRemindedAt,
-    balance,
-    dues,
-    overdue: sumOf(late),
-    overdueSince: late[0]?.dueDate ?? null,
-    owedSince: oldestUnpaidDay(dues, jobs),
-    visits: openVisits(records, today),
-    lastActivityAt: lastEntryAt(records),
-  };
+  return standingOn(
+    {
+      ...records,
+      balance,
+      dues,
+      owedSince: oldestUnpaidDay(dues, records.jobs),
+      bookings: bookingsOf(records),
+      lastActivityAt: lastEntryAt(records),
+    },
+    today,
+  );
 }
 
 export function balanceStatusOf({

@@ -1,5 +1,6 @@
 import type {Book} from '../ledger/book';
 import type {Ledger} from '../ledger/ledger';
+import type {Standing} from '../ledger/standing';
 import type {Day, Money} from '../records/fields';
 import type {ClosedVisit, Customer, Payment} from '../records/records';
 import {deviceTotals, type DeviceTotal} from '../reports/deviceTotals';
@@ -105,6 +106,14 @@ export function dayList(
     }
   }
   return stops.sort(inRoundOrder);
+}
+
+/** Needs no entries. It can also be true of someone who is only on a later day's list. */
+export function isOnTodaysList({visits, bookings}: Standing, today: Day): boolean {
+  return (
+    visits.some(visit => visit.day <= today) ||
+    (bookings.lastListedOn !== null && bookings.lastListedOn >= today)
+  );
 }
 
 /** The order that the user sets. Being missed lifts a visit only for the day, so it does not count here. */

@@ -26,6 +26,16 @@ export interface VisitRecords {
   closedVisits: readonly ClosedVisit[];
 }
 
+/** A customer's visits, whatever today's date. */
+export interface Bookings {
+  /** Soonest first. A paused job has none. */
+  visits: readonly Visit[];
+  /** Whether a job has been billed since the one-off visit's day, other than for another visit. */
+  isOneOffBilled: boolean;
+  /** The latest day on whose list a visit was closed. */
+  lastListedOn: Day | null;
+}
+
 /** An offline phone's edit can set a job back to a visit that is closed, so the closed ones have the last word. */
 export function openVisitOf(
   job: RegularJob,
@@ -61,19 +71,10 @@ export function lastClosed(
   return last;
 }
 
-/** One that has passed counts as made if a job has been billed since, other than for another visit. */
-function oneOffVisit(
-  {customer, jobs, closedVisits}: VisitRecords,
-  today: Day,
-): Visit[] {
+function oneOffVisit({customer, closedVisits}: VisitRecords): Visit[] {
   const at = customer.nextAppointmentAt;
   if (at === null) return [];
   const day = dayOf(at);
-  const billsIt = ({id, kind, date}: Job): boolean =>
-    kind === 'work' &&
-    date >= day &&
-    !closedVisits.some(({jobId}) => jobId === id);
-  if (day < today && jobs.some(billsIt)) return [];
   return [
     {
       customerId: customer.id,
@@ -103,14 +104,37 @@ function oneOffVisitNo(
     : appointmentNo;
 }
 
-/** Soonest first. A paused job has none. */
-export function openVisits(records: VisitRecords, today: Day): Visit[] {
-  const visits = oneOffVisit(records, today);
-  for (const job of records.regularJobs) {
-    if (job.status === 'active')
-      visits.push(openVisitOf(job, records.closedVisits));
-  }
-  return visits.sort(soonestFirst);
+function isBilledSince(day: Day, {jobs, closedVisits}: VisitRecords): boolean {
+  return jobs.some(
+    ({id, kind, date}) =>
+      kind === 'work' &&
+      date >= day &&
+      !closedVisits.some(({jobId}) => jobId === id),
+  );
+}
+
+export function bookingsOf(records: VisitRecords): Bookings {
+  const {regularJobs, closedVisits} = records;
+  const oneOff = oneOffVisit(records);
+  const regular = regularJobs
+    .filter(job => job.status === 'active')
+    .map(job => openVisitOf(job, closedVisits));
+  const listDays = closedVisits.map(closed => closed.listedOn);
+  return {
+    visits: oneOff.concat(regular).sort(soonestFirst),
+    isOneOffBilled: oneOff.some(({day}) => isBilledSince(day, records)),
+    lastListedOn: listDays.sort().at(-1) ?? null,
+  };
+}
+
+/** A one-off visit that has passed counts as made once it has been billed. */
+export function openVisits(
+  {visits, isOneOffBilled}: Bookings,
+  today: Day,
+): readonly Visit[] {
+  return isOneOffBilled
+    ? visits.filter(visit => visit.regularJobId !== null || visit.day >= today)
+    : visits;
 }
 
 export function soonestFirst(a: Visit, b: Visit): number {

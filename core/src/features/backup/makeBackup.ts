@@ -1,6 +1,5 @@
 import {AppError} from '../../data/AppError';
 import {LocalDatabase, type OnProgress} from '../../data/db/LocalDatabase';
-import {FEED_PREFIX} from '../../data/db/recordKeys';
 import type {Platform} from '../../data/platform';
 import {wholeBook} from '../../data/restore/wholeBook';
 import type {OpenAccount} from '../../data/session/openAccount';
@@ -29,6 +28,6 @@ export async function makeWaitingBackup(
     accountId,
     defaultSettings(platform.locale),
   );
-  await db.load(await db.storage.keys('', FEED_PREFIX));
+  await db.open();
   return writeBackup(await wholeBook(db), db.clock.nextStamp(), onProgress);
 }

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import {
   dependsOnEntries,
-  listLedgers,
+  listStandings,
   type CustomerQuery,
 } from '../../domain/customers/customerList';
 import {createNameSorter} from '../../domain/customers/nameOrder';
@@ -11,13 +11,13 @@ import type {Customer} from '../../domain/records/records';
 import {useBook} from '../useBook';
 import {useAccount, useLanguage} from '../useSession';
 
-/** Rows read their own balance with `useLedger`, so a payment redraws one row and not the list. */
+/** Rows read their own balance with `useStanding`, so a payment redraws one row and not the list. */
 export function useCustomerList(query: CustomerQuery): Customer[] {
   const {state} = useAccount().db;
   const language = useLanguage();
   const customers = useBook(book => book.customers);
   const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
-  const searched = useBook(book => (query.search.trim() ? book.ledgers : null));
+  const searched = useBook(book => (query.search.trim() ? book.standings : null));
 
   const sortByName = useMemo(() => createNameSorter(language), [language]);
   const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
@@ -28,14 +28,14 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
     [overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed],
   );
   const listed = useMemo(
-    () => listLedgers(byName, watchedBook ?? state.getState(), choices),
+    () => listStandings(byName, watchedBook ?? state.getState(), choices),
     [byName, choices, state, watchedBook],
   );
   // `listed` is not made again for a new job, which a search must still find.
   const current = useMemo(
     () =>
       searched &&
-      listed.map(ledger => searched.get(ledger.customer.id) ?? ledger),
+      listed.map(standing => searched.get(standing.customer.id) ?? standing),
     [listed, searched],
   );
   return useMemo(

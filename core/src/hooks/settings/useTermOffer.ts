@@ -30,11 +30,11 @@ export function useTermOffer({place}: TermOfferPlace): TermOffer | null {
   const {t} = useTranslation();
   const {db} = useAccount();
   const {paymentTermDays, termAskedAt} = useBook(book => book.settings);
-  const isBookWhole = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useSyncState(state => state.firstDownload === null);
   const hasTerm = paymentTermDays !== null;
   const mayAsk =
-    isBookWhole && termAskedAt === null && (place === 'settings' || !hasTerm);
-  const count = useBook(book => (mayAsk ? countUndatedDebts(book) : 0));
+    isDownloaded && termAskedAt === null && (place === 'settings' || !hasTerm);
+  const count = useBook(book => (mayAsk && book.isWhole ? countUndatedDebts(book) : 0));
   if (count === 0) return null;
 
   const termDays = paymentTermDays ?? USUAL_TERM_DAYS;

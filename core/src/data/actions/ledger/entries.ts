@@ -42,7 +42,7 @@ export function saveJob(
   fields: JobFields,
   {attachment, payment, repetition}: JobExtras = {},
 ): Promise<void> {
-  return db.save(edit => {
+  return db.saveFor(fields.customerId, edit => {
     writeJob(edit, id, fields);
     if (attachment) attach(edit, attachment, id);
     if (payment) payJob(edit, payment, fields.customerId, id);
@@ -99,7 +99,7 @@ export function savePayment(
   id: Id,
   fields: PaymentFields,
 ): Promise<void> {
-  return db.save(edit => writePayment(edit, id, fields));
+  return db.saveFor(fields.customerId, edit => writePayment(edit, id, fields));
 }
 
 export function writePayment(edit: Edit, id: Id, fields: PaymentFields): void {
