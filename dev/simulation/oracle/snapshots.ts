@@ -32,7 +32,11 @@ export function onDisk({entries}: Disk, accountId: Id): Snapshot {
 export async function inMemory({db}: OpenAccount): Promise<Snapshot> {
   const records = {
     ...db.state.getState().records,
-    activities: await db.feed.all(),
+    // What the screen keeps goes over what is stored.
+    activities: new Map([
+      ...(await db.feed.all()),
+      ...(await db.feed.newestFirst()).map(line => [line.id, line] as const),
+    ]),
   };
   return new Map(
     Object.entries(records).flatMap(([collection, byId]) =>

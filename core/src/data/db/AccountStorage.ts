@@ -8,7 +8,7 @@ import {withTabLock} from '../withTabLock';
 
 const USUAL_KEYS_PER_CALL = 2000;
 /** Room in a call for what is written along with its records. */
-const KEYS_BESIDE_RECORDS = 10;
+const KEYS_BESIDE_RECORDS = 100;
 
 /** The device's storage, limited to the keys of one account. */
 export class AccountStorage implements KeyValueStorage {

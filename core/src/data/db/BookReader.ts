@@ -9,7 +9,7 @@ import type {BookStore} from './BookStore';
 import type {RecordIndex} from './RecordIndex';
 import {collectionIn, FEED_PREFIX, idIn, isRecordKey} from './recordKeys';
 import type {SummaryCache} from './SummaryCache';
-import {shardOf, SHARDS} from './summaryKeys';
+import {shardOf, SHARDS} from './cacheKeys';
 
 /** Where what is read goes. */
 export interface Memory {

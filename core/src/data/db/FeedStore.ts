@@ -1,29 +1,43 @@
 import {createStore} from 'zustand/vanilla';
 
+import {
+  countsTowardsLimit,
+  filterFeed,
+  type FeedFilter,
+} from '../../domain/activity/activityFeed';
 import type {Id} from '../../domain/records/fields';
 import {isLive, type Activity} from '../../domain/records/records';
 import {upgradeRecord} from '../../domain/records/upgrade';
+import {boundsOf, type Period} from '../../domain/values/periods';
+import {createYielder} from '../scheduling';
 import type {AccountStorage} from './AccountStorage';
-import {FEED_PREFIX} from './recordKeys';
+import {monthAt, type FeedIndex, type Month} from './FeedIndex';
+import {feedKey} from './recordKeys';
 
-/** The activity lines. They outnumber all else, so they are read only when asked for. */
+type Lines = Map<Id, Activity>;
+
+/** The activity lines. They outnumber all else, so they are read only when asked for, a month at a time. */
 export class FeedStore {
   /** Goes up whenever there is something new to read. */
   readonly revision = createStore<number>(() => 0);
-  private readonly lines = new Map<Id, Activity>();
-  private sorted: Activity[] = [];
-  private unsorted: Activity[] = [];
-  private isLoaded = false;
+  private readonly kept = new Map<Month, Lines>();
+  private readonly sorted = new Map<Month, Activity[]>();
   private hasNews = false;
 
   constructor(
     private readonly storage: AccountStorage,
+    private readonly index: FeedIndex,
     private readonly linesInBook: ReadonlyMap<Id, Activity>,
+    private readonly whenBookIsWhole: () => Promise<void>,
   ) {}
 
   put(line: Activity): void {
     this.hasNews = true;
-    if (this.isLoaded) this.keep(line);
+    for (const [month, lines] of this.kept) {
+      const isItsMonth = month === monthAt(line.at);
+      if (isItsMonth) lines.set(line.id, line);
+      if (isItsMonth || lines.delete(line.id)) this.sorted.delete(month);
+    }
   }
 
   publish(): void {
@@ -31,42 +45,68 @@ export class FeedStore {
     this.hasNews = false;
   }
 
+  /** The live lines that match. It reads no further back than `limit` needs. */
+  async newestFirst(
+    filter: FeedFilter = {kind: null, period: null},
+    limit = Infinity,
+  ): Promise<Activity[]> {
+    const yieldIfSlow = createYielder();
+    const found: Activity[][] = [];
+    let wanted = limit;
+    for (const month of await this.months(filter.period)) {
+      const lines = await this.storage.exclusively(() => this.sortedIn(month));
+      const matches = filterFeed(lines, filter, wanted);
+      found.push(matches);
+      wanted -= matches.filter(line => countsTowardsLimit(line, filter)).length;
+      if (wanted <= 0) break;
+      await yieldIfSlow();
+    }
+    return found.flat();
+  }
+
+  /** Those that have lines and reach into the period, newest first. */
+  async months(period: Period | null = null): Promise<Month[]> {
+    await this.whenBookIsWhole();
+    const months = new Set(await this.storage.exclusively(() => this.index.months()));
+    this.linesInBook.forEach(line => months.add(monthAt(line.at)));
+    const newestFirst = [...months].sort().reverse();
+    if (!period) return newestFirst;
+    const {start, end} = boundsOf(period);
+    return newestFirst.filter(month => month >= monthAt(start) && month <= monthAt(end));
+  }
+
+  /** A month's lines, deleted ones too. They are not kept in memory. */
+  linesIn(month: Month): Promise<Lines> {
+    return this.storage.exclusively(() => this.read(month));
+  }
+
   /** Every line by id, deleted ones too. */
-  async all(): Promise<ReadonlyMap<Id, Activity>> {
-    await this.storage.exclusively(() => this.loadOnce());
-    return this.lines;
+  async all(): Promise<Lines> {
+    const all: Lines = new Map();
+    for (const month of await this.months())
+      (await this.linesIn(month)).forEach(line => all.set(line.id, line));
+    return all;
   }
 
-  /** The live lines, newest first. */
-  async newestFirst(): Promise<readonly Activity[]> {
-    await this.all();
-    const fresh = this.unsorted.sort(byNewest);
-    const newest = this.sorted[0]?.at ?? '';
-    this.unsorted = [];
-    // New lines nearly always belong on top, which spares sorting the rest again.
-    this.sorted = fresh.every(
-      line => line.at > newest && this.lines.get(line.id) === line,
-    )
-      ? fresh.filter(isLive).concat(this.sorted)
-      : [...this.lines.values()].filter(isLive).sort(byNewest);
-    return this.sorted;
+  private async sortedIn(month: Month): Promise<Activity[]> {
+    const lines = this.kept.get(month) ?? (await this.read(month));
+    const sorted = this.sorted.get(month) ?? [...lines.values()].filter(isLive).sort(byNewest);
+    this.kept.set(month, lines);
+    this.sorted.set(month, sorted);
+    return sorted;
   }
 
-  private async loadOnce(): Promise<void> {
-    if (this.isLoaded) return;
-    const keys = await this.storage.keys(FEED_PREFIX);
-    await this.storage.readEach<Activity>(keys, (_key, line) => {
-      if (!line) return;
-      const {record} = upgradeRecord({collection: 'activities', record: line});
-      this.keep(record as Activity);
+  private async read(month: Month): Promise<Lines> {
+    const lines: Lines = new Map();
+    function add(line: Activity): void {
+      if (monthAt(line.at) === month) lines.set(line.id, line);
+    }
+    const keys = (await this.index.idsIn(month)).map(feedKey);
+    await this.storage.readEach<Activity>(keys, (_key, record) => {
+      if (record) add(upgradeRecord({collection: 'activities', record}).record as Activity);
     });
-    this.linesInBook.forEach(line => this.keep(line));
-    this.isLoaded = true;
-  }
-
-  private keep(line: Activity): void {
-    this.lines.set(line.id, line);
-    this.unsorted.push(line);
+    this.linesInBook.forEach(add);
+    return lines;
   }
 }
 

@@ -4,7 +4,7 @@ import type {Book} from '../../domain/ledger/book';
 import {logoToSend, photosToSend} from '../../domain/ledger/photosToSend';
 import type {Day, Id} from '../../domain/records/fields';
 import {LIMITS} from '../../domain/records/limits';
-import type {Change, Settings} from '../../domain/records/records';
+import type {Activity, Change, Settings} from '../../domain/records/records';
 import {dayOf} from '../../domain/values/days';
 import {AppError} from '../AppError';
 import {DeviceName} from '../DeviceName';
@@ -16,6 +16,7 @@ import {BookReader} from './BookReader';
 import {BookStore} from './BookStore';
 import {Clock} from './Clock';
 import {Edit, type Author} from './Edit';
+import {FeedIndex} from './FeedIndex';
 import {FeedStore} from './FeedStore';
 import {RecordIndex} from './RecordIndex';
 import {isFeedOnly, recordKey, storageEntry} from './recordKeys';
@@ -37,6 +38,7 @@ export class LocalDatabase {
   private readonly index = new RecordIndex();
   private readonly store: BookStore;
   private readonly summaries: SummaryCache;
+  private readonly feedIndex: FeedIndex;
   private readonly reader: BookReader;
   private whole = Promise.resolve();
   private readonly author: Author;
@@ -51,7 +53,8 @@ export class LocalDatabase {
     };
     this.storage = new AccountStorage(platform, ownerId);
     this.clock = new Clock(() => platform.now());
-    this.feed = new FeedStore(this.storage, this.index.byId.activities);
+    this.feedIndex = new FeedIndex(this.storage);
+    this.feed = new FeedStore(this.storage, this.feedIndex, this.index.byId.activities, () => this.whole);
     this.recordQueue = new Queue(this.storage, 'queue/');
     this.photoQueue = new Queue(this.storage, 'photoQueue/');
     this.today = () => dayOf(platform.now());
@@ -130,15 +133,19 @@ export class LocalDatabase {
     await this.publish();
   }
 
-  /** The one way for records into storage. Call it inside `storage.exclusively`, and then `mirror` them. */
-  storeRecords(entries: readonly [string, string][]): Promise<void> {
-    return this.summaries.storeRecords(entries);
-  }
-
-  /** Takes a stored record into memory. Screens see it at the next `publish`. */
-  mirror(change: Change): void {
-    if (change.collection === 'activities') this.feed.put(change.record);
-    if (!isFeedOnly(change)) this.index.put(change);
+  /** The one way for records into storage and memory. Call it inside `storage.exclusively`. Screens see them at the next `publish`. */
+  async storeRecords(
+    changes: readonly Change[],
+    alongWith: readonly [string, string][] = [],
+  ): Promise<void> {
+    if (changes.length === 0) return;
+    const lines = changes.filter(isFeedOnly).map(({record}) => record as Activity);
+    await this.summaries.outdateWith([
+      ...changes.map(storageEntry),
+      ...alongWith,
+      ...(await this.feedIndex.storageEntries(lines)),
+    ]);
+    changes.forEach(change => this.mirror(change));
   }
 
   async publish(): Promise<void> {
@@ -150,6 +157,11 @@ export class LocalDatabase {
 
   async showNewDay(): Promise<void> {
     if (this.today() !== this.state.getState().today) await this.publish();
+  }
+
+  private mirror(change: Change): void {
+    if (change.collection === 'activities') this.feed.put(change.record);
+    if (!isFeedOnly(change)) this.index.put(change);
   }
 
   private saveNow<T>(write: (edit: Edit) => T): Promise<T> {
@@ -183,13 +195,10 @@ export class LocalDatabase {
       key,
       {version: edit.now},
     ]);
-    await this.storeRecords([
-      ...edit.changes.map(storageEntry),
+    await this.storeRecords(edit.changes, [
       ...this.recordQueue.storageEntries(records),
       ...this.photoQueue.storageEntries(photos),
     ]);
-
-    edit.changes.forEach(change => this.mirror(change));
     this.recordQueue.mirror(records);
     this.photoQueue.mirror(photos);
     return result;

@@ -17,7 +17,7 @@ import {
   shardKey,
   shardOf,
   SHARDS,
-} from './summaryKeys';
+} from './cacheKeys';
 
 /** Listing more would slow each of that customer's saves, so they open with the whole book. */
 const MOST_LISTED_RECORDS = 5000;
@@ -54,9 +54,8 @@ export class SummaryCache {
     private readonly newId: () => Id,
   ) {}
 
-  /** Every record is stored through here, so that the same write puts the summaries out of date. */
-  async storeRecords(entries: readonly [string, string][]): Promise<void> {
-    if (entries.length === 0) return;
+  /** Stores these entries, and in the same write puts the summaries out of date. */
+  async outdateWith(entries: readonly [string, string][]): Promise<void> {
     const mark = this.newId();
     await this.storage.setMany([
       ...entries,

@@ -70,3 +70,48 @@ it('knows when a customer was last reminded without the feed being opened', asyn
     lines.find(line => line.summary === 'Overdue').at,
   );
 });
+
+/** One customer was added in each of January, February and March. */
+async function withThreeMonths() {
+  let now = Date.parse('2027-01-15T12:00:00Z');
+  const {addPhone, restart} = await startTeam({now: () => now});
+  const phone = await addPhone({now: () => now});
+  goOffline(phone);
+  for (const name of ['January', 'February', 'March']) {
+    await enterCustomer(phone, {name});
+    now += 30 * 24 * 60 * 60 * 1000;
+  }
+  return restart(phone);
+}
+
+it('gives the lines of a period', async () => {
+  const {feed} = (await withThreeMonths()).account.db;
+  const period = {from: '2027-02-01', to: '2027-02-28'};
+
+  expect(await feed.newestFirst({kind: null, period})).toMatchObject([{summary: 'February'}]);
+});
+
+it('reads no older month than a first page needs', async () => {
+  const phone = await withThreeMonths();
+  const {entries} = phone.device.disk;
+  for (const [key, json] of entries) {
+    if (key.includes('/feed/') && json.includes('January')) entries.set(key, 'unreadable');
+  }
+
+  const page = await phone.account.db.feed.newestFirst({kind: null, period: null}, 2);
+
+  expect(page.map(line => line.summary)).toEqual(['March', 'February']);
+});
+
+it('keeps every line of a month that fills several pages of the index', async () => {
+  const {addPhone, restart} = await startTeam();
+  const phone = await addPhone();
+  goOffline(phone);
+  const customerId = await enterCustomer(phone);
+
+  await phone.account.db.saveEach(Array.from({length: 600}), edit =>
+    edit.log('customer_edited', {customerId, refId: customerId}),
+  );
+
+  expect(await summariesOn(await restart(phone))).toHaveLength(601);
+});

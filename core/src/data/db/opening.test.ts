@@ -1,7 +1,7 @@
 import {expect, it, onTestFinished} from 'vitest';
 
-import {aJob} from '../../../../dev/builders/records';
-import {holdBackWholeBook} from '../../../../dev/client/holdBackWholeBook';
+import {aJob} from '@ustapad/dev/builders/records';
+import {holdBackWholeBook} from '@ustapad/dev/client/holdBackWholeBook';
 import {
   enterCustomer,
   enterJob,
@@ -9,10 +9,10 @@ import {
   goOffline,
   rename,
   syncAll,
-} from '../../../../dev/client/testEntries';
-import {TestPhone} from '../../../../dev/client/TestPhone';
-import {startTeam} from '../../../../dev/client/testTeam';
-import {HEAD_KEY, LAST_WRITE_KEY, shardKey, shardOf} from './summaryKeys';
+} from '@ustapad/dev/client/testEntries';
+import {TestPhone} from '@ustapad/dev/client/TestPhone';
+import {startTeam} from '@ustapad/dev/client/testTeam';
+import {HEAD_KEY, LAST_WRITE_KEY, shardKey, shardOf} from './cacheKeys';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

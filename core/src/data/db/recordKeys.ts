@@ -22,12 +22,16 @@ export function isFeedOnly({collection, record}: Change): boolean {
 
 /** Each record has a storage key of its own, such as `book/jobs/<id>`. */
 export function recordKey(change: Change): string {
-  const prefix = isFeedOnly(change) ? FEED_PREFIX : BOOK_PREFIX;
-  return `${prefix}${change.collection}/${change.record.id}`;
+  const {collection, record} = change;
+  return isFeedOnly(change) ? feedKey(record.id) : bookKey(collection, record.id);
 }
 
 export function bookKey(collection: Collection, id: Id): string {
   return `${BOOK_PREFIX}${collection}/${id}`;
+}
+
+export function feedKey(id: Id): string {
+  return `${FEED_PREFIX}activities/${id}`;
 }
 
 export function collectionIn(key: string): Collection {

@@ -1,7 +1,7 @@
 import type {Id} from '../../domain/records/fields';
 import {AccountStorage} from '../db/AccountStorage';
 import {isRecordKey} from '../db/recordKeys';
-import {SUMMARIES_PREFIX} from '../db/summaryKeys';
+import {CACHE_PREFIX} from '../db/cacheKeys';
 import type {Platform} from '../platform';
 import {POSITION_KEY} from '../sync/PositionStore';
 import {RECORD_QUEUE_PREFIX, type QueueEntry} from '../sync/Queue';
@@ -20,7 +20,7 @@ export async function carryBook(
   const queued: QueueEntry = {version: new Date(platform.now()).toISOString()};
 
   const keys = await from.keys('', RECORD_QUEUE_PREFIX);
-  const carried = keys.filter(key => key !== POSITION_KEY && !key.startsWith(SUMMARIES_PREFIX));
+  const carried = keys.filter(key => key !== POSITION_KEY && !key.startsWith(CACHE_PREFIX));
   for (const slice of from.inCalls(carried)) {
     const entries: [string, unknown][] = [];
     await from.readEach<object>(slice, (key, value) => {

@@ -70,6 +70,9 @@ export async function openAccount(
   // A full device must not bar the way to the book; the next start tries again.
   await finishRestore(db).catch(() => undefined);
 
+  // Makes the feed's index if there is none, before a first download fills it. Activity reports a failure.
+  db.feed.months().catch(() => undefined);
+
   const stops = [
     stopWatchingTabs,
     db.deviceName.watchOtherTabs(events.onUnreadable),

@@ -3,15 +3,13 @@ import {crowdedOutPhotos} from '../../domain/merge/crowdedOutPhotos';
 import {mergeRecords} from '../../domain/merge/mergeRecords';
 import type {Change, Job} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
-import {recordKey, storageEntry} from '../db/recordKeys';
+import {recordKey} from '../db/recordKeys';
 import {addSparePhotos} from '../db/sparePhotos.repository';
 import {createYielder} from '../scheduling';
 
 interface Arrival {
   /** The server's version, with this device's later edits. */
   change: Change;
-  key: string;
-  json: string;
   storedJson: string | null;
   hasUnsentEdits: boolean;
 }
@@ -34,17 +32,17 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
     mergeWithStored(change, stored[index] ?? null),
   );
   // This device's own records come back too, and need no write or redraw.
-  const news = arrivals.filter(({json, storedJson}) => json !== storedJson);
+  const news = arrivals.filter(({change, storedJson}) => !storedJson || JSON.stringify(change.record) !== storedJson);
   await lookAfterPhotos(db, news);
-  await db.storeRecords(news.map(({key, json}) => [key, json]));
-  news.forEach(({change}) => db.mirror(change));
+  await db.storeRecords(news.map(({change}) => change));
 
   const {refused} = db.recordQueue.state.getState();
   if (refused.size === 0) return;
   await db.recordQueue.remove(
     arrivals
-      .filter(({key, hasUnsentEdits}) => refused.has(key) && !hasUnsentEdits)
-      .map(({key}) => key),
+      .filter(({hasUnsentEdits}) => !hasUnsentEdits)
+      .map(({change}) => recordKey(change))
+      .filter(key => refused.has(key)),
   );
 }
 
@@ -75,7 +73,6 @@ function mergeWithStored(pulled: Change, storedJson: string | null): Arrival {
       )
     : pulled.record;
   const change = {collection, record} as Change;
-  const [key, json] = storageEntry(change);
   const hasUnsentEdits = record !== pulled.record;
-  return {change, key, json, storedJson, hasUnsentEdits};
+  return {change, storedJson, hasUnsentEdits};
 }

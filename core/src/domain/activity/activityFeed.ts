@@ -52,23 +52,28 @@ function linesIn(feed: readonly Activity[], period: Period): Activity[] {
   return feed.slice(countSince(feed, end), countSince(feed, start));
 }
 
+/** Among other kinds, reminders do not count, since they fold into few rows. */
+export function countsTowardsLimit(line: Activity, {kind}: FeedFilter): boolean {
+  return kind !== null || line.type !== 'reminder_opened';
+}
+
 /**
  * Stops at `limit` lines, so that a first page does not wait for the last.
- * Among other kinds, reminders do not count, since they fold into few rows.
  * The feed must be sorted newest first, here and for `groupByDay`.
  */
 export function filterFeed(
   feed: readonly Activity[],
-  {kind, period}: FeedFilter,
+  filter: FeedFilter,
   limit = Infinity,
 ): Activity[] {
+  const {kind, period} = filter;
   const lines = period ? linesIn(feed, period) : feed;
   const matches: Activity[] = [];
   let count = 0;
   for (const line of lines) {
     if (kind && KIND_OF_ACTIVITY[line.type] !== kind) continue;
     matches.push(line);
-    if (kind || line.type !== 'reminder_opened') count += 1;
+    if (countsTowardsLimit(line, filter)) count += 1;
     if (count >= limit) break;
   }
   return matches;

@@ -5,23 +5,25 @@ import {
 } from '@tanstack/react-query';
 import {useStore} from 'zustand';
 
+import type {FeedFilter} from '../../domain/activity/activityFeed';
 import type {Activity} from '../../domain/records/records';
 import {useAccount} from '../useSession';
 
 /**
- * Every activity line, newest first. The first use reads them from storage.
+ * The activity lines that match, newest first, read from storage as far as needed.
  * While not watched, it keeps the lines it has and ignores new ones.
  */
 export function useActivityFeed(
-  isWatched = true,
+  filter: FeedFilter,
+  {limit, isWatched = true}: {limit?: number; isWatched?: boolean} = {},
 ): UseQueryResult<readonly Activity[]> {
   const {feed} = useAccount().db;
   const revision = useStore(feed.revision, latest =>
     isWatched ? latest : null,
   );
   return useQuery({
-    queryKey: ['feed', revision],
-    queryFn: () => feed.newestFirst(),
+    queryKey: ['feed', revision, filter, limit],
+    queryFn: () => feed.newestFirst(filter, limit),
     enabled: isWatched,
     placeholderData: keepPreviousData,
     structuralSharing: false,
