@@ -36,8 +36,8 @@ import {BusinessDetailsScreen} from '@features/settings/screens/BusinessDetailsS
 import {HelpScreen} from '@features/settings/screens/HelpScreen';
 import {RecentlyDeletedScreen} from '@features/settings/screens/RecentlyDeletedScreen';
 import {SetUpScreen} from '@features/setUp/screens/SetUpScreen';
-import {containCrashes} from './containCrashes';
 import type {AppRoutes} from './routes';
+import {signedInLayout} from './signedInLayout';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
@@ -46,7 +46,7 @@ export function AppNavigator(): ReactNode {
   return (
     <>
       <Stack.Navigator
-        screenLayout={containCrashes}
+        screenLayout={signedInLayout}
         screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CustomerDetail" component={CustomerDetailScreen} />

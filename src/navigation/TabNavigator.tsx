@@ -10,8 +10,8 @@ import {CalendarScreen} from '@features/calendar/screens/CalendarScreen';
 import {CustomersScreen} from '@features/customers/screens/CustomersScreen';
 import {ReportsScreen} from '@features/reports/screens/ReportsScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
-import {containCrashes} from './containCrashes';
 import type {TabRoutes} from './routes';
+import {signedInLayout} from './signedInLayout';
 import {TabLabel} from './TabLabel';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -29,7 +29,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={containCrashes}
+      screenLayout={signedInLayout}
       screenOptions={({route}) => ({
         headerShown: false,
         title: t(`common.tabs.${TABS[route.name].label}`),

@@ -1,10 +1,11 @@
 import {useSyncState, useUnsent} from '@ustapad/core/hooks/sync/useSyncState';
 import {useSyncStatus} from '@ustapad/core/hooks/sync/useSyncStatus';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useIsRead} from '@ustapad/core/hooks/useIsRead';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Banner, BottomSheet, Text} from '@components/ui';
+import {Banner, BottomSheet, LoadingState, Text} from '@components/ui';
 import {SyncButton} from './SyncButton';
 import {SYNC_LOOKS} from './syncLooks';
 import {UnsentList} from './UnsentList';
@@ -16,6 +17,7 @@ export function SyncSheet({onClose}: {onClose: () => void}): ReactNode {
   const status = useSyncStatus();
   const lastSyncedAt = useSyncState(state => state.lastSyncedAt);
   const {waiting, refused, waitingPhotos, refusedPhotos} = useUnsent();
+  const isQueueRead = useIsRead();
   const {icon, banner} = SYNC_LOOKS[status];
 
   return (
@@ -40,6 +42,7 @@ export function SyncSheet({onClose}: {onClose: () => void}): ReactNode {
         records={waiting.map(change => ({change}))}
         photos={{count: waitingPhotos}}
       />
+      {!isQueueRead && <LoadingState />}
     </BottomSheet>
   );
 }

@@ -73,6 +73,7 @@ export class ReminderScheduler {
     // During the first download, a debt may be here without the payment that settled it.
     if (this.account.sync.state.getState().firstDownload !== null) return;
     const book = this.account.db.state.getState();
+    if (!book.isWhole) return;
     const now = this.services.platform.now();
     const upcoming = planReminders(book, now);
     const wanted = [...recentReminders(book, now), ...upcoming].map(reminder =>

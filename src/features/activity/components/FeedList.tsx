@@ -1,8 +1,7 @@
 import type {FeedRow} from '@ustapad/core/domain/activity/feedRows';
 import type {Activity} from '@ustapad/core/domain/records/records';
 import {useFeedRows} from '@ustapad/core/hooks/activity/useFeedRows';
-import {usePeriod} from '@ustapad/core/hooks/usePeriod';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState, List} from '@components/ui';
@@ -12,40 +11,27 @@ import {FeedFilters, NO_FILTERS, type Filters} from './FeedFilters';
 import {RemindersRow} from './RemindersRow';
 import {RowFrame} from './RowFrame';
 
-/** The list keeps a layout for every row it is given, so it gets them a page at a time. */
-const PAGE_SIZE = 200;
+interface FeedListProps {
+  lines: readonly Activity[];
+  filters: Filters;
+  onFilter(filters: Filters): void;
+  onEndReached(): void;
+}
 
 function isInCard(row: FeedRow | undefined): boolean {
   return row !== undefined && row.type !== 'day';
 }
 
-export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
+export function FeedList({lines, filters, onFilter, onEndReached}: FeedListProps): ReactNode {
   const {t} = useTranslation();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [pages, setPages] = useState(1);
-  const period = usePeriod(filters.period);
-  const limit = pages * PAGE_SIZE;
-  const {rows, toggleRun} = useFeedRows(
-    feed,
-    {kind: filters.kind, period},
-    limit,
-  );
-
-  function filter(chosen: Filters): void {
-    setFilters(chosen);
-    setPages(1);
-  }
-
-  function showMore(): void {
-    if (rows.length > limit) setPages(pages + 1);
-  }
+  const {rows, toggleRun} = useFeedRows(lines, {kind: filters.kind, period: null});
 
   return (
     <List
       data={rows}
       resetKey={filters}
       separator="none"
-      onEndReached={showMore}
+      onEndReached={onEndReached}
       onEndReachedThreshold={2}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
@@ -64,7 +50,7 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
           </RowFrame>
         )
       }
-      ListHeaderComponent={<FeedFilters filters={filters} onChange={filter} />}
+      ListHeaderComponent={<FeedFilters filters={filters} onChange={onFilter} />}
       empty={
         <EmptyState
           icon="filter-off-outline"
@@ -72,7 +58,7 @@ export function FeedList({feed}: {feed: readonly Activity[]}): ReactNode {
           message={t('activity.noMatch.message')}
           secondaryAction={{
             label: t('common.clearFilters'),
-            onPress: () => filter(NO_FILTERS),
+            onPress: () => onFilter(NO_FILTERS),
           }}
         />
       }

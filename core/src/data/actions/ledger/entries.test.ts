@@ -6,6 +6,7 @@ import {
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {expect, it} from 'vitest';
 
+import {LAST_WRITE_KEY} from '../../db/cacheKeys';
 import {deleteRecord} from '../deletion/deletion';
 import {savePayment} from './entries';
 
@@ -36,11 +37,11 @@ it('carries a credit over as a negative balance', async () => {
 it('writes nothing when a payment is saved again unchanged', async () => {
   const {phone, db, customerId} = await phoneWithDebtor();
   const id = await enterPayment(phone, {customerId});
-  const before = new Map(phone.device.disk.entries);
+  const lastWrite = await db.storage.read(LAST_WRITE_KEY);
 
   await savePayment(db, id, phone.shown.records.payments.get(id));
 
-  expect(phone.device.disk.entries).toEqual(before);
+  expect(await db.storage.read(LAST_WRITE_KEY)).toBe(lastWrite);
 });
 
 it('notes a correction with the amounts before and after', async () => {

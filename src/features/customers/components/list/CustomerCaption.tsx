@@ -1,5 +1,5 @@
 import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
-import type {Ledger} from '@ustapad/core/domain/ledger/ledger';
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {describeMatch} from '@ustapad/core/i18n/matchText';
@@ -13,23 +13,23 @@ import {labelNames, useLabelsOf} from '../../hooks/useLabelsOf';
 import {LabelMark} from '../LabelMark';
 
 interface CustomerCaptionProps {
-  ledger: Ledger;
+  standing: Standing;
   sort: CustomerSort;
   search: string;
 }
 
 /** Under the name: why it matched, the labels or the phone, and the date that the list is sorted by. */
 export function CustomerCaption({
-  ledger,
+  standing,
   sort,
   search,
 }: CustomerCaptionProps): ReactNode {
-  const {customer, lastActivityAt} = ledger;
+  const {customer, lastActivityAt} = standing;
   const {t} = useTranslation();
   const format = useFormat();
-  const match = describeMatch(ledger, search, t);
+  const match = describeMatch(standing, search, t);
   const labels = useLabelsOf(customer);
-  const appointment = useNextVisitText(ledger);
+  const appointment = useNextVisitText(standing);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
 import type {Customer} from '@ustapad/core/domain/records/records';
-import {useBook, useLedger} from '@ustapad/core/hooks/useBook';
+import {useBook, useStanding} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
 import {
   describeBalanceStatus,
@@ -23,7 +23,7 @@ interface CustomerRowProps {
   listsOverdue: boolean;
 }
 
-/** Reads its own ledger, so a payment redraws this row and no other. */
+/** Reads its own standing, so a payment redraws this row and no other. */
 export const CustomerRow = memo(function CustomerRow({
   customer,
   sort,
@@ -34,10 +34,10 @@ export const CustomerRow = memo(function CustomerRow({
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useBook(book => book.today);
-  const ledger = useLedger(customer.id);
-  if (!ledger) return null;
+  const standing = useStanding(customer.id);
+  if (!standing) return null;
 
-  const {status, amount, wholeBalance} = listedBalance(ledger, listsOverdue);
+  const {status, amount, wholeBalance} = listedBalance(standing, listsOverdue);
   const tone = BALANCE_TONES[status];
   const figure = (
     <View className="items-end">
@@ -47,7 +47,7 @@ export const CustomerRow = memo(function CustomerRow({
         weight="medium"
         tone={tone}
         maxFontSizeMultiplier={1.4}>
-        {describeBalanceStatus(ledger, today, t)}
+        {describeBalanceStatus(standing, today, t)}
       </Text>
     </View>
   );
@@ -64,7 +64,7 @@ export const CustomerRow = memo(function CustomerRow({
         <Text weight="semibold" numberOfLines={2}>
           {customer.name}
         </Text>
-        <CustomerCaption ledger={ledger} sort={sort} search={search} />
+        <CustomerCaption standing={standing} sort={sort} search={search} />
         {wholeBalance !== null && (
           <Text variant="caption">
             {t('customers.wholeBalance', {amount: format.money(wholeBalance)})}
