@@ -11,7 +11,13 @@ type RouteName = keyof AppRoutes | keyof TabRoutes;
 
 // Just after a start, every other screen waits for the whole book.
 const NEED_NO_ENTRIES: RouteName[] = ['Tabs', 'Customers'];
-const NEED_ONE_CUSTOMER: RouteName[] = ['CustomerDetail', 'JobEdit', 'PaymentEdit', 'Message', 'HowToPay'];
+const NEED_ONE_CUSTOMER: RouteName[] = [
+  'CustomerDetail',
+  'JobEdit',
+  'PaymentEdit',
+  'Message',
+  'HowToPay',
+];
 
 function onlyCustomerOf({name, params}: Route<RouteName>): Id | undefined {
   if (!NEED_ONE_CUSTOMER.includes(name)) return undefined;
@@ -20,7 +26,13 @@ function onlyCustomerOf({name, params}: Route<RouteName>): Id | undefined {
   return unsaved ? undefined : customerId;
 }
 
-function OnceRead({customerId, children}: {customerId?: Id; children: ReactNode}): ReactNode {
+function OnceRead({
+  customerId,
+  children,
+}: {
+  customerId?: Id;
+  children: ReactNode;
+}): ReactNode {
   if (useIsRead(customerId)) return children;
   return (
     <Screen>
@@ -30,8 +42,18 @@ function OnceRead({customerId, children}: {customerId?: Id; children: ReactNode}
 }
 
 /** A navigator's `screenLayout`: a screen opens once what it shows has been read. */
-export function signedInLayout({route, children}: {route: Route<RouteName>; children: ReactNode}): ReactElement {
+export function signedInLayout({
+  route,
+  children,
+}: {
+  route: Route<RouteName>;
+  children: ReactNode;
+}): ReactElement {
   return containCrashes({
-    children: NEED_NO_ENTRIES.includes(route.name) ? children : <OnceRead customerId={onlyCustomerOf(route)}>{children}</OnceRead>,
+    children: NEED_NO_ENTRIES.includes(route.name) ? (
+      children
+    ) : (
+      <OnceRead customerId={onlyCustomerOf(route)}>{children}</OnceRead>
+    ),
   });
 }

@@ -107,8 +107,13 @@ export class Phone {
   private watchOpening({id, db}: OpenAccount): void {
     const check = (book: Book): void => {
       if (book.isWhole) return;
-      for (const customerId of wrongSummaries(book, onDisk(this.device.disk, id)))
-        this.world.timeline.report(`${this.name} shows a stale summary of ${customerId}`);
+      for (const customerId of wrongSummaries(
+        book,
+        onDisk(this.device.disk, id),
+      ))
+        this.world.timeline.report(
+          `${this.name} shows a stale summary of ${customerId}`,
+        );
     };
     check(db.state.getState());
     db.state.subscribe(check);

@@ -13,8 +13,8 @@ export function FirstDownloadGate({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const isWhole = useSyncState(state => state.firstDownload === null);
-  return isWhole ? children : <Downloading />;
+  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  return isDownloaded ? children : <Downloading />;
 }
 
 function Downloading(): ReactNode {

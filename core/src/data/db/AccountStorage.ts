@@ -62,8 +62,10 @@ export class AccountStorage implements KeyValueStorage {
   async writeChanged(values: ReadonlyMap<string, unknown>): Promise<void> {
     const stored = await this.getMany([...values.keys()]);
     await this.setMany(
-      Array.from(values, ([key, value]) => [key, JSON.stringify(value)] as const)
-        .filter(([, json], index) => json !== stored[index]),
+      Array.from(
+        values,
+        ([key, value]) => [key, JSON.stringify(value)] as const,
+      ).filter(([, json], index) => json !== stored[index]),
     );
   }
 

@@ -89,7 +89,9 @@ export class BookReader {
     const visited: Id[] = [];
     const others = SHARDS.map((): Id[] => []);
     for (const [id, standing] of standings)
-      (isOnTodaysList(standing, today) ? visited : others[shardOf(id)])?.push(id);
+      (isOnTodaysList(standing, today) ? visited : others[shardOf(id)])?.push(
+        id,
+      );
 
     const yieldIfSlow = createYielder();
     for (const batch of [visited, ...others]) {

@@ -8,7 +8,11 @@ import type {
   Totals,
 } from '../../domain/ledger/book';
 import type {Ledger} from '../../domain/ledger/ledger';
-import {standingOn, type Standing, type Summary} from '../../domain/ledger/standing';
+import {
+  standingOn,
+  type Standing,
+  type Summary,
+} from '../../domain/ledger/standing';
 import type {Day, Id} from '../../domain/records/fields';
 import {
   COLLECTIONS,
@@ -103,7 +107,8 @@ export class BookStore {
       const changed = new Set(
         COLLECTIONS.filter(name => records[name].size > 0),
       );
-      for (const id of customerIds) if (!this.isUnread(id)) this.changedIds.add(id);
+      for (const id of customerIds)
+        if (!this.isUnread(id)) this.changedIds.add(id);
       this.records = recordsAfter(this.records, records);
       const lists = this.listsFor(changed);
       const stale =
@@ -189,7 +194,11 @@ function recordsAfter(before: Records, changes: RecordsById): Records {
   );
 }
 
-function addTo(totals: Totals, standing: Standing | undefined, sign: 1 | -1): void {
+function addTo(
+  totals: Totals,
+  standing: Standing | undefined,
+  sign: 1 | -1,
+): void {
   if (!standing) return;
   totals.owed += sign * Math.max(standing.balance, 0);
   totals.overdue += sign * standing.overdue;

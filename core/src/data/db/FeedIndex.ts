@@ -30,17 +30,22 @@ export class FeedIndex {
 
   /** Newest first. Makes the index if the device has none. */
   async months(): Promise<Month[]> {
-    return Object.keys(await this.counts()).sort().reverse();
+    return Object.keys(await this.counts())
+      .sort()
+      .reverse();
   }
 
   /** A line that was stored again with another time is listed in its old month too. */
   async idsIn(month: Month): Promise<Id[]> {
     const count = (await this.counts())[month] ?? 0;
-    const keys = Array.from({length: Math.ceil(count / IDS_PER_PAGE)}, (_, page) =>
-      feedIdsKey(month, page),
+    const keys = Array.from(
+      {length: Math.ceil(count / IDS_PER_PAGE)},
+      (_, page) => feedIdsKey(month, page),
     );
     const ids = new Set<Id>();
-    await this.storage.readEach<Id[]>(keys, (_, page) => page?.forEach(id => ids.add(id)));
+    await this.storage.readEach<Id[]>(keys, (_, page) =>
+      page?.forEach(id => ids.add(id)),
+    );
     return [...ids];
   }
 
@@ -57,16 +62,24 @@ export class FeedIndex {
     return this.counts();
   }
 
-  private async entriesAdding(lines: readonly Line[], before: Counts): Promise<[string, string][]> {
+  private async entriesAdding(
+    lines: readonly Line[],
+    before: Counts,
+  ): Promise<[string, string][]> {
     const counts = {...before};
     const entries: [string, string][] = [];
     for (const [month, ids] of idsByMonth(lines)) {
       const count = counts[month] ?? 0;
       const lastPage = Math.floor(count / IDS_PER_PAGE);
       const isBegun = count % IDS_PER_PAGE > 0;
-      const onIt = isBegun ? await this.storage.read<Id[]>(feedIdsKey(month, lastPage)) : null;
+      const onIt = isBegun
+        ? await this.storage.read<Id[]>(feedIdsKey(month, lastPage))
+        : null;
       slicesOf((onIt ?? []).concat(ids), IDS_PER_PAGE).forEach((page, step) =>
-        entries.push([feedIdsKey(month, lastPage + step), JSON.stringify(page)]),
+        entries.push([
+          feedIdsKey(month, lastPage + step),
+          JSON.stringify(page),
+        ]),
       );
       counts[month] = count + ids.length;
     }

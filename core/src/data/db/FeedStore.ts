@@ -67,12 +67,16 @@ export class FeedStore {
   /** Those that have lines and reach into the period, newest first. */
   async months(period: Period | null = null): Promise<Month[]> {
     await this.whenBookIsWhole();
-    const months = new Set(await this.storage.exclusively(() => this.index.months()));
+    const months = new Set(
+      await this.storage.exclusively(() => this.index.months()),
+    );
     this.linesInBook.forEach(line => months.add(monthAt(line.at)));
     const newestFirst = [...months].sort().reverse();
     if (!period) return newestFirst;
     const {start, end} = boundsOf(period);
-    return newestFirst.filter(month => month >= monthAt(start) && month <= monthAt(end));
+    return newestFirst.filter(
+      month => month >= monthAt(start) && month <= monthAt(end),
+    );
   }
 
   /** A month's lines, deleted ones too. They are not kept in memory. */
@@ -90,7 +94,9 @@ export class FeedStore {
 
   private async sortedIn(month: Month): Promise<Activity[]> {
     const lines = this.kept.get(month) ?? (await this.read(month));
-    const sorted = this.sorted.get(month) ?? [...lines.values()].filter(isLive).sort(byNewest);
+    const sorted =
+      this.sorted.get(month) ??
+      [...lines.values()].filter(isLive).sort(byNewest);
     this.kept.set(month, lines);
     this.sorted.set(month, sorted);
     return sorted;
@@ -103,7 +109,10 @@ export class FeedStore {
     }
     const keys = (await this.index.idsIn(month)).map(feedKey);
     await this.storage.readEach<Activity>(keys, (_key, record) => {
-      if (record) add(upgradeRecord({collection: 'activities', record}).record as Activity);
+      if (record)
+        add(
+          upgradeRecord({collection: 'activities', record}).record as Activity,
+        );
     });
     this.linesInBook.forEach(add);
     return lines;

@@ -54,13 +54,23 @@ export class LocalDatabase {
     this.storage = new AccountStorage(platform, ownerId);
     this.clock = new Clock(() => platform.now());
     this.feedIndex = new FeedIndex(this.storage);
-    this.feed = new FeedStore(this.storage, this.feedIndex, this.index.byId.activities, () => this.whole);
+    this.feed = new FeedStore(
+      this.storage,
+      this.feedIndex,
+      this.index.byId.activities,
+      () => this.whole,
+    );
     this.recordQueue = new Queue(this.storage, 'queue/');
     this.photoQueue = new Queue(this.storage, 'photoQueue/');
     this.today = () => dayOf(platform.now());
     this.store = new BookStore(this.index, this.today, defaults);
     this.state = this.store.state;
-    this.summaries = new SummaryCache(this.storage, this.index, this.store, this.author.newId);
+    this.summaries = new SummaryCache(
+      this.storage,
+      this.index,
+      this.store,
+      this.author.newId,
+    );
     this.reader = new BookReader(this.storage, this.summaries, {
       index: this.index,
       store: this.store,
@@ -139,7 +149,9 @@ export class LocalDatabase {
     alongWith: readonly [string, string][] = [],
   ): Promise<void> {
     if (changes.length === 0) return;
-    const lines = changes.filter(isFeedOnly).map(({record}) => record as Activity);
+    const lines = changes
+      .filter(isFeedOnly)
+      .map(({record}) => record as Activity);
     await this.summaries.outdateWith([
       ...changes.map(storageEntry),
       ...alongWith,

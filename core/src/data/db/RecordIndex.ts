@@ -45,7 +45,9 @@ export class RecordIndex {
   /** Whether `takeTouched` has anything to give. */
   get isTouched(): boolean {
     const {customerIds, records} = this.touched;
-    return customerIds.size > 0 || COLLECTIONS.some(name => records[name].size > 0);
+    return (
+      customerIds.size > 0 || COLLECTIONS.some(name => records[name].size > 0)
+    );
   }
 
   put<C extends Collection>({collection, record}: Change<C>): void {

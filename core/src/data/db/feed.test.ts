@@ -88,17 +88,23 @@ it('gives the lines of a period', async () => {
   const {feed} = (await withThreeMonths()).account.db;
   const period = {from: '2027-02-01', to: '2027-02-28'};
 
-  expect(await feed.newestFirst({kind: null, period})).toMatchObject([{summary: 'February'}]);
+  expect(await feed.newestFirst({kind: null, period})).toMatchObject([
+    {summary: 'February'},
+  ]);
 });
 
 it('reads no older month than a first page needs', async () => {
   const phone = await withThreeMonths();
   const {entries} = phone.device.disk;
   for (const [key, json] of entries) {
-    if (key.includes('/feed/') && json.includes('January')) entries.set(key, 'unreadable');
+    if (key.includes('/feed/') && json.includes('January'))
+      entries.set(key, 'unreadable');
   }
 
-  const page = await phone.account.db.feed.newestFirst({kind: null, period: null}, 2);
+  const page = await phone.account.db.feed.newestFirst(
+    {kind: null, period: null},
+    2,
+  );
 
   expect(page.map(line => line.summary)).toEqual(['March', 'February']);
 });

@@ -26,9 +26,17 @@ async function withDebtor(options = {}) {
   return {team, phone, customerId};
 }
 
-async function summariesStored({account: {db: {storage}}}) {
+async function summariesStored({
+  account: {
+    db: {storage},
+  },
+}) {
   await expect
-    .poll(async () => (await storage.read(HEAD_KEY))?.madeAfter === (await storage.read(LAST_WRITE_KEY)))
+    .poll(
+      async () =>
+        (await storage.read(HEAD_KEY))?.madeAfter ===
+        (await storage.read(LAST_WRITE_KEY)),
+    )
     .toBe(true);
 }
 
@@ -37,7 +45,9 @@ async function reopen(before, device = before.device.restart()) {
   const phone = new TestPhone(device, before.login);
   onTestFinished(() => phone.client.stop());
   const first = new Promise(resolve => {
-    phone.client.session.subscribe(({status}) => status === 'signedIn' && resolve(phone.shown));
+    phone.client.session.subscribe(
+      ({status}) => status === 'signedIn' && resolve(phone.shown),
+    );
   });
   void phone.client.start();
   return {phone, first: await first};
@@ -102,7 +112,9 @@ it('makes damaged summaries again', async () => {
   const key = `${phone.account.id}/${shardKey(shardOf(customerId))}`;
   phone.device.disk.entries.set(key, '[{"broken');
   const mended = await reopen(phone);
-  await expect.poll(() => mended.phone.device.disk.entries.get(key)).toContain(customerId);
+  await expect
+    .poll(() => mended.phone.device.disk.entries.get(key))
+    .toContain(customerId);
 
   const {first} = await reopenHalfRead(mended.phone);
 
@@ -134,7 +146,9 @@ it('holds any other save until the whole book is read', async () => {
   const {phone: before, customerId} = await withDebtor();
   const {phone, readTheRest} = await reopenHalfRead(before);
 
-  const wasWhole = rename(phone, customerId, 'Oya').then(() => phone.shown.isWhole);
+  const wasWhole = rename(phone, customerId, 'Oya').then(
+    () => phone.shown.isWhole,
+  );
   await enterPayment(phone, {customerId, amount: 200});
   readTheRest();
 

@@ -23,7 +23,9 @@ export function isFeedOnly({collection, record}: Change): boolean {
 /** Each record has a storage key of its own, such as `book/jobs/<id>`. */
 export function recordKey(change: Change): string {
   const {collection, record} = change;
-  return isFeedOnly(change) ? feedKey(record.id) : bookKey(collection, record.id);
+  return isFeedOnly(change)
+    ? feedKey(record.id)
+    : bookKey(collection, record.id);
 }
 
 export function bookKey(collection: Collection, id: Id): string {

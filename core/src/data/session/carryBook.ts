@@ -20,7 +20,9 @@ export async function carryBook(
   const queued: QueueEntry = {version: new Date(platform.now()).toISOString()};
 
   const keys = await from.keys('', RECORD_QUEUE_PREFIX);
-  const carried = keys.filter(key => key !== POSITION_KEY && !key.startsWith(CACHE_PREFIX));
+  const carried = keys.filter(
+    key => key !== POSITION_KEY && !key.startsWith(CACHE_PREFIX),
+  );
   for (const slice of from.inCalls(carried)) {
     const entries: [string, unknown][] = [];
     await from.readEach<object>(slice, (key, value) => {

@@ -32,7 +32,10 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
     mergeWithStored(change, stored[index] ?? null),
   );
   // This device's own records come back too, and need no write or redraw.
-  const news = arrivals.filter(({change, storedJson}) => !storedJson || JSON.stringify(change.record) !== storedJson);
+  const news = arrivals.filter(
+    ({change, storedJson}) =>
+      !storedJson || JSON.stringify(change.record) !== storedJson,
+  );
   await lookAfterPhotos(db, news);
   await db.storeRecords(news.map(({change}) => change));
 

@@ -53,7 +53,10 @@ function linesIn(feed: readonly Activity[], period: Period): Activity[] {
 }
 
 /** Among other kinds, reminders do not count, since they fold into few rows. */
-export function countsTowardsLimit(line: Activity, {kind}: FeedFilter): boolean {
+export function countsTowardsLimit(
+  line: Activity,
+  {kind}: FeedFilter,
+): boolean {
   return kind !== null || line.type !== 'reminder_opened';
 }
 

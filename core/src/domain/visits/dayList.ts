@@ -109,7 +109,10 @@ export function dayList(
 }
 
 /** Needs no entries. It can also be true of someone who is only on a later day's list. */
-export function isOnTodaysList({visits, bookings}: Standing, today: Day): boolean {
+export function isOnTodaysList(
+  {visits, bookings}: Standing,
+  today: Day,
+): boolean {
   return (
     visits.some(visit => visit.day <= today) ||
     (bookings.lastListedOn !== null && bookings.lastListedOn >= today)

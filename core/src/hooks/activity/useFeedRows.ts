@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 
-import {filterFeed, type FeedFilter} from '../../domain/activity/activityFeed';
+import type {ActivityKind} from '../../domain/activity/activityFeed';
 import {
   feedRows,
   type FeedRow,
@@ -14,19 +14,18 @@ interface FeedRows {
 }
 
 export function useFeedRows(
-  feed: readonly Activity[],
-  {kind, period}: FeedFilter,
-  limit?: number,
+  lines: readonly Activity[],
+  kind: ActivityKind | null,
 ): FeedRows {
   const [openRuns, setOpenRuns] = useState<string[]>([]);
   const rows = useMemo(
     () =>
       feedRows(
-        filterFeed(feed, {kind, period}, limit),
+        lines,
         // Whoever asks for reminders wants to see each one.
         kind === 'reminders' ? null : new Set(openRuns),
       ),
-    [feed, kind, period, limit, openRuns],
+    [lines, kind, openRuns],
   );
   return {
     rows,

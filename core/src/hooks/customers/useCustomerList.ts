@@ -17,7 +17,9 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
   const language = useLanguage();
   const customers = useBook(book => book.customers);
   const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
-  const searched = useBook(book => (query.search.trim() ? book.standings : null));
+  const searched = useBook(book =>
+    query.search.trim() ? book.standings : null,
+  );
 
   const sortByName = useMemo(() => createNameSorter(language), [language]);
   const byName = useMemo(() => sortByName(customers), [customers, sortByName]);

@@ -19,8 +19,8 @@ export function useSetUpOffer(): SetUpOffer | null {
   const {businessName, currency, setUpAnsweredAt} = useBook(
     book => book.settings,
   );
-  const isBookWhole = useSyncState(state => state.firstDownload === null);
-  if (!isBookWhole || setUpAnsweredAt || businessName) return null;
+  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  if (!isDownloaded || setUpAnsweredAt || businessName) return null;
 
   return {
     summary: t('setUp.summary', {currency}),

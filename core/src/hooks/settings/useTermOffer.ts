@@ -34,7 +34,9 @@ export function useTermOffer({place}: TermOfferPlace): TermOffer | null {
   const hasTerm = paymentTermDays !== null;
   const mayAsk =
     isDownloaded && termAskedAt === null && (place === 'settings' || !hasTerm);
-  const count = useBook(book => (mayAsk && book.isWhole ? countUndatedDebts(book) : 0));
+  const count = useBook(book =>
+    mayAsk && book.isWhole ? countUndatedDebts(book) : 0,
+  );
   if (count === 0) return null;
 
   const termDays = paymentTermDays ?? USUAL_TERM_DAYS;

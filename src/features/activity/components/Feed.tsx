@@ -17,7 +17,12 @@ export function Feed(): ReactNode {
   const navigation = useAppNavigation();
   const [filters, setFilters] = useState(NO_FILTERS);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const {data: lines, error, refetch, isPlaceholderData} = useActivityFeed(
+  const {
+    data: lines,
+    error,
+    refetch,
+    isPlaceholderData,
+  } = useActivityFeed(
     {kind: filters.kind, period: usePeriod(filters.period)},
     {limit, isWatched: useIsFocused()},
   );
@@ -43,7 +48,14 @@ export function Feed(): ReactNode {
     );
   if (!lines) return <LoadingState />;
   if (lines.length > 0 || filters !== NO_FILTERS)
-    return <FeedList lines={lines} filters={filters} onFilter={filter} onEndReached={showMore} />;
+    return (
+      <FeedList
+        lines={lines}
+        filters={filters}
+        onFilter={filter}
+        onEndReached={showMore}
+      />
+    );
   if (isPlaceholderData) return <LoadingState />;
   return (
     <View className="grow px-page">

@@ -22,9 +22,14 @@ function isInCard(row: FeedRow | undefined): boolean {
   return row !== undefined && row.type !== 'day';
 }
 
-export function FeedList({lines, filters, onFilter, onEndReached}: FeedListProps): ReactNode {
+export function FeedList({
+  lines,
+  filters,
+  onFilter,
+  onEndReached,
+}: FeedListProps): ReactNode {
   const {t} = useTranslation();
-  const {rows, toggleRun} = useFeedRows(lines, {kind: filters.kind, period: null});
+  const {rows, toggleRun} = useFeedRows(lines, filters.kind);
 
   return (
     <List
@@ -50,7 +55,9 @@ export function FeedList({lines, filters, onFilter, onEndReached}: FeedListProps
           </RowFrame>
         )
       }
-      ListHeaderComponent={<FeedFilters filters={filters} onChange={onFilter} />}
+      ListHeaderComponent={
+        <FeedFilters filters={filters} onChange={onFilter} />
+      }
       empty={
         <EmptyState
           icon="filter-off-outline"

@@ -15,9 +15,9 @@ import {useCustomerQuery} from '../hooks/useCustomerQuery';
 export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useCustomerQuery(props);
-  const isBookWhole = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useSyncState(state => state.firstDownload === null);
   const hasCustomers = useBook(book => book.customers.length > 0);
-  const showsList = isBookWhole && hasCustomers;
+  const showsList = isDownloaded && hasCustomers;
 
   return (
     <Screen

@@ -22,7 +22,7 @@ export function FeedRows({
 }: FeedRowsProps): ReactNode {
   const [params] = useQueryParams();
   const kind = oneOf(ACTIVITY_KINDS, params.get('type'));
-  const byDay = useFeedRows(isByDay ? lines : [], {kind, period: null});
+  const byDay = useFeedRows(isByDay ? lines : [], kind);
   const rows = isByDay
     ? byDay.rows
     : lines.map((line): FeedRow => ({type: 'line', key: line.id, line}));

@@ -1,4 +1,3 @@
-import {filterFeed} from '@ustapad/core/domain/activity/activityFeed';
 import {addedTotals} from '@ustapad/core/domain/activity/addedTotals';
 import type {Activity} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
@@ -13,21 +12,16 @@ import {useActivityTable} from '../hooks/useActivityTable';
 import {FeedRows} from './FeedRows';
 
 interface FeedTableProps {
-  /** Newest first. It needs to hold only the lines of the chosen period. */
-  feed: readonly Activity[];
+  /** Those of the chosen period, newest first. */
+  lines: readonly Activity[];
   dates: PeriodInAddress;
   empty: ReactNode;
 }
 
-export function FeedTable({feed, dates, empty}: FeedTableProps): ReactNode {
+export function FeedTable({lines, dates, empty}: FeedTableProps): ReactNode {
   const {t} = useTranslation();
   const book = useBook(state => state);
   const [search] = useSearchText();
-  const {period} = dates;
-  const lines = useMemo(
-    () => filterFeed(feed, {kind: null, period}),
-    [feed, period],
-  );
   const table = useActivityTable(lines);
   const isByDay = table.isInGivenOrder && search === '';
   const columns = useActivityColumns(isByDay);

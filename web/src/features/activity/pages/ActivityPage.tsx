@@ -16,13 +16,13 @@ import {FeedTable} from '../components/FeedTable';
 export function ActivityPage(): ReactNode {
   const {t} = useTranslation();
   const dates = usePeriodParams('thisMonth');
-  const feed = useActivityFeed();
+  const feed = useActivityFeed({kind: null, period: dates.period});
   return (
     <Page title={t('common.tabs.activity')}>
       <TableCard>
         <Loaded query={feed}>
           {lines => (
-            <FeedTable feed={lines} dates={dates} empty={<NoActivity />} />
+            <FeedTable lines={lines} dates={dates} empty={<NoActivity />} />
           )}
         </Loaded>
       </TableCard>
