@@ -160,10 +160,10 @@ it('says when a customer was last reminded', async () => {
     .toMatch(/Cem Su .*Feb \d, 2020/);
 });
 
-it('selects rows with Space, and reminds them with R', async () => {
+it('selects rows with Space, and reminds them with M', async () => {
   const {tab} = await panel.openDesk('/', BOOK);
 
-  await tab.type('/{ArrowDown}{Space}{ArrowDown}{Space}r');
+  await tab.type('/{ArrowDown}{Space}{ArrowDown}{Space}m');
 
   await tab.page.getByRole('dialog').waitFor();
   expect(await tab.text()).toMatch(/Ali Tan.*Cem Su(?!.*İsmail)/);

@@ -118,6 +118,13 @@ describe(
       await visit(tab, 'Send a message');
     });
 
+    it('in the dialogs for selected customers', async () => {
+      const {tab} = await panel.openDesk('/customers', BOOK);
+      await tab.field('Select all').check();
+
+      await visitEach(tab, ['Remind', 'Statements', 'Group or tag']);
+    });
+
     it('in the dialogs of Settings', async () => {
       const {tab} = await panel.openDesk('/settings/general');
       await visit(tab, 'Edit');

@@ -35,7 +35,7 @@ export function SelectionBar({
       <Action
         icon={MessageCircle}
         label={t('web.selection.remind')}
-        keyCap="R"
+        keyCap="M"
         opens={{type: 'remind', query, customerIds}}
       />
       <Action
