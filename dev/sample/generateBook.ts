@@ -18,16 +18,27 @@ export interface BookSize {
   onPlans?: boolean;
 }
 
+/** A busy account, which enters the same number of jobs and payments every day. */
+interface BusyYears {
+  customers: number;
+  years: number;
+}
+
 export const BOOK_SHAPES = {
   usual: {customers: 500, jobsEach: 10},
   large: {customers: 5000, jobsEach: 10},
   oneBigCustomer: {customers: 1, jobsEach: 10_000},
   allOnPlans: {customers: 500, jobsEach: 10, onPlans: true},
-} satisfies Record<string, BookSize>;
+  oneYear: {customers: 500, years: 1},
+  fiveYears: {customers: 500, years: 5},
+} satisfies Record<string, BookSize | BusyYears>;
 export type BookShape = keyof typeof BOOK_SHAPES;
 
 const HISTORY_DAYS = 730;
 const ENTRY_GAP_MS = 100;
+const BUSY_JOBS_A_DAY = 25;
+/** Spreads a busy day's entries over its working hours. */
+const BUSY_ENTRY_GAP_MS = 15 * 60_000;
 const FIRST_NAMES =
   'Ali Ayşe Cem Çetin Deniz Elif Gül Hasan Irmak İpek İsmail Mehmet Oya Özge Şule Ümit'.split(
     ' ',
@@ -37,14 +48,19 @@ const SURNAMES =
     ' ',
   );
 
-function writeCustomer(writer: BookWriter, place: number, today: Day): Id {
+function writeCustomer(
+  writer: BookWriter,
+  place: number,
+  addedOn: Day,
+  today: Day,
+): Id {
   const {pick, between} = writer.random;
   const {address, streets} = BUSINESSES.tr;
   const appointment = instantAt(
     addDays(today, between(-5, 60)),
     `${between(10, 17)}:00`,
   );
-  return writer.customer(addDays(today, -HISTORY_DAYS - 1), {
+  return writer.customer(addedOn, {
     name: `${pick(FIRST_NAMES)} ${pick(FIRST_NAMES)} ${pick(SURNAMES)}`,
     phone: `0500 ${String(place).padStart(7, '0')}`,
     address: address(pick(streets), between(1, 90)),
@@ -60,11 +76,10 @@ function writeCustomer(writer: BookWriter, place: number, today: Day): Id {
 function writeJobAndPayment(
   writer: BookWriter,
   customerId: Id,
-  today: Day,
+  date: Day,
 ): Money {
   const {pick, between} = writer.random;
   const {price, tr: description} = pick(Object.values(WORK));
-  const date = addDays(today, -between(1, HISTORY_DAYS));
   const dueDate =
     between(1, 5) === 1 ? null : addDays(date, pick([0, 7, 14, 30, 60]));
   const amount = price * BUSINESSES.tr.minorUnits;
@@ -99,7 +114,43 @@ function writePlan(
   });
 }
 
-/** Two years of records, the same for the same arguments. See `activityLinesFor`. */
+/** Two years of records, one customer after another. */
+function bookOfSize(seed: number, size: BookSize, today: Day): Change[] {
+  const writer = new BookWriter(seed, ENTRY_GAP_MS);
+  const addedOn = addDays(today, -HISTORY_DAYS - 1);
+  for (let place = 0; place < size.customers; place++) {
+    const customerId = writeCustomer(writer, place, addedOn, today);
+    let owed = 0;
+    for (let job = 0; job < size.jobsEach; job++) {
+      const date = addDays(today, -writer.random.between(1, HISTORY_DAYS));
+      owed += writeJobAndPayment(writer, customerId, date);
+    }
+    if (size.onPlans) writePlan(writer, customerId, owed, today);
+  }
+  return writer.changes;
+}
+
+/** The customers, and then one day after another until yesterday. */
+function busyBook(seed: number, size: BusyYears, today: Day): Change[] {
+  const writer = new BookWriter(seed, BUSY_ENTRY_GAP_MS);
+  const firstDay = addDays(today, -365 * size.years);
+  const customerIds = Array.from({length: size.customers}, (_, place) =>
+    writeCustomer(
+      writer,
+      place,
+      addDays(firstDay, place - size.customers),
+      today,
+    ),
+  );
+  for (let date = firstDay; date < today; date = addDays(date, 1)) {
+    for (let job = 0; job < BUSY_JOBS_A_DAY; job++) {
+      writeJobAndPayment(writer, writer.random.pick(customerIds), date);
+    }
+  }
+  return writer.changes;
+}
+
+/** The same records for the same arguments. See `activityLinesFor`. */
 export function generateBook({
   seed,
   shape,
@@ -109,15 +160,8 @@ export function generateBook({
   shape: BookShape | BookSize;
   today?: Day;
 }): Change[] {
-  const size: BookSize = typeof shape === 'string' ? BOOK_SHAPES[shape] : shape;
-  const writer = new BookWriter(seed, ENTRY_GAP_MS);
-  for (let place = 0; place < size.customers; place++) {
-    const customerId = writeCustomer(writer, place, today);
-    let owed = 0;
-    for (let job = 0; job < size.jobsEach; job++) {
-      owed += writeJobAndPayment(writer, customerId, today);
-    }
-    if (size.onPlans) writePlan(writer, customerId, owed, today);
-  }
-  return writer.changes;
+  const size = typeof shape === 'string' ? BOOK_SHAPES[shape] : shape;
+  return 'years' in size
+    ? busyBook(seed, size, today)
+    : bookOfSize(seed, size, today);
 }

@@ -80,6 +80,12 @@ describe('a generated book', () => {
     expect(generateBook({seed: 1, shape: 'usual', today})).toHaveLength(10_500);
   });
 
+  it('has 25 jobs and 25 payments for each day of a busy year', () => {
+    const book = generateBook({seed: 1, shape: 'oneYear', today});
+
+    expect(book).toHaveLength(500 + 365 * 50);
+  });
+
   it('is the same for the same seed', () => {
     expect(generateBook({seed: 7, shape, today})).toEqual(
       generateBook({seed: 7, shape, today}),
