@@ -56,7 +56,7 @@ async function reopen(before, device = before.device.restart()) {
 async function reopenHalfRead(before) {
   await summariesStored(before);
   const device = before.device.restart();
-  const readTheRest = holdBackWholeBook(device);
+  const readTheRest = holdBackWholeBook(device.platform);
   return {...(await reopen(before, device)), readTheRest};
 }
 
