@@ -11,6 +11,7 @@ import {carryBook} from './carryBook';
 export const SESSION_KEY = 'session';
 const LANGUAGE_KEY = 'language';
 const DELETION_KEY = 'accountWasDeleted';
+const SET_ASIDE_KEY = 'booksSetAside';
 
 export interface StoredSession {
   account: Account;
@@ -81,6 +82,27 @@ export class SessionRepository {
       await this.platform.storage.removeMany([DEVICE_NAME_KEY]);
     await this.platform.storage.removeMany([SESSION_KEY, DELETION_KEY]);
     await this.platform.storage.purge?.();
+  }
+
+  /** The accounts whose books were waiting here when another account signed in. */
+  async readSetAside(): Promise<Account[]> {
+    const [json] = await this.platform.storage.getMany([SET_ASIDE_KEY]);
+    return JSON.parse(json ?? '[]') as Account[];
+  }
+
+  writeSetAside(accounts: Account[]): Promise<void> {
+    return accounts.length > 0
+      ? this.set(SET_ASIDE_KEY, JSON.stringify(accounts))
+      : this.platform.storage.removeMany([SET_ASIDE_KEY]);
+  }
+
+  /** Makes the latest of those the waiting book again. */
+  async bringBackSetAside(): Promise<Account | null> {
+    const [latest, ...earlier] = await this.readSetAside();
+    if (!latest) return null;
+    await this.write(latest, 'ended');
+    await this.writeSetAside(earlier);
+    return latest;
   }
 
   /** Outlives the erased session, so that Sign-in can say why the book is gone. */

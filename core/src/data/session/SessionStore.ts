@@ -156,7 +156,10 @@ export class SessionStore {
       };
     return (await this.repository.hasDeletionNote())
       ? {status: 'signedOut', endedFor: null, reason: 'account_deleted'}
-      : {status: 'signedOut', endedFor: null};
+      : {
+          status: 'signedOut',
+          endedFor: await this.repository.bringBackSetAside(),
+        };
   }
 
   private end(account: OpenAccount, reason?: EndReason): Promise<void> {

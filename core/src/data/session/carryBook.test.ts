@@ -123,6 +123,17 @@ it('does not carry the book to another email unasked', async () => {
   expect(namesOn(phone)).toEqual([]);
 });
 
+it('offers the book again once the other account has signed out', async () => {
+  const {phone} = await phoneOfALostAccount();
+  await phone.client.register(OTHER_LOGIN);
+
+  await phone.client.signOut();
+
+  expect(phone.client.session.getState()).toMatchObject({
+    endedFor: {email: phone.login.email},
+  });
+});
+
 it('finishes carrying at the next start when it was cut off', async () => {
   const {phone, restart, customerId} = await phoneOfALostAccount();
   phone.device.storage.keys = () => Promise.reject(new Error('Killed'));
