@@ -19,7 +19,7 @@ export function QuickEntry(): ReactNode {
   const navigate = useNavigate();
   const isOnList = useMatch('/customers') !== null;
   const customerId = useMatch('/customers/:id')?.params.id ?? '';
-  const isOnCustomer = useBook(book => book.ledgers.has(customerId));
+  const isOnCustomer = useBook(book => book.standings.has(customerId));
   const isDownloading = useSyncState(state => state.firstDownload !== null);
 
   function search(): void {

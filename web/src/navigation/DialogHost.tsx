@@ -1,3 +1,4 @@
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {Suspense, useEffect, type ReactNode} from 'react';
 
 import {
@@ -5,6 +6,8 @@ import {
   useDialogStore,
   type DialogRequest,
 } from '@/store/dialog.store';
+import {DialogOnceRead} from '@components/dialogs/DialogOnceRead';
+import {HeldKeys} from '@components/dialogs/HeldKeys';
 import {AppointmentDialog} from '@features/customers/components/edit/AppointmentDialog';
 import {ChooseCustomerDialog} from '@features/customers/components/edit/ChooseCustomerDialog';
 import {CustomerDialog} from '@features/customers/components/edit/CustomerDialog';
@@ -14,7 +17,7 @@ import {PhotoViewer} from '@features/jobs/components/PhotoViewer';
 import {PaymentDialog} from '@features/payments/components/PaymentDialog';
 import {lazyDialog} from './lazyPart';
 
-// The everyday forms are not lazy: keys typed right after a shortcut must land in them.
+// The everyday forms are not lazy, so that they open at once.
 const PlanDialog = lazyDialog(
   async () =>
     (await import('@features/installments/components/PlanDialog')).PlanDialog,
@@ -91,7 +94,37 @@ export function DialogHost(): ReactNode {
   const {request, serial} = useDialogStore();
   // One account's dialog must not open for the next.
   useEffect(() => closeDialog, []);
-  return request && <Suspense key={serial}>{dialogFor(request)}</Suspense>;
+  if (!request) return null;
+  return (
+    <Suspense key={serial} fallback={<HeldKeys />}>
+      {request.type === 'chooseCustomer' ? (
+        dialogFor(request)
+      ) : (
+        <DialogOnceRead
+          customerId={onlyCustomerOf(request)}
+          onClose={closeDialog}>
+          {dialogFor(request)}
+        </DialogOnceRead>
+      )}
+    </Suspense>
+  );
+}
+
+/** These dialogs show nothing of any other customer. */
+function onlyCustomerOf(request: DialogRequest): Id | undefined {
+  switch (request.type) {
+    case 'job':
+    case 'payment':
+    case 'plan':
+    case 'appointment':
+    case 'statement':
+    case 'bill':
+    case 'message':
+    case 'howToPay':
+      return request.customerId;
+    default:
+      return undefined;
+  }
 }
 
 function dialogFor(request: DialogRequest): ReactNode {

@@ -17,6 +17,7 @@ import {CustomersPage} from '@features/customers/pages/CustomersPage';
 import {JobsTab} from '@features/jobs/components/JobsTab';
 import {DialogHost} from './DialogHost';
 import {lazyPart} from './lazyPart';
+import {OnceRead} from './OnceRead';
 
 const JobsPage = lazyPart(
   async () => (await import('@features/jobs/pages/JobsPage')).JobsPage,
@@ -53,14 +54,15 @@ const SettingsRoutes = lazyPart(
   async () => (await import('./SettingsRoutes')).SettingsRoutes,
 );
 
+/** The one page that needs no entries, and so opens before the book is whole. */
+const CUSTOMERS = {
+  path: 'customers',
+  label: 'common.tabs.customers',
+  Icon: Users,
+} as const;
+
 /** Each gets a route and a link in the side bar. */
 const SECTIONS = [
-  {
-    path: 'customers',
-    label: 'common.tabs.customers',
-    Icon: Users,
-    Page: CustomersPage,
-  },
   {path: 'jobs', label: 'customers.tabs.jobs', Icon: Wrench, Page: JobsPage},
   {
     path: 'payments',
@@ -107,15 +109,18 @@ export function PanelRoutes(): ReactNode {
   return (
     <>
       <Routes>
-        <Route element={<PanelLayout sections={SECTIONS} />}>
-          {SECTIONS.map(({path, Page}) => (
-            <Route key={path} path={`${path}/*`} element={<Page />} />
-          ))}
-          <Route
-            path="customers/:id"
-            element={<CustomerPage tabs={CUSTOMER_TABS} />}
-          />
-          <Route path="payments/who-paid" element={<WhoPaidPage />} />
+        <Route element={<PanelLayout sections={[CUSTOMERS, ...SECTIONS]} />}>
+          <Route path="customers/*" element={<CustomersPage />} />
+          <Route element={<OnceRead />}>
+            {SECTIONS.map(({path, Page}) => (
+              <Route key={path} path={`${path}/*`} element={<Page />} />
+            ))}
+            <Route
+              path="customers/:id"
+              element={<CustomerPage tabs={CUSTOMER_TABS} />}
+            />
+            <Route path="payments/who-paid" element={<WhoPaidPage />} />
+          </Route>
         </Route>
         <Route path="*" element={<ToWantedPage />} />
       </Routes>

@@ -2,6 +2,7 @@ import {useLanguage, useSession} from '@ustapad/core/hooks/useSession';
 import {useEffect, type ReactNode} from 'react';
 
 import {BarePage} from '@/layout/BarePage';
+import {HeldKeys} from '@components/dialogs/HeldKeys';
 import {Loading} from '@components/ui/EmptyState';
 import {AuthRoutes} from '@features/auth/components/AuthRoutes';
 import {UnreadablePage} from '@features/auth/pages/UnreadablePage';
@@ -21,6 +22,7 @@ export function SessionRoutes(): ReactNode {
       return (
         <BarePage>
           <Loading />
+          <HeldKeys />
         </BarePage>
       );
     case 'unreadable':

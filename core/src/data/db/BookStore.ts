@@ -23,7 +23,7 @@ import {
   type Settings,
 } from '../../domain/records/records';
 import {createYielder, slicesOf} from '../scheduling';
-import {ImmutableMap} from './ImmutableMap';
+import {ImmutableMap, type MapChanges} from './ImmutableMap';
 import type {RecordIndex} from './RecordIndex';
 import {reviewCustomer, type CustomerReview} from './reviewCustomer';
 
@@ -39,6 +39,7 @@ export class BookStore {
   private standings = new ImmutableMap<Id, Standing>();
   /** The customers who are shown from their summary, since their entries are not in the index yet. */
   private readonly unread = new Map<Id, Summary>();
+  private readonly justRead = new Set<Id>();
   private isWhole = false;
   private changedIds = new Set<Id>();
   private readonly mutex = new Mutex();
@@ -79,6 +80,7 @@ export class BookStore {
 
   markRead(customerId: Id): void {
     this.unread.delete(customerId);
+    this.justRead.add(customerId);
     this.index.touch(customerId);
   }
 
@@ -115,8 +117,19 @@ export class BookStore {
         today === book.today
           ? customerIds
           : new Set(this.index.byId.customers.keys());
+      // Being read changes no figure, so lists need not redraw for each batch of a start.
+      const unchanged = new Set(isSame ? this.justRead : []);
+      this.justRead.clear();
       const reviews = await this.review([...stale], today);
-      const totals = this.replaceCustomers(reviews, book.totals);
+      this.ledgers = this.ledgers.with(
+        new Map(reviews.map(({customerId, ledger}) => [customerId, ledger])),
+      );
+      const standings = new Map<Id, Standing | undefined>(
+        isWhole === book.isWhole ? [] : this.ledgers,
+      );
+      for (const {customerId, standing} of reviews)
+        if (!unchanged.has(customerId)) standings.set(customerId, standing);
+      const totals = this.replaceStandings(standings, book.totals);
       this.state.setState({
         ...lists,
         today,
@@ -164,17 +177,15 @@ export class BookStore {
       : reviewCustomer(this.index, customerId, today);
   }
 
-  private replaceCustomers(reviews: CustomerReview[], before: Totals): Totals {
+  private replaceStandings(
+    standings: MapChanges<Id, Standing>,
+    before: Totals,
+  ): Totals {
     const totals = {...before};
-    const ledgers = new Map<Id, Ledger | undefined>();
-    const standings = new Map<Id, Standing | undefined>();
-    for (const {customerId, ledger, standing} of reviews) {
+    standings.forEach((standing, customerId) => {
       addTo(totals, this.standings.get(customerId), -1);
       addTo(totals, standing, 1);
-      ledgers.set(customerId, ledger);
-      standings.set(customerId, standing);
-    }
-    this.ledgers = this.ledgers.with(ledgers);
+    });
     this.standings = this.standings.with(standings);
     return totals;
   }

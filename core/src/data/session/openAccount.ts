@@ -58,10 +58,11 @@ export async function openAccount(
     keys => void db.load(keys).catch(onUnreadable),
   );
   try {
-    await db.open();
-    db.whenWhole().catch(onUnreadable);
+    // These come first, since reading the rest of the book would hold them up.
     await db.deviceName.load();
     db.clock.offset = (await position.read()).clockOffset;
+    await db.open();
+    db.whenWhole().catch(onUnreadable);
   } catch (error) {
     stopWatchingTabs?.();
     throw error;

@@ -1,5 +1,5 @@
 import {agingAsOf, type AgingBucket} from '../ledger/aging';
-import type {Book} from '../ledger/book';
+import type {Book, RecordsById} from '../ledger/book';
 import type {Standing} from '../ledger/standing';
 import type {Id} from '../records/fields';
 import {
@@ -113,7 +113,7 @@ export function dependsOnEntries({
 /** A customer keeps the ids of deleted labels, so that they can come back. */
 export function labelsOf(
   {groupId, tagIds}: Pick<Customer, 'groupId' | 'tagIds'>,
-  {records}: Pick<Book, 'records'>,
+  {records}: {records: Pick<RecordsById, 'groups' | 'tags'>},
 ): {group: Group | null; tags: Tag[]} {
   const group = groupId === null ? undefined : records.groups.get(groupId);
   return {

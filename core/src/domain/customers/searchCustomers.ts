@@ -38,6 +38,10 @@ function foldJobs({jobs = []}: Standing, known: Map<string, string>): string {
   return text;
 }
 
+export function searchesJobs(search: string): boolean {
+  return wordsOf(search).trim().length >= SHORTEST_JOB_SEARCH;
+}
+
 /**
  * The best match first: that very name, then matches in the name, in the other
  * details and in jobs. Equal matches keep the order of `listed`.
@@ -49,7 +53,7 @@ export function searchCustomers(
   const wanted = wordsOf(search);
   const matches = createMatcher(search);
   const gradeOf = createGrader(search);
-  const looksInJobs = wanted.trim().length >= SHORTEST_JOB_SEARCH;
+  const looksInJobs = searchesJobs(search);
   const knownJobs = new Map<string, string>();
   const byGrade = (): Customer[][] => Array.from({length: NO_MATCH}, () => []);
   const named: Customer[] = [];

@@ -28,7 +28,7 @@ export interface Standing extends Summary {
   overdueSince: Day | null;
   /** Those still to be done, missed ones too. Soonest first. */
   visits: readonly Visit[];
-  /** For a search to look in. Absent until the customer's entries have been read. */
+  /** For a search to look in. Can be absent until the whole book has been read. */
   jobs?: readonly Job[];
 }
 

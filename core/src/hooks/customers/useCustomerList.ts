@@ -6,17 +6,27 @@ import {
   type CustomerQuery,
 } from '../../domain/customers/customerList';
 import {createNameSorter} from '../../domain/customers/nameOrder';
-import {searchCustomers} from '../../domain/customers/searchCustomers';
+import {
+  searchCustomers,
+  searchesJobs,
+} from '../../domain/customers/searchCustomers';
 import type {Customer} from '../../domain/records/records';
 import {useBook} from '../useBook';
 import {useAccount, useLanguage} from '../useSession';
+
+/** False just after a start, if the query looks in jobs. A search can then still find more, after those it has. */
+export function useIsListComplete({aging, search}: CustomerQuery): boolean {
+  return useBook(book => book.isWhole) || !(aging || searchesJobs(search));
+}
 
 /** Rows read their own balance with `useStanding`, so a payment redraws one row and not the list. */
 export function useCustomerList(query: CustomerQuery): Customer[] {
   const {state} = useAccount().db;
   const language = useLanguage();
   const customers = useBook(book => book.customers);
-  const watchedBook = useBook(book => (dependsOnEntries(query) ? book : null));
+  const watched = useBook(book =>
+    dependsOnEntries(query) ? book.standings : null,
+  );
   const searched = useBook(book =>
     query.search.trim() ? book.standings : null,
   );
@@ -29,10 +39,11 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
     () => ({overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed}),
     [overdue, owes, hasBalance, groupId, tagId, aging, sort, reversed],
   );
-  const listed = useMemo(
-    () => listStandings(byName, watchedBook ?? state.getState(), choices),
-    [byName, choices, state, watchedBook],
-  );
+  const listed = useMemo(() => {
+    const book = state.getState();
+    const standings = watched ?? book.standings;
+    return listStandings(byName, {...book, standings}, choices);
+  }, [byName, choices, state, watched]);
   // `listed` is not made again for a new job, which a search must still find.
   const current = useMemo(
     () =>

@@ -11,7 +11,7 @@ import {Kbd} from '@components/ui/Kbd';
 import {Notice} from '@components/ui/Notice';
 import {Dialog, DialogBody, DialogFooter, type DialogProps} from './Dialog';
 import {DiscardQuestion} from './DiscardQuestion';
-import {dropKeys, holdKeys, releaseKeys} from './typeAhead';
+import {dropKeys, holdKeys} from './typeAhead';
 import {useEnterGuard} from './useEnterGuard';
 import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 
@@ -57,7 +57,7 @@ export function FormDialog<Values extends FieldValues>({
   async function save(event: SyntheticEvent, next?: () => void): Promise<void> {
     event.preventDefault();
     if (obstacle) return;
-    holdKeys();
+    const releaseKeys = holdKeys();
     if (!(await saving.submit())) return dropKeys();
     // An earlier toast's Ctrl+Z would now undo the wrong entry.
     hideToast();

@@ -2,13 +2,13 @@ import {flushSync} from 'react-dom';
 
 import {replayKey} from './replayKey';
 
-// Saving takes a moment, and what is typed meanwhile is meant for the next form.
+// Saving or opening a form can take a moment, and what is typed meanwhile is meant for the next form.
 // Those keys wait here until that form is open.
 
 const MODIFIERS = ['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock'];
 
 let waiting: KeyboardEvent[] = [];
-let isHolding = false;
+const holds = new Set<symbol>();
 
 export function isModifier(key: string): boolean {
   return MODIFIERS.includes(key);
@@ -22,24 +22,38 @@ function isForBrowser({key, ctrlKey, metaKey, altKey}: KeyboardEvent): boolean {
 
 function hold(event: KeyboardEvent): void {
   if (isModifier(event.key) || isForBrowser(event)) return;
-  event.preventDefault();
-  event.stopPropagation();
+  swallow(event);
   waiting.push(event);
 }
 
-/** A click ends the wait, so that a slow server cannot lock the keyboard. */
-export function holdKeys(): void {
-  isHolding = true;
-  window.addEventListener('keydown', hold, {capture: true});
-  window.addEventListener('pointerdown', dropKeys);
+function swallow(event: KeyboardEvent): void {
+  event.preventDefault();
+  event.stopPropagation();
 }
 
-/** Types the waiting keys. If one of them starts another save, the rest wait for that too. */
-export function releaseKeys(): void {
-  isHolding = false;
-  window.removeEventListener('keydown', hold, {capture: true});
-  window.removeEventListener('pointerdown', dropKeys);
-  while (!isHolding) {
+/**
+ * Holds `first`, if given, and every key until the result is called.
+ * A click ends the wait, so that a slow server cannot lock the keyboard.
+ */
+export function holdKeys(first?: KeyboardEvent): () => void {
+  const ours = Symbol();
+  holds.add(ours);
+  if (first) {
+    swallow(first);
+    // It may be a key that is being replayed, with others still behind it.
+    waiting.unshift(first);
+  }
+  window.addEventListener('keydown', hold, {capture: true});
+  window.addEventListener('pointerdown', dropKeys);
+  return () => {
+    if (holds.delete(ours)) typeWaitingKeys();
+  };
+}
+
+/** If one of them starts another wait, the rest wait for that too. */
+function typeWaitingKeys(): void {
+  if (holds.size === 0) stopListening();
+  while (holds.size === 0) {
     const event = waiting.shift();
     if (!event) return;
     // With one key missing, a later Enter would save something else than was typed.
@@ -49,5 +63,11 @@ export function releaseKeys(): void {
 
 export function dropKeys(): void {
   waiting = [];
-  releaseKeys();
+  holds.clear();
+  stopListening();
+}
+
+function stopListening(): void {
+  window.removeEventListener('keydown', hold, {capture: true});
+  window.removeEventListener('pointerdown', dropKeys);
 }

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useQueryParams} from '@/hooks/useQueryParams';
 import {useSearchText} from '@/hooks/useSearchText';
+import {Loading} from '@components/ui/EmptyState';
 import type {Column} from './ColumnHead';
 import {DataTable, type DataTableProps} from './DataTable';
 import {ExportButton} from './ExportButton';
@@ -30,6 +31,8 @@ export interface RecordTableProps<Row> extends Partial<
   totals: Total[];
   /** Counts the rows, where they are not "entries". */
   countText?: string;
+  /** More rows may yet come, so there are no totals and no export. */
+  isIncomplete?: boolean;
   /** Filters that the page applies itself, and the names of those that are on. */
   ownFilters?: {controls: ReactNode; chosen: string[]};
   empty?: ReactNode;
@@ -48,6 +51,7 @@ export function RecordTable<Row>({
   keyOf,
   totals,
   countText,
+  isIncomplete,
   search,
   dates,
   ownFilters,
@@ -62,10 +66,12 @@ export function RecordTable<Row>({
   const narrowedBy = useNarrowing(table);
   const {rows, fields, filters = []} = table;
 
-  const sums = [
-    countText ?? t('web.table.rows', {count: rows.length}),
-    ...totals.map(total => `${total.label}: ${format.money(total.amount)}`),
-  ];
+  const sums = isIncomplete
+    ? [t('common.loading')]
+    : [
+        countText ?? t('web.table.rows', {count: rows.length}),
+        ...totals.map(total => `${total.label}: ${format.money(total.amount)}`),
+      ];
   const caption = [
     dates?.period ? describePeriod(dates.period, format) : [],
     ownFilters?.chosen ?? [],
@@ -89,7 +95,11 @@ export function RecordTable<Row>({
         </TableFilters>
       )}
       {rows.length === 0 ? (
-        noRows
+        isIncomplete ? (
+          <Loading />
+        ) : (
+          noRows
+        )
       ) : (
         <div style={amountWidth} className="print:hidden">
           {renderRows({
@@ -107,11 +117,13 @@ export function RecordTable<Row>({
                   className="text-caption font-medium tabular-nums text-muted">
                   {sums.join(' · ')}
                 </p>
-                <ExportButton
-                  name={label}
-                  period={dates?.period}
-                  table={table}
-                />
+                {!isIncomplete && (
+                  <ExportButton
+                    name={label}
+                    period={dates?.period}
+                    table={table}
+                  />
+                )}
               </>
             )}
           </div>

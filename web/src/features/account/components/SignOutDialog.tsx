@@ -7,12 +7,22 @@ import {useNavigate} from 'react-router';
 
 import {useAction} from '@/hooks/useAction';
 import {ConfirmDialog} from '@components/dialogs/ConfirmDialog';
+import {DialogOnceRead} from '@components/dialogs/DialogOnceRead';
 import {Notice} from '@components/ui/Notice';
 import {hasUnsavedForm} from '@services/unsavedForms';
 
 const CHECK_OTHER_TABS_MS = 500;
 
+/** What is unsent is known only once the whole book has been read. */
 export function SignOutDialog({onClose}: {onClose(): void}): ReactNode {
+  return (
+    <DialogOnceRead onClose={onClose}>
+      <SignOutQuestion onClose={onClose} />
+    </DialogOnceRead>
+  );
+}
+
+function SignOutQuestion({onClose}: {onClose(): void}): ReactNode {
   const {t} = useTranslation();
   const client = useClient();
   const navigate = useNavigate();

@@ -1,5 +1,5 @@
-import {labelsOf} from '@ustapad/core/domain/customers/customerList';
 import {balanceStatusOf} from '@ustapad/core/domain/ledger/ledger';
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {describeBalanceStatus} from '@ustapad/core/i18n/listedBalance';
@@ -9,25 +9,25 @@ import {useTranslation} from 'react-i18next';
 
 import {Amount} from '@components/table/cells';
 import {ColorDot, Pill} from '@components/ui/Pill';
-import type {CustomerRow} from '../customerRow';
+import {useLabelsOf} from '../hooks/useLabelsOf';
 
 /** A credit has no minus sign, so show it with a `BalanceStatusPill`. */
-export function Balance({ledger}: {ledger: CustomerRow}): ReactNode {
+export function Balance({standing}: {standing: Standing}): ReactNode {
   return (
     <Amount
-      value={Math.abs(ledger.balance)}
-      tone={BALANCE_TONES[balanceStatusOf(ledger)]}
+      value={Math.abs(standing.balance)}
+      tone={BALANCE_TONES[balanceStatusOf(standing)]}
     />
   );
 }
 
-export function BalanceStatusPill({ledger}: {ledger: CustomerRow}): ReactNode {
+export function BalanceStatusPill({standing}: {standing: Standing}): ReactNode {
   const {t} = useTranslation();
   const today = useBook(book => book.today);
-  const status = balanceStatusOf(ledger);
+  const status = balanceStatusOf(standing);
   return (
     <Pill tone={BALANCE_TONES[status]}>
-      {describeBalanceStatus(ledger, today, t)}
+      {describeBalanceStatus(standing, today, t)}
     </Pill>
   );
 }
@@ -42,10 +42,8 @@ export function CustomerLabels({
   customer: Customer;
   most?: number;
 }): ReactNode {
-  const {group, tags} = labelsOf(
-    customer,
-    useBook(book => book),
-  );
+  const labelsOf = useLabelsOf();
+  const {group, tags} = labelsOf(customer);
   const labels = group ? [group, ...tags] : tags;
   return (
     <>

@@ -1,3 +1,4 @@
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {dayOf, instantAt} from '@ustapad/core/domain/values/days';
 import {nextVisit} from '@ustapad/core/domain/visits/openVisits';
@@ -21,16 +22,15 @@ import {
   CustomerLabels,
   BalanceStatusPill,
 } from '../components/BalanceStatus';
-import type {CustomerRow} from '../customerRow';
 
 /** A column that none of the rows would fill leaves its room to the names. */
 export function useCustomerColumns(
-  rows: readonly CustomerRow[],
-): Column<CustomerRow>[] {
+  rows: readonly Standing[],
+): Column<Standing>[] {
   const {t} = useTranslation();
   const today = useBook(book => book.today);
 
-  const columns: (Column<CustomerRow> | false)[] = [
+  const columns: (Column<Standing> | false)[] = [
     {
       title: t('terms.sort.name'),
       sortBy: 'name',
@@ -69,8 +69,8 @@ export function useCustomerColumns(
         'w-[max(9rem,var(--amount-width))] !pl-0 text-right md:w-[max(10rem,var(--amount-width))]',
       cell: row => (
         <div className="flex flex-col items-end">
-          <Balance ledger={row} />
-          <BalanceStatusPill ledger={row} />
+          <Balance standing={row} />
+          <BalanceStatusPill standing={row} />
         </div>
       ),
     },
@@ -82,7 +82,7 @@ function Name({customer}: {customer: Customer}): ReactNode {
   const {t} = useTranslation();
   const [search] = useSearchText();
   const match = useBook(book => {
-    const found = book.ledgers.get(customer.id);
+    const found = book.standings.get(customer.id);
     return found && describeMatch(found, search, t);
   });
   const detail = match ?? customer.phone;
@@ -108,7 +108,7 @@ function Name({customer}: {customer: Customer}): ReactNode {
   );
 }
 
-function NextVisit({row}: {row: CustomerRow}): ReactNode {
+function NextVisit({row}: {row: Standing}): ReactNode {
   const visit = useBook(book => nextVisit(row, book.today));
   if (!visit) return null;
   return visit.time ? (

@@ -1,5 +1,5 @@
-import {labelsOf} from '@ustapad/core/domain/customers/customerList';
-import type {Book} from '@ustapad/core/domain/ledger/book';
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
+import type {Day} from '@ustapad/core/domain/records/fields';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {nextVisit} from '@ustapad/core/domain/visits/openVisits';
 import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
@@ -13,20 +13,24 @@ import {
   type SortableField,
 } from '@components/table/useSortedRows';
 import type {Table} from '@components/table/useTable';
-import type {CustomerRow} from '../customerRow';
 import {useCustomerQuery} from './useCustomerQuery';
+import {useLabelsOf, type LabelsOf} from './useLabelsOf';
 
-function fieldsOf(book: Book, t: Translate): SortableField<CustomerRow>[] {
-  function labelNames({customer}: CustomerRow): string | null {
-    const {group, tags} = labelsOf(customer, book);
+function fieldsOf(
+  today: Day,
+  labelsOf: LabelsOf,
+  t: Translate,
+): SortableField<Standing>[] {
+  function labelNames({customer}: Standing): string | null {
+    const {group, tags} = labelsOf(customer);
     return (
       (group ? [group, ...tags] : tags).map(({name}) => name).join(', ') || null
     );
   }
 
   /** A visit with no time follows the day's others. */
-  function visitKey(row: CustomerRow): string | null {
-    const visit = nextVisit(row, book.today);
+  function visitKey(row: Standing): string | null {
+    const visit = nextVisit(row, today);
     return visit && `${visit.day} ${visit.time ?? '24:00'}`;
   }
 
@@ -49,7 +53,7 @@ function fieldsOf(book: Book, t: Translate): SortableField<CustomerRow>[] {
       title: t('terms.sort.nextAppointment'),
       type: 'day',
       firstDirection: 'ascending',
-      value: row => nextVisit(row, book.today)?.day ?? null,
+      value: row => nextVisit(row, today)?.day ?? null,
       sortKey: visitKey,
     },
     {
@@ -82,15 +86,23 @@ function fieldsOf(book: Book, t: Translate): SortableField<CustomerRow>[] {
 }
 
 /** Customers are filtered and searched as on the phone, with the best match first. */
-export function useCustomerTable(): Table<CustomerRow> {
+export function useCustomerTable(): Table<Standing> {
   const {t} = useTranslation();
-  const book = useBook(state => state);
+  const standings = useBook(book => book.standings);
+  const today = useBook(book => book.today);
+  const labelsOf = useLabelsOf();
   const [query] = useCustomerQuery();
   const listed = useCustomerList({...query, sort: 'name', reversed: false});
+  // Until the book is whole, this filter would list only some of its customers.
+  const awaitsAging = useBook(book => query.aging !== null && !book.isWhole);
   const rows = useMemo(
-    (): CustomerRow[] => listed.flatMap(({id}) => book.ledgers.get(id) ?? []),
-    [book, listed],
+    () =>
+      awaitsAging ? [] : listed.flatMap(({id}) => standings.get(id) ?? []),
+    [awaitsAging, listed, standings],
   );
-  const fields = useMemo(() => fieldsOf(book, t), [book, t]);
+  const fields = useMemo(
+    () => fieldsOf(today, labelsOf, t),
+    [labelsOf, t, today],
+  );
   return useSortedRows(rows, fields);
 }

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
 import {useErrorText} from '@ustapad/core/hooks/useErrorText';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useIsRead} from '@ustapad/core/hooks/useIsRead';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {RefreshCw} from 'lucide-react';
 import type {ReactNode} from 'react';
@@ -9,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Dialog, DialogBody, DialogFooter} from '@components/dialogs/Dialog';
 import {Button} from '@components/ui/Button';
+import {Loading} from '@components/ui/EmptyState';
 import {Notice} from '@components/ui/Notice';
 import {UnsentLists} from './UnsentLists';
 
@@ -28,6 +30,7 @@ export function SyncDialog({onClose}: {onClose(): void}): ReactNode {
   const errorText = useErrorText();
   const {sync} = useAccount();
   const {status, lastSyncedAt} = useSyncState(state => state);
+  const isQueueRead = useIsRead();
   const syncing = useMutation({
     mutationFn: () => sync.retry().then(() => sync.syncNow()),
   });
@@ -43,7 +46,7 @@ export function SyncDialog({onClose}: {onClose(): void}): ReactNode {
       onClose={onClose}>
       <DialogBody>
         <Notice kind={NOTICE_KINDS[status]}>{t(`sync.about.${status}`)}</Notice>
-        <UnsentLists />
+        {isQueueRead ? <UnsentLists /> : <Loading />}
         <Notice kind="error">
           {syncing.isError && status !== 'synced' && errorText(syncing.error)}
         </Notice>

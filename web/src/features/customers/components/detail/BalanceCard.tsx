@@ -31,7 +31,7 @@ export function BalanceCard({ledger}: {ledger: Ledger}): ReactNode {
       <div className="grow p-3 pb-4">
         <div className="flex items-center justify-between">
           <h2 className="font-medium">{t('customers.balance')}</h2>
-          <BalanceStatusPill ledger={ledger} />
+          <BalanceStatusPill standing={ledger} />
         </div>
         <p
           className={clsx(

@@ -3,8 +3,11 @@ import {
   type CustomerQuery,
 } from '@ustapad/core/domain/customers/customerList';
 import type {Id} from '@ustapad/core/domain/records/fields';
-import {useCustomerList} from '@ustapad/core/hooks/customers/useCustomerList';
-import {useLedger} from '@ustapad/core/hooks/useBook';
+import {
+  useCustomerList,
+  useIsListComplete,
+} from '@ustapad/core/hooks/customers/useCustomerList';
+import {useStanding} from '@ustapad/core/hooks/useBook';
 import {describeMatch} from '@ustapad/core/i18n/matchText';
 import {UserPlus} from 'lucide-react';
 import {useMemo, useState, type ReactNode} from 'react';
@@ -17,7 +20,9 @@ import {useEnterGuard} from '@components/dialogs/useEnterGuard';
 import {SearchBox} from '@components/filters/SearchBox';
 import {walkRows} from '@components/table/rowFocus';
 import {Avatar} from '@components/ui/Avatar';
+import {Loading} from '@components/ui/EmptyState';
 import {IconBadge} from '@components/ui/IconBadge';
+import {useWaitForMatches} from '../../hooks/useWaitForMatches';
 import {Balance, BalanceStatusPill} from '../BalanceStatus';
 
 const MOST_LISTED = 6;
@@ -40,6 +45,11 @@ export function ChooseCustomerDialog({
   const matches = useCustomerList(query).filter(({id}) => id !== otherThanId);
   const name = search.trim();
   const enterGuard = useEnterGuard();
+  const isComplete = useIsListComplete(query);
+  const waitForMatches = useWaitForMatches({
+    isComplete,
+    hasBest: matches.length > 0,
+  });
 
   return (
     <Dialog
@@ -54,6 +64,7 @@ export function ChooseCustomerDialog({
             label={t('customers.search')}
             value={search}
             onSearch={setSearch}
+            {...waitForMatches}
           />
           <div className="mt-2">
             {matches.slice(0, MOST_LISTED).map(({id}) => (
@@ -64,12 +75,13 @@ export function ChooseCustomerDialog({
                 onClick={() => onChosen(id)}
               />
             ))}
-            {matches.length > MOST_LISTED && (
+            {!isComplete && <Loading />}
+            {isComplete && matches.length > MOST_LISTED && (
               <p className="px-2.5 py-2 text-caption text-muted">
                 {t('web.moreMatches', {count: matches.length - MOST_LISTED})}
               </p>
             )}
-            {!otherThanId && (
+            {isComplete && !otherThanId && (
               <button
                 type="button"
                 data-opens-row
@@ -100,21 +112,21 @@ function CustomerRow({
   onClick(): void;
 }): ReactNode {
   const {t} = useTranslation();
-  const ledger = useLedger(customerId);
-  if (!ledger) return null;
-  const {name, phone} = ledger.customer;
+  const standing = useStanding(customerId);
+  if (!standing) return null;
+  const {name, phone} = standing.customer;
   return (
     <button type="button" data-opens-row onClick={onClick} className={ROW}>
       <Avatar name={name} />
       <span className="min-w-0 flex-1">
         <span className="block truncate font-medium">{name}</span>
         <span className="block truncate text-caption text-muted">
-          {describeMatch(ledger, search, t) ?? phone}
+          {describeMatch(standing, search, t) ?? phone}
         </span>
       </span>
       <span className="flex flex-col items-end gap-x-3 sm:flex-row-reverse sm:items-center">
-        <Balance ledger={ledger} />
-        <BalanceStatusPill ledger={ledger} />
+        <Balance standing={standing} />
+        <BalanceStatusPill standing={standing} />
       </span>
     </button>
   );

@@ -1,5 +1,7 @@
 import {DEFAULT_QUERY} from '@ustapad/core/domain/customers/customerList';
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import {sumOf} from '@ustapad/core/domain/values/money';
+import {useIsListComplete} from '@ustapad/core/hooks/customers/useCustomerList';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {SearchX} from 'lucide-react';
 import type {ReactNode} from 'react';
@@ -11,23 +13,30 @@ import {useSelection} from '@components/table/useSelection';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {addressOfFilters} from '../../customerQuery';
-import type {CustomerRow} from '../../customerRow';
 import {useCustomerColumns} from '../../hooks/useCustomerColumns';
+import {useCustomerQuery} from '../../hooks/useCustomerQuery';
 import {useCustomerTable} from '../../hooks/useCustomerTable';
+import {useWaitForMatches} from '../../hooks/useWaitForMatches';
 import {CustomerFilters, useChosenFilters} from './CustomerFilters';
 import {SelectionBar} from './SelectionBar';
 
 export function CustomerTable(): ReactNode {
   const {t} = useTranslation();
-  const {ledgers} = useBook(book => book);
+  const standings = useBook(book => book.standings);
   const table = useCustomerTable();
+  const [query] = useCustomerQuery();
+  const isComplete = useIsListComplete(query);
+  const waitForMatches = useWaitForMatches({
+    isComplete,
+    hasBest: table.rows.length > 0 && table.isInGivenOrder,
+  });
   const columns = useCustomerColumns(table.rows);
   const chosen = useChosenFilters();
   const selection = useSelection(table.rows, ({customer}) => customer);
   // Another device may delete a customer who is selected here.
-  const customerIds = selection.selectedIds.filter(id => ledgers.has(id));
+  const customerIds = selection.selectedIds.filter(id => standings.has(id));
 
-  const sum = (amountOf: (row: CustomerRow) => number): number =>
+  const sum = (amountOf: (row: Standing) => number): number =>
     sumOf(table.rows.map(row => ({amount: Math.max(0, amountOf(row))})));
   const totals = [
     {label: t('customers.totalOwed'), amount: sum(row => row.balance)},
@@ -36,23 +45,26 @@ export function CustomerTable(): ReactNode {
   ];
 
   return (
-    <RecordTable
-      label={t('common.tabs.customers')}
-      table={table}
-      columns={[selection.column, ...columns]}
-      keyOf={({customer}) => customer.id}
-      search={{label: t('customers.search'), shortcut: '/'}}
-      ownFilters={{controls: <CustomerFilters />, chosen}}
-      countText={t('customers.count', {count: table.rows.length})}
-      totals={totals.filter(({amount}) => amount > 0)}
-      empty={<NoCustomerMatches />}
-      noMatch={<NoCustomerMatches />}
-      footer={
-        customerIds.length > 0 && (
-          <SelectionBar customerIds={customerIds} onClear={selection.clear} />
-        )
-      }
-    />
+    <div className="contents" {...waitForMatches}>
+      <RecordTable
+        label={t('common.tabs.customers')}
+        table={table}
+        columns={[selection.column, ...columns]}
+        keyOf={({customer}) => customer.id}
+        search={{label: t('customers.search'), shortcut: '/'}}
+        ownFilters={{controls: <CustomerFilters />, chosen}}
+        countText={t('customers.count', {count: table.rows.length})}
+        totals={totals.filter(({amount}) => amount > 0)}
+        isIncomplete={!isComplete}
+        empty={<NoCustomerMatches />}
+        noMatch={<NoCustomerMatches />}
+        footer={
+          customerIds.length > 0 && (
+            <SelectionBar customerIds={customerIds} onClear={selection.clear} />
+          )
+        }
+      />
+    </div>
   );
 }
 
