@@ -5,6 +5,7 @@ import {
   COLLECTIONS,
   type Collection,
 } from '../../domain/records/records';
+import {timeZoneOffsets} from '../../domain/values/days';
 import {createYielder} from '../scheduling';
 import type {AccountStorage} from './AccountStorage';
 import type {BookStore} from './BookStore';
@@ -32,6 +33,8 @@ type RecordIds = Partial<Record<Collection, Id[]>>;
 interface Head {
   /** The write that the summaries were made after. They count only while it is the last one. */
   madeAfter: Id | null;
+  /** A one-off visit's day and time are local, so the summaries count only in this zone. */
+  timeZone: string;
   otherRecords: RecordIds;
 }
 
@@ -43,8 +46,9 @@ export interface CachedList {
 
 /** Stores a summary of each customer, and which records are theirs, so that a start need not read the whole book first. */
 export class SummaryCache {
-  /** The last write that is known to be in memory. */
+  /** The last write that is in memory along with all before it. Null once that is not known. */
   private lastWrite: Id | null = null;
+  private readonly timeZone = timeZoneOffsets();
   private readonly outdated = new Map<number, Set<Id>>();
 
   constructor(
@@ -56,19 +60,23 @@ export class SummaryCache {
 
   /** Stores these entries, and in the same write puts the summaries out of date. */
   async outdateWith(entries: readonly [string, string][]): Promise<void> {
+    const hadEveryWrite = await this.hasEveryWrite();
     const mark = this.newId();
     await this.storage.setMany([
       ...entries,
       [LAST_WRITE_KEY, JSON.stringify(mark)],
     ]);
-    this.lastWrite = mark;
+    this.lastWrite = hadEveryWrite ? mark : null;
   }
 
   /** Null if the summaries are missing or out of date. */
   async read(): Promise<CachedList | null> {
-    this.lastWrite = await this.storage.read<Id>(LAST_WRITE_KEY);
+    this.lastWrite = await this.storedMark();
+    // A book from release 1, or from another account, has no mark yet.
+    if (this.lastWrite === null) await this.storeFirstMark();
     const head = await this.storage.read<Head>(HEAD_KEY);
-    if (!head || head.madeAfter !== this.lastWrite) return null;
+    if (head?.madeAfter !== this.lastWrite || head.timeZone !== this.timeZone)
+      return null;
 
     const shards: Summary[][] = [];
     await this.storage.readEach<Summary[]>(SHARDS.map(shardKey), (_, shard) =>
@@ -95,14 +103,27 @@ export class SummaryCache {
       await yieldIfSlow();
   }
 
+  private storedMark(): Promise<Id | null> {
+    return this.storage.read<Id>(LAST_WRITE_KEY).catch(() => null);
+  }
+
+  private async storeFirstMark(): Promise<void> {
+    const mark = this.newId();
+    await this.storage.write(LAST_WRITE_KEY, mark);
+    this.lastWrite = mark;
+  }
+
+  /** False once another tab has written or erased the book, since the news of that can still be on its way. */
+  private async hasEveryWrite(): Promise<boolean> {
+    return (
+      this.lastWrite !== null && (await this.storedMark()) === this.lastWrite
+    );
+  }
+
   /** True if there is more to do. */
   private async refreshOneShard(): Promise<boolean> {
-    // Otherwise a later redraw refreshes them, or the other tab that wrote last.
-    const isInMemory =
-      this.store.isCurrent &&
-      this.lastWrite !== null &&
-      (await this.storage.read<Id>(LAST_WRITE_KEY)) === this.lastWrite;
-    if (!isInMemory) return false;
+    // A book that is not current is about to be redrawn, which refreshes them.
+    if (!this.store.isCurrent || !(await this.hasEveryWrite())) return false;
 
     for (const id of this.store.takeChangedIds()) {
       const ids = this.outdated.get(shardOf(id)) ?? new Set();
@@ -143,7 +164,7 @@ export class SummaryCache {
     const otherRecords = Object.fromEntries(
       OF_NO_CUSTOMER.map(name => [name, [...this.index.byId[name].keys()]]),
     );
-    return {madeAfter: this.lastWrite, otherRecords};
+    return {madeAfter: this.lastWrite, timeZone: this.timeZone, otherRecords};
   }
 }
 

@@ -1,5 +1,6 @@
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 
+import {aReminder} from '@ustapad/dev/builders/aReminder';
 import {aJob} from '@ustapad/dev/builders/records';
 import {holdBackWholeBook} from '@ustapad/dev/client/holdBackWholeBook';
 import {
@@ -10,9 +11,17 @@ import {
   rename,
   syncAll,
 } from '@ustapad/dev/client/testEntries';
+import {createStandInDevice} from '@ustapad/dev/client/standInDevice';
 import {TestPhone} from '@ustapad/dev/client/TestPhone';
 import {startTeam} from '@ustapad/dev/client/testTeam';
-import {HEAD_KEY, LAST_WRITE_KEY, shardKey, shardOf} from './cacheKeys';
+import {noteMessageOpened} from '../actions/messages/noteMessageOpened';
+import {
+  CACHE_PREFIX,
+  HEAD_KEY,
+  LAST_WRITE_KEY,
+  shardKey,
+  shardOf,
+} from './cacheKeys';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -106,6 +115,56 @@ it('opens on a payment that was stored just before the app died', async () => {
   expect(first.totals.owed).toBe(300);
 });
 
+it('opens on the payments of two tabs that were closed before they heard of each other', async () => {
+  const {phone, customerId} = await withDebtor();
+  goOffline(phone);
+  const device = createStandInDevice(phone.device.platform, phone.device.disk);
+  const {phone: otherTab} = await reopen(phone, device);
+  await otherTab.account.db.whenWhole();
+  await enterPayment(phone, {customerId, amount: 200});
+  await enterPayment(otherTab, {customerId, amount: 100});
+  await otherTab.client.stop();
+
+  const {first} = await reopen(phone);
+
+  expect(first.totals.owed).toBe(200);
+});
+
+it('opens on a visit’s time in a new time zone', async () => {
+  onTestFinished(() => void vi.unstubAllEnvs());
+  vi.stubEnv('TZ', 'Europe/London');
+  const {phone} = await withDebtor();
+  const customerId = await enterCustomer(phone, {name: 'Can'});
+  await phone.account.db.save(edit =>
+    edit.put('customers', {
+      ...edit.get('customers', customerId),
+      nextAppointmentAt: '2040-01-10T09:00:00.000Z',
+    }),
+  );
+  await summariesStored(phone);
+  vi.stubEnv('TZ', 'Europe/Istanbul');
+
+  const {first} = await reopen(phone);
+
+  expect(first.standings.get(customerId).visits[0].time).toBe('12:00');
+});
+
+it('makes summaries of a book that has none, without waiting for a save', async () => {
+  const {phone} = await withDebtor();
+  goOffline(phone);
+  const device = phone.device.restart();
+  for (const key of device.disk.entries.keys())
+    if (key.includes(CACHE_PREFIX)) device.disk.entries.delete(key);
+  const upgraded = await reopen(phone, device);
+  await expect
+    .poll(() => upgraded.phone.account.db.storage.read(HEAD_KEY))
+    .not.toBeNull();
+
+  const {first} = await reopenHalfRead(upgraded.phone);
+
+  expect(first.totals.owed).toBe(500);
+});
+
 it('makes damaged summaries again', async () => {
   const {phone, customerId} = await withDebtor();
   await summariesStored(phone);
@@ -128,6 +187,15 @@ it('takes a payment before the rest of the book is read', async () => {
   await enterPayment(phone, {customerId, amount: 200});
 
   expect(phone.shown).toMatchObject({isWhole: false, totals: {owed: 300}});
+});
+
+it('notes a reminder before the rest of the book is read', async () => {
+  const {phone: before, customerId} = await withDebtor();
+  const {phone} = await reopenHalfRead(before);
+
+  await noteMessageOpened(phone.account.db, customerId, aReminder(), 'sms');
+
+  expect(phone.shown.standings.get(customerId).lastRemindedAt).not.toBeNull();
 });
 
 it('keeps the other customers right when a half-read book is saved to', async () => {

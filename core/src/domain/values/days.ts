@@ -26,6 +26,11 @@ export function timeOf(instant: Instant): Time {
   return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
 
+/** The device's offsets from UTC in a January and a July, which differ when its time zone does. */
+export function timeZoneOffsets(): string {
+  return [0, 6].map(month => new Date(2027, month).getTimezoneOffset()).join();
+}
+
 /** `month` counts from 0, as in `Date`. */
 export function partsOf(day: Day): {year: number; month: number; date: number} {
   return {

@@ -16,7 +16,7 @@ export function noteMessageOpened(
   template: MessageTemplate,
   channel: Channel,
 ): Promise<void> {
-  return db.save(edit => {
+  return db.saveFor(customerId, edit => {
     const customer = edit.get('customers', customerId);
     if (channel !== (customer.lastChannel ?? 'whatsapp'))
       edit.save('customers', customerId, {...customer, lastChannel: channel});
