@@ -24,22 +24,30 @@ export class FeedIndex {
   /** For writing in the same call as the lines. There are none until the index has been made. */
   async storageEntries(lines: readonly Line[]): Promise<[string, string][]> {
     if (lines.length === 0) return [];
-    const counts = await this.storage.read<Counts>(FEED_COUNTS_KEY);
-    return counts ? this.entriesAdding(lines, counts) : [];
+    try {
+      const counts = await this.storage.read<Counts>(FEED_COUNTS_KEY);
+      return counts ? await this.entriesAdding(lines, counts) : [];
+    } catch {
+      // A damaged index must not stop a save. Without its counts, it is made again.
+      return [[FEED_COUNTS_KEY, 'null']];
+    }
   }
 
-  /** Newest first. Makes the index if the device has none. */
+  /** Makes the index if the device has none. */
   async months(): Promise<Month[]> {
-    return Object.keys(await this.counts())
-      .sort()
-      .reverse();
+    return Object.keys(await this.counts());
   }
 
   /** A line that was stored again with another time is listed in its old month too. */
   async idsIn(month: Month): Promise<Id[]> {
-    const count = (await this.counts())[month] ?? 0;
+    return this.readPages(month, await this.counts()).catch(async () =>
+      this.readPages(month, await this.makeFromLines()),
+    );
+  }
+
+  private async readPages(month: Month, counts: Counts): Promise<Id[]> {
     const keys = Array.from(
-      {length: Math.ceil(count / IDS_PER_PAGE)},
+      {length: Math.ceil((counts[month] ?? 0) / IDS_PER_PAGE)},
       (_, page) => feedIdsKey(month, page),
     );
     const ids = new Set<Id>();
@@ -50,16 +58,20 @@ export class FeedIndex {
   }
 
   private async counts(): Promise<Counts> {
-    const stored = await this.storage.read<Counts>(FEED_COUNTS_KEY);
-    if (stored) return stored;
+    const stored = await this.storage
+      .read<Counts>(FEED_COUNTS_KEY)
+      .catch(() => null);
+    return stored ?? this.makeFromLines();
+  }
 
+  private async makeFromLines(): Promise<Counts> {
     const lines: Line[] = [];
     const keys = await this.storage.keys(FEED_PREFIX);
     await this.storage.readEach<Activity>(keys, (_, line) => {
       if (line) lines.push({id: line.id, at: line.at});
     });
     await this.storage.setMany(await this.entriesAdding(lines, {}));
-    return this.counts();
+    return (await this.storage.read<Counts>(FEED_COUNTS_KEY)) ?? {};
   }
 
   private async entriesAdding(

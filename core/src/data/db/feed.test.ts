@@ -6,7 +6,7 @@ import {
   syncAll,
 } from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
-import {expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
 
 import {noteMessageOpened} from '../actions/messages/noteMessageOpened';
 
@@ -120,4 +120,29 @@ it('keeps every line of a month that fills several pages of the index', async ()
   );
 
   expect(await summariesOn(await restart(phone))).toHaveLength(601);
+});
+
+describe.each(['feedCounts', 'feedIds'])('with damaged %s', part => {
+  async function withDamagedIndex() {
+    const {addPhone, restart} = await startTeam();
+    const phone = await addPhone();
+    goOffline(phone);
+    await enterCustomer(phone, {name: 'Cem'});
+    const {entries} = phone.device.disk;
+    for (const key of entries.keys())
+      if (key.includes(part)) entries.set(key, '["broken');
+    return restart(phone);
+  }
+
+  it('still reads every line', async () => {
+    expect(await summariesOn(await withDamagedIndex())).toEqual(['Cem']);
+  });
+
+  it('still saves', async () => {
+    const phone = await withDamagedIndex();
+
+    await enterCustomer(phone, {name: 'Oya'});
+
+    expect((await summariesOn(phone)).sort()).toEqual(['Cem', 'Oya']);
+  });
 });
