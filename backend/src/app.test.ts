@@ -57,17 +57,20 @@ describeOnBothStores('the API', {}, server => {
   });
 
   it.each([
-    [10, null],
-    [5000, 'gzip'],
+    [10, 'gzip', null],
+    [5000, 'gzip', 'gzip'],
+    [5000, 'gzip, deflate, br', 'br'],
   ])(
-    'encodes a reply with %i characters of notes as %s',
-    async (length, encoding) => {
+    'encodes a reply with %i characters of notes, where %s is accepted, as %s',
+    async (length, accepted, encoding) => {
       const phone = await server.register();
       await phone.push('customers', aCustomer({notes: 'a'.repeat(length)}));
 
-      expect(
-        (await phone.call('GET /sync')).headers.get('content-encoding'),
-      ).toBe(encoding);
+      const {headers} = await phone.call('GET /sync', undefined, {
+        'accept-encoding': accepted,
+      });
+
+      expect(headers.get('content-encoding')).toBe(encoding);
     },
   );
 });

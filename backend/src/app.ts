@@ -8,9 +8,9 @@ import Fastify, {
 
 import {sweeper} from './auth/sweeper';
 import {MINUTE} from './clock';
+import {allowCompression} from './http/compression';
 import {drainOnClose} from './http/draining';
 import {refuseUnknownRoute, replyWithError} from './http/errorReplies';
-import {allowGzip} from './http/gzip';
 import {limitJsonValues} from './http/jsonValues';
 import {logReply} from './http/logging';
 import {panelRoutes} from './http/panel.routes';
@@ -48,7 +48,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   app.addHook('onResponse', logReply);
   drainOnClose(app);
   app.register(helmet, securityHeaders(hasGoogle));
-  allowGzip(app);
+  allowCompression(app);
   limitJsonValues(app, MAX_PUSH_CHANGES * MAX_VALUES_PER_CHANGE);
 
   app.register(apiRoutes, {services, store});

@@ -11,10 +11,12 @@ export async function pullDuring(
   {store}: StandInApp,
   device: HttpDevice,
   act: () => Promise<unknown>,
+  sender?: string,
 ): Promise<Answer> {
   const {cursor} = await device.pull();
   const reads = vi.spyOn(store.books, 'readPage');
-  const answer = device.call(`GET /sync?since=${cursor}&wait=25`);
+  const route = `GET /sync?since=${cursor}&wait=25`;
+  const answer = device.call(sender ? `${route}&sender=${sender}` : route);
   await vi.waitFor(() => expect(reads).toHaveResolved(), PATIENCE);
   reads.mockRestore();
   const both = Promise.all([answer, act()]);

@@ -21,7 +21,11 @@ export interface SuiteServer extends StandInServer {
   ): Promise<Answer>;
   passTime(ms: number): void;
   /** The answer to a pull that was already waiting when `act` ran. */
-  pullDuring(device: HttpDevice, act: () => Promise<unknown>): Promise<Answer>;
+  pullDuring(
+    device: HttpDevice,
+    act: () => Promise<unknown>,
+    sender?: string,
+  ): Promise<Answer>;
 }
 
 type Starter = (options: StandInServerOptions) => Promise<StandInServer>;
@@ -40,7 +44,7 @@ function serverForSuite(
   const server = {
     register: () => HttpDevice.register(server.url),
     call: (route, body, headers) => callApi(server.url, route, body, headers),
-    pullDuring: (device, act) => pullDuring(server, device, act),
+    pullDuring: (...args) => pullDuring(server, ...args),
     passTime(ms) {
       time += ms;
     },

@@ -1,3 +1,5 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
 import type {Id} from '@ustapad/core/domain/records/fields';
 import pg from 'pg';
 import type {Logger} from 'pino';
@@ -9,6 +11,7 @@ export const WAKEUP_CHANNEL = 'wakeups';
 export const EVERYONE = '*';
 
 const RECONNECT_MS = 500;
+const PAUSE_MS = 20;
 
 const NOTIFY = {
   name: 'notify',
@@ -67,7 +70,7 @@ export class WakeupRelay {
     await client.query(`listen ${WAKEUP_CHANNEL}`);
   }
 
-  /** What gathers during one NOTIFY goes out together in the next. */
+  /** What gathers during one NOTIFY and the pause after it goes out together in the next. */
   private async send(): Promise<void> {
     const {client} = this;
     if (!client || this.isSending || this.unsent.size === 0) return;
@@ -76,6 +79,7 @@ export class WakeupRelay {
     this.isSending = true;
     try {
       await client.query({...NOTIFY, values: [owners]});
+      await sleep(PAUSE_MS);
     } catch (error) {
       owners.forEach(ownerId => this.unsent.add(ownerId));
       this.replace(client, error);

@@ -32,7 +32,7 @@ export async function openPostgresStore(
   return {
     accounts: postgresAccounts(db),
     sessions: postgresSessions(db),
-    books: postgresBooks(db, pool),
+    books: postgresBooks(pool),
     photos: postgresPhotos(db),
     links: postgresLinks(db, pool),
     wakeups: relay.wakeups,

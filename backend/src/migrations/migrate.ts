@@ -16,6 +16,7 @@ import {endedSessions} from './012-ended-sessions';
 import {emailConfirmation} from './013-email-confirmation';
 import {whoAndWhat} from './014-who-and-what';
 import {setUp} from './015-set-up';
+import {senders} from './016-senders';
 
 /** Only ever add to this list: a released migration has already run. */
 const MIGRATIONS = {
@@ -34,6 +35,7 @@ const MIGRATIONS = {
   '013-email-confirmation': emailConfirmation,
   '014-who-and-what': whoAndWhat,
   '015-set-up': setUp,
+  '016-senders': senders,
 };
 
 /** Kysely runs these in one locked transaction, so processes may start at once. */

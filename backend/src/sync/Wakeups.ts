@@ -1,6 +1,7 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
 
-type Listener = () => void;
+/** `knownTo` is a sender for whom the change is no news. */
+export type Listener = (knownTo?: Id) => void;
 
 /** Tells waiting pulls that their account's records or sessions changed. */
 export class Wakeups {
@@ -9,13 +10,13 @@ export class Wakeups {
   constructor(private readonly tellOtherProcesses?: (ownerId: Id) => void) {}
 
   /** Call once the change is committed. */
-  announce(ownerId: Id): void {
-    this.wake(ownerId);
+  announce(ownerId: Id, knownTo?: Id): void {
+    this.wake(ownerId, knownTo);
     this.tellOtherProcesses?.(ownerId);
   }
 
-  wake(ownerId: Id): void {
-    this.listeners.get(ownerId)?.forEach(listener => listener());
+  wake(ownerId: Id, knownTo?: Id): void {
+    this.listeners.get(ownerId)?.forEach(listener => listener(knownTo));
   }
 
   wakeAll(): void {

@@ -1,4 +1,5 @@
 import type {PullQuery} from '@ustapad/core/contract/sync';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Change} from '@ustapad/core/domain/records/records';
 
 import type {Caller} from '../auth/session.repository';
@@ -12,10 +13,13 @@ export interface Counters {
   nextReceiptNo: number;
 }
 
+/** With a `sender`, that device has this very version and need not pull it. */
+export type SentChange = Change & {sender?: Id};
+
 export type AtCursor<Item> = Item & {cursor: number};
 
 export interface BookWrite {
-  changes: AtCursor<Change>[];
+  changes: AtCursor<SentChange>[];
   counters: Counters;
 }
 
@@ -27,7 +31,7 @@ export interface LockedBook {
   write(write: BookWrite): Promise<void>;
 }
 
-export type PageQuery = Pick<PullQuery, 'since' | 'collections'>;
+export type PageQuery = Pick<PullQuery, 'since' | 'collections' | 'sender'>;
 
 export interface PageLimits {
   records: number;

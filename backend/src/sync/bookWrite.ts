@@ -1,9 +1,7 @@
-import type {Change} from '@ustapad/core/domain/records/records';
-
-import type {BookWrite, Counters} from './book.repository';
+import type {BookWrite, Counters, SentChange} from './book.repository';
 
 export interface Edits {
-  changes: Change[];
+  changes: SentChange[];
   counters: Counters;
 }
 

@@ -1,12 +1,13 @@
 import type {Refusal} from '@ustapad/core/contract/sync';
 import {mergeRecords} from '@ustapad/core/domain/merge/mergeRecords';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import type {Change} from '@ustapad/core/domain/records/records';
 
-import type {LockedBook} from './book.repository';
+import type {LockedBook, SentChange} from './book.repository';
 import type {Edits} from './bookWrite';
 import {receiptNoOf, ReceiptNumbers} from './ReceiptNumbers';
 import {keyOf, nameOf} from './recordKey';
-import type {PushedChange} from './screenChanges';
+import {differsFrom, type PushedChange} from './screenChanges';
 
 export interface BookLimits {
   accountRecords: number;
@@ -57,6 +58,7 @@ export async function planPush(
   book: LockedBook,
   pushed: PushedChange[],
   limits: BookLimits,
+  sender?: Id,
 ): Promise<Edits & {refused: Refusal[]}> {
   const brought = pushed.flatMap(({change}) => receiptNoOf(change) ?? []);
   const taken = brought.length ? await book.findTakenReceiptNos(brought) : [];
@@ -64,7 +66,7 @@ export async function planPush(
   const found = await book.findRecords(pushed.map(({change}) => keyOf(change)));
   const before = new Map(found.map(change => [nameOf(keyOf(change)), change]));
 
-  const written = new Map<string, Change>();
+  const written = new Map<string, SentChange>();
   const refused = new Map<string, Refusal>();
   let {recordCount, recordBytes} = book.counters;
   for (const item of pushed) {
@@ -82,7 +84,12 @@ export async function planPush(
       continue;
     }
     const change = withReceiptNo(merged, item, stored, numbers);
-    if (change !== stored) written.set(name, change);
+    const isAsSent =
+      change === merged &&
+      !item.isCorrected &&
+      !differsFrom(merged, item.change.record);
+    if (change !== stored)
+      written.set(name, {...change, sender: isAsSent ? sender : undefined});
     if (!stored) recordCount += 1;
     recordBytes += growth;
   }

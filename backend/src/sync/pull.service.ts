@@ -23,7 +23,9 @@ export class PullService {
   /** A `PullReply` as JSON. A device that is up to date waits for news. */
   async pull(caller: Caller, query: PageQuery, wait: Wait): Promise<Buffer> {
     const {books, wakeups} = this.store;
-    const unsubscribe = wakeups.subscribe(caller.ownerId, () => wait.wake());
+    const unsubscribe = wakeups.subscribe(caller.ownerId, knownTo => {
+      if (!knownTo || knownTo !== query.sender) wait.wake();
+    });
     try {
       for (;;) {
         // Asked for first, so that a push during the read is not missed.

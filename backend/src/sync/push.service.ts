@@ -1,4 +1,5 @@
 import type {PushReply} from '@ustapad/core/contract/sync';
+import type {Id} from '@ustapad/core/domain/records/fields';
 import {isLive, type Change} from '@ustapad/core/domain/records/records';
 
 import {unauthorized} from '../ApiError';
@@ -17,16 +18,25 @@ export class PushService {
   ) {}
 
   /** The lock makes an account's pushes commit in the order of their cursors. */
-  async push(caller: Caller, {valid, refused}: Screened): Promise<PushReply> {
+  async push(
+    caller: Caller,
+    {valid, refused}: Screened,
+    sender?: Id,
+  ): Promise<PushReply> {
     const outcome = await this.store.books.withLock(caller, async book => {
-      const plan = await planPush(book, valid, this.limits);
+      const plan = await planPush(book, valid, this.limits, sender);
       const isNews = plan.changes.length > 0;
       if (isNews) await book.write(assignCursors(plan, this.now()));
       return {...plan, isNews, epoch: book.epoch};
     });
     if (!outcome) throw unauthorized();
 
-    if (outcome.isNews) this.store.wakeups.announce(caller.ownerId);
+    const senderHasAll = outcome.changes.every(change => change.sender);
+    if (outcome.isNews)
+      this.store.wakeups.announce(
+        caller.ownerId,
+        senderHasAll ? sender : undefined,
+      );
     await this.endStatementLinks(caller, outcome.changes);
     return {
       refused: refused.concat(outcome.refused),

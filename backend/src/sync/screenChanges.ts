@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {Refusal} from '@ustapad/core/contract/sync';
 import {isStorableText} from '@ustapad/core/domain/records/fields';
 import {
@@ -13,6 +15,8 @@ export interface PushedChange {
   change: Change;
   /** The fields that keep their stored value, since the sender may not know them. */
   leftOut: string[];
+  /** The schema filled in or changed a value. */
+  isCorrected: boolean;
 }
 
 export interface Screened {
@@ -52,6 +56,12 @@ function leftOutOf({collection, record}: Change, sent: object): string[] {
   );
 }
 
+export function differsFrom({record}: Change, sent: object): boolean {
+  return Object.entries(record).some(
+    ([field, value]) => !isDeepStrictEqual(value, Reflect.get(sent, field)),
+  );
+}
+
 function screenChange(input: unknown): PushedChange | Refusal {
   if (!v.is(envelopeSchema, input)) {
     return {id: idOf(input), code: 'invalid_record'};
@@ -61,7 +71,11 @@ function screenChange(input: unknown): PushedChange | Refusal {
   const result = v.safeParse(schema, record, {abortEarly: true});
   if (result.success) {
     const change = {collection, record: result.output} as Change;
-    return {change, leftOut: leftOutOf(change, record as object)};
+    return {
+      change,
+      leftOut: leftOutOf(change, record as object),
+      isCorrected: differsFrom(change, record as object),
+    };
   }
 
   const isText = result.issues[0].requirement === isStorableText;

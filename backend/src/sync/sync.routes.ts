@@ -39,12 +39,13 @@ export async function syncRoutes(
 
   app.post('/sync', {bodyLimit: MAX_PUSH_BYTES}, request => {
     const {caller} = request;
-    const changes = screenChanges(
-      parseInput(pushRequestSchema, request.body).changes,
-    );
+    const {changes, sender} = parseInput(pushRequestSchema, request.body);
+    const screened = screenChanges(changes);
     // Only what is valid stays in memory while the push waits for its turn.
     request.body = undefined;
-    return queue.run(caller.ownerId, () => pushes.push(caller, changes));
+    return queue.run(caller.ownerId, () =>
+      pushes.push(caller, screened, sender),
+    );
   });
 
   app.post('/receipts', ({caller, body}) => {

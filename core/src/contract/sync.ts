@@ -8,9 +8,13 @@ export const MAX_PUSH_CHANGES = 2000;
 export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
 export const MAX_WAIT_SECONDS = 25;
 
+/** A pull leaves out the records that its own sender pushed, if they were stored as they came. */
+const sender = v.optional(idField);
+
 /** Each change is checked by itself, so that a bad one blocks no other. */
 export const pushRequestSchema = v.object({
   changes: v.pipe(v.array(v.unknown()), v.maxLength(MAX_PUSH_CHANGES)),
+  sender,
 });
 
 const wholeNumber = v.pipe(
@@ -27,6 +31,7 @@ const collectionNames = v.pipe(
 );
 
 export const pullQuerySchema = v.object({
+  sender,
   since: v.optional(wholeNumber, '0'),
   wait: v.optional(v.pipe(wholeNumber, v.toMaxValue(MAX_WAIT_SECONDS)), '0'),
   collections: v.optional(collectionNames, FIRST_COLLECTIONS.join()),

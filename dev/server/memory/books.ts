@@ -7,6 +7,7 @@ import type {
   Page,
   PageLimits,
   PageQuery,
+  SentChange,
 } from '@ustapad/backend/sync/book.repository';
 import {receiptNoOf} from '@ustapad/backend/sync/ReceiptNumbers';
 import {keyOf, nameOf} from '@ustapad/backend/sync/recordKey';
@@ -14,16 +15,14 @@ import type {Change} from '@ustapad/core/domain/records/records';
 
 import {withLock, type Owner, type Owners} from './state';
 
-function readPage(
-  owner: Owner,
-  {since, collections}: PageQuery,
-  limits: PageLimits,
-): Page {
+function readPage(owner: Owner, query: PageQuery, limits: PageLimits): Page {
   const changes: string[] = [];
   let bytes = 0;
   let cutAt = null;
-  for (const {collection, record, cursor} of owner.records.values()) {
-    if (cursor <= since || !collections.includes(collection)) continue;
+  for (const {collection, record, cursor, sender} of owner.records.values()) {
+    if (cursor <= query.since || !query.collections.includes(collection))
+      continue;
+    if (sender && sender === query.sender) continue;
     const {ownerId} = owner.account;
     const json = JSON.stringify({collection, record: {...record, ownerId}});
     changes.push(json);
@@ -41,7 +40,7 @@ function readPage(
   };
 }
 
-function putLast({records}: Owner, change: AtCursor<Change>): void {
+function putLast({records}: Owner, change: AtCursor<SentChange>): void {
   const name = nameOf(keyOf(change));
   records.delete(name);
   records.set(name, change);

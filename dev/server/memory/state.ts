@@ -2,9 +2,12 @@ import type {StoredAccount} from '@ustapad/backend/account/account.repository';
 import type {StoredSession} from '@ustapad/backend/auth/session.repository';
 import type {Photo} from '@ustapad/backend/media/photo.repository';
 import type {StoredLink} from '@ustapad/backend/statementLinks/link.repository';
-import type {AtCursor, Counters} from '@ustapad/backend/sync/book.repository';
+import type {
+  AtCursor,
+  Counters,
+  SentChange,
+} from '@ustapad/backend/sync/book.repository';
 import type {Id} from '@ustapad/core/domain/records/fields';
-import type {Change} from '@ustapad/core/domain/records/records';
 
 /** Everything that the in-memory store holds of one account. */
 export interface Owner {
@@ -13,7 +16,7 @@ export interface Owner {
   counters: Counters;
   epoch: string;
   /** By collection and id, in cursor order. */
-  records: Map<string, AtCursor<Change>>;
+  records: Map<string, AtCursor<SentChange>>;
   photos: Map<string, Photo>;
   photoBytes: number;
   /** By customer. */

@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {Business} from '../world/Business';
 import type {Phone} from '../world/Phone';
 import type {World} from '../world/World';
@@ -53,6 +55,14 @@ function doubledEntries(entries: {amount: number}[]): string[] {
     .map(amount => `The entry of ${amount} is in the book twice`);
 }
 
+/** The order of a record's fields is no difference: a device keeps its own as it wrote them. */
+function differingRecords(a: Snapshot, b: Snapshot): string[] {
+  const parse = (json = 'null'): unknown => JSON.parse(json);
+  return differences(a, b).filter(
+    name => !isDeepStrictEqual(parse(a.get(name)), parse(b.get(name))),
+  );
+}
+
 async function judgePhone(
   {name, account, device: {disk}}: Phone,
   book: Snapshot,
@@ -63,10 +73,10 @@ async function judgePhone(
     key => key.startsWith(account.id) && /\/(queue|photoQueue)\//.test(key),
   );
   return [
-    ...differences(book, onDisk(disk, account.id)).map(
+    ...differingRecords(book, onDisk(disk, account.id)).map(
       record => `${name} has stored another ${record} than the server`,
     ),
-    ...differences(book, await inMemory(account)).map(
+    ...differingRecords(book, await inMemory(account)).map(
       record => `${name} shows another ${record} than the server`,
     ),
     ...differences(sumsOfRecords(book), shown).map(

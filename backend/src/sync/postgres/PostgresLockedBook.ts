@@ -4,21 +4,13 @@ import {
   type Change,
   type Collection,
 } from '@ustapad/core/domain/records/records';
-import {sql, type Kysely} from 'kysely';
+import type pg from 'pg';
 
-import type {Database} from '../../database/database';
-import type {
-  AtCursor,
-  BookWrite,
-  Counters,
-  LockedBook,
-} from '../book.repository';
+import type {BookWrite, Counters, LockedBook} from '../book.repository';
 import type {RecordKey} from '../recordKey';
-import {columnsOf} from './columns';
-import {changeJson} from './readStatements';
-
-/** The columns are listed in columns.ts, where the compiler checks them. */
-type RecordTables = Record<Collection, Record<string, unknown>>;
+import {FIND_RECEIPT_NOS, FIND_RECORDS} from './readStatements';
+import {run, type Statement} from './statement';
+import {SAVE_COUNTERS, UPSERT_RECORDS} from './writeStatements';
 
 function byCollection<Item extends {collection: Collection}>(
   items: Item[],
@@ -29,78 +21,63 @@ function byCollection<Item extends {collection: Collection}>(
   ]).filter(([, group]) => group.length > 0);
 }
 
+/** Statements that are started together share one round trip. */
 export class PostgresLockedBook implements LockedBook {
-  private readonly records: Kysely<RecordTables>;
-
   constructor(
-    private readonly db: Database,
+    private readonly client: pg.ClientBase,
     private readonly ownerId: Id,
     readonly counters: Counters,
     readonly epoch: string,
-  ) {
-    this.records = db as unknown as Kysely<RecordTables>;
-  }
+  ) {}
 
   async findRecords(keys: RecordKey[]): Promise<Change[]> {
-    const found: Change[] = [];
-    for (const [collection, group] of byCollection(keys)) {
-      const rows = await this.records
-        .selectFrom(collection)
-        .select(sql.raw<string>(changeJson(collection)).as('json'))
-        .where('ownerId', '=', this.ownerId)
-        .where('id', '=', sql`any(${group.map(key => key.id)})`)
-        .execute();
-      found.push(...rows.map(row => JSON.parse(row.json) as Change));
-    }
-    return found;
+    const rows = await Promise.all(
+      byCollection(keys).map(([collection, group]) =>
+        this.run<{json: string}>(
+          FIND_RECORDS[collection],
+          group.map(key => key.id),
+        ),
+      ),
+    );
+    return rows.flat().map(row => JSON.parse(row.json) as Change);
   }
 
   async findTakenReceiptNos(receiptNos: number[]): Promise<number[]> {
-    const rows = await this.records
-      .selectFrom('payments')
-      .select('receiptNo')
-      .where('ownerId', '=', this.ownerId)
-      .where('receiptNo', '=', sql`any(${receiptNos})`)
-      .$castTo<{receiptNo: number}>()
-      .execute();
+    const rows = await this.run<{receiptNo: number}>(
+      FIND_RECEIPT_NOS,
+      receiptNos,
+    );
     return rows.map(row => row.receiptNo);
   }
 
   async write({changes, counters}: BookWrite): Promise<void> {
-    for (const [collection, group] of byCollection(changes))
-      await this.upsert(collection, group);
-    await this.db
-      .updateTable('books')
-      .set(counters)
-      .where('ownerId', '=', this.ownerId)
-      .execute();
+    const upserts = byCollection(changes).map(([collection, group]) => {
+      const rows = group.map(({record, cursor, sender}) => ({
+        cursor,
+        sender,
+        ...record,
+      }));
+      return this.run(UPSERT_RECORDS[collection], JSON.stringify(rows));
+    });
+    await Promise.all([...upserts, this.saveCounters(counters)]);
   }
 
-  private async upsert(
-    collection: Collection,
-    changes: AtCursor<Change>[],
-  ): Promise<void> {
-    const {ownerId} = this;
-    const fields = ['cursor', ...columnsOf(collection).map(({field}) => field)];
-    const newValues = Object.fromEntries(
-      fields.map(field => [field, sql.ref(`excluded.${field}`)]),
+  private saveCounters(counters: Counters): Promise<unknown> {
+    const {cursor, recordCount, recordBytes, nextReceiptNo} = counters;
+    return this.run(
+      SAVE_COUNTERS,
+      cursor,
+      recordCount,
+      recordBytes,
+      nextReceiptNo,
     );
-    await this.records
-      .insertInto(collection)
-      .values(
-        changes.map(({record, cursor}) => ({
-          ...record,
-          ownerId,
-          cursor,
-          stamps: record.stamps ?? null,
-          // pg would send a list as a PostgreSQL array, and these columns are JSON.
-          ...('lines' in record && {lines: JSON.stringify(record.lines)}),
-          ...('changes' in record && {changes: JSON.stringify(record.changes)}),
-        })),
-      )
-      .onConflict(conflict =>
-        conflict.columns(['ownerId', 'id']).doUpdateSet(newValues),
-      )
-      .execute();
+  }
+
+  /** The owner is each statement's first value. */
+  private run<Row extends pg.QueryResultRow>(
+    statement: Statement,
+    ...values: unknown[]
+  ): Promise<Row[]> {
+    return run<Row>(this.client, statement, [this.ownerId, ...values]);
   }
 }

@@ -1,36 +1,33 @@
 import type pg from 'pg';
 
 import type {Caller} from '../../auth/session.repository';
-import type {Database} from '../../database/database';
-import type {BookRepository, LockedBook, Page} from '../book.repository';
+import type {
+  BookRepository,
+  Counters,
+  LockedBook,
+  Page,
+} from '../book.repository';
 import {PostgresLockedBook} from './PostgresLockedBook';
-import {READ_PAGE} from './readStatements';
+import {LOCK_BOOK, READ_PAGE} from './readStatements';
 import {run} from './statement';
 
-async function lockBook(
-  db: Database,
+async function beginAndLock(
+  client: pg.ClientBase,
   {ownerId, sessionId}: Caller,
 ): Promise<LockedBook | undefined> {
-  const session = db
-    .selectFrom('sessions')
-    .select('sessionId')
-    .where(row => row.and({ownerId, sessionId}));
-  const book = await db
-    .selectFrom('books')
-    .select(['epoch', 'cursor', 'recordCount', 'recordBytes', 'nextReceiptNo'])
-    .where('ownerId', '=', ownerId)
-    .where(row => row.exists(session))
-    .forUpdate()
-    .executeTakeFirst();
+  const [, [book]] = await Promise.all([
+    client.query('begin'),
+    run<Counters & {epoch: string}>(client, LOCK_BOOK, [ownerId, sessionId]),
+  ]);
   if (!book) return undefined;
   const {epoch, ...counters} = book;
-  return new PostgresLockedBook(db, ownerId, counters, epoch);
+  return new PostgresLockedBook(client, ownerId, counters, epoch);
 }
 
-/** Pulls use pg directly, since Kysely does not prepare statements. */
-export function postgresBooks(db: Database, pool: pg.Pool): BookRepository {
+/** Uses pg directly: Kysely builds each statement anew and prepares none, which costs a push far more CPU. */
+export function postgresBooks(pool: pg.Pool): BookRepository {
   return {
-    async readPage({ownerId, sessionId}, {since, collections}, limits) {
+    async readPage({ownerId, sessionId}, {since, collections, sender}, limits) {
       const values = [
         ownerId,
         sessionId,
@@ -38,14 +35,24 @@ export function postgresBooks(db: Database, pool: pg.Pool): BookRepository {
         limits.records,
         limits.bytes,
         collections,
+        sender,
       ];
       return (await run<Page>(pool, READ_PAGE, values))[0];
     },
 
-    withLock: (caller, work) =>
-      db.transaction().execute(async tx => {
-        const book = await lockBook(tx, caller);
-        return book && work(book);
-      }),
+    async withLock(caller, work) {
+      const client = await pool.connect();
+      try {
+        const book = await beginAndLock(client, caller);
+        const result = book && (await work(book));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback');
+        throw error;
+      } finally {
+        client.release();
+      }
+    },
   };
 }

@@ -4,7 +4,7 @@ import {
 } from '@ustapad/core/domain/records/records';
 
 import {columnsOf, tableOf, type Column} from './columns';
-import type {Statement} from './statement';
+import {forEachCollection, type Statement} from './statement';
 
 /** $1 is the owner and $2 the session. */
 const CALLERS_BOOK = `
@@ -31,8 +31,7 @@ function asJson({name, type}: Column): string {
 
 /**
  * PostgreSQL writes the JSON, because building a full page from rows costs Node
- * six times the CPU. Fields keep the order of their schema, so a device knows
- * its own edits by their text.
+ * six times the CPU.
  */
 export function recordJson(collection: Collection): string {
   const fields = columnsOf(collection)
@@ -47,7 +46,7 @@ export function recordJson(collection: Collection): string {
   )`;
 }
 
-export function changeJson(collection: Collection): string {
+function changeJson(collection: Collection): string {
   return `concat('{"collection":"${collection}","record":', ${recordJson(collection)}, '}')`;
 }
 
@@ -56,12 +55,15 @@ function changesIn(collection: Collection): string {
     select cursor, ${changeJson(collection)} as change
     from ${tableOf(collection)}
     where owner_id = $1 and cursor > $3 and cursor > 0
-      and '${collection}' = any($6)
+      and '${collection}' = any($6) and (sender = $7) is not true
     order by cursor limit $4
   )`;
 }
 
-/** $3 is the cursor to read from; $4 and $5 limit the records and the bytes; $6 names the collections. */
+/**
+ * $3 is the cursor to read from; $4 and $5 limit the records and the bytes; $6
+ * names the collections; $7 is the sender whose records are left out, or null.
+ */
 export const READ_PAGE: Statement = {
   name: 'read page',
   text: `
@@ -82,3 +84,25 @@ export const READ_PAGE: Statement = {
       cursor as "bookCursor", epoch
     from page, ${CALLERS_BOOK}`,
 };
+
+export const LOCK_BOOK: Statement = {
+  name: 'lock book',
+  text: `
+    select epoch, cursor, record_count as "recordCount",
+      record_bytes as "recordBytes", next_receipt_no as "nextReceiptNo"
+    from ${CALLERS_BOOK} for update`,
+};
+
+export const FIND_RECEIPT_NOS: Statement = {
+  name: 'find receipt numbers',
+  text: `
+    select receipt_no as "receiptNo" from payments
+    where owner_id = $1 and receipt_no = any($2)`,
+};
+
+export const FIND_RECORDS = forEachCollection(
+  'find',
+  collection => `
+    select ${changeJson(collection)} as json from ${tableOf(collection)}
+    where owner_id = $1 and id = any($2)`,
+);

@@ -40,13 +40,14 @@ export class AccountApi {
   ) {}
 
   pull(
-    {since, collections}: Pick<PullQuery, 'since' | 'collections'>,
+    {since, collections, sender}: Omit<PullQuery, 'wait'>,
     waitSeconds: number,
     signal?: AbortSignal,
   ): Promise<PullReply> {
+    const path = `/sync?since=${since}&wait=${waitSeconds}&collections=${collections.join()}`;
     return this.callSync({
       method: 'GET',
-      path: `/sync?since=${since}&wait=${waitSeconds}&collections=${collections.join()}`,
+      path: sender ? `${path}&sender=${sender}` : path,
       ...(waitSeconds > 0
         ? {timeoutMs: waitSeconds * 1000 + REPLY_MARGIN_MS}
         : this.transferTimeout()),
@@ -54,8 +55,11 @@ export class AccountApi {
     });
   }
 
-  push(changes: Change[], signal?: AbortSignal): Promise<PushReply> {
-    const body = JSON.stringify({changes});
+  push(
+    request: {changes: Change[]; sender?: Id},
+    signal?: AbortSignal,
+  ): Promise<PushReply> {
+    const body = JSON.stringify(request);
     const timeoutMs = REPLY_MARGIN_MS + body.length / SLOWEST_CHARACTERS_PER_MS;
     return this.callSync({
       method: 'POST',

@@ -17,7 +17,10 @@ export async function carryBook(
 ): Promise<void> {
   const from = new AccountStorage(platform, fromId);
   const to = new AccountStorage(platform, ownerId);
-  const queued: QueueEntry = {version: new Date(platform.now()).toISOString()};
+  const queued: QueueEntry = {
+    version: new Date(platform.now()).toISOString(),
+    isBulk: true,
+  };
 
   const keys = await from.keys('', RECORD_QUEUE_PREFIX);
   const carried = keys.filter(

@@ -45,7 +45,7 @@ export async function openAccount(
   const api = new AccountApi(platform, credentials, db.clock);
   const photoFiles = platform.photoFiles(account.id);
   const photos = new Photos(db, api, photoFiles, () => platform.newId());
-  const position = new PositionStore(db, photoFiles);
+  const position = new PositionStore(db, photoFiles, () => platform.newId());
   const sync = new Sync(db, api, position, photos, events.onSyncError);
 
   let isClosed = false;

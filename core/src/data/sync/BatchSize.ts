@@ -11,6 +11,10 @@ const SMALLEST_USEFUL_SIZE = 50;
 export class BatchSize {
   value = FIRST_SIZE;
 
+  get isLargest(): boolean {
+    return this.value === MAX_PUSH_CHANGES;
+  }
+
   afterSuccess(sent: number, tookMs: number): void {
     // A short batch's time is mostly the round trip, which says nothing of the speed.
     if (sent < this.value) return;

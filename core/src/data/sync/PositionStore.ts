@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {Instant} from '../../domain/records/fields';
+import type {Id, Instant} from '../../domain/records/fields';
 import type {Collection} from '../../domain/records/records';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {isRecordKey} from '../db/recordKeys';
@@ -10,6 +10,8 @@ export const POSITION_KEY = 'position';
 
 /** How far this device has read the server's changes. */
 export interface Position {
+  /** Random, and new each time that reading starts over. */
+  id?: Id;
   /** A collection that has none is read from the start. */
   cursors: Partial<Record<Collection, number>>;
   epoch: string | null;
@@ -28,16 +30,28 @@ const START: Position = {
 /** Call its methods inside `storage.exclusively`: another tab moves the same position. */
 export class PositionStore {
   readonly state = createStore<Position>(() => START);
+  private senderId?: Id;
 
   constructor(
     private readonly db: LocalDatabase,
     private readonly photoFiles: PhotoFiles,
+    private readonly newId: () => Id,
   ) {}
+
+  /**
+   * The server does not send back what was pushed under this id, so the id must
+   * not outlive the stored records. It ends with the position, and is never
+   * stored, since storage can be copied or put back to an earlier state.
+   */
+  currentSender(): Id | undefined {
+    if (this.state.getState().epoch === null) return undefined;
+    return (this.senderId ??= this.newId());
+  }
 
   async read(): Promise<Position> {
     const position =
       (await this.db.storage.read<Position>(POSITION_KEY)) ?? START;
-    this.state.setState(position);
+    this.mirror(position);
     return position;
   }
 
@@ -48,7 +62,7 @@ export class PositionStore {
       clockOffset: this.db.clock.offset,
     };
     await this.db.storage.write(POSITION_KEY, position);
-    this.state.setState(position);
+    this.mirror(position);
   }
 
   /**
@@ -77,7 +91,12 @@ export class PositionStore {
     // Also for the first epoch: an upload's reply does not say which one took the photo.
     const photoKeys = await this.photoFiles.keys();
     await photoQueue.add(photoKeys.map(key => [key, {version}]));
-    await this.move({epoch, cursors: {}});
+    await this.move({id: this.newId(), epoch, cursors: {}});
     return this.state.getState();
+  }
+
+  private mirror(position: Position): void {
+    if (position.id !== this.state.getState().id) this.senderId = undefined;
+    this.state.setState(position, true);
   }
 }

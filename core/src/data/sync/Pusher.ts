@@ -1,12 +1,14 @@
 import {Mutex} from 'async-mutex';
 
 import {MAX_PUSH_BYTES, type PushReply} from '../../contract/sync';
+import type {Id} from '../../domain/records/fields';
 import type {Change} from '../../domain/records/records';
 import type {AccountApi} from '../api/AccountApi';
 import {codeOf} from '../AppError';
 import type {LocalDatabase} from '../db/LocalDatabase';
 import {collectionIn, idIn} from '../db/recordKeys';
 import {BatchSize} from './BatchSize';
+import {finishAll} from './finishAll';
 import type {PositionStore} from './PositionStore';
 import type {QueueItem} from './Queue';
 
@@ -16,12 +18,14 @@ const MAX_PUSH_CHARACTERS = MAX_PUSH_BYTES / 4;
 interface Batch {
   items: QueueItem[];
   changes: Change[];
+  sender?: Id;
 }
 
 /** Sends the queue of records. What was entered by hand goes ahead of an import. */
 export class Pusher {
   private readonly mutex = new Mutex();
   private readonly size = new BatchSize();
+  private readonly keysUnderWay = new Set<string>();
 
   constructor(
     private readonly db: LocalDatabase,
@@ -32,14 +36,41 @@ export class Pusher {
 
   pushAll(signal?: AbortSignal): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      while (this.db.recordQueue.hasWaiting)
-        await this.push(await this.nextBatch(), signal);
+      while (this.db.recordQueue.hasWaiting) {
+        // Pushes can grow no more, so a second one keeps the link busy while the first is answered.
+        if (this.size.isLargest)
+          await finishAll([this.pushLargest(signal), this.pushLargest(signal)]);
+        else await this.pushNext(signal);
+      }
       this.size.reset();
     });
   }
 
-  private async nextBatch(): Promise<Batch> {
-    const items = this.db.recordQueue.mostUrgent(this.size.value);
+  private async pushLargest(signal?: AbortSignal): Promise<void> {
+    let hasMore = true;
+    while (hasMore && this.size.isLargest)
+      hasMore = await this.pushNext(signal);
+  }
+
+  /** False if there was nothing to send. */
+  private async pushNext(signal?: AbortSignal): Promise<boolean> {
+    const items = this.db.recordQueue.mostUrgent(
+      this.size.value,
+      this.keysUnderWay,
+    );
+    if (items.length === 0) return false;
+    items.forEach(([key]) => this.keysUnderWay.add(key));
+    try {
+      await this.push(await this.readBatch(items), signal);
+      return true;
+    } finally {
+      items.forEach(([key]) => this.keysUnderWay.delete(key));
+    }
+  }
+
+  private async readBatch(items: QueueItem[]): Promise<Batch> {
+    // Taken first, so that records that are then erased never go under a later sender.
+    const sender = this.position.currentSender();
     const stored = await this.db.storage.getMany(items.map(([key]) => key));
     const changes: Change[] = [];
     let characters = 0;
@@ -49,17 +80,17 @@ export class Pusher {
       changes.push({collection: collectionIn(key), record: JSON.parse(json)});
       characters += json.length;
     }
-    return {items: items.slice(0, changes.length), changes};
+    return {items: items.slice(0, changes.length), changes, sender};
   }
 
   private async push(
-    {items, changes}: Batch,
+    {items, ...request}: Batch,
     signal?: AbortSignal,
   ): Promise<void> {
     const {storage, recordQueue} = this.db;
     const startedAt = Date.now();
     try {
-      await this.settle(items, await this.api.push(changes, signal));
+      await this.settle(items, await this.api.push(request, signal));
       this.size.afterSuccess(items.length, Date.now() - startedAt);
       this.onPushed();
     } catch (error) {

@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {ErrorCode} from '../AppError';
 import type {AccountStorage} from '../db/AccountStorage';
+import {FEED_PREFIX} from '../db/recordKeys';
 
 export const RECORD_QUEUE_PREFIX = 'queue/';
 export const PHOTO_QUEUE_PREFIX = 'photoQueue/';
@@ -46,11 +47,19 @@ export class Queue {
     return this.refused.size > 0;
   }
 
-  /** The newest items, in the order that they were queued. Bulk items come only when no others wait. */
-  mostUrgent(count: number): QueueItem[] {
-    const all = [...this.waiting];
-    const byHand = all.filter(([, entry]) => !entry.isBulk);
-    return (byHand.length > 0 ? byHand : all).slice(-count);
+  /** The newest items, in the order that they were queued. Bulk items come only when no others wait, and their activity lines last. */
+  mostUrgent(count: number, except: ReadonlySet<string>): QueueItem[] {
+    const byHand: QueueItem[] = [];
+    const bulk: QueueItem[] = [];
+    const bulkLines: QueueItem[] = [];
+    this.waiting.forEach((entry, key) => {
+      if (except.has(key)) return;
+      if (!entry.isBulk) byHand.push([key, entry]);
+      else if (key.startsWith(FEED_PREFIX)) bulkLines.push([key, entry]);
+      else bulk.push([key, entry]);
+    });
+    const items = [byHand, bulk].find(({length}) => length > 0) ?? bulkLines;
+    return items.slice(-count);
   }
 
   /** For writing items in the same call as the records they stand for. */

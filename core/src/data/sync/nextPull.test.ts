@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 
 import {COLLECTIONS} from '../../domain/records/records';
-import {nextPull, positionAfter} from './nextPull';
+import {HALVES, nextPull, positionAfter} from './nextPull';
 
 const newPhone = {cursors: {}, lastSyncedAt: null};
 const lastPage = cursor => ({
@@ -28,4 +28,14 @@ it('skips nothing that was written while one collection caught up', () => {
     since: 50,
     collections: COLLECTIONS,
   });
+});
+
+it('does not finish the first download until its halves are level', () => {
+  const [first, second] = HALVES.map(half => nextPull(newPhone, half));
+  const half = positionAfter(newPhone, lastPage(50), first);
+
+  const uneven = positionAfter(half, lastPage(60), second);
+
+  expect(uneven.lastSyncedAt).toBeNull();
+  expect(positionAfter(uneven, lastPage(60)).lastSyncedAt).not.toBeNull();
 });

@@ -17,6 +17,7 @@ it('keeps an edit queued when entering an epoch is repeated during a push', asyn
   const position = new PositionStore(
     db,
     phone.device.platform.photoFiles(phone.account.id),
+    () => crypto.randomUUID(),
   );
   await position.enterEpoch('restored');
   await position.move({epoch: 'cut off before it was stored'});

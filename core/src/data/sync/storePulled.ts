@@ -31,7 +31,7 @@ async function storeSlice(db: LocalDatabase, changes: Change[]): Promise<void> {
   const arrivals = changes.map((change, index) =>
     mergeWithStored(change, stored[index] ?? null),
   );
-  // This device's own records come back too, and need no write or redraw.
+  // A record that this device already has needs no write or redraw.
   const news = arrivals.filter(
     ({change, storedJson}) =>
       !storedJson || JSON.stringify(change.record) !== storedJson,

@@ -13,14 +13,15 @@ const stopInflatingAfterReply: preParsingHookHandler = (
 };
 
 /** For requests and replies, on every route that is added after this. */
-export function allowGzip(app: FastifyInstance): void {
+export function allowCompression(app: FastifyInstance): void {
   app.addHook('onRoute', route => {
     route.preParsing = [route.preParsing ?? [], stopInflatingAfterReply].flat();
   });
   app.register(compress, {
-    encodings: ['gzip'],
+    // A client gets Brotli only if it asks for it. Android's fetch does not.
+    encodings: ['br', 'gzip'],
     requestEncodings: ['gzip', 'identity'],
     threshold: 1400,
-    zlibOptions: {level: 1, chunkSize: 64 * 1024},
+    zlibOptions: {chunkSize: 64 * 1024},
   });
 }
