@@ -35,3 +35,13 @@ it('shows Reports only once the whole book has been read', async () => {
 
   await app.see('Collection rate');
 });
+
+it('says that a search finds nobody only once every job has been read', async () => {
+  const {app, readTheRest} = await launchHalfRead();
+  await app.fill('Search name, phone, street or job', 'Radiator');
+  await app.see(/Loading/);
+
+  readTheRest();
+
+  await app.see('Clear filters');
+});

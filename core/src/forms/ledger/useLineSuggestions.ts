@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {describedLike, latestLines} from '../../domain/ledger/habits';
 import type {JobLine} from '../../domain/records/records';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsRead} from '../../hooks/useIsRead';
 import {useAccount} from '../../hooks/useSession';
 import type {SavingForm} from '../useSavingForm';
 import type {JobValues} from './jobValues';
@@ -16,11 +17,11 @@ export function useLineSuggestions(
 ): (index: number) => JobSuggestion[] {
   const {db} = useAccount();
   const format = useFormat();
-  const hasLines = lines.length > 0;
-  // The whole book is read only for a job that has lines.
+  const isWanted = useIsRead() && lines.length > 0;
+  // Every ledger is gone through, so that is done only for a job that has lines.
   const earlier = useMemo(
-    () => (hasLines ? latestLines(db.state.getState().ledgers.values()) : []),
-    [db, hasLines],
+    () => (isWanted ? latestLines(db.state.getState().ledgers.values()) : []),
+    [db, isWanted],
   );
 
   function fill(index: number, {description, price}: JobLine): void {

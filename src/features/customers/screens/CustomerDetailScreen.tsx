@@ -22,7 +22,7 @@ export function CustomerDetailScreen({
   const {t} = useTranslation();
   const ledger = useLedger(customerId);
   const [tab, setTab] = useState<EntryTab>('all');
-  const isBookWhole = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useSyncState(state => state.firstDownload === null);
   if (!ledger) return <CustomerGone />;
 
   /** Turns to a new entry's own tab, unless All is open and will show it. */
@@ -44,7 +44,7 @@ export function CustomerDetailScreen({
         />
       }
       footer={
-        isBookWhole && <AddButtons customerId={customerId} reveal={reveal} />
+        isDownloaded && <AddButtons customerId={customerId} reveal={reveal} />
       }>
       <FirstDownloadGate>
         <EntryList
