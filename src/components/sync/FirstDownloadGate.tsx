@@ -1,5 +1,4 @@
-import {useFirstDownload} from '@ustapad/core/hooks/sync/useFirstDownload';
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useFirstDownload, useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,13 +6,13 @@ import {View} from 'react-native';
 import {EmptyState, Spinner} from '@components/ui';
 import {SyncButton} from './SyncButton';
 
-/** Holds its children back until the whole book is here: half of it would show wrong balances. */
+/** Holds its children back until the first download ends: half a book would show wrong balances. */
 export function FirstDownloadGate({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   return isDownloaded ? children : <Downloading />;
 }
 

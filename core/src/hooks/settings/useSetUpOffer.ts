@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {putOffSetUp} from '../../data/actions/settings/setUp';
-import {useSyncState} from '../sync/useSyncState';
+import {useIsDownloaded} from '../sync/useFirstDownload';
 import {useBook} from '../useBook';
 import {useAccount} from '../useSession';
 
@@ -19,7 +19,7 @@ export function useSetUpOffer(): SetUpOffer | null {
   const {businessName, currency, setUpAnsweredAt} = useBook(
     book => book.settings,
   );
-  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   if (!isDownloaded || setUpAnsweredAt || businessName) return null;
 
   return {

@@ -9,7 +9,7 @@ import {
   USUAL_TERM_DAYS,
 } from '../../domain/settings/paymentTerm';
 import {describeTerm} from '../../i18n/entryText';
-import {useSyncState} from '../sync/useSyncState';
+import {useIsDownloaded} from '../sync/useFirstDownload';
 import {useBook} from '../useBook';
 import {useAccount} from '../useSession';
 
@@ -30,7 +30,7 @@ export function useTermOffer({place}: TermOfferPlace): TermOffer | null {
   const {t} = useTranslation();
   const {db} = useAccount();
   const {paymentTermDays, termAskedAt} = useBook(book => book.settings);
-  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   const hasTerm = paymentTermDays !== null;
   const mayAsk =
     isDownloaded && termAskedAt === null && (place === 'settings' || !hasTerm);

@@ -3,6 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../useFormat';
 import {useSyncState} from './useSyncState';
 
+/** False until the first download has ended, while balances are incomplete. */
+export function useIsDownloaded(): boolean {
+  return useSyncState(state => state.firstDownload === null);
+}
+
 /** How the first download is going, or why it has stopped. */
 export function useFirstDownload(): {hasStopped: boolean; message: string} {
   const {t} = useTranslation();

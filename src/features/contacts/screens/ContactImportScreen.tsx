@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -14,7 +14,7 @@ export function ContactImportScreen(): ReactNode {
   const {t} = useTranslation();
   const {contacts} = useServices();
   // Until the first download ends, we cannot tell which contacts are already customers.
-  const isBookWhole = useSyncState(sync => sync.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   const [hasAgreed, setHasAgreed] = useState(false);
   const {data, status, refetch} = useQuery({
     queryKey: ['contacts', hasAgreed],
@@ -25,7 +25,7 @@ export function ContactImportScreen(): ReactNode {
     },
   });
 
-  if (isBookWhole && data?.status === 'granted' && data.contacts.length > 0)
+  if (isDownloaded && data?.status === 'granted' && data.contacts.length > 0)
     return <ContactChooser contacts={data.contacts} />;
   return (
     <Screen title={t('contacts.title')}>

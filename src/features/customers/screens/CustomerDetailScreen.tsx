@@ -1,4 +1,4 @@
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {useLedger} from '@ustapad/core/hooks/useBook';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +22,7 @@ export function CustomerDetailScreen({
   const {t} = useTranslation();
   const ledger = useLedger(customerId);
   const [tab, setTab] = useState<EntryTab>('all');
-  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   if (!ledger) return <CustomerGone />;
 
   /** Turns to a new entry's own tab, unless All is open and will show it. */

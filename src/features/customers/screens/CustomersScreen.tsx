@@ -1,4 +1,4 @@
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,7 +15,7 @@ import {useCustomerQuery} from '../hooks/useCustomerQuery';
 export function CustomersScreen(props: TabScreenProps<'Customers'>): ReactNode {
   const {t} = useTranslation();
   const [query, setQuery] = useCustomerQuery(props);
-  const isDownloaded = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
   const hasCustomers = useBook(book => book.customers.length > 0);
   const showsList = isDownloaded && hasCustomers;
 

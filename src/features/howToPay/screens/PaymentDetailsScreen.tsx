@@ -1,4 +1,4 @@
-import {useSyncState} from '@ustapad/core/hooks/sync/useSyncState';
+import {useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -7,10 +7,10 @@ import {PaymentDetailsForm} from '../components/PaymentDetailsForm';
 
 export function PaymentDetailsScreen(): ReactNode {
   const {t} = useTranslation();
-  const isBookHere = useSyncState(state => state.firstDownload === null);
+  const isDownloaded = useIsDownloaded();
 
   // Opened any earlier, the form would save this phone's defaults over the real details.
-  if (isBookHere) return <PaymentDetailsForm />;
+  if (isDownloaded) return <PaymentDetailsForm />;
   return (
     <Screen title={t('howToPay.settings.title')}>
       <LoadingState message={t('sync.firstDownload.title')} />

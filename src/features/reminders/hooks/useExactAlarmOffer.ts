@@ -15,8 +15,8 @@ interface ExactAlarmOffer {
   close: () => Promise<void>;
 }
 
-function hasVisitAhead({ledgers, today}: Book): boolean {
-  return [...ledgers.values()].some(ledger => nextVisit(ledger, today));
+function hasVisitAhead({standings, today}: Book): boolean {
+  return [...standings.values()].some(standing => nextVisit(standing, today));
 }
 
 /** Opens with the first visit, if its reminder might come late. */
