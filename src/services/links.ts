@@ -1,4 +1,4 @@
-export type LinkResult = 'opened' | 'notInstalled';
+type LinkResult = 'opened' | 'notInstalled';
 
 export interface Links {
   open(url: string): Promise<LinkResult>;

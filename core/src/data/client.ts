@@ -73,12 +73,7 @@ export function createClient(platform: Platform): Client {
       sessions.pendingSignOut.stop();
       await platform.vault.write(tokens);
       await repository.removeDeletionNote();
-      const setAside = await repository.readSetAside();
-      if (waiting && !isCarried) setAside.unshift(waiting);
-      if (setAside.length > 0)
-        await repository.writeSetAside(
-          setAside.filter(({id}) => id !== account.id),
-        );
+      await repository.updateSetAside(account, isCarried ? null : waiting);
       if (isCarried) await repository.beginCarrying(account, waiting.id);
       else await repository.write(account, 'open');
     });

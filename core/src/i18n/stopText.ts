@@ -87,15 +87,11 @@ function balanceOf(
 }
 
 /** A payment names its method, since "Done and paid" chooses it without asking. */
-function outcomeOf({ledger, closed}: Stop, t: Translate): Status | null {
+function outcomeOf({closed}: Stop, t: Translate): Status | null {
   if (!closed) return null;
-  const {outcome, record} = closed;
+  const {outcome, payments} = closed;
   const label = t(`dayList.outcome.${outcome}`);
-  const payment =
-    outcome === 'paid' &&
-    ledger.payments.find(
-      ({jobId, kind}) => jobId === record.jobId && kind === 'payment',
-    );
+  const payment = outcome === 'paid' && payments[0];
   return {
     label: payment
       ? `${label} · ${t(`terms.method.${payment.method}`)}`

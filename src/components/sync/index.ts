@@ -1,3 +1,2 @@
 export {FirstDownloadGate} from './FirstDownloadGate';
 export {SyncIndicator} from './SyncIndicator';
-export {SyncSheet} from './SyncSheet';

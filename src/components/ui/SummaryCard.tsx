@@ -12,7 +12,7 @@ const FIGURE_TONES = {
   overdue: 'overdueOnDark',
 } as const;
 
-export interface Figure {
+interface Figure {
   label: string;
   /** Already formatted: an amount, a rate or a count. */
   value: string;

@@ -38,6 +38,6 @@ export {SectionTitle} from './SectionTitle';
 export {SegmentedTabs} from './SegmentedTabs';
 export {Spinner} from './Spinner';
 export {StatusPill} from './StatusPill';
-export {SummaryCard, type Figure, type Tile} from './SummaryCard';
+export {SummaryCard, type Tile} from './SummaryCard';
 export {Text} from './Text';
 export {WeekCalendar} from './WeekCalendar';

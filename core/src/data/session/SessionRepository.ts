@@ -84,19 +84,15 @@ export class SessionRepository {
     await this.platform.storage.purge?.();
   }
 
-  /** The accounts whose books were waiting here when another account signed in. */
-  async readSetAside(): Promise<Account[]> {
-    const [json] = await this.platform.storage.getMany([SET_ASIDE_KEY]);
-    return JSON.parse(json ?? '[]') as Account[];
+  /** At a sign-in, that account's book is set aside no longer, and one that was waiting is. */
+  async updateSetAside(signedIn: Account, waiting: Account | null): Promise<void> {
+    const accounts = await this.readSetAside();
+    if (waiting) accounts.unshift(waiting);
+    if (accounts.length > 0)
+      await this.writeSetAside(accounts.filter(({id}) => id !== signedIn.id));
   }
 
-  writeSetAside(accounts: Account[]): Promise<void> {
-    return accounts.length > 0
-      ? this.set(SET_ASIDE_KEY, JSON.stringify(accounts))
-      : this.platform.storage.removeMany([SET_ASIDE_KEY]);
-  }
-
-  /** Makes the latest of those the waiting book again. */
+  /** Makes the book that was set aside last the waiting book again. */
   async bringBackSetAside(): Promise<Account | null> {
     const [latest, ...earlier] = await this.readSetAside();
     if (!latest) return null;
@@ -117,6 +113,17 @@ export class SessionRepository {
 
   removeDeletionNote(): Promise<void> {
     return this.platform.storage.removeMany([DELETION_KEY]);
+  }
+
+  private async readSetAside(): Promise<Account[]> {
+    const [json] = await this.platform.storage.getMany([SET_ASIDE_KEY]);
+    return JSON.parse(json ?? '[]') as Account[];
+  }
+
+  private writeSetAside(accounts: Account[]): Promise<void> {
+    return accounts.length > 0
+      ? this.set(SET_ASIDE_KEY, JSON.stringify(accounts))
+      : this.platform.storage.removeMany([SET_ASIDE_KEY]);
   }
 
   private async set(key: string, value: string): Promise<void> {

@@ -2,6 +2,7 @@ import {mainPhone} from '../phones/splitPhones';
 import {LIMITS} from '../records/limits';
 import type {Customer, FieldsOf} from '../records/records';
 import {cutText} from '../values/text';
+import {BLANK_CUSTOMER} from './blankCustomer';
 import {knownPeople, type KnownPeople, type Person} from './knownPeople';
 import {areNamesAlike, areNumbersAlike} from './likeness';
 import {searchTextOf} from './matching';
@@ -119,17 +120,9 @@ export function customersFromContacts(
     if (findContact(known, person, country)) continue;
     known.add(person);
     added.push({
+      ...BLANK_CUSTOMER,
       ...person,
-      notes: null,
-      groupId: null,
-      tagIds: [],
-      nextAppointmentAt: null,
-      appointmentPurpose: null,
-      appointmentNo: null,
-      stopOrder: null,
       contactSourceId: cutText(sourceId, SOURCE_ID_LENGTH),
-      email: null,
-      lastChannel: null,
     });
   }
   return added;

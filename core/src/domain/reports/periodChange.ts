@@ -1,6 +1,6 @@
 import type {Book} from '../ledger/book';
 import type {Day, Money} from '../records/fields';
-import {addDays, addMonths, daysBetween, partsOf} from '../values/days';
+import {addDays, addMonths, daysBetween, monthsBetween} from '../values/days';
 import {monthOf, type Period} from '../values/periods';
 import {periodReport} from './reports';
 
@@ -19,9 +19,7 @@ export interface PeriodChange {
 /** Null unless it runs from a month's first day to a month's last. */
 function wholeMonthsIn({from, to}: Period): number | null {
   if (from !== monthOf(from).from || to !== monthOf(to).to) return null;
-  const first = partsOf(from);
-  const last = partsOf(to);
-  return (last.year - first.year) * 12 + last.month - first.month + 1;
+  return monthsBetween(from, to) + 1;
 }
 
 /** A period that is still running is set against the same part of the one before. */

@@ -1,15 +1,13 @@
 import type {Day} from '../records/fields';
 import type {RegularJob} from '../records/records';
-import {addDays, addMonths, partsOf} from '../values/days';
+import {addDays, addMonths, monthsBetween} from '../values/days';
 
 type Rhythm = Pick<RegularJob, 'every' | 'unit' | 'firstDay'>;
 
 /** Months are counted from the first day, so a job on the 31st returns there after a short month. */
 function stepFrom(day: Day, {every, unit, firstDay}: Rhythm): Day {
   if (unit === 'weeks') return addDays(day, 7 * every);
-  const [first, last] = [partsOf(firstDay), partsOf(day)];
-  const monthsSoFar = (last.year - first.year) * 12 + last.month - first.month;
-  return addMonths(firstDay, monthsSoFar + every);
+  return addMonths(firstDay, monthsBetween(firstDay, day) + every);
 }
 
 /** The next day in the job's rhythm: counted from the planned day, and later than `notBy`. */

@@ -19,7 +19,7 @@ export function paymentDetailValues(
   ) as PaymentDetailValues;
 }
 
-function digitsOf(typed: string, count: number): string | null {
+function exactDigits(typed: string, count: number): string | null {
   const digits = typed.replace(/[\s.-]/g, '');
   return /^\d+$/.test(digits) && digits.length === count ? digits : null;
 }
@@ -28,8 +28,8 @@ function digitsOf(typed: string, count: number): string | null {
 const READERS = {
   iban: formatIban,
   sortCode: (typed: string) =>
-    digitsOf(typed, 6)?.replace(/(..)(..)(..)/, '$1-$2-$3') ?? null,
-  accountNumber: (typed: string) => digitsOf(typed, 8),
+    exactDigits(typed, 6)?.replace(/(..)(..)(..)/, '$1-$2-$3') ?? null,
+  accountNumber: (typed: string) => exactDigits(typed, 8),
   upiId: (typed: string) => (/^[\w.-]+@[a-z\d]+$/i.test(typed) ? typed : null),
 };
 

@@ -1,3 +1,4 @@
+import {BLANK_CUSTOMER} from '../../../domain/customers/blankCustomer';
 import {customerChanges} from '../../../domain/activity/fieldChanges';
 import {nameKey} from '../../../domain/customers/knownPeople';
 import type {RecordsById} from '../../../domain/ledger/book';
@@ -18,21 +19,6 @@ import {importedCustomer, importedIds} from './importedIds';
 
 export type CustomerFields = Partial<FieldsOf<'customers'>> & {name: string};
 
-const BLANK = {
-  phone: null,
-  address: null,
-  notes: null,
-  groupId: null,
-  tagIds: [],
-  nextAppointmentAt: null,
-  appointmentPurpose: null,
-  appointmentNo: null,
-  stopOrder: null,
-  contactSourceId: null,
-  email: null,
-  lastChannel: null,
-};
-
 /**
  * Adds the customer, or changes the one with this id. Only one who has no
  * opening balance takes this one, which is negative for a credit.
@@ -49,7 +35,7 @@ export function saveCustomer(
       addFirstOpening(edit, id, openingBalance);
       return;
     }
-    const customer = edit.create('customers', {...BLANK, ...fields}, id);
+    const customer = edit.create('customers', {...BLANK_CUSTOMER, ...fields}, id);
     logCustomer(edit, 'added', customer);
     addOpeningBalance(edit, id, openingBalance);
   });
@@ -139,7 +125,7 @@ export function importCustomer(
   fields: CustomerFields,
   id: Id,
 ): void {
-  const customer = edit.createDerived('customers', {...BLANK, ...fields}, id);
+  const customer = edit.createDerived('customers', {...BLANK_CUSTOMER, ...fields}, id);
   logCustomer(edit, 'added', customer);
 }
 
