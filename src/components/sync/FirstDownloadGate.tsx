@@ -1,4 +1,7 @@
-import {useFirstDownload, useIsDownloaded} from '@ustapad/core/hooks/sync/useFirstDownload';
+import {
+  useFirstDownload,
+  useIsDownloaded,
+} from '@ustapad/core/hooks/sync/useFirstDownload';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';

@@ -85,7 +85,10 @@ export class SessionRepository {
   }
 
   /** At a sign-in, that account's book is set aside no longer, and one that was waiting is. */
-  async updateSetAside(signedIn: Account, waiting: Account | null): Promise<void> {
+  async updateSetAside(
+    signedIn: Account,
+    waiting: Account | null,
+  ): Promise<void> {
     const accounts = await this.readSetAside();
     if (waiting) accounts.unshift(waiting);
     if (accounts.length > 0)

@@ -1,8 +1,38 @@
 import type * as v from 'valibot';
 
-import {activitySchema, closedVisitSchema, customerSchema, groupSchema, installmentPlanSchema, installmentSchema, jobSchema, paymentSchema, regularJobSchema, settingsSchema, tagSchema, templateSchema, type ACTIVITY_TYPES, type CHANNELS, type FREQUENCIES, type LANGUAGES, type PAYMENT_METHODS, type envelope, type fieldChangeSchema, type jobLineSchema} from './schemas';
+import {
+  activitySchema,
+  closedVisitSchema,
+  customerSchema,
+  groupSchema,
+  installmentPlanSchema,
+  installmentSchema,
+  jobSchema,
+  paymentSchema,
+  regularJobSchema,
+  settingsSchema,
+  tagSchema,
+  templateSchema,
+  type ACTIVITY_TYPES,
+  type CHANNELS,
+  type FREQUENCIES,
+  type LANGUAGES,
+  type PAYMENT_METHODS,
+  type envelope,
+  type fieldChangeSchema,
+  type jobLineSchema,
+} from './schemas';
 
-export {CHANNELS, FREQUENCIES, JOB_KINDS, LANGUAGES, PAYMENT_KINDS, PAYMENT_METHODS, REGULAR_JOB_STATUSES, REPEAT_UNITS} from './schemas';
+export {
+  CHANNELS,
+  FREQUENCIES,
+  JOB_KINDS,
+  LANGUAGES,
+  PAYMENT_KINDS,
+  PAYMENT_METHODS,
+  REGULAR_JOB_STATUSES,
+  REPEAT_UNITS,
+} from './schemas';
 
 /** Every device writes the account's one settings record under this id. */
 export const SETTINGS_ID = '00000000-0000-4000-8000-000000000001';

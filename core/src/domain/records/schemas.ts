@@ -85,7 +85,10 @@ export const groupSchema = v.object({
   color: v.pipe(v.string(), v.regex(/^#?[\da-z]{3,20}$/i)),
 });
 
-export const tagSchema = v.object({...envelope, name: textField(1, LIMITS.tagName)});
+export const tagSchema = v.object({
+  ...envelope,
+  name: textField(1, LIMITS.tagName),
+});
 
 export const jobLineSchema = v.object({
   description: textField(1, LIMITS.jobDescription),
@@ -246,4 +249,3 @@ export const settingsSchema = v.object({
   paymentNote: v.nullish(textField(0, LIMITS.paymentNote), null),
   logoKey: v.nullish(photoKeyField, null),
 });
-

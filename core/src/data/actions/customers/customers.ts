@@ -35,7 +35,11 @@ export function saveCustomer(
       addFirstOpening(edit, id, openingBalance);
       return;
     }
-    const customer = edit.create('customers', {...BLANK_CUSTOMER, ...fields}, id);
+    const customer = edit.create(
+      'customers',
+      {...BLANK_CUSTOMER, ...fields},
+      id,
+    );
     logCustomer(edit, 'added', customer);
     addOpeningBalance(edit, id, openingBalance);
   });
@@ -125,7 +129,11 @@ export function importCustomer(
   fields: CustomerFields,
   id: Id,
 ): void {
-  const customer = edit.createDerived('customers', {...BLANK_CUSTOMER, ...fields}, id);
+  const customer = edit.createDerived(
+    'customers',
+    {...BLANK_CUSTOMER, ...fields},
+    id,
+  );
   logCustomer(edit, 'added', customer);
 }
 
