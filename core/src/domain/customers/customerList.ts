@@ -10,6 +10,7 @@ import {
   type Tag,
 } from '../records/records';
 import {CUSTOMER_SORTS, type CustomerSort, sortStandings} from './customerSort';
+import {sortKey} from './sortKey';
 import {collatorFor} from './search';
 
 export {CUSTOMER_SORTS, type CustomerSort};
@@ -51,12 +52,21 @@ export function toggleTotal(
   return {...query, owes: false, overdue: false, [tile]: !query[tile]};
 }
 
+/** In the collator's order. It is asked only where keys cannot tell, since on Android each answer is a call into Java. */
 export function sortByName<Named extends {name: string}>(
   items: readonly Named[],
   language: Language,
+  orderNamesakes: (a: Named, b: Named) => number = () => 0,
 ): Named[] {
-  const collator = collatorFor(language);
-  return [...items].sort((a, b) => collator.compare(a.name, b.name));
+  const byCollator = (a: Named, b: Named): number =>
+    a.name === b.name ? 0 : collatorFor(language).compare(a.name, b.name);
+  return items
+    .map(item => ({item, key: sortKey(item.name, language)}))
+    .sort((a, b) => {
+      if (a.key && b.key && a.key !== b.key) return a.key < b.key ? -1 : 1;
+      return byCollator(a.item, b.item) || orderNamesakes(a.item, b.item);
+    })
+    .map(({item}) => item);
 }
 
 function filterFor(
