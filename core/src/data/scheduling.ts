@@ -29,3 +29,17 @@ export function createYielder(): () => Promise<void> {
     stretchStart = Date.now();
   };
 }
+
+const ITEMS_PER_SLICE = 200;
+
+/** Visits any number of items without holding up the screen. */
+export async function forEachInSlices<T>(
+  items: readonly T[],
+  visit: (item: T) => void,
+): Promise<void> {
+  const yieldIfSlow = createYielder();
+  for (const slice of slicesOf(items, ITEMS_PER_SLICE)) {
+    await yieldIfSlow();
+    for (const item of slice) visit(item);
+  }
+}

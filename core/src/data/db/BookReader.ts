@@ -2,7 +2,7 @@ import type {Id} from '../../domain/records/fields';
 import type {Change} from '../../domain/records/records';
 import {upgradeRecord} from '../../domain/records/upgrade';
 import {isOnTodaysList} from '../../domain/visits/dayList';
-import {createYielder, letScreenRedraw} from '../scheduling';
+import {createYielder, forEachInSlices, letScreenRedraw} from '../scheduling';
 import type {Queue} from '../sync/Queue';
 import type {AccountStorage} from './AccountStorage';
 import type {BookStore} from './BookStore';
@@ -68,7 +68,11 @@ export class BookReader {
     await this.readListedCustomers();
     const keys = await this.storage.keys('', FEED_PREFIX);
     await this.storage.exclusively(async () => {
-      await this.read(keys.filter(key => !this.wasRead(key)));
+      const unread: string[] = [];
+      await forEachInSlices(keys, key => {
+        if (!this.wasRead(key)) unread.push(key);
+      });
+      await this.read(unread);
       this.memory.store.markWhole();
       await this.memory.store.publish();
     });

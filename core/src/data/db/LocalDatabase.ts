@@ -9,7 +9,7 @@ import {dayOf} from '../../domain/values/days';
 import {AppError} from '../AppError';
 import {DeviceName} from '../DeviceName';
 import type {Platform} from '../platform';
-import {createYielder, slicesOf} from '../scheduling';
+import {createYielder, forEachInSlices, slicesOf} from '../scheduling';
 import {Queue, type QueueItem} from '../sync/Queue';
 import {AccountStorage} from './AccountStorage';
 import {BookReader} from './BookReader';
@@ -25,6 +25,9 @@ import {SummaryCache} from './SummaryCache';
 const ITEMS_PER_WRITE = 250;
 
 export type OnProgress = (done: number, total: number) => void;
+
+/** A long one may pause for the screen. Nothing else is written meanwhile, so it must not wait for another save. */
+type Write<T> = (edit: Edit) => T | Promise<T>;
 
 /** The account's book on this device. Memory changes only after storage has. */
 export class LocalDatabase {
@@ -100,13 +103,13 @@ export class LocalDatabase {
   }
 
   /** Stores all that `write` does, with its place in the queue, or nothing at all. */
-  async save<T>(write: (edit: Edit) => T): Promise<T> {
+  async save<T>(write: Write<T>): Promise<T> {
     if (!this.state.getState().isWhole) await this.whole;
     return this.saveNow(write);
   }
 
   /** Like `save`, for a `write` that looks at no other customer, and so need not wait for the whole book. */
-  async saveFor<T>(customerId: Id, write: (edit: Edit) => T): Promise<T> {
+  async saveFor<T>(customerId: Id, write: Write<T>): Promise<T> {
     if (!this.state.getState().isWhole) await this.whenRead(customerId);
     return this.saveNow(write);
   }
@@ -152,11 +155,17 @@ export class LocalDatabase {
     const lines = changes
       .filter(isFeedOnly)
       .map(({record}) => record as Activity);
+    const yieldIfSlow = createYielder();
+    const entries: [string, string][] = [];
+    await forEachInSlices(changes, change =>
+      entries.push(storageEntry(change)),
+    );
     await this.summaries.outdateWith([
-      ...changes.map(storageEntry),
+      ...entries,
       ...alongWith,
       ...(await this.feedIndex.storageEntries(lines)),
     ]);
+    await yieldIfSlow();
     changes.forEach(change => this.mirror(change));
   }
 
@@ -176,9 +185,11 @@ export class LocalDatabase {
     if (!isFeedOnly(change)) this.index.put(change);
   }
 
-  private saveNow<T>(write: (edit: Edit) => T): Promise<T> {
+  private saveNow<T>(write: Write<T>): Promise<T> {
     return this.storage.exclusively(async () => {
+      const yieldIfSlow = createYielder();
       const result = await this.commit(write);
+      await yieldIfSlow();
       // Inside the lock, so that whoever takes it next reads a book with this save in it.
       await this.publish();
       return result;
@@ -186,7 +197,7 @@ export class LocalDatabase {
   }
 
   private async commit<T>(
-    write: (edit: Edit) => T,
+    write: Write<T>,
     {isBulk}: {isBulk?: boolean} = {},
   ): Promise<T> {
     const edit = new Edit(
@@ -195,7 +206,7 @@ export class LocalDatabase {
       this.index,
       this.author,
     );
-    const result = write(edit);
+    const result = await write(edit);
     this.checkRoomFor(edit);
 
     const records = edit.changes.map((change): QueueItem => [

@@ -1,6 +1,7 @@
 import type {Id} from '../../../domain/records/fields';
 import type {Collection, RecordOf} from '../../../domain/records/records';
 import type {Edit} from '../../db/Edit';
+import {forEachInSlices} from '../../scheduling';
 
 interface Patch {
   collection: Collection;
@@ -23,8 +24,9 @@ export class Patches {
   }
 
   /** `undoing` is given the values that were replaced, so that an undo leaves other edits alone. */
-  apply(edit: Edit, undoing?: Patches): void {
-    for (const {collection, id, fields} of this.byRecord.values()) {
+  apply(edit: Edit, undoing?: Patches): Promise<void> {
+    const patches = [...this.byRecord.values()];
+    return forEachInSlices(patches, ({collection, id, fields}) => {
       const record = edit.get(collection, id);
       const patched = {...record, ...fields};
       edit.put(collection, patched);
@@ -32,6 +34,6 @@ export class Patches {
         ([name, value]) => Reflect.get(patched, name) !== value,
       );
       undoing?.set(collection, id, Object.fromEntries(replaced));
-    }
+    });
   }
 }

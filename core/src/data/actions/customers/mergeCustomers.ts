@@ -26,7 +26,7 @@ export async function mergeCustomers(
   const undoing = new Patches();
   let dropped: ReturnType<typeof repeatedOpening> = null;
 
-  await db.save(edit => {
+  await db.save(async edit => {
     const kept = edit.book.ledgers.get(keptId);
     const twin = edit.book.ledgers.get(twinId);
     if (!kept || !twin || kept === twin) throw new AppError('not_found');
@@ -52,12 +52,12 @@ export async function mergeCustomers(
       replacements.set(record.id, dropped.original.record.id);
     }
     for (const ledger of [kept, twin]) relink(patches, ledger, replacements);
-    patches.apply(edit, undoing);
+    await patches.apply(edit, undoing);
   });
 
   return () =>
-    db.save(edit => {
-      undoing.apply(edit);
+    db.save(async edit => {
+      await undoing.apply(edit);
       logCustomer(edit, 'restored', edit.get('customers', twinId));
       if (dropped) logEntry(edit, 'restored', dropped.repeat);
     });

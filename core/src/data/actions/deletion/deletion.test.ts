@@ -1,3 +1,4 @@
+import {aJob} from '@ustapad/dev/builders/records';
 import {
   balanceOn,
   enterCustomer,
@@ -8,7 +9,7 @@ import {
   syncAll,
 } from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
-import {expect, it} from 'vitest';
+import {expect, it, vi} from 'vitest';
 
 import {confirmDeletion, deleteRecord, restoreRecord} from './deletion';
 
@@ -48,6 +49,26 @@ it('deletes a customer and their entries under one stamp', async () => {
   const {customers, jobs} = phone.shown.records;
   expect(namesOn(phone)).toEqual([]);
   expect(jobs.get(jobId).deletedAt).toBe(customers.get(customerId).deletedAt);
+});
+
+it('deletes a long history in a single write', async () => {
+  const phone = await (await startTeam()).addPhone();
+  const {db} = phone.account;
+  const customerId = await enterCustomer(phone);
+  goOffline(phone);
+  await db.save(edit => {
+    for (let count = 0; count < 1000; count++)
+      edit.create('jobs', aJob({customerId}));
+  });
+  const setMany = vi.spyOn(phone.device.platform.storage, 'setMany');
+
+  await deleteRecord(db, 'customers', customerId);
+
+  const deletionsByWrite = setMany.mock.calls.map(
+    ([written]) =>
+      [...written.values()].filter(json => JSON.parse(json)?.deletedAt).length,
+  );
+  expect(deletionsByWrite.filter(count => count > 0)).toEqual([1001]);
 });
 
 it('brings a customer back without an entry that was deleted before them', async () => {

@@ -8,6 +8,7 @@ import {
 import {deletedWith, liveRecords} from '../../db/deletedTogether';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
+import {forEachInSlices} from '../../scheduling';
 import {logCustomer} from '../customers/customers';
 import {reviveLabel} from '../customers/labels';
 import {logEntry} from '../ledger/logEntry';
@@ -22,8 +23,11 @@ export function deleteRecord(
   collection: Restorable,
   id: Id,
 ): Promise<void> {
-  return db.save(edit => {
-    if (collection === 'customers') removeCustomer(edit, id);
+  return db.save(async edit => {
+    if (collection === 'customers')
+      await forEachInSlices(beginRemoval(edit, id), change =>
+        edit.remove(change.collection, change.record),
+      );
     else removeOne(edit, collection, id);
   });
 }
@@ -59,8 +63,8 @@ export function restoreRecord(
   collection: Restorable,
   id: Id,
 ): Promise<void> {
-  return db.save(edit => {
-    if (collection === 'customers') reviveCustomer(edit, id);
+  return db.save(async edit => {
+    if (collection === 'customers') await reviveCustomer(edit, id);
     else if (collection === 'groups' || collection === 'tags')
       reviveLabel(edit, collection, id);
     else reviveOne(edit, collection, id);
@@ -88,23 +92,30 @@ export function confirmDeletion(
   });
 }
 
+/** In one go, so only for a customer with few records. */
 export function removeCustomer(edit: Edit, id: Id): void {
-  const customer = edit.get('customers', id);
-  if (!isLive(customer)) return;
-  edit.remove('customers', customer);
-  logCustomer(edit, 'deleted', customer);
-  liveRecords(edit.recordsOf(id)).forEach(({collection, record}) =>
-    edit.remove(collection, record),
-  );
+  for (const {collection, record} of beginRemoval(edit, id))
+    edit.remove(collection, record);
 }
 
-function reviveCustomer(edit: Edit, id: Id): void {
+/** Removes the customer, and returns the records that the same edit must remove with them. */
+function beginRemoval(edit: Edit, id: Id): Change[] {
+  const customer = edit.get('customers', id);
+  if (!isLive(customer)) return [];
+  edit.remove('customers', customer);
+  logCustomer(edit, 'deleted', customer);
+  return liveRecords(edit.recordsOf(id));
+}
+
+async function reviveCustomer(edit: Edit, id: Id): Promise<void> {
   const customer = edit.get('customers', id);
   const deleted = deletedWith(customer, edit.recordsOf(id));
   if (isLive(customer) && deleted.length === 0) return;
   edit.revive('customers', customer);
   logCustomer(edit, 'restored', customer);
-  deleted.forEach(({collection, record}) => edit.revive(collection, record));
+  await forEachInSlices(deleted, ({collection, record}) =>
+    edit.revive(collection, record),
+  );
 }
 
 export function removeOne(edit: Edit, collection: Collection, id: Id): void {
