@@ -77,7 +77,7 @@ export function knownPeople<Known extends Person>(
   };
 }
 
-function addTo<Item>(
+export function addTo<Item>(
   groups: Map<string, Item[]>,
   key: string,
   item: Item,

@@ -256,7 +256,7 @@ describe('a due date', () => {
   });
 
   it('follows one answer in every row', async () => {
-    const [sheet] = readTextSheets(list('03/04/2027', '05/06/2027'));
+    const [sheet] = await readTextSheets(list('03/04/2027', '05/06/2027'));
 
     const preview = await previewImport(sheet, {
       ...guessLayout(sheet),

@@ -44,8 +44,8 @@ export interface Destination extends CustomersOnFile {
 
 const NO_BOOK: Destination = {customers: [], currency: null, country: ''};
 const NAME_ROLES = ['name', 'surname', 'company', 'contact'] as const;
-/** Decimal marks, dates, rows, the book's customers, three for who is on file, repeats and currencies. */
-const PASSES = 9;
+/** Decimal marks, dates, rows, the book's customers, three for who is on file, two for repeats, and currencies. */
+const PASSES = 10;
 
 /** What importing the sheet would do. It changes nothing. */
 export async function previewImport(

@@ -1,4 +1,6 @@
+import {letScreenRedraw} from '@ustapad/core/data/scheduling';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
+import {prepareDecoding} from '@ustapad/core/features/spreadsheet/file/decodeText';
 import type {ImportFlow} from '@ustapad/core/features/spreadsheet/hooks/useSpreadsheetImport';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,6 +26,13 @@ export function ListChooser({
   const {pick, isPicking} = useFilePicker(LIMITS.spreadsheetBytes, flow.open);
   const hasPasted = pasted !== '';
 
+  async function chooseFile(): Promise<void> {
+    pick();
+    await letScreenRedraw();
+    // The phone's own picker now covers the app, and works while JavaScript is busy.
+    prepareDecoding();
+  }
+
   return (
     <Screen
       title={t('spreadsheet.title')}
@@ -43,7 +52,7 @@ export function ListChooser({
           icon="file-table-outline"
           label={t('spreadsheet.choose.file')}
           busy={isPicking}
-          onPress={pick}
+          onPress={chooseFile}
         />
         <Text variant="caption" className="text-center">
           {t('spreadsheet.choose.fileHint')}

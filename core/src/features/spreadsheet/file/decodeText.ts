@@ -1,4 +1,5 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {strToU8} from 'fflate';
 import {chardet} from 'jschardet';
 
 import {UnreadableFile} from './UnreadableFile';
@@ -34,6 +35,11 @@ const CLOSE_TO_WESTERN = 0.97;
 
 /** Text whose only special characters are the signs on its amounts has no name to garble. */
 const PLAIN_NAMES = /^[\p{ASCII}£€]*$/u;
+
+/** The detector unpacks its models at its first call, which takes two seconds with no JIT. This makes that call. */
+export function prepareDecoding(): void {
+  chardet.detect(strToU8('Name'));
+}
 
 export function decodeText(bytes: Uint8Array): string {
   const guesses = chardet

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import {createYielder} from '../../../data/scheduling';
 import {headerScore} from '../layout/headerRow';
 import {TOP_ROWS, type Row} from '../sheet';
 import {MAX_COLUMNS, MAX_ROWS} from './sizeLimits';
@@ -10,23 +11,34 @@ const SEPARATORS = ['\t', ';', '|', ','];
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\n/i;
 const ANY_CONTENT = /[^\s,;|"]/;
 const SAMPLE_LENGTH = 20_000;
+const ROWS_PER_STEP = 1000;
 
 /** CSV with any usual separator, or cells copied from a spreadsheet. */
-export function readDelimited(source: string): Row[] {
-  const lines = source.replace(/^\ufeff/, '').replace(/\r\r\n|\r\n?/g, '\n');
-  const text = lines.replace(SEPARATOR_LINE, '');
-  const {data, errors, meta} = Papa.parse<string[]>(text, {
-    delimiter: SEPARATOR_LINE.exec(lines)?.[1] ?? separatorOf(text),
-    preview: MAX_ROWS,
-    // Fast mode splits the whole text before it counts rows.
-    fastMode: false,
-  });
-  if (errors[0])
-    throw new UnreadableFile('brokenQuotes', (errors[0].row ?? 0) + 1);
+export async function readDelimited(source: string): Promise<Row[]> {
+  const yieldIfSlow = createYielder();
+  const lines = source.replace(/\ufeff/g, '').replace(/\r\r\n|\r\n?/g, '\n');
+  let unread = lines.replace(SEPARATOR_LINE, '');
+  const delimiter = SEPARATOR_LINE.exec(lines)?.[1] ?? separatorOf(unread);
+  const rows: Row[] = [];
+  while (unread !== '' && rows.length < MAX_ROWS) {
+    await yieldIfSlow();
+    const {data, errors, meta} = Papa.parse<string[]>(unread, {
+      delimiter,
+      newline: '\n',
+      preview: Math.min(ROWS_PER_STEP, MAX_ROWS - rows.length),
+      // Fast mode splits the whole text before it counts rows.
+      fastMode: false,
+    });
+    if (errors[0]) {
+      const row = rows.length + (errors[0].row ?? 0) + 1;
+      throw new UnreadableFile('brokenQuotes', row);
+    }
+    rows.push(...data.map(rowOf));
+    unread = unread.slice(meta.cursor);
+  }
   // Excel may save a million empty rows after the list.
-  if (ANY_CONTENT.test(text.slice(meta.cursor)))
-    throw new UnreadableFile('tooManyRows');
-  return data.map(rowOf);
+  if (ANY_CONTENT.test(unread)) throw new UnreadableFile('tooManyRows');
+  return rows;
 }
 
 function rowOf(cells: string[]): Row {

@@ -85,6 +85,17 @@ describe('a text file', () => {
     expect(customers).toMatchObject([{name: 'Renée Muñoz', balance: 1200}]);
   });
 
+  it('keeps every row of a long list whose cells span lines', async () => {
+    const names = Array.from({length: 2500}, (_, n) => `Customer ${n}`);
+    const rows = names.map(name => `${name};"Ring\nfirst"\n`);
+
+    const {customers} = await previewOf(`Name;Notes\n${rows.join('')}`);
+
+    expect(customers).toMatchObject(
+      names.map((name, n) => ({row: n + 2, name, notes: 'Ring\nfirst'})),
+    );
+  });
+
   describe('whose first Turkish letter comes late', () => {
     const plain = Array.from({length: 20_000}, (_, n) => `Customer ${n};5\n`);
     const text = `Ad;Bakiye\n${plain.join('')}Işıl;5`;
@@ -214,6 +225,12 @@ describe('a file that cannot be imported', () => {
     await expect(
       firstReading('Ad;Bakiye\nOya;1\n"Can;2\nEce;3'),
     ).rejects.toMatchObject({problem: 'brokenQuotes', row: 3});
+  });
+
+  it('names that row far down a long list too', async () => {
+    await expect(
+      firstReading(`Ad;Bakiye\n${'Oya;1\n'.repeat(2500)}"Can;2\nEce;3`),
+    ).rejects.toMatchObject({problem: 'brokenQuotes', row: 2502});
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import {createYielder} from '../../../data/scheduling';
 import {isFilled, type Sheet} from '../sheet';
 import {decodeText} from './decodeText';
 import {readDelimited} from './readDelimited';
@@ -20,15 +21,18 @@ export async function readFileSheets(bytes: Uint8Array): Promise<Sheets> {
   if (start === '') throw new UnreadableFile('empty');
   if (start === PDF) throw new UnreadableFile('pdf');
   if (start === OLD_EXCEL) throw new UnreadableFile('oldExcel');
-  return start === ZIP
-    ? withContent(await readWorkbook(bytes))
-    : readTextSheets(decodeText(bytes));
+  if (start === ZIP) return withContent(await readWorkbook(bytes));
+
+  const yieldIfSlow = createYielder();
+  const text = decodeText(bytes);
+  await yieldIfSlow();
+  return readTextSheets(text);
 }
 
-export function readTextSheets(text: string): Sheets {
+export async function readTextSheets(text: string): Promise<Sheets> {
   checkFileSize(text.length);
   if (MARKUP.test(text)) throw new UnreadableFile('markup');
-  return withContent([{name: '', rows: readDelimited(text)}]);
+  return withContent([{name: '', rows: await readDelimited(text)}]);
 }
 
 function withContent(sheets: readonly Sheet[]): Sheets {

@@ -79,7 +79,7 @@ export function useSpreadsheetImport(): ImportFlow {
     return run(async begin => {
       reset();
       begin('reading');
-      // Reading holds up the screen, so let it show the progress first.
+      // Decoding holds up the screen, so let it show the progress first.
       await letScreenRedraw();
       const sheets = await readSheets();
       const sheet = likeliestSheet(sheets);
@@ -119,7 +119,7 @@ export function useSpreadsheetImport(): ImportFlow {
         if (file === 'tooLarge') throw new UnreadableFile('tooLarge');
         return readFileSheets(file);
       }),
-    paste: text => read(async () => readTextSheets(text)),
+    paste: text => read(() => readTextSheets(text)),
     review,
     canImport,
     start,

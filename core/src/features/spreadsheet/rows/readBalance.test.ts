@@ -93,7 +93,7 @@ describe('1.250', () => {
     ['tr', 125_000],
     ['en', 125],
   ] as const)('follows the answer %s', async (amountsIn, balance) => {
-    const [sheet] = readTextSheets(oneRow('Bakiye', '1.250'));
+    const [sheet] = await readTextSheets(oneRow('Bakiye', '1.250'));
 
     const preview = await previewImport(sheet, {
       ...guessLayout(sheet),

@@ -1,13 +1,13 @@
-import {nameKey} from '../../../domain/customers/knownPeople';
+import {addTo, nameKey} from '../../../domain/customers/knownPeople';
 import {phoneKey} from '../../../domain/phones/phoneKey';
 import type {HoldReason, ListedCustomer, SkippedRow} from './outcome';
 import type {Walk} from './walk';
 
-/** A row with its name as it is compared. */
-type Person = Pick<
-  ListedCustomer,
-  'row' | 'name' | 'phone' | 'address' | 'balance'
->;
+/** A row with its number and address as they are compared. */
+interface Person extends Pick<ListedCustomer, 'row' | 'balance'> {
+  number: string | null;
+  address: string | null;
+}
 
 /**
  * One person's rows may be separate debts, or an old balance and a new one, so
@@ -18,47 +18,41 @@ export async function repeatedPeople(
   country: string,
   walk: Walk,
 ): Promise<SkippedRow<HoldReason>[]> {
-  const people: Person[] = [];
-  await walk(customers, ({row, name, phone, address, balance}) =>
-    people.push({
+  const byName = new Map<string, ListedCustomer[]>();
+  await walk(customers, listed => addTo(byName, nameKey(listed.name), listed));
+
+  // Reading a number is slow, so only those of namesakes are read.
+  const shared = [...byName.values()].filter(rows => rows.length > 1).flat();
+  const namesakes = new Map<string, Person[]>();
+  await walk(shared, ({row, name, phone, address, balance}) =>
+    addTo(namesakes, nameKey(name), {
       row,
-      name: nameKey(name),
-      phone,
-      address,
       balance,
+      number: phoneKey(phone, country),
+      address: address && nameKey(address),
     }),
   );
-  return groupBy(people, ({name}) => name)
-    .filter(namesakes => namesakes.length > 1)
-    .flatMap(namesakes => tellApart(namesakes, country))
-    .flatMap(rows => {
-      const [first, second] = rows;
-      if (!first || !second) return [];
-      const isSettled = rows.every(({balance}) => balance === 0);
-      return rows.slice(isSettled ? 1 : 0).map(({row}) => ({
-        row,
-        reason: 'samePerson' as const,
-        value: row === first.row ? second.row : first.row,
-      }));
-    });
+  return [...namesakes.values()].flatMap(tellApart).flatMap(repeatsIn);
 }
 
 /** Namesakes are different people when their numbers, or else their addresses, say so. */
-function tellApart(namesakes: Person[], country: string): Person[][] {
-  const numberOf = ({phone}: Person): string | null => phoneKey(phone, country);
-  if (namesakes.every(numberOf)) return groupBy(namesakes, numberOf);
-  if (namesakes.every(({address}) => address))
-    return groupBy(namesakes, ({address}) => nameKey(address ?? ''));
-  return [namesakes];
+function tellApart(namesakes: Person[]): Person[][] {
+  const detail = (['number', 'address'] as const).find(name =>
+    namesakes.every(person => person[name]),
+  );
+  if (!detail) return [namesakes];
+  const people = new Map<string, Person[]>();
+  for (const person of namesakes) addTo(people, person[detail] ?? '', person);
+  return [...people.values()];
 }
 
-function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
-  const groups = new Map<unknown, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return Array.from(groups.values());
+function repeatsIn(rows: Person[]): SkippedRow<HoldReason>[] {
+  const [first, second] = rows;
+  if (!first || !second) return [];
+  const isSettled = rows.every(({balance}) => balance === 0);
+  return rows.slice(isSettled ? 1 : 0).map(({row}) => ({
+    row,
+    reason: 'samePerson',
+    value: row === first.row ? second.row : first.row,
+  }));
 }
