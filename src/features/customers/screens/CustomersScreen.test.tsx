@@ -194,6 +194,19 @@ describe('the list', () => {
     const redrawn = parts.filter(text => !drawn.has(app.getByText(text).props));
     expect(redrawn).toEqual(['Total owed to you', 'Banu']);
   });
+
+  it('redraws no row for a keystroke that keeps it listed', async () => {
+    const names = ['Flat 1', 'Flat 2', 'Flat 3'];
+    const customers = names.map(name => aCustomer({name}));
+    const app = await launchApp({book: {customers}});
+    await app.fill(SEARCH, 'fl');
+    const drawn = new Set(names.map(name => app.getByText(name).props));
+
+    await app.fill(SEARCH, 'fla');
+
+    const redrawn = names.filter(name => !drawn.has(app.getByText(name).props));
+    expect(redrawn).toEqual([]);
+  });
 });
 
 describe('an entry for a deleted customer', () => {

@@ -2,10 +2,8 @@ import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
 import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import {dayOf} from '@ustapad/core/domain/values/days';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {describeMatch} from '@ustapad/core/i18n/matchText';
 import {useNextVisitText} from '@ustapad/core/hooks/visits/useNextVisitText';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Icon, Text} from '@components/ui';
@@ -15,19 +13,17 @@ import {LabelMark} from '../LabelMark';
 interface CustomerCaptionProps {
   standing: Standing;
   sort: CustomerSort;
-  search: string;
+  match: string | null;
 }
 
 /** Under the name: why it matched, the labels or the phone, and the date that the list is sorted by. */
 export function CustomerCaption({
   standing,
   sort,
-  search,
+  match,
 }: CustomerCaptionProps): ReactNode {
   const {customer, lastActivityAt} = standing;
-  const {t} = useTranslation();
   const format = useFormat();
-  const match = describeMatch(standing, search, t);
   const labels = useLabelsOf(customer);
   const appointment = useNextVisitText(standing);
 

@@ -1,4 +1,5 @@
 import type {CustomerSort} from '@ustapad/core/domain/customers/customerList';
+import type {Standing} from '@ustapad/core/domain/ledger/standing';
 import type {Customer} from '@ustapad/core/domain/records/records';
 import {useBook, useStanding} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
@@ -6,6 +7,7 @@ import {
   describeBalanceStatus,
   listedBalance,
 } from '@ustapad/core/i18n/listedBalance';
+import {describeMatch} from '@ustapad/core/i18n/matchText';
 import {BALANCE_TONES} from '@ustapad/core/theme/tones';
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,16 +28,37 @@ interface CustomerRowProps {
 /** Reads its own standing, so a payment redraws this row and no other. */
 export const CustomerRow = memo(function CustomerRow({
   customer,
-  sort,
   search,
-  listsOverdue,
+  ...props
 }: CustomerRowProps): ReactNode {
+  const {t} = useTranslation();
+  const standing = useStanding(customer.id);
+  if (!standing) return null;
+
+  const match = describeMatch(standing, search, t);
+  return <RowContent standing={standing} match={match} {...props} />;
+});
+
+interface RowContentProps extends Pick<
+  CustomerRowProps,
+  'sort' | 'listsOverdue'
+> {
+  standing: Standing;
+  match: string | null;
+}
+
+/** Knows nothing of the search, so a keystroke redraws it only if the match changes. */
+const RowContent = memo(function RowContent({
+  standing,
+  match,
+  sort,
+  listsOverdue,
+}: RowContentProps): ReactNode {
+  const {customer} = standing;
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
   const today = useBook(book => book.today);
-  const standing = useStanding(customer.id);
-  if (!standing) return null;
 
   const {status, amount, wholeBalance} = listedBalance(standing, listsOverdue);
   const tone = BALANCE_TONES[status];
@@ -64,7 +87,7 @@ export const CustomerRow = memo(function CustomerRow({
         <Text weight="semibold" numberOfLines={2}>
           {customer.name}
         </Text>
-        <CustomerCaption standing={standing} sort={sort} search={search} />
+        <CustomerCaption standing={standing} sort={sort} match={match} />
         {wholeBalance !== null && (
           <Text variant="caption">
             {t('customers.wholeBalance', {amount: format.money(wholeBalance)})}
