@@ -1,4 +1,4 @@
-import {phoneKey} from '../phones/phoneKey';
+import {phoneEnding, phoneKey} from '../phones/phoneKey';
 import {digitsOf} from '../values/digits';
 import {wordsOf} from './matching';
 
@@ -20,10 +20,18 @@ export function areNumbersAlike(
 ): boolean {
   if (!a || !b) return false;
   // A number that lacks a digit has no international form, so both are compared as typed too.
+  if (isOneSlipApart(digitsOf(a), digitsOf(b))) return true;
   return (
-    isOneSlipApart(digitsOf(a), digitsOf(b)) ||
+    !endFarApart(a, b, country) &&
     isOneSlipApart(phoneKey(a, country) ?? a, phoneKey(b, country) ?? b)
   );
+}
+
+/** One slip brings at most one new digit into an ending. Asking this first spares the slow reading of most numbers. */
+function endFarApart(a: string, b: string, country: string): boolean {
+  const [ofA, ofB] = [phoneEnding(a, country), phoneEnding(b, country)];
+  if (!ofA || !ofB) return false;
+  return [...ofA].filter(digit => !ofB.includes(digit)).length > 1;
 }
 
 function isOneSlipApart(a: string, b: string): boolean {

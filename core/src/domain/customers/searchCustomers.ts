@@ -1,40 +1,39 @@
 import type {Standing} from '../ledger/standing';
 import type {Customer} from '../records/records';
-import {
-  createGrader,
-  createMatcher,
-  NO_MATCH,
-  searchTextOf,
-  wordsOf,
-} from './matching';
+import {createGrader, NO_MATCH, searchTextOf, wordsOf} from './matching';
 
 /** Nearly everyone has a job with any one or two letters in it. */
 const SHORTEST_JOB_SEARCH = 3;
 
-/** Each text holds the one before it, since a search's words may be spread over them. */
 interface Texts {
-  name?: string;
+  name: string;
+  /** With the name, since a search's words may be spread over both. */
   withDetails: string;
-  withJobs?: string;
 }
 
-// Text is folded when a search first needs it, and kept for as long as its standing is.
-const foldedTexts = new WeakMap<Standing, Texts>();
+// Text is folded once, and kept for as long as what it came from.
+const foldedTexts = new WeakMap<Customer, Texts>();
+const foldedWithJobs = new WeakMap<Standing, string>();
 
-function foldDetails(standing: Standing): Texts {
-  const texts = {withDetails: searchTextOf(standing.customer)};
-  foldedTexts.set(standing, texts);
+/** A search calls this itself. Calling it ahead spares the first keystroke the work. */
+export function foldCustomer(customer: Customer): Texts {
+  let texts = foldedTexts.get(customer);
+  if (!texts) {
+    texts = {name: wordsOf(customer.name), withDetails: searchTextOf(customer)};
+    foldedTexts.set(customer, texts);
+  }
   return texts;
 }
 
 /** The same few descriptions fill most of a book, so `known` has each folded only once. */
-function foldJobs({jobs = []}: Standing, known: Map<string, string>): string {
-  let text = '';
-  for (const {kind, description} of jobs) {
+function foldWithJobs(standing: Standing, known: Map<string, string>): string {
+  let text = foldCustomer(standing.customer).withDetails;
+  for (const {kind, description} of standing.jobs ?? []) {
     if (kind !== 'work') continue;
     if (!known.has(description)) known.set(description, wordsOf(description));
     text += known.get(description);
   }
+  foldedWithJobs.set(standing, text);
   return text;
 }
 
@@ -51,7 +50,6 @@ export function searchCustomers(
   search: string,
 ): Customer[] {
   const wanted = wordsOf(search);
-  const matches = createMatcher(search);
   const gradeOf = createGrader(search);
   const looksInJobs = searchesJobs(search);
   const knownJobs = new Map<string, string>();
@@ -61,17 +59,16 @@ export function searchCustomers(
 
   for (const standing of listed) {
     const {customer} = standing;
-    const texts = foldedTexts.get(standing) ?? foldDetails(standing);
-    if (matches(texts.withDetails)) {
-      const name = (texts.name ??= wordsOf(customer.name));
+    const {name, withDetails} = foldCustomer(customer);
+    const grade = gradeOf(withDetails);
+    if (grade !== NO_MATCH) {
       const group =
-        name === wanted
-          ? named
-          : (inName[gradeOf(name)] ?? inDetails[gradeOf(texts.withDetails)]);
+        name === wanted ? named : (inName[gradeOf(name)] ?? inDetails[grade]);
       group?.push(customer);
     } else if (looksInJobs) {
-      texts.withJobs ??= texts.withDetails + foldJobs(standing, knownJobs);
-      inJobs[gradeOf(texts.withJobs)]?.push(customer);
+      const withJobs =
+        foldedWithJobs.get(standing) ?? foldWithJobs(standing, knownJobs);
+      inJobs[gradeOf(withJobs)]?.push(customer);
     }
   }
   return named.concat(...inName, ...inDetails, ...inJobs);

@@ -48,13 +48,11 @@ export function useJobSuggestions(
 
   const own = useMemo(() => latestJobs(ledger ? [ledger] : []), [ledger]);
   // The whole book is read once typing begins, so that the form opens at once.
-  const all = useMemo(
-    () =>
-      isTyping
-        ? own.concat(latestJobs(db.state.getState().ledgers.values()))
-        : [],
-    [db, isTyping, own],
+  const everyones = useMemo(
+    () => (isTyping ? latestJobs(db.state.getState().ledgers.values()) : []),
+    [db, isTyping],
   );
+  const all = isTyping ? own.concat(everyones) : [];
 
   function hasOwnLines(): boolean {
     const filled = valuesOfLines(chosen?.lines ?? [], format);

@@ -1,5 +1,6 @@
-import {useMemo} from 'react';
+import {useEffect, useMemo} from 'react';
 
+import {forEachInSlices} from '../../data/scheduling';
 import {
   dependsOnEntries,
   listStandings,
@@ -7,6 +8,7 @@ import {
 } from '../../domain/customers/customerList';
 import {createNameSorter} from '../../domain/customers/nameOrder';
 import {
+  foldCustomer,
   searchCustomers,
   searchesJobs,
 } from '../../domain/customers/searchCustomers';
@@ -17,6 +19,15 @@ import {useAccount, useLanguage} from '../useSession';
 /** False just after a start, if the query looks in jobs. A search can then still find more, after those it has. */
 export function useIsListComplete({aging, search}: CustomerQuery): boolean {
   return useBook(book => book.isWhole) || !(aging || searchesJobs(search));
+}
+
+/** Gets the customers' text ready for a first search, once the start has no more to read. */
+function useFoldingAhead(): void {
+  const {state} = useAccount().db;
+  const isWhole = useBook(book => book.isWhole);
+  useEffect(() => {
+    if (isWhole) forEachInSlices(state.getState().customers, foldCustomer);
+  }, [isWhole, state]);
 }
 
 /** Rows read their own balance with `useStanding`, so a payment redraws one row and not the list. */
@@ -30,6 +41,7 @@ export function useCustomerList(query: CustomerQuery): Customer[] {
   const searched = useBook(book =>
     query.search.trim() ? book.standings : null,
   );
+  useFoldingAhead();
 
   const sortByName = useMemo(() => createNameSorter(language), [language]);
   const byName = useMemo(() => sortByName(customers), [customers, sortByName]);
