@@ -12,6 +12,7 @@ import {expect, it} from 'vitest';
 
 import {withReceiptNo} from '../actions/ledger/receipts';
 import {updateSettings} from '../actions/settings/settings';
+import {carryBook} from './carryBook';
 
 const OTHER_LOGIN = {email: 'new@example.com', password: 'another password'};
 
@@ -132,6 +133,19 @@ it('offers the book again once the other account has signed out', async () => {
   expect(phone.client.session.getState()).toMatchObject({
     endedFor: {email: phone.login.email},
   });
+});
+
+it('shows the carried activity in an account that was open on this device before', async () => {
+  const {phone, restart} = await phoneOfALostAccount();
+  const lost = phone.client.session.getState().endedFor;
+  await phone.client.register(OTHER_LOGIN);
+  await phone.account.db.feed.months();
+  goOffline(phone);
+
+  await carryBook(phone.device.platform, lost.id, phone.account.id);
+
+  const lines = await (await restart(phone)).account.db.feed.newestFirst();
+  expect(lines.map(line => line.summary)).toContain('Cem');
 });
 
 it('finishes carrying at the next start when it was cut off', async () => {

@@ -22,6 +22,9 @@ export async function carryBook(
     isBulk: true,
   };
 
+  // The account may have been open here before, and its cache would leave these records out.
+  await to.removeMany(await to.keys(CACHE_PREFIX));
+
   const keys = await from.keys('', RECORD_QUEUE_PREFIX);
   const carried = keys.filter(
     key => key !== POSITION_KEY && !key.startsWith(CACHE_PREFIX),
