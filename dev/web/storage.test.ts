@@ -67,6 +67,61 @@ it('agrees with a plain map after any writes and removals by two tabs', async ()
   expect(seenByOtherTab).toEqual(expected);
 });
 
+it('gives a tab that has just opened the latest value of any key', async () => {
+  const page = await openStoragePage();
+  const steps = fc.sample(aStep, {seed: 2, numRuns: 60});
+  const map = new Map<string, string | null>();
+  const expected = steps.map(({keys, value}, step) => {
+    keys.forEach(key => map.set(key, value));
+    return [map.get(`a/${step}`) ?? null];
+  });
+
+  const seen = await page.evaluate(async steps => {
+    const tabs = [newStorage(), newStorage()];
+    const seen = [];
+    for (const [step, {tab, keys, value}] of steps.entries()) {
+      if (value === null) await tabs[tab].removeMany(keys);
+      else await tabs[tab].setMany(new Map(keys.map(key => [key, value])));
+      tabs[1] = newStorage();
+      seen.push(await tabs[1].getMany([`a/${step}`]));
+    }
+    return seen;
+  }, steps);
+
+  expect(seen).toEqual(expected);
+});
+
+it('notices that another tab has emptied a folder and filled it again', async () => {
+  const page = await openStoragePage();
+
+  const values = await page.evaluate(async () => {
+    const [first, second] = [newStorage(), newStorage()];
+    const keys = Array.from({length: 20}, (_, index) => `queue/${index}`);
+    await first.setMany(new Map(keys.map(key => [key, 'old'])));
+    await second.removeMany(await second.keys('queue/'));
+    await second.setMany(new Map(keys.map(key => [key, 'new'])));
+    return first.getMany(['queue/0']);
+  });
+
+  expect(values).toEqual(['new']);
+});
+
+it('adds a key and gives it back without reading the rest of its folder', async () => {
+  const page = await openStoragePage();
+
+  const values = await page.evaluate(async () => {
+    await newStorage().setMany(new Map([['feed/1', 'old']]));
+    IDBObjectStore.prototype.getAll = () => {
+      throw new Error('The folder was read.');
+    };
+    const storage = newStorage();
+    await storage.setMany(new Map([['feed/2', 'new']]));
+    return storage.getMany(['feed/2']);
+  });
+
+  expect(values).toEqual(['new']);
+});
+
 it('lists the keys under a prefix, but for those under the exception', async () => {
   const page = await openStoragePage();
 

@@ -9,7 +9,7 @@ function pauseAfterSummaries(): void {
 
   const {getAll} = IDBObjectStore.prototype;
   IDBObjectStore.prototype.getAll = function (rows: IDBKeyRange) {
-    hasSummaries ||= String(rows.lower).includes('/cache/0/');
+    hasSummaries ||= /\/cache\/\d+\//.test(String(rows.lower));
     return getAll.call(this, rows);
   };
 
@@ -24,7 +24,7 @@ function pauseAfterSummaries(): void {
 }
 
 /** Resolves once no tab is reading or writing the book, so that its summaries are stored. */
-async function whenBookIsIdle({page}: Tab): Promise<void> {
+export async function whenBookIsIdle({page}: Tab): Promise<void> {
   await page.evaluate(async () => {
     for (let quietTurns = 0; quietTurns < 5; quietTurns++) {
       await new Promise(resolve => setTimeout(resolve, 20));

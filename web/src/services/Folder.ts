@@ -10,54 +10,90 @@ const BATCH_SIZE = 2000;
  */
 const MOST_VERSIONS_PER_ENTRY = 2;
 const FEWEST_ENTRIES_PER_BATCH = 10;
+/** Stands for the edition of an empty folder. */
+const NO_ROWS = 'none';
 
 export type Batches<
   Mode extends IDBTransactionMode = 'readonly' | 'readwrite',
 > = IDBPObjectStore<Schema, ['batches'], 'batches', Mode>;
-export type Write = [name: string, value: string | null];
+type Write = [name: string, value: string | null];
 
 /**
  * The keys that share a path, such as one account's jobs. IndexedDB's cost is
- * mostly per row, so each write adds one row, and reading replays them in order.
+ * mostly per row, so each write adds one row, and a name's latest row counts.
+ * Rows are read from the newest back, and only as far as is needed.
  */
 export class Folder {
+  /** As the rows read so far have them. */
   readonly entries = new Map<string, string>();
-  /** Changes when the folder is compacted, which tells other tabs to read it from the start. */
-  private edition = '';
+  private readonly removed = new Set<string>();
+  /** Changes when the folder is compacted, which tells other tabs to forget what they have read. */
+  private edition = NO_ROWS;
   private batchCount = 0;
+  /** This many of the oldest rows. */
+  private unreadCount = 0;
   private versionCount = 0;
 
   constructor(readonly path: string) {}
 
-  /** Reads what has been written since the last call, by any tab. */
-  async catchUp(batches: Batches): Promise<void> {
-    const [, edition = ''] = (await batches.getKey(this.rowsFrom([]))) ?? [];
-    if (edition !== this.edition) this.begin(edition);
-    const unread = await batches.getAll(
-      this.rowsFrom([edition, this.batchCount]),
-    );
-    unread.forEach(batch => this.replay(batch));
+  /** Brings these names up to date in `entries`, or else all of them. */
+  async read(batches: Batches, names?: readonly string[]): Promise<void> {
+    await this.catchUp(batches);
+    while (this.unreadCount > 0 && !names?.every(name => this.knows(name)))
+      await this.readOlder(batches);
   }
 
   async write(batches: Batches<'readwrite'>, writes: Write[]): Promise<void> {
     await this.catchUp(batches);
-    await this.append(batches, writes);
-    if (this.isWasteful()) await this.writeAfresh(batches);
+    writes.forEach(([name, value]) => this.set(name, value));
+    if (this.batchCount === 0 || this.isWastefulWith(writes))
+      await this.writeAfresh(batches);
+    else await this.append(batches, writes);
   }
 
-  private isWasteful(): boolean {
+  /** Reads what other tabs have added since the last call. */
+  private async catchUp(batches: Batches): Promise<void> {
+    const last = await batches.openKeyCursor(this.allRows(), 'prev');
+    const [, edition = NO_ROWS, position = -1] = last?.key ?? [];
+    const count = position + 1;
+    if (edition !== this.edition) {
+      this.entries.clear();
+      this.begin(edition, count);
+    } else if (count > this.batchCount) {
+      const added = await this.rows(batches, this.batchCount, count);
+      for (const {names, values} of added)
+        names.forEach((name, index) => this.set(name, values[index] ?? null));
+      this.batchCount = count;
+    }
+  }
+
+  /** Doubles the rows that have been read, so that many small ones take few requests. */
+  private async readOlder(batches: Batches): Promise<void> {
+    const readCount = this.batchCount - this.unreadCount;
+    const from = Math.max(0, this.unreadCount - readCount - 1);
+    const older = await this.rows(batches, from, this.unreadCount);
+    for (const {names, values} of older.reverse()) {
+      names.forEach((name, index) => {
+        if (!this.knows(name)) this.set(name, values[index] ?? null);
+      });
+    }
+    this.unreadCount = from;
+  }
+
+  /** Only a folder that has been read whole can be compacted. */
+  private isWastefulWith(writes: Write[]): boolean {
     const {size} = this.entries;
     return (
-      this.versionCount > size * MOST_VERSIONS_PER_ENTRY ||
-      this.batchCount > size / FEWEST_ENTRIES_PER_BATCH
+      this.unreadCount === 0 &&
+      (this.versionCount + writes.length > size * MOST_VERSIONS_PER_ENTRY ||
+        this.batchCount + 1 > size / FEWEST_ENTRIES_PER_BATCH)
     );
   }
 
   private async writeAfresh(batches: Batches<'readwrite'>): Promise<void> {
-    const entries = [...this.entries];
-    await batches.delete(this.rowsFrom([]));
-    this.begin(crypto.randomUUID());
-    await this.append(batches, entries);
+    await batches.delete(this.allRows());
+    this.begin(crypto.randomUUID(), 0);
+    await this.append(batches, [...this.entries]);
   }
 
   private async append(
@@ -70,29 +106,45 @@ export class Folder {
         values: slice.map(([, value]) => value),
       };
       await batches.add(batch, [this.path, this.edition, this.batchCount]);
-      this.replay(batch);
+      this.batchCount += 1;
     }
+    this.versionCount += writes.length;
   }
 
-  private replay({names, values}: Batch): void {
-    names.forEach((name, index) => {
-      const value = values[index] ?? null;
-      if (value === null) this.entries.delete(name);
-      else this.entries.set(name, value);
-    });
-    this.batchCount += 1;
-    this.versionCount += names.length;
+  private knows(name: string): boolean {
+    return this.entries.has(name) || this.removed.has(name);
   }
 
-  private begin(edition: string): void {
+  private set(name: string, value: string | null): void {
+    if (value === null) {
+      this.entries.delete(name);
+      this.removed.add(name);
+    } else this.entries.set(name, value);
+  }
+
+  private begin(edition: string, unreadCount: number): void {
     this.edition = edition;
-    this.entries.clear();
-    this.batchCount = 0;
+    this.removed.clear();
+    this.batchCount = unreadCount;
+    this.unreadCount = unreadCount;
     this.versionCount = 0;
   }
 
-  private rowsFrom(start: IDBValidKey[]): IDBKeyRange {
-    return IDBKeyRange.bound([this.path, ...start], endOf(this.path));
+  private async rows(
+    batches: Batches,
+    from: number,
+    until: number,
+  ): Promise<Batch[]> {
+    const {path, edition} = this;
+    const rows = await batches.getAll(
+      IDBKeyRange.bound([path, edition, from], [path, edition, until - 1]),
+    );
+    for (const {names} of rows) this.versionCount += names.length;
+    return rows;
+  }
+
+  private allRows(): IDBKeyRange {
+    return IDBKeyRange.bound([this.path], endOf(this.path));
   }
 }
 

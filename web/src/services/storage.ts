@@ -3,13 +3,13 @@ import type {KeyValueStorage} from '@ustapad/core/data/platform';
 import {Mutex} from 'async-mutex';
 
 import {database, deleteDatabase} from './database';
-import {Folder, storedPaths, type Batches, type Write} from './Folder';
+import {Folder, storedPaths, type Batches} from './Folder';
 import {tellOtherTabs} from './otherTabs';
 
 const folders = new Map<string, Folder>();
 const mutex = new Mutex();
 
-/** IndexedDB, with a copy in memory of each folder that has been read. */
+/** IndexedDB, with a copy in memory of the rows that have been read. */
 export const storage: KeyValueStorage = {
   keys: (prefix, except) =>
     transact('readonly', async batches => {
@@ -18,7 +18,7 @@ export const storage: KeyValueStorage = {
         ...keysUnder(await storedPaths(batches), prefix, except),
       ]);
       const found = [...paths].map(folderAt);
-      await Promise.all(found.map(folder => folder.catchUp(batches)));
+      await Promise.all(found.map(folder => folder.read(batches)));
       const keys = found.flatMap(({path, entries}) =>
         Array.from(entries.keys(), name => path + name),
       );
@@ -28,8 +28,12 @@ export const storage: KeyValueStorage = {
   getMany: keys =>
     transact('readonly', async batches => {
       const places = keys.map(placeOf);
-      const needed = new Set(places.map(({folder}) => folder));
-      await Promise.all([...needed].map(folder => folder.catchUp(batches)));
+      await inEachFolder(places, (folder, wanted) =>
+        folder.read(
+          batches,
+          wanted.map(({name}) => name),
+        ),
+      );
       return places.map(({folder, name}) => folder.entries.get(name) ?? null);
     }),
 
@@ -53,18 +57,29 @@ async function purge(): Promise<void> {
 async function write(
   entries: [key: string, value: string | null][],
 ): Promise<void> {
-  await transact('readwrite', async batches => {
-    const byFolder = new Map<Folder, Write[]>();
-    for (const [key, value] of entries) {
-      const {folder, name} = placeOf(key);
-      if (!byFolder.has(folder)) byFolder.set(folder, []);
-      byFolder.get(folder)?.push([name, value]);
-    }
-    await Promise.all(
-      [...byFolder].map(([folder, writes]) => folder.write(batches, writes)),
-    );
-  });
+  await transact('readwrite', batches =>
+    inEachFolder(
+      entries.map(([key, value]) => ({...placeOf(key), value})),
+      (folder, writes) =>
+        folder.write(
+          batches,
+          writes.map(({name, value}) => [name, value]),
+        ),
+    ),
+  );
   tellOtherTabs(entries.map(([key]) => key));
+}
+
+async function inEachFolder<Item extends {folder: Folder}>(
+  items: Item[],
+  work: (folder: Folder, itsItems: Item[]) => Promise<void>,
+): Promise<void> {
+  const byFolder = new Map<Folder, Item[]>();
+  for (const item of items) {
+    if (!byFolder.has(item.folder)) byFolder.set(item.folder, []);
+    byFolder.get(item.folder)?.push(item);
+  }
+  await Promise.all([...byFolder].map(([folder, its]) => work(folder, its)));
 }
 
 /** Resolves once the work is on disk. */
