@@ -181,6 +181,7 @@ export class BookStore {
     standings: MapChanges<Id, Standing>,
     before: Totals,
   ): Totals {
+    if (standings.size === 0) return before;
     const totals = {...before};
     standings.forEach((standing, customerId) => {
       addTo(totals, this.standings.get(customerId), -1);

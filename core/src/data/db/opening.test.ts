@@ -81,6 +81,20 @@ it('shows the list and its totals before any entry is read', async () => {
   }).toEqual({jobsRead: 0, balance: 500, owed: 500});
 });
 
+it('gives the list nothing to redraw when a customer is merely read', async () => {
+  const debtor = await withDebtor();
+  const {phone, first, readTheRest} = await reopenHalfRead(debtor.phone);
+  const drawn = new Set<object>([first.standings, first.totals]);
+  phone.account.db.state.subscribe(({isWhole, standings, totals}) => {
+    if (!isWhole) drawn.add(standings).add(totals);
+  });
+
+  readTheRest();
+  await phone.account.db.whenWhole();
+
+  expect(drawn.size).toBe(2);
+});
+
 it('opens on what a pull has brought', async () => {
   const {team, phone, customerId} = await withDebtor();
   const office = await team.addPhone();
