@@ -2,6 +2,9 @@ import {gzipSync} from 'node:zlib';
 
 import type {Page} from 'playwright-core';
 
+/** For all the script from Sign-in to the list of customers. */
+export const SCRIPT_BUDGET_KB = 360;
+
 /** The gzipped size, in KB, of every script that the page has loaded. */
 export async function loadedScriptKb(page: Page): Promise<number> {
   const urls = await page.evaluate(() =>
