@@ -5,7 +5,6 @@ import {
   LANGUAGES,
   PAYMENT_KINDS,
 } from '@ustapad/core/domain/records/records';
-import type {Backup} from '@ustapad/core/features/backup/file/format';
 import fc from 'fast-check';
 
 import {
@@ -20,7 +19,7 @@ import {
   aTemplate,
   someSettings,
 } from '../builders/records';
-import {aBackup} from './testBackups';
+import {aBackup, type TestBackup} from './testBackups';
 
 // Few ids, so that records point at each other and two books overlap.
 const id = fc
@@ -46,7 +45,7 @@ function listOf<T extends {id: string}>(
 }
 
 /** Records of every kind, live and deleted, with any text that can be stored. */
-export const anyBook: fc.Arbitrary<Backup> = fc
+export const anyBook: fc.Arbitrary<TestBackup> = fc
   .record({
     settings: fc
       .record({language: fc.constantFrom(...LANGUAGES), businessName: text})

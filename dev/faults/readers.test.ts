@@ -8,13 +8,13 @@ import {
 } from '@ustapad/core/domain/records/records';
 import {NUMBER_MARKS, parseAmount} from '@ustapad/core/domain/values/money';
 import {BackupRefusal} from '@ustapad/core/features/backup/file/BackupRefusal';
-import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
 import {UnreadableFile} from '@ustapad/core/features/spreadsheet/file/UnreadableFile';
 import fc from 'fast-check';
 import * as v from 'valibot';
 import {expect, it} from 'vitest';
 
 import {aCustomer, aGroup, aTag} from '../builders/records';
+import {backupIn} from '../documents/testBackups';
 import {aWorkbook, firstReading} from '../builders/spreadsheets';
 import {damaged, malformedJson, oddText, SEED} from './malformed';
 
@@ -58,7 +58,7 @@ it.each(LANGUAGES)(
 
 it('refuses a malformed backup with a cause, or gives records that the server takes', async () => {
   const property = fc.asyncProperty(malformedJson(BACKUP), file =>
-    readBackup(file).then(
+    backupIn(file).then(
       ({records}) =>
         COLLECTIONS.forEach(name =>
           expectValid(v.array(COLLECTION_TABLE[name].schema), records[name]),

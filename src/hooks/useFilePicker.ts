@@ -1,3 +1,4 @@
+import type {IncomingFile} from '@ustapad/core/documents/files';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '@/providers/ServicesProvider';
@@ -11,7 +12,7 @@ interface FilePicker {
 
 export function useFilePicker(
   maxBytes: number,
-  onPicked: (file: Uint8Array | 'tooLarge') => unknown,
+  onPicked: (file: IncomingFile | 'tooLarge') => unknown,
 ): FilePicker {
   const {t} = useTranslation();
   const {files} = useServices();
@@ -19,12 +20,12 @@ export function useFilePicker(
 
   async function pick(): Promise<void> {
     const result = await files.pick(maxBytes);
-    if (result.status === 'picked') onPicked(result.bytes);
-    if (result.status === 'tooLarge') onPicked('tooLarge');
+    if (result.status === 'picked') await onPicked(result.file);
+    if (result.status === 'tooLarge') await onPicked('tooLarge');
   }
 
   return {
-    pick: () => run(pick, {failed: t('backup.restore.unreadable')}),
+    pick: () => run(pick, {failed: t('backup.refused.unreadable')}),
     isPicking: isRunning,
   };
 }

@@ -1,3 +1,8 @@
+import {
+  writeOut,
+  type IncomingFile,
+  type OutgoingFile,
+} from '@ustapad/core/documents/files';
 import {fromByteArray, toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
@@ -23,30 +28,50 @@ export async function removeIfThere(path: string): Promise<void> {
   if (await RNFS.exists(path)) await RNFS.unlink(path);
 }
 
-export async function writeText(path: string, text: string): Promise<void> {
+export async function writeFile(
+  path: string,
+  file: OutgoingFile,
+): Promise<void> {
   const encoder = new TextEncoder();
   await RNFS.writeFile(path, '', 'base64');
-  for (const slice of slicesOfText(text, SLICE_SIZE)) {
-    await RNFS.appendFile(path, fromByteArray(encoder.encode(slice)), 'base64');
-  }
+  await writeOut(file, async text => {
+    for (const slice of slicesOfText(text, SLICE_SIZE)) {
+      const base64 = fromByteArray(encoder.encode(slice));
+      await RNFS.appendFile(path, base64, 'base64');
+    }
+  });
 }
 
-/** Null, with nothing read, when the file is over `maxBytes`. */
-export async function readBytes(
-  path: string,
-  maxBytes: number,
-): Promise<Uint8Array | null> {
-  const {size} = await RNFS.stat(path);
-  if (size > maxBytes) return null;
-  // react-native-fs's `read` has an iOS signature that React Native cannot
-  // call, so iOS reads the file whole.
-  if (Platform.OS === 'ios')
-    return toByteArray(await RNFS.readFile(path, 'base64'));
+type ReadRange = IncomingFile['read'];
 
-  const bytes = new Uint8Array(size);
-  for (let start = 0; start < size; start += SLICE_SIZE) {
-    const slice = await RNFS.read(path, SLICE_SIZE, start, 'base64');
-    bytes.set(toByteArray(slice), start);
-  }
-  return bytes;
+function androidReader(path: string): ReadRange {
+  return async (start, end) =>
+    toByteArray(await RNFS.read(path, end - start, start, 'base64'));
+}
+
+/**
+ * react-native-fs's `read` has an iOS signature that React Native cannot call.
+ * A blob holds the file outside JavaScript's memory, and reads any part of it.
+ */
+async function iosReader(path: string): Promise<ReadRange> {
+  const blob = await (await fetch(uriOf(path))).blob();
+  return async (start, end) =>
+    new Uint8Array(await new Response(blob.slice(start, end)).arrayBuffer());
+}
+
+export async function openFile(path: string): Promise<IncomingFile> {
+  const {size} = await RNFS.stat(path);
+  const readSlice =
+    Platform.OS === 'ios' ? await iosReader(path) : androidReader(path);
+  return {
+    size,
+    async read(start, end) {
+      const bytes = new Uint8Array(end - start);
+      for (let from = start; from < end; from += SLICE_SIZE) {
+        const slice = await readSlice(from, Math.min(from + SLICE_SIZE, end));
+        bytes.set(slice, from - start);
+      }
+      return bytes;
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import {dialog} from '@ustapad/dev/phone/fakes/documentPicker';
-import {disk, resetDisk} from '@ustapad/dev/phone/fakes/fs';
+import {disk, fetchFile, resetDisk} from '@ustapad/dev/phone/fakes/fs';
 import {shareSheet} from '@ustapad/dev/phone/fakes/share';
 import {Platform} from 'react-native';
 
@@ -21,6 +21,7 @@ let files;
 
 beforeEach(() => {
   resetDisk();
+  jest.spyOn(globalThis, 'fetch').mockImplementation(fetchFile);
   Object.assign(shareSheet, {isDismissed: false, shared: []});
   Object.assign(dialog, {
     isCancelled: false,
@@ -35,21 +36,24 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('picking', () => {
   it.each(['android', 'ios'])(
-    'reads every byte of a large file on %s',
+    'reads a long range of a file on %s',
     async system => {
       jest.replaceProperty(Platform, 'OS', system);
       dialog.bytes = Uint8Array.from(
         {length: 1_200_000},
         (_, index) => index % 251,
       );
-      const {bytes} = await files.pick(1_200_000);
+      const {file} = await files.pick(1_200_000);
 
-      expect(Buffer.from(bytes).equals(dialog.bytes)).toBe(true);
+      const bytes = await file.read(7, file.size);
+
+      expect(Buffer.from(bytes).equals(dialog.bytes.subarray(7))).toBe(true);
     },
   );
 
-  it('leaves no copy of the file behind', async () => {
+  it('removes its copy of the file at the next start', async () => {
     await files.pick(3);
+    await createShareFolder().pathFor('next.csv');
 
     expect(disk.size).toBe(0);
   });
@@ -66,10 +70,9 @@ describe('picking', () => {
   it('hands an empty file on, for its reader to explain', async () => {
     dialog.bytes = new Uint8Array();
 
-    expect(await files.pick(3)).toEqual({
+    expect(await files.pick(3)).toMatchObject({
       status: 'picked',
-      name: 'müşteri listesi.csv',
-      bytes: new Uint8Array(),
+      file: {size: 0},
     });
   });
 
@@ -100,6 +103,16 @@ describe('sharing', () => {
     await files.share({...csv, text});
 
     expect(Buffer.from(text).equals(shareSheet.shared[0].bytes)).toBe(true);
+  });
+
+  it('writes the pieces of a long file in order', async () => {
+    async function writeTo(append) {
+      await append('Ay');
+      await append('şe');
+    }
+    await files.share({name: csv.name, mimeType: csv.mimeType, writeTo});
+
+    expect(Buffer.from(shareSheet.shared[0].bytes).toString()).toBe('Ayşe');
   });
 
   it('does not fail when the sheet is dismissed', async () => {

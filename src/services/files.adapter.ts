@@ -5,26 +5,24 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
+import type {OutgoingFile} from '@ustapad/core/documents/files';
+import RNFS from 'react-native-fs';
 
-import {
-  pathOf,
-  readBytes,
-  removeIfThere,
-  uriOf,
-  writeText,
-} from './disk.adapter';
-import type {FilePickResult, Files, TextFile} from './files';
+import {openFile, pathOf, uriOf, writeFile} from './disk.adapter';
+import type {FilePickResult, Files} from './files';
 import type {ShareFolder} from './shareFolder';
 
+const EMPTY_FILE = {size: 0, read: async () => new Uint8Array()};
+
 export function createFiles(shareFolder: ShareFolder): Files {
-  async function write({name, text}: TextFile): Promise<string> {
-    const path = await shareFolder.pathFor(name);
-    await writeText(path, text);
+  async function write(file: OutgoingFile): Promise<string> {
+    const path = await shareFolder.pathFor(file.name);
+    await writeFile(path, file);
     return path;
   }
 
   return {
-    pick: pickFile,
+    pick: maxBytes => pickFile(maxBytes, shareFolder),
 
     share: async file => shareFolder.share(await write(file), file.mimeType),
 
@@ -44,36 +42,33 @@ export function createFiles(shareFolder: ShareFolder): Files {
   };
 }
 
-async function pickFile(maxBytes: number): Promise<FilePickResult> {
+async function pickFile(
+  maxBytes: number,
+  shareFolder: ShareFolder,
+): Promise<FilePickResult> {
   const picked = await unlessCancelled(pick());
   if (!picked) return {status: 'cancelled'};
 
-  const [{uri, name, size}] = picked;
+  const [{uri, size}] = picked;
   // Some Android providers give no size. Their file is measured once copied.
   if (size !== null && size > maxBytes) return {status: 'tooLarge'};
   // Android counts copying an empty file as a failure.
-  const bytes = size === 0 ? new Uint8Array() : await readCopy(uri, maxBytes);
-  return bytes
-    ? {status: 'picked', name: name ?? '', bytes}
-    : {status: 'tooLarge'};
+  if (size === 0) return {status: 'picked', file: EMPTY_FILE};
+
+  // It is read for as long as a restore takes, and that folder is cleared at the next start.
+  const path = await shareFolder.pathFor('picked');
+  await copyTo(path, uri);
+  const file = await openFile(path);
+  return file.size > maxBytes ? {status: 'tooLarge'} : {status: 'picked', file};
 }
 
-async function readCopy(
-  uri: string,
-  maxBytes: number,
-): Promise<Uint8Array | null> {
+async function copyTo(path: string, uri: string): Promise<void> {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
-
-  const path = pathOf(copy.localUri);
-  try {
-    return await readBytes(path, maxBytes);
-  } finally {
-    await removeIfThere(path);
-  }
+  await RNFS.moveFile(pathOf(copy.localUri), path);
 }
 
 async function unlessCancelled<T>(dialog: Promise<T>): Promise<T | null> {

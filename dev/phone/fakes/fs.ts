@@ -34,6 +34,11 @@ async function receive(toFile: string): Promise<{statusCode: number}> {
   return {statusCode: download.status};
 }
 
+/** What React Native's `fetch` does with a `file://` address on iOS. */
+export async function fetchFile(uri: string): Promise<Response> {
+  return new Response(load(decodeURI(uri.replace('file://', ''))).slice());
+}
+
 export default {
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/cache',

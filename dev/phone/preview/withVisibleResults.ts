@@ -1,5 +1,6 @@
+import type {TextFile} from '@ustapad/core/documents/files';
+
 import type {DeviceServices} from '@services/deviceServices';
-import type {TextFile} from '@services/files';
 import type {PdfDocument} from '@services/pdf';
 
 import type {StandInDevice} from '../../client/standInDevice';
@@ -19,8 +20,9 @@ export function withVisibleResults(
     device.setInFront(true);
   }
 
-  function showFile({name, text}: TextFile): Promise<void> {
-    return leaveAppFor({title: name, text, file: new Blob([text])});
+  async function showLast(written: TextFile[]): Promise<void> {
+    for (const {name, text} of written.slice(-1))
+      await leaveAppFor({title: name, text, file: new Blob([text])});
   }
 
   async function sharePdf(document: PdfDocument): Promise<void> {
@@ -41,11 +43,11 @@ export function withVisibleResults(
       },
       async share(file) {
         await files.share(file);
-        await showFile(file);
+        await showLast(files.shared);
       },
       async save(file) {
         const result = await files.save(file);
-        if (result === 'saved') await showFile(file);
+        if (result === 'saved') await showLast(files.saved);
         return result;
       },
     },

@@ -1,4 +1,8 @@
-import type {Files, TextFile} from '@services/files';
+import type {OutgoingFile, TextFile} from '@ustapad/core/documents/files';
+
+import type {Files} from '@services/files';
+
+import {fileOf, textOf} from '../../documents/testFiles';
 
 export interface StandInFiles extends Files {
   /** The file that the user picks. With null they cancel. */
@@ -8,6 +12,10 @@ export interface StandInFiles extends Files {
   failure: Error | null;
   shared: TextFile[];
   saved: TextFile[];
+}
+
+async function written(file: OutgoingFile): Promise<TextFile> {
+  return {name: file.name, mimeType: file.mimeType, text: await textOf(file)};
 }
 
 export function createStandInFiles(): StandInFiles {
@@ -21,16 +29,16 @@ export function createStandInFiles(): StandInFiles {
       if (standIn.failure) throw standIn.failure;
       if (!standIn.toPick) return {status: 'cancelled'};
       if (standIn.toPick.bytes.length > maxBytes) return {status: 'tooLarge'};
-      return {status: 'picked', ...standIn.toPick};
+      return {status: 'picked', file: fileOf(standIn.toPick.bytes)};
     },
     async share(file) {
       if (standIn.failure) throw standIn.failure;
-      standIn.shared.push(file);
+      standIn.shared.push(await written(file));
     },
     async save(file) {
       if (standIn.failure) throw standIn.failure;
       if (standIn.cancelsSaving) return 'cancelled';
-      standIn.saved.push(file);
+      standIn.saved.push(await written(file));
       return 'saved';
     },
   };

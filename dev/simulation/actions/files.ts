@@ -1,6 +1,3 @@
-import type {Backup} from '@ustapad/core/features/backup/file/format';
-import {readBackup} from '@ustapad/core/features/backup/file/readBackup';
-import {makeBackup} from '@ustapad/core/features/backup/makeBackup';
 import {restoreBackup} from '@ustapad/core/features/backup/restore/restore';
 import type {RestoreMode} from '@ustapad/core/features/backup/restore/wantedRecords';
 import {
@@ -8,11 +5,16 @@ import {
   undoLastImport,
 } from '@ustapad/core/features/spreadsheet/actions/spreadsheetImport';
 
+import {
+  backupIn,
+  backupTextOf,
+  type TestBackup,
+} from '../../documents/testBackups';
 import type {Owner} from '../../server/memory/state';
 import type {User} from './User';
 
 export async function makesBackup(user: User): Promise<void> {
-  user.phone.business.backups.push((await makeBackup(user.account)).text);
+  user.phone.business.backups.push(await backupTextOf(user));
 }
 
 export async function mergesBackup(user: User): Promise<void> {
@@ -60,7 +62,7 @@ export async function undoesImport(user: User): Promise<void> {
 
 async function restore(
   {phone, account}: User,
-  backup: Backup,
+  backup: TestBackup,
   mode: RestoreMode,
 ): Promise<void> {
   // A first sync may write the account's settings, which are no part of the restore.
@@ -73,10 +75,10 @@ async function restore(
   }
 }
 
-async function openBackup({random, phone}: User): Promise<Backup | null> {
+async function openBackup({random, phone}: User): Promise<TestBackup | null> {
   const {backups} = phone.business;
   return backups.length > 0
-    ? readBackup(Buffer.from(random.pick(backups)))
+    ? backupIn(Buffer.from(random.pick(backups)))
     : null;
 }
 
@@ -84,7 +86,7 @@ async function openBackup({random, phone}: User): Promise<Backup | null> {
 function noteEntriesReplaced(
   {phone}: User,
   server: Owner,
-  backup: Backup,
+  backup: TestBackup,
 ): void {
   for (const {collection, record} of server.records.values()) {
     if (collection !== 'jobs' && collection !== 'payments') continue;

@@ -34,7 +34,7 @@ export async function inMemory({db}: OpenAccount): Promise<Snapshot> {
     ...db.state.getState().records,
     // What the screen keeps goes over what is stored.
     activities: new Map([
-      ...(await db.feed.all()),
+      ...(await db.feed.withIds(await db.feed.ids())),
       ...(await db.feed.newestFirst()).map(line => [line.id, line] as const),
     ]),
   };

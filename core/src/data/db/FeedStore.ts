@@ -79,17 +79,29 @@ export class FeedStore {
     );
   }
 
-  /** A month's lines, deleted ones too. They are not kept in memory. */
-  linesIn(month: Month): Promise<Lines> {
-    return this.storage.exclusively(() => this.read(month));
+  /** Of every line, deleted ones too, from the oldest month on. */
+  async ids(): Promise<Id[]> {
+    await this.whenBookIsWhole();
+    return this.storage.exclusively(async () => {
+      const yieldIfSlow = createYielder();
+      const ids = new Set<Id>();
+      for (const month of (await this.index.months()).reverse()) {
+        (await this.index.idsIn(month)).forEach(id => ids.add(id));
+        await yieldIfSlow();
+      }
+      this.linesInBook.forEach(line => ids.add(line.id));
+      return [...ids];
+    });
   }
 
-  /** Every line by id, deleted ones too. */
-  async all(): Promise<Lines> {
-    const all: Lines = new Map();
-    for (const month of await this.months())
-      (await this.linesIn(month)).forEach(line => all.set(line.id, line));
-    return all;
+  /** Those of these lines that exist. They are not kept in memory. */
+  async withIds(ids: readonly Id[]): Promise<Lines> {
+    const lines = await this.stored(ids);
+    for (const id of ids) {
+      const line = this.linesInBook.get(id);
+      if (line) lines.set(id, line);
+    }
+    return lines;
   }
 
   private async sortedIn(month: Month): Promise<Activity[]> {
@@ -107,14 +119,18 @@ export class FeedStore {
     function add(line: Activity): void {
       if (monthAt(line.at) === month) lines.set(line.id, line);
     }
-    const keys = (await this.index.idsIn(month)).map(feedKey);
-    await this.storage.readEach<Activity>(keys, (_key, record) => {
-      if (record)
-        add(
-          upgradeRecord({collection: 'activities', record}).record as Activity,
-        );
-    });
+    (await this.stored(await this.index.idsIn(month))).forEach(add);
     this.linesInBook.forEach(add);
+    return lines;
+  }
+
+  private async stored(ids: readonly Id[]): Promise<Lines> {
+    const lines: Lines = new Map();
+    await this.storage.readEach<Activity>(ids.map(feedKey), (_key, record) => {
+      if (!record) return;
+      const upgraded = upgradeRecord({collection: 'activities', record});
+      lines.set(record.id, upgraded.record as Activity);
+    });
     return lines;
   }
 }

@@ -114,8 +114,19 @@ export class LocalDatabase {
     return this.saveNow(write);
   }
 
-  /** For imports and restores. Each item is stored whole; the book redraws once, at the end. */
-  async saveEach<T>(
+  /** For imports. Each item is stored whole; the book redraws once, at the end. */
+  saveEach<T>(
+    items: readonly T[],
+    write: (edit: Edit, item: T) => void,
+    onProgress?: OnProgress,
+  ): Promise<void> {
+    return this.storeEach(items, write, onProgress).finally(() =>
+      this.publish(),
+    );
+  }
+
+  /** Like `saveEach`, but screens see the items only at the next `publish`. */
+  async storeEach<T>(
     items: readonly T[],
     write: (edit: Edit, item: T) => void,
     onProgress?: OnProgress,
@@ -123,19 +134,15 @@ export class LocalDatabase {
     await this.whole;
     const yieldIfSlow = createYielder();
     let done = 0;
-    try {
-      for (const slice of slicesOf(items, ITEMS_PER_WRITE)) {
-        await this.storage.exclusively(() =>
-          this.commit(edit => slice.forEach(item => write(edit, item)), {
-            isBulk: true,
-          }),
-        );
-        done += slice.length;
-        onProgress?.(done, items.length);
-        await yieldIfSlow();
-      }
-    } finally {
-      await this.publish();
+    for (const slice of slicesOf(items, ITEMS_PER_WRITE)) {
+      await this.storage.exclusively(() =>
+        this.commit(edit => slice.forEach(item => write(edit, item)), {
+          isBulk: true,
+        }),
+      );
+      done += slice.length;
+      onProgress?.(done, items.length);
+      await yieldIfSlow();
     }
   }
 

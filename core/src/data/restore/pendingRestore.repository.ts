@@ -1,7 +1,6 @@
 import type {Instant} from '../../domain/records/fields';
 import type {Change} from '../../domain/records/records';
 import type {AccountStorage} from '../db/AccountStorage';
-import {createYielder} from '../scheduling';
 
 const MANIFEST_KEY = 'restore/manifest';
 /** At three bytes a character this stays under 2 MB, the most that Android reads back. */
@@ -9,31 +8,15 @@ const PIECE_CHARACTERS = 500_000;
 
 export interface PendingRestore {
   startedAt: Instant;
-  changes: readonly Change[];
+  pieceKeys: string[];
 }
 
-interface Manifest {
-  startedAt: Instant;
-  pieceKeys: string[];
+interface Manifest extends PendingRestore {
   /** The book is not touched until every piece is stored. */
   isWhole: boolean;
 }
 
-function* piecesOf(changes: readonly Change[]): Generator<string> {
-  let piece: string[] = [];
-  let characters = 0;
-  for (const change of changes) {
-    if (characters > PIECE_CHARACTERS) {
-      yield `[${piece.join(',')}]`;
-      piece = [];
-      characters = 0;
-    }
-    const json = JSON.stringify(change);
-    piece.push(json);
-    characters += json.length;
-  }
-  yield `[${piece.join(',')}]`;
-}
+type AddChanges = (changes: readonly Change[]) => Promise<void>;
 
 /** The manifest goes last, so that a removal that is cut off is taken up again. */
 async function remove(
@@ -44,42 +27,83 @@ async function remove(
   await storage.removeMany([MANIFEST_KEY]);
 }
 
-/** Takes the place of any restore that is still unfinished. */
+async function storePieces(
+  storage: AccountStorage,
+  manifest: Manifest,
+  plan: (add: AddChanges) => Promise<void>,
+): Promise<void> {
+  let piece: string[] = [];
+  let characters = 0;
+
+  async function storePiece(): Promise<void> {
+    const key = `restore/piece/${manifest.pieceKeys.length}`;
+    manifest.pieceKeys.push(key);
+    await storage.setMany([
+      [key, `[${piece.join(',')}]`],
+      [MANIFEST_KEY, JSON.stringify(manifest)],
+    ]);
+    piece = [];
+    characters = 0;
+  }
+
+  await plan(async changes => {
+    for (const change of changes) {
+      if (characters > PIECE_CHARACTERS) await storePiece();
+      const json = JSON.stringify(change);
+      piece.push(json);
+      characters += json.length;
+    }
+  });
+  await storePiece();
+}
+
+/**
+ * Stores the changes that `plan` adds, or none if it fails. Nothing else writes
+ * the book meanwhile. Takes the place of any restore that is still unfinished.
+ */
 export function storePending(
   storage: AccountStorage,
-  {startedAt, changes}: PendingRestore,
-): Promise<void> {
+  startedAt: Instant,
+  plan: (add: AddChanges) => Promise<void>,
+): Promise<PendingRestore> {
   return storage.exclusively(async () => {
     const unfinished = await storage.read<Manifest>(MANIFEST_KEY);
     if (unfinished) await remove(storage, unfinished);
 
-    const yieldIfSlow = createYielder();
     const manifest: Manifest = {startedAt, pieceKeys: [], isWhole: false};
-    for (const piece of piecesOf(changes)) {
-      const key = `restore/piece/${manifest.pieceKeys.length}`;
-      manifest.pieceKeys.push(key);
-      await storage.setMany([
-        [key, piece],
-        [MANIFEST_KEY, JSON.stringify(manifest)],
-      ]);
-      await yieldIfSlow();
+    try {
+      await storePieces(storage, manifest, plan);
+      await storage.write(MANIFEST_KEY, {...manifest, isWhole: true});
+    } catch (error) {
+      // The device may be full: give the space back.
+      await remove(storage, manifest);
+      throw error;
     }
-    await storage.write(MANIFEST_KEY, {...manifest, isWhole: true});
+    return manifest;
   });
 }
 
-/** A restore that was never stored whole has no changes. */
+/** A restore that was never stored whole has no pieces. */
 export function readPending(
   storage: AccountStorage,
 ): Promise<PendingRestore | null> {
   return storage.exclusively(async () => {
     const manifest = await storage.read<Manifest>(MANIFEST_KEY);
     if (!manifest) return null;
-    const pieces: Change[][] = [];
-    for (const key of manifest.isWhole ? manifest.pieceKeys : []) {
-      pieces.push((await storage.read<Change[]>(key)) ?? []);
-    }
-    return {startedAt: manifest.startedAt, changes: pieces.flat()};
+    return manifest.isWhole ? manifest : {...manifest, pieceKeys: []};
+  });
+}
+
+/** Empty if another tab has finished this restore, or has begun a later one. */
+export function readPiece(
+  storage: AccountStorage,
+  {startedAt}: PendingRestore,
+  key: string,
+): Promise<Change[]> {
+  return storage.exclusively(async () => {
+    const manifest = await storage.read<Manifest>(MANIFEST_KEY);
+    if (manifest?.startedAt !== startedAt) return [];
+    return (await storage.read<Change[]>(key)) ?? [];
   });
 }
 

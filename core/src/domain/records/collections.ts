@@ -33,3 +33,10 @@ export function parentIdOf({collection, record}: Change): Id | null {
 export function isEntry(change: Change): change is Change<'jobs' | 'payments'> {
   return change.collection === 'jobs' || change.collection === 'payments';
 }
+
+export function perCollection<T>(
+  valueFor: (collection: Collection) => T,
+): Record<Collection, T> {
+  const entries = COLLECTIONS.map(name => [name, valueFor(name)]);
+  return Object.fromEntries(entries) as Record<Collection, T>;
+}

@@ -38,7 +38,8 @@ export const LIMITS = {
   photoBytes: 5 * MB,
   spreadsheetBytes: 10 * MB,
   spreadsheetRows: 50_000,
-  backupBytes: 100 * MB,
+  /** Well above the most that the server lets an account hold, so that every backup can be restored. */
+  backupBytes: 1000 * MB,
   stampsPerRecord: 500,
   accountRecords: 1_000_000,
 } as const;

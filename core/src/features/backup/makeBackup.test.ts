@@ -6,7 +6,11 @@ import {
 } from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
 import {anyBook} from '@ustapad/dev/documents/anyBook';
-import {backupOf} from '@ustapad/dev/documents/testBackups';
+import {
+  backupIn,
+  backupOf,
+  backupTextOf,
+} from '@ustapad/dev/documents/testBackups';
 import fc from 'fast-check';
 import {readFileSync} from 'node:fs';
 import {beforeEach, describe, expect, it} from 'vitest';
@@ -14,7 +18,6 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {deleteRecord} from '../../data/actions/deletion/deletion';
 import {createPlan} from '../../data/actions/installments/plans';
 import {COLLECTIONS} from '../../domain/records/records';
-import {readBackup} from './file/readBackup';
 import {makeBackup} from './makeBackup';
 import {restoreBackup} from './restore/restore';
 
@@ -26,7 +29,7 @@ beforeEach(async () => {
 });
 
 async function writtenFile() {
-  return JSON.parse((await makeBackup(phone.account)).text);
+  return JSON.parse(await backupTextOf(phone));
 }
 
 async function payOnPlan(amount) {
@@ -138,7 +141,7 @@ describe('a backup', () => {
       new URL('../../../../dev/releases/1/backup.json', import.meta.url),
     );
 
-    await restoreBackup(phone.account, await readBackup(bytes), 'replace');
+    await restoreBackup(phone.account, await backupIn(bytes), 'replace');
 
     const balances = [...phone.shown.ledgers.values()].map(
       ({customer, balance}) => [customer.name, balance],

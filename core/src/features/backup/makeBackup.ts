@@ -3,18 +3,19 @@ import {LocalDatabase, type OnProgress} from '../../data/db/LocalDatabase';
 import type {Platform} from '../../data/platform';
 import {wholeBook} from '../../data/restore/wholeBook';
 import type {OpenAccount} from '../../data/session/openAccount';
+import type {LongTextFile} from '../../documents/files';
 import type {Id} from '../../domain/records/fields';
 import {defaultSettings} from '../../domain/settings/settings';
-import {writeBackup, type BackupFile} from './file/writeBackup';
+import {backupFileOf} from './file/backupFileOf';
 
 /** Works offline, once the first download has finished. */
 export async function makeBackup(
   {db, sync}: OpenAccount,
   onProgress?: OnProgress,
-): Promise<BackupFile> {
+): Promise<LongTextFile> {
   if (sync.state.getState().lastSyncedAt === null)
     throw new AppError('book_not_ready');
-  return writeBackup(await wholeBook(db), db.clock.nextStamp(), onProgress);
+  return backupFileOf(await wholeBook(db), db.clock.nextStamp(), onProgress);
 }
 
 /** For the book that a refused session left on this device. */
@@ -22,12 +23,12 @@ export async function makeWaitingBackup(
   platform: Platform,
   accountId: Id,
   onProgress?: OnProgress,
-): Promise<BackupFile> {
+): Promise<LongTextFile> {
   const db = new LocalDatabase(
     platform,
     accountId,
     defaultSettings(platform.locale),
   );
   await db.open();
-  return writeBackup(await wholeBook(db), db.clock.nextStamp(), onProgress);
+  return backupFileOf(await wholeBook(db), db.clock.nextStamp(), onProgress);
 }

@@ -1,4 +1,5 @@
 import type {Account} from '@ustapad/core/contract/auth';
+import type {LongTextFile} from '@ustapad/core/documents/files';
 import {useWaitingBackup} from '@ustapad/core/features/backup/hooks/useBackup';
 import {useClient} from '@ustapad/core/hooks/useSession';
 import {useState, type ReactNode} from 'react';
@@ -9,7 +10,6 @@ import {useToggle} from '@/hooks/useToggle';
 import {useServices} from '@/providers/ServicesProvider';
 import {useSnackbar} from '@/providers/SnackbarProvider';
 import {Banner, Button, Card, ConfirmDialog, Text} from '@components/ui';
-import type {TextFile} from '@services/files';
 import {CarryBookSheet} from './CarryBookSheet';
 
 interface WaitingBookBannerProps {
@@ -32,7 +32,7 @@ export function WaitingBookBanner({
   const carry = useToggle();
   const erase = useToggle();
 
-  async function save(file: TextFile): Promise<void> {
+  async function save(file: LongTextFile): Promise<void> {
     if ((await files.save(file)) === 'saved')
       snackbar.show(t('backup.make.saved'));
   }

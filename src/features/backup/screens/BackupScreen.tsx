@@ -1,3 +1,4 @@
+import type {LongTextFile} from '@ustapad/core/documents/files';
 import {useBackup} from '@ustapad/core/features/backup/hooks/useBackup';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,7 +12,6 @@ import {
   ProgressScreen,
   Screen,
 } from '@components/ui';
-import type {TextFile} from '@services/files';
 
 export function BackupScreen(): ReactNode {
   const {t} = useTranslation();
@@ -20,7 +20,7 @@ export function BackupScreen(): ReactNode {
   const {make, progress, failure} = useBackup();
   const title = t('data.backup');
 
-  async function save(file: TextFile): Promise<void> {
+  async function save(file: LongTextFile): Promise<void> {
     if ((await files.save(file)) === 'saved')
       snackbar.show(t('backup.make.saved'));
   }

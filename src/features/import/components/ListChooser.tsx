@@ -23,7 +23,9 @@ export function ListChooser({
   onPastedChange,
 }: ListChooserProps): ReactNode {
   const {t} = useTranslation();
-  const {pick, isPicking} = useFilePicker(LIMITS.spreadsheetBytes, flow.open);
+  const {pick, isPicking} = useFilePicker(LIMITS.spreadsheetBytes, async file =>
+    flow.open(file === 'tooLarge' ? file : await file.read(0, file.size)),
+  );
   const hasPasted = pasted !== '';
 
   async function chooseFile(): Promise<void> {

@@ -5,7 +5,8 @@ import type {Translate} from '../../../i18n/i18n';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export type BackupProblem =
-  | {cause: 'tooLarge' | 'empty' | 'foreign' | 'encoding' | 'damaged' | 'newer'}
+  | {cause: 'tooLarge' | 'empty' | 'unreadable'}
+  | {cause: 'foreign' | 'encoding' | 'damaged' | 'newer'}
   | {cause: 'badHeader'; field: string}
   | {cause: 'missingList'; collection: Collection}
   /** `position` counts from 1 within the collection. */

@@ -1,39 +1,24 @@
-import type {RecordsById} from '../../../domain/ledger/book';
 import type {Instant} from '../../../domain/records/fields';
 import {LIMITS} from '../../../domain/records/limits';
-import {
-  COLLECTIONS,
-  type Collection,
-  type Payment,
-  type RecordOf,
+import type {
+  Collection,
+  Payment,
+  RecordOf,
 } from '../../../domain/records/records';
+import type {Piece} from './pieces';
 
 export const BACKUP_FORMAT = 'ustapad-backup';
 export const SCHEMA_VERSION = 1;
 
-export type RecordLists = {[C in Collection]: RecordOf<C>[]};
+/** A file up to this size is parsed whole and kept in memory, which is several times as quick. */
+export const SMALL_FILE_BYTES = 10 * 1024 * 1024;
 
+/** A file in which every record has been checked. */
 export interface Backup {
   exportedAt: Instant;
-  /** Deleted ones too. */
-  records: RecordLists;
-}
-
-export function listRecords(records: RecordsById): RecordLists {
-  const lists = COLLECTIONS.map(collection => [
-    collection,
-    [...records[collection].values()],
-  ]);
-  return Object.fromEntries(lists) as RecordLists;
-}
-
-export function countRecords(
-  lists: Record<Collection, readonly unknown[]>,
-): number {
-  return COLLECTIONS.reduce(
-    (sum, collection) => sum + lists[collection].length,
-    0,
-  );
+  /** Deleted records too. */
+  lists: {[C in Collection]: Piece<RecordOf<C>>[]};
+  liveCounts: Record<Collection, number>;
 }
 
 /** The server numbers payments without touching the counter in the settings. */

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
 import type {OnProgress} from '../../../data/db/LocalDatabase';
+import type {IncomingFile} from '../../../documents/files';
+import {perCollection} from '../../../domain/records/collections';
 import {instantField, type Id} from '../../../domain/records/fields';
 import {
-  COLLECTIONS,
   isLive,
   COLLECTION_TABLE,
   SETTINGS_ID,
@@ -12,20 +13,20 @@ import {
 } from '../../../domain/records/records';
 import {FIRST_COLLECTIONS} from '../../../domain/records/upgrade';
 import {compareText} from '../../../domain/values/order';
+import {halvesOf} from '../halvesOf';
 import {BackupRefusal} from './BackupRefusal';
 import {
   BACKUP_FORMAT,
-  listRecords,
   SCHEMA_VERSION,
+  SMALL_FILE_BYTES,
   type Backup,
-  type RecordLists,
 } from './format';
 import {parseBackupFile} from './parseBackupFile';
-import {walkRecords} from './walkRecords';
+import {piecesOf, readAll, walkPieces, type Piece} from './pieces';
 import {withUtcTimes} from './withUtcTimes';
 
-type UncheckedLists = Record<Collection, unknown[]>;
-type Checked = {[C in Collection]: Map<Id, RecordOf<C>>};
+type AnyRecord = RecordOf<Collection>;
+type CheckedLists = Omit<Backup, 'exportedAt'>;
 
 const formatSchema = v.object({format: v.literal(BACKUP_FORMAT)});
 const versionField = v.pipe(v.number(), v.integer(), v.minValue(1));
@@ -36,59 +37,78 @@ function checkVersion(version: unknown): void {
   if (version > SCHEMA_VERSION) throw new BackupRefusal({cause: 'newer'});
 }
 
-function listsIn(file: Record<string, unknown>): UncheckedLists {
-  const lists = COLLECTIONS.map(collection => {
-    // An earlier release's backup lacks the collections that were added since.
-    const list =
-      file[collection] ?? (FIRST_COLLECTIONS.includes(collection) ? null : []);
-    if (!Array.isArray(list))
-      throw new BackupRefusal({cause: 'missingList', collection});
-    return [collection, list];
+function listIn(
+  fields: Record<string, unknown>,
+  collection: Collection,
+): unknown[] {
+  // An earlier release's backup lacks the collections that were added since.
+  const list =
+    fields[collection] ?? (FIRST_COLLECTIONS.includes(collection) ? null : []);
+  if (!Array.isArray(list))
+    throw new BackupRefusal({cause: 'missingList', collection});
+  return list;
+}
+
+/** `earlierIds` gains the ids of these records. */
+function checkRecords(
+  collection: Collection,
+  inputs: unknown[],
+  firstPosition: number,
+  earlierIds = new Set<Id>(),
+): AnyRecord[] {
+  const {schema} = COLLECTION_TABLE[collection];
+  return inputs.map((input, index) => {
+    const place = {collection, position: firstPosition + index};
+    const result = v.safeParse(schema, withUtcTimes(input), {abortEarly: true});
+    if (!result.success) {
+      const field = v.getDotPath(result.issues[0]) ?? 'id';
+      throw new BackupRefusal({cause: 'badRecord', ...place, field});
+    }
+    const record = result.output;
+    if (earlierIds.has(record.id))
+      throw new BackupRefusal({cause: 'duplicate', ...place, field: 'id'});
+    earlierIds.add(record.id);
+    return record;
   });
-  return Object.fromEntries(lists) as UncheckedLists;
 }
 
-function checkRecord<C extends Collection>(
-  collection: C,
-  input: unknown,
-  checked: Checked,
-): void {
-  const earlier = checked[collection];
-  const place = {collection, position: earlier.size + 1};
-  const result = v.safeParse(
-    COLLECTION_TABLE[collection].schema,
-    withUtcTimes(input),
-    {
-      abortEarly: true,
-    },
-  );
-  if (!result.success) {
-    const field = v.getDotPath(result.issues[0]) ?? 'id';
-    throw new BackupRefusal({cause: 'badRecord', ...place, field});
+/** Records that are not kept are read from the file again each time. */
+async function checkLists(
+  unchecked: Record<Collection, Piece<unknown>[]>,
+  {keepsRecords}: {keepsRecords: boolean},
+  onProgress: OnProgress,
+): Promise<CheckedLists> {
+  const lists = perCollection((): Piece<AnyRecord>[] => []);
+  const liveCounts = perCollection(() => 0);
+  const ids = perCollection(() => new Set<Id>());
+
+  async function checkPiece(
+    collection: Collection,
+    read: Piece<unknown>,
+  ): Promise<void> {
+    const position = ids[collection].size + 1;
+    const records = checkRecords(
+      collection,
+      await read(),
+      position,
+      ids[collection],
+    );
+    liveCounts[collection] += records.filter(isLive).length;
+    if (keepsRecords) lists[collection].push(...piecesOf(records));
+    else
+      lists[collection].push(async () =>
+        checkRecords(collection, await read(), position),
+      );
   }
-  const record = result.output as RecordOf<C>;
-  if (earlier.has(record.id))
-    throw new BackupRefusal({cause: 'duplicate', ...place, field: 'id'});
-  earlier.set(record.id, record);
-}
 
-async function checkRecords(
-  lists: UncheckedLists,
-  onProgress?: OnProgress,
-): Promise<RecordLists> {
-  const checked = Object.fromEntries(
-    COLLECTIONS.map(collection => [collection, new Map()]),
-  ) as Checked;
-  await walkRecords(
-    lists,
-    (collection, input) => checkRecord(collection, input, checked),
-    onProgress,
-  );
-  return listRecords(checked);
+  await walkPieces(unchecked, checkPiece, onProgress);
+  // The pieces outlive this call, and would keep the ids in memory.
+  Object.values(ids).forEach(set => set.clear());
+  return {lists: lists as Backup['lists'], liveCounts};
 }
 
 /** An account has one settings record, whatever id the file gave it. */
-function newestSettings(all: RecordLists['settings']): RecordLists['settings'] {
+function newestSettings(all: RecordOf<'settings'>[]): RecordOf<'settings'>[] {
   const newest = all
     .filter(isLive)
     .sort((a, b) => compareText(a.updatedAt, b.updatedAt))
@@ -98,20 +118,27 @@ function newestSettings(all: RecordLists['settings']): RecordLists['settings'] {
 
 /** Checks the size, then the version, then every record. Rejects with a `BackupRefusal`. */
 export async function readBackup(
-  bytes: Uint8Array,
+  file: IncomingFile,
   onProgress?: OnProgress,
 ): Promise<Backup> {
-  const json = parseBackupFile(bytes);
+  const [onParsed, onChecked] = halvesOf(onProgress);
+  const {json, itemsOf} = await parseBackupFile(file, onParsed);
   if (!v.is(formatSchema, json)) throw new BackupRefusal({cause: 'foreign'});
-  const file = withUtcTimes(json);
-  checkVersion(file.schemaVersion);
-  const {exportedAt} = file;
+  const fields = withUtcTimes(json);
+  checkVersion(fields.schemaVersion);
+  const {exportedAt} = fields;
   if (!v.is(instantField, exportedAt))
     throw new BackupRefusal({cause: 'badHeader', field: 'exportedAt'});
 
-  const records = await checkRecords(listsIn(file), onProgress);
+  const {lists, liveCounts} = await checkLists(
+    perCollection(collection => itemsOf(listIn(fields, collection))),
+    {keepsRecords: file.size <= SMALL_FILE_BYTES},
+    onChecked,
+  );
+  const settings = newestSettings(await readAll(lists.settings));
   return {
     exportedAt,
-    records: {...records, settings: newestSettings(records.settings)},
+    lists: {...lists, settings: piecesOf(settings)},
+    liveCounts: {...liveCounts, settings: settings.length},
   };
 }

@@ -1,15 +1,14 @@
 import type {OnProgress} from '../../../data/db/LocalDatabase';
+import type {LongTextFile} from '../../../documents/files';
 import type {Id} from '../../../domain/records/fields';
 import type {TaskState} from '../../../hooks/useLongTask';
 import {useAccount, useClient} from '../../../hooks/useSession';
-import {BackupRefusal} from '../file/BackupRefusal';
-import type {BackupFile} from '../file/writeBackup';
 import {makeBackup, makeWaitingBackup} from '../makeBackup';
 import {useBackupWork} from './useBackupWork';
 
 export interface BackupFlow extends TaskState {
-  /** Makes the file and hands it to `deliver`, which shares or saves it. False on a failure. */
-  make(deliver: (file: BackupFile) => unknown): Promise<boolean>;
+  /** Hands the file to `deliver`, which writes it out and shares or saves it. False on a failure. */
+  make(deliver: (file: LongTextFile) => Promise<unknown>): Promise<boolean>;
 }
 
 export function useBackup(): BackupFlow {
@@ -26,7 +25,7 @@ export function useWaitingBackup(accountId: Id): BackupFlow {
 }
 
 function useBackupFlow(
-  makeFile: (onProgress: OnProgress) => Promise<BackupFile>,
+  makeFile: (onProgress: OnProgress) => Promise<LongTextFile>,
 ): BackupFlow {
   const {progress, failure, run} = useBackupWork();
   return {
@@ -34,10 +33,7 @@ function useBackupFlow(
     failure,
     make: deliver =>
       run(async begin => {
-        const file = await makeFile(begin('writing'));
-        // The user gets their records whatever the size, but must not count on restoring them.
-        await deliver(file);
-        if (!file.isRestorable) throw new BackupRefusal({cause: 'tooLarge'});
+        await deliver(await makeFile(begin('writing')));
       }),
   };
 }

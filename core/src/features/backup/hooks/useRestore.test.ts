@@ -7,11 +7,12 @@ import {
   rename,
 } from '@ustapad/dev/client/testEntries';
 import {startTeam} from '@ustapad/dev/client/testTeam';
+import {backupTextOf} from '@ustapad/dev/documents/testBackups';
+import {fileOf} from '@ustapad/dev/documents/testFiles';
 import {act} from 'react';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {deleteRecord} from '../../../data/actions/deletion/deletion';
-import {makeBackup} from '../makeBackup';
 import {useRestore} from './useRestore';
 
 let phone, customerId;
@@ -22,10 +23,10 @@ beforeEach(async () => {
 
 describe('the restore flow', () => {
   async function previewOfReplace() {
-    const {text} = await makeBackup(phone.account);
+    const text = await backupTextOf(phone);
     await deleteRecord(phone.account.db, 'customers', customerId);
     const flow = await renderHook(phone, useRestore);
-    await act(() => flow.current.open(Buffer.from(text)));
+    await act(() => flow.current.open(fileOf(Buffer.from(text))));
     await act(async () => flow.current.setMode('replace'));
     return flow;
   }
@@ -33,7 +34,7 @@ describe('the restore flow', () => {
   it('says why a file is refused', async () => {
     const flow = await renderHook(phone, useRestore);
 
-    await act(() => flow.current.open(Buffer.from('name;balance')));
+    await act(() => flow.current.open(fileOf(Buffer.from('name;balance'))));
 
     expect(flow.current).toMatchObject({
       step: 'choose',
@@ -72,10 +73,10 @@ describe('the restore flow', () => {
 
 describe('a book that changes after the preview', () => {
   async function confirmAfter(change, mode = 'replace') {
-    const {text} = await makeBackup(phone.account);
+    const text = await backupTextOf(phone);
     await rename(phone, customerId, 'Ayşe Er');
     const flow = await renderHook(phone, useRestore);
-    await act(() => flow.current.open(Buffer.from(text)));
+    await act(() => flow.current.open(fileOf(Buffer.from(text))));
     await act(async () => flow.current.setMode(mode));
     await change();
     await confirm(flow);
@@ -99,6 +100,12 @@ describe('a book that changes after the preview', () => {
     await confirmAfter(() => rename(phone, customerId, 'Ayşe Su'));
 
     expect(namesOn(phone)).toEqual(['Ayşe Su']);
+  });
+
+  it('leaves no restore for the next start to finish', async () => {
+    await confirmAfter(pay);
+
+    expect(await phone.account.db.storage.keys('restore/')).toEqual([]);
   });
 
   it('asks for the word again', async () => {

@@ -1,7 +1,9 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {OnProgress} from '../../../data/db/LocalDatabase';
 import {letScreenRedraw} from '../../../data/scheduling';
+import type {IncomingFile} from '../../../documents/files';
 import {foldText} from '../../../domain/customers/search';
 import {useFormat} from '../../../hooks/useFormat';
 import type {TaskState} from '../../../hooks/useLongTask';
@@ -27,8 +29,8 @@ interface Opened extends Comparison {
 
 export interface RestoreFlow extends TaskState {
   step: Step;
-  /** Checks a file, and leads to the preview. A file over `LIMITS.backupBytes` need not be read. */
-  open(file: Uint8Array | 'tooLarge'): Promise<boolean>;
+  /** Checks a file, and leads to the preview. It must stay readable until the restore is done. */
+  open(file: IncomingFile | 'tooLarge'): Promise<boolean>;
   /** For the chosen mode. Null outside the preview. */
   preview: RestorePreview | null;
   mode: RestoreMode;
@@ -76,11 +78,14 @@ export function useRestore(): RestoreFlow {
     setConfirmation('');
   }
 
-  async function compare(backup: Backup): Promise<void> {
-    setOpened({backup, ...(await previewRestore(account, backup))});
+  async function compare(
+    backup: Backup,
+    onProgress: OnProgress,
+  ): Promise<void> {
+    setOpened({backup, ...(await previewRestore(account, backup, onProgress))});
   }
 
-  function open(file: Uint8Array | 'tooLarge'): Promise<boolean> {
+  function open(file: IncomingFile | 'tooLarge'): Promise<boolean> {
     return run(async begin => {
       reset();
       if (file === 'tooLarge') throw new BackupRefusal({cause: 'tooLarge'});
@@ -88,8 +93,7 @@ export function useRestore(): RestoreFlow {
       // Parsing holds up the screen, so let it show the progress first.
       await letScreenRedraw();
       const backup = await readBackup(file, onProgress);
-      begin('comparing');
-      await compare(backup);
+      await compare(backup, begin('comparing'));
       setStep('preview');
     });
   }
@@ -103,8 +107,7 @@ export function useRestore(): RestoreFlow {
       } catch (error) {
         if (error instanceof PreviewOutdated) {
           setConfirmation('');
-          begin('comparing');
-          await compare(backup);
+          await compare(backup, begin('comparing'));
         }
         throw error;
       }

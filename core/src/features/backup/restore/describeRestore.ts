@@ -1,14 +1,9 @@
 import {collectionsWith} from '../../../domain/records/collections';
-import {
-  COLLECTIONS,
-  isLive,
-  type Collection,
-  type RecordOf,
-} from '../../../domain/records/records';
+import {COLLECTIONS, type Collection} from '../../../domain/records/records';
 import type {Formatter} from '../../../i18n/format';
 import type {Translate} from '../../../i18n/i18n';
 import type {Backup} from '../file/format';
-import {OUTCOMES, type Outcome, type Tally} from './planRestore';
+import {OUTCOMES, type Outcome, type Tally} from './RestorePlan';
 
 export interface PreviewRow {
   collection: Collection;
@@ -34,8 +29,7 @@ export function describeRestore(
   format: Formatter,
 ): RestorePreview {
   function rowFor(collection: Collection): PreviewRow | null {
-    const records: RecordOf<Collection>[] = backup.records[collection];
-    const held = records.filter(isLive).length;
+    const held = backup.liveCounts[collection];
     const counts = tally[collection];
     const outcomes = OUTCOMES.filter(outcome => counts[outcome] > 0).map(
       outcome => ({

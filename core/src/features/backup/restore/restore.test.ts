@@ -97,6 +97,16 @@ describe('replace', () => {
     ]);
   });
 
+  it('deletes the activity lines written since', async () => {
+    await enterPayment(phone, {customerId});
+
+    await replace();
+
+    expect(await phone.account.db.feed.newestFirst()).toHaveLength(
+      backup.records.activities.length,
+    );
+  });
+
   it('keeps the settings when the file has none', async () => {
     await replace(aBackup());
 

@@ -1,25 +1,32 @@
-import type {OnProgress} from '../../../data/db/LocalDatabase';
+import type {LocalDatabase, OnProgress} from '../../../data/db/LocalDatabase';
 import {applyRestore, finishRestore} from '../../../data/restore/applyRestore';
 import {
-  removePending,
   storePending,
+  type PendingRestore,
 } from '../../../data/restore/pendingRestore.repository';
 import {wholeBook} from '../../../data/restore/wholeBook';
 import type {OpenAccount} from '../../../data/session/openAccount';
+import {COLLECTIONS} from '../../../domain/records/records';
 import type {Backup} from '../file/format';
-import {planRestore, type RestorePlan, type Tally} from './planRestore';
+import {halvesOf} from '../halvesOf';
+import {pairRecords} from './pairRecords';
+import {RestorePlan, type Tally, type Versions} from './RestorePlan';
 import type {RestoreMode} from './wantedRecords';
 
 export interface Comparison {
   tallies: Record<RestoreMode, Tally>;
-  overwrittenByReplace: RestorePlan['overwritten'];
+  overwrittenByReplace: Versions;
 }
 
 /** A replace would no longer do what its preview showed, so nothing was written. */
 export class PreviewOutdated extends Error {}
 
-function isSameSet(a: Set<string>, b: Set<string>): boolean {
-  return a.size === b.size && [...a].every(item => b.has(item));
+function areSame(a: Versions, b: Versions): boolean {
+  return COLLECTIONS.every(
+    name =>
+      a[name].size === b[name].size &&
+      [...a[name].keys()].every(id => a[name].get(id) === b[name].get(id)),
+  );
 }
 
 // Both sync first. Otherwise a deletion still on its way here would undo the restore.
@@ -27,14 +34,59 @@ function isSameSet(a: Set<string>, b: Set<string>): boolean {
 export async function previewRestore(
   {db, sync}: OpenAccount,
   backup: Backup,
+  onProgress?: OnProgress,
 ): Promise<Comparison> {
   await sync.syncNow();
-  const {records} = await wholeBook(db);
-  const planFor = (mode: RestoreMode): Promise<RestorePlan> =>
-    planRestore(backup, records, mode, db.clock.nextStamp());
-  const {tally: merge} = await planFor('merge');
-  const {tally: replace, overwritten} = await planFor('replace');
-  return {tallies: {merge, replace}, overwrittenByReplace: overwritten};
+  const book = await wholeBook(db);
+  const circumstances = {
+    exportedAt: backup.exportedAt,
+    now: db.clock.nextStamp(),
+    bookSize: book.size,
+  };
+  const merge = new RestorePlan('merge', circumstances);
+  const replace = new RestorePlan('replace', circumstances);
+  await pairRecords(
+    backup,
+    book,
+    (collection, pairs) => {
+      merge.take(collection, pairs);
+      replace.take(collection, pairs);
+    },
+    onProgress,
+  );
+  return {
+    tallies: {merge: merge.tally, replace: replace.tally},
+    overwrittenByReplace: replace.overwritten,
+  };
+}
+
+/** Stores every change that the restore will make, and leaves the book as it is. */
+async function storePlan(
+  db: LocalDatabase,
+  backup: Backup,
+  mode: RestoreMode,
+  onProgress: OnProgress,
+  previewed?: Comparison,
+): Promise<PendingRestore> {
+  const book = await wholeBook(db);
+  const now = db.clock.nextStamp();
+  const {exportedAt} = backup;
+  const plan = new RestorePlan(mode, {exportedAt, now, bookSize: book.size});
+  return storePending(db.storage, now, async add => {
+    await pairRecords(
+      backup,
+      book,
+      (collection, pairs) => add(plan.take(collection, pairs)),
+      onProgress,
+    );
+    // A merge needs no such check, since it keeps whatever is newer.
+    if (
+      mode === 'replace' &&
+      previewed &&
+      !areSame(plan.overwritten, previewed.overwrittenByReplace)
+    )
+      throw new PreviewOutdated();
+  });
 }
 
 /** Resolves once the book on this device is restored. Sync then carries it to the others. */
@@ -48,29 +100,7 @@ export async function restoreBackup(
   // If an earlier restore cannot finish, this one takes its place.
   await finishRestore(db).catch(() => undefined);
   await sync.syncNow();
-  const {records} = await wholeBook(db);
-  const startedAt = db.clock.nextStamp();
-  const {changes, overwritten} = await planRestore(
-    backup,
-    records,
-    mode,
-    startedAt,
-  );
-  // A merge needs no such check, since it keeps whatever is newer.
-  if (
-    mode === 'replace' &&
-    previewed &&
-    !isSameSet(overwritten, previewed.overwrittenByReplace)
-  )
-    throw new PreviewOutdated();
-
-  const pending = {startedAt, changes};
-  try {
-    await storePending(db.storage, pending);
-  } catch (error) {
-    // The device may be full: give the space back.
-    await removePending(db.storage, pending);
-    throw error;
-  }
-  await applyRestore(db, pending, onProgress);
+  const [onPlanned, onApplied] = halvesOf(onProgress);
+  const pending = await storePlan(db, backup, mode, onPlanned, previewed);
+  await applyRestore(db, pending, onApplied);
 }

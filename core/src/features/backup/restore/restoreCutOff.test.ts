@@ -33,7 +33,9 @@ const pendingValues = on =>
 
 /** Nothing is written after the first batch of records. */
 async function restoreHalfway() {
-  const cutOff = () => {
+  const cutOff = (done, total) => {
+    // The first half of the work stores the plan.
+    if (done <= total / 2) return;
     phone.device.storage.isFull = true;
     goOffline(phone);
   };

@@ -105,10 +105,9 @@ describe('a record stamped with the last moment of the year 2999', () => {
 
 describe('a restore that can never finish', () => {
   beforeEach(() =>
-    storePending(office.account.db.storage, {
-      startedAt: '2027-01-01T00:00:00.000Z',
-      changes: [{collection: 'customers', record: aCustomer({name: ''})}],
-    }),
+    storePending(office.account.db.storage, '2027-01-01T00:00:00.000Z', add =>
+      add([{collection: 'customers', record: aCustomer({name: ''})}]),
+    ),
   );
 
   it('does not block the next', async () => {

@@ -10,7 +10,7 @@ import {ConfirmDialog} from '@components/dialogs/ConfirmDialog';
 import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 import {TaskStatus} from '@components/ui/TaskStatus';
-import {downloadFile} from '@services/files';
+import {downloadLongFile} from '@services/files';
 import {CarryBookDialog} from './CarryBookDialog';
 
 /** The ways to reach a book whose account the server may no longer have. */
@@ -46,7 +46,7 @@ export function WaitingBookOptions({account}: {account: Account}): ReactNode {
           <Button
             icon={Download}
             isBusy={backup.progress !== null}
-            onClick={() => void backup.make(downloadFile)}>
+            onClick={() => void backup.make(downloadLongFile)}>
             {t('backup.make.download')}
           </Button>
           <Button

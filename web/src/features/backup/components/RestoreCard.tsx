@@ -1,24 +1,19 @@
-import {LIMITS} from '@ustapad/core/domain/records/limits';
 import {useRestore} from '@ustapad/core/features/backup/hooks/useRestore';
 import {FileUp} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useAction} from '@/hooks/useAction';
 import {FileDrop} from '@components/form/FileDrop';
 import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 import {SectionCard} from '@components/ui/SectionCard';
 import {TaskStatus} from '@components/ui/TaskStatus';
-import {readFile} from '@services/files';
+import {incomingFile} from '@services/files';
 import {RestoreReview} from './RestoreReview';
 
 export function RestoreCard(): ReactNode {
   const {t} = useTranslation();
-  const run = useAction();
   const flow = useRestore();
-  const open = (file: File): void =>
-    run(async () => flow.open(await readFile(file, LIMITS.backupBytes)));
 
   return (
     <SectionCard
@@ -36,7 +31,7 @@ export function RestoreCard(): ReactNode {
           icon={FileUp}
           label={t('backup.restore.choose')}
           accept=".json,application/json"
-          onFiles={([file]) => open(file)}
+          onFiles={([file]) => void flow.open(incomingFile(file))}
         />
       )}
       <TaskStatus task={flow} />

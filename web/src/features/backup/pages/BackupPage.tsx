@@ -7,7 +7,7 @@ import {Button} from '@components/ui/Button';
 import {Notice} from '@components/ui/Notice';
 import {SectionCard} from '@components/ui/SectionCard';
 import {TaskStatus} from '@components/ui/TaskStatus';
-import {downloadFile} from '@services/files';
+import {downloadLongFile} from '@services/files';
 import {RestoreCard} from '../components/RestoreCard';
 
 export function BackupPage(): ReactNode {
@@ -18,7 +18,7 @@ export function BackupPage(): ReactNode {
       variant="primary"
       icon={Download}
       isBusy={backup.progress !== null}
-      onClick={() => void backup.make(downloadFile)}>
+      onClick={() => void backup.make(downloadLongFile)}>
       {t('backup.make.download')}
     </Button>
   );
