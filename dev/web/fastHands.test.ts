@@ -101,6 +101,14 @@ describe('keys typed during a save', () => {
     ]);
   });
 
+  it('pay a new customer, not the one whose page was open', async () => {
+    const {tab} = await panel.openDebtor();
+
+    await typeAtOnce(tab, 'nCem Su{Enter}p30{Enter}');
+
+    await expect.poll(tab.text).toContain('$30.00 · Cem Su');
+  });
+
   it('reach a shortcut, the picker and a new customer', async () => {
     const tab = await openPayments();
 
@@ -186,6 +194,16 @@ it('names a saved payment in a toast that undoes it', async () => {
   await tab.waitFor('$100.00 · Oya Er');
 
   await tab.click('Undo');
+
+  await expect.poll(tab.balance).toBe('$500.00');
+});
+
+it('undoes a correction with Ctrl+Z', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.enter('Boiler service', {Amount: '50'});
+  await expect.poll(tab.balance).toBe('$50.00');
+
+  await tab.type('{Control+z}');
 
   await expect.poll(tab.balance).toBe('$500.00');
 });

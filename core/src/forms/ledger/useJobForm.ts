@@ -1,10 +1,15 @@
 import {useRef, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {
   deleteNewJob,
   type SavedWithJob,
 } from '../../data/actions/deletion/deletion';
+import {
+  undoCorrections,
+  type Correction,
+} from '../../data/actions/ledger/corrections';
 import {saveJob} from '../../data/actions/ledger/entries';
 import {saveRefund} from '../../data/actions/ledger/refunds';
 import type {Id, Money} from '../../domain/records/fields';
@@ -53,7 +58,10 @@ export interface JobForm extends SavingForm<JobValues> {
   /** Only new work can be paid, or repeated, in its own form. */
   paidNow: PaidNow | undefined;
   repeat: Repeat | undefined;
-  /** Deletes what Save added. A correction has none, and a visit is undone in the day's list. */
+  /**
+   * Deletes what Save added, or puts back what it corrected. There is none for
+   * a removed photo, whose file goes, nor for a visit, which the day's list undoes.
+   */
   undo: (() => Promise<void>) | undefined;
 }
 
@@ -80,6 +88,7 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   );
 
   const savedWithJob = useRef<SavedWithJob>({});
+  const corrections = useRef<Correction[]>([]);
 
   const savingForm: SavingForm<JobValues> = useSavingForm({
     defaultValues,
@@ -94,16 +103,16 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
       }),
     save: ({amount, description, date, dueDate, notes, ...values}) =>
       sparePhotos
-        .saveFitting(values.photoKeys, photoKeys => {
+        .saveFitting(values.photoKeys, async photoKeys => {
           const typed = {amount, description, date, dueDate, notes, photoKeys};
           const fields = {...typed, lines: values.lines, customerId, kind};
           savedWithJob.current = {
             paymentId: payment?.id,
             regularJobId: repeat.repetition?.id,
           };
-          return isRefund
-            ? saveRefund(db, jobId, fields, lowering.loweredBy)
-            : saveJob(db, jobId, fields, {
+          corrections.current = isRefund
+            ? await saveRefund(db, jobId, fields, lowering.loweredBy)
+            : await saveJob(db, jobId, fields, {
                 attachment: attaching.attachment,
                 payment,
                 repetition: repeat.repetition,
@@ -138,7 +147,14 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
   );
 
   const undo = (): Promise<void> =>
-    deleteNewJob(db, jobId, savedWithJob.current);
+    isNew
+      ? deleteNewJob(db, jobId, savedWithJob.current)
+      : undoCorrections(db, corrections.current);
+  const keptPhotos = useWatch({
+    control: savingForm.form.control,
+    name: 'photoKeys',
+  });
+  const removesPhoto = saved?.photoKeys.some(key => !keptPhotos.includes(key));
 
   const billed = useTypedAmount(savingForm, 'amount');
   const counted = saved && isLive(saved) ? saved.amount : 0;
@@ -156,6 +172,6 @@ export function useJobForm({customerId, ...target}: JobFormTarget): JobForm {
     suggestions,
     paidNow,
     repeat: isNewWork ? repeat : undefined,
-    undo: isNew && !target.forVisit ? undo : undefined,
+    undo: removesPhoto || target.forVisit ? undefined : undo,
   };
 }

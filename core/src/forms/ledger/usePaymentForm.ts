@@ -1,6 +1,10 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {deleteRecord} from '../../data/actions/deletion/deletion';
+import {
+  undoCorrections,
+  type Correction,
+} from '../../data/actions/ledger/corrections';
 import {savePayment} from '../../data/actions/ledger/entries';
 import type {Id, Money} from '../../domain/records/fields';
 import {isLive, type Payment} from '../../domain/records/records';
@@ -34,8 +38,8 @@ export interface PaymentForm
   chooseLink(linkId: string): void;
   /** Links to `earlier` and keeps the amount, whose rest rolls on from there. */
   payEarlierFirst(): void;
-  /** Deletes what Save added. A correction has none. */
-  undo: (() => Promise<void>) | undefined;
+  /** Deletes what Save added, or puts back what it corrected. */
+  undo(): Promise<void>;
 }
 
 export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
@@ -55,17 +59,20 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
       : newValues({...target, kind}, db.state.getState(), format),
   );
 
+  const corrections = useRef<Correction[]>([]);
+
   const savingForm = useSavingForm({
     defaultValues,
     schema: input =>
       paymentSchema(input, {kind, saved, balanceBefore, today, format}),
-    save: ({linkId, ...fields}) =>
-      savePayment(db, paymentId, {
+    save: async ({linkId, ...fields}) => {
+      corrections.current = await savePayment(db, paymentId, {
         ...fields,
         ...linkFields(db.state.getState(), linkId),
         customerId,
         kind,
-      }),
+      });
+    },
   });
   useStoredValues(savingForm, saved && valuesOf(saved, format));
   const {form} = savingForm;
@@ -106,8 +113,9 @@ export function usePaymentForm(target: PaymentFormTarget): PaymentForm {
     payInFull,
     chooseLink,
     payEarlierFirst,
-    undo: target.paymentId
-      ? undefined
-      : () => deleteRecord(db, 'payments', paymentId),
+    undo: () =>
+      target.paymentId
+        ? undoCorrections(db, corrections.current)
+        : deleteRecord(db, 'payments', paymentId),
   };
 }

@@ -13,6 +13,7 @@ import {translatorFor} from '../../../i18n/i18n';
 import type {Edit} from '../../db/Edit';
 import type {LocalDatabase} from '../../db/LocalDatabase';
 import {repeatJob, type Repetition} from '../visits/regularJobs';
+import {correctionsIn, type Correction} from './corrections';
 import {logEntry} from './logEntry';
 import {lowerWriteOffs, reviveWriteOff} from './writeOffs';
 
@@ -41,12 +42,13 @@ export function saveJob(
   id: Id,
   fields: JobFields,
   {attachment, payment, repetition}: JobExtras = {},
-): Promise<void> {
+): Promise<Correction[]> {
   return db.saveFor(fields.customerId, edit => {
     writeJob(edit, id, fields);
     if (attachment) attach(edit, attachment, id);
     if (payment) payJob(edit, payment, fields.customerId, id);
     if (repetition) repeatJob(edit, fields, repetition);
+    return correctionsIn(edit);
   });
 }
 
@@ -98,8 +100,11 @@ export function savePayment(
   db: LocalDatabase,
   id: Id,
   fields: PaymentFields,
-): Promise<void> {
-  return db.saveFor(fields.customerId, edit => writePayment(edit, id, fields));
+): Promise<Correction[]> {
+  return db.saveFor(fields.customerId, edit => {
+    writePayment(edit, id, fields);
+    return correctionsIn(edit);
+  });
 }
 
 export function writePayment(edit: Edit, id: Id, fields: PaymentFields): void {
