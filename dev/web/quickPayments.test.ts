@@ -52,3 +52,12 @@ it('ticks off who has paid', async () => {
     .poll(tab.rows)
     .toEqual([expect.stringMatching(/Oya Er .*Bank transfer.* \$500\.00/)]);
 });
+
+it('ticks the row that Enter is pressed on, not the next', async () => {
+  const {tab} = await panel.openDebtor();
+  await tab.page.goto('/payments/who-paid');
+
+  await tab.field('Oya Er').press('Enter');
+
+  expect(await tab.field('Oya Er').isChecked()).toBe(true);
+});

@@ -1,7 +1,8 @@
 import type {KeyboardEvent} from 'react';
 
-/** Each row has one link or button with this attribute. It opens the row. */
+/** Each row has one link, button or tick box with this attribute. A click on the row clicks it. */
 export const ROW_OPENER = '[data-opens-row]';
+const SEARCH_BOX = '[type=search]';
 
 /**
  * For an element around a list and its search box: the arrow keys walk through
@@ -10,20 +11,21 @@ export const ROW_OPENER = '[data-opens-row]';
 export function walkRows(event: KeyboardEvent<HTMLElement>): void {
   const stops = [
     ...event.currentTarget.querySelectorAll<HTMLElement>(
-      `[type=search], ${ROW_OPENER}`,
+      `${SEARCH_BOX}, ${ROW_OPENER}`,
     ),
   ];
   const position = stops.findIndex(stop => stop === event.target);
-  if (position < 0 || event.nativeEvent.isComposing) return;
+  const [previous, current, next] = [-1, 0, 1].map(by => stops[position + by]);
+  if (!current || event.nativeEvent.isComposing) return;
 
-  const tick = stops[position]
-    ?.closest('tr')
+  const tick = current
+    .closest('tr')
     ?.querySelector<HTMLElement>('[data-selects-row]');
   if (event.key === ' ' && tick) tick.click();
-  else if (event.key === 'ArrowDown') stops[position + 1]?.focus();
-  else if (event.key === 'ArrowUp') stops[position - 1]?.focus();
-  else if (event.key === 'Enter' && event.target instanceof HTMLInputElement)
-    stops[position + 1]?.click();
+  else if (event.key === 'ArrowDown') next?.focus();
+  else if (event.key === 'ArrowUp') previous?.focus();
+  else if (event.key === 'Enter' && current instanceof HTMLInputElement)
+    (current.matches(SEARCH_BOX) ? next : current)?.click();
   else return;
   event.preventDefault();
 }
