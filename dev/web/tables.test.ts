@@ -117,6 +117,17 @@ it('searches the activity, and dates each line that it finds', async () => {
     .toEqual([expect.stringMatching(/^Today .*Job added · Boiler service/)]);
 });
 
+it('finds one deleted job among others', async () => {
+  const deletedAt = new Date().toISOString();
+  const jobs = [ali, cem].map(({id}) => aJob({customerId: id, deletedAt}));
+  const book = changesOf({customers: [ali, cem], jobs});
+  const {tab} = await panel.openDesk('/settings/deleted', book);
+
+  await search(tab, 'tan');
+
+  await expect.poll(tab.rows).toEqual([expect.stringContaining('Ali Tan')]);
+});
+
 it.each(['/customers', '/jobs', '/payments', '/upcoming'])(
   'cuts no name at 1280 px, and no amount at 375 px, on %s',
   async path => {

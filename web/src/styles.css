@@ -26,9 +26,11 @@
   [tabindex='-1']:focus-visible {
     @apply outline-none;
   }
-  svg.lucide {
-    @apply shrink-0;
-  }
+}
+
+/* Not in a layer, where Tailwind would drop a class that our own code never names. */
+svg.lucide {
+  @apply shrink-0;
 }
 
 @layer components {

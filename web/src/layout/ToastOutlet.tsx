@@ -60,42 +60,46 @@ function ToastBar({toast}: {toast: Toast}): ReactNode {
       onPointerLeave={() => setIsHeld(false)}
       onFocus={() => setIsHeld(true)}
       onBlur={() => setIsHeld(false)}
-      className="pointer-events-auto flex min-w-0 max-w-xl items-center rounded-card bg-summary py-1 pl-4 pr-1 text-summary-ink shadow-xl">
-      {toast.isError ? (
-        <CircleAlert size={18} className="text-summary-overdue" />
-      ) : (
-        <CircleCheck size={18} className="text-summary-paid" />
-      )}
-      <div className="min-w-0 px-3 py-2">
-        <p className="font-medium">{toast.message}</p>
-        {toast.about && <p className="truncate">{toast.about}</p>}
+      className="pointer-events-auto flex min-w-0 max-w-xl items-center justify-end rounded-card bg-summary py-1 pl-4 pr-1 text-summary-ink shadow-xl max-sm:flex-wrap">
+      <div className="flex min-w-0 grow items-center">
+        {toast.isError ? (
+          <CircleAlert size={18} className="text-summary-overdue" />
+        ) : (
+          <CircleCheck size={18} className="text-summary-paid" />
+        )}
+        <div className="min-w-0 px-3 py-2">
+          <p className="font-medium">{toast.message}</p>
+          {toast.about && <p className="truncate">{toast.about}</p>}
+        </div>
       </div>
-      {toast.undo && (
+      <div className="flex shrink-0">
+        {toast.undo && (
+          <button
+            type="button"
+            aria-keyshortcuts="Control+Z"
+            title="Ctrl+Z"
+            onClick={undo}
+            className={BUTTON}>
+            {t('common.undo')}
+          </button>
+        )}
+        {toast.action && (
+          <button
+            type="button"
+            aria-keyshortcuts="R"
+            onClick={act}
+            className={BUTTON}>
+            {toast.action.label} <Kbd>R</Kbd>
+          </button>
+        )}
         <button
           type="button"
-          aria-keyshortcuts="Control+Z"
-          title="Ctrl+Z"
-          onClick={undo}
+          aria-label={t('web.dismiss')}
+          onClick={hideToast}
           className={BUTTON}>
-          {t('common.undo')}
+          <X size={16} />
         </button>
-      )}
-      {toast.action && (
-        <button
-          type="button"
-          aria-keyshortcuts="R"
-          onClick={act}
-          className={BUTTON}>
-          {toast.action.label} <Kbd>R</Kbd>
-        </button>
-      )}
-      <button
-        type="button"
-        aria-label={t('web.dismiss')}
-        onClick={hideToast}
-        className={BUTTON}>
-        <X size={16} />
-      </button>
+      </div>
     </div>
   );
 }

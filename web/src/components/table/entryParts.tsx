@@ -37,7 +37,11 @@ export function leadingFields(t: Translate): TableField<AnyEntryRow>[] {
   ];
 }
 
-export function useLeadingColumns(scope: EntryScope): Column<AnyEntryRow>[] {
+/** On a narrow screen, an entry's title has no column of its own and goes under the customer's name. */
+export function useLeadingColumns<Row extends AnyEntryRow>(
+  scope: EntryScope,
+  titleOf: (row: Row) => string,
+): Column<Row>[] {
   const {t} = useTranslation();
   const format = useFormat();
   const date: Column<AnyEntryRow> = {
@@ -59,10 +63,15 @@ export function useLeadingColumns(scope: EntryScope): Column<AnyEntryRow>[] {
       title: t('customers.one'),
       sortBy: 'customer',
       className: 'max-md:pl-card md:w-[30%] md:max-xl:pl-page',
-      cell: ({customer, record}) => (
+      cell: row => (
         <TwoLines
-          detail={<span className="xl:hidden">{format.day(record.date)}</span>}>
-          <CustomerLink customer={customer} />
+          detail={
+            <span className="xl:hidden">
+              {format.day(row.record.date)}
+              <span className="sm:hidden"> · {titleOf(row)}</span>
+            </span>
+          }>
+          <CustomerLink customer={row.customer} />
         </TwoLines>
       ),
     },

@@ -31,7 +31,6 @@ class CrashCatcher extends Component<{
   }
 }
 
-/** Reloading also mends the usual cause: a new release has replaced this page's scripts. */
 function Crashed(): ReactNode {
   const {t} = useTranslation();
   return (

@@ -69,7 +69,7 @@ function DeviceRow({id, name, lastSeenAt}: Device): ReactNode {
 
   async function signOut(): Promise<void> {
     await signingOut.mutateAsync(id);
-    showToast({message: t('account.devices.signedOut')});
+    showToast({message: t('account.devices.signedOut'), about: name});
   }
 
   return (

@@ -1,5 +1,6 @@
 import type {PlanProgress} from '@ustapad/core/domain/installments/planProgress';
 import {usePlanActions} from '@ustapad/core/hooks/installments/usePlanActions';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,18 +11,25 @@ import {Button} from '@components/ui/Button';
 
 export function PlanButtons({progress}: {progress: PlanProgress}): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const run = useAction();
   const actions = usePlanActions(progress);
   const {id: planId, customerId} = progress.plan;
 
   async function cancel(): Promise<void> {
     await actions.cancel();
-    showToast({message: t('installments.cancelled'), undo: actions.bringBack});
+    showToast({
+      ...resultText(t('installments.cancelled'), 'installmentPlans', planId),
+      undo: actions.bringBack,
+    });
   }
 
   async function bringBack(): Promise<void> {
     await actions.bringBack();
-    showToast({message: t('installments.broughtBack'), undo: actions.cancel});
+    showToast({
+      ...resultText(t('installments.broughtBack'), 'installmentPlans', planId),
+      undo: actions.cancel,
+    });
   }
 
   return (

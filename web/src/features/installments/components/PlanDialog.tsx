@@ -1,5 +1,6 @@
 import {FREQUENCIES} from '@ustapad/core/domain/records/records';
 import {usePlanForm} from '@ustapad/core/forms/installments/usePlanForm';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
@@ -18,12 +19,13 @@ import {SchedulePreview} from './SchedulePreview';
 
 export function PlanDialog({customerId, jobId}: Dialogs['plan']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const navigate = useNavigate();
   const saving = usePlanForm({customerId, jobId});
   const {form} = saving;
 
   function showPlan(): void {
-    showToast({message: t('installments.saved')});
+    showToast(resultText(t('installments.saved'), 'customers', customerId));
     void navigate(`/customers/${customerId}?tab=installments`, {replace: true});
   }
 

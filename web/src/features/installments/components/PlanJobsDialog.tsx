@@ -1,4 +1,5 @@
 import {usePlanJobsForm} from '@ustapad/core/forms/installments/usePlanJobsForm';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,6 +11,7 @@ import {JobsField} from './JobsField';
 
 export function PlanJobsDialog(target: Dialogs['planJobs']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const saving = usePlanJobsForm(target);
 
   return (
@@ -18,7 +20,15 @@ export function PlanJobsDialog(target: Dialogs['planJobs']): ReactNode {
       title={t('installments.changeJobs')}
       saving={saving}
       onClose={closeDialog}
-      onSaved={() => showToast({message: t('installments.saved')})}>
+      onSaved={() =>
+        showToast(
+          resultText(
+            t('installments.saved'),
+            'installmentPlans',
+            target.planId,
+          ),
+        )
+      }>
       <Notice kind="info">{saving.hint}</Notice>
       <JobsField jobs={saving.jobs} />
     </CustomerFormDialog>

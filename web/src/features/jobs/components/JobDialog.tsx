@@ -3,12 +3,11 @@ import {hasBill} from '@ustapad/core/domain/ledger/bills';
 import {useJobForm} from '@ustapad/core/forms/ledger/useJobForm';
 import {useJobDeletedText} from '@ustapad/core/hooks/installments/useJobDeletedText';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDelete} from '@/hooks/useAction';
+import {useBalanceHint} from '@/hooks/useBalanceHint';
+import {useDelete} from '@/hooks/useDelete';
 import {
   closeDialog,
   openDialog,
@@ -38,12 +37,12 @@ export function JobDialog({
 }: Dialogs['job']): ReactNode {
   const {t} = useTranslation();
   const resultText = useResultText();
-  const format = useFormat();
   const remove = useDelete();
   const saving = useJobForm(target);
   const {form, kind, jobId, offer, paidNow, suggestions, undo} = saving;
   const isInBook = useBook(book => book.records.jobs.has(jobId));
   const [isNew] = useState(!isInBook);
+  const balanceHint = useBalanceHint(target.customerId, saving.balanceAfter);
   const picking = usePhotoPicking(saving);
   const deletedText = useJobDeletedText({
     id: jobId,
@@ -93,7 +92,7 @@ export function JobDialog({
         form={form}
         name="amount"
         label={t('jobs.field.amount')}
-        hint={describeBalanceAfter(saving.balanceAfter, t, format)}
+        hint={balanceHint}
       />
       <TextField
         form={form}

@@ -10,21 +10,23 @@ import {CalendarRange, FileText, ImageIcon, Trash2, Wallet} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDelete} from '@/hooks/useAction';
+import {useDelete} from '@/hooks/useDelete';
 import {openDialog} from '@/store/dialog.store';
 import {Amount, RowButton, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
+import type {EntryScope} from '@components/table/entryParts';
 import {IconButton} from '@components/ui/Button';
 import {Pill} from '@components/ui/Pill';
 import {useJobProgress} from './useJobProgress';
 
 /** The columns after the date and the customer. */
-export function useJobColumns(): Column<EntryRow<Job>>[] {
+export function useJobColumns(scope: EntryScope): Column<EntryRow<Job>>[] {
   const {t} = useTranslation();
   return [
     {
       title: t('jobs.field.description'),
       sortBy: 'description',
+      className: scope === 'everyone' ? 'max-sm:hidden' : undefined,
       cell: ({record}) => <Description job={record} />,
     },
     {

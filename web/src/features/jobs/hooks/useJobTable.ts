@@ -39,10 +39,17 @@ function specOf(scope: EntryScope, book: Book, t: Translate): TableSpec<Row> {
     jobProgress(record.id, book.ledgers.get(customer.id), book.today);
   const leftOf = (row: Row): number =>
     progressOf(row).open + progressOf(row).onPlans;
+  const kindNames = t('terms.jobKind', {returnObjects: true});
   const statusNames = t('terms.jobStatus', {returnObjects: true});
   return {
     fields: [
       ...leadingFields(t),
+      {
+        id: 'type',
+        title: t('activity.filter'),
+        type: 'text',
+        value: ({record}) => kindNames[record.kind],
+      },
       {
         id: 'description',
         title: t('jobs.field.description'),
@@ -87,7 +94,7 @@ function specOf(scope: EntryScope, book: Book, t: Translate): TableSpec<Row> {
         allLabel: t(
           scope === 'everyone' ? 'web.jobs.withoutOpenings' : 'web.allTypes',
         ),
-        options: JOB_KINDS.map(id => ({id, name: t(`terms.jobKind.${id}`)})),
+        options: JOB_KINDS.map(id => ({id, name: kindNames[id]})),
         matches: ({record}, id) => record.kind === id,
       },
     ],
@@ -119,7 +126,10 @@ export function useJobTable(
     tableProps: {
       label: t('customers.tabs.jobs'),
       table,
-      columns: [...useLeadingColumns(scope), ...useJobColumns()],
+      columns: [
+        ...useLeadingColumns<Row>(scope, ({record}) => jobTitle(record, t)),
+        ...useJobColumns(scope),
+      ],
       keyOf: ({record}) => record.id,
       totals: [
         {label: t('reports.billed'), amount: sums.billed},

@@ -10,7 +10,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 
-import {useDelete} from '@/hooks/useAction';
+import {useDelete} from '@/hooks/useDelete';
 import {Button} from '@components/ui/Button';
 import {EditAndDelete, ListRow} from '@components/ui/ListRow';
 import {ColorDot} from '@components/ui/Pill';

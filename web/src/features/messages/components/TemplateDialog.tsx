@@ -45,7 +45,12 @@ export function TemplateDialog({
       title={t(`messages.templates.${templateId ? 'edit' : 'add'}`)}
       saving={saving}
       onClose={onClose}
-      onSaved={() => showToast({message: t('messages.templates.saved')})}>
+      onSaved={() =>
+        showToast({
+          message: t('messages.templates.saved'),
+          about: form.getValues('name'),
+        })
+      }>
       <TextField
         data-first
         form={form}

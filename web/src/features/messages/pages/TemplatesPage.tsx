@@ -26,6 +26,7 @@ export function TemplatesPage(): ReactNode {
     await deleteTemplate(db, template);
     showToast({
       message: t('messages.templates.deleted'),
+      about: template.name,
       undo: () => restoreRecord(db, 'templates', template.id),
     });
   }

@@ -2,11 +2,11 @@ import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {hasReceipt} from '@ustapad/core/domain/ledger/receipts';
 import {usePaymentForm} from '@ustapad/core/forms/ledger/usePaymentForm';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
-import {describeBalanceAfter} from '@ustapad/core/i18n/entryText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDelete} from '@/hooks/useAction';
+import {useBalanceHint} from '@/hooks/useBalanceHint';
+import {useDelete} from '@/hooks/useDelete';
 import {
   closeDialog,
   openDialog,
@@ -36,6 +36,7 @@ export function PaymentDialog({
   const remove = useDelete();
   const saving = usePaymentForm(target);
   const {form, kind, paymentId, earlier, balanceBefore, balanceAfter} = saving;
+  const balanceHint = useBalanceHint(target.customerId, balanceAfter);
   const isMoney = kind === 'payment';
   const saved = (): JustSaved => ({
     ...resultText(t(`payments.saved.${kind}`), 'payments', paymentId),
@@ -79,7 +80,7 @@ export function PaymentDialog({
         form={form}
         name="amount"
         label={t('payments.field.amount')}
-        hint={describeBalanceAfter(balanceAfter, t, format)}>
+        hint={balanceHint}>
         {isMoney && balanceBefore > 0 && (
           <Button isSmall onClick={saving.payInFull} className="shrink-0">
             {t('payments.payInFull')}

@@ -7,22 +7,23 @@ import {ReceiptText, Trash2} from 'lucide-react';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDelete} from '@/hooks/useAction';
+import {useDelete} from '@/hooks/useDelete';
 import {openDialog} from '@/store/dialog.store';
 import {Amount, RowButton, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
+import type {EntryScope} from '@components/table/entryParts';
 import {IconButton} from '@components/ui/Button';
 
 /** The columns after the date and the customer. */
-export function usePaymentColumns({isBesideCustomer = false} = {}): Column<
-  EntryRow<Payment>
->[] {
+export function usePaymentColumns(
+  scope: EntryScope,
+): Column<EntryRow<Payment>>[] {
   const {t} = useTranslation();
   return [
     {
       title: t('payments.field.method'),
       sortBy: 'method',
-      className: isBesideCustomer ? 'max-sm:hidden' : undefined,
+      className: scope === 'everyone' ? 'max-sm:hidden' : undefined,
       cell: ({record}) => <Description payment={record} />,
     },
     {

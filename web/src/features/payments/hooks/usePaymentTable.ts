@@ -9,7 +9,7 @@ import {
 } from '@ustapad/core/domain/records/records';
 import {searchedAmount} from '@ustapad/core/domain/tables/searchRows';
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {paymentPurpose} from '@ustapad/core/i18n/entryText';
+import {paymentPurpose, paymentTitle} from '@ustapad/core/i18n/entryText';
 import type {Translate} from '@ustapad/core/i18n/i18n';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -115,8 +115,8 @@ export function usePaymentTable(
       label: t('customers.tabs.payments'),
       table,
       columns: [
-        ...useLeadingColumns(scope),
-        ...usePaymentColumns({isBesideCustomer: scope === 'everyone'}),
+        ...useLeadingColumns<Row>(scope, ({record}) => paymentTitle(record, t)),
+        ...usePaymentColumns(scope),
       ],
       keyOf: ({record}) => record.id,
       totals: [

@@ -1,5 +1,5 @@
 import {useBook} from '@ustapad/core/hooks/useBook';
-import {listCountries} from '@ustapad/core/i18n/countries';
+import {countryName} from '@ustapad/core/i18n/countries';
 import {describeTerm} from '@ustapad/core/i18n/entryText';
 import {Pencil} from 'lucide-react';
 import {useState, type ReactNode} from 'react';
@@ -51,9 +51,6 @@ export function GeneralPage(): ReactNode {
 function BusinessFacts(): ReactNode {
   const {t} = useTranslation();
   const settings = useBook(book => book.settings);
-  const country = listCountries(settings.language).find(
-    ({code}) => code === settings.country,
-  );
   const notSet = <span className="text-muted">{t('web.notSet')}</span>;
   return (
     <dl className="grid gap-x-8 gap-y-4 border-t pt-4 sm:grid-cols-2">
@@ -67,7 +64,7 @@ function BusinessFacts(): ReactNode {
         {settings.businessAddress ?? notSet}
       </Fact>
       <Fact label={t('settings.business.country')}>
-        {country?.name ?? settings.country}
+        {countryName(settings.country, settings.language)}
       </Fact>
       <Fact label={t('settings.business.currency')}>{settings.currency}</Fact>
       <Fact label={t('settings.business.paymentTerm')}>

@@ -1,25 +1,23 @@
-import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {restoreRecord} from '@ustapad/core/data/actions/deletion/deletion';
-import {
-  recentlyDeleted,
-  type DeletedItem,
-} from '@ustapad/core/domain/deletion/recentlyDeleted';
+import type {DeletedItem} from '@ustapad/core/domain/deletion/recentlyDeleted';
 import {useBook} from '@ustapad/core/hooks/useBook';
 import {useFormat} from '@ustapad/core/hooks/useFormat';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import {useAccount} from '@ustapad/core/hooks/useSession';
 import {describeChange} from '@ustapad/core/i18n/changeText';
 import {Trash2} from 'lucide-react';
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAction} from '@/hooks/useAction';
 import {showToast} from '@/store/toast.store';
 import {Moment, TwoLines} from '@components/table/cells';
 import type {Column} from '@components/table/ColumnHead';
-import {DataTable} from '@components/table/DataTable';
+import {RecordTable} from '@components/table/RecordTable';
 import {TableCard} from '@components/table/TableCard';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
+import {useDeletedTable} from '../hooks/useDeletedTable';
 
 export function RecentlyDeletedPage(): ReactNode {
   const {t} = useTranslation();
@@ -28,7 +26,7 @@ export function RecentlyDeletedPage(): ReactNode {
   const account = useAccount();
   const run = useAction();
   const book = useBook(state => state);
-  const items = useMemo(() => recentlyDeleted(book), [book]);
+  const table = useDeletedTable();
 
   async function bringBack({
     collection,
@@ -43,6 +41,7 @@ export function RecentlyDeletedPage(): ReactNode {
   const columns: Column<DeletedItem>[] = [
     {
       title: t('web.deletedRecord'),
+      sortBy: 'record',
       cell: item => {
         const {title, detail} = describeChange(item, book, t, format);
         return (
@@ -54,6 +53,7 @@ export function RecentlyDeletedPage(): ReactNode {
     },
     {
       title: t('web.when'),
+      sortBy: 'when',
       className: 'w-36 max-md:hidden',
       cell: ({deletedAt}) => <Moment at={deletedAt} />,
     },
@@ -77,10 +77,12 @@ export function RecentlyDeletedPage(): ReactNode {
   );
   return (
     <TableCard>
-      <DataTable
+      <RecordTable
         label={t('settings.recentlyDeleted')}
         columns={columns}
-        rows={items}
+        table={table}
+        search={{label: t('common.search')}}
+        totals={[]}
         keyOf={({record}) => record.id}
         empty={empty}
       />

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 
-import {useDelete} from '@/hooks/useAction';
+import {useDelete} from '@/hooks/useDelete';
 import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {ConfirmDialog} from '@components/dialogs/ConfirmDialog';
 

@@ -1,4 +1,5 @@
 import {useMerge} from '@ustapad/core/hooks/customers/useMerge';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -10,15 +11,20 @@ import {CheckRow} from '@components/form/CheckRow';
 
 export function MergeDialog({keptId, twinId}: Dialogs['merge']): ReactNode {
   const {t} = useTranslation();
+  const resultText = useResultText();
   const run = useAction();
   const merge = useMerge(keptId, twinId);
   if (!merge) return null;
   const {dropOffer} = merge;
 
   const confirm = (): void =>
-    run(async () =>
-      showToast({message: t('customers.merge.done'), undo: await merge.run()}),
-    );
+    run(async () => {
+      const undo = await merge.run();
+      showToast({
+        ...resultText(t('customers.merge.done'), 'customers', keptId),
+        undo,
+      });
+    });
 
   return (
     <ConfirmDialog

@@ -3,10 +3,11 @@ import {
   REPEAT_UNITS,
 } from '@ustapad/core/domain/records/records';
 import {useRegularJobForm} from '@ustapad/core/forms/visits/useRegularJobForm';
+import {useResultText} from '@ustapad/core/hooks/useResultText';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useDelete} from '@/hooks/useAction';
+import {useDelete} from '@/hooks/useDelete';
 import {closeDialog, type Dialogs} from '@/store/dialog.store';
 import {showToast} from '@/store/toast.store';
 import {CustomerFormDialog} from '@components/dialogs/CustomerFormDialog';
@@ -19,6 +20,7 @@ import {TextArea, TextField} from '@components/form/TextField';
 export function RegularJobDialog(target: Dialogs['regularJob']): ReactNode {
   const {customerId, regularJobId} = target;
   const {t} = useTranslation();
+  const resultText = useResultText();
   const remove = useDelete();
   const saving = useRegularJobForm(target);
   const {form} = saving;
@@ -29,7 +31,11 @@ export function RegularJobDialog(target: Dialogs['regularJob']): ReactNode {
       title={t(`visits.regular.${regularJobId ? 'editTitle' : 'newTitle'}`)}
       saving={saving}
       onClose={closeDialog}
-      onSaved={() => showToast({message: t('visits.regular.saved')})}
+      onSaved={() =>
+        showToast(
+          resultText(t('visits.regular.saved'), 'customers', customerId),
+        )
+      }
       onDelete={
         regularJobId
           ? () => remove('regularJobs', regularJobId, t('visits.regular.ended'))

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 
 import {useQueryParams} from '@/hooks/useQueryParams';
 import {RecordTable} from '@components/table/RecordTable';
-import {useSelection} from '@components/table/useSelection';
+import {useSelectionColumn} from '@components/table/useSelectionColumn';
 import {Button} from '@components/ui/Button';
 import {EmptyState} from '@components/ui/EmptyState';
 import {addressOfFilters} from '../../customerQuery';
@@ -32,7 +32,7 @@ export function CustomerTable(): ReactNode {
   });
   const columns = useCustomerColumns(table.rows);
   const chosen = useChosenFilters();
-  const selection = useSelection(table.rows, ({customer}) => customer);
+  const selection = useSelectionColumn(table.rows, ({customer}) => customer);
   // Another device may delete a customer who is selected here.
   const customerIds = selection.selectedIds.filter(id => standings.has(id));
 

@@ -1,37 +1,30 @@
 import type {Id} from '@ustapad/core/domain/records/fields';
-import {useState, type ReactNode} from 'react';
+import {useSelection} from '@ustapad/core/hooks/useSelection';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Column} from './ColumnHead';
 
-interface Selection<Row> {
+interface SelectionColumn<Row> {
   /** In the table's order, and then those that a search or filter has since hidden. */
   selectedIds: Id[];
   clear(): void;
   column: Column<Row>;
 }
 
-export function useSelection<Row>(
+/** A column of tick boxes, and the rows that are ticked in it. */
+export function useSelectionColumn<Row>(
   rows: readonly Row[],
   recordOf: (row: Row) => {id: Id; name: string},
-): Selection<Row> {
+): SelectionColumn<Row> {
   const {t} = useTranslation();
-  const [selected, setSelected] = useState<ReadonlySet<Id>>(new Set());
+  const {ids: selected, set: select} = useSelection();
   const shownIds = rows.map(row => recordOf(row).id);
   const shownSelected = shownIds.filter(id => selected.has(id));
 
-  function select(ids: Id[], isOn: boolean): void {
-    const next = new Set(selected);
-    for (const id of ids) {
-      if (isOn) next.add(id);
-      else next.delete(id);
-    }
-    setSelected(next);
-  }
-
   return {
     selectedIds: [...new Set([...shownSelected, ...selected])],
-    clear: () => setSelected(new Set()),
+    clear: () => select([...selected], false),
     column: {
       title: t('common.selectAll'),
       className: 'w-10 !p-0',
