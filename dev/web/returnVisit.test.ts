@@ -4,7 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {changesOf} from '../builders/book';
 import {aCustomer, aJob} from '../builders/records';
 import {balanceOn} from '../client/testEntries';
-import {typeAtOnce} from './harness/fastHands';
+import {glance, typeAtOnce} from './harness/fastHands';
 import {PanelSuite} from './harness/PanelSuite';
 import {reloadHalfRead} from './harness/reloadHalfRead';
 
@@ -81,6 +81,20 @@ describe('before the entries have been read', () => {
 
     await typeAtOnce(tab, keys);
     await readOn();
+
+    await expect.poll(() => balanceOn(phone, oya.id)).toBe(45_000);
+  });
+
+  it('saves nothing without a look, once a key could not be kept', async () => {
+    const {tab, phone, readOn} = await returnTo(`/customers/${oya.id}`);
+    const inOneBreath = Date.now();
+    await typeAtOnce(tab, 'p12{Control+a}5', inOneBreath);
+    await readOn();
+    await tab.field('Amount').waitFor();
+
+    await typeAtOnce(tab, '0{Enter}', inOneBreath);
+    await glance(tab);
+    await tab.type('{Control+a}50{Enter}');
 
     await expect.poll(() => balanceOn(phone, oya.id)).toBe(45_000);
   });

@@ -7,15 +7,20 @@ const ENTER = {key: 'Enter', windowsVirtualKeyCode: 13};
 const NAMED_KEYS: Record<string, object> = {
   Enter: {...ENTER, text: '\r'},
   'Control+Enter': {...ENTER, modifiers: CONTROL},
+  'Control+a': {key: 'a', windowsVirtualKeyCode: 65, modifiers: CONTROL},
   Tab: {key: 'Tab', windowsVirtualKeyCode: 9},
   Backspace: {key: 'Backspace', windowsVirtualKeyCode: 8},
   ArrowRight: {key: 'ArrowRight', windowsVirtualKeyCode: 39},
 };
 
 /** As `tab.type`, but with no time at all between the keys, however busy the machine is. */
-export async function typeAtOnce({page}: Tab, keys: string): Promise<void> {
+export async function typeAtOnce(
+  {page}: Tab,
+  keys: string,
+  atMs = Date.now(),
+): Promise<void> {
   const chromium = await page.context().newCDPSession(page);
-  const timestamp = Date.now() / 1000;
+  const timestamp = atMs / 1000;
   const presses = [...keys.matchAll(/\{(.+?)\}|./g)].map(([text, name]) =>
     name ? NAMED_KEYS[name] : {key: text, text},
   );

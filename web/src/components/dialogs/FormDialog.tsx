@@ -80,7 +80,7 @@ export function FormDialog<Values extends FieldValues>({
         {...enterGuard}
         className="flex min-h-0 flex-col">
         <DialogBody>{children}</DialogBody>
-        <div className="space-y-2 px-page pb-3 empty:hidden sm:px-6">
+        <div className="space-y-2 px-page py-3 empty:hidden sm:px-6">
           {obstacle}
           <Notice kind="error">{saving.failure?.message}</Notice>
         </div>

@@ -1,11 +1,14 @@
 import {flushSync} from 'react-dom';
 
+import {ignoreEnterUntilPause} from './ignoreEnterUntilPause';
 import {replayKey} from './replayKey';
 
 // Saving or opening a form can take a moment, and what is typed meanwhile is meant for the next form.
 // Those keys wait here until that form is open.
 
 const MODIFIERS = ['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock'];
+/** With Ctrl, these save a form or change its text. */
+const FORM_COMMAND = /^([avxyz]|Enter|Backspace|Delete|Home|End|Arrow.+)$/i;
 
 let waiting: KeyboardEvent[] = [];
 const holds = new Set<symbol>();
@@ -17,7 +20,7 @@ export function isModifier(key: string): boolean {
 /** Such as F5 or Ctrl+T. Windows reports AltGr, which types a character, as Ctrl+Alt. */
 function isForBrowser({key, ctrlKey, metaKey, altKey}: KeyboardEvent): boolean {
   const isCommand = (ctrlKey && !altKey) || metaKey;
-  return isCommand ? key !== 'Enter' && key !== 'z' : /^F\d/.test(key);
+  return isCommand ? !FORM_COMMAND.test(key) : /^F\d/.test(key);
 }
 
 function hold(event: KeyboardEvent): void {
@@ -57,11 +60,15 @@ function typeWaitingKeys(): void {
     const event = waiting.shift();
     if (!event) return;
     // With one key missing, a later Enter would save something else than was typed.
-    if (!flushSync(() => replayKey(event))) waiting = [];
+    if (!flushSync(() => replayKey(event))) {
+      waiting = [];
+      ignoreEnterUntilPause();
+    }
   }
 }
 
 export function dropKeys(): void {
+  if (waiting.length > 0) ignoreEnterUntilPause();
   waiting = [];
   holds.clear();
   stopListening();

@@ -1,9 +1,7 @@
 import {useEffect, useRef, type KeyboardEvent} from 'react';
 
+import {GLANCE_MS} from './ignoreEnterUntilPause';
 import {isModifier} from './typeAhead';
-
-/** Longer than the gap in a double press, and shorter than it takes to read a name and an amount. */
-const GLANCE_MS = 500;
 
 interface EnterGuard {
   onKeyDownCapture(event: KeyboardEvent): void;
