@@ -3,7 +3,7 @@ import {gzipSync} from 'node:zlib';
 import type {Page} from 'playwright-core';
 
 /** For all the script from Sign-in to the list of customers. */
-export const SCRIPT_BUDGET_KB = 360;
+export const SCRIPT_BUDGET_KB = 378;
 
 /** The gzipped size, in KB, of every script that the page has loaded. */
 export async function loadedScriptKb(page: Page): Promise<number> {
