@@ -2,7 +2,12 @@ import type {Id} from '../../domain/records/fields';
 import type {Change} from '../../domain/records/records';
 import {upgradeRecord} from '../../domain/records/upgrade';
 import {isOnTodaysList} from '../../domain/visits/dayList';
-import {createYielder, forEachInSlices, letScreenRedraw} from '../scheduling';
+import {
+  createYielder,
+  forEachInSlices,
+  letScreenRedraw,
+  slicesOf,
+} from '../scheduling';
 import type {Queue} from '../sync/Queue';
 import type {AccountStorage} from './AccountStorage';
 import type {BookStore} from './BookStore';
@@ -10,6 +15,9 @@ import type {RecordIndex} from './RecordIndex';
 import {collectionIn, FEED_PREFIX, idIn, isRecordKey} from './recordKeys';
 import type {SummaryCache} from './SummaryCache';
 import {shardOf, SHARDS} from './cacheKeys';
+
+/** A customer who is opened waits for the batch being read, so each is a small share of the book. */
+const MOST_BATCHES = 200;
 
 /** Where what is read goes. */
 export interface Memory {
@@ -97,8 +105,9 @@ export class BookReader {
         id,
       );
 
+    const ids = [visited, ...others].flat();
     const yieldIfSlow = createYielder();
-    for (const batch of [visited, ...others]) {
+    for (const batch of slicesOf(ids, Math.ceil(ids.length / MOST_BATCHES))) {
       await this.readCustomers(batch);
       await yieldIfSlow();
     }
