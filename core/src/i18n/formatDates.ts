@@ -17,6 +17,7 @@ interface DateNames {
 export interface DateFormatter extends DateNames {
   /** 0 is Sunday, 1 Monday. */
   firstWeekday: number;
+  hasTwelveHours: boolean;
   /** 10 Mar 2027, or Mar 10, 2027 */
   day: (day: Day) => string;
   /** Wednesday, 10 March 2027 */
@@ -73,6 +74,7 @@ export function dateFormatter(
   return {
     ...names,
     firstWeekday,
+    hasTwelveHours,
     day: day => spell(day, names.shortMonthNames),
     longDay: day => {
       const date = spell(day, names.monthNames);

@@ -51,7 +51,7 @@ export function TimeField<Values extends FieldValues>({
         <TimePicker
           value={field.value || DEFAULT_APPOINTMENT_TIME}
           locale={language}
-          is24Hour={language === 'tr'}
+          is24Hour={!format.hasTwelveHours}
           confirmLabel={t('common.done')}
           cancelLabel={t('common.cancel')}
           onPick={time => {
