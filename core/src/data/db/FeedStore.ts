@@ -85,7 +85,7 @@ export class FeedStore {
     return this.storage.exclusively(async () => {
       const yieldIfSlow = createYielder();
       const ids = new Set<Id>();
-      for (const month of (await this.index.months()).reverse()) {
+      for (const month of (await this.index.months()).sort()) {
         (await this.index.idsIn(month)).forEach(id => ids.add(id));
         await yieldIfSlow();
       }

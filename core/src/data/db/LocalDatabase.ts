@@ -10,7 +10,12 @@ import {AppError} from '../AppError';
 import {DeviceName} from '../DeviceName';
 import type {Platform} from '../platform';
 import {createYielder, forEachInSlices, slicesOf} from '../scheduling';
-import {Queue, type QueueItem} from '../sync/Queue';
+import {
+  PHOTO_QUEUE_PREFIX,
+  Queue,
+  RECORD_QUEUE_PREFIX,
+  type QueueItem,
+} from '../sync/Queue';
 import {AccountStorage} from './AccountStorage';
 import {BookReader} from './BookReader';
 import {BookStore} from './BookStore';
@@ -63,8 +68,8 @@ export class LocalDatabase {
       this.index.byId.activities,
       () => this.whole,
     );
-    this.recordQueue = new Queue(this.storage, 'queue/');
-    this.photoQueue = new Queue(this.storage, 'photoQueue/');
+    this.recordQueue = new Queue(this.storage, RECORD_QUEUE_PREFIX);
+    this.photoQueue = new Queue(this.storage, PHOTO_QUEUE_PREFIX);
     this.today = () => dayOf(platform.now());
     this.store = new BookStore(this.index, this.today, defaults);
     this.state = this.store.state;
