@@ -31,3 +31,24 @@ it('opens the book that release 1 left in the browser, with its unsent payment',
 
   await expect.poll(tab.text).toContain('₺550.00');
 });
+
+it('waits for a tab of release 1 to be closed, and says so', async () => {
+  const tab = await panel.openTab();
+  await tab.page.context().route('/favicon.ico', route => route.fulfill());
+  const oldTab = await tab.page.context().newPage();
+  await oldTab.goto('/health');
+  await oldTab.evaluate(writeAsRelease1, []);
+  await oldTab.evaluate(
+    () =>
+      new Promise(resolve => {
+        window.held = indexedDB.open('ustapad', 1);
+        window.held.onsuccess = () => resolve(null);
+      }),
+  );
+
+  await tab.page.goto('/');
+  await expect.poll(tab.text).toContain('Close its other tabs');
+  await oldTab.close();
+
+  await expect.poll(tab.text).toContain('Sign in');
+});

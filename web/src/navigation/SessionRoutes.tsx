@@ -1,7 +1,9 @@
 import {useLanguage, useSession} from '@ustapad/core/hooks/useSession';
 import {useEffect, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {BarePage} from '@/layout/BarePage';
+import {useIsBlocked} from '@/services/database';
 import {HeldKeys} from '@components/dialogs/HeldKeys';
 import {Loading} from '@components/ui/EmptyState';
 import {AuthRoutes} from '@features/auth/components/AuthRoutes';
@@ -10,6 +12,8 @@ import {PanelRoutes} from './PanelRoutes';
 import {useBackClosesDialog} from './useBackClosesDialog';
 
 export function SessionRoutes(): ReactNode {
+  const {t} = useTranslation();
+  const isBlocked = useIsBlocked();
   const session = useSession();
   const language = useLanguage();
   useEffect(() => {
@@ -21,7 +25,7 @@ export function SessionRoutes(): ReactNode {
     case 'starting':
       return (
         <BarePage>
-          <Loading />
+          <Loading message={isBlocked ? t('web.closeOldTabs') : undefined} />
           <HeldKeys />
         </BarePage>
       );

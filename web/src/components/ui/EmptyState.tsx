@@ -32,14 +32,14 @@ export function EmptyState({
   );
 }
 
-export function Loading(): ReactNode {
+export function Loading({message}: {message?: string}): ReactNode {
   const {t} = useTranslation();
   return (
     <p
       role="status"
       className="flex items-center justify-center gap-2 py-14 text-muted">
       <LoaderCircle size={18} className="animate-spin" />
-      {t('common.loading')}
+      {message ?? t('common.loading')}
     </p>
   );
 }
