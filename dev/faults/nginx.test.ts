@@ -6,7 +6,11 @@ import {beforeEach, describe, expect, it} from 'vitest';
 
 import {aCustomer, aTag} from '../builders/records';
 import {HttpDevice} from '../server/HttpDevice';
-import {databaseForTest, serverForTest} from '../server/perTest';
+import {
+  databaseForTest,
+  processForTest,
+  serverForTest,
+} from '../server/perTest';
 import {pullDuring} from '../server/pullDuring';
 import {hasPostgres} from '../server/testDatabase';
 import {nginxForTest} from './nginxForTest';
@@ -76,7 +80,19 @@ describe.skipIf(!hasPostgres || !hasNginx)("the manual's nginx block", () => {
     await phone.call('GET /s/the-secret');
     await phone.call('GET /account');
 
-    await expect.poll(nginx.accessLog).toContain('/account');
-    expect(nginx.accessLog()).not.toContain('the-secret');
+    await expect.poll(nginx.logs).toContain('/account');
+    expect(nginx.logs()).not.toContain('the-secret');
+  });
+
+  it('keeps it out of the error log while the server is down', async () => {
+    const stopped = await processForTest(await databaseForTest());
+    nginx = await nginxForTest(stopped.url);
+    await stopped.stop('SIGKILL');
+
+    await fetch(`${nginx.url}/s/the-secret`);
+    await fetch(`${nginx.url}/account`);
+
+    await expect.poll(nginx.logs).toContain('Connection refused');
+    expect(nginx.logs()).not.toContain('the-secret');
   });
 });

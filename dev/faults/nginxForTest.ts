@@ -15,7 +15,8 @@ const DOCUMENTED_SERVER = 'http://127.0.0.1:3000';
 
 export interface Nginx {
   url: string;
-  accessLog(): string;
+  /** The access log and the error log. */
+  logs(): string;
 }
 
 /** The manual's block, changed only in the server's port. */
@@ -31,7 +32,7 @@ function configuration(port: number, serverUrl: string): string {
     daemon off;
     master_process off;
     pid nginx.pid;
-    error_log stderr;
+    error_log error.log;
     events {}
     http {
       access_log access.log;
@@ -75,6 +76,9 @@ export async function nginxForTest(serverUrl: string): Promise<Nginx> {
   await vi.waitFor(() => callApi(url, 'GET /auth/options'), 30_000);
   return {
     url,
-    accessLog: () => readFileSync(join(folder, 'access.log'), 'utf8'),
+    logs: () =>
+      ['access.log', 'error.log']
+        .map(name => readFileSync(join(folder, name), 'utf8'))
+        .join(''),
   };
 }
