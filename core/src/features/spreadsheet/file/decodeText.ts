@@ -4,9 +4,6 @@ import {chardet} from 'jschardet';
 
 import {UnreadableFile} from './UnreadableFile';
 
-/** Windows-1252 with Turkish letters for the Icelandic ones. */
-const WESTERN = 'windows-1254';
-
 /** The detector's names, with the decoder's. Null marks one that it lacks, or that Western lists are taken for. */
 const ENCODINGS: Record<string, string | null> = {
   ascii: 'utf-8',
@@ -16,9 +13,9 @@ const ENCODINGS: Record<string, string | null> = {
   'utf-16-le': 'utf-16le',
   'windows-1250': null,
   'windows-1251': 'windows-1251',
-  'windows-1252': WESTERN,
+  'windows-1252': 'windows-1252',
   'windows-1253': null,
-  'windows-1254': WESTERN,
+  'windows-1254': 'windows-1254',
   'windows-1255': 'windows-1255',
   'windows-1256': 'windows-1256',
   ibm866: 'ibm866',
@@ -28,10 +25,13 @@ const ENCODINGS: Record<string, string | null> = {
   cp857: null,
 };
 
-// The detector is unsure when another reading scores this share of its best.
-// Windows saves by far the most lists, so only a near tie puts that reading in doubt.
-const CLOSE_SCORE = 0.7;
-const CLOSE_TO_WESTERN = 0.97;
+/** The detector is unsure when another reading scores this share of its best. */
+function closeShare(best: string, other: string | null | undefined): number {
+  // It takes some short Turkish lists for Icelandic ones, by a wide margin.
+  if (best === 'windows-1252' && other === 'windows-1254') return 0;
+  // These two save by far the most lists, so only a near tie puts them in doubt.
+  return best === 'windows-1252' || best === 'windows-1254' ? 0.97 : 0.7;
+}
 
 /** Text whose only special characters are the signs on its amounts has no name to garble. */
 const PLAIN_NAMES = /^[\p{ASCII}£€]*$/u;
@@ -53,16 +53,14 @@ export function decodeText(bytes: Uint8Array): string {
     );
   const [best] = guesses;
   if (!best) throw new UnreadableFile('notText');
-  if (!best.encoding) throw new UnreadableFile('unsureEncoding');
+  const {encoding: chosen} = best;
+  if (!chosen) throw new UnreadableFile('unsureEncoding');
 
-  const text = legacyHookDecode(bytes, best.encoding);
-  const close =
-    best.confidence *
-    (best.encoding === WESTERN ? CLOSE_TO_WESTERN : CLOSE_SCORE);
+  const text = legacyHookDecode(bytes, chosen);
   const isUnsure = guesses.some(
     ({encoding, confidence}) =>
-      encoding !== best.encoding &&
-      confidence >= close &&
+      encoding !== chosen &&
+      confidence >= best.confidence * closeShare(chosen, encoding) &&
       (!encoding || legacyHookDecode(bytes, encoding) !== text),
   );
   if (isUnsure && !PLAIN_NAMES.test(text))

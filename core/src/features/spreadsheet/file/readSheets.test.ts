@@ -60,6 +60,7 @@ describe('a text file', () => {
     ['MS-DOS', 'Anna K\x94hler'],
     ['Macintosh', 'Caf\x8e Rouge'],
     ['Macintosh', 'K\x8athe Gro\xa7'],
+    ['Windows', 'Guðrún Þórsdóttir'],
   ])(
     'asks for UTF-8 where a short %s list would be garbled',
     async (_, name) => {
