@@ -154,11 +154,10 @@ it('reads a line that release 1 stored', async () => {
     summary: 'Ali',
     at: '2099-01-01T00:00:00.000Z',
   });
-  await db.storage.write(`feed/activities/${line.id}`, {
-    ...line,
-    changes: undefined,
-    deviceName: undefined,
-  });
+  const record = {...line, changes: undefined, deviceName: undefined};
+  await db.storage.exclusively(() =>
+    db.storeRecords([{collection: 'activities', record}]),
+  );
 
   expect(await lastLine()).toMatchObject({
     event: 'Customer edited',
