@@ -2,18 +2,11 @@ import {gzipSync} from 'node:zlib';
 
 import {MAX_PUSH_BYTES, MAX_PUSH_CHANGES} from '@ustapad/core/contract/sync';
 import {LIMITS} from '@ustapad/core/domain/records/limits';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  it,
-  onTestFinished,
-} from 'vitest';
+import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {aCustomer, aTag} from '../builders/records';
 import {HttpDevice} from '../server/HttpDevice';
+import {databaseForTest, processForTest} from '../server/perTest';
 import {startServerProcess} from '../server/serverProcess';
 import {createTestDatabase, hasPostgres} from '../server/testDatabase';
 import {aJpeg, aPicture} from '../server/testPhotos';
@@ -194,9 +187,8 @@ describe.skipIf(!hasPostgres)('a server with 512 MB of heap', () => {
 
   it('takes full pushes from 40 accounts at once, which together outweigh its heap', async () => {
     const body = gzipSync(JSON.stringify(pushOf(wordyCustomers(800))));
-    // With the other tests' accounts, these would pass one server's limit on registering.
-    const ownServer = await startServerProcess(database.url, SMALL_HEAP);
-    onTestFinished(() => ownServer.stop('SIGKILL'));
+    // With the other tests' accounts, these would pass the limit on registering.
+    const ownServer = await processForTest(await databaseForTest(), SMALL_HEAP);
     const phones = await Promise.all(
       times(40, () => HttpDevice.register(ownServer.url)),
     );

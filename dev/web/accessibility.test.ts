@@ -34,7 +34,7 @@ const TOUR_MS = 300_000;
 
 async function settled({page}: Tab) {
   await page.locator('main h1').waitFor();
-  await page.getByText('Loading…').waitFor({state: 'detached'});
+  await page.getByText('Loading…').first().waitFor({state: 'detached'});
 }
 
 it('has no serious finding on the signed-out pages', async () => {

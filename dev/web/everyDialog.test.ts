@@ -31,7 +31,7 @@ const GOOD_START = [
 
 async function checkDialog(tab: Tab, name: string) {
   await tab.page.getByRole('dialog').last().waitFor();
-  await tab.page.getByText('Loading…').waitFor({state: 'detached'});
+  await tab.page.getByText('Loading…').first().waitFor({state: 'detached'});
   expect
     .soft(await tab.front.locator(GOOD_START).count(), `focus in ${name}`)
     .toBe(1);

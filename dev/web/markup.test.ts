@@ -1,3 +1,4 @@
+import {updateSettings} from '@ustapad/core/data/actions/settings/settings';
 import {expect, it} from 'vitest';
 
 import {PanelSuite} from './harness/PanelSuite';
@@ -12,11 +13,11 @@ const inEach = (...labels: string[]) =>
   Object.fromEntries(labels.map(label => [label, MARKUP]));
 
 async function typeMarkupEverywhere() {
-  const {tab} = await panel.openDesk('/settings');
-  await tab.enter('Edit', {
-    ...inEach('Business name', 'Phone', 'Address'),
-    'Currency symbol': '<q>',
-  });
+  const {tab, phone} = await panel.openDesk('/settings');
+  // The form refuses this currency, but release 1 did not.
+  await updateSettings(phone.account.db, {currency: '<q>'});
+  await expect.poll(tab.text).toContain('<q>');
+  await tab.enter('Edit', inEach('Business name', 'Phone', 'Address'));
   await tab.enter('Add payment details', inEach('Your own words or link'));
   await tab.click('Templates');
   await tab.enter('New template', {Name: MARKUP, Message: '<q>{name}'});
