@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {aCustomer, aJob, aPayment} from '@ustapad/dev/builders/records';
 import {launchApp} from '@ustapad/dev/phone/harness/launchApp';
 
@@ -94,12 +95,14 @@ it("shares the period's jobs and payments as a CSV file", async () => {
 
   await app.press('Export jobs and payments CSV');
 
-  expect(app.services.files.shared).toMatchObject([
-    {
-      name: 'jobs-and-payments-2027-02-01-2027-02-28.csv',
-      text: expect.stringContaining('2027-02-28,Ali,Payment,,Card,,,200.00,'),
-    },
-  ]);
+  await waitFor(() =>
+    expect(app.services.files.shared).toMatchObject([
+      {
+        name: 'jobs-and-payments-2027-02-01-2027-02-28.csv',
+        text: expect.stringContaining('2027-02-28,Ali,Payment,,Card,,,200.00,'),
+      },
+    ]),
+  );
 });
 
 it('shares the customers as a CSV file', async () => {
@@ -107,12 +110,14 @@ it('shares the customers as a CSV file', async () => {
 
   await app.press('Export customers CSV');
 
-  expect(app.services.files.shared).toMatchObject([
-    {
-      name: expect.stringMatching(/\.csv$/),
-      text: expect.stringMatching(/Ali.*300\.00/),
-    },
-  ]);
+  await waitFor(() =>
+    expect(app.services.files.shared).toMatchObject([
+      {
+        name: expect.stringMatching(/\.csv$/),
+        text: expect.stringMatching(/Ali.*300\.00/),
+      },
+    ]),
+  );
 });
 
 it('says so when the CSV file cannot be shared', async () => {

@@ -24,8 +24,8 @@ const plan = aPlan({
   firstDue: '2027-03-12',
 });
 
-async function openCalendar(notifications = {}) {
-  const app = await launchApp({
+function launchWith(notifications) {
+  return launchApp({
     book: {
       customers: [ali, oya],
       jobs,
@@ -35,6 +35,10 @@ async function openCalendar(notifications = {}) {
     now: () => Date.parse(`${TODAY}T12:00`),
     prepare: services => Object.assign(services.notifications, notifications),
   });
+}
+
+async function openCalendar(notifications = {}) {
+  const app = await launchWith(notifications);
   await app.press('Calendar');
   return app;
 }
@@ -163,7 +167,9 @@ it('drops the banner when the user is back from allowing notifications', async (
 });
 
 it('offers the exact-alarm setting while reminders may be late', async () => {
-  const app = await openCalendar({status: 'granted', isExact: false});
+  const app = await launchWith({status: 'granted', isExact: false});
+  await app.press('Not now');
+  await app.press('Calendar');
 
   await app.press('Allow alarms');
 

@@ -69,6 +69,7 @@ it('makes a customer of a contact, with their phone and address', async () => {
   await app.press('Later');
   await app.press(/İsmail Işık/);
   await app.see('0501 234 56 78');
+  await app.press('Details');
   await app.see('Moda Caddesi 12');
 });
 
