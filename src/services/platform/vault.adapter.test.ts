@@ -49,12 +49,10 @@ it('fails when the keychain declines the tokens', async () => {
 
 it("is empty when Android's keystore can no longer decrypt the tokens", async () => {
   const system = jest.replaceProperty(Platform, 'OS', 'android');
-  jest
-    .mocked(Keychain.getGenericPassword)
-    .mockRejectedValueOnce({
-      code: 'E_INTERNAL_ERROR',
-      message: 'Decryption failed: Authentication tag verification failed.',
-    });
+  jest.mocked(Keychain.getGenericPassword).mockRejectedValueOnce({
+    code: 'E_INTERNAL_ERROR',
+    message: 'Decryption failed: Authentication tag verification failed.',
+  });
 
   expect(await vault.read()).toBeNull();
   system.restore();
