@@ -56,17 +56,16 @@ function lastEntryAt({
 export function buildLedger(records: LedgerRecords, today: Day): Ledger {
   const balance = sumOf(records.jobs) - sumOf(records.payments);
   const dues = balance > 0 ? openDues(records) : [];
-  return standingOn(
-    {
-      ...records,
-      balance,
-      dues,
-      owedSince: oldestUnpaidDay(dues, records.jobs),
-      bookings: bookingsOf(records),
-      lastActivityAt: lastEntryAt(records),
-    },
-    today,
-  );
+  const summary = {
+    customer: records.customer,
+    balance,
+    dues,
+    owedSince: oldestUnpaidDay(dues, records.jobs),
+    bookings: bookingsOf(records),
+    lastActivityAt: lastEntryAt(records),
+    lastRemindedAt: records.lastRemindedAt,
+  };
+  return Object.assign(standingOn(summary, today), records, {dues});
 }
 
 export function balanceStatusOf({

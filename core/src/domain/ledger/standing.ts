@@ -32,13 +32,17 @@ export interface Standing extends Summary {
   jobs?: readonly Job[];
 }
 
-export function standingOn<Given extends Summary>(
-  summary: Given,
-  today: Day,
-): Given & Standing {
+/** The fields are spelled out, since objects that are made by spreading are slower for a list to read. */
+export function standingOn(summary: Summary, today: Day): Standing {
   const late = summary.dues.filter(due => isLate(due, today));
   return {
-    ...summary,
+    customer: summary.customer,
+    balance: summary.balance,
+    dues: summary.dues,
+    owedSince: summary.owedSince,
+    bookings: summary.bookings,
+    lastActivityAt: summary.lastActivityAt,
+    lastRemindedAt: summary.lastRemindedAt,
     overdue: sumOf(late),
     overdueSince: late[0]?.dueDate ?? null,
     visits: openVisits(summary.bookings, today),
