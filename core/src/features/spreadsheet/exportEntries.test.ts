@@ -35,7 +35,7 @@ it('lists the period’s jobs and payments, oldest first', async () => {
     ],
   });
 
-  expect(linesOf(exportEntries(book, march))).toEqual([
+  expect(linesOf(await exportEntries(book, march))).toEqual([
     'Date,Customer,Type,Description,Method,Receipt no.,Billed,Collected,Other balance change',
     '2027-03-02,Oya,Job,Tap,,,1250.50,,',
     '2027-03-03,Oya,Payment,Tap,Cash,7,,200.00,',
@@ -55,7 +55,7 @@ it('adds up to the report, whatever else moved the balance', async () => {
     ),
   });
 
-  const {data} = Papa.parse(exportEntries(book, march).text.trim(), {
+  const {data} = Papa.parse((await exportEntries(book, march)).text.trim(), {
     header: true,
   });
 
@@ -73,7 +73,7 @@ it('writes a Turkish book as Turkish Excel expects, with its period in the name'
     settings: [someSettings({language: 'tr'})],
   });
 
-  expect(exportEntries(book, march)).toMatchObject({
+  expect(await exportEntries(book, march)).toMatchObject({
     name: 'isler-ve-odemeler-2027-03-01-2027-03-31.csv',
     text: expect.stringMatching(/^\ufeffTarih;.*Oya;İş;Tap;;;1250,50;;/s),
   });
@@ -82,5 +82,5 @@ it('writes a Turkish book as Turkish Excel expects, with its period in the name'
 it('keeps a description from running as a formula', async () => {
   const book = await bookWith({jobs: [{...tap, description: '=1+1'}]});
 
-  expect(exportEntries(book, march).text).toContain(",'=1+1,");
+  expect((await exportEntries(book, march)).text).toContain(",'=1+1,");
 });

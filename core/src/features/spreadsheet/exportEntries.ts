@@ -1,3 +1,4 @@
+import {createYielder, slicesOf} from '../../data/scheduling';
 import type {Book} from '../../domain/ledger/book';
 import {listJobs, listPayments} from '../../domain/ledger/entries';
 import type {Money} from '../../domain/records/fields';
@@ -8,7 +9,7 @@ import {paymentPurpose} from '../../i18n/entryText';
 import {translatorFor} from '../../i18n/i18n';
 import {jobTitle} from '../../i18n/jobTitle';
 import {guardText} from './cellText';
-import {amountCell, writeCsv, type CsvFile} from './writeCsv';
+import {amountCell, csvFile, csvLines, type CsvFile} from './writeCsv';
 
 const TEXT_COLUMNS = [
   'date',
@@ -19,6 +20,7 @@ const TEXT_COLUMNS = [
   'receiptNo',
 ] as const;
 const AMOUNT_COLUMNS = ['billed', 'collected', 'other'] as const;
+const ROWS_PER_SLICE = 1000;
 
 type Entry = Change<'jobs' | 'payments'>;
 type Amounts = Partial<Record<(typeof AMOUNT_COLUMNS)[number], Money>>;
@@ -32,8 +34,29 @@ function amountsOf({collection, record}: Entry): Amounts {
   return {other: collection === 'payments' ? -amount : amount};
 }
 
+function entriesIn(
+  book: Book,
+  period: Period | null,
+): (Entry & {name: string})[] {
+  return [
+    ...listJobs(book, period).rows.map(({record, customer: {name}}) => ({
+      collection: 'jobs' as const,
+      record,
+      name,
+    })),
+    ...listPayments(book, period).rows.map(({record, customer: {name}}) => ({
+      collection: 'payments' as const,
+      record,
+      name,
+    })),
+  ];
+}
+
 /** A period's jobs and payments, oldest first, for the accountant. A null period means all time. */
-export function exportEntries(book: Book, period: Period | null): CsvFile {
+export async function exportEntries(
+  book: Book,
+  period: Period | null,
+): Promise<CsvFile> {
   const {language} = book.settings;
   const t = translatorFor(language);
   const terms = t('terms', {returnObjects: true});
@@ -64,27 +87,22 @@ export function exportEntries(book: Book, period: Period | null): CsvFile {
   const titles = [...TEXT_COLUMNS, ...AMOUNT_COLUMNS].map(column =>
     t(`reports.entries.columns.${column}`),
   );
-  const rows = [
-    ...listJobs(book, period).rows.map(row => ({
-      ...row,
-      collection: 'jobs' as const,
-    })),
-    ...listPayments(book, period).rows.map(row => ({
-      ...row,
-      collection: 'payments' as const,
-    })),
-  ]
-    .sort((a, b) => oldestFirst(a.record, b.record))
-    .map(entry => [
+  const yieldIfSlow = createYielder();
+  const entries = entriesIn(book, period);
+  await yieldIfSlow();
+  entries.sort((a, b) => oldestFirst(a.record, b.record));
+
+  let lines = csvLines([titles], language);
+  for (const slice of slicesOf(entries, ROWS_PER_SLICE)) {
+    await yieldIfSlow();
+    const rows = slice.map(entry => [
       entry.record.date,
-      guardText(entry.customer.name),
+      guardText(entry.name),
       ...describe(entry),
       ...amountCells(amountsOf(entry)),
     ]);
+    lines += csvLines(rows, language);
+  }
   const days = period ? [period.from, period.to] : [book.today];
-  return writeCsv(
-    [t('reports.entries.fileName'), ...days],
-    [titles, ...rows],
-    language,
-  );
+  return csvFile([t('reports.entries.fileName'), ...days], lines);
 }

@@ -8,7 +8,7 @@ import {Button} from '@components/ui';
 
 interface ExportButtonProps {
   label: string;
-  makeFile: () => CsvFile;
+  makeFile: () => CsvFile | Promise<CsvFile>;
 }
 
 export function ExportButton({label, makeFile}: ExportButtonProps): ReactNode {
@@ -22,7 +22,9 @@ export function ExportButton({label, makeFile}: ExportButtonProps): ReactNode {
       label={label}
       busy={isRunning}
       onPress={() =>
-        run(() => files.share(makeFile()), {failed: t('reports.exportFailed')})
+        run(async () => files.share(await makeFile()), {
+          failed: t('reports.exportFailed'),
+        })
       }
     />
   );

@@ -39,7 +39,7 @@ export function ReportsPage(): ReactNode {
         <>
           <Button
             icon={Download}
-            onClick={() => downloadFile(exportEntries(book, period))}>
+            onClick={() => exportEntries(book, period).then(downloadFile)}>
             {t('reports.entries.export')}
           </Button>
           <Button
