@@ -2,12 +2,7 @@ import type {Id} from '../../domain/records/fields';
 import type {Change} from '../../domain/records/records';
 import {upgradeRecord} from '../../domain/records/upgrade';
 import {isOnTodaysList} from '../../domain/visits/dayList';
-import {
-  createYielder,
-  forEachInSlices,
-  letScreenRedraw,
-  slicesOf,
-} from '../scheduling';
+import {createYielder, forEachInSlices, letScreenRedraw} from '../scheduling';
 import type {Queue} from '../sync/Queue';
 import type {AccountStorage} from './AccountStorage';
 import type {BookStore} from './BookStore';
@@ -16,8 +11,8 @@ import {collectionIn, FEED_PREFIX, idIn, isRecordKey} from './recordKeys';
 import type {SummaryCache} from './SummaryCache';
 import {shardOf, SHARDS} from './cacheKeys';
 
-/** A customer who is opened waits for the batch being read, so each is a small share of the book. */
-const MOST_BATCHES = 200;
+/** A customer who is opened waits for the batch being read, but each batch costs calls to storage. */
+const RECORDS_PER_BATCH = 1000;
 
 /** Where what is read goes. */
 export interface Memory {
@@ -105,10 +100,19 @@ export class BookReader {
         id,
       );
 
-    const ids = [visited, ...others].flat();
+    await this.readInBatches([visited, ...others].flat());
+  }
+
+  /** How many records a customer has is known only once they are read, so the batches find their own size. */
+  private async readInBatches(customerIds: Id[]): Promise<void> {
+    const {index} = this.memory;
     const yieldIfSlow = createYielder();
-    for (const batch of slicesOf(ids, Math.ceil(ids.length / MOST_BATCHES))) {
-      await this.readCustomers(batch);
+    let count = 1;
+    while (customerIds.length > 0) {
+      const sizeBefore = index.size;
+      await this.readCustomers(customerIds.splice(0, count));
+      const wasSmall = index.size - sizeBefore < RECORDS_PER_BATCH;
+      count = wasSmall ? count * 2 : Math.ceil(count * 0.75);
       await yieldIfSlow();
     }
   }
