@@ -18,11 +18,13 @@ export async function startInbox(options?: SMTPServerOptions): Promise<Inbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     ...options,
-    async onData(stream, {envelope}, done) {
-      const {subject = '', text = ''} = await simpleParser(stream);
+    onData(stream, {envelope}, done) {
       const to = envelope.rcptTo.map(recipient => recipient.address).join();
-      mails.push({to, subject, text});
-      done();
+      // Parsing fails when a sender is killed in the middle of a mail.
+      simpleParser(stream).then(({subject = '', text = ''}) => {
+        mails.push({to, subject, text});
+        done();
+      }, done);
     },
   });
   // A sender that breaks off is told so itself, and must not stop the inbox.
