@@ -70,7 +70,11 @@ describe.skipIf(!hasPostgres)('stopping the server', () => {
   });
 
   it('does not wait for a hanging SMTP server to time out', async () => {
-    const smtp = createServer(socket => socket.resume().write('220 Ready\r\n'));
+    const smtp = createServer(socket => {
+      // The server exits without saying goodbye.
+      socket.on('error', () => undefined);
+      socket.resume().write('220 Ready\r\n');
+    });
     await once(smtp.listen(0, '127.0.0.1'), 'listening');
     onTestFinished(() => void smtp.close());
     const server = await processForTest(await databaseForTest(), {
